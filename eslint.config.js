@@ -1,0 +1,126 @@
+import js from '@eslint/js';
+import { createTypeScriptImportResolver } from 'eslint-import-resolver-typescript';
+import i18next from 'eslint-plugin-i18next';
+import { importX } from 'eslint-plugin-import-x';
+import reactHooks from 'eslint-plugin-react-hooks';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import globals from 'globals';
+import typescript from 'typescript-eslint';
+
+const TEST_FILES = ['**/*.test.{ts,tsx}', '**/test/**', 'e2e/**'];
+const CONFIG_FILES = ['**/*.config.{ts,mts}'];
+
+const DEV_AND_TEST_IMPORTS = {
+  regex: '^\\..*/(dev|test)/',
+  message: 'Production source receives fakes from an entry point and never imports dev/ or test/.',
+};
+const NODE_IMPORTS = { regex: '^node:', message: 'This code runs on Hermes, which has no Node modules.' };
+const DEVICE_IMPORTS = {
+  group: [
+    '**/device/native/*',
+    '@datadog/*',
+    '@nozbe/watermelondb/adapters/*',
+    '@react-native-clipboard/*',
+    '@react-native-community/*',
+    '@react-native-documents/*',
+    '@react-native-firebase/*',
+    'react-native-audio-api',
+    'react-native-blob-util',
+    'react-native-haptic-feedback',
+    'react-native-image-picker',
+    'react-native-keychain',
+    'react-native-localize',
+    'react-native-pdf',
+    'react-native-permissions',
+    'react-native-restart',
+    'react-native-share',
+  ],
+  allowTypeImports: true,
+  message: 'Only src/device/native/ imports device libraries. Use a device service.',
+};
+const ICON_INDEX_IMPORT = { regex: '^lucide-react-native$', allowTypeImports: true, message: 'Import icons/<name>.' };
+
+const MISSING_ON_HERMES = 'Hermes and React Native do not provide it.';
+const MISSING_GLOBALS = ['structuredClone', 'crypto', 'TextDecoder', 'Buffer', 'window', 'document', 'localStorage'];
+const MISSING_PROPERTIES = [
+  { property: 'toSorted' },
+  { object: 'Object', property: 'groupBy' },
+  { object: 'Map', property: 'groupBy' },
+  { object: 'Array', property: 'fromAsync' },
+  { object: 'AbortSignal', property: 'timeout' },
+  { object: 'AbortSignal', property: 'any' },
+  { object: 'Intl', property: 'RelativeTimeFormat' },
+  { object: 'Intl', property: 'Segmenter' },
+  { object: 'Intl', property: 'ListFormat' },
+  { object: 'Intl', property: 'DisplayNames' },
+];
+
+function restrictImports(...patterns) {
+  return { 'no-restricted-imports': ['error', { patterns }] };
+}
+
+export default defineConfig(
+  globalIgnores(['**/dist/', '**/build/', '.data/', 'test-results/', 'apps/mobile/{android,ios,vendor}/']),
+  js.configs.recommended,
+  {
+    rules: { curly: 'error', eqeqeq: 'error', 'no-nested-ternary': 'error' },
+    linterOptions: { reportUnusedDisableDirectives: 'error' },
+  },
+  { files: ['**/*.{js,cjs,mjs}'], languageOptions: { globals: globals.node } },
+  { files: ['**/*.{ts,tsx,mts}'], extends: [typescript.configs.strict] },
+  {
+    name: 'typed source',
+    files: ['**/*.{ts,tsx}'],
+    ignores: [...TEST_FILES, ...CONFIG_FILES],
+    languageOptions: { parserOptions: { projectService: true, tsconfigRootDir: import.meta.dirname } },
+    plugins: { 'import-x': importX },
+    settings: {
+      'import-x/extensions': ['.ts', '.tsx'],
+      'import-x/resolver-next': [createTypeScriptImportResolver()],
+    },
+    rules: {
+      '@typescript-eslint/consistent-type-imports': 'error',
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/no-floating-promises': 'error',
+      '@typescript-eslint/switch-exhaustiveness-check': ['error', { considerDefaultExhaustiveForUnions: true }],
+      'import-x/no-cycle': ['error', { ignoreExternal: true }],
+      'max-lines': ['error', 300],
+    },
+  },
+  {
+    name: 'production source',
+    files: ['apps/*/src/**', 'packages/*/src/**'],
+    ignores: TEST_FILES,
+    rules: { ...restrictImports(DEV_AND_TEST_IMPORTS), 'no-console': 'error' },
+  },
+  {
+    name: 'translated text',
+    files: ['apps/*/src/**/*.tsx'],
+    ignores: TEST_FILES,
+    plugins: { i18next },
+    rules: { 'i18next/no-literal-string': 'error' },
+  },
+  {
+    name: 'code that runs on Hermes',
+    files: ['apps/mobile/src/**', 'packages/*/src/**'],
+    ignores: TEST_FILES,
+    rules: {
+      ...restrictImports(DEV_AND_TEST_IMPORTS, NODE_IMPORTS, DEVICE_IMPORTS, ICON_INDEX_IMPORT),
+      'no-restricted-globals': ['error', ...MISSING_GLOBALS.map((name) => ({ name, message: MISSING_ON_HERMES }))],
+      'no-restricted-properties': [
+        'error',
+        ...MISSING_PROPERTIES.map((property) => ({ ...property, message: MISSING_ON_HERMES })),
+      ],
+    },
+  },
+  {
+    files: ['apps/mobile/src/device/native/**'],
+    ignores: TEST_FILES,
+    rules: restrictImports(DEV_AND_TEST_IMPORTS, NODE_IMPORTS),
+  },
+  {
+    files: ['apps/mobile/**/*.{ts,tsx}'],
+    plugins: { 'react-hooks': reactHooks },
+    rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
+  },
+);
