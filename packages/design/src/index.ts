@@ -1,0 +1,2 @@
+export * from './baseStylesheet.ts';
+export * from './colors.ts';

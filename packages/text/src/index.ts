@@ -1,0 +1,5 @@
+export * from './capture/index.ts';
+export * from './parseContext.ts';
+export * from './reminders/index.ts';
+export * from './search/index.ts';
+export * from './shortenText.ts';
