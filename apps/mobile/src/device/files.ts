@@ -1,0 +1,59 @@
+/** Files in this directory are deleted at the next launch. Only they can be handed to other apps. */
+export const TEMPORARY_DIRECTORY = 'temporary';
+
+/** Characters that separate paths or that a file system refuses. Example: the `/` and `:` of `1/2: plan.pdf`. */
+const RESERVED_FILE_NAME_CHARACTERS = /[\\/:*?"<>|#%\p{Cc}]/gu;
+/** A code point takes up to 4 of the 255 bytes that a file name can have. */
+const MAX_FILE_NAME_CODE_POINTS = 63;
+const PRESERVED_SUFFIX_CODE_POINTS = 10;
+
+/** Returns a path in `TEMPORARY_DIRECTORY` that ends in a valid form of `fileName`. `id` keeps equal names apart. */
+export function getTemporaryPath(id: string, fileName: string): string {
+  const codePoints = [...fileName.replace(RESERVED_FILE_NAME_CHARACTERS, '_').replace(/^\.*$/, '_')];
+  // The middle of a long name is removed, which preserves the extension.
+  codePoints.splice(
+    MAX_FILE_NAME_CODE_POINTS - PRESERVED_SUFFIX_CODE_POINTS,
+    codePoints.length - MAX_FILE_NAME_CODE_POINTS,
+  );
+  return `${TEMPORARY_DIRECTORY}/${id}/${codePoints.join('')}`;
+}
+
+export interface TransferRequest {
+  url: string;
+  path: string;
+  headers?: Record<string, string>;
+  /** The transfer rejects after this long without progress. */
+  timeoutMs: number;
+  /** `fraction` runs from 0 to 1. Not called for a download of unknown size. */
+  onProgress?: (fraction: number) => void;
+}
+
+export interface TransferResponse {
+  status: number;
+  /** The response text. Empty after a successful download. */
+  body: string;
+}
+
+/**
+ * The app's private files. A path is relative (`thumbnails/1.jpg`), so it stays valid when iOS moves the app's
+ * container. A write creates missing directories and replaces an existing file.
+ */
+export interface Files {
+  hasFile(path: string): Promise<boolean>;
+  /** Returns null if there is no file at `path`. */
+  readText(path: string): Promise<string | null>;
+  writeText(path: string, text: string): Promise<void>;
+  copyFile(sourcePath: string, destinationPath: string): Promise<void>;
+  /** Deletes a file, or a directory with its contents. Does nothing if `path` does not exist. */
+  deletePath(path: string): Promise<void>;
+  /** Returns the names of the files and directories directly in `path`, or none if it does not exist. */
+  listDirectory(path: string): Promise<string[]>;
+  /** Returns the bytes in `path` and its subdirectories, or 0 if it does not exist. */
+  getDirectorySize(path: string): Promise<number>;
+  /** Returns a URI for `Image`, `PdfPreview` or an audio player. It is valid until the app exits: do not store it. */
+  getUri(path: string): string;
+  /** Writes `path` only for a complete 2xx response. Rejects on a network error or timeout, not on an HTTP status. */
+  downloadFile(request: TransferRequest): Promise<TransferResponse>;
+  /** Sends `path` as an `application/octet-stream` body. Rejects as `downloadFile` does. */
+  uploadFile(request: TransferRequest & { method: 'POST' | 'PUT' }): Promise<TransferResponse>;
+}

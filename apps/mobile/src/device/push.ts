@@ -1,0 +1,16 @@
+import type { Unsubscribe } from './unsubscribe';
+
+export type PushRegistration =
+  { provider: 'apns'; token: string; apnsEnvironment: 'sandbox' | 'production' } | { provider: 'fcm'; token: string };
+
+/** The custom keys that the server sent with a notification. Example: `{ itemId }`. */
+export type NotificationData = Record<string, unknown>;
+
+export interface Push {
+  /** Returns null if the build has no push credentials. Tokens change, so call it on each launch. It never prompts. */
+  registerDevice(): Promise<PushRegistration | null>;
+  /** Returns the data of the notification whose tap launched the app, if any. */
+  getInitialNotification(): Promise<NotificationData | null>;
+  /** Reports the notifications that are tapped while the app runs. */
+  subscribeToNotificationTaps(listener: (data: NotificationData) => void): Unsubscribe;
+}

@@ -1,0 +1,2 @@
+/** Removes the listener that a `subscribe…` method added. */
+export type Unsubscribe = () => void;
