@@ -1,0 +1,18 @@
+import type { Taxonomy } from '@save-search/locales/taxonomy';
+import { listPhraseForms } from './phrases.ts';
+
+function listNameKeys(name: string, taxonomy: Taxonomy): string[] {
+  return listPhraseForms(name, taxonomy).map((form) => form.replaceAll(' ', ''));
+}
+
+/** Finds the candidate that differs from `name` at most in case, accents, punctuation, emoji or number. */
+export function findSimilarName(name: string, candidates: string[], taxonomy: Taxonomy): string | undefined {
+  const keys = listNameKeys(name, taxonomy);
+  return candidates.find((candidate) => listNameKeys(candidate, taxonomy).some((key) => keys.includes(key)));
+}
+
+/** Whether `name` occurs in texts that do not deserve the tag, as "work" and "photo" do. */
+export function isAmbiguousName(name: string, taxonomy: Taxonomy): boolean {
+  const ambiguousNames = [...taxonomy.ambiguousNames.split(','), ...Object.values(taxonomy.formNames)];
+  return findSimilarName(name, ambiguousNames, taxonomy) !== undefined;
+}

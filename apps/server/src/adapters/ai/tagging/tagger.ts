@@ -1,0 +1,62 @@
+import { LOCALES } from '@save-search/contract';
+import { TAXONOMIES, type FormId, type Taxonomy, type TopicId } from '@save-search/locales/taxonomy';
+import type { AiService, TaggingRequest } from '../aiService.ts';
+import { createEncoder, type Encoder } from '../embeddings/encoder.ts';
+import { weighPhrases, type PhraseWeights } from './phrases.ts';
+import { selectForm } from './selectForm.ts';
+import { selectTopicsByEmbedding, selectTopicsByKeyphrases } from './selectTopics.ts';
+import { selectUserTags } from './selectUserTags.ts';
+import { findSimilarName } from './tagNames.ts';
+
+const MAX_TAG_COUNT = 5;
+
+async function selectTopics(encoder: Encoder, request: TaggingRequest, weights: PhraseWeights): Promise<TopicId[]> {
+  if (request.embedding) {
+    return selectTopicsByEmbedding(request.embedding, weights);
+  }
+
+  // Detection is unreliable for a few words, so the user's language is always a candidate.
+  const language = await encoder.detectLanguage(`${request.title} ${request.text}`);
+  const locales = LOCALES.filter((locale) => locale === language || locale === request.locale);
+  const taxonomies = locales.map((locale) => TAXONOMIES[locale]);
+  return selectTopicsByKeyphrases(taxonomies, weights);
+}
+
+/** Prefers an existing tag with a similar name, in the user's language or in English, to the taxonomy's name. */
+function resolveTagName({ existingTags, locale }: TaggingRequest, getName: (taxonomy: Taxonomy) => string): string {
+  const existingNames = existingTags.map(({ name }) => name);
+  const localizedName = getName(TAXONOMIES[locale]);
+  return (
+    findSimilarName(localizedName, existingNames, TAXONOMIES[locale]) ??
+    findSimilarName(getName(TAXONOMIES.en), existingNames, TAXONOMIES.en) ??
+    localizedName
+  );
+}
+
+function resolveFormName(request: TaggingRequest, formId: FormId): string {
+  return resolveTagName(request, ({ formNames }) => formNames[formId]);
+}
+
+async function suggestTags(encoder: Encoder, request: TaggingRequest): Promise<string[]> {
+  const weights = weighPhrases(request.title, request.text);
+  const topicIds = await selectTopics(encoder, request, weights);
+
+  const names = new Set([
+    ...(request.isReceipt ? [resolveFormName(request, 'receipt')] : []),
+    ...selectUserTags(request, weights),
+    ...topicIds.map((topicId) => resolveTagName(request, ({ topics }) => topics[topicId].name)),
+  ]);
+  if (names.size === 0) {
+    return [resolveFormName(request, selectForm(request))];
+  }
+  return [...names].slice(0, MAX_TAG_COUNT);
+}
+
+export function createTagger(): Pick<AiService, 'embedText' | 'suggestTags' | 'close'> {
+  const encoder = createEncoder();
+  return {
+    embedText: encoder.embedText,
+    suggestTags: (request) => suggestTags(encoder, request),
+    close: encoder.close,
+  };
+}
