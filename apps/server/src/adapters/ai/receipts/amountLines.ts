@@ -1,0 +1,62 @@
+import * as labels from './data/amountLabels.ts';
+import { type Amount, findAmounts } from './findAmounts.ts';
+import { compilePhrases, type Reading } from './receiptText.ts';
+
+export type LineRole =
+  'finalTotal' | 'total' | 'subtotal' | 'tax' | 'surcharge' | 'adjustment' | 'cash' | 'payment' | 'change' | 'item';
+
+export interface AmountLine extends Amount {
+  role: LineRole;
+}
+
+/** A line with more words is a sentence, whatever labels it contains. */
+const MAX_LABEL_WORD_COUNT = 7;
+const WORDS = /[\p{L}\p{M}]{2,}/gu;
+/** Longer than any currency sign or code. */
+const LONG_WORD = /\p{L}{4}/u;
+
+const TOTAL_LABEL = compilePhrases(labels.TOTAL_LABELS);
+const INCLUSION_WORD = compilePhrases(labels.INCLUSION_WORDS);
+
+/** The first match decides, so `Total discount` is an adjustment and `Total tax` is a tax. */
+const ROLE_PATTERNS: [LineRole, RegExp][] = [
+  ['subtotal', compilePhrases(labels.SUBTOTAL_LABELS)],
+  ['change', compilePhrases(labels.CHANGE_LABELS)],
+  ['finalTotal', compilePhrases(labels.FINAL_TOTAL_LABELS)],
+  ['adjustment', compilePhrases(labels.ADJUSTMENT_LABELS)],
+  ['tax', compilePhrases(labels.TAX_LABELS)],
+  ['surcharge', compilePhrases(labels.SURCHARGE_LABELS)],
+  ['cash', compilePhrases(labels.CASH_LABELS)],
+  ['total', TOTAL_LABEL],
+  ['payment', compilePhrases(labels.PAYMENT_LABELS)],
+];
+
+/** Returns the amount and role of each line that has an amount, from top to bottom. */
+export function findAmountLines(reading: Reading, currency: string): AmountLine[] {
+  return reading.flatMap(({ normalized }, index) => {
+    const role = classifyLine(normalized);
+    const nextLine = reading[index + 1]?.normalized ?? '';
+    const isAmountOnNextLine = role !== 'item' && !/\d/.test(normalized) && !LONG_WORD.test(nextLine);
+    const amounts = findAmounts(isAmountOnNextLine ? nextLine : normalized, currency);
+    const amount = amounts.findLast(({ isFormatted }) => isFormatted) ?? amounts.at(-1);
+    return amount ? [{ ...amount, role }] : [];
+  });
+}
+
+export function isTotalLine({ role }: AmountLine): boolean {
+  return role === 'finalTotal' || role === 'total';
+}
+
+function classifyLine(line: string): LineRole {
+  if ((line.match(WORDS)?.length ?? 0) > MAX_LABEL_WORD_COUNT) {
+    return 'item';
+  }
+  const role = ROLE_PATTERNS.find(([, pattern]) => pattern.test(line))?.[0] ?? 'item';
+  return role === 'tax' && isTaxInclusiveTotal(line) ? 'total' : role;
+}
+
+/** True for `Total incl. VAT`, false for `VAT included in total`. */
+function isTaxInclusiveTotal(line: string): boolean {
+  const labelIndex = line.search(TOTAL_LABEL);
+  return labelIndex >= 0 && labelIndex < line.search(INCLUSION_WORD);
+}

@@ -1,0 +1,62 @@
+interface CurrencySign {
+  /** Comma-separated signs, as printed beside an amount. */
+  signs: string;
+  /** The currencies that use the signs. The first applies unless the region has one of the others. */
+  currencies: [string, ...string[]];
+}
+
+export const CURRENCY_SIGNS: CurrencySign[] = [
+  {
+    signs: '$',
+    currencies: ['USD', 'CAD', 'AUD', 'NZD', 'SGD', 'HKD', 'TWD', 'MXN', 'ARS', 'CLP', 'COP', 'UYU', 'MYR'],
+  },
+  { signs: 'us$', currencies: ['USD'] },
+  { signs: 'ca$', currencies: ['CAD'] },
+  { signs: 'a$, au$', currencies: ['AUD'] },
+  { signs: 'r$', currencies: ['BRL'] },
+  { signs: '€, euro, euros', currencies: ['EUR'] },
+  { signs: '£', currencies: ['GBP', 'EGP'] },
+  { signs: '¥', currencies: ['JPY', 'CNY'] },
+  { signs: '₹, रु, रुपये', currencies: ['INR'] },
+  { signs: 'rs', currencies: ['INR', 'PKR', 'LKR', 'NPR'] },
+  { signs: 'rp', currencies: ['IDR'] },
+  { signs: 'rm', currencies: ['MYR'] },
+  { signs: '₩', currencies: ['KRW'] },
+  { signs: '฿', currencies: ['THB'] },
+  { signs: '₫', currencies: ['VND'] },
+  { signs: '₱', currencies: ['PHP'] },
+  { signs: '₺', currencies: ['TRY'] },
+  { signs: '₦', currencies: ['NGN'] },
+  { signs: 'zł', currencies: ['PLN'] },
+  { signs: 'kr', currencies: ['SEK', 'NOK', 'DKK', 'ISK'] },
+  { signs: 'ر.س, ريال', currencies: ['SAR', 'QAR', 'OMR', 'YER'] },
+  { signs: 'د.إ, درهم, dhs', currencies: ['AED', 'MAD'] },
+  { signs: 'ج.م, جنيه', currencies: ['EGP', 'SDG'] },
+];
+
+/** The ISO 4217 codes that are read as printed. Codes that are also words, such as ALL, TRY and PEN, are left out. */
+export const CURRENCY_CODES =
+  'USD EUR GBP CHF CAD AUD NZD SGD HKD JPY CNY KRW INR PKR IDR MYR THB VND PHP BRL MXN ARS CLP COP SEK NOK DKK PLN CZK HUF ZAR NGN KES SAR AED QAR EGP'.split(
+    ' ',
+  );
+
+/** Tax identifiers, legal forms and country names, which locate a receipt that prints no currency sign. */
+export const REGION_WORDS_BY_CURRENCY: Record<string, string> = {
+  EUR: 'mwst, ust, gmbh, tva, siret, ttc, btw, kvk, cif, nif, partita iva, p.iva, deutschland, españa, nederland',
+  BRL: 'cnpj, icms, nfc-e, cupom fiscal',
+  MXN: 'rfc, s.a. de c.v',
+  ARS: 'c.u.i.t',
+  INR: 'gstin, cgst, sgst, fssai, pvt ltd',
+  IDR: 'npwp, ppn, indonesia',
+  MYR: 'sdn bhd, berhad, malaysia, ringgit',
+  SGD: 'pte ltd, uen',
+  AUD: 'abn',
+  CAD: 'hst, tvq',
+  AED: 'uae, united arab emirates',
+};
+
+/** Currencies with three fraction digits, in which `12.500` is twelve and a half. */
+export const THREE_DECIMAL_CURRENCIES = ['BHD', 'JOD', 'KWD', 'LYD', 'OMR', 'TND'];
+
+/** The currencies of the regions that write the month before the day. */
+export const MONTH_FIRST_CURRENCIES = ['USD', 'CAD', 'PHP'];

@@ -1,0 +1,52 @@
+// Rows are comma-separated phrases, grouped by language.
+
+export const LEGAL_FORMS = [
+  'ltd, limited, llc, llp, inc, corp, corporation, plc, pty, pvt, pte, sdn bhd, sdn, bhd, s/b, berhad',
+  's.l, s.l.u, sl, slu, s.a, ltda, lda, eireli',
+  'sarl, s.a.r.l, sas, eurl',
+  'gmbh, ohg, e.k',
+  'srl, s.r.l, s.p.a, snc',
+  'b.v, bv, n.v, v.o.f',
+  'pt, tbk',
+  'लिमिटेड',
+  'شركة, مؤسسة, ذ.م.م',
+];
+
+export const BUSINESS_TYPES = [
+  'restaurant, cafe, coffee, bar, grill, kitchen, diner, pub, tavern, bistro, deli, bakery, market, supermarket, mart, store, stores, shop, pharmacy, hotel, hardware, books, trading, enterprise, company',
+  'restaurante, cafetería, supermercado, mercado, farmacia, panadería, tienda, taberna',
+  'padaria, loja, lanchonete, drogaria',
+  'boulangerie, brasserie, pharmacie, supermarché, librairie',
+  'apotheke, bäckerei, markt, supermarkt, gasthaus, metzgerei, tankstelle',
+  'ristorante, trattoria, osteria, pizzeria, supermercato, caffè',
+  'apotheek, bakkerij, slagerij, winkel',
+  'toko, warung, restoran, kedai, apotek, rumah makan',
+  'स्टोर, भंडार, रेस्टोरेंट, होटल',
+  'مطعم, مقهى, صيدلية, متجر, أسواق',
+];
+
+/** Phrases that the merchant's name follows. */
+export const MERCHANT_PREFIXES = [
+  'welcome to, receipt from, invoice from, sold by, thank you for shopping at, thanks for shopping at, thank you for dining at, thank you for visiting, thank you for choosing',
+  'bienvenido a, bienvenidos a, vendido por',
+  'bem vindo ao',
+  'bienvenue chez, vendu par',
+  'willkommen bei, verkauft von, einkauf bei',
+  'benvenuti da, venduto da',
+  'welkom bij, verkocht door',
+  'selamat datang di',
+];
+
+/** Words of a header's address, contact and greeting lines. */
+export const NON_NAME_WORDS = [
+  'street, road, rd, avenue, ave, blvd, boulevard, highway, hwy, suite, floor, tel, phone, fax, email, www, http, https, welcome, bill to, billed to, ship to, customer, page, copy, duplicate, reg no, co no, company no',
+  'calle, avenida, avda, teléfono, cif, nif, cliente, bienvenido',
+  'rua, cnpj, cpf',
+  'rue, siret, client, bienvenue',
+  'straße, strasse, str, telefon, kunde, willkommen',
+  'via, viale, piazza',
+  'straat, kvk, klant, welkom',
+  'jalan, jln, jl, telp, npwp',
+  'मार्ग, फोन',
+  'شارع, هاتف',
+];

@@ -1,0 +1,49 @@
+import { THREE_DECIMAL_CURRENCIES } from './data/currencies.ts';
+
+/** The largest value of a `decimal(12,2)` column. */
+const MAX_CENTS = 999_999_999_999;
+
+/** Dates, times and percentages: `12.03.2026`, `14:05`, `7,5 %`. */
+const NON_MONETARY_NUMBER =
+  /(?<![\d.,])\d{1,2}([./-])\d{1,2}\1(?:\d{4}|\d{2})(?![\d,])|\d{4}-\d\d-\d\d|\d{1,2}:\d\d(?::\d\d)?|[\d.,]+ ?%/g;
+/** OCR puts spaces around a decimal separator: `12. 50`, `12 ,50`. */
+const SPACED_DECIMAL_SEPARATOR = /(?<=\d) ?([.,]) ?(?=\d\d(?![\d.,]))/g;
+/** A space that groups digits, as in French: `1 234,50`. */
+const GROUPING_SPACE = /(?<=(?<![\d.,])\d{1,3}) (?=(?:\d{3} )*\d{3},\d\d(?!\d))/g;
+const NUMBER_TOKEN = /\d+(?:[.,']\d+)*/g;
+/** `18`, `18.40`, `1.234,5`, `1,23,456.00`, `45.000`. */
+const AMOUNT = /^(?<whole>0|[1-9]\d*|[1-9]\d{0,2}(?:[.,']\d{2,3})*[.,']\d{3})(?:[.,](?<fraction>\d{1,2}))?$/;
+/** `12.500`, `1,012.500`. */
+const THREE_DECIMAL_AMOUNT = /^(?<whole>\d+(?:,\d{3})*)[.,](?<fraction>\d{3})$/;
+
+export interface Amount {
+  cents: number;
+  /** Whether it has two fraction digits or grouped thousands. A bare integer may be a count or an identifier. */
+  isFormatted: boolean;
+}
+
+/** Returns the numbers of a normalized line that can be money, from left to right. */
+export function findAmounts(line: string, currency: string): Amount[] {
+  const tokens = line
+    .replace(NON_MONETARY_NUMBER, '|')
+    .replace(SPACED_DECIMAL_SEPARATOR, '$1')
+    .replace(GROUPING_SPACE, '')
+    .match(NUMBER_TOKEN);
+  return (tokens ?? []).flatMap((token) => parseAmount(token, currency) ?? []);
+}
+
+function parseAmount(token: string, currency: string): Amount | null {
+  const threeDecimalMatch = THREE_DECIMAL_CURRENCIES.includes(currency) ? THREE_DECIMAL_AMOUNT.exec(token) : null;
+  const { whole, fraction = '' } = (threeDecimalMatch ?? AMOUNT.exec(token))?.groups ?? {};
+  if (whole === undefined) {
+    return null;
+  }
+
+  const digits = whole.replace(/\D/g, '');
+  const cents = Number(digits) * 100 + Math.round(Number(fraction.padEnd(3, '0')) / 10);
+  return cents <= MAX_CENTS ? { cents, isFormatted: fraction.length >= 2 || digits !== whole } : null;
+}
+
+export function formatCents(cents: number): string {
+  return `${Math.trunc(cents / 100)}.${String(cents % 100).padStart(2, '0')}`;
+}

@@ -1,0 +1,46 @@
+/** No receipt line is longer. The limit bounds the time of the regular expressions. */
+const MAX_LINE_LENGTH = 300;
+const COMBINING_ACCENTS = /[\u0300-\u036f]|[\u064b-\u065f]/g;
+/** Arabic-Indic, Persian and Devanagari digits, each from 0 to 9. */
+const NATIVE_DIGITS = '٠١٢٣٤٥٦٧٨٩۰۱۲۳۴۵۶۷۸۹०१२३४५६७८९';
+const NATIVE_DIGIT = new RegExp(`[${NATIVE_DIGITS}]`, 'g');
+const REGEXP_SYNTAX = /[.*+?^${}()|[\]\\]/g;
+
+export interface ReceiptLine {
+  original: string;
+  /** Lower case, without accents and with ASCII digits. All rules match against this form. */
+  normalized: string;
+}
+
+/** The lines of one OCR pass, or of a PDF's text layer. */
+export type Reading = ReceiptLine[];
+
+export function parseReading(text: string): Reading {
+  return text
+    .split('\n')
+    .map((line) => line.replace(/\s+/g, ' ').trim().slice(0, MAX_LINE_LENGTH))
+    .filter((line) => line !== '')
+    .map((original) => ({ original, normalized: normalizeText(original) }));
+}
+
+export function normalizeText(text: string): string {
+  return text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(COMBINING_ACCENTS, '')
+    .replace(NATIVE_DIGIT, (digit) => String(NATIVE_DIGITS.indexOf(digit) % 10))
+    .replaceAll('٫', '.')
+    .replaceAll('٬', ',');
+}
+
+/**
+ * Compiles comma-separated phrases to a pattern that matches any of them as whole words of normalized text.
+ * A space in a phrase is optional: `sub total` also matches `subtotal` and `sub-total`.
+ */
+export function compilePhrases(phraseLists: readonly string[]): RegExp {
+  const alternatives = phraseLists
+    .flatMap((phraseList) => phraseList.split(', '))
+    .sort((first, second) => second.length - first.length)
+    .map((phrase) => normalizeText(phrase).replace(REGEXP_SYNTAX, '\\$&').replaceAll(' ', '[ .-]{0,2}'));
+  return new RegExp(`(?<![\\p{L}\\p{M}])(?:${alternatives.join('|')})(?![\\p{L}\\p{M}])`, 'u');
+}
