@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import SQLiteAdapter from '@nozbe/watermelondb/adapters/sqlite';
 import type { DeviceServices } from '../src/device/deviceServices';
+import { createEmitter } from '../src/device/emitter';
 import type { PickedFile } from '../src/device/filePickers';
 import { getTemporaryPath } from '../src/device/files';
 import type { PermissionName, PermissionStatus } from '../src/device/permissions';
@@ -9,17 +10,6 @@ import { createFakeAudio } from './fakeDeviceAudio';
 import { FakePdfPreview, FakePicker } from './fakeDeviceComponents';
 import { createFakeFiles } from './fakeDeviceFiles';
 import { createMemoryStorage } from './fakeDeviceStorage';
-
-function createEmitter<Value>() {
-  const listeners = new Set<(value: Value) => void>();
-  return {
-    emit: (value: Value) => listeners.forEach((listener) => listener(value)),
-    subscribe: (listener: (value: Value) => void) => {
-      listeners.add(listener);
-      return () => void listeners.delete(listener);
-    },
-  };
-}
 
 export type FakeDevice = ReturnType<typeof createFakeDevice>;
 

@@ -1,0 +1,18 @@
+import type { Unsubscribe } from './unsubscribe';
+
+interface Emitter<Value> {
+  emit: (value: Value) => void;
+  subscribe: (listener: (value: Value) => void) => Unsubscribe;
+}
+
+export function createEmitter<Value>(): Emitter<Value> {
+  const listeners = new Set<(value: Value) => void>();
+
+  return {
+    emit: (value) => listeners.forEach((listener) => listener(value)),
+    subscribe: (listener) => {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+  };
+}
