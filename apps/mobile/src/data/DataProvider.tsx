@@ -1,0 +1,46 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { createContext, useContext, useEffect, useState, type ReactNode } from 'react';
+import { useDevice } from '../device/DeviceProvider';
+import { createDataLayer, loadStoredData, type DataLayer } from './dataLayer';
+
+const DataContext = createContext<DataLayer | null>(null);
+
+interface DataProviderProps {
+  /** Shown while the session, the preferences and the cache are read from disk. */
+  fallback?: ReactNode;
+  children: ReactNode;
+}
+
+/** Throws to the nearest error boundary if the database cannot be opened. */
+export function DataProvider({ fallback = null, children }: DataProviderProps): ReactNode {
+  const device = useDevice();
+  const [loadError, setLoadError] = useState<unknown>(null);
+  const [isLoaded, setIsLoaded] = useState(false);
+  const [data] = useState(() => createDataLayer(device, setLoadError));
+
+  useEffect(() => {
+    loadStoredData(data).then(() => setIsLoaded(true), setLoadError);
+    return () => data.queryClient.clear();
+  }, [data]);
+
+  if (loadError) {
+    throw loadError;
+  }
+  if (!isLoaded) {
+    return fallback;
+  }
+  return (
+    <DataContext value={data}>
+      <QueryClientProvider client={data.queryClient}>{children}</QueryClientProvider>
+    </DataContext>
+  );
+}
+
+/** For the hooks of `src/data`. Features use those hooks. */
+export function useDataLayer(): DataLayer {
+  const data = useContext(DataContext);
+  if (!data) {
+    throw new Error('useDataLayer requires a DataProvider ancestor');
+  }
+  return data;
+}

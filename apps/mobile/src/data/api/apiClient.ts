@@ -1,0 +1,102 @@
+import type { Endpoint } from '@save-search/contract';
+import type { Files, TransferRequest } from '../../device/files';
+import { buildEndpointPath } from './endpointPath';
+import type { EndpointRequest, EndpointResponse } from './endpointTypes';
+import { ApiError, hasErrorCode, OfflineError } from './errors';
+import { getResponseError, type HttpResponse } from './responses';
+
+const REQUEST_TIMEOUT_MS = 15_000;
+const TRANSFER_IDLE_TIMEOUT_MS = 60_000;
+
+type Headers = Record<string, string>;
+
+/** `url` is an absolute signed URL, or a path on the server, which is then sent the session token. */
+type FileTransfer = Pick<TransferRequest, 'url' | 'path' | 'onProgress'>;
+
+/** Each request rejects with an `ApiError` or an `OfflineError`. */
+export interface ApiClient {
+  callEndpoint<E extends Endpoint>(
+    endpoint: E,
+    request: EndpointRequest<E>,
+    options?: { timeoutMs?: number },
+  ): Promise<EndpointResponse<E>>;
+  downloadFile(transfer: FileTransfer): Promise<void>;
+  /** Returns the parsed JSON response. */
+  uploadFile(transfer: FileTransfer & { method: 'POST' | 'PUT' }): Promise<unknown>;
+}
+
+interface ApiClientOptions {
+  serverUrl: string;
+  files: Files;
+  getSessionToken: () => string | null;
+  onSessionRejected: () => Promise<void>;
+  onReachabilityChange: (isReachable: boolean) => void;
+}
+
+async function fetchText(url: string, init: RequestInit, timeoutMs: number): Promise<HttpResponse> {
+  const controller = new AbortController();
+  const timer = setTimeout(() => controller.abort(), timeoutMs);
+  try {
+    const response = await fetch(url, { ...init, signal: controller.signal });
+    return { status: response.status, body: await response.text() };
+  } finally {
+    clearTimeout(timer);
+  }
+}
+
+export function createApiClient(options: ApiClientOptions): ApiClient {
+  const { serverUrl, files, getSessionToken } = options;
+
+  /** Returns the body of a 2xx response. */
+  async function sendRequest(
+    url: string,
+    send: (absoluteUrl: string, headers: Headers) => Promise<HttpResponse>,
+  ): Promise<string> {
+    const sessionToken = getSessionToken();
+    const isServerPath = url.startsWith('/');
+    const isAuthorized = isServerPath && sessionToken !== null;
+    const headers: Headers = isAuthorized ? { Authorization: `Bearer ${sessionToken}` } : {};
+
+    const { body, error } = await send(isServerPath ? serverUrl + url : url, headers).then(
+      (response) => ({ body: response.body, error: getResponseError(response) }),
+      (cause: unknown) => ({ body: '', error: new OfflineError(`Received no response: ${String(cause)}`) }),
+    );
+    options.onReachabilityChange(!(error instanceof OfflineError));
+
+    // A response to one user must not reach the cache of the next.
+    if (sessionToken !== null && sessionToken !== getSessionToken()) {
+      throw new ApiError('unauthorized', 'The session ended during the request');
+    }
+    if (isAuthorized && hasErrorCode(error, 'unauthorized')) {
+      await options.onSessionRejected();
+    }
+    if (error) {
+      throw error;
+    }
+    return body;
+  }
+
+  return {
+    async callEndpoint(endpoint, request, { timeoutMs = REQUEST_TIMEOUT_MS } = {}) {
+      const body = request.body === undefined ? undefined : JSON.stringify(request.body);
+      const bodyHeaders: Headers = body === undefined ? {} : { 'Content-Type': 'application/json' };
+      const responseBody = await sendRequest(buildEndpointPath(endpoint.url, request), (url, headers) =>
+        fetchText(url, { method: endpoint.method, headers: { ...headers, ...bodyHeaders }, body }, timeoutMs),
+      );
+      return responseBody === '' ? undefined : JSON.parse(responseBody);
+    },
+
+    async downloadFile(transfer) {
+      await sendRequest(transfer.url, (url, headers) =>
+        files.downloadFile({ ...transfer, url, headers, timeoutMs: TRANSFER_IDLE_TIMEOUT_MS }),
+      );
+    },
+
+    async uploadFile(transfer) {
+      const responseBody = await sendRequest(transfer.url, (url, headers) =>
+        files.uploadFile({ ...transfer, url, headers, timeoutMs: TRANSFER_IDLE_TIMEOUT_MS }),
+      );
+      return JSON.parse(responseBody);
+    },
+  };
+}

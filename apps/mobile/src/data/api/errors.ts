@@ -1,0 +1,21 @@
+import type { ErrorCode } from '@save-search/contract';
+
+/** The server refused the request. */
+export class ApiError extends Error {
+  override readonly name = 'ApiError';
+  readonly code: ErrorCode;
+
+  constructor(code: ErrorCode, message: string) {
+    super(message);
+    this.code = code;
+  }
+}
+
+/** A timeout, an unreachable server or a gateway error. The server may have applied the request. */
+export class OfflineError extends Error {
+  override readonly name = 'OfflineError';
+}
+
+export function hasErrorCode(error: unknown, code: ErrorCode): boolean {
+  return error instanceof ApiError && error.code === code;
+}

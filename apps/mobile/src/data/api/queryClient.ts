@@ -1,0 +1,17 @@
+import type { Endpoint } from '@save-search/contract';
+import { QueryClient, type QueryKey } from '@tanstack/react-query';
+import type { RequestParts } from './endpointTypes';
+
+export function createQueryClient(): QueryClient {
+  // Without a network a request fails with an `OfflineError` that screens can show, instead of pausing.
+  // The sync engine invalidates queries when the connection returns.
+  return new QueryClient({
+    defaultOptions: { queries: { networkMode: 'always', retry: false }, mutations: { networkMode: 'always' } },
+  });
+}
+
+/** Without `request`, the key is a prefix that matches every query of `endpoint`. */
+export function getEndpointQueryKey(endpoint: Endpoint, request?: RequestParts): QueryKey {
+  const prefix = [endpoint.method, endpoint.url];
+  return request ? [...prefix, request] : prefix;
+}

@@ -1,0 +1,33 @@
+import { errorResponseSchema } from '@save-search/contract';
+import { ApiError, OfflineError } from './errors';
+
+export interface HttpResponse {
+  status: number;
+  body: string;
+}
+
+/** Returns undefined if `text` is not JSON, such as the error page of a proxy. */
+function parseJson(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return undefined;
+  }
+}
+
+/** Returns null for a 2xx response. */
+export function getResponseError({ status, body }: HttpResponse): ApiError | OfflineError | null {
+  if (status >= 200 && status < 300) {
+    return null;
+  }
+  const errorResponse = errorResponseSchema.safeParse(parseJson(body));
+  if (errorResponse.success) {
+    return new ApiError(errorResponse.data.error.code, errorResponse.data.error.message);
+  }
+
+  const message = `Received status ${status} without an API error body`;
+  if (status >= 500 || status === 408) {
+    return new OfflineError(message);
+  }
+  return new ApiError(status === 413 ? 'file_too_large' : 'internal_error', message);
+}

@@ -1,0 +1,7 @@
+import { useStore } from 'zustand';
+import { useDataLayer } from '../DataProvider';
+
+/** True without a network, and from a request that got no answer until one that does. */
+export function useIsOffline(): boolean {
+  return useStore(useDataLayer().connection, (connection) => connection.isOffline);
+}

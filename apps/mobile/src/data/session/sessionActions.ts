@@ -1,0 +1,32 @@
+import { createSessionEndpoint, revokeSessionEndpoint, type Session, type SessionRequest } from '@save-search/contract';
+import type { DataLayer } from '../dataLayer';
+
+async function clearUserData(data: DataLayer): Promise<void> {
+  data.queryClient.clear();
+  await data.preferences.saveState({ recentSearches: [] });
+  // The account is removed last: if the app exits before this, the next user's sign-in clears the data again.
+  await data.session.saveAccount(null);
+}
+
+export async function signIn(data: DataLayer, request: SessionRequest): Promise<Session> {
+  const session = await data.api.callEndpoint(createSessionEndpoint, { body: request });
+
+  if (data.session.getState().account?.id !== session.user.id) {
+    await signOut(data);
+  }
+  await data.preferences.saveState({ isOnboardingDone: !session.isNewUser });
+  await data.session.saveAccount(session.user);
+  await data.session.saveSessionToken(session.sessionToken);
+  return session;
+}
+
+/** Revokes the session and deletes the user's local data, unsynced changes included. It also works offline. */
+export async function signOut(data: DataLayer): Promise<void> {
+  const isSignedIn = data.session.getState().sessionToken !== null;
+  // A failed revocation is harmless, because the only copy of the token is deleted.
+  const revocation = Promise.allSettled(isSignedIn ? [data.api.callEndpoint(revokeSessionEndpoint, {})] : []);
+
+  await data.session.saveSessionToken(null);
+  await clearUserData(data);
+  await revocation;
+}

@@ -1,0 +1,47 @@
+import type { Database } from '@nozbe/watermelondb';
+import type { Account } from '@save-search/contract';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { SecureStorage } from '../../device/secureStorage';
+
+const SESSION_TOKEN_KEY = 'sessionToken';
+const ACCOUNT_KEY = 'account';
+
+interface SessionState {
+  sessionToken: string | null;
+  /** The owner of the local data. It outlives an expired session, so that its unsynced changes do too. */
+  account: Account | null;
+}
+
+/** The token is kept in the keychain and the account in the database. */
+export interface SessionStore extends Omit<StoreApi<SessionState>, 'setState'> {
+  loadState(): Promise<void>;
+  saveSessionToken(sessionToken: string | null): Promise<void>;
+  saveAccount(account: Account | null): Promise<void>;
+}
+
+export function createSessionStore(database: Database, secureStorage: SecureStorage): SessionStore {
+  const { setState, ...store } = createStore<SessionState>(() => ({ sessionToken: null, account: null }));
+  return {
+    ...store,
+    async loadState() {
+      const [sessionToken, account] = await Promise.all([
+        secureStorage.getValue(SESSION_TOKEN_KEY),
+        database.localStorage.get<Account | null>(ACCOUNT_KEY),
+      ]);
+      // The iOS keychain survives a reinstallation, so a token without an account is ignored.
+      if (account) {
+        setState({ sessionToken, account });
+      }
+    },
+    saveSessionToken(sessionToken) {
+      setState({ sessionToken });
+      return sessionToken === null
+        ? secureStorage.deleteValue(SESSION_TOKEN_KEY)
+        : secureStorage.setValue(SESSION_TOKEN_KEY, sessionToken);
+    },
+    saveAccount(account) {
+      setState({ account });
+      return database.localStorage.set(ACCOUNT_KEY, account);
+    },
+  };
+}

@@ -1,0 +1,28 @@
+export const CACHE_SIZES = [100, 500, 2000, 5000] as const;
+
+export interface Preferences {
+  appearance: 'system' | 'light' | 'dark';
+  libraryLayout: 'list' | 'grid';
+  /** In points. */
+  readerFontSize: number;
+  /** Null follows `appearance`. */
+  readerTheme: 'light' | 'sepia' | 'dark' | null;
+  /** How many of the newest items are available offline. Settings offers `CACHE_SIZES`. */
+  cacheSize: number;
+  /** Newest first. */
+  recentSearches: string[];
+  isOnboardingDone: boolean;
+  /** A deep link that waits for sign-in, such as a team invitation. */
+  pendingLink: string | null;
+}
+
+export const DEFAULT_PREFERENCES: Preferences = {
+  appearance: 'system',
+  libraryLayout: 'list',
+  readerFontSize: 19,
+  readerTheme: null,
+  cacheSize: 500,
+  recentSearches: [],
+  isOnboardingDone: false,
+  pendingLink: null,
+};
