@@ -7,7 +7,10 @@ export type PushRegistration =
 export type NotificationData = Record<string, unknown>;
 
 export interface Push {
-  /** Returns null if the build has no push credentials. Tokens change, so call it on each launch. It never prompts. */
+  /**
+   * Returns null if notifications are not allowed or the build has no push credentials. It never prompts.
+   * Tokens change, so call it on each launch.
+   */
   registerDevice(): Promise<PushRegistration | null>;
   /** Returns the data of the notification whose tap launched the app, if any. */
   getInitialNotification(): Promise<NotificationData | null>;

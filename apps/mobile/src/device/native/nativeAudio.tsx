@@ -1,0 +1,114 @@
+import { createRef, useEffect } from 'react';
+import { Audio, AudioManager, isPlaybackActive, useAudioTagContext, type AudioTagHandle } from 'react-native-audio-api';
+import type { AudioPlayer, PlaybackState } from '../audio';
+import { mountAudioElement } from './AudioHost';
+
+/** Takes the audio focus, and calls `pause` on a phone call or when headphones are disconnected. */
+function acquireAudioFocus(pause: () => void): () => void {
+  AudioManager.observeAudioInterruptions('gainTransient');
+  const interruptions = AudioManager.addSystemEventListener('interruption', ({ type }) => {
+    if (type === 'began') {
+      pause();
+    }
+  });
+  const routeChanges = AudioManager.addSystemEventListener('routeChange', ({ reason }) => {
+    if (reason === 'OldDeviceUnavailable') {
+      pause();
+    }
+  });
+
+  return () => {
+    interruptions?.remove();
+    routeChanges?.remove();
+    AudioManager.observeAudioInterruptions(false);
+  };
+}
+
+function PlaybackObserver({ onDurationChange }: { onDurationChange: (durationSeconds: number) => void }): null {
+  const { duration, playbackState, pause } = useAudioTagContext();
+  const isPlaying = isPlaybackActive(playbackState);
+
+  useEffect(() => (isPlaying ? acquireAudioFocus(pause) : undefined), [isPlaying, pause]);
+  useEffect(() => {
+    if (duration > 0) {
+      onDurationChange(duration);
+    }
+  }, [duration, onDurationChange]);
+
+  return null;
+}
+
+export function createNativeAudioPlayer(uri: string, onStateChange: (state: PlaybackState) => void): AudioPlayer {
+  const elementRef = createRef<AudioTagHandle>();
+  let state: PlaybackState = { status: 'paused', positionSeconds: 0, durationSeconds: null };
+  let rate = 1;
+  let isLoaded = false;
+  let isReleased = false;
+  let unmountElement: (() => void) | null = null;
+
+  function updateState(changes: Partial<PlaybackState>): void {
+    state = { ...state, ...changes };
+    if (!isReleased) {
+      onStateChange(state);
+    }
+  }
+
+  // The element also reloads its source each time that playback ends.
+  function handleLoad(): void {
+    isLoaded = true;
+    elementRef.current?.setPlaybackRate(rate);
+    elementRef.current?.seekToTime(state.positionSeconds);
+    if (state.status === 'loading') {
+      elementRef.current?.play();
+    }
+  }
+
+  function handleError(): void {
+    unmountElement?.();
+    unmountElement = null;
+    isLoaded = false;
+    updateState({ status: 'failed' });
+  }
+
+  const element = (
+    <Audio
+      ref={elementRef}
+      source={uri}
+      // A local file loads within the element's first effects, and a later one resets the rate.
+      onLoad={() => setTimeout(handleLoad, 0)}
+      onError={handleError}
+      onPlay={() => updateState({ status: 'playing' })}
+      onPause={() => updateState({ status: 'paused' })}
+      onEnded={() => updateState({ status: 'paused', positionSeconds: 0 })}
+      onPositionChange={(positionSeconds) => updateState({ positionSeconds })}
+    >
+      <PlaybackObserver onDurationChange={(durationSeconds) => updateState({ durationSeconds })} />
+    </Audio>
+  );
+
+  return {
+    play() {
+      if (isLoaded) {
+        elementRef.current?.play();
+        return;
+      }
+      // The playback category ignores the iPhone's silent switch.
+      AudioManager.setAudioSessionOptions({ iosCategory: 'playback', iosMode: 'spokenAudio' });
+      updateState({ status: 'loading' });
+      unmountElement ??= mountAudioElement(element);
+    },
+    pause: () => elementRef.current?.pause(),
+    seekTo(positionSeconds) {
+      updateState({ positionSeconds });
+      elementRef.current?.seekToTime(positionSeconds);
+    },
+    setRate(newRate) {
+      rate = newRate;
+      elementRef.current?.setPlaybackRate(rate);
+    },
+    release() {
+      isReleased = true;
+      unmountElement?.();
+    },
+  };
+}
