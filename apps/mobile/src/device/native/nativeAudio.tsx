@@ -1,5 +1,5 @@
 import { createRef, useEffect } from 'react';
-import { Audio, AudioManager, isPlaybackActive, useAudioTagContext, type AudioTagHandle } from 'react-native-audio-api';
+import { Audio, AudioContext, AudioManager, isPlaybackActive, useAudioTagContext, type AudioTagHandle } from 'react-native-audio-api';
 import type { AudioPlayer, PlaybackState } from '../audio';
 import { mountAudioElement } from './AudioHost';
 
@@ -39,6 +39,7 @@ function PlaybackObserver({ onDurationChange }: { onDurationChange: (durationSec
 }
 
 export function createNativeAudioPlayer(uri: string, onStateChange: (state: PlaybackState) => void): AudioPlayer {
+  const context = new AudioContext();
   const elementRef = createRef<AudioTagHandle>();
   let state: PlaybackState = { status: 'paused', positionSeconds: 0, durationSeconds: null };
   let rate = 1;
@@ -73,6 +74,7 @@ export function createNativeAudioPlayer(uri: string, onStateChange: (state: Play
   const element = (
     <Audio
       ref={elementRef}
+      context={context}
       source={uri}
       // A local file loads within the element's first effects, and a later one resets the rate.
       onLoad={() => setTimeout(handleLoad, 0)}
@@ -109,6 +111,7 @@ export function createNativeAudioPlayer(uri: string, onStateChange: (state: Play
     release() {
       isReleased = true;
       unmountElement?.();
+      void context.close();
     },
   };
 }

@@ -1,0 +1,3 @@
+<resources>
+    <string name="notification_channel_name">Recordatorios y resúmenes</string>
+</resources>

@@ -1,0 +1,3 @@
+<resources>
+    <string name="notification_channel_name">Promemoria e riepiloghi</string>
+</resources>
