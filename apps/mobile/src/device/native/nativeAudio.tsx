@@ -1,5 +1,12 @@
 import { createRef, useEffect } from 'react';
-import { Audio, AudioContext, AudioManager, isPlaybackActive, useAudioTagContext, type AudioTagHandle } from 'react-native-audio-api';
+import {
+  Audio,
+  AudioContext,
+  AudioManager,
+  isPlaybackActive,
+  useAudioTagContext,
+  type AudioTagHandle,
+} from 'react-native-audio-api';
 import type { AudioPlayer, PlaybackState } from '../audio';
 import { mountAudioElement } from './AudioHost';
 

@@ -1,5 +1,10 @@
 import { getApps } from '@react-native-firebase/app';
-import { getInitialNotification, getMessaging, getToken, onNotificationOpenedApp } from '@react-native-firebase/messaging';
+import {
+  getInitialNotification,
+  getMessaging,
+  getToken,
+  onNotificationOpenedApp,
+} from '@react-native-firebase/messaging';
 import type { Push } from '../push';
 import { nativePermissions } from './nativePermissions';
 

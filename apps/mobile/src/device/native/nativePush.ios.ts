@@ -30,7 +30,11 @@ export function createNativePush(): Push {
       if ((await nativePermissions.checkPermission('notifications')) !== 'granted') {
         return null;
       }
-      return { provider: 'apns', token: await requestDeviceToken(), apnsEnvironment: __DEV__ ? 'sandbox' : 'production' };
+      return {
+        provider: 'apns',
+        token: await requestDeviceToken(),
+        apnsEnvironment: __DEV__ ? 'sandbox' : 'production',
+      };
     },
     async getInitialNotification() {
       const notification = (await hasRestarted()) ? null : await PushNotificationIOS.getInitialNotification();
