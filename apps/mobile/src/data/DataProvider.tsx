@@ -1,9 +1,21 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { createContext, useContext, useEffect, useState, type ReactNode } from 'react';
+import { AppState } from 'react-native';
 import { useDevice } from '../device/DeviceProvider';
+import type { Unsubscribe } from '../device/unsubscribe';
 import { createDataLayer, loadStoredData, type DataLayer } from './dataLayer';
+import { startAutomaticSync } from './sync/automaticSync';
 
 const DataContext = createContext<DataLayer | null>(null);
+
+function subscribeToForeground(listener: () => void): Unsubscribe {
+  const subscription = AppState.addEventListener('change', (status) => {
+    if (status === 'active') {
+      listener();
+    }
+  });
+  return () => subscription.remove();
+}
 
 interface DataProviderProps {
   /** Shown while the session, the preferences and the cache are read from disk. */
@@ -16,12 +28,16 @@ export function DataProvider({ fallback = null, children }: DataProviderProps): 
   const device = useDevice();
   const [loadError, setLoadError] = useState<unknown>(null);
   const [isLoaded, setIsLoaded] = useState(false);
-  const [data] = useState(() => createDataLayer(device, setLoadError));
+  const [data] = useState(() => createDataLayer({ device, getTime: () => Date.now(), onSetUpError: setLoadError }));
 
   useEffect(() => {
     loadStoredData(data).then(() => setIsLoaded(true), setLoadError);
     return () => data.queryClient.clear();
   }, [data]);
+
+  useEffect(() => {
+    return isLoaded ? startAutomaticSync(data, subscribeToForeground) : undefined;
+  }, [data, isLoaded]);
 
   if (loadError) {
     throw loadError;

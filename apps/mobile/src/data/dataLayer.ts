@@ -1,36 +1,50 @@
-import type { QueryClient } from '@tanstack/react-query';
-import { createStore, type StoreApi } from 'zustand/vanilla';
+import { createStore } from 'zustand/vanilla';
 import type { DeviceServices } from '../device/deviceServices';
-import { createApiClient, type ApiClient } from './api/apiClient';
+import { createApiClient } from './api/apiClient';
 import { createQueryClient } from './api/queryClient';
-import { createSessionStore, type SessionStore } from './session/sessionStore';
+import { createItemCache } from './cache/itemCache';
+import { createSessionStore } from './session/sessionStore';
 import { openDatabase } from './storage/database';
-import { createPersistedStore, type PersistedStore } from './storage/persistedStore';
-import { DEFAULT_PREFERENCES, type Preferences } from './storage/preferences';
+import { createPersistedStore } from './storage/persistedStore';
+import { DEFAULT_PREFERENCES } from './storage/preferences';
+import { INITIAL_SYNC_ACTIVITY, type SyncContext } from './sync/syncContext';
+import { createSyncEngine, type SyncEngine } from './sync/syncEngine';
+import { INITIAL_SYNC_STATE } from './sync/syncState';
 
-export interface DataLayer {
-  api: ApiClient;
-  connection: StoreApi<{ isOffline: boolean }>;
-  preferences: PersistedStore<Preferences>;
-  queryClient: QueryClient;
-  session: SessionStore;
+export interface DataLayer extends SyncContext {
+  sync: SyncEngine;
 }
 
-export function createDataLayer(device: DeviceServices, onSetUpError: (error: Error) => void): DataLayer {
+interface DataLayerOptions {
+  device: DeviceServices;
+  getTime: () => number;
+  /** Called if the database cannot be opened or migrated. */
+  onSetUpError: (error: Error) => void;
+}
+
+export function createDataLayer({ device, getTime, onSetUpError }: DataLayerOptions): DataLayer {
   const database = openDatabase(device.createDatabaseAdapter, onSetUpError);
   const session = createSessionStore(database, device.secureStorage);
-  const connection = createStore(() => ({ isOffline: false }));
-  const api = createApiClient({
-    serverUrl: device.serverUrl,
-    files: device.files,
-    getSessionToken: () => session.getState().sessionToken,
-    onSessionRejected: () => session.saveSessionToken(null),
-    onReachabilityChange: (isReachable) => connection.setState({ isOffline: !isReachable }),
-  });
-  const preferences = createPersistedStore(database, 'preferences', DEFAULT_PREFERENCES);
-  return { api, connection, preferences, queryClient: createQueryClient(), session };
+  const activity = createStore(() => INITIAL_SYNC_ACTIVITY);
+  const context: SyncContext = {
+    activity,
+    api: createApiClient({
+      device,
+      getSessionToken: () => session.getState().sessionToken,
+      onSessionRejected: () => session.saveSessionToken(null),
+      onReachabilityChange: (isReachable) => activity.setState({ isOffline: !isReachable }),
+    }),
+    cache: createItemCache(database, device.files),
+    device,
+    getTime,
+    preferences: createPersistedStore(database, 'preferences', DEFAULT_PREFERENCES),
+    queryClient: createQueryClient(),
+    session,
+    syncState: createPersistedStore(database, 'syncState', INITIAL_SYNC_STATE),
+  };
+  return { ...context, sync: createSyncEngine(context) };
 }
 
-export async function loadStoredData(data: DataLayer): Promise<void> {
-  await Promise.all([data.session.loadState(), data.preferences.loadState()]);
+export async function loadStoredData({ cache, preferences, session, syncState }: DataLayer): Promise<void> {
+  await Promise.all([cache, preferences, session, syncState].map((store) => store.loadState()));
 }

@@ -1,5 +1,6 @@
 import type { Endpoint } from '@save-search/contract';
-import type { Files, TransferRequest } from '../../device/files';
+import type { DeviceServices } from '../../device/deviceServices';
+import type { TransferRequest } from '../../device/files';
 import { buildEndpointPath } from './endpointPath';
 import type { EndpointRequest, EndpointResponse } from './endpointTypes';
 import { ApiError, hasErrorCode, OfflineError } from './errors';
@@ -26,8 +27,7 @@ export interface ApiClient {
 }
 
 interface ApiClientOptions {
-  serverUrl: string;
-  files: Files;
+  device: Pick<DeviceServices, 'serverUrl' | 'files' | 'network'>;
   getSessionToken: () => string | null;
   onSessionRejected: () => Promise<void>;
   onReachabilityChange: (isReachable: boolean) => void;
@@ -45,7 +45,8 @@ async function fetchText(url: string, init: RequestInit, timeoutMs: number): Pro
 }
 
 export function createApiClient(options: ApiClientOptions): ApiClient {
-  const { serverUrl, files, getSessionToken } = options;
+  const { device, getSessionToken } = options;
+  const { serverUrl, files, network } = device;
 
   /** Returns the body of a 2xx response. */
   async function sendRequest(
@@ -56,6 +57,10 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
     const isServerPath = url.startsWith('/');
     const isAuthorized = isServerPath && sessionToken !== null;
     const headers: Headers = isAuthorized ? { Authorization: `Bearer ${sessionToken}` } : {};
+    if (!(await network.isConnected())) {
+      options.onReachabilityChange(false);
+      throw new OfflineError('The device has no network connection');
+    }
 
     const { body, error } = await send(isServerPath ? serverUrl + url : url, headers).then(
       (response) => ({ body: response.body, error: getResponseError(response) }),

@@ -15,3 +15,12 @@ export function getEndpointQueryKey(endpoint: Endpoint, request?: RequestParts):
   const prefix = [endpoint.method, endpoint.url];
   return request ? [...prefix, request] : prefix;
 }
+
+/** The `meta` of a query that `invalidateLiveQueries` repeats only after it has failed. */
+export const NOT_LIVE = { isLive: false };
+
+export function invalidateLiveQueries(queryClient: QueryClient): Promise<void> {
+  return queryClient.invalidateQueries({
+    predicate: (query) => query.meta?.isLive !== false || query.state.status === 'error',
+  });
+}

@@ -1,8 +1,12 @@
 import { createSessionEndpoint, revokeSessionEndpoint, type Session, type SessionRequest } from '@save-search/contract';
+import { clearCache } from '../cache/itemWrites';
 import type { DataLayer } from '../dataLayer';
+import { INITIAL_SYNC_STATE } from '../sync/syncState';
 
 async function clearUserData(data: DataLayer): Promise<void> {
-  data.queryClient.clear();
+  data.queryClient.removeQueries();
+  await data.syncState.saveState(INITIAL_SYNC_STATE);
+  await clearCache(data.cache);
   await data.preferences.saveState({ recentSearches: [] });
   // The account is removed last: if the app exits before this, the next user's sign-in clears the data again.
   await data.session.saveAccount(null);

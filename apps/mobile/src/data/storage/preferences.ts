@@ -1,4 +1,6 @@
-export const CACHE_SIZES = [100, 500, 2000, 5000] as const;
+import { MAX_SYNC_WINDOW_SIZE } from '@save-search/contract';
+
+export const CACHE_SIZES = [100, 500, 2000, MAX_SYNC_WINDOW_SIZE] as const;
 
 export interface Preferences {
   appearance: 'system' | 'light' | 'dark';

@@ -1,0 +1,45 @@
+import { getTagKey, type ItemSummary, type ItemTag } from '@save-search/contract';
+import type { LibraryItem } from '../cache/libraryItem';
+import type { Change, OutboxEntry, TimestampedEdit } from './change';
+
+function applyTagChanges(tags: ItemTag[], { addedTags = [], removedTags = [] }: TimestampedEdit): ItemTag[] {
+  const tagsByKey = new Map(tags.map((tag) => [getTagKey(tag.name), tag]));
+  for (const name of removedTags) {
+    tagsByKey.delete(getTagKey(name));
+  }
+  for (const name of addedTags) {
+    tagsByKey.set(getTagKey(name), { name: tagsByKey.get(getTagKey(name))?.name ?? name, source: 'user' });
+  }
+  return [...tagsByKey.values()];
+}
+
+function applyEdit(item: ItemSummary, edit: TimestampedEdit): ItemSummary {
+  const isDeleted = edit.isDeleted ?? item.deletedAt !== null;
+  return {
+    ...item,
+    title: edit.title ?? item.title,
+    note: [edit.note ?? item.note, edit.appendedNote].filter(Boolean).join('\n\n'),
+    tags: applyTagChanges(item.tags, edit),
+    deletedAt: isDeleted ? (item.deletedAt ?? edit.updatedAt) : null,
+    updatedAt: edit.updatedAt > item.updatedAt ? edit.updatedAt : item.updatedAt,
+  };
+}
+
+function applyChange(item: ItemSummary, change: Change): ItemSummary {
+  if (change.kind === 'edit') {
+    return applyEdit(item, change.edit);
+  }
+  if (change.kind === 'retry' && item.status === 'failed') {
+    return { ...item, status: 'received', processingError: null };
+  }
+  return item;
+}
+
+/** Predicts the state of `item` after its `entries` are sent. A rejected entry only sets `syncStatus`. */
+export function applyChanges(item: ItemSummary, entries: OutboxEntry[]): LibraryItem {
+  const pendingChanges = entries.filter((entry) => entry.errorCode === null).map((entry) => entry.change);
+  return {
+    ...pendingChanges.reduce(applyChange, item),
+    syncStatus: pendingChanges.length === entries.length ? 'pending' : 'rejected',
+  };
+}

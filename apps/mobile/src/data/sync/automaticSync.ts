@@ -1,0 +1,116 @@
+import type { Unsubscribe } from '../../device/unsubscribe';
+import { ApiError, OfflineError } from '../api/errors';
+import type { DataLayer } from '../dataLayer';
+import { getRetryDelayMs } from './backoff';
+import { subscribeToChanges } from './changeSocket';
+import { hasSendableEntries } from './pushChanges';
+
+type SubscribeToForeground = (listener: () => void) => Unsubscribe;
+
+/** Returns false if a task failed, or if a change is still waiting after a server error. */
+async function runSyncTasks({ cache, device, sync }: DataLayer): Promise<boolean> {
+  try {
+    await Promise.all([sync.syncItems().then(sync.syncThumbnails), sync.syncUploads()]);
+    return !hasSendableEntries(cache.getState().outbox);
+  } catch (error) {
+    if (!(error instanceof OfflineError || error instanceof ApiError)) {
+      device.monitoring.reportError(error);
+    }
+    return false;
+  }
+}
+
+/** Runs the sync tasks on each request, and again with a backoff until they succeed. */
+function serveSyncRequests(data: DataLayer): Unsubscribe {
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+  let retryCount = 0;
+  let isStopped = false;
+
+  function retrySync(): void {
+    retryCount += 1;
+    data.sync.markQueriesStale();
+    data.sync.requestSync();
+  }
+
+  async function handleRequest(): Promise<void> {
+    const isComplete = await runSyncTasks(data);
+    clearTimeout(retryTimer);
+    if (isComplete) {
+      retryCount = 0;
+    } else if (!isStopped) {
+      retryTimer = setTimeout(retrySync, getRetryDelayMs(retryCount));
+    }
+  }
+
+  const unsubscribeFromRequests = data.sync.subscribeToRequests(() => void handleRequest());
+  // After any request gets no answer, the retries detect when the server is reachable again.
+  const unsubscribeFromActivity = data.activity.subscribe((activity, previousActivity) => {
+    if (activity.isOffline && !previousActivity.isOffline) {
+      clearTimeout(retryTimer);
+      retryTimer = setTimeout(retrySync, getRetryDelayMs(retryCount));
+    }
+  });
+
+  return () => {
+    isStopped = true;
+    clearTimeout(retryTimer);
+    unsubscribeFromRequests();
+    unsubscribeFromActivity();
+  };
+}
+
+function startSessionSync(data: DataLayer, sessionToken: string): Unsubscribe {
+  const { device, preferences, sync } = data;
+
+  function handleServerChange(): void {
+    sync.markQueriesStale();
+    sync.requestSync();
+  }
+
+  const subscriptions = [
+    serveSyncRequests(data),
+    subscribeToChanges(device.serverUrl, sessionToken, handleServerChange),
+    preferences.subscribe(({ cacheSize }, previousPreferences) => {
+      if (cacheSize !== previousPreferences.cacheSize) {
+        sync.requestSync();
+      }
+    }),
+  ];
+  handleServerChange();
+  return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+}
+
+/** Syncs while a user is signed in. A socket does not survive suspension or a network change, so both restart it. */
+export function startAutomaticSync(data: DataLayer, subscribeToForeground: SubscribeToForeground): Unsubscribe {
+  let stopSessionSync: Unsubscribe | null = null;
+  let wasConnected = true;
+
+  function restartSync(): void {
+    const { sessionToken } = data.session.getState();
+    stopSessionSync?.();
+    stopSessionSync = sessionToken === null ? null : startSessionSync(data, sessionToken);
+  }
+
+  const subscriptions = [
+    subscribeToForeground(restartSync),
+    data.session.subscribe(({ sessionToken }, previousSession) => {
+      if (sessionToken !== previousSession.sessionToken) {
+        restartSync();
+      }
+    }),
+    data.device.network.subscribeToConnection((isConnected) => {
+      if (!isConnected) {
+        data.activity.setState({ isOffline: true });
+      } else if (!wasConnected) {
+        restartSync();
+      }
+      wasConnected = isConnected;
+    }),
+  ];
+  restartSync();
+
+  return () => {
+    subscriptions.forEach((unsubscribe) => unsubscribe());
+    stopSessionSync?.();
+  };
+}
