@@ -67,7 +67,11 @@ export default defineConfig(
     linterOptions: { reportUnusedDisableDirectives: 'error' },
   },
   { files: ['**/*.{js,cjs,mjs}'], languageOptions: { globals: globals.node } },
-  { files: ['**/*.{ts,tsx,mts}'], extends: [typescript.configs.strict] },
+  {
+    files: ['**/*.{ts,tsx,mts}'],
+    extends: [typescript.configs.strict],
+    rules: { '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }] },
+  },
   {
     name: 'typed source',
     files: ['**/*.{ts,tsx}'],

@@ -1,0 +1,68 @@
+import { z } from 'zod';
+
+const LOOPBACK_HOSTNAME = /^(localhost|127(\.\d+){3}|\[::1\])$/;
+
+const textSchema = z.string({ error: 'Required' });
+const httpUrlSchema = z.url({ protocol: /^https?$/, error: 'Expected an http or https URL' });
+const listSchema = z.string().transform((value) => value.split(',').map((entry) => entry.trim()));
+
+const publicUrlSchema = httpUrlSchema
+  .transform((value) => new URL(value))
+  .refine(
+    (url) => url.protocol === 'https:' || LOOPBACK_HOSTNAME.test(url.hostname),
+    'Expected https or a loopback host',
+  )
+  .refine((url) => url.pathname === '/', 'Expected a URL without a path')
+  .transform((url) => url.origin);
+
+const configSchema = z.object({
+  DATABASE_URL: textSchema.regex(/^postgres(ql)?:\/\//, 'Expected a postgres:// URL'),
+  PUBLIC_URL: publicUrlSchema,
+  SESSION_SECRET: textSchema.min(32, 'Expected at least 32 characters'),
+  MEDIA_DIRECTORY: textSchema,
+  SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'Expected an smtp or smtps URL' }),
+  EMAIL_FROM: textSchema,
+  TRANSCRIPTION_URL: httpUrlSchema,
+  WHATSAPP_PHONE_NUMBER: textSchema
+    .transform((value) => value.replace(/\D/g, ''))
+    .refine((digits) => digits.length >= 7, 'Expected a phone number with its country code'),
+  WHATSAPP_PHONE_NUMBER_ID: textSchema,
+  WHATSAPP_ACCESS_TOKEN: textSchema,
+  WHATSAPP_APP_SECRET: textSchema,
+  WHATSAPP_VERIFY_TOKEN: textSchema,
+  WHATSAPP_API_URL: httpUrlSchema.default('https://graph.facebook.com/v26.0'),
+  PORT: z.coerce.number().int().min(1).max(65_535).default(3000),
+  SERVER_ROLE: z.enum(['all', 'api', 'worker']).default('all'),
+  TRUSTED_PROXIES: listSchema.default(['loopback']),
+  LINK_FETCH_ALLOWED_ADDRESSES: listSchema.pipe(z.array(z.union([z.ipv4(), z.ipv6()]))).default([]),
+  IOS_APP_ID: textSchema.optional(),
+  ANDROID_PACKAGE_NAME: textSchema.optional(),
+  ANDROID_CERTIFICATE_FINGERPRINTS: listSchema.optional(),
+});
+export type Config = z.infer<typeof configSchema>;
+
+/** The variables of a group are set together or not at all. */
+const VARIABLE_GROUPS: (keyof Config)[][] = [['ANDROID_PACKAGE_NAME', 'ANDROID_CERTIFICATE_FINGERPRINTS']];
+
+export class ConfigError extends Error {}
+
+function findIncompleteGroups(environment: NodeJS.ProcessEnv): string[] {
+  return VARIABLE_GROUPS.flatMap((group) => {
+    const definedName = group.find((name) => environment[name]);
+    const missingNames = definedName ? group.filter((name) => !environment[name]) : [];
+    return missingNames.map((name) => `${name}: Required with ${definedName}`);
+  });
+}
+
+/** Throws `ConfigError` with one line for each missing or invalid variable. An empty variable counts as missing. */
+export function readConfig(environment: NodeJS.ProcessEnv): Config {
+  const result = configSchema.safeParse(Object.fromEntries(Object.entries(environment).filter(([, value]) => value)));
+  const problems = [
+    ...(result.error?.issues ?? []).map((issue) => `${String(issue.path[0])}: ${issue.message}`),
+    ...findIncompleteGroups(environment),
+  ];
+  if (!result.success || problems.length > 0) {
+    throw new ConfigError(['Invalid configuration:', ...problems].join('\n  '));
+  }
+  return result.data;
+}

@@ -1,0 +1,37 @@
+import { createHash } from 'node:crypto';
+import { sql } from 'kysely';
+import { addMilliseconds } from '../clock.ts';
+import type { Database } from './database.ts';
+
+export interface RateLimit {
+  name: string;
+  maxCount: number;
+  windowMs: number;
+}
+
+/** Counts one use by `subject` in a fixed window that all processes share. Returns whether it is within the limit. */
+export async function consumeRateLimit(
+  database: Database,
+  limit: RateLimit,
+  subject: string,
+  now: Date,
+): Promise<boolean> {
+  const subjectHash = createHash('sha256').update(subject).digest('hex');
+  const isExpired = sql`rate_limits.expires_at <= ${now}`;
+  const { useCount } = await database
+    .insertInto('rateLimits')
+    .values({ name: limit.name, subjectHash, useCount: 1, expiresAt: addMilliseconds(now, limit.windowMs) })
+    .onConflict((conflict) =>
+      conflict.columns(['name', 'subjectHash']).doUpdateSet({
+        useCount: sql`CASE WHEN ${isExpired} THEN 1 ELSE rate_limits.use_count + 1 END`,
+        expiresAt: sql`CASE WHEN ${isExpired} THEN excluded.expires_at ELSE rate_limits.expires_at END`,
+      }),
+    )
+    .returning('useCount')
+    .executeTakeFirstOrThrow();
+  return useCount <= limit.maxCount;
+}
+
+export async function deleteExpiredRateLimits(database: Database, now: Date): Promise<void> {
+  await database.deleteFrom('rateLimits').where('expiresAt', '<=', now).execute();
+}

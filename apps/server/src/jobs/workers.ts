@@ -1,0 +1,94 @@
+import { runTaskList, type Task, type TaskList, type WorkerPool } from 'graphile-worker';
+import type pg from 'pg';
+import { createPool } from '../database/database.ts';
+import type { Services } from '../services.ts';
+import { waitUnlessAborted } from './delay.ts';
+import { QUEUE_CONCURRENCY, type JobHandler } from './jobs.ts';
+import { createQueueLogger } from './queueLogger.ts';
+
+const RECOVERY_INTERVAL_MS = 5000;
+const RESTART_DELAY_MS = 1000;
+/** One connection listens for each queue and one holds the liveness locks. The others fetch and complete jobs. */
+const CONNECTION_COUNT = Object.keys(QUEUE_CONCURRENCY).length + 1 + 4;
+
+export function createTaskList(services: Services, handlers: JobHandler[]): TaskList {
+  function createTask(handler: JobHandler): Task {
+    return async (payload, { job }) => {
+      try {
+        await handler.runJob(services, payload, job.attempts);
+      } catch (error) {
+        services.logger.warn({ error, job: { id: job.id, name: handler.name, attempt: job.attempts } }, 'Job failed');
+        // The queue stores the thrown message, and the original one can quote user content.
+        throw new Error(`Job ${job.id} failed on attempt ${job.attempts}`, { cause: error });
+      }
+    };
+  }
+  return Object.fromEntries(handlers.map((handler) => [handler.name, createTask(handler)]));
+}
+
+function startWorkerPools(services: Services, handlers: JobHandler[], connections: pg.Pool): WorkerPool[] {
+  const logger = createQueueLogger(services.logger);
+  return Object.entries(QUEUE_CONCURRENCY).map(([queue, concurrency]) => {
+    const taskList = createTaskList(
+      services,
+      handlers.filter((handler) => handler.queue === queue),
+    );
+    return runTaskList({ concurrency, logger, noHandleSignals: true }, taskList, connections);
+  });
+}
+
+/** A worker pool whose liveness lock is free belongs to a process that has died. */
+async function unlockAbandonedJobs(connection: pg.PoolClient, livePoolIds: string[]): Promise<void> {
+  await connection.query(
+    `SELECT graphile_worker.force_unlock_workers(array_agg(locked_by))
+     FROM (SELECT DISTINCT locked_by FROM graphile_worker.jobs WHERE locked_by <> ALL($1)) AS pools
+     WHERE pg_try_advisory_xact_lock(hashtextextended(locked_by, 0))
+     HAVING count(*) > 0`,
+    [livePoolIds],
+  );
+}
+
+/** Runs jobs until `signal` aborts, a worker pool exits or the connection that holds the liveness locks closes. */
+async function runWorkerPools(
+  services: Services,
+  handlers: JobHandler[],
+  connections: pg.Pool,
+  signal: AbortSignal,
+): Promise<void> {
+  const lockConnection = await connections.connect();
+  const pools = startWorkerPools(services, handlers, connections);
+  const poolIds = pools.map((pool) => pool.id);
+  let hasPoolExited = false;
+  const recordExit = (): void => {
+    hasPoolExited = true;
+  };
+  Promise.race(pools.map((pool) => pool.promise)).then(recordExit, recordExit);
+
+  try {
+    await lockConnection.query('SELECT pg_advisory_lock(hashtextextended(id, 0)) FROM unnest($1::text[]) AS id', [
+      poolIds,
+    ]);
+    while (!signal.aborted && !hasPoolExited) {
+      await unlockAbandonedJobs(lockConnection, poolIds);
+      await waitUnlessAborted(RECOVERY_INTERVAL_MS, signal);
+    }
+  } finally {
+    await Promise.allSettled(pools.map((pool) => pool.gracefulShutdown()));
+    // Closing the connection releases its locks.
+    lockConnection.release(true);
+  }
+}
+
+/** Runs jobs until `signal` aborts, and restarts the workers after a database failure. */
+export async function runWorkers(services: Services, handlers: JobHandler[], signal: AbortSignal): Promise<void> {
+  const connections = createPool(services.settings.databaseUrl, CONNECTION_COUNT, services.logger);
+  while (!signal.aborted) {
+    try {
+      await runWorkerPools(services, handlers, connections, signal);
+    } catch (error) {
+      services.logger.error({ error }, 'Workers stopped and will restart');
+    }
+    await waitUnlessAborted(RESTART_DELAY_MS, signal);
+  }
+  await connections.end();
+}

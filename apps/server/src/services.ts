@@ -1,0 +1,30 @@
+import type { Logger } from 'pino';
+import type { AiService } from './adapters/ai/aiService.ts';
+import type { EmailSender } from './adapters/email/emailSender.ts';
+import type { MediaStore } from './adapters/storage/mediaStore.ts';
+import type { Clock } from './clock.ts';
+import type { Database } from './database/database.ts';
+
+export interface Settings {
+  databaseUrl: string;
+  /** An origin, without a trailing slash. */
+  publicUrl: string;
+  sessionSecret: string;
+  /** The capture contact's number, digits only. */
+  contactPhone: string;
+  trustedProxies?: string[];
+  iosAppId?: string;
+  androidPackageName?: string;
+  androidCertificateFingerprints?: string[];
+}
+
+/** Everything that an entry point constructs. */
+export interface Services {
+  settings: Settings;
+  database: Database;
+  clock: Clock;
+  logger: Logger;
+  ai: AiService;
+  email: EmailSender;
+  mediaStore: MediaStore;
+}
