@@ -1,3 +1,4 @@
+export * from './appendNote.ts';
 export * from './capture/index.ts';
 export * from './parseContext.ts';
 export * from './reminders/index.ts';

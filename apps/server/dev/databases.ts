@@ -1,0 +1,61 @@
+import { existsSync, readFileSync } from 'node:fs';
+import { parseEnv } from 'node:util';
+import pg from 'pg';
+
+const DEFAULT_DATABASE_URL = 'postgres://postgres:postgres@localhost:5432/save_search_dev';
+const ENV_FILE = new URL('../../../.env', import.meta.url);
+
+const LOGIN_HINT = `Start PostgreSQL 15 or later and set DATABASE_URL, or create the default login:
+  Debian:   sudo -u postgres psql -c "ALTER ROLE postgres PASSWORD 'postgres'"
+  Homebrew: psql postgres -c "CREATE ROLE postgres LOGIN CREATEDB CREATEROLE PASSWORD 'postgres'"`;
+
+export class PrerequisiteError extends Error {}
+
+/** `DATABASE_URL` from the environment or `.env`, for development, tests and benchmarks. */
+export function getDevDatabaseUrl(): string {
+  const fileVariables: NodeJS.Dict<string> = existsSync(ENV_FILE)
+    ? { ...parseEnv(readFileSync(ENV_FILE, 'utf8')) }
+    : {};
+  return process.env.DATABASE_URL || fileVariables.DATABASE_URL || DEFAULT_DATABASE_URL;
+}
+
+export function replaceDatabaseName(databaseUrl: string, databaseName: string): string {
+  const url = new URL(databaseUrl);
+  url.pathname = databaseName;
+  return url.href;
+}
+
+function getDatabaseName(databaseUrl: string): string {
+  return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
+}
+
+/** Runs `statement` in the maintenance database of the server at `databaseUrl`. */
+async function queryServer(databaseUrl: string, statement: string): Promise<pg.QueryResult> {
+  const client = new pg.Client(replaceDatabaseName(databaseUrl, 'postgres'));
+  await client.connect().catch((error: NodeJS.ErrnoException) => {
+    const reason = error.message || error.code;
+    throw new PrerequisiteError(
+      `Cannot connect to PostgreSQL at ${new URL(databaseUrl).host} (${reason}). ${LOGIN_HINT}`,
+    );
+  });
+  try {
+    return await client.query(statement);
+  } finally {
+    await client.end();
+  }
+}
+
+export async function createDatabaseIfMissing(databaseUrl: string): Promise<void> {
+  const name = getDatabaseName(databaseUrl);
+  const { rowCount } = await queryServer(
+    databaseUrl,
+    `SELECT FROM pg_database WHERE datname = ${pg.escapeLiteral(name)}`,
+  );
+  if (rowCount === 0) {
+    await queryServer(databaseUrl, `CREATE DATABASE ${pg.escapeIdentifier(name)} TEMPLATE template0 ENCODING 'UTF8'`);
+  }
+}
+
+export async function dropDatabase(databaseUrl: string): Promise<void> {
+  await queryServer(databaseUrl, `DROP DATABASE ${pg.escapeIdentifier(getDatabaseName(databaseUrl))}`);
+}

@@ -1,0 +1,10 @@
+import { getAccountEndpoint, updateAccountEndpoint } from '@save-search/contract';
+import type { Feature } from '../../feature.ts';
+import { getAccount, updateAccount } from './accounts.ts';
+
+export const accountsFeature: Feature = {
+  registerRoutes(app, services) {
+    app.route({ ...getAccountEndpoint, handler: ({ user }) => getAccount(services, user) });
+    app.route({ ...updateAccountEndpoint, handler: ({ user, body }) => updateAccount(services, user, body) });
+  },
+};

@@ -1,0 +1,109 @@
+import { randomUUID } from 'node:crypto';
+import { startTestServer } from '../../../test/testServer.ts';
+import { MINUTE_MS } from '../../clock.ts';
+
+const server = await startTestServer();
+afterAll(server.stop);
+
+async function requestMagicLink(email = `${randomUUID()}@example.com`) {
+  await server.callApi(null, 'POST', '/api/v1/auth/magic-links', { email });
+  const { text } = server.emails.at(-1);
+  return { email, token: text.match(/\/sign-in#token=(\S+)/)[1], code: text.match(/^\d{6}$/m)[0] };
+}
+
+function createSession(body) {
+  return server.sendRequest(null, 'POST', '/api/v1/auth/sessions', body);
+}
+
+it("creates an account with the device's locale and time zone at the first sign-in", async () => {
+  const { email, token } = await requestMagicLink();
+
+  const { body } = await createSession({ token, locale: 'pt', timezone: 'Europe/Lisbon' });
+
+  expect(body).toMatchObject({
+    isNewUser: true,
+    user: { email, locale: 'pt', timezone: 'Europe/Lisbon', plan: 'free' },
+  });
+});
+
+it('signs in to the existing account for an address in another letter case', async () => {
+  const user = await server.createUser({ email: 'anna@example.com' });
+  const { token } = await requestMagicLink(' Anna@Example.com ');
+
+  const { body } = await createSession({ token });
+
+  expect(body).toMatchObject({ isNewUser: false, user: { id: user.id } });
+});
+
+it('signs in with the code', async () => {
+  const { email, code } = await requestMagicLink();
+
+  const { body: session } = await createSession({ email, code });
+
+  expect(await server.callApi(session, 'GET', '/api/v1/account')).toMatchObject({ email });
+});
+
+it('redeems a token once', async () => {
+  const { token } = await requestMagicLink();
+
+  const responses = await Promise.all([createSession({ token }), createSession({ token })]);
+
+  expect(responses.map((response) => response.status).sort()).toEqual([200, 401]);
+});
+
+it('rejects a token after 15 minutes', async () => {
+  const { token } = await requestMagicLink();
+
+  server.clock.advanceTime(15 * MINUTE_MS);
+
+  expect((await createSession({ token })).body.error.code).toBe('invalid_sign_in');
+});
+
+it('rejects the correct code after five wrong attempts', async () => {
+  const { email, code } = await requestMagicLink();
+  for (let attempt = 0; attempt < 5; attempt++) {
+    await createSession({ email, code: 'xxxxxx' });
+  }
+
+  expect((await createSession({ email, code })).status).toBe(401);
+});
+
+it('refuses a sixth email to one address within an hour', async () => {
+  const email = 'frequent@example.com';
+  await Promise.all(Array.from({ length: 5 }, () => requestMagicLink(email)));
+
+  const response = await server.sendRequest(null, 'POST', '/api/v1/auth/magic-links', { email });
+
+  expect(response.status).toBe(429);
+});
+
+it('stores neither the token nor the code', async () => {
+  const { email, token, code } = await requestMagicLink();
+
+  const row = await server.services.database
+    .selectFrom('magicLinks')
+    .selectAll()
+    .where('email', '=', email)
+    .executeTakeFirst();
+
+  expect(Object.values(row)).not.toContain(token);
+  expect(Object.values(row)).not.toContain(code);
+});
+
+it('rejects a revoked session', async () => {
+  const user = await server.createUser();
+
+  const revocation = await server.sendRequest(user, 'DELETE', '/api/v1/auth/sessions/current');
+
+  expect(revocation.status).toBe(204);
+  expect((await server.sendRequest(user, 'GET', '/api/v1/account')).status).toBe(401);
+});
+
+it('rejects a session ID without its signature', async () => {
+  const user = await server.createUser();
+  const [sessionId] = user.sessionToken.split('.');
+
+  const response = await server.sendRequest({ sessionToken: `${sessionId}.forged` }, 'GET', '/api/v1/account');
+
+  expect(response.status).toBe(401);
+});

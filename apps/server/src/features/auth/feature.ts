@@ -1,0 +1,31 @@
+import { createSessionEndpoint, requestMagicLinkEndpoint, revokeSessionEndpoint } from '@save-search/contract';
+import { HOUR_MS } from '../../clock.ts';
+import { deleteExpiredRateLimits } from '../../database/rateLimits.ts';
+import type { Feature } from '../../feature.ts';
+import type { Services } from '../../services.ts';
+import { registerAppLinkRoutes } from './appLinks.ts';
+import { sendMagicLink } from './magicLinks.ts';
+import { sendOpenAppPage } from './openAppPage.tsx';
+import { revokeSession } from './sessions.ts';
+import { signIn } from './signIn.ts';
+import { sendSignInPage } from './signInPage.tsx';
+
+async function deleteExpiredCredentials({ database, clock }: Services): Promise<void> {
+  await database.deleteFrom('magicLinks').where('expiresAt', '<=', clock.getNow()).execute();
+  await deleteExpiredRateLimits(database, clock.getNow());
+}
+
+export const authFeature: Feature = {
+  registerRoutes(app, services) {
+    app.route({ ...requestMagicLinkEndpoint, handler: ({ body, ip }) => sendMagicLink(services, body, ip) });
+    app.route({ ...createSessionEndpoint, handler: ({ body }) => signIn(services, body) });
+    app.route({ ...revokeSessionEndpoint, handler: ({ user, sessionId }) => revokeSession(services, user, sessionId) });
+
+    const pageOptions = { config: { isPublic: true }, schema: { hide: true } };
+    app.get('/sign-in', pageOptions, sendSignInPage);
+    app.get('/upgrade', pageOptions, sendOpenAppPage);
+    app.get('/items/:id', pageOptions, sendOpenAppPage);
+    registerAppLinkRoutes(app, services.settings);
+  },
+  schedules: [{ name: 'delete_expired_credentials', intervalMs: HOUR_MS, runSchedule: deleteExpiredCredentials }],
+};

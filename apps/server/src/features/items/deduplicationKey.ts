@@ -1,0 +1,35 @@
+import { createHash } from 'node:crypto';
+import normalizeUrl from 'normalize-url';
+
+const TRACKING_PARAMETERS = [/^utm_/i, 'fbclid', 'gclid', 'dclid', 'msclkid', 'mc_cid', 'mc_eid', 'igsh', 'igshid'];
+
+/** Parameters that identify the sharer on these sites, and can select content on others. */
+const SITE_TRACKING_PARAMETERS = [
+  { hostname: /(^|\.)(youtube\.com|youtu\.be|spotify\.com)$/, parameters: ['si', 'feature', 'pp'] },
+  { hostname: /(^|\.)(x|twitter)\.com$/, parameters: ['s', 't', 'ref_src'] },
+  { hostname: /(^|\.)tiktok\.com$/, parameters: ['_r', '_t', 'is_from_webapp', 'sender_device'] },
+  { hostname: /(^|\.)reddit\.com$/, parameters: ['share_id'] },
+];
+
+/** A fragment that selects a view of a single-page app, such as `#/inbox`, `#!inbox`, `#inbox/12` or `#gid=12`. */
+const ROUTE_FRAGMENT = /^#!|[/=]/;
+
+export function hashContent(content: Buffer | string): string {
+  return createHash('sha256').update(content).digest('base64url');
+}
+
+/** Two URLs with the same key are one page. */
+export function getUrlKey(url: string): string {
+  const { hostname, hash, href } = new URL(url);
+  const siteParameters = SITE_TRACKING_PARAMETERS.find((site) => site.hostname.test(hostname))?.parameters ?? [];
+  const normalizedUrl = normalizeUrl(href, {
+    stripProtocol: true,
+    stripHash: !ROUTE_FRAGMENT.test(hash),
+    removeQueryParameters: [...TRACKING_PARAMETERS, ...siteParameters],
+  });
+  return `url:${hashContent(normalizedUrl)}`;
+}
+
+export function getFileKey(content: Buffer): string {
+  return `file:${hashContent(content)}`;
+}

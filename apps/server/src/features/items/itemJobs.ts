@@ -1,0 +1,54 @@
+import { idSchema } from '@save-search/contract';
+import { z } from 'zod';
+import type { Transaction } from '../../database/database.ts';
+import type { ItemRow } from '../../database/tables/items.ts';
+import { enqueueJobs, type JobType } from '../../jobs/jobs.ts';
+
+const payloadSchema = z.object({ ownerId: idSchema, itemId: idSchema });
+export type ItemJobPayload = z.infer<typeof payloadSchema>;
+type ItemJobType = JobType<ItemJobPayload>;
+
+export const processTextJob: ItemJobType = { name: 'process_text', queue: 'processing', payloadSchema };
+export const processMediaJob: ItemJobType = { name: 'process_media', queue: 'media', payloadSchema };
+export const processImportedJob: ItemJobType = { name: 'process_imported', queue: 'background', payloadSchema };
+export const deleteItemFilesJob: ItemJobType = { name: 'delete_item_files', queue: 'background', payloadSchema };
+
+const LOWEST_PRIORITY = 1000;
+
+/** Counts the user's saves that wait for processing, up to `LOWEST_PRIORITY`. */
+async function countBacklog(transaction: Transaction, ownerId: string): Promise<number> {
+  const backlog = transaction
+    .selectFrom('items')
+    .select('ownerId')
+    .where('ownerId', '=', ownerId)
+    .where('status', '=', 'received')
+    .where('source', '<>', 'import')
+    .limit(LOWEST_PRIORITY);
+  const { itemCount } = await transaction
+    .selectFrom(backlog.as('backlog'))
+    .select(({ fn }) => fn.countAll().as('itemCount'))
+    .executeTakeFirstOrThrow();
+  return Number(itemCount);
+}
+
+/** The priority is the owner's backlog, so one user's 200-photo album runs after another user's single photo. */
+export async function enqueueProcessing(
+  transaction: Transaction,
+  item: Pick<ItemRow, 'id' | 'ownerId' | 'type'>,
+): Promise<void> {
+  const isMedia = item.type === 'photo' || item.type === 'voice' || item.type === 'document';
+  await enqueueJobs(transaction, isMedia ? processMediaJob : processTextJob, [
+    { payload: { ownerId: item.ownerId, itemId: item.id }, priority: await countBacklog(transaction, item.ownerId) },
+  ]);
+}
+
+export async function enqueueImportedProcessing(
+  transaction: Transaction,
+  items: Pick<ItemRow, 'id' | 'ownerId'>[],
+): Promise<void> {
+  const requests = items.map((item) => ({
+    payload: { ownerId: item.ownerId, itemId: item.id },
+    priority: LOWEST_PRIORITY,
+  }));
+  await enqueueJobs(transaction, processImportedJob, requests);
+}

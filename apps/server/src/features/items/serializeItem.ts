@@ -1,0 +1,60 @@
+import type { Item, ItemSummary, ItemTag } from '@save-search/contract';
+import type { ItemRow } from '../../database/tables/items.ts';
+import type { SigningServices } from '../../http/signedUrls.ts';
+import { createMediaUrl, PLAYBACK_MIME_TYPE, THUMBNAIL_MIME_TYPE } from './mediaUrls.ts';
+
+export const SUMMARY_COLUMNS = [
+  'id',
+  'type',
+  'source',
+  'status',
+  'processingError',
+  'title',
+  'note',
+  'url',
+  'siteName',
+  'readingMinutes',
+  'fileName',
+  'mimeType',
+  'sizeBytes',
+  'pageCount',
+  'durationSeconds',
+  'waveform',
+  'aspectRatio',
+  'lat',
+  'lng',
+  'placeName',
+  'placeAddress',
+  'mediaKey',
+  'thumbnailKey',
+  'playbackKey',
+  'archiveKey',
+  'publicSlug',
+  'createdAt',
+  'updatedAt',
+  'deletedAt',
+] as const;
+export const TEXT_COLUMNS = ['ocrText', 'transcript', 'articleText', 'documentText'] as const;
+
+export type ItemSummaryRow = Pick<ItemRow, (typeof SUMMARY_COLUMNS)[number]> & { tags: ItemTag[] };
+export type ItemWithTextRow = ItemSummaryRow & Pick<ItemRow, (typeof TEXT_COLUMNS)[number]>;
+
+export function serializeItemSummary(services: SigningServices, row: ItemSummaryRow): ItemSummary {
+  const { mediaKey, thumbnailKey, playbackKey, archiveKey, ...fields } = row;
+  const mimeType = row.mimeType ?? 'application/octet-stream';
+  return {
+    ...fields,
+    hasArchive: archiveKey !== null,
+    mediaUrl: mediaKey && createMediaUrl(services, { key: mediaKey, mimeType, fileName: row.fileName }),
+    thumbnailUrl: thumbnailKey && createMediaUrl(services, { key: thumbnailKey, mimeType: THUMBNAIL_MIME_TYPE }),
+    playbackUrl: playbackKey && createMediaUrl(services, { key: playbackKey, mimeType: PLAYBACK_MIME_TYPE }),
+    createdAt: row.createdAt.toISOString(),
+    updatedAt: row.updatedAt.toISOString(),
+    deletedAt: row.deletedAt?.toISOString() ?? null,
+  };
+}
+
+export function serializeItem(services: SigningServices, row: ItemWithTextRow): Item {
+  const { ocrText, transcript, articleText, documentText, ...summaryRow } = row;
+  return { ...serializeItemSummary(services, summaryRow), ocrText, transcript, articleText, documentText };
+}

@@ -1,0 +1,27 @@
+import type { ErrorResponse } from '@save-search/contract';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { ApiError } from './apiError.ts';
+
+function toApiError(error: FastifyError, request: FastifyRequest): ApiError {
+  if (error instanceof ApiError) {
+    return error;
+  }
+  if (error.code === 'FST_ERR_CTP_BODY_TOO_LARGE') {
+    return new ApiError('file_too_large', `The body exceeds the limit of ${request.routeOptions.bodyLimit} bytes`);
+  }
+  if (error.statusCode !== undefined && error.statusCode < 500 && error.code?.startsWith('FST_')) {
+    return new ApiError('invalid_request', error.message);
+  }
+  return new ApiError('internal_error', `Request ${request.id} failed`);
+}
+
+export function handleError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): FastifyReply {
+  const { code, message, statusCode } = toApiError(error, request);
+  if (statusCode >= 500) {
+    request.log.error({ error, route: request.routeOptions.url }, 'Request failed');
+  }
+  return reply
+    .status(statusCode)
+    .type('application/json')
+    .send({ error: { code, message } } satisfies ErrorResponse);
+}

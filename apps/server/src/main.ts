@@ -1,0 +1,51 @@
+import { once } from 'node:events';
+import { createLocalAiService } from './adapters/ai/localAiService.ts';
+import { createWhisperTranscriber } from './adapters/ai/whisperTranscriber.ts';
+import { createSmtpEmailSender } from './adapters/email/smtpEmailSender.ts';
+import { createDiskMediaStore } from './adapters/storage/diskMediaStore.ts';
+import { systemClock } from './clock.ts';
+import { ConfigError, readConfig, type Config } from './config.ts';
+import { connectDatabase } from './database/database.ts';
+import { createLogger } from './logger.ts';
+import { startServer } from './server.ts';
+import type { Services } from './services.ts';
+
+function createServices(config: Config): Services {
+  const logger = createLogger('info');
+  return {
+    settings: {
+      databaseUrl: config.DATABASE_URL,
+      publicUrl: config.PUBLIC_URL,
+      sessionSecret: config.SESSION_SECRET,
+      contactPhone: config.WHATSAPP_PHONE_NUMBER,
+      trustedProxies: config.TRUSTED_PROXIES,
+      iosAppId: config.IOS_APP_ID,
+      androidPackageName: config.ANDROID_PACKAGE_NAME,
+      androidCertificateFingerprints: config.ANDROID_CERTIFICATE_FINGERPRINTS,
+    },
+    database: connectDatabase(config.DATABASE_URL, logger),
+    clock: systemClock,
+    logger,
+    ai: createLocalAiService(createWhisperTranscriber(config.TRANSCRIPTION_URL)),
+    email: createSmtpEmailSender({ smtpUrl: config.SMTP_URL, from: config.EMAIL_FROM }),
+    mediaStore: createDiskMediaStore(config.MEDIA_DIRECTORY),
+  };
+}
+
+try {
+  const config = readConfig(process.env);
+  const server = await startServer(createServices(config), {
+    role: config.SERVER_ROLE,
+    host: '0.0.0.0',
+    port: config.PORT,
+  });
+  await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
+  await server.stop();
+  process.exit(0);
+} catch (error) {
+  if (!(error instanceof ConfigError)) {
+    throw error;
+  }
+  process.stderr.write(`${error.message}\n`);
+  process.exit(1);
+}

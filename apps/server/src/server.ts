@@ -1,0 +1,64 @@
+import { migrateDatabase } from './database/migrateDatabase.ts';
+import { features } from './features/index.ts';
+import { buildApp } from './http/app.ts';
+import { runSchedules } from './jobs/schedules.ts';
+import { runWorkers } from './jobs/workers.ts';
+import type { Services } from './services.ts';
+
+interface ServerOptions {
+  role: 'all' | 'api' | 'worker';
+  host: string;
+  port: number;
+}
+
+interface Stoppable {
+  /** Resolves once the requests and jobs in progress have finished. */
+  stop(): Promise<void>;
+}
+
+export async function startApi(
+  services: Services,
+  address: Pick<ServerOptions, 'host' | 'port'>,
+): Promise<Stoppable & { url: string }> {
+  const app = await buildApp(services);
+  const url = await app.listen({ host: address.host, port: address.port });
+  return { url, stop: () => app.close() };
+}
+
+export function startWorkers(services: Services): Stoppable {
+  const controller = new AbortController();
+  const completion = Promise.all([
+    runWorkers(
+      services,
+      features.flatMap((feature) => feature.jobHandlers ?? []),
+      controller.signal,
+    ),
+    runSchedules(
+      services,
+      features.flatMap((feature) => feature.schedules ?? []),
+      controller.signal,
+    ),
+  ]);
+  return {
+    async stop() {
+      controller.abort();
+      await completion;
+    },
+  };
+}
+
+export async function closeServices(services: Services): Promise<void> {
+  await Promise.all([services.ai.close(), services.database.destroy()]);
+}
+
+export async function startServer(services: Services, options: ServerOptions): Promise<Stoppable> {
+  await migrateDatabase(services);
+  const api = options.role === 'worker' ? undefined : await startApi(services, options);
+  const workers = options.role === 'api' ? undefined : startWorkers(services);
+  return {
+    async stop() {
+      await Promise.all([api?.stop(), workers?.stop()]);
+      await closeServices(services);
+    },
+  };
+}

@@ -1,0 +1,89 @@
+import { runTaskListOnce } from 'graphile-worker';
+import pg from 'pg';
+import { pino } from 'pino';
+import { startSmtpSink } from '../dev/smtpSink.ts';
+import { createSmtpEmailSender } from '../src/adapters/email/smtpEmailSender.ts';
+import { createDiskMediaStore } from '../src/adapters/storage/diskMediaStore.ts';
+import { connectDatabase } from '../src/database/database.ts';
+import { migrateDatabase } from '../src/database/migrateDatabase.ts';
+import { features } from '../src/features/index.ts';
+import { createQueueLogger } from '../src/jobs/queueLogger.ts';
+import { createTaskList } from '../src/jobs/workers.ts';
+import { closeServices, startApi } from '../src/server.ts';
+import type { Services } from '../src/services.ts';
+import { createFakeAiService } from './fakeAiService.ts';
+import { createTemporaryStorage } from './temporaryStorage.ts';
+import { createTestClient } from './testClient.ts';
+import { createTestClock } from './testClock.ts';
+
+export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
+
+/** Nothing runs in the background: a test runs the jobs and schedules itself. */
+async function connectJobRunner(services: Services) {
+  const connection = new pg.Client(services.settings.databaseUrl);
+  await connection.connect();
+  const taskList = createTaskList(
+    services,
+    features.flatMap((feature) => feature.jobHandlers ?? []),
+  );
+  const options = { logger: createQueueLogger(services.logger), noHandleSignals: true };
+
+  /** Runs the jobs that are due, and the jobs that they enqueue. */
+  async function runJobs() {
+    await runTaskListOnce(options, taskList, connection as pg.Client & pg.PoolClient).promise;
+  }
+
+  /** Skips the backoff or delay of every queued job, and so makes one more attempt at each. */
+  async function runDelayedJobs() {
+    await connection.query(
+      'SELECT graphile_worker.reschedule_jobs(array_agg(id), run_at => now()) FROM graphile_worker.jobs',
+    );
+    await runJobs();
+  }
+
+  /** Runs every schedule once, and then the jobs that are due. */
+  async function runSchedules() {
+    for (const schedule of features.flatMap((feature) => feature.schedules ?? [])) {
+      await schedule.runSchedule(services);
+    }
+    await runJobs();
+  }
+
+  return { runJobs, runDelayedJobs, runSchedules, disconnect: () => connection.end() };
+}
+
+/** Starts the API on loopback with its own database. `LOG_LEVEL=warn` shows why a job failed. */
+export async function startTestServer(overrides: Partial<Services> = {}) {
+  const { databaseUrl, mediaDirectory, deleteStorage } = await createTemporaryStorage();
+  const smtpSink = await startSmtpSink();
+  const clock = createTestClock();
+  const logger = pino({ level: process.env.LOG_LEVEL ?? 'silent', serializers: { error: pino.stdSerializers.err } });
+  const services: Services = {
+    settings: { databaseUrl, publicUrl: '', sessionSecret: 'test-secret', contactPhone: '15550009000' },
+    database: connectDatabase(databaseUrl, logger),
+    clock,
+    logger,
+    ai: createFakeAiService(),
+    email: createSmtpEmailSender({ smtpUrl: smtpSink.url, from: 'Save Search <hello@save.example>' }),
+    mediaStore: createDiskMediaStore(mediaDirectory),
+    ...overrides,
+  };
+  await migrateDatabase(services);
+  const api = await startApi(services, { host: '127.0.0.1', port: 0 });
+  services.settings.publicUrl = api.url;
+  const { disconnect, ...jobRunner } = await connectJobRunner(services);
+
+  return {
+    url: api.url,
+    services,
+    clock,
+    emails: smtpSink.emails,
+    ...createTestClient(services),
+    ...jobRunner,
+    async stop() {
+      await Promise.all([api.stop(), smtpSink.stop(), disconnect()]);
+      await closeServices(services);
+      await deleteStorage();
+    },
+  };
+}
