@@ -15,7 +15,9 @@ interface WheelProps {
 
 function Wheel({ label, options, value, onChange }: WheelProps): ReactElement {
   const wheelRef = useRef<HTMLDivElement>(null);
-  const selectedIndex = options.findLastIndex((option) => option <= value);
+  // The wheel rests in the middle copy of `options`, so that it wraps around.
+  const rows = [...options, ...options, ...options];
+  const selectedIndex = options.length + options.findLastIndex((option) => option <= value);
   const [centeredIndex, setCenteredIndex] = useState(selectedIndex);
 
   useLayoutEffect(() => {
@@ -23,7 +25,7 @@ function Wheel({ label, options, value, onChange }: WheelProps): ReactElement {
   }, [selectedIndex]);
 
   function selectIndex(index: number): void {
-    const option = options[index];
+    const option = rows[index];
     if (option && index !== selectedIndex) {
       onChange(option);
     }
@@ -39,10 +41,11 @@ function Wheel({ label, options, value, onChange }: WheelProps): ReactElement {
       onScroll={(event) => setCenteredIndex(Math.round(event.currentTarget.scrollTop / ROW_HEIGHT))}
       onScrollEnd={(event) => selectIndex(Math.round(event.currentTarget.scrollTop / ROW_HEIGHT))}
     >
-      {options.map((option, index) => (
+      {rows.map((option, index) => (
         <div
-          key={option}
+          key={index}
           role="option"
+          aria-hidden={Math.floor(index / options.length) !== 1}
           aria-selected={index === selectedIndex}
           style={styles.row}
           onClick={() => selectIndex(index)}

@@ -48,6 +48,7 @@
                 <data android:host="${serverHost}" />
                 <data android:path="/sign-in" />
                 <data android:path="/checkout/return" />
+                <data android:path="/upgrade" />
                 <data android:pathPrefix="/join/" />
                 <data android:pathPrefix="/items/" />
             </intent-filter>
