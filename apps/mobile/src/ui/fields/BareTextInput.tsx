@@ -1,0 +1,40 @@
+import type { ReactElement, Ref } from 'react';
+import { TextInput, type TextInputProps } from 'react-native';
+import { MAX_FONT_SCALE } from '../primitives/Text';
+import { createStyles } from '../theme/createStyles';
+import { useTheme } from '../theme/ThemeProvider';
+
+export interface BareTextInputProps extends TextInputProps {
+  ref?: Ref<TextInput>;
+}
+
+/** A themed input without a frame. Its container shows the focus. */
+export function BareTextInput({ style, ...props }: BareTextInputProps): ReactElement {
+  const styles = useStyles();
+  const { name, colors } = useTheme();
+
+  return (
+    <TextInput
+      placeholderTextColor={colors.textSecondary}
+      cursorColor={colors.tones.accent.color}
+      keyboardAppearance={name === 'dark' ? 'dark' : 'light'}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[styles.input, style]}
+      {...props}
+    />
+  );
+}
+
+const useStyles = createStyles(({ colors, fonts, textStyles, direction }) => ({
+  input: {
+    ...fonts.regular,
+    fontSize: textStyles.body.fontSize,
+    color: colors.text,
+    // Unlike Text, TextInput does not mirror `textAlign` in a right-to-left layout.
+    textAlign: direction === 'rtl' ? 'right' : undefined,
+    minWidth: 0,
+    padding: 0,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+}));

@@ -1,0 +1,55 @@
+import type { Locale } from '@save-search/contract';
+import { getTranslator } from '@save-search/locales';
+import { Duration } from 'luxon';
+
+export interface NumberFormatter {
+  /** "1,204" */
+  formatNumber(value: number): string;
+  /** 0.68 gives "68%". */
+  formatPercent(fraction: number): string;
+  /** "€18.40". `amount` is decimal text or a number of whole units; `currency` is an ISO 4217 code. */
+  formatMoney(amount: string | number, currency: string): string;
+  /** "18.40", for a column that shows the currency separately. */
+  formatAmount(amount: string | number): string;
+  /** "0:24" or "1:02:03" */
+  formatDuration(seconds: number): string;
+  /** "420 KB" or "8.4 MB" */
+  formatFileSize(byteCount: number): string;
+}
+
+const SECONDS_PER_HOUR = 3600;
+const KILOBYTE = 1024;
+const MEGABYTE = KILOBYTE * 1024;
+const GIGABYTE = MEGABYTE * 1024;
+
+export function createNumberFormatter(locale: Locale): NumberFormatter {
+  const t = getTranslator(locale);
+  const numberFormat = new Intl.NumberFormat(locale);
+  const sizeFormat = new Intl.NumberFormat(locale, { maximumFractionDigits: 1 });
+  const percentFormat = new Intl.NumberFormat(locale, { style: 'percent' });
+  const amountFormat = new Intl.NumberFormat(locale, { minimumFractionDigits: 2, maximumFractionDigits: 2 });
+
+  function formatDuration(seconds: number): string {
+    const pattern = seconds >= SECONDS_PER_HOUR ? 'h:mm:ss' : 'm:ss';
+    return Duration.fromObject({ seconds: Math.floor(seconds) }, { locale }).toFormat(pattern);
+  }
+
+  function formatFileSize(byteCount: number): string {
+    if (byteCount >= GIGABYTE) {
+      return t('common.format.gigabytes', { size: sizeFormat.format(byteCount / GIGABYTE) });
+    }
+    if (byteCount >= MEGABYTE) {
+      return t('common.format.megabytes', { size: sizeFormat.format(byteCount / MEGABYTE) });
+    }
+    return t('common.format.kilobytes', { size: sizeFormat.format(Math.ceil(byteCount / KILOBYTE)) });
+  }
+
+  return {
+    formatDuration,
+    formatFileSize,
+    formatNumber: (value) => numberFormat.format(value),
+    formatPercent: (fraction) => percentFormat.format(fraction),
+    formatMoney: (amount, currency) => Number(amount).toLocaleString(locale, { style: 'currency', currency }),
+    formatAmount: (amount) => amountFormat.format(Number(amount)),
+  };
+}

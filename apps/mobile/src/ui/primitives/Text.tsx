@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { useTheme } from '../theme/ThemeProvider';
+import { getColor, type ColorName } from '../theme/themes';
+import type { Fonts, TextVariant } from '../theme/typography';
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  /** Replaces the variant's font and keeps its size. */
+  font?: keyof Fonts;
+  align?: 'center';
+}
+
+export const MAX_FONT_SCALE = 2;
+
+/** Titles are large already, so they follow the system's text size less far than body text. */
+const MAX_TITLE_FONT_SCALES: Partial<Record<TextVariant, number>> = { hero: 1.15, screenTitle: 1.3, title: 1.5 };
+
+/** Saved prose takes its direction from its own language, not from the interface's. */
+const PROSE_VARIANTS: readonly TextVariant[] = ['reader', 'transcript'];
+
+export function Text({ variant = 'body', color = 'primary', font, align, style, ...props }: TextProps): ReactElement {
+  const theme = useTheme();
+  const writingDirection = PROSE_VARIANTS.includes(variant) ? undefined : theme.direction;
+
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_TITLE_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
+      style={[
+        theme.textStyles[variant],
+        font && theme.fonts[font],
+        { color: getColor(theme, color), textAlign: align, writingDirection },
+        style,
+      ]}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,49 @@
+import { Portal } from '@gorhom/portal';
+import { NavigationContext, NavigationRouteContext, useIsFocused } from '@react-navigation/native';
+import { useContext, useEffect, useState, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
+import { useBackButton } from '../layout/useBackButton';
+import { ThemeProvider, useTheme } from '../theme/ThemeProvider';
+import { durations } from '../theme/tokens';
+import { SheetPanel, type SheetProps } from './SheetPanel';
+
+/** A bottom sheet as tall as its content. It hides while another screen covers the one that renders it. */
+export function Sheet(props: SheetProps): ReactElement | null {
+  const isOpen = useIsFocused() && props.isVisible;
+  const theme = useTheme();
+  const navigation = useContext(NavigationContext);
+  const route = useContext(NavigationRouteContext);
+  const [isMounted, setIsMounted] = useState(false);
+
+  useBackButton({ isEnabled: isOpen, onPress: props.onClose });
+
+  useEffect(() => {
+    if (isOpen === isMounted) {
+      return undefined;
+    }
+    Keyboard.dismiss();
+    if (isOpen) {
+      setIsMounted(true);
+      return undefined;
+    }
+    const exitTimer = setTimeout(() => setIsMounted(false), durations.long);
+    return () => clearTimeout(exitTimer);
+  }, [isOpen, isMounted]);
+
+  if (!isMounted) {
+    return null;
+  }
+
+  // The portal renders at the root, so the screen's own contexts are provided again.
+  return (
+    <Portal>
+      <NavigationContext value={navigation}>
+        <NavigationRouteContext value={route}>
+          <ThemeProvider name={theme.name}>
+            <SheetPanel {...props} isVisible={isOpen} />
+          </ThemeProvider>
+        </NavigationRouteContext>
+      </NavigationContext>
+    </Portal>
+  );
+}

@@ -1,0 +1,102 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
+import Animated, { Easing, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBottomInset } from '../layout/useBottomInset';
+import { Text } from '../primitives/Text';
+import { createStyles } from '../theme/createStyles';
+import { durations, radii, sizes, spacing } from '../theme/tokens';
+
+export interface SheetProps {
+  isVisible: boolean;
+  /** Called for a drag down, a press on the backdrop and the Android back button. */
+  onClose: () => void;
+  title: string;
+  /** Turn it off where `onClose` can leave the sheet open. */
+  isDraggable?: boolean;
+  children: ReactNode;
+}
+
+const ANIMATION = { duration: durations.long, easing: Easing.out(Easing.cubic) };
+
+export function SheetPanel({ isVisible, onClose, title, isDraggable = true, children }: SheetProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const bottomInset = useBottomInset();
+  const sheetRef = useRef<BottomSheet>(null);
+  const snapIndex = useSharedValue(-1);
+  const backdropStyle = useAnimatedStyle(() => ({ opacity: snapIndex.get() + 1 }));
+
+  // Callers often clear the sheet's data as they hide it, so the exit animation shows the last visible content.
+  const [content, setContent] = useState({ title, children });
+  if (isVisible && (content.title !== title || content.children !== children)) {
+    setContent({ title, children });
+  }
+
+  useEffect(() => {
+    if (isVisible) {
+      sheetRef.current?.expand();
+    } else {
+      sheetRef.current?.close();
+    }
+  }, [isVisible]);
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      role="dialog"
+      aria-label={content.title}
+      aria-modal={isVisible}
+      aria-hidden={!isVisible}
+      onAccessibilityEscape={onClose}
+      style={[StyleSheet.absoluteFill, !isVisible && styles.closing]}
+    >
+      <Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, backdropStyle]}>
+        <Pressable role="button" aria-label={t('common.dismiss')} onPress={() => onClose()} style={styles.fill} />
+      </Animated.View>
+      <View style={[styles.container, { marginTop: insets.top + spacing.xl }]}>
+        <BottomSheet
+          ref={sheetRef}
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          animatedIndex={snapIndex}
+          animationConfigs={ANIMATION}
+          enablePanDownToClose={isDraggable}
+          onClose={isVisible ? onClose : undefined}
+          handleComponent={SheetHandle}
+          backgroundComponent={null}
+          style={styles.sheet}
+        >
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <View style={[styles.content, { paddingBottom: bottomInset }]}>
+              <Text role="heading" variant="title">
+                {content.title}
+              </Text>
+              {content.children}
+            </View>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+/** Replaces the library's handle, whose accessibility label is not translatable. */
+function SheetHandle(): ReactElement {
+  const styles = useStyles();
+  return <View style={styles.handle} />;
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  fill: { flex: 1 },
+  closing: { pointerEvents: 'none' },
+  backdrop: { backgroundColor: colors.scrim },
+  container: { flex: 1, pointerEvents: 'box-none' },
+  sheet: { borderTopStartRadius: radii.sheet, borderTopEndRadius: radii.sheet, backgroundColor: colors.background },
+  handle: { alignSelf: 'center', width: 36, height: 5, marginVertical: spacing.sm, borderRadius: radii.pill, backgroundColor: colors.border },
+  content: { gap: spacing.md, paddingHorizontal: sizes.screenMargin, paddingTop: spacing.sm },
+}));

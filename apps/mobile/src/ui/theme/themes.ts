@@ -1,0 +1,48 @@
+import type { Locale } from '@save-search/contract';
+import { darkPalette, lightPalette, sepiaPalette, type Palette, type ToneName } from '@save-search/design';
+import { getTextDirection } from '@save-search/locales';
+import { createTypography, type Typography } from './typography';
+
+const PALETTES = { light: lightPalette, dark: darkPalette, sepia: sepiaPalette };
+
+export type ThemeName = keyof typeof PALETTES;
+
+export interface Theme extends Typography {
+  name: ThemeName;
+  colors: Palette;
+  direction: 'ltr' | 'rtl';
+  /** The `boxShadow` of an element that floats above the content. */
+  floatingShadow: string;
+}
+
+/** `primary` and `secondary` are the text colors. The tone named `text` is the hue of text items. */
+export type ColorName = 'primary' | 'secondary' | 'onAccent' | ToneName;
+
+const themeCache = new Map<string, Theme>();
+
+/** Returns the same object for the same arguments, so styles can be cached by theme identity. */
+export function getTheme(name: ThemeName, locale: Locale): Theme {
+  const cacheKey = `${name}/${locale}`;
+  const theme = themeCache.get(cacheKey) ?? {
+    name,
+    colors: PALETTES[name],
+    direction: getTextDirection(locale),
+    floatingShadow: `0 8px 24px rgba(0, 0, 0, ${name === 'dark' ? 0.5 : 0.13})`,
+    ...createTypography(locale),
+  };
+  themeCache.set(cacheKey, theme);
+  return theme;
+}
+
+export function getColor({ colors }: Theme, colorName: ColorName): string {
+  switch (colorName) {
+    case 'primary':
+      return colors.text;
+    case 'secondary':
+      return colors.textSecondary;
+    case 'onAccent':
+      return colors.onAccent;
+    default:
+      return colors.tones[colorName].color;
+  }
+}
