@@ -15,6 +15,10 @@ export interface Palette {
   textSecondary: string;
   onAccent: string;
   highlight: string;
+  /** The track of a switch that is off. */
+  inactive: string;
+  /** Dims the content behind a sheet or the drawer. */
+  scrim: string;
   tones: Record<ToneName, Tone>;
 }
 
@@ -27,6 +31,8 @@ export const lightPalette: Palette = {
   textSecondary: '#5C6762',
   onAccent: '#FFFFFF',
   highlight: '#FFE79A',
+  inactive: '#8E9691',
+  scrim: '#0E131173',
   tones: {
     accent: { color: '#0A7350', tint: '#DDF0E6' },
     danger: { color: '#B3261E', tint: '#FBE6E3' },
@@ -49,6 +55,8 @@ export const darkPalette: Palette = {
   textSecondary: '#9DAAA4',
   onAccent: '#06281B',
   highlight: '#5E4A0B',
+  inactive: '#626F69',
+  scrim: '#000000A6',
   tones: {
     accent: { color: '#55D3A0', tint: '#14352A' },
     danger: { color: '#FF9A90', tint: '#3D1D1A' },
@@ -60,4 +68,15 @@ export const darkPalette: Palette = {
     location: { color: '#72D5E2', tint: '#113339' },
     text: { color: '#EBD077', tint: '#332C11' },
   },
+};
+
+/** For the reader only. */
+export const sepiaPalette: Palette = {
+  ...lightPalette,
+  background: '#F6EEDD',
+  surface: '#FCF7EB',
+  fill: '#EBE0C8',
+  border: '#E2D6BB',
+  text: '#352B1E',
+  textSecondary: '#6B5D48',
 };

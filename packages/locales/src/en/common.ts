@@ -23,6 +23,12 @@ export const common = {
     confirm: 'Discard',
     cancel: 'Keep editing',
   },
+  restart: {
+ title: 'Restart to finish',
+ message: 'Your language reads in the other direction. Save Search restarts once to rearrange its screens.',
+ confirm: 'Restart now',
+ cancel: 'Later',
+},
   format: {
     yesterday: 'Yesterday',
     today: 'Today',
@@ -63,6 +69,10 @@ export const common = {
       title: 'No access to your photos',
       message: 'Save Search needs it to save the photos you pick. You can allow it in Settings.',
     },
+    camera: {
+ title: 'No access to your camera',
+ message: 'Save Search needs it to take the photos you save. You can allow it in Settings.',
+},
     files: {
       title: 'No access to your files',
       message: 'Save Search needs it to import and export your library. You can allow it in Settings.',

@@ -3,7 +3,7 @@ import Copy from 'lucide-react-native/icons/copy';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
-import { useDevice } from '../../device';
+import { useDevice } from '../../device/DeviceProvider';
 import type { ColorName } from '../theme/themes';
 import { IconButton } from './IconButton';
 
@@ -30,8 +30,8 @@ export function CopyButton({ text, label, color = 'accent' }: CopyButtonProps): 
   }, [isCopied]);
 
   function copyText(): void {
-    clipboard.copyText(text);
-    haptics.play('success');
+    clipboard.writeText(text);
+    haptics.triggerFeedback('success');
     AccessibilityInfo.announceForAccessibility(t('common.copied'));
     setIsCopied(true);
   }

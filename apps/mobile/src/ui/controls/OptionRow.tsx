@@ -3,7 +3,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import type { ReactElement } from 'react';
-import { useDevice } from '../../device';
+import { useDevice } from '../../device/DeviceProvider';
 import { ListRow, type ListRowProps } from '../layout/ListRow';
 import { Icon } from '../primitives/Icon';
 
@@ -24,7 +24,7 @@ export function OptionRow({ isSelected, onPress, role = 'radio', ...rowProps }: 
   const { selected, unselected } = INDICATORS[role];
 
   function selectOption(): void {
-    haptics.play('selection');
+    haptics.triggerFeedback('selection');
     onPress();
   }
 

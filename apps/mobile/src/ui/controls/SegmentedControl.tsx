@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useDevice } from '../../device';
+import { useDevice } from '../../device/DeviceProvider';
 import { Pressable } from '../primitives/Pressable';
 import { Text } from '../primitives/Text';
 import { createStyles } from '../theme/createStyles';
@@ -17,7 +17,7 @@ export function SegmentedControl<Value extends string>({ options, value, onChang
   const { haptics } = useDevice();
 
   function selectValue(selectedValue: Value): void {
-    haptics.play('selection');
+    haptics.triggerFeedback('selection');
     onChange(selectedValue);
   }
 

@@ -2,7 +2,7 @@ import { lightPalette } from '@save-search/design';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
-import { useDevice } from '../../device';
+import { useDevice } from '../../device/DeviceProvider';
 import { Pressable } from '../primitives/Pressable';
 import { useTheme } from '../theme/ThemeProvider';
 import { durations, radii, sizes } from '../theme/tokens';
@@ -29,7 +29,7 @@ export function Switch({ label, value, onChange, isDisabled = false }: SwitchPro
   const thumbStyle = useAnimatedStyle(() => ({ transform: [{ translateX: withTiming(value ? checkedOffset : 0, TIMING) }] }));
 
   function toggleValue(): void {
-    haptics.play('selection');
+    haptics.triggerFeedback('selection');
     onChange(!value);
   }
 

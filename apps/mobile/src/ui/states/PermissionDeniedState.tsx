@@ -1,18 +1,20 @@
 import BellOff from 'lucide-react-native/icons/bell-off';
+import CameraOff from 'lucide-react-native/icons/camera-off';
 import FolderLock from 'lucide-react-native/icons/folder-lock';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDevice } from '../../device';
+import { useDevice } from '../../device/DeviceProvider';
+import type { PermissionName } from '../../device/permissions';
 import { Illustration } from '../illustrations/Illustration';
 import { EmptyState } from './EmptyState';
 import { useErrorToast } from './useErrorMessage';
 
-const ICONS = { notifications: BellOff, photos: ImageOff, files: FolderLock };
+const ICONS = { notifications: BellOff, photos: ImageOff, camera: CameraOff, files: FolderLock };
 
 /** Fits a screen or a sheet. */
-export function PermissionDeniedState({ permission }: { permission: keyof typeof ICONS }): ReactElement {
+export function PermissionDeniedState({ permission }: { permission: PermissionName }): ReactElement {
   const { t } = useTranslation();
   const { permissions } = useDevice();
   const showError = useErrorToast();

@@ -1,7 +1,7 @@
 import { FREE_ITEM_LIMIT, MAX_MEDIA_MEGABYTES, MAX_NOTE_LENGTH, type ErrorCode } from '@save-search/contract';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ApiError, NetworkError } from '../../data/api/errors';
+import { ApiError, OfflineError } from '../../data/api/errors';
 import { useToast } from '../toast/ToastProvider';
 
 const LIMITS = { itemLimit: FREE_ITEM_LIMIT, megabytes: MAX_MEDIA_MEGABYTES, noteLength: MAX_NOTE_LENGTH };
@@ -10,7 +10,7 @@ export function getErrorReason(error: unknown): ErrorCode | 'offline' | 'unknown
   if (error instanceof ApiError) {
     return error.code;
   }
-  return error instanceof NetworkError ? 'offline' : 'unknown';
+  return error instanceof OfflineError ? 'offline' : 'unknown';
 }
 
 /** Returns `getErrorMessage`, which translates any thrown value into a sentence for the user. */

@@ -1,6 +1,6 @@
 import type { Locale } from '@save-search/contract';
 import { darkPalette, lightPalette, sepiaPalette, type Palette, type ToneName } from '@save-search/design';
-import { getTextDirection } from '@save-search/locales';
+import type { LayoutDirection } from '../../device/localization';
 import { createTypography, type Typography } from './typography';
 
 const PALETTES = { light: lightPalette, dark: darkPalette, sepia: sepiaPalette };
@@ -10,7 +10,7 @@ export type ThemeName = keyof typeof PALETTES;
 export interface Theme extends Typography {
   name: ThemeName;
   colors: Palette;
-  direction: 'ltr' | 'rtl';
+  direction: LayoutDirection;
   /** The `boxShadow` of an element that floats above the content. */
   floatingShadow: string;
 }
@@ -21,12 +21,12 @@ export type ColorName = 'primary' | 'secondary' | 'onAccent' | ToneName;
 const themeCache = new Map<string, Theme>();
 
 /** Returns the same object for the same arguments, so styles can be cached by theme identity. */
-export function getTheme(name: ThemeName, locale: Locale): Theme {
-  const cacheKey = `${name}/${locale}`;
+export function getTheme(name: ThemeName, locale: Locale, direction: LayoutDirection): Theme {
+  const cacheKey = `${name}/${locale}/${direction}`;
   const theme = themeCache.get(cacheKey) ?? {
     name,
     colors: PALETTES[name],
-    direction: getTextDirection(locale),
+    direction,
     floatingShadow: `0 8px 24px rgba(0, 0, 0, ${name === 'dark' ? 0.5 : 0.13})`,
     ...createTypography(locale),
   };

@@ -1,0 +1,51 @@
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+}
+
+#root {
+  display: flex;
+  -webkit-font-smoothing: antialiased;
+  text-rendering: geometricPrecision;
+}
+
+* {
+  scrollbar-width: none;
+}
+
+/* A status bar and a home bar, drawn in the safe-area insets. The blend mode inverts them on any background. */
+.system-bars {
+  position: fixed;
+  inset: 0;
+  color: white;
+  mix-blend-mode: difference;
+  pointer-events: none;
+
+  &::before {
+    content: '9:41';
+    position: absolute;
+    top: 18px;
+    left: 44px;
+    font: 16px/20px Inter-SemiBold;
+  }
+
+  & svg {
+    position: absolute;
+    top: 22px;
+    right: 30px;
+  }
+
+  &::after {
+    content: '';
+    position: absolute;
+    bottom: 8px;
+    left: calc(50% - 67px);
+    width: 134px;
+    height: 5px;
+    border-radius: 3px;
+    background: currentColor;
+  }
+}

@@ -1,0 +1,33 @@
+import { idSchema } from '@save-search/contract';
+import type { RootStackParams } from '../routes';
+
+type LinkedRouteName = 'SignInLink' | 'JoinTeam' | 'Upgrade' | 'ItemDetail';
+type DeepLink = { [Name in LinkedRouteName]: { name: Name; params: RootStackParams[Name] } }[LinkedRouteName];
+
+/** Captures the path and the fragment. Examples: `https://save.example/sign-in#token=x`, `savesearch://join/x?a=b`. */
+const APP_URL = /^(?:https?:\/\/[^/?#]+|savesearch:)\/+([^?#]*)[^#]*#?(.*)$/i;
+
+/** Returns the route that `url` opens, or null if it names none. */
+export function parseDeepLink(url: string): DeepLink | null {
+  const [, path = '', fragment = ''] = APP_URL.exec(url) ?? [];
+  const [resource, argument] = path.split('/');
+
+  switch (resource) {
+    case 'sign-in': {
+      const token = new URLSearchParams(fragment).get('token');
+      return token ? { name: 'SignInLink', params: { token } } : null;
+    }
+    case 'join':
+      return argument ? { name: 'JoinTeam', params: { inviteToken: argument } } : null;
+    case 'items': {
+      const { data: itemId } = idSchema.safeParse(argument);
+      return itemId ? { name: 'ItemDetail', params: { itemId } } : null;
+    }
+    case 'upgrade':
+      return { name: 'Upgrade', params: undefined };
+    case 'checkout':
+      return argument === 'return' ? { name: 'Upgrade', params: { isCheckoutReturn: true } } : null;
+    default:
+      return null;
+  }
+}

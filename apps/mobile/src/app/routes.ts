@@ -1,0 +1,40 @@
+import type { NavigatorScreenParams, RouteProp } from '@react-navigation/native';
+
+export type DrawerParams = {
+  /** `tag` is the name of a tag to filter by. */
+  Library: { tag?: string } | undefined;
+  Tags: undefined;
+  Reminders: undefined;
+  Automations: undefined;
+  Team: undefined;
+  Import: undefined;
+  Trash: undefined;
+  Settings: undefined;
+};
+
+export type RootStackParams = {
+  Welcome: undefined;
+  CheckEmail: { email: string };
+  SignInLink: { token: string };
+  Onboarding: undefined;
+  Main: NavigatorScreenParams<DrawerParams> | undefined;
+  Search: undefined;
+  ItemDetail: { itemId: string; matchedWords?: string[] };
+  PhotoViewer: { itemId: string; matchedWords?: string[] };
+  Reader: { itemId: string };
+  SharedTag: { tagId: string };
+  SharedItem: { tagId: string; itemId: string };
+  JoinTeam: { inviteToken: string };
+  ReceiptTable: { automationId: string };
+  ImportDetail: { importId: string };
+  DesktopSaving: undefined;
+  LinkMessenger: undefined;
+  /** `isCheckoutReturn` is set when the payment provider's page sends the user back. */
+  Upgrade: { isCheckoutReturn?: boolean } | undefined;
+};
+
+type AppParams = RootStackParams & DrawerParams;
+
+export interface ScreenProps<Name extends keyof AppParams> {
+  route: RouteProp<AppParams, Name>;
+}

@@ -1,0 +1,69 @@
+import Check from 'lucide-react-native/icons/check';
+import Sunrise from 'lucide-react-native/icons/sunrise';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useAccount, useUpdateAccount } from '../../data/hooks/useAccount';
+import { useDevice } from '../../device/DeviceProvider';
+import { Button, Card, ErrorBanner, formatPhoneNumber, Hero, ListRow, Screen, Switch, TimePicker } from '../../ui';
+
+interface DigestStepProps {
+  header: ReactNode;
+  finishLabel: string;
+  onFinish: () => void;
+}
+
+export function DigestStep({ header, finishLabel, onFinish }: DigestStepProps): ReactElement {
+  const { t } = useTranslation();
+  const { haptics, monitoring, permissions } = useDevice();
+  const account = useAccount();
+  const updateAccount = useUpdateAccount();
+  const [digestEnabled, setDigestEnabled] = useState(account.digestEnabled);
+  const [digestTime, setDigestTime] = useState(account.digestTime);
+  const message = account.messengerPhone
+    ? t('onboarding.linked.message', { phone: formatPhoneNumber(account.messengerPhone) })
+    : t('onboarding.linked.messageWithoutPhone');
+
+  useEffect(() => {
+    haptics.triggerFeedback('success');
+  }, [haptics]);
+
+  function handleSaved(): void {
+    if (digestEnabled) {
+      // Push is only the digest's fallback, so a refusal does not block the step.
+      permissions.requestPermission('notifications').catch(monitoring.reportError);
+    }
+    onFinish();
+  }
+
+  const footer = (
+    <>
+      <ErrorBanner error={updateAccount.error} />
+      <Button label={finishLabel} isLoading={updateAccount.isPending} onPress={() => updateAccount.mutate({ digestEnabled, digestTime }, { onSuccess: handleSaved })} />
+      {updateAccount.isError && <Button variant="plain" size="medium" label={t('onboarding.skip')} onPress={onFinish} />}
+    </>
+  );
+
+  return (
+    <Screen header={header} footer={footer}>
+      <Hero icon={Check} title={t('onboarding.linked.title')} message={message} />
+      <Card padding="none">
+        <ListRow
+          variant="strong"
+          icon={Sunrise}
+          tone="photo"
+          title={t('onboarding.linked.digest')}
+          subtitle={t('onboarding.linked.digestDescription')}
+          control={<Switch label={t('onboarding.linked.digest')} value={digestEnabled} onChange={setDigestEnabled} />}
+        />
+        {digestEnabled && (
+          <View style={styles.picker}>
+            <TimePicker accessibilityLabel={t('onboarding.linked.digestTime')} value={digestTime} onChange={setDigestTime} />
+          </View>
+        )}
+      </Card>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ picker: { paddingHorizontal: 14, paddingBottom: 14 } });

@@ -1,0 +1,45 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { configure, render, waitFor } from '@testing-library/react-native';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { App } from '../src/app/App';
+import { AppProviders } from '../src/app/AppProviders';
+import { createFakeDevice, type FakeDevice } from './fakeDevice';
+
+// Queries wait for SQLite and HTTP, which can exceed the default second on a busy machine.
+configure({ asyncUtilTimeout: 15_000 });
+
+const PHONE_METRICS = {
+  frame: { x: 0, y: 0, width: 390, height: 844 },
+  insets: { top: 47, right: 0, bottom: 34, left: 0 },
+};
+
+const Stack = createNativeStackNavigator();
+
+function PhoneSafeAreaProvider({ children }: PropsWithChildren) {
+  return <SafeAreaProvider initialMetrics={PHONE_METRICS}>{children}</SafeAreaProvider>;
+}
+
+async function waitForFirstView(device: FakeDevice) {
+  await waitFor(() => expect(device.monitoring.startView).toHaveBeenCalled());
+}
+
+/** Launches the whole app on `device`, and resolves when its first screen is shown. */
+export async function renderApp(device = createFakeDevice()) {
+  render(<App services={device} SafeAreaProvider={PhoneSafeAreaProvider} />);
+  await waitForFirstView(device);
+  return device;
+}
+
+/** Renders `element` as the only screen inside the app's providers. */
+export async function renderComponent(element: ReactElement, device = createFakeDevice()) {
+  render(
+    <AppProviders services={device} SafeAreaProvider={PhoneSafeAreaProvider}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Test">{() => element}</Stack.Screen>
+      </Stack.Navigator>
+    </AppProviders>,
+  );
+  await waitForFirstView(device);
+  return device;
+}
