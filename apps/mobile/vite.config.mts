@@ -44,5 +44,7 @@ export default defineConfig(({ mode }) => ({
     reportCompressedSize: false,
     // The preview is one bundle, like the phone's, so that every screen opens offline.
     chunkSizeWarningLimit: 5000,
+    // Libraries mark modules with 'use client', which only server rendering reads.
+    rolldownOptions: { checks: { moduleLevelDirective: false, bundlerTimings: false } },
   },
 }));

@@ -17,7 +17,11 @@ export interface AppProps {
   SafeAreaProvider?: ComponentType<PropsWithChildren>;
 }
 
-export function AppProviders({ services, SafeAreaProvider = NativeSafeAreaProvider, children }: PropsWithChildren<AppProps>): ReactElement {
+export function AppProviders({
+  services,
+  SafeAreaProvider = NativeSafeAreaProvider,
+  children,
+}: PropsWithChildren<AppProps>): ReactElement {
   // The outer `PresentationProvider` serves the launch and the error boundary, which have no stored settings.
   return (
     <DeviceProvider services={services}>

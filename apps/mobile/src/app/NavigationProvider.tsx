@@ -1,4 +1,9 @@
-import { DefaultTheme, NavigationContainer, useNavigationContainerRef, type Theme as NavigationTheme } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+  type Theme as NavigationTheme,
+} from '@react-navigation/native';
 import { useMemo, useRef, type PropsWithChildren, type ReactElement } from 'react';
 import { useDevice } from '../device/DeviceProvider';
 import { useTheme, type Theme } from '../ui';
@@ -19,7 +24,13 @@ export function NavigationProvider({ children }: PropsWithChildren): ReactElemen
   }
 
   return (
-    <NavigationContainer ref={containerRef} theme={navigationTheme} direction={theme.direction} onReady={reportView} onStateChange={reportView}>
+    <NavigationContainer
+      ref={containerRef}
+      theme={navigationTheme}
+      direction={theme.direction}
+      onReady={reportView}
+      onStateChange={reportView}
+    >
       {children}
     </NavigationContainer>
   );

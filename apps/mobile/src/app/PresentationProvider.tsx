@@ -15,7 +15,12 @@ interface PresentationProviderProps {
 }
 
 /** Provides the language, formats and theme. An omitted setting follows the device. */
-export function PresentationProvider({ locale, timezone, appearance = 'system', children }: PresentationProviderProps): ReactElement {
+export function PresentationProvider({
+  locale,
+  timezone,
+  appearance = 'system',
+  children,
+}: PresentationProviderProps): ReactElement {
   const { localization } = useDevice();
   const systemThemeName = useColorScheme() === 'dark' ? 'dark' : 'light';
   const activeLocale = locale ?? selectLocale(localization.getLanguageTags());

@@ -26,7 +26,11 @@ import type { RootStackParams } from './routes';
 const FADE_OPTIONS: NativeStackNavigationOptions = { animation: 'fade', animationDuration: durations.short };
 
 /** A modal's transition without `presentation: 'modal'`, whose view controller covers sheets and toasts on iOS. */
-const MODAL_OPTIONS: NativeStackNavigationOptions = { animation: 'slide_from_bottom', animationDuration: durations.long, animationMatchesGesture: true };
+const MODAL_OPTIONS: NativeStackNavigationOptions = {
+  animation: 'slide_from_bottom',
+  animationDuration: durations.long,
+  animationMatchesGesture: true,
+};
 
 const Stack = createNativeStackNavigator<RootStackParams>();
 

@@ -1,4 +1,5 @@
 import type { NavigatorScreenParams, RouteProp } from '@react-navigation/native';
+import type { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 export type DrawerParams = {
   /** `tag` is the name of a tag to filter by. */
@@ -37,4 +38,11 @@ type AppParams = RootStackParams & DrawerParams;
 
 export interface ScreenProps<Name extends keyof AppParams> {
   route: RouteProp<AppParams, Name>;
+}
+
+type RootStack = ReturnType<typeof createNativeStackNavigator<RootStackParams>>;
+
+// Types the result of `useNavigation()`.
+declare module '@react-navigation/native' {
+  interface RootNavigator extends RootStack {}
 }

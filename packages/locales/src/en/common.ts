@@ -24,11 +24,11 @@ export const common = {
     cancel: 'Keep editing',
   },
   restart: {
- title: 'Restart to finish',
- message: 'Your language reads in the other direction. Save Search restarts once to rearrange its screens.',
- confirm: 'Restart now',
- cancel: 'Later',
-},
+    title: 'Restart to finish',
+    message: 'Your language reads in the other direction. Save Search restarts once to rearrange its screens.',
+    confirm: 'Restart now',
+    cancel: 'Later',
+  },
   format: {
     yesterday: 'Yesterday',
     today: 'Today',
@@ -70,9 +70,9 @@ export const common = {
       message: 'Save Search needs it to save the photos you pick. You can allow it in Settings.',
     },
     camera: {
- title: 'No access to your camera',
- message: 'Save Search needs it to take the photos you save. You can allow it in Settings.',
-},
+      title: 'No access to your camera',
+      message: 'Save Search needs it to take the photos you save. You can allow it in Settings.',
+    },
     files: {
       title: 'No access to your files',
       message: 'Save Search needs it to import and export your library. You can allow it in Settings.',

@@ -46,10 +46,19 @@ export function CheckEmailScreen({ route }: ScreenProps<'CheckEmail'>): ReactEle
 
   return (
     <Screen header={<Header leading="back" />}>
-      <Hero icon={MailOpen} title={t('onboarding.checkEmail.title')} message={t('onboarding.checkEmail.message', { email })} />
+      <Hero
+        icon={MailOpen}
+        title={t('onboarding.checkEmail.title')}
+        message={t('onboarding.checkEmail.message', { email })}
+      />
       <CodeInput code={code} onChange={changeCode} isInvalid={hasErrorCode(signIn.error, 'invalid_sign_in')} />
       <Column align="center">{signIn.isError && <FieldError message={getErrorMessage(signIn.error)} />}</Column>
-      <Button label={t('onboarding.checkEmail.submit')} isDisabled={code.length < SIGN_IN_CODE_LENGTH} isLoading={signIn.isPending} onPress={() => submitCode(code)} />
+      <Button
+        label={t('onboarding.checkEmail.submit')}
+        isDisabled={code.length < SIGN_IN_CODE_LENGTH}
+        isLoading={signIn.isPending}
+        onPress={() => submitCode(code)}
+      />
       <ResendButton email={email} onSent={() => changeCode('')} />
     </Screen>
   );

@@ -16,7 +16,10 @@ const KEYPAD_DIGITS = '0123456789٠١٢٣٤٥٦٧٨٩०१२३४५६७८
 /** "Code: 123 456" gives "123456". */
 function extractCode(text: string): string {
   const digits = [...text].filter((character) => KEYPAD_DIGITS.includes(character));
-  return digits.map((digit) => KEYPAD_DIGITS.indexOf(digit) % 10).join('').slice(0, SIGN_IN_CODE_LENGTH);
+  return digits
+    .map((digit) => KEYPAD_DIGITS.indexOf(digit) % 10)
+    .join('')
+    .slice(0, SIGN_IN_CODE_LENGTH);
 }
 
 /** One transparent input covers the cells, so that paste, autofill and screen readers treat the code as a whole. */
@@ -26,7 +29,12 @@ export function CodeInput({ code, onChange, isInvalid }: CodeInputProps): ReactE
 
   return (
     <View>
-      <CodeCells code={code} cellCount={SIGN_IN_CODE_LENGTH} focusedIndex={isFocused ? code.length : undefined} isInvalid={isInvalid} />
+      <CodeCells
+        code={code}
+        cellCount={SIGN_IN_CODE_LENGTH}
+        focusedIndex={isFocused ? code.length : undefined}
+        isInvalid={isInvalid}
+      />
       <BareTextInput
         aria-label={t('onboarding.checkEmail.code')}
         value={code}

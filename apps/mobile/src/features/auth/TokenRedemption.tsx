@@ -30,7 +30,11 @@ export function TokenRedemption({ token }: { token: string }): ReactElement {
   if (error) {
     return (
       <Screen header={<Header leading="close" />}>
-        {hasErrorCode(error, 'invalid_sign_in') ? <ExpiredLinkState /> : <FailureState error={error} onRetry={redeemToken} />}
+        {hasErrorCode(error, 'invalid_sign_in') ? (
+          <ExpiredLinkState />
+        ) : (
+          <FailureState error={error} onRetry={redeemToken} />
+        )}
       </Screen>
     );
   }
@@ -49,7 +53,10 @@ function ExpiredLinkState(): ReactElement {
   const navigation = useNavigation();
   const action = useIsSignedIn()
     ? { label: t('onboarding.switchAccount.stay'), onPress: navigation.goBack }
-    : { label: t('onboarding.signInLink.requestNew'), onPress: () => navigation.navigate('Welcome', undefined, { pop: true }) };
+    : {
+        label: t('onboarding.signInLink.requestNew'),
+        onPress: () => navigation.navigate('Welcome', undefined, { pop: true }),
+      };
 
   return (
     <EmptyState

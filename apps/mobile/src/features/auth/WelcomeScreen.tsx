@@ -41,4 +41,7 @@ export function WelcomeScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ introduction: { flexGrow: 1, paddingBottom: spacing.sm }, message: { maxWidth: 320 } });
+const styles = StyleSheet.create({
+  introduction: { flexGrow: 1, paddingBottom: spacing.sm },
+  message: { maxWidth: 320 },
+});

@@ -7,5 +7,6 @@ const UNAVAILABLE_REASONS = ['offline', 'service_unavailable', 'internal_error']
 export function useSignInErrorMessage(): (error: unknown) => string {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
-  return (error) => (UNAVAILABLE_REASONS.includes(getErrorReason(error)) ? t('onboarding.signInUnavailable') : getErrorMessage(error));
+  return (error) =>
+    UNAVAILABLE_REASONS.includes(getErrorReason(error)) ? t('onboarding.signInUnavailable') : getErrorMessage(error);
 }

@@ -35,7 +35,11 @@ export function DrawerContent({ state, navigation }: DrawerContentComponentProps
   }
 
   return (
-    <ScrollView role="navigation" style={{ marginTop: insets.top }} contentContainerStyle={[styles.content, { paddingBottom: bottomInset }]}>
+    <ScrollView
+      role="navigation"
+      style={{ marginTop: insets.top }}
+      contentContainerStyle={[styles.content, { paddingBottom: bottomInset }]}
+    >
       <Row gap="md" style={styles.header}>
         <IconTile icon={Bookmark} size="large" />
         <Column flex={1}>
@@ -46,7 +50,12 @@ export function DrawerContent({ state, navigation }: DrawerContentComponentProps
         </Column>
       </Row>
       <Column style={styles.items}>
-        <DrawerItem icon={LibraryBig} label={t('drawer.library')} count={account.itemCount} {...getItemProps('Library')} />
+        <DrawerItem
+          icon={LibraryBig}
+          label={t('drawer.library')}
+          count={account.itemCount}
+          {...getItemProps('Library')}
+        />
         <DrawerItem icon={Search} label={t('drawer.search')} {...getItemProps('Search')} />
         <DrawerItem icon={Hash} label={t('drawer.tags')} {...getItemProps('Tags')} />
         <DrawerItem icon={Bell} label={t('drawer.reminders')} {...getItemProps('Reminders')} />

@@ -16,7 +16,12 @@ export function DrawerItem({ icon, label, count = 0, isActive, onPress }: Drawer
   const color = isActive ? 'accent' : 'primary';
 
   return (
-    <Pressable feedback="highlight" aria-selected={isActive} onPress={onPress} style={[styles.item, isActive && styles.activeItem]}>
+    <Pressable
+      feedback="highlight"
+      aria-selected={isActive}
+      onPress={onPress}
+      style={[styles.item, isActive && styles.activeItem]}
+    >
       <Icon icon={icon} color={color} />
       <Text font={isActive ? 'semibold' : 'medium'} color={color} style={styles.label}>
         {label}
@@ -31,7 +36,15 @@ export function DrawerItem({ icon, label, count = 0, isActive, onPress }: Drawer
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  item: { minHeight: 48, flexDirection: 'row', alignItems: 'center', gap: 14, paddingHorizontal: 14, paddingVertical: spacing.sm, borderRadius: radii.field },
+  item: {
+    minHeight: 48,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 14,
+    paddingHorizontal: 14,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.field,
+  },
   activeItem: { backgroundColor: colors.tones.accent.tint },
   label: { flex: 1 },
 }));

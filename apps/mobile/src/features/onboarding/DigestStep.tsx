@@ -39,8 +39,14 @@ export function DigestStep({ header, finishLabel, onFinish }: DigestStepProps): 
   const footer = (
     <>
       <ErrorBanner error={updateAccount.error} />
-      <Button label={finishLabel} isLoading={updateAccount.isPending} onPress={() => updateAccount.mutate({ digestEnabled, digestTime }, { onSuccess: handleSaved })} />
-      {updateAccount.isError && <Button variant="plain" size="medium" label={t('onboarding.skip')} onPress={onFinish} />}
+      <Button
+        label={finishLabel}
+        isLoading={updateAccount.isPending}
+        onPress={() => updateAccount.mutate({ digestEnabled, digestTime }, { onSuccess: handleSaved })}
+      />
+      {updateAccount.isError && (
+        <Button variant="plain" size="medium" label={t('onboarding.skip')} onPress={onFinish} />
+      )}
     </>
   );
 
@@ -58,7 +64,11 @@ export function DigestStep({ header, finishLabel, onFinish }: DigestStepProps): 
         />
         {digestEnabled && (
           <View style={styles.picker}>
-            <TimePicker accessibilityLabel={t('onboarding.linked.digestTime')} value={digestTime} onChange={setDigestTime} />
+            <TimePicker
+              accessibilityLabel={t('onboarding.linked.digestTime')}
+              value={digestTime}
+              onChange={setDigestTime}
+            />
           </View>
         )}
       </Card>

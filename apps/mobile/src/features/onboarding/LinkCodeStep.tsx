@@ -9,7 +9,22 @@ import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../data/hooks/useAccount';
 import { useEndpointMutation } from '../../data/hooks/useEndpoint';
 import { useDevice } from '../../device/DeviceProvider';
-import { Banner, Button, CopyButton, ErrorBanner, formatPhoneNumber, Hero, ListRow, ListSection, Row, Screen, Spinner, Text, useCountdown, useToast } from '../../ui';
+import {
+  Banner,
+  Button,
+  CopyButton,
+  ErrorBanner,
+  formatPhoneNumber,
+  Hero,
+  ListRow,
+  ListSection,
+  Row,
+  Screen,
+  Spinner,
+  Text,
+  useCountdown,
+  useToast,
+} from '../../ui';
 import { LinkCodeButton, LinkCodeSkeleton } from './LinkCodeButton';
 
 export function LinkCodeStep({ header, onSkip }: { header: ReactNode; onSkip: () => void }): ReactElement {
@@ -24,7 +39,11 @@ export function LinkCodeStep({ header, onSkip }: { header: ReactNode; onSkip: ()
   const footer = (
     <>
       {isExpired || error ? (
-        <Button icon={RefreshCw} label={error ? t('common.retry') : t('onboarding.link.newCode')} onPress={() => createLinkCode({})} />
+        <Button
+          icon={RefreshCw}
+          label={error ? t('common.retry') : t('onboarding.link.newCode')}
+          onPress={() => createLinkCode({})}
+        />
       ) : (
         <SendCodeButton messengerUrl={activeCode?.messengerUrl} />
       )}

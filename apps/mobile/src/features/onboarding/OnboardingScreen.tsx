@@ -17,7 +17,13 @@ export function OnboardingScreen(): ReactElement {
   }
 
   if (isMessengerLinked) {
-    return <DigestStep header={<StepIndicator step={3} />} finishLabel={t('onboarding.linked.finish')} onFinish={finishOnboarding} />;
+    return (
+      <DigestStep
+        header={<StepIndicator step={3} />}
+        finishLabel={t('onboarding.linked.finish')}
+        onFinish={finishOnboarding}
+      />
+    );
   }
   return <LinkCodeStep header={<StepIndicator step={2} />} onSkip={finishOnboarding} />;
 }

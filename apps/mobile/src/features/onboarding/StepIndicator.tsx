@@ -11,7 +11,14 @@ export function StepIndicator({ step }: { step: number }): ReactElement {
   const styles = useStyles();
 
   return (
-    <Row accessible role="progressbar" aria-label={t('onboarding.step', { step, stepCount: STEP_COUNT })} justify="center" gap="sm" style={styles.row}>
+    <Row
+      accessible
+      role="progressbar"
+      aria-label={t('onboarding.step', { step, stepCount: STEP_COUNT })}
+      justify="center"
+      gap="sm"
+      style={styles.row}
+    >
       {Array.from({ length: STEP_COUNT }, (_, index) => (
         <View key={index} style={[styles.segment, index < step && styles.reachedSegment]} />
       ))}

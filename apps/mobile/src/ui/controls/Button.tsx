@@ -30,7 +30,16 @@ export interface ButtonProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function Button({ label, onPress, variant = 'primary', size = 'large', icon, isLoading = false, isDisabled = false, style }: ButtonProps): ReactElement {
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  size = 'large',
+  icon,
+  isLoading = false,
+  isDisabled = false,
+  style,
+}: ButtonProps): ReactElement {
   const styles = useStyles();
   const color = LABEL_COLORS[variant];
 
@@ -43,7 +52,13 @@ export function Button({ label, onPress, variant = 'primary', size = 'large', ic
     >
       {isLoading && <Spinner size={18} color={color} />}
       {!isLoading && icon && <Icon icon={icon} size={18} color={color} />}
-      <Text variant="cardTitle" font={variant === 'plain' ? 'medium' : 'semibold'} color={color} align="center" style={styles.label}>
+      <Text
+        variant="cardTitle"
+        font={variant === 'plain' ? 'medium' : 'semibold'}
+        color={color}
+        align="center"
+        style={styles.label}
+      >
         {label}
       </Text>
     </Pressable>

@@ -21,14 +21,27 @@ interface ChipProps {
 }
 
 /** The pill is 34 points tall inside a 44-point target, so wrapped rows of chips need no row gap. */
-export function Chip({ label, onPress, icon, trailingIcon, isActive = false, accessibilityLabel }: ChipProps): ReactElement {
+export function Chip({
+  label,
+  onPress,
+  icon,
+  trailingIcon,
+  isActive = false,
+  accessibilityLabel,
+}: ChipProps): ReactElement {
   const styles = useStyles();
 
   return (
     <Pressable aria-label={accessibilityLabel} aria-selected={isActive} onPress={() => onPress()} style={styles.target}>
       <View style={[styles.pill, isActive && styles.activePill]}>
         {icon && <Icon icon={icon} size={14} color="accent" />}
-        <Text variant="label" font={isActive ? 'semibold' : 'medium'} color={isActive ? 'accent' : 'primary'} numberOfLines={1} style={styles.label}>
+        <Text
+          variant="label"
+          font={isActive ? 'semibold' : 'medium'}
+          color={isActive ? 'accent' : 'primary'}
+          numberOfLines={1}
+          style={styles.label}
+        >
           {label}
         </Text>
         {trailingIcon && <Icon icon={trailingIcon} size={14} color={isActive ? 'accent' : 'secondary'} />}
@@ -44,14 +57,28 @@ export function FilterChip(props: Omit<ChipProps, 'trailingIcon'>): ReactElement
 
 export function RemovableChip({ label, onRemove }: { label: string; onRemove: () => void }): ReactElement {
   const { t } = useTranslation();
-  return <Chip label={label} accessibilityLabel={t('common.removeNamed', { name: label })} trailingIcon={X} isActive onPress={onRemove} />;
+  return (
+    <Chip
+      label={label}
+      accessibilityLabel={t('common.removeNamed', { name: label })}
+      trailingIcon={X}
+      isActive
+      onPress={onRemove}
+    />
+  );
 }
 
 /** One line of chips that scrolls to the screen's edges. It supplies the screen margin itself. */
 export function ChipBar({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled" style={styles.bar} contentContainerStyle={styles.barContent}>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.bar}
+      contentContainerStyle={styles.barContent}
+    >
       {children}
     </ScrollView>
   );

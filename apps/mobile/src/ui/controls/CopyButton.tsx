@@ -36,5 +36,13 @@ export function CopyButton({ text, label, color = 'accent' }: CopyButtonProps): 
     setIsCopied(true);
   }
 
-  return <IconButton variant="plain" icon={isCopied ? Check : Copy} color={isCopied ? 'accent' : color} label={label} onPress={copyText} />;
+  return (
+    <IconButton
+      variant="plain"
+      icon={isCopied ? Check : Copy}
+      color={isCopied ? 'accent' : color}
+      label={label}
+      onPress={copyText}
+    />
+  );
 }

@@ -23,7 +23,16 @@ interface IconButtonProps {
 
 const DEFAULT_COLORS = { outlined: 'primary', plain: 'secondary', floating: 'onAccent' } as const;
 
-export function IconButton({ icon, label, onPress, variant = 'outlined', color = DEFAULT_COLORS[variant], isLoading = false, isDisabled = false, style }: IconButtonProps): ReactElement {
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  variant = 'outlined',
+  color = DEFAULT_COLORS[variant],
+  isLoading = false,
+  isDisabled = false,
+  style,
+}: IconButtonProps): ReactElement {
   const styles = useStyles();
   const iconSize = variant === 'floating' ? 26 : sizes.icon;
 
@@ -41,9 +50,20 @@ export function IconButton({ icon, label, onPress, variant = 'outlined', color =
 }
 
 const useStyles = createStyles(({ colors, floatingShadow }) => ({
-  button: { width: sizes.touchTarget, height: sizes.touchTarget, alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },
+  button: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+  },
   outlined: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.border },
   plain: { backgroundColor: 'transparent' },
-  floating: { width: sizes.floatingBar, height: sizes.floatingBar, backgroundColor: colors.tones.accent.color, boxShadow: floatingShadow },
+  floating: {
+    width: sizes.floatingBar,
+    height: sizes.floatingBar,
+    backgroundColor: colors.tones.accent.color,
+    boxShadow: floatingShadow,
+  },
   disabled: { opacity: 0.45 },
 }));

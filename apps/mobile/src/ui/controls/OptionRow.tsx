@@ -34,7 +34,9 @@ export function OptionRow({ isSelected, onPress, role = 'radio', ...rowProps }: 
       role={role}
       isChecked={isSelected}
       onPress={selectOption}
-      indicator={<Icon icon={isSelected ? selected : unselected} size={22} color={isSelected ? 'accent' : 'secondary'} />}
+      indicator={
+        <Icon icon={isSelected ? selected : unselected} size={22} color={isSelected ? 'accent' : 'secondary'} />
+      }
     />
   );
 }

@@ -12,7 +12,11 @@ interface SegmentedControlProps<Value> {
   onChange: (value: Value) => void;
 }
 
-export function SegmentedControl<Value extends string>({ options, value, onChange }: SegmentedControlProps<Value>): ReactElement {
+export function SegmentedControl<Value extends string>({
+  options,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
   const { haptics } = useDevice();
 
@@ -26,9 +30,20 @@ export function SegmentedControl<Value extends string>({ options, value, onChang
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
-          <Pressable key={option.value} role="tab" aria-selected={isSelected} onPress={() => selectValue(option.value)} style={styles.target}>
+          <Pressable
+            key={option.value}
+            role="tab"
+            aria-selected={isSelected}
+            onPress={() => selectValue(option.value)}
+            style={styles.target}
+          >
             <View style={[styles.segment, isSelected && styles.selectedSegment]}>
-              <Text variant="label" font={isSelected ? 'semibold' : 'medium'} color={isSelected ? 'primary' : 'secondary'} align="center">
+              <Text
+                variant="label"
+                font={isSelected ? 'semibold' : 'medium'}
+                color={isSelected ? 'primary' : 'secondary'}
+                align="center"
+              >
                 {option.label}
               </Text>
             </View>

@@ -26,7 +26,9 @@ export function Switch({ label, value, onChange, isDisabled = false }: SwitchPro
   const trackColor = value ? colors.tones.accent.color : colors.inactive;
   const checkedOffset = direction === 'rtl' ? -THUMB_TRAVEL : THUMB_TRAVEL;
   const trackStyle = useAnimatedStyle(() => ({ backgroundColor: withTiming(trackColor, TIMING) }));
-  const thumbStyle = useAnimatedStyle(() => ({ transform: [{ translateX: withTiming(value ? checkedOffset : 0, TIMING) }] }));
+  const thumbStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: withTiming(value ? checkedOffset : 0, TIMING) }],
+  }));
 
   function toggleValue(): void {
     haptics.triggerFeedback('selection');
@@ -34,7 +36,14 @@ export function Switch({ label, value, onChange, isDisabled = false }: SwitchPro
   }
 
   return (
-    <Pressable role="switch" aria-label={label} aria-checked={value} disabled={isDisabled} onPress={toggleValue} style={[styles.target, isDisabled && styles.disabled]}>
+    <Pressable
+      role="switch"
+      aria-label={label}
+      aria-checked={value}
+      disabled={isDisabled}
+      onPress={toggleValue}
+      style={[styles.target, isDisabled && styles.disabled]}
+    >
       <Animated.View style={[styles.track, trackStyle]}>
         <Animated.View style={[styles.thumb, thumbStyle]} />
       </Animated.View>

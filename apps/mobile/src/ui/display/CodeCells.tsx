@@ -12,7 +12,12 @@ interface CodeCellsProps {
 }
 
 /** One cell per character. It is hidden from screen readers, so its parent carries the label. */
-export function CodeCells({ code, cellCount = code.length, focusedIndex, isInvalid = false }: CodeCellsProps): ReactElement {
+export function CodeCells({
+  code,
+  cellCount = code.length,
+  focusedIndex,
+  isInvalid = false,
+}: CodeCellsProps): ReactElement {
   const styles = useStyles();
 
   return (
@@ -31,7 +36,17 @@ export function CodeCells({ code, cellCount = code.length, focusedIndex, isInval
 const useStyles = createStyles(({ colors, direction }) => ({
   // A code reads left to right in every language.
   row: { flexDirection: direction === 'rtl' ? 'row-reverse' : 'row', justifyContent: 'center', gap: 6 },
-  cell: { flex: 1, maxWidth: 64, minHeight: 68, alignItems: 'center', justifyContent: 'center', borderRadius: radii.field, borderWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
+  cell: {
+    flex: 1,
+    maxWidth: 64,
+    minHeight: 68,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.field,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
   focused: { borderWidth: 2, borderColor: colors.tones.accent.color },
   invalid: { borderColor: colors.tones.danger.color },
   character: { fontSize: 28, lineHeight: 36 },

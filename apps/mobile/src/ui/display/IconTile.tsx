@@ -25,7 +25,11 @@ export function IconTile({ icon, tone = 'accent', size = 'medium' }: IconTilePro
   const { length, borderRadius, iconSize } = DIMENSIONS[size];
 
   return (
-    <Column align="center" justify="center" style={{ width: length, height: length, borderRadius, backgroundColor: colors.tones[tone].tint }}>
+    <Column
+      align="center"
+      justify="center"
+      style={{ width: length, height: length, borderRadius, backgroundColor: colors.tones[tone].tint }}
+    >
       <Icon icon={icon} size={iconSize} color={tone} />
     </Column>
   );

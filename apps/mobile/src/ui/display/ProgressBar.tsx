@@ -16,10 +16,20 @@ interface ProgressBarProps {
 export function ProgressBar({ fraction, label, tone = 'accent' }: ProgressBarProps): ReactElement {
   const { colors } = useTheme();
   const percent = fraction > 0 ? Math.round(Math.min(fraction, 1) * 100) : 0;
-  const widthStyle = useAnimatedStyle(() => ({ width: withTiming(`${percent}%` as const, { duration: durations.long }) }));
+  const widthStyle = useAnimatedStyle(() => ({
+    width: withTiming(`${percent}%` as const, { duration: durations.long }),
+  }));
 
   return (
-    <View accessible role="progressbar" aria-label={label} aria-valuemin={0} aria-valuemax={100} aria-valuenow={percent} style={[styles.bar, { backgroundColor: colors.fill }]}>
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={[styles.bar, { backgroundColor: colors.fill }]}
+    >
       <Animated.View style={[styles.bar, { backgroundColor: colors.tones[tone].color }, widthStyle]} />
     </View>
   );

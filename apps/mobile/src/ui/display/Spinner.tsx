@@ -7,7 +7,13 @@ import { sizes } from '../theme/tokens';
 
 const ROTATION_DURATION_MS = 900;
 
-export function Spinner({ size = sizes.icon, color = 'secondary' }: { size?: number; color?: ColorName }): ReactElement {
+export function Spinner({
+  size = sizes.icon,
+  color = 'secondary',
+}: {
+  size?: number;
+  color?: ColorName;
+}): ReactElement {
   const degrees = useSharedValue(0);
   const rotationStyle = useAnimatedStyle(() => ({ transform: [{ rotate: `${degrees.get()}deg` }] }));
 

@@ -28,6 +28,14 @@ export function CopyField({ value, copyLabel }: CopyFieldProps): ReactElement {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  frame: { minHeight: sizes.control, paddingStart: spacing.lg, paddingEnd: spacing.xs, borderRadius: radii.field, borderWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
+  frame: {
+    minHeight: sizes.control,
+    paddingStart: spacing.lg,
+    paddingEnd: spacing.xs,
+    borderRadius: radii.field,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
   value: { flex: 1, writingDirection: 'ltr' },
 }));

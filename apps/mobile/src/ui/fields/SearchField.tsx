@@ -13,7 +13,9 @@ interface SearchFieldProps extends TextFieldProps {
 /** `label` is also the default placeholder. */
 export function SearchField(props: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
-  const clearButton = <IconButton variant="plain" icon={CircleX} label={t('common.clearSearch')} onPress={() => props.onChangeText('')} />;
+  const clearButton = (
+    <IconButton variant="plain" icon={CircleX} label={t('common.clearSearch')} onPress={() => props.onChangeText('')} />
+  );
 
   return (
     <TextField

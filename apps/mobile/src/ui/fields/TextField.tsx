@@ -22,7 +22,19 @@ export interface TextFieldProps extends Omit<BareTextInputProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
 
-export function TextField({ label, isLabelHidden = false, error, hint, icon, trailing, shape = 'rounded', style, onFocus, onBlur, ...inputProps }: TextFieldProps): ReactElement {
+export function TextField({
+  label,
+  isLabelHidden = false,
+  error,
+  hint,
+  icon,
+  trailing,
+  shape = 'rounded',
+  style,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps): ReactElement {
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
 
@@ -65,14 +77,27 @@ export function TextField({ label, isLabelHidden = false, error, hint, icon, tra
 }
 
 const useStyles = createStyles(({ colors, textStyles }) => ({
-  frame: { flexDirection: 'row', alignItems: 'center', gap: 10, paddingStart: spacing.lg, borderWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
+  frame: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingStart: spacing.lg,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
   rounded: { minHeight: sizes.control, borderRadius: radii.field },
   pill: { minHeight: sizes.touchTarget + 2, borderRadius: radii.pill },
   focused: { borderColor: colors.tones.accent.color, boxShadow: `inset 0 0 0 1px ${colors.tones.accent.color}` },
   invalid: { borderColor: colors.tones.danger.color, boxShadow: `inset 0 0 0 1px ${colors.tones.danger.color}` },
   input: { flex: 1, alignSelf: 'stretch' },
   lastChild: { marginEnd: spacing.lg },
-  multilineInput: { maxHeight: 220, paddingVertical: 14, lineHeight: textStyles.body.lineHeight, textAlignVertical: 'top' },
+  multilineInput: {
+    maxHeight: 220,
+    paddingVertical: 14,
+    lineHeight: textStyles.body.lineHeight,
+    textAlignVertical: 'top',
+  },
   multilineIcon: { alignSelf: 'flex-start', paddingTop: 15 },
   caption: { paddingHorizontal: spacing.xs },
 }));

@@ -42,6 +42,12 @@ export function Collage({ width = 280 }: { width?: number }): ReactElement {
 
 const useStyles = createStyles(({ name, colors, floatingShadow }) => ({
   viewport: { alignItems: 'center', justifyContent: 'center' },
-  frame: { position: 'absolute', padding: FRAME_WIDTH, borderRadius: radii.card, backgroundColor: name === 'dark' ? colors.border : colors.surface, boxShadow: floatingShadow },
+  frame: {
+    position: 'absolute',
+    padding: FRAME_WIDTH,
+    borderRadius: radii.card,
+    backgroundColor: name === 'dark' ? colors.border : colors.surface,
+    boxShadow: floatingShadow,
+  },
   picture: { flex: 1, overflow: 'hidden', borderRadius: radii.card - FRAME_WIDTH },
 }));

@@ -35,8 +35,12 @@ export function ReceiptPicture(): ReactElement {
         <Path d="M66 77h68M66 117h68" stroke="#999" strokeWidth={0.6} strokeDasharray="2 2" />
         {AMOUNT_LINES.map(({ y, text, amount, fontWeight }) => (
           <G key={text} fontSize={5.4} fontWeight={fontWeight}>
-            <Text x={66} y={y}>{text}</Text>
-            <Text x={134} y={y} textAnchor="end">{amount}</Text>
+            <Text x={66} y={y}>
+              {text}
+            </Text>
+            <Text x={134} y={y} textAnchor="end">
+              {amount}
+            </Text>
           </G>
         ))}
         <Path d="M72 150h56" stroke="#333" strokeWidth={12} strokeDasharray="1 1 2 1 1 2 3 1" />

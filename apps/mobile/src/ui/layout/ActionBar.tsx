@@ -25,7 +25,13 @@ export function ActionBar({ actions }: { actions: readonly Action[] }): ReactEle
       {actions.map(({ label, icon, onPress, isDestructive, isLoading }) => {
         const color = isDestructive ? 'danger' : 'primary';
         return (
-          <Pressable key={label} aria-busy={isLoading} disabled={isLoading} onPress={() => onPress()} style={styles.action}>
+          <Pressable
+            key={label}
+            aria-busy={isLoading}
+            disabled={isLoading}
+            onPress={() => onPress()}
+            style={styles.action}
+          >
             {isLoading ? <Spinner color={color} /> : <Icon icon={icon} color={color} />}
             <Text variant="tag" color={color} numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={1.3}>
               {label}
@@ -38,6 +44,14 @@ export function ActionBar({ actions }: { actions: readonly Action[] }): ReactEle
 }
 
 const useStyles = createStyles(({ colors, floatingShadow }) => ({
-  bar: { flexDirection: 'row', paddingHorizontal: spacing.sm, borderRadius: radii.pill, borderWidth: 1, borderColor: colors.border, backgroundColor: colors.surface, boxShadow: floatingShadow },
+  bar: {
+    flexDirection: 'row',
+    paddingHorizontal: spacing.sm,
+    borderRadius: radii.pill,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+    boxShadow: floatingShadow,
+  },
   action: { flex: 1, minHeight: 60, alignItems: 'center', justifyContent: 'center', gap: 3 },
 }));

@@ -13,7 +13,15 @@ interface CardProps extends ViewProps {
   onLongPress?: () => void;
 }
 
-export function Card({ padding = 'lg', gap, isSelected = false, onPress, onLongPress, style, ...props }: CardProps): ReactElement {
+export function Card({
+  padding = 'lg',
+  gap,
+  isSelected = false,
+  onPress,
+  onLongPress,
+  style,
+  ...props
+}: CardProps): ReactElement {
   const styles = useStyles();
   const cardStyle = [
     styles.card,
@@ -23,12 +31,26 @@ export function Card({ padding = 'lg', gap, isSelected = false, onPress, onLongP
   ];
 
   if (onPress) {
-    return <Pressable feedback="highlight" onPress={() => onPress()} onLongPress={onLongPress} style={cardStyle} {...props} />;
+    return (
+      <Pressable
+        feedback="highlight"
+        onPress={() => onPress()}
+        onLongPress={onLongPress}
+        style={cardStyle}
+        {...props}
+      />
+    );
   }
   return <View style={cardStyle} {...props} />;
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  card: { overflow: 'hidden', borderRadius: radii.card, borderWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
+  card: {
+    overflow: 'hidden',
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
   selected: { borderColor: colors.tones.accent.color, boxShadow: `0 0 0 1px ${colors.tones.accent.color}` },
 }));

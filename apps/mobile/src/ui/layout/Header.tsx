@@ -51,7 +51,13 @@ export function Header({ leading, onLeadingPress, title, actions, children }: He
       <IconButton icon={icon} label={t(labelKey)} onPress={onLeadingPress ?? runDefaultAction} />
       <Column flex={1}>
         {title ? (
-          <Text role="heading" variant={title.length > maxLargeTitleLength ? 'title' : 'screenTitle'} numberOfLines={1} adjustsFontSizeToFit minimumFontScale={0.7}>
+          <Text
+            role="heading"
+            variant={title.length > maxLargeTitleLength ? 'title' : 'screenTitle'}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            minimumFontScale={0.7}
+          >
             {title}
           </Text>
         ) : null}

@@ -32,7 +32,15 @@ export interface ListRowProps {
   isChecked?: boolean;
 }
 
-export function ListRow({ control, indicator, onPress, isLoading = false, role, isChecked, ...contentProps }: ListRowProps): ReactElement {
+export function ListRow({
+  control,
+  indicator,
+  onPress,
+  isLoading = false,
+  role,
+  isChecked,
+  ...contentProps
+}: ListRowProps): ReactElement {
   const hasChevron = onPress !== undefined && indicator === undefined && !control;
   const bodyStyle = [styles.body, Boolean(control) && styles.bodyBeforeControl];
   const content = (
@@ -50,7 +58,15 @@ export function ListRow({ control, indicator, onPress, isLoading = false, role, 
   return (
     <Row>
       {onPress ? (
-        <Pressable feedback="highlight" role={role} aria-checked={isChecked} aria-busy={isLoading} disabled={isLoading} onPress={() => onPress()} style={bodyStyle}>
+        <Pressable
+          feedback="highlight"
+          role={role}
+          aria-checked={isChecked}
+          aria-busy={isLoading}
+          disabled={isLoading}
+          onPress={() => onPress()}
+          style={bodyStyle}
+        >
           {content}
         </Pressable>
       ) : (
@@ -61,7 +77,16 @@ export function ListRow({ control, indicator, onPress, isLoading = false, role, 
   );
 }
 
-function RowContent({ title, subtitle, variant = 'regular', icon, tone, leading, badge, value }: ListRowProps): ReactElement {
+function RowContent({
+  title,
+  subtitle,
+  variant = 'regular',
+  icon,
+  tone,
+  leading,
+  badge,
+  value,
+}: ListRowProps): ReactElement {
   const isDanger = variant === 'danger';
 
   return (
@@ -69,7 +94,12 @@ function RowContent({ title, subtitle, variant = 'regular', icon, tone, leading,
       {leading}
       {icon && <IconTile icon={icon} tone={isDanger ? 'danger' : tone} size={subtitle ? 'medium' : 'small'} />}
       <View style={styles.titles}>
-        <Text variant="cardTitle" font={variant === 'strong' ? 'semibold' : 'regular'} color={isDanger ? 'danger' : 'primary'} numberOfLines={3}>
+        <Text
+          variant="cardTitle"
+          font={variant === 'strong' ? 'semibold' : 'regular'}
+          color={isDanger ? 'danger' : 'primary'}
+          numberOfLines={3}
+        >
           {title}
         </Text>
         {subtitle ? (
@@ -91,7 +121,16 @@ function RowContent({ title, subtitle, variant = 'regular', icon, tone, leading,
 const ROW_PADDING = 14;
 
 const styles = StyleSheet.create({
-  body: { flex: 1, minHeight: sizes.control, flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingStart: ROW_PADDING, paddingEnd: ROW_PADDING, paddingVertical: spacing.sm },
+  body: {
+    flex: 1,
+    minHeight: sizes.control,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingStart: ROW_PADDING,
+    paddingEnd: ROW_PADDING,
+    paddingVertical: spacing.sm,
+  },
   bodyBeforeControl: { paddingEnd: spacing.xs },
   titles: { flex: 1 },
   value: { maxWidth: '45%' },

@@ -46,7 +46,13 @@ export function ListCell({ isFirst, isLast, children }: ListCellProps): ReactEle
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  cell: { overflow: 'hidden', borderWidth: 1, borderTopWidth: 0, borderColor: colors.border, backgroundColor: colors.surface },
+  cell: {
+    overflow: 'hidden',
+    borderWidth: 1,
+    borderTopWidth: 0,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
   firstCell: { borderTopWidth: 1, borderTopStartRadius: radii.card, borderTopEndRadius: radii.card },
   lastCell: { borderBottomStartRadius: radii.card, borderBottomEndRadius: radii.card },
   footnote: { paddingHorizontal: spacing.xs, paddingTop: spacing.sm },

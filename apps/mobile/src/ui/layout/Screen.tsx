@@ -27,7 +27,15 @@ interface ScreenProps {
 
 export const FLOATING_BAR_CLEARANCE = sizes.floatingBar + spacing.xl;
 
-export function Screen({ header, layout = 'scroll', footer, floatingBar, refreshControl, contentStyle, children }: ScreenProps): ReactElement {
+export function Screen({
+  header,
+  layout = 'scroll',
+  footer,
+  floatingBar,
+  refreshControl,
+  contentStyle,
+  children,
+}: ScreenProps): ReactElement {
   const styles = useStyles();
   const theme = useTheme();
   const isFocused = useIsFocused();

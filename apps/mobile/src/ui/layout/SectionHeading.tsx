@@ -11,4 +11,6 @@ export function SectionHeading({ title, style }: { title: string; style?: StyleP
   );
 }
 
-const styles = StyleSheet.create({ heading: { paddingHorizontal: spacing.xs, paddingTop: spacing.xs, paddingBottom: 6 } });
+const styles = StyleSheet.create({
+  heading: { paddingHorizontal: spacing.xs, paddingTop: spacing.xs, paddingBottom: 6 },
+});

@@ -10,9 +10,18 @@ interface StackProps extends ViewProps {
 }
 
 export function Column({ gap, align, justify, flex, style, ...props }: StackProps): ReactElement {
-  return <View style={[{ gap: gap && spacing[gap], alignItems: align, justifyContent: justify, flex }, style]} {...props} />;
+  return (
+    <View style={[{ gap: gap && spacing[gap], alignItems: align, justifyContent: justify, flex }, style]} {...props} />
+  );
 }
 
-export function Row({ align = 'center', wrap = false, style, ...props }: StackProps & { wrap?: boolean }): ReactElement {
-  return <Column align={align} style={[{ flexDirection: 'row', flexWrap: wrap ? 'wrap' : 'nowrap' }, style]} {...props} />;
+export function Row({
+  align = 'center',
+  wrap = false,
+  style,
+  ...props
+}: StackProps & { wrap?: boolean }): ReactElement {
+  return (
+    <Column align={align} style={[{ flexDirection: 'row', flexWrap: wrap ? 'wrap' : 'nowrap' }, style]} {...props} />
+  );
 }

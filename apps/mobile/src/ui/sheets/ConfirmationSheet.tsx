@@ -21,7 +21,17 @@ interface ConfirmationSheetProps {
   children?: ReactNode;
 }
 
-export function ConfirmationSheet({ message, confirmLabel, cancelLabel, onConfirm, variant = 'danger', isLoading, error, children, ...sheetProps }: ConfirmationSheetProps): ReactElement {
+export function ConfirmationSheet({
+  message,
+  confirmLabel,
+  cancelLabel,
+  onConfirm,
+  variant = 'danger',
+  isLoading,
+  error,
+  children,
+  ...sheetProps
+}: ConfirmationSheetProps): ReactElement {
   const { t } = useTranslation();
 
   return (

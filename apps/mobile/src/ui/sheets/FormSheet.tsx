@@ -20,7 +20,11 @@ export function FormSheet({ hasUnsavedInput, onClose, ...sheetProps }: FormSheet
 
   return (
     <>
-      <Sheet {...sheetProps} isDraggable={!hasUnsavedInput} onClose={hasUnsavedInput ? () => setIsConfirming(true) : onClose} />
+      <Sheet
+        {...sheetProps}
+        isDraggable={!hasUnsavedInput}
+        onClose={hasUnsavedInput ? () => setIsConfirming(true) : onClose}
+      />
       <ConfirmationSheet
         isVisible={isConfirming}
         title={t('common.discard.title')}

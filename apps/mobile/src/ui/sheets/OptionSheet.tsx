@@ -24,7 +24,13 @@ interface OptionSheetProps<Value> {
   footnote?: string;
 }
 
-export function OptionSheet<Value extends string | number | null | undefined>({ options, value, onChange, footnote, ...sheetProps }: OptionSheetProps<Value>): ReactElement {
+export function OptionSheet<Value extends string | number | null | undefined>({
+  options,
+  value,
+  onChange,
+  footnote,
+  ...sheetProps
+}: OptionSheetProps<Value>): ReactElement {
   function selectValue(selectedValue: Value): void {
     onChange(selectedValue);
     sheetProps.onClose();
@@ -34,7 +40,15 @@ export function OptionSheet<Value extends string | number | null | undefined>({ 
     <Sheet {...sheetProps}>
       <ListSection footnote={footnote}>
         {options.map((option) => (
-          <OptionRow key={String(option.value)} title={option.label} subtitle={option.description} icon={option.icon} tone={option.tone} isSelected={option.value === value} onPress={() => selectValue(option.value)} />
+          <OptionRow
+            key={String(option.value)}
+            title={option.label}
+            subtitle={option.description}
+            icon={option.icon}
+            tone={option.tone}
+            isSelected={option.value === value}
+            onPress={() => selectValue(option.value)}
+          />
         ))}
       </ListSection>
     </Sheet>

@@ -97,6 +97,13 @@ const useStyles = createStyles(({ colors }) => ({
   backdrop: { backgroundColor: colors.scrim },
   container: { flex: 1, pointerEvents: 'box-none' },
   sheet: { borderTopStartRadius: radii.sheet, borderTopEndRadius: radii.sheet, backgroundColor: colors.background },
-  handle: { alignSelf: 'center', width: 36, height: 5, marginVertical: spacing.sm, borderRadius: radii.pill, backgroundColor: colors.border },
+  handle: {
+    alignSelf: 'center',
+    width: 36,
+    height: 5,
+    marginVertical: spacing.sm,
+    borderRadius: radii.pill,
+    backgroundColor: colors.border,
+  },
   content: { gap: spacing.md, paddingHorizontal: sizes.screenMargin, paddingTop: spacing.sm },
 }));

@@ -20,7 +20,9 @@ export function ErrorState({ error, onRetry, isRetrying }: ErrorStateProps): Rea
 
   return (
     <EmptyState
-      illustration={<Illustration icon={isOffline ? CloudOff : TriangleAlert} tone={isOffline ? 'warning' : 'danger'} />}
+      illustration={
+        <Illustration icon={isOffline ? CloudOff : TriangleAlert} tone={isOffline ? 'warning' : 'danger'} />
+      }
       title={isOffline ? t('common.states.offlineTitle') : t('common.states.errorTitle')}
       message={getErrorMessage(error)}
       action={{ label: t('common.retry'), icon: RefreshCw, isLoading: isRetrying, onPress: onRetry }}

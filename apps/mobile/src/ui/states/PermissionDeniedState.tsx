@@ -24,7 +24,11 @@ export function PermissionDeniedState({ permission }: { permission: PermissionNa
       illustration={<Illustration icon={ICONS[permission]} tone="warning" />}
       title={t(`common.permissions.${permission}.title`)}
       message={t(`common.permissions.${permission}.message`)}
-      action={{ label: t('common.openSettings'), icon: Settings, onPress: () => permissions.openSettings().catch(showError) }}
+      action={{
+        label: t('common.openSettings'),
+        icon: Settings,
+        onPress: () => permissions.openSettings().catch(showError),
+      }}
     />
   );
 }

@@ -21,7 +21,12 @@ export function Skeleton({ children, style }: { children: ReactNode; style?: Sty
   }, [opacity]);
 
   return (
-    <Animated.View accessible role="progressbar" aria-label={t('common.loading')} style={[styles.group, style, pulseStyle]}>
+    <Animated.View
+      accessible
+      role="progressbar"
+      aria-label={t('common.loading')}
+      style={[styles.group, style, pulseStyle]}
+    >
       {children}
     </Animated.View>
   );
@@ -33,7 +38,11 @@ interface SkeletonBlockProps {
   radius?: number;
 }
 
-export function SkeletonBlock({ width = '100%', height = 12, radius = radii.thumbnail }: SkeletonBlockProps): ReactElement {
+export function SkeletonBlock({
+  width = '100%',
+  height = 12,
+  radius = radii.thumbnail,
+}: SkeletonBlockProps): ReactElement {
   const { colors } = useTheme();
   return <View style={{ width, height, borderRadius: radius, backgroundColor: colors.fill }} />;
 }

@@ -23,5 +23,8 @@ export function useErrorMessage(): (error: unknown) => string {
 export function useErrorToast(): (error: unknown) => void {
   const showToast = useToast();
   const getErrorMessage = useErrorMessage();
-  return useCallback((error) => showToast({ message: getErrorMessage(error), isError: true }), [showToast, getErrorMessage]);
+  return useCallback(
+    (error) => showToast({ message: getErrorMessage(error), isError: true }),
+    [showToast, getErrorMessage],
+  );
 }

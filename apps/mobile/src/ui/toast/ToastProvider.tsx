@@ -29,9 +29,9 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
   return (
     <ToastContext value={controls}>
       {children}
-<KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.overlay]}>
-{toast && <ToastView toast={toast} clearance={clearance} onDismiss={() => setToast(null)} />}
-</KeyboardAvoidingView>
+      <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.overlay]}>
+        {toast && <ToastView toast={toast} clearance={clearance} onDismiss={() => setToast(null)} />}
+      </KeyboardAvoidingView>
     </ToastContext>
   );
 }

@@ -42,7 +42,10 @@ export function ToastView({ toast: { message, action, isError }, clearance, onDi
 
   return (
     <ThemeProvider name="dark">
-      <Animated.View role="status" style={[styles.toast, { marginBottom, backgroundColor, boxShadow: theme.floatingShadow }, entranceStyle]}>
+      <Animated.View
+        role="status"
+        style={[styles.toast, { marginBottom, backgroundColor, boxShadow: theme.floatingShadow }, entranceStyle]}
+      >
         {isError && <Icon icon={CircleAlert} size={18} color="danger" />}
         <Text variant="label" style={styles.message}>
           {message}
@@ -60,7 +63,14 @@ export function ToastView({ toast: { message, action, isError }, clearance, onDi
 }
 
 const styles = StyleSheet.create({
-  toast: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, marginHorizontal: sizes.screenMargin, paddingHorizontal: spacing.lg, borderRadius: radii.field },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    marginHorizontal: sizes.screenMargin,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.field,
+  },
   message: { flex: 1, paddingVertical: 15 },
   action: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, justifyContent: 'center' },
 });

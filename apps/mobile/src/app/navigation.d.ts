@@ -1,8 +1,0 @@
-import type { RootStackParams } from './routes';
-
-// Types the result of `useNavigation()`.
-declare global {
-  namespace ReactNavigation {
-    interface RootParamList extends RootStackParams {}
-  }
-}
