@@ -1,0 +1,45 @@
+import { isUtf8 } from 'node:buffer';
+import { readFile } from 'node:fs/promises';
+import { decodeBuffer } from 'encoding-sniffer';
+import type { PdfContent } from './contentExtractor.ts';
+
+/** An error loses its class and its `code` when it crosses threads, so a faulty file is a return value. */
+export type DocumentResult<Value> = { value: Value } | { errorCode: 'file_encrypted' | 'file_corrupt' };
+
+async function parseFile<Value>(
+  path: string,
+  parseContent: (content: Buffer) => Promise<Value>,
+): Promise<DocumentResult<Value>> {
+  const content = await readFile(path);
+  try {
+    return { value: await parseContent(content) };
+  } catch (error) {
+    const isEncrypted = error instanceof Error && error.name === 'PasswordException';
+    return { errorCode: isEncrypted ? 'file_encrypted' : 'file_corrupt' };
+  }
+}
+
+export async function readPdf(path: string): Promise<DocumentResult<PdfContent>> {
+  const { extractPdfContent } = await import('./pdf.ts');
+  return parseFile(path, extractPdfContent);
+}
+
+export async function renderPdfPage(page: {
+  path: string;
+  pageNumber: number;
+  size: number;
+}): Promise<DocumentResult<ArrayBuffer>> {
+  const { renderPage } = await import('./pdf.ts');
+  return parseFile(page.path, (content) => renderPage(content, page.pageNumber, page.size));
+}
+
+export async function readDocx(path: string): Promise<DocumentResult<string>> {
+  const { default: mammoth } = await import('mammoth');
+  return parseFile(path, async (buffer) => (await mammoth.extractRawText({ buffer })).value);
+}
+
+export function readPlainText(path: string): Promise<DocumentResult<string>> {
+  return parseFile(path, async (content) =>
+    decodeBuffer(content, { transportLayerEncodingLabel: isUtf8(content) ? 'utf-8' : 'windows-1252' }),
+  );
+}

@@ -1,0 +1,34 @@
+import { MAX_IMAGE_PIXELS } from '@save-search/contract';
+import { UnreadableFileError, type ResizedImage } from './contentExtractor.ts';
+
+const JPEG_QUALITY = 78;
+const TIMEOUT_SECONDS = 60;
+/** Bounds the size of a long screenshot. */
+const MAX_HEIGHT_PER_WIDTH = 4;
+
+function throwCorruptFile(cause: unknown): never {
+  throw new UnreadableFileError('file_corrupt', { cause });
+}
+
+export async function resizeImage(image: Buffer, maxWidth: number): Promise<ResizedImage> {
+  const { default: sharp } = await import('sharp');
+  if (image.length === 0) {
+    throw new UnreadableFileError('file_corrupt');
+  }
+  // Cameras write JPEG files that decode with warnings. The pixel limit is checked below, with its own error code.
+  const source = sharp(image, { failOn: 'error', limitInputPixels: false });
+  const { width, height } = (await source.metadata().catch(throwCorruptFile)).autoOrient;
+  if (width * height > MAX_IMAGE_PIXELS) {
+    throw new UnreadableFileError('image_too_large');
+  }
+
+  const jpeg = await source
+    .autoOrient()
+    .resize(maxWidth, maxWidth * MAX_HEIGHT_PER_WIDTH, { fit: 'inside', withoutEnlargement: true })
+    .flatten({ background: 'white' })
+    .jpeg({ quality: JPEG_QUALITY })
+    .timeout({ seconds: TIMEOUT_SECONDS })
+    .toBuffer()
+    .catch(throwCorruptFile);
+  return { jpeg, aspectRatio: width / height };
+}
