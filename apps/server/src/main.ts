@@ -2,7 +2,10 @@ import { once } from 'node:events';
 import { createLocalAiService } from './adapters/ai/localAiService.ts';
 import { createWhisperTranscriber } from './adapters/ai/whisperTranscriber.ts';
 import { createSmtpEmailSender } from './adapters/email/smtpEmailSender.ts';
+import { isFfmpegInstalled } from './adapters/extraction/ffmpeg.ts';
+import { createLocalContentExtractor } from './adapters/extraction/localContentExtractor.ts';
 import { createDiskMediaStore } from './adapters/storage/diskMediaStore.ts';
+import { createHttpPageFetcher } from './adapters/web/httpPageFetcher.ts';
 import { systemClock } from './clock.ts';
 import { ConfigError, readConfig, type Config } from './config.ts';
 import { connectDatabase } from './database/database.ts';
@@ -28,12 +31,17 @@ function createServices(config: Config): Services {
     logger,
     ai: createLocalAiService(createWhisperTranscriber(config.TRANSCRIPTION_URL)),
     email: createSmtpEmailSender({ smtpUrl: config.SMTP_URL, from: config.EMAIL_FROM }),
+    extractor: createLocalContentExtractor(),
     mediaStore: createDiskMediaStore(config.MEDIA_DIRECTORY),
+    pageFetcher: createHttpPageFetcher({ allowedAddresses: config.LINK_FETCH_ALLOWED_ADDRESSES }),
   };
 }
 
 try {
   const config = readConfig(process.env);
+  if (!isFfmpegInstalled()) {
+    throw new ConfigError('ffmpeg and ffprobe must be on PATH. Install the ffmpeg package.');
+  }
   const server = await startServer(createServices(config), {
     role: config.SERVER_ROLE,
     host: '0.0.0.0',

@@ -48,7 +48,7 @@ export function startWorkers(services: Services): Stoppable {
 }
 
 export async function closeServices(services: Services): Promise<void> {
-  await Promise.all([services.ai.close(), services.database.destroy()]);
+  await Promise.all([services.ai.close(), services.extractor.close(), services.database.destroy()]);
 }
 
 export async function startServer(services: Services, options: ServerOptions): Promise<Stoppable> {

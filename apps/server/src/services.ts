@@ -1,7 +1,9 @@
 import type { Logger } from 'pino';
 import type { AiService } from './adapters/ai/aiService.ts';
 import type { EmailSender } from './adapters/email/emailSender.ts';
+import type { ContentExtractor } from './adapters/extraction/contentExtractor.ts';
 import type { MediaStore } from './adapters/storage/mediaStore.ts';
+import type { PageFetcher } from './adapters/web/pageFetcher.ts';
 import type { Clock } from './clock.ts';
 import type { Database } from './database/database.ts';
 
@@ -26,5 +28,7 @@ export interface Services {
   logger: Logger;
   ai: AiService;
   email: EmailSender;
+  extractor: ContentExtractor;
   mediaStore: MediaStore;
+  pageFetcher: PageFetcher;
 }

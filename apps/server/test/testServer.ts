@@ -3,6 +3,7 @@ import pg from 'pg';
 import { pino } from 'pino';
 import { startSmtpSink } from '../dev/smtpSink.ts';
 import { createSmtpEmailSender } from '../src/adapters/email/smtpEmailSender.ts';
+import { createLocalContentExtractor } from '../src/adapters/extraction/localContentExtractor.ts';
 import { createDiskMediaStore } from '../src/adapters/storage/diskMediaStore.ts';
 import { connectDatabase } from '../src/database/database.ts';
 import { migrateDatabase } from '../src/database/migrateDatabase.ts';
@@ -12,6 +13,7 @@ import { createTaskList } from '../src/jobs/workers.ts';
 import { closeServices, startApi } from '../src/server.ts';
 import type { Services } from '../src/services.ts';
 import { createFakeAiService } from './fakeAiService.ts';
+import { createFakePageFetcher } from './fakePageFetcher.ts';
 import { createTemporaryStorage } from './temporaryStorage.ts';
 import { createTestClient } from './testClient.ts';
 import { createTestClock } from './testClock.ts';
@@ -65,7 +67,9 @@ export async function startTestServer(overrides: Partial<Services> = {}) {
     logger,
     ai: createFakeAiService(),
     email: createSmtpEmailSender({ smtpUrl: smtpSink.url, from: 'Save Search <hello@save.example>' }),
+    extractor: createLocalContentExtractor(),
     mediaStore: createDiskMediaStore(mediaDirectory),
+    pageFetcher: createFakePageFetcher(),
     ...overrides,
   };
   await migrateDatabase(services);
