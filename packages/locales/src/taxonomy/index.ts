@@ -1,18 +1,16 @@
 import type { Locale } from '@save-search/contract';
+import { ar } from './ar.ts';
+import { de } from './de.ts';
 import { en } from './en.ts';
+import { es } from './es.ts';
+import { fr } from './fr.ts';
+import { hi } from './hi.ts';
+import { id } from './id.ts';
+import { it } from './it.ts';
+import { nl } from './nl.ts';
+import { pt } from './pt.ts';
 import type { Taxonomy } from './taxonomy.ts';
 
 export * from './taxonomy.ts';
 
-export const TAXONOMIES: Record<Locale, Taxonomy> = {
-  en,
-  es: en,
-  pt: en,
-  fr: en,
-  de: en,
-  it: en,
-  nl: en,
-  id: en,
-  hi: en,
-  ar: en,
-};
+export const TAXONOMIES: Record<Locale, Taxonomy> = { en, es, pt, fr, de, it, nl, id, hi, ar };

@@ -7,7 +7,7 @@ const MAX_INPUT_LENGTH = 800;
 const TIMEOUT_MS = 60_000;
 
 export interface Encoder extends Pick<AiService, 'embedText' | 'close'> {
-  /** Returns an ISO 639-1 code, or null for a text without words. */
+  /** Returns an ISO 639-1 code, or null if the language is uncertain. */
   detectLanguage(text: string): Promise<string | null>;
 }
 

@@ -10,6 +10,9 @@ const MAX_SCANNED_TEXT_LENGTH = 3000;
 /** In a text of up to this many words, a phrase counts as much as in a title. */
 const SHORT_TEXT_WORD_COUNT = 30;
 
+/** In characters: a paragraph or more. */
+export const LONG_TEXT_LENGTH = 300;
+
 /** Maps each normalized phrase of an item to its weight, from 0 to 1. */
 export type PhraseWeights = Map<string, number>;
 

@@ -8,7 +8,10 @@ function listNameKeys(name: string, taxonomy: Taxonomy): string[] {
 /** Finds the candidate that differs from `name` at most in case, accents, punctuation, emoji or number. */
 export function findSimilarName(name: string, candidates: string[], taxonomy: Taxonomy): string | undefined {
   const keys = listNameKeys(name, taxonomy);
-  return candidates.find((candidate) => listNameKeys(candidate, taxonomy).some((key) => keys.includes(key)));
+  const exactMatch = candidates.find((candidate) => candidate.toLowerCase() === name.toLowerCase());
+  return (
+    exactMatch ?? candidates.find((candidate) => listNameKeys(candidate, taxonomy).some((key) => keys.includes(key)))
+  );
 }
 
 /** Whether `name` occurs in texts that do not deserve the tag, as "work" and "photo" do. */

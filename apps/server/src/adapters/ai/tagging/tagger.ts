@@ -11,15 +11,18 @@ import { findSimilarName } from './tagNames.ts';
 const MAX_TAG_COUNT = 5;
 
 async function selectTopics(encoder: Encoder, request: TaggingRequest, weights: PhraseWeights): Promise<TopicId[]> {
-  if (request.embedding) {
-    return selectTopicsByEmbedding(request.embedding, weights);
-  }
-
-  // Detection is unreliable for a few words, so the user's language is always a candidate.
   const language = await encoder.detectLanguage(`${request.title} ${request.text}`);
+  // Detection is often wrong for a few words, so the user's language is always a candidate.
   const locales = LOCALES.filter((locale) => locale === language || locale === request.locale);
   const taxonomies = locales.map((locale) => TAXONOMIES[locale]);
-  return selectTopicsByKeyphrases(taxonomies, weights);
+  const keyphraseTopicIds = selectTopicsByKeyphrases(taxonomies, weights);
+
+  // A few words of another language can pass for English and have a meaningless embedding.
+  const mayBeOtherLanguage = language !== 'en' && request.locale !== 'en';
+  if (!request.embedding || (mayBeOtherLanguage && keyphraseTopicIds.length > 0)) {
+    return keyphraseTopicIds;
+  }
+  return selectTopicsByEmbedding(request.embedding, weights, request.text.length);
 }
 
 /** Prefers an existing tag with a similar name, in the user's language or in English, to the taxonomy's name. */

@@ -17,7 +17,8 @@ export function centerEmbedding(embedding: Embedding): Embedding {
   return normalizeVector(subtractVectors(embedding, meanVector));
 }
 
-export function computeTopicSimilarity(topicId: TopicId, centeredEmbedding: Embedding): number {
+/** `none` stands for texts that are about nothing in particular. */
+export function computeTopicSimilarity(topicId: TopicId | 'none', centeredEmbedding: Embedding): number {
   const topicVector = topicVectors.get(topicId);
   if (!topicVector) {
     throw new Error(`topicId ${topicId} has no vector; run npm run generate:topics`);
