@@ -67,6 +67,8 @@ export default defineConfig(
     linterOptions: { reportUnusedDisableDirectives: 'error' },
   },
   { files: ['**/*.{js,cjs,mjs}'], languageOptions: { globals: globals.node } },
+  // Playwright reads a fixture's dependencies from its destructured parameter, which can be empty.
+  { files: ['e2e/**'], rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] } },
   {
     files: ['**/*.{ts,tsx,mts}'],
     extends: [typescript.configs.strict],

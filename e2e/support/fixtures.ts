@@ -1,0 +1,54 @@
+import { test as base, expect, type Page } from '@playwright/test';
+import { createLocalAiService } from '../../apps/server/src/adapters/ai/localAiService.ts';
+import { createMagicLink } from '../../apps/server/src/features/auth/magicLinks.ts';
+import { startWorkers } from '../../apps/server/src/server.ts';
+import { startTestServer, type TestServer } from '../../apps/server/test/testServer.ts';
+
+/** Drives the phone app's preview in `page`. */
+export function createPhone(page: Page, server: TestServer) {
+  async function openApp() {
+    await page.goto(`${process.env.PREVIEW_URL}?server=${server.url}`);
+  }
+
+  /** Starts the app from `url`, as a tap on a link does. */
+  async function openLink(url: string) {
+    await page.goto(`${process.env.PREVIEW_URL}?${new URLSearchParams({ server: server.url, link: url })}`);
+  }
+
+  /** Signs in as an existing user and waits for Library. */
+  async function signIn(user: { email: string }) {
+    await openLink((await createMagicLink(server.services, user.email)).url);
+    await expect(page.getByRole('heading', { name: 'Library' })).toBeVisible();
+  }
+
+  async function openDrawerScreen(name: string) {
+    await page.getByRole('button', { name: 'Open menu' }).click();
+    await page.getByRole('navigation').getByRole('button', { name }).click();
+  }
+
+  return { openApp, openLink, signIn, openDrawerScreen };
+}
+
+export const test = base.extend<{ phone: ReturnType<typeof createPhone> }, { server: TestServer }>({
+  /** One server for each Playwright worker, with the real models and running job workers. */
+  server: [
+    async ({}, use) => {
+      const server = await startTestServer({ ai: createLocalAiService(async () => '') });
+      const workers = startWorkers(server.services);
+      await use(server);
+      await workers.stop();
+      await server.stop();
+    },
+    { scope: 'worker' },
+  ],
+
+  phone: async ({ page, server }, use) => {
+    const uncaughtErrors = [];
+    page.on('pageerror', (error) => uncaughtErrors.push(error));
+    await use(createPhone(page, server));
+    server.clock.setTime(new Date());
+    expect(uncaughtErrors).toEqual([]);
+  },
+});
+
+export { expect };
