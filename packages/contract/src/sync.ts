@@ -63,13 +63,11 @@ export const getItemBatchEndpoint = {
   },
 } as const satisfies Endpoint;
 
+/** The client's only message is its session token. The token is not in the URL, because proxies log URLs. */
 export const SYNC_SOCKET_URL = '/api/v1/sync/socket';
 /** The server closes the socket with this code if the session is invalid or revoked. */
 export const UNAUTHORIZED_CLOSE_CODE = 4401;
 export const HEARTBEAT_INTERVAL_MS = 25_000;
-
-/** The client's only message. The token is not in the URL, because proxies log URLs. */
-export const socketAuthenticationSchema = z.object({ sessionToken: z.string() });
 
 /** The server's messages. The first `changed` confirms the subscription. */
 export type SyncEvent = 'changed' | 'heartbeat';

@@ -1,4 +1,5 @@
 import { getTagKey, type ItemSummary, type ItemTag } from '@save-search/contract';
+import { appendNote } from '@save-search/text';
 import type { LibraryItem } from '../cache/libraryItem';
 import type { Change, OutboxEntry, TimestampedEdit } from './change';
 
@@ -18,7 +19,7 @@ function applyEdit(item: ItemSummary, edit: TimestampedEdit): ItemSummary {
   return {
     ...item,
     title: edit.title ?? item.title,
-    note: [edit.note ?? item.note, edit.appendedNote].filter(Boolean).join('\n\n'),
+    note: appendNote(edit.note ?? item.note, edit.appendedNote ?? ''),
     tags: applyTagChanges(item.tags, edit),
     deletedAt: isDeleted ? (item.deletedAt ?? edit.updatedAt) : null,
     updatedAt: edit.updatedAt > item.updatedAt ? edit.updatedAt : item.updatedAt,

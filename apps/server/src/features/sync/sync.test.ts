@@ -1,0 +1,238 @@
+import { randomUUID } from 'node:crypto';
+import { on, once } from 'node:events';
+import { sql } from 'kysely';
+import WebSocket from 'ws';
+import { startTestServer } from '../../../test/testServer.ts';
+import { startApi } from '../../server.ts';
+
+const server = await startTestServer();
+const { database } = server.services;
+afterAll(server.stop);
+
+let user;
+beforeEach(async () => {
+  user = await server.createUser({ plan: 'premium' });
+});
+
+function pullChanges(cursor = null, options = {}) {
+  return server.callApi(user, 'POST', '/api/v1/sync/pull', { cursor, windowSize: 2, retainedIds: [], ...options });
+}
+
+function getIds(items) {
+  return items.map((item) => item.id);
+}
+
+/** Returns the notes newest first. */
+function saveNotes(noteCount) {
+  return Promise.all(
+    Array.from({ length: noteCount }, (_, index) =>
+      server.saveNote(user, `Note ${index}`, { createdAt: `${2020 - index}-01-01T00:00:00Z`, tags: ['work'] }),
+    ),
+  );
+}
+
+describe('pull', () => {
+  it('lists only the window, newest first, without a cursor', async () => {
+    const [first, second] = await saveNotes(3);
+
+    const response = await pullChanges();
+
+    expect(getIds(response.changedItems)).toEqual([first.id, second.id]);
+    expect(response).toMatchObject({ isReset: true, cursor: { windowStart: { id: second.id } } });
+  });
+
+  it('has no window start when the whole library fits', async () => {
+    await saveNotes(2);
+
+    expect((await pullChanges()).cursor.windowStart).toBeNull();
+  });
+
+  it('lists nothing when only another user has made changes', async () => {
+    await saveNotes(3);
+    const { cursor } = await pullChanges();
+
+    const foreignItem = await server.saveNote(await server.createUser(), 'Private');
+
+    expect(await pullChanges(cursor, { retainedIds: [foreignItem.id] })).toMatchObject({
+      cursor,
+      isReset: false,
+      changedItems: [],
+      purgedIds: [],
+      hasUncachedChanges: false,
+    });
+  });
+
+  it.each([
+    ['renamed', () => database.updateTable('tags').set({ name: 'Job' }).where('ownerId', '=', user.id).execute()],
+    ['deleted', () => database.deleteFrom('tags').where('ownerId', '=', user.id).execute()],
+  ])('lists the items of a %s tag', async (_, changeTag) => {
+    const items = await saveNotes(2);
+    const { cursor } = await pullChanges();
+
+    await changeTag();
+
+    expect(getIds((await pullChanges(cursor)).changedItems)).toEqual(getIds(items));
+  });
+
+  it('lists the item that enters the window after a deletion', async () => {
+    const [first, , third] = await saveNotes(4);
+    const { cursor } = await pullChanges();
+
+    await server.editItem(user, first.id, { isDeleted: true });
+
+    expect(getIds((await pullChanges(cursor)).changedItems)).toEqual([first.id, third.id]);
+  });
+
+  it('lists a changed item outside the window only if it is retained', async () => {
+    const [, , retained, uncached] = await saveNotes(4);
+    const { cursor } = await pullChanges();
+
+    await server.editItem(user, retained.id, { title: 'Changed' });
+    await server.editItem(user, uncached.id, { title: 'Changed' });
+
+    const response = await pullChanges(cursor, { retainedIds: [retained.id] });
+    expect(getIds(response.changedItems)).toEqual([retained.id]);
+    expect(response.hasUncachedChanges).toBe(true);
+  });
+
+  it('lists only a window of a large import whose items share one timestamp', async () => {
+    const { cursor } = await pullChanges();
+
+    await server.fillLibrary(user, 3000);
+
+    expect((await pullChanges(cursor, { windowSize: 500 })).changedItems).toHaveLength(500);
+  });
+
+  it('reports a purged item', async () => {
+    const [item] = await saveNotes(1);
+    const { cursor } = await pullChanges();
+
+    await server.editItem(user, item.id, { isDeleted: true });
+    await server.callApi(user, 'DELETE', '/api/v1/trash');
+
+    expect(await pullChanges(cursor)).toMatchObject({ changedItems: [], purgedIds: [item.id] });
+  });
+
+  it('does not skip a change that commits after a later one has started', async () => {
+    const [slowItem, fastItem] = await saveNotes(2);
+    const { cursor } = await pullChanges();
+    const renameItem = (executor, item) =>
+      executor.updateTable('items').set({ title: 'Changed' }).where('id', '=', item.id).execute();
+    const slowTransaction = await database.startTransaction().execute();
+    await renameItem(slowTransaction, slowItem);
+    const fastWrite = renameItem(database, fastItem);
+    await waitUntilSettledOrBlocked(fastWrite);
+
+    const firstPull = await pullChanges(cursor);
+    await slowTransaction.commit().execute();
+    await fastWrite;
+    const secondPull = await pullChanges(firstPull.cursor);
+
+    expect(getIds([...firstPull.changedItems, ...secondPull.changedItems])).toEqual([slowItem.id, fastItem.id]);
+  });
+
+  it.each([
+    ['of another database', (cursor) => ({ ...cursor, generation: cursor.generation + 1 })],
+    ['that is ahead of the database', (cursor) => ({ ...cursor, version: cursor.version + 1 })],
+  ])('resets a cursor %s', async (_, alterCursor) => {
+    const items = await saveNotes(2);
+    const { cursor } = await pullChanges();
+
+    const response = await pullChanges(alterCursor(cursor));
+
+    expect(response.isReset).toBe(true);
+    expect(getIds(response.changedItems)).toEqual(getIds(items));
+  });
+});
+
+async function waitUntilSettledOrBlocked(write) {
+  let isDone = false;
+  void write.finally(() => (isDone = true));
+  while (!isDone) {
+    const { rows } = await sql`
+      SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'
+    `.execute(database);
+    isDone ||= rows.length > 0;
+  }
+}
+
+it("reads a batch without missing items and other users' items", async () => {
+  const [item] = await saveNotes(1);
+  const foreignItem = await server.saveNote(await server.createUser(), 'Private');
+
+  const { items } = await server.callApi(user, 'POST', '/api/v1/sync/items', {
+    ids: [item.id, foreignItem.id, randomUUID()],
+  });
+
+  expect(items).toEqual([item]);
+});
+
+it('leaves no change row of a deleted user', async () => {
+  await saveNotes(2);
+
+  await database.deleteFrom('users').where('id', '=', user.id).execute();
+
+  expect(await database.selectFrom('itemChanges').selectAll().where('ownerId', '=', user.id).execute()).toEqual([]);
+});
+
+describe('socket', () => {
+  async function openSocket(sessionToken, serverUrl = server.url) {
+    const socket = new WebSocket(`${serverUrl}/api/v1/sync/socket`);
+    const messages = on(socket, 'message');
+    const closeCode = once(socket, 'close').then(([code]) => code);
+    await once(socket, 'open');
+    socket.send(sessionToken);
+    return { closeCode, readEvent: async () => String((await messages.next()).value[0]) };
+  }
+
+  async function subscribeToChanges(serverUrl = server.url) {
+    const socket = await openSocket(user.sessionToken, serverUrl);
+    await socket.readEvent();
+    return socket;
+  }
+
+  it('announces a save that another API instance received', async () => {
+    const otherApi = await startApi(server.services, { host: '127.0.0.1', port: 0 });
+    const socket = await subscribeToChanges(otherApi.url);
+
+    await server.saveNote(user, 'Buy stamps');
+
+    expect(await socket.readEvent()).toBe('changed');
+    await otherApi.stop();
+  });
+
+  it('announces a change of the account', async () => {
+    const socket = await subscribeToChanges();
+
+    await server.callApi(user, 'PATCH', '/api/v1/account', { locale: 'pt' });
+
+    expect(await socket.readEvent()).toBe('changed');
+  });
+
+  it('announces a possible change, and later ones, after the database connection is lost', async () => {
+    const socket = await subscribeToChanges();
+
+    await sql`
+      SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+      WHERE datname = current_database() AND query = 'LISTEN user_changes'
+    `.execute(database);
+    const eventAfterReconnection = await socket.readEvent();
+    await server.saveNote(user, 'Buy stamps');
+
+    expect([eventAfterReconnection, await socket.readEvent()]).toEqual(['changed', 'changed']);
+  });
+
+  it('closes for an invalid token', async () => {
+    const socket = await openSocket('invalid');
+
+    expect(await socket.closeCode).toBe(4401);
+  });
+
+  it('closes when its session is revoked', async () => {
+    const socket = await subscribeToChanges();
+
+    await server.callApi(user, 'DELETE', '/api/v1/auth/sessions/current');
+
+    expect(await socket.closeCode).toBe(4401);
+  });
+});
