@@ -16,6 +16,11 @@ body,
   scrollbar-width: none;
 }
 
+/* Unlike a phone, a browser scrolls a clipped view to its focused child, which would displace an opening sheet. */
+[role='dialog'] [style*='overflow: hidden'] {
+  overflow: clip !important;
+}
+
 /* A status bar and a home bar, drawn in the safe-area insets. The blend mode inverts them on any background. */
 .system-bars {
   position: fixed;

@@ -13,7 +13,7 @@ export const onboarding = {
   },
   checkEmail: {
     title: 'Check your email',
-    message: 'We sent a link to {{email}}. Open it on this phone, or enter the code from the email.',
+    message: 'We sent a link to {{email}}. Open it on this phone, or enter its code here.',
     code: 'Sign-in code',
     submit: 'Sign in',
     resendIn: 'No email? Check spam, or resend in {{time}}.',
@@ -27,8 +27,10 @@ export const onboarding = {
     requestNew: 'Get a new link',
   },
   switchAccount: {
-    title: "You're already signed in",
+    title: 'Already signed in',
     message: "You're using {{email}}. This link may open another account, so use it only if you asked for it.",
+    unsynced_one: "{{count, number}} change hasn't synced yet. Switching accounts deletes it.",
+    unsynced_other: "{{count, number}} changes haven't synced yet. Switching accounts deletes them.",
     stay: 'Stay signed in',
     confirm: 'Switch account',
   },
@@ -41,7 +43,7 @@ export const onboarding = {
     waiting: 'Waiting for your message…',
     send: 'Send code',
     openFailed: "We couldn't open WhatsApp. Send the code to the number above yourself.",
-    expired: 'Your code has expired. Get a new one to continue.',
+    expired: 'That code has expired.',
     newCode: 'Get a new code',
   },
   linked: {

@@ -2,6 +2,7 @@ import { SIGN_IN_CODE_LENGTH } from '@save-search/contract';
 import MailOpen from 'lucide-react-native/icons/mail-open';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import type { ScreenProps } from '../../app/routes';
 import { hasErrorCode } from '../../data/api/errors';
 import { useSignIn } from '../../data/hooks/useSession';
@@ -52,7 +53,9 @@ export function CheckEmailScreen({ route }: ScreenProps<'CheckEmail'>): ReactEle
         message={t('onboarding.checkEmail.message', { email })}
       />
       <CodeInput code={code} onChange={changeCode} isInvalid={hasErrorCode(signIn.error, 'invalid_sign_in')} />
-      <Column align="center">{signIn.isError && <FieldError message={getErrorMessage(signIn.error)} />}</Column>
+      <Column align="center" style={styles.errorArea}>
+        {signIn.isError && <FieldError message={getErrorMessage(signIn.error)} />}
+      </Column>
       <Button
         label={t('onboarding.checkEmail.submit')}
         isDisabled={code.length < SIGN_IN_CODE_LENGTH}
@@ -63,3 +66,6 @@ export function CheckEmailScreen({ route }: ScreenProps<'CheckEmail'>): ReactEle
     </Screen>
   );
 }
+
+// Reserves one line, so that the buttons stay still when an error appears.
+const styles = StyleSheet.create({ errorArea: { minHeight: 18 } });

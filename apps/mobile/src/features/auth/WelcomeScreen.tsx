@@ -5,18 +5,18 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { parseDeepLink } from '../../app/links/parseDeepLink';
 import { usePreference } from '../../data/hooks/usePreference';
-import { Banner, Collage, Column, Screen, sizes, spacing, Text } from '../../ui';
+import { Banner, Collage, Column, Screen, sizes, spacing, Text, useIsShortWindow } from '../../ui';
 import { EmailForm } from './EmailForm';
 
-const COMPACT_WINDOW_HEIGHT = 720;
 /** The height of the text and the form. The collage shrinks to fit what they leave. */
 const RESERVED_HEIGHT = 420;
-const MIN_COLLAGE_WIDTH = 160;
+const MIN_COLLAGE_WIDTH = 190;
 const MAX_COLLAGE_WIDTH = 380;
 
 export function WelcomeScreen(): ReactElement {
   const { t } = useTranslation();
   const { width, height } = useWindowDimensions();
+  const isShortWindow = useIsShortWindow();
   const insets = useSafeAreaInsets();
   const [pendingLink] = usePreference('pendingLink');
   const isInvited = pendingLink !== null && parseDeepLink(pendingLink)?.name === 'JoinTeam';
@@ -29,7 +29,7 @@ export function WelcomeScreen(): ReactElement {
       <Column align="center" justify="center" gap="xl" style={styles.introduction}>
         <Collage width={Math.max(collageWidth, MIN_COLLAGE_WIDTH)} />
         <Column align="center" gap="md">
-          <Text role="heading" variant={height < COMPACT_WINDOW_HEIGHT ? 'screenTitle' : 'hero'} align="center">
+          <Text role="heading" variant={isShortWindow ? 'screenTitle' : 'hero'} align="center">
             {t('onboarding.welcome.title')}
           </Text>
           <Text color="secondary" align="center" style={styles.message}>

@@ -15,6 +15,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { DrawerParams } from '../../app/routes';
 import { useAccount } from '../../data/hooks/useAccount';
+import { useTagCounts } from '../../data/hooks/useTagCounts';
 import { Column, Divider, IconTile, Row, spacing, Text, useBottomInset } from '../../ui';
 import { DrawerItem } from './DrawerItem';
 import { PlanCard } from './PlanCard';
@@ -22,6 +23,7 @@ import { PlanCard } from './PlanCard';
 export function DrawerContent({ state, navigation }: DrawerContentComponentProps): ReactElement {
   const { t } = useTranslation();
   const account = useAccount();
+  const tags = useTagCounts();
   const insets = useSafeAreaInsets();
   const bottomInset = useBottomInset();
 
@@ -57,7 +59,7 @@ export function DrawerContent({ state, navigation }: DrawerContentComponentProps
           {...getItemProps('Library')}
         />
         <DrawerItem icon={Search} label={t('drawer.search')} {...getItemProps('Search')} />
-        <DrawerItem icon={Hash} label={t('drawer.tags')} {...getItemProps('Tags')} />
+        <DrawerItem icon={Hash} label={t('drawer.tags')} count={tags.length} {...getItemProps('Tags')} />
         <DrawerItem icon={Bell} label={t('drawer.reminders')} {...getItemProps('Reminders')} />
         <DrawerItem icon={ReceiptText} label={t('drawer.automations')} {...getItemProps('Automations')} />
         <DrawerItem icon={Users} label={t('drawer.team')} {...getItemProps('Team')} />

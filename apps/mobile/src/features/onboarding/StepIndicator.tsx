@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { createStyles, radii, Row } from '../../ui';
+import { createStyles, radii, Row, spacing, useIsShortWindow } from '../../ui';
 
 const STEP_COUNT = 3;
 
@@ -9,6 +9,7 @@ const STEP_COUNT = 3;
 export function StepIndicator({ step }: { step: number }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isShortWindow = useIsShortWindow();
 
   return (
     <Row
@@ -17,7 +18,7 @@ export function StepIndicator({ step }: { step: number }): ReactElement {
       aria-label={t('onboarding.step', { step, stepCount: STEP_COUNT })}
       justify="center"
       gap="sm"
-      style={styles.row}
+      style={[styles.row, !isShortWindow && styles.spacedRow]}
     >
       {Array.from({ length: STEP_COUNT }, (_, index) => (
         <View key={index} style={[styles.segment, index < step && styles.reachedSegment]} />
@@ -27,7 +28,8 @@ export function StepIndicator({ step }: { step: number }): ReactElement {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  row: { height: '8%' },
+  row: { paddingVertical: spacing.xl },
+  spacedRow: { marginBottom: spacing.xxl },
   segment: { width: 44, height: 4, borderRadius: radii.pill, backgroundColor: colors.border },
   reachedSegment: { backgroundColor: colors.tones.accent.color },
 }));

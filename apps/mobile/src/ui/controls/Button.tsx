@@ -41,14 +41,15 @@ export function Button({
   style,
 }: ButtonProps): ReactElement {
   const styles = useStyles();
-  const color = LABEL_COLORS[variant];
+  const color = isDisabled ? 'secondary' : LABEL_COLORS[variant];
+  const background = isDisabled && variant === 'primary' ? styles.secondary : styles[variant];
 
   return (
     <Pressable
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
       onPress={() => onPress()}
-      style={[styles.button, styles[size], styles[variant], isDisabled && styles.disabled, style]}
+      style={[styles.button, styles[size], background, isDisabled && styles.disabled, style]}
     >
       {isLoading && <Spinner size={18} color={color} />}
       {!isLoading && icon && <Icon icon={icon} size={18} color={color} />}
@@ -83,5 +84,5 @@ const useStyles = createStyles(({ colors }) => ({
   danger: { backgroundColor: colors.tones.danger.tint },
   plain: { backgroundColor: 'transparent' },
   link: { backgroundColor: 'transparent' },
-  disabled: { opacity: 0.45 },
+  disabled: { opacity: 0.7 },
 }));

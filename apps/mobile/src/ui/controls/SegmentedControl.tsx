@@ -54,9 +54,9 @@ export function SegmentedControl<Value extends string>({
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
-  track: { flexDirection: 'row', borderRadius: 14, backgroundColor: colors.fill },
+const useStyles = createStyles(({ name, colors }) => ({
+  track: { flexDirection: 'row', borderRadius: 14, backgroundColor: name === 'dark' ? colors.surface : colors.fill },
   target: { flex: 1, minHeight: sizes.touchTarget, padding: 3 },
   segment: { flexGrow: 1, justifyContent: 'center', padding: spacing.xs, borderRadius: 11 },
-  selectedSegment: { backgroundColor: colors.surface },
+  selectedSegment: { backgroundColor: name === 'dark' ? colors.border : colors.surface },
 }));

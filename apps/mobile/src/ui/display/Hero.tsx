@@ -2,6 +2,7 @@ import type { ToneName } from '@save-search/design';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { useIsShortWindow } from '../layout/useIsShortWindow';
 import { Column } from '../primitives/Stack';
 import { Text } from '../primitives/Text';
 import { spacing } from '../theme/tokens';
@@ -16,10 +17,12 @@ interface HeroProps {
 
 /** The centered icon, title and explanation at the top of a screen that has one task. */
 export function Hero({ icon, tone, title, message }: HeroProps): ReactElement {
+  const isShortWindow = useIsShortWindow();
+
   return (
-    <Column align="center" gap="md" style={styles.container}>
-      <IconTile icon={icon} tone={tone} size="hero" />
-      <Text role="heading" variant="screenTitle" align="center" style={styles.text}>
+    <Column align="center" gap={isShortWindow ? 'sm' : 'md'} style={!isShortWindow && styles.padded}>
+      <IconTile icon={icon} tone={tone} size={isShortWindow ? 'large' : 'hero'} />
+      <Text role="heading" variant={isShortWindow ? 'title' : 'screenTitle'} align="center" style={styles.text}>
         {title}
       </Text>
       {message ? (
@@ -31,4 +34,4 @@ export function Hero({ icon, tone, title, message }: HeroProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ container: { paddingBottom: spacing.md }, text: { width: '100%', maxWidth: 330 } });
+const styles = StyleSheet.create({ padded: { paddingBottom: spacing.md }, text: { width: '100%', maxWidth: 330 } });

@@ -1,4 +1,4 @@
-import type { ReactElement, Ref } from 'react';
+import { startTransition, useState, type ReactElement, type Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { MAX_FONT_SCALE } from '../primitives/Text';
 import { createStyles } from '../theme/createStyles';
@@ -9,12 +9,23 @@ export interface BareTextInputProps extends TextInputProps {
 }
 
 /** A themed input without a frame. Its container shows the focus. */
-export function BareTextInput({ style, ...props }: BareTextInputProps): ReactElement {
+export function BareTextInput({ value, onChangeText, style, ...props }: BareTextInputProps): ReactElement {
   const styles = useStyles();
   const { name, colors } = useTheme();
+  const [typedText, setTypedText] = useState<string | null>(null);
+
+  // A sheet's portal delivers `value` one render late, and rendering the old value would move the caret and end the
+  // keyboard's composition. `typedText` is shown until the transition, which commits after the portal's update.
+  function changeText(text: string): void {
+    setTypedText(text);
+    onChangeText?.(text);
+    startTransition(() => setTypedText(null));
+  }
 
   return (
     <TextInput
+      value={value === undefined ? undefined : (typedText ?? value)}
+      onChangeText={changeText}
       placeholderTextColor={colors.textSecondary}
       cursorColor={colors.tones.accent.color}
       keyboardAppearance={name === 'dark' ? 'dark' : 'light'}

@@ -16,16 +16,16 @@ export function Illustration({ icon, tone = 'accent' }: { icon: LucideIcon; tone
   return (
     <View aria-hidden>
       <Svg width={240} height={176}>
-        <Circle cx={120} cy={88} r={86} fill={tint} />
+        <Circle cx={120} cy={88} r={86} fill={colors.fill} opacity={0.7} />
         <MiniatureCard transform="translate(66 98) rotate(-13) scale(.8)" thumbnailColor={colors.tones.photo.tint} />
         <MiniatureCard transform="translate(174 98) rotate(13) scale(.8)" thumbnailColor={colors.tones.location.tint} />
-        <MiniatureCard transform="translate(120 88)" thumbnailColor={color} />
+        <MiniatureCard transform="translate(120 88)" thumbnailColor={tint} />
         <Path d={SPARKLE_PATH} transform="translate(204 26)" fill={color} />
         <Path d={SPARKLE_PATH} transform="translate(220 42) scale(.5)" fill={color} opacity={0.6} />
         <Path d={SPARKLE_PATH} transform="translate(24 40) scale(.7)" fill={color} opacity={0.45} />
       </Svg>
       <View style={styles.icon}>
-        <Icon icon={icon} size={36} color="onAccent" />
+        <Icon icon={icon} size={36} color={tone} />
       </View>
     </View>
   );

@@ -96,7 +96,12 @@ const useStyles = createStyles(({ colors }) => ({
   closing: { pointerEvents: 'none' },
   backdrop: { backgroundColor: colors.scrim },
   container: { flex: 1, pointerEvents: 'box-none' },
-  sheet: { borderTopStartRadius: radii.sheet, borderTopEndRadius: radii.sheet, backgroundColor: colors.background },
+  sheet: {
+    borderTopStartRadius: radii.sheet,
+    borderTopEndRadius: radii.sheet,
+    backgroundColor: colors.background,
+    boxShadow: `0 -1px 0 ${colors.border}`,
+  },
   handle: {
     alignSelf: 'center',
     width: 36,

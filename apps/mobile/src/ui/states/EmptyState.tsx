@@ -38,7 +38,7 @@ export function EmptyState({ illustration, title, message, action, secondaryActi
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, paddingHorizontal: spacing.lg, paddingTop: spacing.lg, paddingBottom: spacing.xxl },
+  container: { flexGrow: 1, paddingHorizontal: spacing.md, paddingTop: spacing.lg, paddingBottom: spacing.xxl },
   texts: { width: '100%', maxWidth: 320 },
   actions: { maxWidth: '100%', paddingTop: spacing.xs },
 });

@@ -1,0 +1,59 @@
+import { createDateFormatter } from './dateFormatter';
+import { formatPhoneNumber } from './formatPhoneNumber';
+import { createNumberFormatter } from './numberFormatter';
+
+describe('dates', () => {
+  const formatter = createDateFormatter('en', 'America/Los_Angeles');
+
+  // Monday 9 March, 00:30 in Los Angeles. The previous day had 23 hours.
+  beforeEach(() => jest.useFakeTimers({ now: new Date('2026-03-09T07:30:00Z') }));
+  afterEach(() => jest.useRealTimers());
+
+  it.each([
+    ['2026-03-09T07:00:00Z', 'Today'],
+    ['2026-03-09T06:59:00Z', 'Yesterday'],
+    ['2026-03-08T07:59:00Z', 'Saturday'],
+    ['2026-03-10T07:00:00Z', 'Tomorrow'],
+    ['2026-03-02T20:00:00Z', 'March 2'],
+    ['2025-12-31T20:00:00Z', 'December 31, 2025'],
+  ])('names the local day of %s "%s"', (timestamp, expected) => {
+    expect(formatter.formatRelativeDay(timestamp)).toBe(expected);
+  });
+
+  it('does not shift a date that has no time', () => {
+    expect(formatter.formatShortDate('2026-06-14')).toBe('Jun 14');
+  });
+
+  it('follows the locale', () => {
+    expect(createDateFormatter('de', 'UTC').formatDate('2026-06-14')).toBe('14. Juni 2026');
+  });
+});
+
+describe('numbers', () => {
+  const formatter = createNumberFormatter('en');
+
+  it.each([
+    [0, '0:00'],
+    [59.9, '0:59'],
+    [3723, '1:02:03'],
+  ])('formats %d seconds as %s', (seconds, expected) => {
+    expect(formatter.formatDuration(seconds)).toBe(expected);
+  });
+
+  it.each([
+    [12, '1 KB'],
+    [430_080, '420 KB'],
+    [8_808_038, '8.4 MB'],
+    [2_147_483_648, '2 GB'],
+  ])('formats %d bytes as %s', (byteCount, expected) => {
+    expect(formatter.formatFileSize(byteCount)).toBe(expected);
+  });
+
+  it('keeps every digit of the largest amount', () => {
+    expect(formatter.formatMoney('9999999999.99', 'EUR')).toBe('€9,999,999,999.99');
+  });
+
+  it('groups a phone number inside a left-to-right isolate', () => {
+    expect(formatPhoneNumber('351912345678')).toBe('\u2066+351\u00a0912\u00a0345\u00a0678\u2069');
+  });
+});
