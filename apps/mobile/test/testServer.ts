@@ -7,9 +7,9 @@ const REPOSITORY_DIRECTORY = join(__dirname, '../../..');
 const START_TIMEOUT_MS = 120_000;
 
 export type TestServer = { url: string } & {
-  [Name in keyof RemoteMembers as RemoteMembers[Name] extends CallableFunction ? Name : never]: RemoteMembers[Name] extends (
-    ...parameters: infer Parameters
-  ) => infer Result
+  [
+    Name in keyof RemoteMembers as RemoteMembers[Name] extends CallableFunction ? Name : never
+  ]: RemoteMembers[Name] extends (...parameters: infer Parameters) => infer Result
     ? (...parameters: Parameters) => Promise<Awaited<Result>>
     : never;
 };

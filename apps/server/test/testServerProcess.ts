@@ -1,6 +1,7 @@
 // Runs a test server for the phone's tests, whose Jest environment cannot load the server's ES modules.
 import { CompiledQuery } from 'kysely';
 import { lockUser } from '../src/features/accounts/users.ts';
+import { createMagicLink } from '../src/features/auth/magicLinks.ts';
 import { startTestServer } from './testServer.ts';
 
 const server = await startTestServer();
@@ -11,6 +12,7 @@ const members = {
   advanceTime: server.clock.advanceTime,
   setTime: server.clock.setTime,
   listEmails: () => server.emails,
+  createMagicLink: (email: string) => createMagicLink(server.services, email),
   runSql: async (statement: string, parameters: unknown[] = []) =>
     (await database.executeQuery(CompiledQuery.raw(statement, parameters))).rows,
   /** Sets camelCase `columns` directly, as processing does. */

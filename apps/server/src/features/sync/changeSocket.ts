@@ -1,8 +1,4 @@
-import {
-  HEARTBEAT_INTERVAL_MS,
-  UNAUTHORIZED_CLOSE_CODE,
-  type SyncEvent,
-} from '@save-search/contract';
+import { HEARTBEAT_INTERVAL_MS, UNAUTHORIZED_CLOSE_CODE, type SyncEvent } from '@save-search/contract';
 import type { WebSocket } from '@fastify/websocket';
 import throttle from 'throttleit';
 import { ApiError } from '../../http/apiError.ts';

@@ -39,8 +39,16 @@ async function readCurrentCursor(transaction: Transaction, ownerId: string, wind
   return { generation, version: Number(version), windowStart: lastItem && olderItem ? toItemKey(lastItem) : null };
 }
 
-async function listItemKeys(transaction: Transaction, ownerId: string, condition: Expression<SqlBool>): Promise<ItemKey[]> {
-  const items = transaction.selectFrom('items').select(['id', 'createdAt']).where('ownerId', '=', ownerId).where(condition);
+async function listItemKeys(
+  transaction: Transaction,
+  ownerId: string,
+  condition: Expression<SqlBool>,
+): Promise<ItemKey[]> {
+  const items = transaction
+    .selectFrom('items')
+    .select(['id', 'createdAt'])
+    .where('ownerId', '=', ownerId)
+    .where(condition);
   // Each half of the union has its own partial index.
   const rows = await items
     .where('deletedAt', 'is', null)

@@ -1,0 +1,45 @@
+import { createItemActions } from '../src/data/outbox/itemActions';
+import type { FakeDevice } from './fakeDevice';
+import { openDataLayer } from './signedInDevice';
+
+export type TestPhone = Awaited<ReturnType<typeof openPhone>>;
+
+/** The data layer of `device` with its actions. It syncs only when the test says so. */
+export async function openPhone(device: FakeDevice, getTime?: () => number) {
+  const data = await openDataLayer(device, getTime);
+
+  async function syncAll() {
+    await data.sync.syncUploads();
+    do {
+      await data.sync.syncItems();
+    } while (data.syncState.getState().downloadQueue.length > 0);
+    await data.sync.syncThumbnails();
+  }
+
+  return {
+    ...data,
+    ...createItemActions(data),
+    device,
+    syncAll,
+    getItem: (itemId: string) => data.cache.getState().itemsById.get(itemId),
+    listItems: () => data.cache.getState().items,
+    listTitles: () => data.cache.getState().items.map((item) => item.title),
+    listOutbox: () => data.cache.getState().outbox,
+  };
+}
+
+/** Runs `action` on a network that delivers requests but loses the responses after the first `deliveredCount`. */
+export async function runWithLostResponses(action: () => Promise<unknown>, deliveredCount = 0) {
+  const sendRequest = globalThis.fetch;
+  let responseCount = 0;
+  const fetchSpy = jest.spyOn(globalThis, 'fetch').mockImplementation(async (...request) => {
+    const response = await sendRequest(...request);
+    responseCount += 1;
+    if (responseCount > deliveredCount) {
+      throw new TypeError('Network request failed');
+    }
+    return response;
+  });
+  await action().catch((error) => expect(error.name).toBe('OfflineError'));
+  fetchSpy.mockRestore();
+}
