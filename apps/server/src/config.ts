@@ -6,6 +6,10 @@ const textSchema = z.string({ error: 'Required' });
 const httpUrlSchema = z.url({ protocol: /^https?$/, error: 'Expected an http or https URL' });
 const listSchema = z.string().transform((value) => value.split(',').map((entry) => entry.trim()));
 
+const privateKeySchema = textSchema
+  .includes('-----BEGIN PRIVATE KEY-----', 'Expected a private key in PEM format')
+  .transform((key) => key.replaceAll('\\n', '\n'));
+
 const publicUrlSchema = httpUrlSchema
   .transform((value) => new URL(value))
   .refine(
@@ -38,11 +42,22 @@ const configSchema = z.object({
   IOS_APP_ID: textSchema.optional(),
   ANDROID_PACKAGE_NAME: textSchema.optional(),
   ANDROID_CERTIFICATE_FINGERPRINTS: listSchema.optional(),
+  APNS_PRIVATE_KEY: privateKeySchema.optional(),
+  APNS_KEY_ID: textSchema.optional(),
+  APNS_TEAM_ID: textSchema.optional(),
+  APNS_BUNDLE_ID: textSchema.optional(),
+  FCM_PROJECT_ID: textSchema.optional(),
+  FCM_CLIENT_EMAIL: textSchema.optional(),
+  FCM_PRIVATE_KEY: privateKeySchema.optional(),
 });
 export type Config = z.infer<typeof configSchema>;
 
 /** The variables of a group are set together or not at all. */
-const VARIABLE_GROUPS: (keyof Config)[][] = [['ANDROID_PACKAGE_NAME', 'ANDROID_CERTIFICATE_FINGERPRINTS']];
+const VARIABLE_GROUPS: (keyof Config)[][] = [
+  ['ANDROID_PACKAGE_NAME', 'ANDROID_CERTIFICATE_FINGERPRINTS'],
+  ['APNS_PRIVATE_KEY', 'APNS_KEY_ID', 'APNS_TEAM_ID', 'APNS_BUNDLE_ID'],
+  ['FCM_PROJECT_ID', 'FCM_CLIENT_EMAIL', 'FCM_PRIVATE_KEY'],
+];
 
 export class ConfigError extends Error {}
 

@@ -4,6 +4,8 @@ import { createWhisperTranscriber } from './adapters/ai/whisperTranscriber.ts';
 import { createSmtpEmailSender } from './adapters/email/smtpEmailSender.ts';
 import { isFfmpegInstalled } from './adapters/extraction/ffmpeg.ts';
 import { createLocalContentExtractor } from './adapters/extraction/localContentExtractor.ts';
+import { createCloudApiGateway } from './adapters/messenger/cloudApiGateway.ts';
+import { createPlatformPushSender } from './adapters/push/platformPushSender.ts';
 import { createDiskMediaStore } from './adapters/storage/diskMediaStore.ts';
 import { createHttpPageFetcher } from './adapters/web/httpPageFetcher.ts';
 import { systemClock } from './clock.ts';
@@ -33,6 +35,14 @@ function createServices(config: Config): Services {
     email: createSmtpEmailSender({ smtpUrl: config.SMTP_URL, from: config.EMAIL_FROM }),
     extractor: createLocalContentExtractor(),
     mediaStore: createDiskMediaStore(config.MEDIA_DIRECTORY),
+    messenger: createCloudApiGateway({
+      apiUrl: config.WHATSAPP_API_URL,
+      phoneNumberId: config.WHATSAPP_PHONE_NUMBER_ID,
+      accessToken: config.WHATSAPP_ACCESS_TOKEN,
+      appSecret: config.WHATSAPP_APP_SECRET,
+      verifyToken: config.WHATSAPP_VERIFY_TOKEN,
+    }),
+    push: createPlatformPushSender(config),
     pageFetcher: createHttpPageFetcher({ allowedAddresses: config.LINK_FETCH_ALLOWED_ADDRESSES }),
   };
 }

@@ -2,6 +2,8 @@ import type { Logger } from 'pino';
 import type { AiService } from './adapters/ai/aiService.ts';
 import type { EmailSender } from './adapters/email/emailSender.ts';
 import type { ContentExtractor } from './adapters/extraction/contentExtractor.ts';
+import type { MessengerGateway } from './adapters/messenger/messengerGateway.ts';
+import type { PushSender } from './adapters/push/pushSender.ts';
 import type { MediaStore } from './adapters/storage/mediaStore.ts';
 import type { PageFetcher } from './adapters/web/pageFetcher.ts';
 import type { Clock } from './clock.ts';
@@ -30,5 +32,7 @@ export interface Services {
   email: EmailSender;
   extractor: ContentExtractor;
   mediaStore: MediaStore;
+  messenger: MessengerGateway;
+  push: PushSender;
   pageFetcher: PageFetcher;
 }

@@ -1,6 +1,8 @@
 import { runTaskListOnce } from 'graphile-worker';
 import pg from 'pg';
 import { pino } from 'pino';
+import { createFakeMessengerGateway } from '../dev/fakes/fakeMessengerGateway.ts';
+import { createFakePushSender } from '../dev/fakes/fakePushSender.ts';
 import { startSmtpSink } from '../dev/smtpSink.ts';
 import { createSmtpEmailSender } from '../src/adapters/email/smtpEmailSender.ts';
 import { createLocalContentExtractor } from '../src/adapters/extraction/localContentExtractor.ts';
@@ -15,6 +17,7 @@ import type { Services } from '../src/services.ts';
 import { createFakeAiService } from './fakeAiService.ts';
 import { createFakePageFetcher } from './fakePageFetcher.ts';
 import { createTemporaryStorage } from './temporaryStorage.ts';
+import { createTestChat } from './testChat.ts';
 import { createTestClient } from './testClient.ts';
 import { createTestClock } from './testClock.ts';
 
@@ -59,6 +62,8 @@ export async function startTestServer(overrides: Partial<Services> = {}) {
   const { databaseUrl, mediaDirectory, deleteStorage } = await createTemporaryStorage();
   const smtpSink = await startSmtpSink();
   const clock = createTestClock();
+  const messenger = createFakeMessengerGateway(clock);
+  const push = createFakePushSender();
   const logger = pino({ level: process.env.LOG_LEVEL ?? 'silent', serializers: { error: pino.stdSerializers.err } });
   const services: Services = {
     settings: { databaseUrl, publicUrl: '', sessionSecret: 'test-secret', contactPhone: '15550009000' },
@@ -70,6 +75,8 @@ export async function startTestServer(overrides: Partial<Services> = {}) {
     extractor: createLocalContentExtractor(),
     mediaStore: createDiskMediaStore(mediaDirectory),
     pageFetcher: createFakePageFetcher(),
+    messenger,
+    push,
     ...overrides,
   };
   await migrateDatabase(services);
@@ -82,7 +89,10 @@ export async function startTestServer(overrides: Partial<Services> = {}) {
     services,
     clock,
     emails: smtpSink.emails,
+    messenger,
+    push,
     ...createTestClient(services),
+    ...createTestChat(messenger, api.url, jobRunner.runJobs),
     ...jobRunner,
     async stop() {
       await Promise.all([api.stop(), smtpSink.stop(), disconnect()]);
