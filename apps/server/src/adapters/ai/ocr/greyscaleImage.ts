@@ -1,15 +1,8 @@
-/** One byte per pixel, row by row. */
-export interface GreyscaleImage {
-  pixels: Uint8Array;
-  width: number;
-  height: number;
-}
+import type { Size } from './rectangle.ts';
 
-export interface Rectangle {
-  left: number;
-  top: number;
-  width: number;
-  height: number;
+/** One byte per pixel, row by row. */
+export interface GreyscaleImage extends Size {
+  pixels: Uint8Array;
 }
 
 export const WHITE = 255;

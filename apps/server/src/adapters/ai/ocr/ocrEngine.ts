@@ -1,6 +1,8 @@
 import type { Locale } from '@save-search/contract';
 import type { Word, Worker } from 'tesseract.js';
-import type { GreyscaleImage, Rectangle } from './greyscaleImage.ts';
+import type { GreyscaleImage } from './greyscaleImage.ts';
+import type { Rectangle } from './rectangle.ts';
+import { createSerialQueue } from './serialQueue.ts';
 import { startTesseractWorker } from './tesseractWorker.ts';
 
 /** An idle thread exits after this time, which releases about 100 MB. */
@@ -15,9 +17,9 @@ export interface RecognizedWord {
 
 export type RecognizedLine = RecognizedWord[];
 
-export type SegmentationMode = 'AUTO' | 'SINGLE_BLOCK' | 'SPARSE_TEXT';
+export type SegmentationMode = 'SINGLE_BLOCK' | 'SPARSE_TEXT';
 
-interface OcrRequest {
+export interface OcrRequest {
   image: GreyscaleImage;
   locale: Locale;
   segmentationMode: SegmentationMode;
@@ -25,22 +27,17 @@ interface OcrRequest {
 
 export interface OcrEngine {
   recognizeLines(request: OcrRequest): Promise<RecognizedLine[]>;
+  isIdle(): boolean;
   /** Waits for the running request and rejects the queued ones. */
   close(): Promise<void>;
 }
 
 /** Runs requests in order on one Tesseract thread. `timeoutMs` applies to each and excludes its time in the queue. */
 export function createOcrEngine(timeoutMs: number): OcrEngine {
+  const { enqueueTask, isIdle } = createSerialQueue();
   let thread: { locale: Locale; worker: Worker } | null = null;
-  let queueTail: Promise<unknown> = Promise.resolve();
   let idleTimer: NodeJS.Timeout | undefined;
   let isClosed = false;
-
-  function enqueueTask<Result>(task: () => Promise<Result>): Promise<Result> {
-    const result = queueTail.then(task);
-    queueTail = Promise.allSettled([result]);
-    return result;
-  }
 
   async function stopThread(): Promise<void> {
     clearTimeout(idleTimer);
@@ -71,6 +68,7 @@ export function createOcrEngine(timeoutMs: number): OcrEngine {
 
   return {
     recognizeLines: (request) => enqueueTask(() => runRequest(request)),
+    isIdle,
     close() {
       isClosed = true;
       return enqueueTask(stopThread);
@@ -80,7 +78,12 @@ export function createOcrEngine(timeoutMs: number): OcrEngine {
 
 async function runTesseract(worker: Worker, { image, segmentationMode }: OcrRequest): Promise<RecognizedLine[]> {
   const { default: tesseract } = await import('tesseract.js');
-  await worker.setParameters({ tessedit_pageseg_mode: tesseract.PSM[segmentationMode], user_defined_dpi: '300' });
+  await worker.setParameters({
+    tessedit_pageseg_mode: tesseract.PSM[segmentationMode],
+    user_defined_dpi: '300',
+    // Light text is inverted beforehand, so Tesseract need not retry each uncertain line.
+    tessedit_do_invert: '0',
+  });
   // `debug` collects Tesseract's diagnostics, which would otherwise go to stderr.
   const { data } = await worker.recognize(encodePgm(image), {}, { text: false, blocks: true, debug: true });
   return (data.blocks ?? [])

@@ -1,45 +1,34 @@
-import sharp from 'sharp';
+import { createWorkerPool } from '../../workers/workerPool.ts';
 import type { AiService } from '../aiService.ts';
 import { createOcrEngine } from './ocrEngine.ts';
+import { type OcrThreads, recognizeText } from './recognizeText.ts';
+import { createSerialQueue } from './serialQueue.ts';
 
-const PASS_TIMEOUT_MS = 60_000;
-const MIN_WORD_CONFIDENCE = 40;
+/** Applies to the layout analysis and to each Tesseract call, from its start. */
+const STEP_TIMEOUT_MS = 60_000;
 
+/** Its three threads start with the first image and exit when idle. */
 export function createTextRecognizer(): Pick<AiService, 'recognizeText' | 'close'> {
-  const engine = createOcrEngine(PASS_TIMEOUT_MS);
+  const layoutPool = createWorkerPool({
+    moduleName: 'textLayout.worker',
+    baseUrl: import.meta.url,
+    threadCount: 1,
+    maxHeapMegabytes: 256,
+  });
+  const layoutQueue = createSerialQueue();
+  const threads: OcrThreads = {
+    analyzeTextLayout: (image) =>
+      layoutQueue.enqueueTask(() =>
+        layoutPool.run(image, { name: 'analyzeTextLayout', signal: AbortSignal.timeout(STEP_TIMEOUT_MS) }),
+      ),
+    firstPassEngine: createOcrEngine(STEP_TIMEOUT_MS),
+    furtherPassEngine: createOcrEngine(STEP_TIMEOUT_MS),
+  };
+
   return {
-    async recognizeText(file, { locale }) {
-      const { data, info } = await sharp(file)
-        .autoOrient()
-        .flatten({ background: 'white' })
-        .greyscale()
-        .resize(1600, 1600, { fit: 'inside' })
-        .raw()
-        .toBuffer({ resolveWithObject: true });
-      const { width, height } = info;
-      const allLines = await engine.recognizeLines({
-        image: { pixels: data, width, height },
-        locale,
-        segmentationMode: 'SINGLE_BLOCK',
-      });
-      const lines = allLines.map((line) => line.filter((word) => word.confidence >= MIN_WORD_CONFIDENCE));
-      return {
-        text: lines
-          .map((line) => line.map((word) => word.text).join(' '))
-          .join('\n')
-          .trim(),
-        alternateTexts: [],
-        wordBoxes: lines
-          .flat()
-          .map(({ text, box }) => ({
-            text,
-            left: box.left / width,
-            top: box.top / height,
-            width: box.width / width,
-            height: box.height / height,
-          })),
-      };
+    recognizeText: (file, options) => recognizeText(threads, file, options),
+    async close() {
+      await Promise.all([layoutPool.destroy(), threads.firstPassEngine.close(), threads.furtherPassEngine.close()]);
     },
-    close: () => engine.close(),
   };
 }

@@ -1,6 +1,6 @@
 import * as labels from './data/amountLabels.ts';
 import { type Amount, findAmounts } from './findAmounts.ts';
-import { compilePhrases, type Reading } from './receiptText.ts';
+import { compilePhrases, countWords, type Reading } from './receiptText.ts';
 
 export type LineRole =
   'finalTotal' | 'total' | 'subtotal' | 'tax' | 'surcharge' | 'adjustment' | 'cash' | 'payment' | 'change' | 'item';
@@ -11,7 +11,6 @@ export interface AmountLine extends Amount {
 
 /** A line with more words is a sentence, whatever labels it contains. */
 const MAX_LABEL_WORD_COUNT = 7;
-const WORDS = /[\p{L}\p{M}]{2,}/gu;
 /** Longer than any currency sign or code. */
 const LONG_WORD = /\p{L}{4}/u;
 
@@ -39,7 +38,12 @@ export function findAmountLines(reading: Reading, currency: string): AmountLine[
     const isAmountOnNextLine = role !== 'item' && !/\d/.test(normalized) && !LONG_WORD.test(nextLine);
     const amounts = findAmounts(isAmountOnNextLine ? nextLine : normalized, currency);
     const amount = amounts.findLast(({ isFormatted }) => isFormatted) ?? amounts.at(-1);
-    return amount ? [{ ...amount, role }] : [];
+    if (!amount) {
+      return [];
+    }
+    // The sum row of a tax table, `Total 26.00 1.56`, ends with the tax.
+    const isTaxTableRow = role === 'total' && amounts.some((other) => other.isFormatted && other.cents > amount.cents);
+    return [{ ...amount, role: isTaxTableRow ? 'tax' : role }];
   });
 }
 
@@ -48,7 +52,7 @@ export function isTotalLine({ role }: AmountLine): boolean {
 }
 
 function classifyLine(line: string): LineRole {
-  if ((line.match(WORDS)?.length ?? 0) > MAX_LABEL_WORD_COUNT) {
+  if (countWords(line) > MAX_LABEL_WORD_COUNT) {
     return 'item';
   }
   const role = ROLE_PATTERNS.find(([, pattern]) => pattern.test(line))?.[0] ?? 'item';

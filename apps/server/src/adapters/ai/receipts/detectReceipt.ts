@@ -1,6 +1,6 @@
 import { type AmountLine, isTotalLine, type LineRole } from './amountLines.ts';
 import { CHECKOUT_WORDS, DOCUMENT_TITLES, NON_RECEIPT_TITLES } from './data/documentWords.ts';
-import { compilePhrases, type Reading } from './receiptText.ts';
+import { compilePhrases, countWords, type Reading } from './receiptText.ts';
 
 const TITLE_LINE_COUNT = 3;
 /** A line with this many words is a sentence. */
@@ -12,7 +12,6 @@ const MIN_SIGNAL_COUNT_WITH_TOTAL = 2;
 const MIN_SIGNAL_COUNT_WITHOUT_TOTAL = 4;
 const MIN_PRICED_LINE_COUNT = 2;
 
-const WORDS = /[\p{L}\p{M}]{2,}/gu;
 const DOCUMENT_TITLE = compilePhrases(DOCUMENT_TITLES);
 const NON_RECEIPT_TITLE = compilePhrases(NON_RECEIPT_TITLES);
 const CHECKOUT_WORD = compilePhrases(CHECKOUT_WORDS);
@@ -53,7 +52,7 @@ export function detectReceipt({ reading, amountLines, date }: ReceiptEvidence): 
 }
 
 function isProse(reading: Reading): boolean {
-  const sentences = reading.filter(({ normalized }) => (normalized.match(WORDS)?.length ?? 0) >= SENTENCE_WORD_COUNT);
+  const sentences = reading.filter(({ normalized }) => countWords(normalized) >= SENTENCE_WORD_COUNT);
   return sentences.length > reading.length * MAX_SENTENCE_LINE_SHARE;
 }
 

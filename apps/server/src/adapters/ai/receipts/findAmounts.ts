@@ -6,6 +6,8 @@ const MAX_CENTS = 999_999_999_999;
 /** Dates, times and percentages: `12.03.2026`, `14:05`, `7,5 %`. */
 const NON_MONETARY_NUMBER =
   /(?<![\d.,])\d{1,2}([./-])\d{1,2}\1(?:\d{4}|\d{2})(?![\d,])|\d{4}-\d\d-\d\d|\d{1,2}:\d\d(?::\d\d)?|[\d.,]+ ?%/g;
+/** OCR reads both `5` and `$` as `§`, so the value of `§3.55` is unknown. */
+const ILLEGIBLE_NUMBER = /§[\d.,]+/g;
 /** OCR puts spaces around a decimal separator: `12. 50`, `12 ,50`. */
 const SPACED_DECIMAL_SEPARATOR = /(?<=\d) ?([.,]) ?(?=\d\d(?![\d.,]))/g;
 /** A space that groups digits, as in French: `1 234,50`. */
@@ -26,6 +28,7 @@ export interface Amount {
 export function findAmounts(line: string, currency: string): Amount[] {
   const tokens = line
     .replace(NON_MONETARY_NUMBER, '|')
+    .replace(ILLEGIBLE_NUMBER, '|')
     .replace(SPACED_DECIMAL_SEPARATOR, '$1')
     .replace(GROUPING_SPACE, '')
     .match(NUMBER_TOKEN);

@@ -1,47 +1,34 @@
-import type { ParseContext } from '@save-search/text';
-import { getCountryForTimezone } from 'countries-and-timezones';
-import countryToCurrency from 'country-to-currency';
-import { CURRENCY_CODES, CURRENCY_SIGNS, REGION_WORDS_BY_CURRENCY } from './data/currencies.ts';
-import { compilePhrases, type ReceiptLine } from './receiptText.ts';
+import { CURRENCY_CODES, CURRENCY_SIGNS } from './data/currencies.ts';
+import { compilePhrases, type Reading } from './receiptText.ts';
 import { tallyVotes } from './votes.ts';
 
-const CURRENCY_BY_COUNTRY = new Map<string, string>(Object.entries(countryToCurrency));
-/** A state and ZIP code: `Austin, TX 78701`. */
-const US_ADDRESS = /\p{L}[,.]? [A-Z]{2}[,.]? \d{5}(?:-\d{4})?$/u;
-
-const SIGN_PATTERNS = [...CURRENCY_SIGNS, ...CURRENCY_CODES.map((code) => ({ signs: code, currencies: [code] }))].map(
-  ({ signs, currencies }) => ({ pattern: compilePhrases([signs]), currencies }),
+const SIGN_PATTERNS = [...CURRENCY_CODES.map((code) => ({ signs: code, currencies: [code] })), ...CURRENCY_SIGNS].map(
+  ({ signs, currencies }) => ({ pattern: compileSignPattern(signs), currencies }),
 );
-const REGION_PATTERNS = Object.entries(REGION_WORDS_BY_CURRENCY).map(([currency, words]) => ({
-  pattern: compilePhrases([words]),
-  currency,
-}));
 
-/** Returns the currency of the user's time zone or, for a zone without a country such as UTC, of their language. */
-export function getHomeCurrency({ timezone, locale }: ParseContext): string {
-  const country = getCountryForTimezone(timezone)?.id ?? new Intl.Locale(locale).maximize().region;
-  return CURRENCY_BY_COUNTRY.get(country ?? '') ?? 'USD';
-}
-
-/** Takes the most frequent currency sign, then the region that the receipt names, then `homeCurrency`. */
-export function findCurrency(lines: ReceiptLine[], homeCurrency: string): string {
-  const regionCurrency = findRegionCurrency(lines) ?? homeCurrency;
+/** Takes the most frequent sign or code. `regionCurrency` applies without one, and resolves a shared sign such as `$`. */
+export function findCurrency(readings: Reading[], regionCurrency: string): string {
+  const lines = readings.flat();
   const votes = SIGN_PATTERNS.map(({ pattern, currencies }) => ({
-    value: currencies.includes(regionCurrency) ? regionCurrency : currencies[0],
-    weight: countMatchingLines(lines, pattern),
+    value: currencies,
+    weight: lines.filter(({ normalized }) => pattern.test(normalized)).length,
   }));
-  return tallyVotes(votes).find(({ weight }) => weight > 0)?.value ?? regionCurrency;
+  // A sign that most readings lack is a misread digit.
+  const [candidates = [], ...otherSigns] = tallyVotes(votes)
+    .filter(({ weight }) => weight >= readings.length / 2)
+    .map(({ value }) => value);
+
+  // One `USD` beside the total says which dollar the `$` of the other lines is.
+  const unambiguousCurrencies = otherSigns.filter((currencies) => currencies.length === 1).flat();
+  const preferredCurrency = [...unambiguousCurrencies, regionCurrency].find((currency) =>
+    candidates.includes(currency),
+  );
+  return preferredCurrency ?? candidates[0] ?? regionCurrency;
 }
 
-function findRegionCurrency(lines: ReceiptLine[]): string | undefined {
-  const votes = REGION_PATTERNS.map(({ pattern, currency }) => ({
-    value: currency,
-    weight: countMatchingLines(lines, pattern),
-  }));
-  votes.push({ value: 'USD', weight: lines.filter(({ original }) => US_ADDRESS.test(original)).length });
-  return tallyVotes(votes).find(({ weight }) => weight > 0)?.value;
-}
-
-function countMatchingLines(lines: ReceiptLine[], pattern: RegExp): number {
-  return lines.filter(({ normalized }) => pattern.test(normalized)).length;
+/** Matches a sign beside a price or in parentheses: `$4.50`, `Rs. 450`, `12,50 €`, `Amount (RM)`. */
+function compileSignPattern(signs: string): RegExp {
+  const sign = compilePhrases([signs]).source;
+  const price = String.raw`(?:\d+[.,] ?\d|\d+\D*$)`;
+  return new RegExp(String.raw`${sign}[ .:]{0,3}${price}|\d ?${sign}(?!\d)|\(${sign}\)`, 'u');
 }

@@ -10,6 +10,8 @@ const ROLE_WEIGHTS: Partial<Record<LineRole, number>> = {
   subtotal: 0.7,
 };
 const ARITHMETIC_WEIGHT = 2.5;
+/** For a sum of subtotal and tax that stands in for an illegible total. */
+const UNCONFIRMED_SUM_WEIGHT = 1.3;
 const LARGEST_AMOUNT_WEIGHT = 0.5;
 /** Scales the vote of an amount that is unlikely to be a total, whatever its label. */
 const IMPLAUSIBLE_FACTOR = 0.25;
@@ -38,7 +40,7 @@ export function findTotal(readings: AmountLine[][]): Total | null {
   }
 
   const margin = (best.weight - (second?.weight ?? 0)) / readings.length;
-  return { cents: best.value, confidence: Math.min(1, margin / DECISIVE_MARGIN) };
+  return { cents: best.value, confidence: Number(Math.min(1, margin / DECISIVE_MARGIN).toFixed(2)) };
 }
 
 function voteByLabel(lines: AmountLine[]): Vote<number>[] {
@@ -76,7 +78,7 @@ function voteBySubtotalAndTax(lines: AmountLine[]): Vote<number>[] {
       return [{ value: sum, weight: ARITHMETIC_WEIGHT }];
     }
   }
-  return [];
+  return lines.some(isTotalLine) ? [] : [{ value: sum, weight: UNCONFIRMED_SUM_WEIGHT }];
 }
 
 function voteByCashAndChange(lines: AmountLine[]): Vote<number>[] {

@@ -4,7 +4,15 @@ const COMBINING_ACCENTS = /[\u0300-\u036f]|[\u064b-\u065f]/g;
 /** Arabic-Indic, Persian and Devanagari digits, each from 0 to 9. */
 const NATIVE_DIGITS = '٠١٢٣٤٥٦٧٨٩۰۱۲۳۴۵۶۷۸۹०१२३४५६७८९';
 const NATIVE_DIGIT = new RegExp(`[${NATIVE_DIGITS}]`, 'g');
+const WORDS = /[\p{L}\p{M}]{2,}/gu;
+/** `22.40 ¢`: an amount in cents has no fraction, so the sign is a misread `€`. */
+const MISREAD_EURO_SIGN = /(?<=[.,]\d\d ?)¢/g;
 const REGEXP_SYNTAX = /[.*+?^${}()|[\]\\]/g;
+
+/** The characters that OCR reads for a letter: `Tota1`, `2U ZAHLEN`, `Ant Due`. */
+const OCR_CONFUSIONS: Record<string, string> = { i: '[i1l]', l: '[l1i]', m: '[mn]', o: '[o0]', s: '[s5]', z: '[z2]' };
+/** In a shorter phrase, a confusion would match other words. */
+const MIN_TOLERANT_PHRASE_LENGTH = 5;
 
 export interface ReceiptLine {
   original: string;
@@ -29,6 +37,7 @@ export function normalizeText(text: string): string {
     .toLowerCase()
     .replace(COMBINING_ACCENTS, '')
     .replace(NATIVE_DIGIT, (digit) => String(NATIVE_DIGITS.indexOf(digit) % 10))
+    .replace(MISREAD_EURO_SIGN, '€')
     .replaceAll('٫', '.')
     .replaceAll('٬', ',');
 }
@@ -41,6 +50,18 @@ export function compilePhrases(phraseLists: readonly string[]): RegExp {
   const alternatives = phraseLists
     .flatMap((phraseList) => phraseList.split(', '))
     .sort((first, second) => second.length - first.length)
-    .map((phrase) => normalizeText(phrase).replace(REGEXP_SYNTAX, '\\$&').replaceAll(' ', '[ .-]{0,2}'));
+    .map(compilePhrase);
   return new RegExp(`(?<![\\p{L}\\p{M}])(?:${alternatives.join('|')})(?![\\p{L}\\p{M}])`, 'u');
+}
+
+function compilePhrase(phrase: string): string {
+  const source = normalizeText(phrase).replace(REGEXP_SYNTAX, '\\$&').replaceAll(' ', '[ .-]{0,2}');
+  if (phrase.length < MIN_TOLERANT_PHRASE_LENGTH) {
+    return source;
+  }
+  return source.replace(/[a-z]/g, (letter) => OCR_CONFUSIONS[letter] ?? letter);
+}
+
+export function countWords(line: string): number {
+  return line.match(WORDS)?.length ?? 0;
 }

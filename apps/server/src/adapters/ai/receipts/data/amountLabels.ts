@@ -2,7 +2,7 @@
 
 /** Labels that only the final amount has. */
 export const FINAL_TOTAL_LABELS = [
-  'grand total, total due, amount due, balance due, total payable, amount payable, to pay, net total, nett total, rounded total, total rounded, total after rounding, final total, order total, total charged, amount charged',
+  'grand total, total due, amount due, amt due, balance due, total payable, amount payable, to pay, rounded total, total rounded, total after rounding, final total, order total, total charged, amount charged',
   'total a pagar, a pagar, importe total, total factura',
   'valor total, valor a pagar',
   'total ttc, montant ttc, à payer, montant total',
@@ -15,7 +15,7 @@ export const FINAL_TOTAL_LABELS = [
 ];
 
 export const TOTAL_LABELS = [
-  'total, ttl',
+  'total, ttl, net amount, net amt, bill amount',
   'importe',
   'montante',
   'montant',

@@ -8,7 +8,7 @@ interface CurrencySign {
 export const CURRENCY_SIGNS: CurrencySign[] = [
   {
     signs: '$',
-    currencies: ['USD', 'CAD', 'AUD', 'NZD', 'SGD', 'HKD', 'TWD', 'MXN', 'ARS', 'CLP', 'COP', 'UYU', 'MYR'],
+    currencies: ['USD', 'CAD', 'AUD', 'NZD', 'SGD', 'HKD', 'TWD', 'MXN', 'ARS', 'CLP', 'COP', 'UYU'],
   },
   { signs: 'us$', currencies: ['USD'] },
   { signs: 'ca$', currencies: ['CAD'] },
@@ -60,3 +60,9 @@ export const THREE_DECIMAL_CURRENCIES = ['BHD', 'JOD', 'KWD', 'LYD', 'OMR', 'TND
 
 /** The currencies of the regions that write the month before the day. */
 export const MONTH_FIRST_CURRENCIES = ['USD', 'CAD', 'PHP'];
+
+/** Idaho is left out, because `Terminal ID 12345` is no address. */
+export const US_STATE_CODES =
+  'AK AL AR AZ CA CO CT DC DE FL GA HI IA IL IN KS KY LA MA MD ME MI MN MO MS MT NC ND NE NH NJ NM NV NY OH OK OR PA RI SC SD TN TX UT VA VT WA WI WV WY'.split(
+    ' ',
+  );

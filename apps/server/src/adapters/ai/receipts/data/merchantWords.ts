@@ -37,16 +37,33 @@ export const MERCHANT_PREFIXES = [
   'selamat datang di',
 ];
 
-/** Words of a header's address, contact and greeting lines. */
-export const NON_NAME_WORDS = [
-  'street, road, rd, avenue, ave, blvd, boulevard, highway, hwy, suite, floor, tel, phone, fax, email, www, http, https, welcome, bill to, billed to, ship to, customer, page, copy, duplicate, reg no, co no, company no',
-  'calle, avenida, avda, teléfono, cif, nif, cliente, bienvenido',
-  'rua, cnpj, cpf',
-  'rue, siret, client, bienvenue',
-  'straße, strasse, str, telefon, kunde, willkommen',
+export const STREET_WORDS = [
+  'street, road, rd, avenue, ave, blvd, boulevard, highway, hwy, lane, drive, suite, floor',
+  'calle, carrer, paseo, avenida, avda',
+  'rua',
+  'rue',
+  'straße, strasse, str',
   'via, viale, piazza',
-  'straat, kvk, klant, welkom',
-  'jalan, jln, jl, telp, npwp',
-  'मार्ग, फोन',
-  'شارع, هاتف',
+  'straat',
+  'jalan, jln, jl',
+  'मार्ग, रोड',
+  'شارع, طريق',
+];
+
+/** Words of a header's contact, registration and greeting lines. */
+export const CONTACT_WORDS = [
+  'tel, phone, fax, email, www, http, https, welcome, customer, page, copy, duplicate, reg no, co no, company no',
+  'teléfono, cif, nif, cliente, bienvenido',
+  'cnpj, cpf',
+  'siret, client, bienvenue',
+  'telefon, kunde, willkommen',
+  'kvk, klant, welkom',
+  'telp, npwp',
+  'फोन',
+  'هاتف',
+];
+
+/** Phrases that the customer's name follows. */
+export const CUSTOMER_LABELS = [
+  'bill to, billed to, ship to, sold to, invoice to, facturar a, destinatário, facturé à, rechnungsadresse, factuuradres, kepada',
 ];

@@ -1,0 +1,83 @@
+import type { RecognitionOptions, RecognizedText } from '../aiService.ts';
+import { findUprightRotation } from './findUprightRotation.ts';
+import type { GreyscaleImage } from './greyscaleImage.ts';
+import type { OcrEngine } from './ocrEngine.ts';
+import { FIRST_PASS, FURTHER_PASSES, type PassResult, type RecognizeLines, runPass } from './passes.ts';
+import { splitImage } from './splitImage.ts';
+import type { TextLayout } from './textLayout.worker.ts';
+import { decodeImage } from './transformImage.ts';
+
+/** After a pass with this share of confident characters, as screenshots have, another finds nothing new. */
+const COMPLETE_PASS_CONFIDENT_SHARE = 0.97;
+
+export interface OcrThreads {
+  analyzeTextLayout(image: GreyscaleImage): Promise<TextLayout | null>;
+  /** Runs no further passes, so a new photo never waits for the refinement of earlier ones. */
+  firstPassEngine: OcrEngine;
+  furtherPassEngine: OcrEngine;
+}
+
+export async function recognizeText(
+  { analyzeTextLayout, firstPassEngine, furtherPassEngine }: OcrThreads,
+  file: Buffer,
+  { locale, onFirstPass }: RecognitionOptions,
+): Promise<RecognizedText> {
+  const recognizeUrgently: RecognizeLines = (image, segmentationMode) => {
+    const engine = [firstPassEngine, furtherPassEngine].find((candidate) => candidate.isIdle()) ?? firstPassEngine;
+    return engine.recognizeLines({ image, locale, segmentationMode });
+  };
+  const recognizeInBackground: RecognizeLines = (image, segmentationMode) =>
+    furtherPassEngine.recognizeLines({ image, locale, segmentationMode });
+
+  const original = await decodeImage(file);
+  const layout = await analyzeTextLayout(original);
+  if (!layout) {
+    return combinePasses([]);
+  }
+
+  const images = { original, flattened: layout.flattenedImage };
+  const rotationDegrees = await findUprightRotation(layout, images, recognizeUrgently);
+  if (rotationDegrees === null) {
+    return combinePasses([]);
+  }
+
+  const input = { images, area: layout.body, rotationDegrees };
+  const passes = [await runPass(FIRST_PASS, input, splitAcrossThreads(recognizeUrgently))];
+  if (passes.some(isComplete)) {
+    return combinePasses(passes);
+  }
+
+  await onFirstPass?.(combinePasses(passes));
+  for (const settings of FURTHER_PASSES) {
+    if (!passes.some(isComplete)) {
+      passes.push(await runPass(settings, input, recognizeInBackground));
+    }
+  }
+  return combinePasses(passes);
+}
+
+/** Returns a function that recognizes the upper and lower half of an image concurrently. */
+function splitAcrossThreads(recognizeLines: RecognizeLines): RecognizeLines {
+  return async (image, segmentationMode) => {
+    const linesByBand = await Promise.all(
+      splitImage(image).map(async (band) => {
+        const lines = await recognizeLines(band.image, segmentationMode);
+        return lines.map((words) =>
+          words.map((word) => ({ ...word, box: { ...word.box, top: word.box.top + band.top } })),
+        );
+      }),
+    );
+    return linesByBand.flat();
+  };
+}
+
+function isComplete({ confidentCharacterCount, characterCount }: PassResult): boolean {
+  return confidentCharacterCount > COMPLETE_PASS_CONFIDENT_SHARE * characterCount;
+}
+
+function combinePasses(passes: PassResult[]): RecognizedText {
+  const [best, ...others] = passes
+    .filter(({ text }) => text !== '')
+    .sort((first, second) => second.confidentCharacterCount - first.confidentCharacterCount);
+  return { text: best?.text ?? '', alternateTexts: others.map(({ text }) => text), wordBoxes: best?.wordBoxes ?? [] };
+}
