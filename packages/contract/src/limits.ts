@@ -10,6 +10,7 @@ export const MAX_NOTE_LENGTH = 100_000;
 export const MAX_QUERY_LENGTH = 500;
 export const MAX_TAG_NAME_LENGTH = 40;
 export const MAX_TAGS_PER_REQUEST = 100;
+export const MAX_AI_TAGS_PER_ITEM = 5;
 export const MAX_INDEXED_TEXT_LENGTH = 200_000;
 
 export const TRASH_RETENTION_DAYS = 30;

@@ -94,7 +94,7 @@ const createTagTables = sql`
     added_at timestamptz NOT NULL,
     PRIMARY KEY (item_id, tag_id)
   );
-  CREATE INDEX ON item_tags (tag_id);
+  CREATE INDEX ON item_tags (tag_id, source, added_at);
 
   CREATE TABLE tag_removals (
     item_id uuid REFERENCES items ON DELETE CASCADE,

@@ -1,4 +1,4 @@
-import { LOCALES } from '@save-search/contract';
+import { LOCALES, MAX_AI_TAGS_PER_ITEM } from '@save-search/contract';
 import { TAXONOMIES, type FormId, type Taxonomy, type TopicId } from '@save-search/locales/taxonomy';
 import type { AiService, TaggingRequest } from '../aiService.ts';
 import { createEncoder, type Encoder } from '../embeddings/encoder.ts';
@@ -7,8 +7,6 @@ import { selectForm } from './selectForm.ts';
 import { selectTopicsByEmbedding, selectTopicsByKeyphrases } from './selectTopics.ts';
 import { selectUserTags } from './selectUserTags.ts';
 import { findSimilarName } from './tagNames.ts';
-
-const MAX_TAG_COUNT = 5;
 
 async function selectTopics(encoder: Encoder, request: TaggingRequest, weights: PhraseWeights): Promise<TopicId[]> {
   const language = await encoder.detectLanguage(`${request.title} ${request.text}`);
@@ -52,7 +50,7 @@ async function suggestTags(encoder: Encoder, request: TaggingRequest): Promise<s
   if (names.size === 0) {
     return [resolveFormName(request, selectForm(request))];
   }
-  return [...names].slice(0, MAX_TAG_COUNT);
+  return [...names].slice(0, MAX_AI_TAGS_PER_ITEM);
 }
 
 export function createTagger(): Pick<AiService, 'embedText' | 'suggestTags' | 'close'> {

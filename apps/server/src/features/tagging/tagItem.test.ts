@@ -1,0 +1,157 @@
+import { startTestServer } from '../../../test/testServer.ts';
+import { createTagger } from '../../adapters/ai/tagging/tagger.ts';
+import { loadExistingTags } from './loadExistingTags.ts';
+import { tagItem } from './tagItem.ts';
+
+const TRAVEL_NOTE = 'How to find the cheapest flights and hotels';
+const CORAL_NOTE = 'Warmer seas threaten tropical coral reefs';
+const THESIS_NOTES = [
+  'Coral bleaching accelerates as ocean temperatures rise',
+  'How reef ecosystems recover after marine heatwaves',
+];
+
+const server = await startTestServer();
+const { database } = server.services;
+const tagger = createTagger();
+afterAll(() => Promise.all([server.stop(), tagger.close()]));
+
+let user;
+beforeEach(async () => {
+  user = await server.createUser();
+});
+
+function runTagging(item, { isReceipt = false, ...aiOverrides } = {}) {
+  const ai = { ...server.services.ai, ...tagger, ...aiOverrides };
+  return tagItem({ ...server.services, ai }, { itemId: item.id, isReceipt });
+}
+
+async function listTagNames(item) {
+  return (await server.getItem(user, item.id)).tags.map(({ name }) => name);
+}
+
+function listEmbeddings(item) {
+  return database.selectFrom('itemEmbeddings').select('embedding').where('itemId', '=', item.id).execute();
+}
+
+function updateItem(item, columns) {
+  return database.updateTable('items').set(columns).where('id', '=', item.id).execute();
+}
+
+async function saveThesisNotes(owner, notes) {
+  for (const note of notes) {
+    const item = await server.saveNote(owner, note);
+    await server.editItem(owner, item.id, { addedTags: ['thesis'] });
+    await runTagging(item);
+  }
+}
+
+it('attaches the topic as an AI tag', async () => {
+  const item = await server.saveNote(user, TRAVEL_NOTE);
+
+  await runTagging(item);
+
+  expect((await server.getItem(user, item.id)).tags).toEqual([{ name: 'travel', source: 'ai' }]);
+});
+
+it("names a receipt in the user's language", async () => {
+  user = await server.createUser({ locale: 'de' });
+  const item = await server.saveNote(user, '18,40');
+
+  await runTagging(item, { isReceipt: true });
+
+  expect(await listTagNames(item)).toEqual(['Beleg']);
+});
+
+it.each([
+  [{ type: 'photo', title: 'Photo' }, 'photo'],
+  [{ type: 'link', title: 'example.com', url: 'https://example.com/' }, 'article'],
+  [{ type: 'document', title: 'income_tax-refund.pdf', fileName: 'income_tax-refund.pdf' }, 'finance'],
+  [{ type: 'voice', title: 'Voice note', transcript: TRAVEL_NOTE }, 'travel'],
+])('tags %j as %s', async (columns, expectedTag) => {
+  const item = await server.saveNote(user, 'Replaced');
+  await updateItem(item, { ...columns, note: '', isTitleProvisional: true });
+
+  await runTagging(item);
+
+  expect(await listTagNames(item)).toEqual([expectedTag]);
+});
+
+it('stores nothing for an item that is purged while the model runs', async () => {
+  const item = await server.saveNote(user, TRAVEL_NOTE);
+  async function suggestTags() {
+    await database.deleteFrom('items').where('id', '=', item.id).execute();
+    return ['travel'];
+  }
+
+  await runTagging(item, { suggestTags });
+
+  expect(await listEmbeddings(item)).toEqual([]);
+});
+
+describe('examples', () => {
+  it('applies the tag that the user gave to similar items', async () => {
+    await saveThesisNotes(user, THESIS_NOTES);
+    const item = await server.saveNote(user, CORAL_NOTE);
+
+    await runTagging(item);
+
+    expect(await listTagNames(item)).toContain('thesis');
+  });
+
+  it("ignores another user's tags", async () => {
+    await saveThesisNotes(await server.createUser(), THESIS_NOTES);
+    const item = await server.saveNote(user, CORAL_NOTE);
+
+    await runTagging(item);
+
+    expect(await listTagNames(item)).not.toContain('thesis');
+  });
+
+  it('loads six examples of a user tag and none of an AI tag', async () => {
+    await saveThesisNotes(user, Array(8).fill(TRAVEL_NOTE));
+    const item = await server.saveNote(user, CORAL_NOTE);
+
+    const tags = await loadExistingTags(database, { ownerId: user.id, itemId: item.id });
+
+    expect(tags.map(({ name, examples }) => `${name} ${examples.length}`)).toEqual(['thesis 6', 'travel 0']);
+  });
+});
+
+describe('a repeated run', () => {
+  let item;
+  beforeEach(async () => {
+    item = await server.saveNote(user, TRAVEL_NOTE);
+    await runTagging(item);
+  });
+
+  it('leaves one embedding and the same tags', async () => {
+    await runTagging(item);
+
+    expect(await listEmbeddings(item)).toHaveLength(1);
+    expect(await listTagNames(item)).toEqual(['travel']);
+  });
+
+  it('does not restore a tag that the user removed', async () => {
+    await server.editItem(user, item.id, { removedTags: ['travel'] });
+
+    await runTagging(item);
+
+    expect(await listTagNames(item)).toEqual([]);
+  });
+
+  it("replaces outdated AI tags and keeps the user's", async () => {
+    await server.editItem(user, item.id, { addedTags: ['mine'] });
+
+    await runTagging(item, { suggestTags: async () => ['recipe'] });
+
+    expect(await listTagNames(item)).toEqual(['mine', 'recipe']);
+  });
+
+  it('keeps an accepted AI tag and counts it among the five', async () => {
+    await database.updateTable('itemTags').set({ isApproved: true }).where('itemId', '=', item.id).execute();
+
+    await runTagging(item, { suggestTags: async () => ['a', 'b', 'c', 'd', 'e'] });
+
+    expect((await listTagNames(item)).sort()).toEqual(['a', 'b', 'c', 'd', 'travel']);
+  });
+});
