@@ -6,7 +6,8 @@ import {
   CUSTOMER_LABELS,
   LEGAL_FORMS,
   MERCHANT_PREFIXES,
-  NON_NAME_WORDS,
+  CONTACT_WORDS,
+  STREET_WORDS,
 } from './data/merchantWords.ts';
 import { compilePhrases, countWords, normalizeText, type Reading } from './receiptText.ts';
 import { tallyVotes, type Vote } from './votes.ts';
@@ -30,6 +31,7 @@ const FULL_WEIGHT_NAME_LENGTH = 5;
 const LEGAL_FORM = compilePhrases(LEGAL_FORMS);
 const BUSINESS_TYPE = compilePhrases(BUSINESS_TYPES);
 const GENERIC_WORDS = new RegExp(compilePhrases([...LEGAL_FORMS, ...BUSINESS_TYPES]), 'gu');
+const STREET_WORD = compilePhrases(STREET_WORDS);
 const CUSTOMER_LABEL = compilePhrases(CUSTOMER_LABELS);
 const NON_NAME_WORD = compilePhrases([
   ...STREET_WORDS,
