@@ -1,6 +1,6 @@
 import { getTagKey, MAX_AI_TAGS_PER_ITEM } from '@save-search/contract';
 import type { Embedding } from '../../adapters/ai/aiService.ts';
-import { isAnyOf, type Transaction } from '../../database/database.ts';
+import type { Transaction } from '../../database/database.ts';
 import type { ItemRow } from '../../database/tables/items.ts';
 import type { Services } from '../../services.ts';
 import { findActiveUser, lockUser } from '../accounts/users.ts';
