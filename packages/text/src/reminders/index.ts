@@ -1,1 +1,2 @@
-export {};
+export { parseReminder, type ParsedReminder } from './parseReminder.ts';
+export { isReminderCommand } from './reminderText.ts';

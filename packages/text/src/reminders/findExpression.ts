@@ -1,0 +1,121 @@
+import type { ParsedResult } from 'chrono-node';
+import type { DateTime } from 'luxon';
+import {
+  findMatches,
+  hasCalendarDay,
+  hasDate,
+  hasTime,
+  hasWeekday,
+  type DateOrder,
+  type Match,
+} from './findMatches.ts';
+import type { Token } from './tokens.ts';
+
+export interface DayPart {
+  defaultHour: number;
+  /** An hour of the 12-hour clock is its first occurrence from this hour on. */
+  earliestHour: number;
+}
+
+/** The words that say when a reminder is due. One result can fill several fields. */
+export interface TimeExpression {
+  date: ParsedResult | undefined;
+  weekday: ParsedResult | undefined;
+  time: ParsedResult | undefined;
+  dayPart: DayPart | undefined;
+  tokens: Token[];
+}
+
+const DAY_PARTS = new Map<string, DayPart>([
+  ['<morning>', { defaultHour: 9, earliestHour: 0 }],
+  ['<afternoon>', { defaultHour: 15, earliestHour: 10 }],
+  ['<evening>', { defaultHour: 19, earliestHour: 13 }],
+  ['<night>', { defaultHour: 22, earliestHour: 18 }],
+]);
+const PREFIXES = [...DAY_PARTS.keys(), '<prefix>', '<next>', '<subject>', 'at', 'on', 'of', 'the'];
+const SUFFIXES = [...DAY_PARTS.keys(), '<suffix>', '<next>'];
+const RELATIVE_TIME_WORDS = [...DAY_PARTS.keys(), 'today', 'tomorrow', 'next', 'in', 'at', 'on', '<datePrefix>'];
+
+function isSubject({ startIndex, endIndex }: Match, tokens: Token[]): boolean {
+  return tokens.slice(startIndex, endIndex).some(({ value }) => value === '<subject>');
+}
+
+/**
+ * Orders `matches` by how likely each is the due time. People state it first or last, and other dates belong to
+ * the text: "tomorrow, move the Friday call", "book a table for Friday at 5".
+ */
+function rankMatches(matches: Match[], tokens: Token[]): Match[] {
+  const getEdgeDistance = ({ startIndex, endIndex }: Match): number => Math.min(startIndex, tokens.length - endIndex);
+  const dueMatches = matches.filter((match) => !isSubject(match, tokens));
+  return [...(dueMatches.length > 0 ? dueMatches : matches)].sort(
+    (left, right) => getEdgeDistance(left) - getEdgeDistance(right),
+  );
+}
+
+function isPrefixAt(tokens: Token[], index: number): boolean {
+  const word = tokens[index]?.value ?? '';
+  const nextWord = tokens[index + 1]?.value ?? '';
+  return PREFIXES.includes(word) || (word === '<datePrefix>' && !RELATIVE_TIME_WORDS.includes(nextWord));
+}
+
+/** Extends `match` over the adjacent prepositions and parts of the day. */
+function extendMatch(match: Match, tokens: Token[]): Match {
+  let { startIndex, endIndex } = match;
+  while (isPrefixAt(tokens, startIndex - 1)) {
+    startIndex -= 1;
+  }
+  while (SUFFIXES.includes(tokens[endIndex]?.value ?? '')) {
+    endIndex += 1;
+  }
+  return { ...match, startIndex, endIndex };
+}
+
+/** Joins "next week" and "Friday at 5", which chrono-node returns separately. */
+function mergeAdjacentMatches(matches: Match[], tokens: Token[]): Match[] {
+  const mergedMatches: Match[] = [];
+  for (const match of matches) {
+    const previous = mergedMatches.at(-1);
+    if (previous && match.startIndex <= previous.endIndex && !isSubject(match, tokens)) {
+      previous.results = [...previous.results, ...match.results];
+      previous.endIndex = match.endIndex;
+    } else {
+      mergedMatches.push({ ...match });
+    }
+  }
+  return mergedMatches;
+}
+
+/** Whether one of the matches has only a date and the other only a time. */
+function areComplementary(left: Match, right: Match): boolean {
+  return [hasDate, hasTime].every((hasPart) => left.results.some(hasPart) !== right.results.some(hasPart));
+}
+
+function selectDueMatches(matches: Match[], tokens: Token[]): Match[] {
+  const [bestMatch, ...otherMatches] = rankMatches(mergeAdjacentMatches(matches, tokens), tokens);
+  if (!bestMatch) {
+    return [];
+  }
+  const complement = otherMatches.find((match) => areComplementary(bestMatch, match));
+  return complement ? [bestMatch, complement] : [bestMatch];
+}
+
+/** A part of the day counts alone only at either end of the text: "call in the evening", not "buy night cream". */
+function findLoneDayPartTokens(tokens: Token[]): Token[] {
+  return tokens.filter(({ value }, index) => DAY_PARTS.has(value) && (index === 0 || index === tokens.length - 1));
+}
+
+/** `tokens` are translated. The expression has no tokens if they state no time. */
+export function findExpression(tokens: Token[], now: DateTime, dateOrder: DateOrder): TimeExpression {
+  const matches = findMatches(tokens, now, dateOrder).map((match) => extendMatch(match, tokens));
+  const dueMatches = selectDueMatches(matches, tokens);
+  const results = dueMatches.flatMap((match) => match.results);
+  const matchedTokens = dueMatches.flatMap(({ startIndex, endIndex }) => tokens.slice(startIndex, endIndex));
+  const dueTokens = matchedTokens.length > 0 ? matchedTokens : findLoneDayPartTokens(tokens);
+  return {
+    date: results.find(hasCalendarDay),
+    weekday: results.find(hasWeekday),
+    time: results.find(hasTime),
+    dayPart: dueTokens.map(({ value }) => DAY_PARTS.get(value)).find((dayPart) => dayPart !== undefined),
+    tokens: dueTokens,
+  };
+}

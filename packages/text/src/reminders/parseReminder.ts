@@ -1,0 +1,82 @@
+import { DateTime } from 'luxon';
+import type { ParseContext } from '../parseContext.ts';
+import { findExpression, type TimeExpression } from './findExpression.ts';
+import type { DateOrder } from './findMatches.ts';
+import { extractReminderText, findCommandTokens, isInSpans } from './reminderText.ts';
+import { resolveDueTime } from './resolveDueTime.ts';
+import { splitTokens, type Token } from './tokens.ts';
+import { OTHER_WORD, translateTokens } from './translateTokens.ts';
+import { listVocabularies } from './vocabularies/index.ts';
+import type { Vocabulary } from './vocabularies/vocabulary.ts';
+
+export type ParsedReminder =
+  /** `text` is what remains without the command and the time. It is empty for "remind me Saturday". */
+  | { status: 'parsed'; dueAt: Date; text: string }
+  | { status: 'noTime' }
+  | { status: 'inPast' }
+  | { status: 'recurring' };
+
+/** A text as one vocabulary reads it. */
+interface Interpretation {
+  vocabulary: Vocabulary;
+  expression: TimeExpression;
+  isRecurring: boolean;
+  /** The number of the user's words in `expression`. */
+  wordCount: number;
+}
+
+/** In translated text: "every monday", "every 2 week", "every <morning>". */
+const INTERVAL_PATTERN =
+  /\bevery (\d+ )?(minutes|hours|day|week|month|year|\w{3,}day|<(morning|afternoon|evening|night)>)/;
+/** English speakers write 3/4 for March 4 in these time zones: "America/Chicago". */
+const MONTH_FIRST_TIMEZONE_PATTERN = /^(America\/|US\/|Pacific\/Honolulu|Asia\/Manila)/;
+
+function getDateOrder({ locale, timezone }: ParseContext): DateOrder {
+  return locale === 'en' && MONTH_FIRST_TIMEZONE_PATTERN.test(timezone) ? 'monthFirst' : 'dayFirst';
+}
+
+function hasRecurrence(translatedTokens: Token[]): boolean {
+  const words = translatedTokens.map(({ value }) => value);
+  return (
+    INTERVAL_PATTERN.test(words.join(' ')) ||
+    words.some((word, index) => word === '<frequency>' && (index === 0 || words[index + 1] !== OTHER_WORD))
+  );
+}
+
+function interpretTokens(tokens: Token[], vocabulary: Vocabulary, now: DateTime, dateOrder: DateOrder): Interpretation {
+  const translatedTokens = translateTokens(tokens, vocabulary);
+  const expression = findExpression(translatedTokens, now, dateOrder);
+  const wordCount = tokens.filter((token) => isInSpans(token, expression.tokens)).length;
+  return { vocabulary, expression, isRecurring: hasRecurrence(translatedTokens), wordCount };
+}
+
+/** Resolves plain words in the user's language or English, with or without "remind me", to a time after `context.now`. */
+export function parseReminder(text: string, context: ParseContext): ParsedReminder {
+  const now = DateTime.fromJSDate(context.now, { zone: context.timezone });
+  const allTokens = splitTokens(text);
+  const commandTokens = findCommandTokens(allTokens, context.locale);
+  const tokens = allTokens.filter((token) => !commandTokens.includes(token));
+
+  const interpretations = listVocabularies(context.locale).map((vocabulary) =>
+    interpretTokens(tokens, vocabulary, now, getDateOrder(context)),
+  );
+  if (interpretations.some(({ isRecurring }) => isRecurring)) {
+    return { status: 'recurring' };
+  }
+
+  const { expression, vocabulary, wordCount } = interpretations.reduce((best, other) =>
+    other.wordCount > best.wordCount ? other : best,
+  );
+  const dueTime = wordCount > 0 ? resolveDueTime(expression, now, vocabulary) : undefined;
+  if (!dueTime?.isValid) {
+    return { status: 'noTime' };
+  }
+  if (dueTime <= now) {
+    return { status: 'inPast' };
+  }
+  return {
+    status: 'parsed',
+    dueAt: dueTime.toJSDate(),
+    text: extractReminderText(text, [...commandTokens, ...expression.tokens], context.locale),
+  };
+}

@@ -1,0 +1,109 @@
+import type { ParsedResult } from 'chrono-node';
+import { DateTime, FixedOffsetZone } from 'luxon';
+import type { TimeExpression } from './findExpression.ts';
+import { getDurationMs } from './findMatches.ts';
+import type { Vocabulary } from './vocabularies/vocabulary.ts';
+
+const DEFAULT_HOUR = 9;
+/** Without "am" or a part of the day, "at 6" is 18:00 and "at 7" is 07:00. */
+const EARLIEST_PLAIN_HOUR = 7;
+
+/** "05:00" and "10:30", but not "5:00". */
+const TWO_DIGIT_HOUR_PATTERN = /\b\d\d[:.]\d\d\b/;
+/** "5 pm" */
+const MERIDIEM_PATTERN = /\b[ap]m\b/;
+/** "friday next week", "last friday" */
+const EXPLICIT_WEEK_PATTERN = /\b(week|last)\b/;
+const NEXT_WORDS = ['next', '<next>'];
+
+/** Returns the first hour from `earliestHour` on that a 12-hour clock shows as `hour`. */
+function findClockHour(hour: number, earliestHour: number): number {
+  return earliestHour + ((hour - earliestHour + 24) % 12);
+}
+
+/** Lists the hours that the expression can mean, most likely first. Hours from 24 on are in the following night. */
+function listHours({ weekday, time, dayPart }: TimeExpression, vocabulary: Vocabulary): number[] {
+  if (!time) {
+    return [dayPart?.defaultHour ?? DEFAULT_HOUR];
+  }
+
+  const hour = time.start.get('hour') ?? DEFAULT_HOUR;
+  const isExplicit = hour > 12 || MERIDIEM_PATTERN.test(time.text);
+  if (dayPart) {
+    const dayPartHour = findClockHour(hour, dayPart.earliestHour);
+    return [isExplicit && dayPartHour % 24 !== hour ? hour : dayPartHour];
+  }
+  if (isExplicit || hour === 0 || vocabulary.uses24HourClock || TWO_DIGIT_HOUR_PATTERN.test(time.text)) {
+    return [hour];
+  }
+
+  // "at 8" is 20:00 once 08:00 has passed, but "Friday at 8" on a Friday is next week.
+  const plainHour = findClockHour(hour, EARLIEST_PLAIN_HOUR);
+  return plainHour < 12 && !weekday ? [plainHour, plainHour + 12] : [plainHour];
+}
+
+function getParsedDay({ start }: ParsedResult): DateTime {
+  return DateTime.utc(Number(start.get('year')), Number(start.get('month')), Number(start.get('day')));
+}
+
+/** "tomorrow" has one meaning, "March 3" one a year, and "the 3rd" one a month. */
+function listDaysOfDate(date: ParsedResult, today: DateTime): DateTime[] {
+  const parsedDay = getParsedDay(date);
+  if (date.start.isCertain('year')) {
+    return [parsedDay];
+  }
+  if (date.start.isCertain('month')) {
+    return [today.year, today.year + 1].map((year) => DateTime.utc(year, parsedDay.month, parsedDay.day));
+  }
+  const months = [0, 1, 2].map((monthCount) => today.plus({ months: monthCount }));
+  return months.map(({ year, month }) => DateTime.utc(year, month, parsedDay.day));
+}
+
+function findWeekdayFrom(firstDay: DateTime, weekday: ParsedResult): DateTime {
+  return firstDay.plus({ days: ((weekday.start.get('weekday') ?? 0) - firstDay.weekday + 7) % 7 });
+}
+
+/** Lists the calendar days that the expression can mean, earliest first, each as its midnight in UTC. */
+function listDays({ date, weekday, time, dayPart, tokens }: TimeExpression, today: DateTime): DateTime[] {
+  if (date && weekday && EXPLICIT_WEEK_PATTERN.test(date.text)) {
+    return [findWeekdayFrom(getParsedDay(date).startOf('week'), weekday)];
+  }
+  if (date) {
+    return listDaysOfDate(date, today);
+  }
+
+  const tomorrow = today.plus({ days: 1 });
+  if (!weekday) {
+    return [today, tomorrow];
+  }
+  if (EXPLICIT_WEEK_PATTERN.test(weekday.text)) {
+    return [getParsedDay(weekday)];
+  }
+  const canBeToday = (time ?? dayPart) !== undefined && !tokens.some(({ value }) => NEXT_WORDS.includes(value));
+  return (canBeToday ? [today, tomorrow] : [tomorrow]).map((firstDay) => findWeekdayFrom(firstDay, weekday));
+}
+
+/**
+ * Returns the first time after `now` that `expression` can mean, or else a time in the past. Returns undefined for
+ * a date that does not exist. `now` is in the user's time zone.
+ */
+export function resolveDueTime(
+  expression: TimeExpression,
+  now: DateTime,
+  vocabulary: Vocabulary,
+): DateTime | undefined {
+  const { time } = expression;
+  const durationMs = time ? getDurationMs(time) : null;
+  if (durationMs !== null) {
+    return now.plus(durationMs);
+  }
+
+  const offsetMinutes = time?.start.isCertain('timezoneOffset') ? time.start.get('timezoneOffset') : null;
+  const zone = offsetMinutes === null ? now.zone : FixedOffsetZone.instance(offsetMinutes);
+  const minutes = time?.start.get('minute') ?? 0;
+  const candidates = listDays(expression, DateTime.utc(now.year, now.month, now.day))
+    .filter((day) => day.isValid)
+    .flatMap((day) => listHours(expression, vocabulary).map((hours) => day.plus({ hours, minutes })))
+    .map((wallTime) => wallTime.setZone(zone, { keepLocalTime: true }));
+  return candidates.find((candidate) => candidate > now) ?? candidates[0];
+}

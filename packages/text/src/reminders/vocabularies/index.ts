@@ -1,0 +1,19 @@
+import type { Locale } from '@save-search/contract';
+import { ar } from './ar.ts';
+import { de } from './de.ts';
+import { en } from './en.ts';
+import { es } from './es.ts';
+import { fr } from './fr.ts';
+import { hi } from './hi.ts';
+import { id } from './id.ts';
+import { it } from './it.ts';
+import { nl } from './nl.ts';
+import { pt } from './pt.ts';
+import type { Vocabulary } from './vocabulary.ts';
+
+const VOCABULARIES: Record<Locale, Vocabulary> = { en, es, pt, fr, de, it, nl, id, hi, ar };
+
+/** Returns the vocabulary of `locale`, then the English one, which works for every user. */
+export function listVocabularies(locale: Locale): Vocabulary[] {
+  return locale === 'en' ? [en] : [VOCABULARIES[locale], en];
+}

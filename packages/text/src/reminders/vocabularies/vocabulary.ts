@@ -1,0 +1,26 @@
+/** The words in which one language states a time. Every list is comma-separated, and ignores case and accents. */
+export interface Vocabulary {
+  /** "remind me" */
+  commands: string;
+  /** Whether the command can follow the reminder's text, because the language puts the verb last. */
+  isVerbFinal?: boolean;
+  /** Whether "at 5" is always 05:00. */
+  uses24HourClock?: boolean;
+  /** Words that introduce the reminder's text: "to", "about". */
+  connectors: string;
+  /** Maps digits to the words that spell them. */
+  numbers: Record<string, string>;
+  /**
+   * Maps the English that chrono-node reads to the phrases that mean it. `#` in a phrase matches a number, which
+   * fills the next placeholder: `{n}` as written, `{nn}` with two digits, `{n-1}` as the previous hour.
+   *
+   * chrono-node does not see these markers:
+   * - `<morning>`, `<afternoon>`, `<evening>` and `<night>` are parts of the day.
+   * - `<frequency>` is a repetition, unless it describes a noun: "the weekly report".
+   * - `<prefix>` and `<suffix>` belong to an adjacent time: "by Friday".
+   * - `<datePrefix>` belongs to a named day only: "this Friday", but not "read this tomorrow".
+   * - `<next>`, on either side of a weekday, rules out today.
+   * - `<subject>` precedes a time that is the reminder's subject: "book a table for Friday".
+   */
+  phrases: Record<string, string>;
+}
