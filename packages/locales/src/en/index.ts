@@ -6,7 +6,6 @@ import { common } from './common.ts';
 import { dataExport } from './dataExport.ts';
 import { desktop } from './desktop.ts';
 import { detail } from './detail.ts';
-import { device } from './device.ts';
 import { drawer } from './drawer.ts';
 import { imports } from './imports.ts';
 import { item } from './item.ts';
@@ -34,7 +33,6 @@ export const en = {
   dataExport,
   desktop,
   detail,
-  device,
   drawer,
   imports,
   item,
