@@ -1,4 +1,3 @@
-import { PortalProvider } from '@gorhom/portal';
 import type { ComponentType, PropsWithChildren, ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider as NativeSafeAreaProvider } from 'react-native-safe-area-context';
@@ -7,7 +6,7 @@ import { useOptionalAccount } from '../data/hooks/useAccount';
 import { usePreference } from '../data/hooks/usePreference';
 import { DeviceProvider } from '../device/DeviceProvider';
 import type { DeviceServices } from '../device/deviceServices';
-import { ToastProvider } from '../ui';
+import { SheetProvider, ToastProvider } from '../ui';
 import { ErrorBoundary } from './ErrorBoundary';
 import { NavigationProvider } from './NavigationProvider';
 import { PresentationProvider } from './PresentationProvider';
@@ -48,7 +47,7 @@ function UserProviders({ children }: PropsWithChildren): ReactElement {
     <PresentationProvider locale={account?.locale} timezone={account?.timezone} appearance={appearance}>
       <NavigationProvider>
         <ToastProvider>
-          <PortalProvider>{children}</PortalProvider>
+          <SheetProvider>{children}</SheetProvider>
         </ToastProvider>
       </NavigationProvider>
     </PresentationProvider>

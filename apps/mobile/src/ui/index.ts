@@ -48,6 +48,7 @@ export { ConfirmationSheet } from './sheets/ConfirmationSheet';
 export { FormSheet } from './sheets/FormSheet';
 export { OptionSheet, type Option } from './sheets/OptionSheet';
 export { Sheet } from './sheets/Sheet';
+export { SheetProvider } from './sheets/SheetProvider';
 export { EmptyState } from './states/EmptyState';
 export { ErrorBanner } from './states/ErrorBanner';
 export { ErrorState } from './states/ErrorState';

@@ -8,6 +8,7 @@ import { useBottomInset } from '../layout/useBottomInset';
 import { Text } from '../primitives/Text';
 import { createStyles } from '../theme/createStyles';
 import { durations, radii, sizes, spacing } from '../theme/tokens';
+import { useSheetStack } from './SheetProvider';
 
 export interface SheetProps {
   isVisible: boolean;
@@ -26,6 +27,7 @@ export function SheetPanel({ isVisible, onClose, title, isDraggable = true, chil
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const bottomInset = useBottomInset();
+  const isTopSheet = useSheetStack({ isOpen: isVisible });
   const sheetRef = useRef<BottomSheet>(null);
   const snapIndex = useSharedValue(-1);
   const backdropStyle = useAnimatedStyle(() => ({ opacity: snapIndex.get() + 1 }));
@@ -49,8 +51,7 @@ export function SheetPanel({ isVisible, onClose, title, isDraggable = true, chil
       behavior="padding"
       role="dialog"
       aria-label={content.title}
-      aria-modal={isVisible}
-      aria-hidden={!isVisible}
+      aria-hidden={!isTopSheet}
       onAccessibilityEscape={onClose}
       style={[StyleSheet.absoluteFill, !isVisible && styles.closing]}
     >
