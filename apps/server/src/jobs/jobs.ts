@@ -6,7 +6,8 @@ import type { Services } from '../services.ts';
 /** Each queue has its own workers in every worker process, so a backlog in one never delays another. */
 export const QUEUE_CONCURRENCY = {
   inbound: 6,
-  outbound: 8,
+  download: 4,
+  outbound: 24,
   processing: 8,
   media: 3,
   background: 3,
