@@ -1,1 +1,12 @@
-export {};
+export { createMatchDescriber, type MatchDescription } from './describeMatch.ts';
+export { findWordRanges } from './highlights.ts';
+export { joinBodyText, joinTagNames, type SearchableItem } from './itemFields.ts';
+export { prepareItemWords } from './itemWords.ts';
+export type { Keyword } from './keywords.ts';
+export { matchesFilters } from './matchesFilters.ts';
+export { parseQuery } from './parseQuery.ts';
+export { planSearch, type SearchPlan, type SearchStrategy } from './planSearch.ts';
+export { computeLengthFactor, listScoreRules, type ScoreRule, type WordSetName } from './scoring.ts';
+export { searchCachedItems, type CachedSearch } from './searchCachedItems.ts';
+export { correctKeyword, getMaxTypoCount, resolveKeyword, type SearchTerm, type Vocabulary } from './searchTerms.ts';
+export { countWords, listSearchableWords } from './tokenizer.ts';

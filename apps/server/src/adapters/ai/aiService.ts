@@ -1,4 +1,4 @@
-import type { ItemType, Locale, WordBox } from '@save-search/contract';
+import type { ItemType, Locale, ParsedQuery, WordBox } from '@save-search/contract';
 import type { ParseContext } from '@save-search/text';
 
 export interface RecognizedText {
@@ -54,6 +54,7 @@ export interface AiService {
   suggestTags(request: TaggingRequest): Promise<string[]>;
   /** `wav` is 16 kHz mono PCM. */
   transcribeAudio(wav: Buffer): Promise<string>;
+  parseQuery(query: string, context: ParseContext): ParsedQuery;
   /** Returns null for text that the model cannot represent: empty or not English. */
   embedText(text: string): Promise<Embedding | null>;
   close(): Promise<void>;

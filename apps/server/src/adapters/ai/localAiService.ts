@@ -1,3 +1,4 @@
+import { parseQuery } from '@save-search/text';
 import type { AiService } from './aiService.ts';
 import { createTextRecognizer } from './ocr/textRecognizer.ts';
 import { extractReceipt } from './receipts/extractReceipt.ts';
@@ -11,6 +12,7 @@ export function createLocalAiService(transcribeAudio: AiService['transcribeAudio
     ...textRecognizer,
     ...tagger,
     extractReceipt,
+    parseQuery,
     transcribeAudio,
     async close() {
       await Promise.all([textRecognizer.close(), tagger.close()]);

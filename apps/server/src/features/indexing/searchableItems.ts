@@ -1,0 +1,21 @@
+import { MAX_INDEXED_TEXT_LENGTH } from '@save-search/contract';
+import { sql, type SelectQueryBuilder } from 'kysely';
+import { isAnyOf, type Transaction } from '../../database/database.ts';
+import type { Tables } from '../../database/tables/index.ts';
+import { selectItemSummaries } from '../items/itemQueries.ts';
+import { TEXT_COLUMNS, type ItemWithTextRow } from '../items/serializeItem.ts';
+
+/** Selects those of `itemIds` that are outside Trash, with the first `maxTextLength` characters of each extracted text. */
+export function selectSearchableItems(
+  transaction: Transaction,
+  itemIds: string[],
+  maxTextLength = MAX_INDEXED_TEXT_LENGTH,
+): SelectQueryBuilder<Tables, 'items', ItemWithTextRow> {
+  const textColumns = TEXT_COLUMNS.map((column) =>
+    sql<string | null>`substr(${sql.ref(column)}, 1, ${sql.lit(maxTextLength)})`.as(column),
+  );
+  return selectItemSummaries(transaction)
+    .select(textColumns)
+    .where(isAnyOf('id', itemIds))
+    .where('deletedAt', 'is', null);
+}

@@ -1,0 +1,105 @@
+import type { ItemFilters } from '@save-search/contract';
+import { listScoreRules, type ScoreRule, type SearchPlan, type SearchTerm } from '@save-search/text';
+import { sql } from 'kysely';
+import type { Transaction } from '../../database/database.ts';
+import { formatTextQuery } from '../indexing/lexemes.ts';
+import { buildFilterCondition } from '../items/itemQueries.ts';
+import { resolveTerms } from './resolveTerms.ts';
+
+export interface Match {
+  itemId: string;
+  score: number;
+}
+
+interface MatchRow extends Match {
+  /** The number of matches before the limit. */
+  total: number;
+}
+
+interface Ranking {
+  plan: SearchPlan;
+  terms: SearchTerm[];
+  /** Best first. */
+  matches: Match[];
+  total: number;
+}
+
+interface MatchScope {
+  ownerId: string;
+  maxMatchCount: number;
+}
+
+function listFilteredItems(
+  transaction: Transaction,
+  filters: ItemFilters,
+  { ownerId, maxMatchCount }: MatchScope,
+): Promise<MatchRow[]> {
+  return transaction
+    .selectFrom('items')
+    .select(['id as itemId', sql.lit(1).as('score'), sql<number>`(count(*) OVER ())::integer`.as('total')])
+    .where('ownerId', '=', ownerId)
+    .where('deletedAt', 'is', null)
+    .where(buildFilterCondition(filters))
+    .orderBy('createdAt', 'desc')
+    .orderBy('id', 'desc')
+    .limit(maxMatchCount)
+    .execute();
+}
+
+async function scoreEntries(
+  transaction: Transaction,
+  plan: SearchPlan,
+  rules: ScoreRule[],
+  { ownerId, maxMatchCount }: MatchScope,
+): Promise<MatchRow[]> {
+  const filterCondition = Object.values(plan.filters).some(Boolean)
+    ? sql`EXISTS (SELECT FROM items WHERE items.id = entry.item_id AND ${buildFilterCondition(plan.filters)})`
+    : sql`true`;
+  const { rows } = await sql<MatchRow>`
+    SELECT item_id, score, (count(*) OVER ())::integer AS total
+    FROM (
+      SELECT *, max(score) OVER () AS best_score
+      FROM (
+        SELECT item_id, max(created_at) AS created_at, sum(fixed_score + length_scaled_score * length_factor) AS score
+        FROM unnest(
+          ${rules.map((rule) => formatTextQuery(ownerId, rule))}::tsquery[],
+          ${rules.map((rule) => rule.fixedScore)}::double precision[],
+          ${rules.map((rule) => rule.lengthScaledScore)}::double precision[],
+          ${rules.map((rule) => rule.matchCount)}::integer[]
+        ) AS rule (query, fixed_score, length_scaled_score, match_count), match_search_entries(rule.query) AS entry
+        GROUP BY item_id
+        HAVING sum(match_count) >= ${plan.minMatchCount} AND ${filterCondition}
+      ) AS scored_entries
+    ) AS matches
+    WHERE score >= best_score * ${plan.minRelativeScore}
+    ORDER BY score DESC, created_at DESC, item_id DESC
+    LIMIT ${maxMatchCount}
+  `.execute(transaction);
+  return rows;
+}
+
+async function executePlan(transaction: Transaction, plan: SearchPlan, scope: MatchScope): Promise<Ranking> {
+  if (plan.keywords.length === 0) {
+    const matches = await listFilteredItems(transaction, plan.filters, scope);
+    return { plan, terms: [], matches, total: matches[0]?.total ?? 0 };
+  }
+  const { terms, libraryItemCount } = await resolveTerms(transaction, plan.keywords);
+  const rules = listScoreRules(terms, libraryItemCount);
+  const matches = terms.length < plan.minMatchCount ? [] : await scoreEntries(transaction, plan, rules, scope);
+  return { plan, terms, matches, total: matches[0]?.total ?? 0 };
+}
+
+/** Returns the ranking of the first of `plans` that has matches. `transaction` comes from `runAsUser`. */
+export async function findMatches(
+  transaction: Transaction,
+  plans: SearchPlan[],
+  scope: MatchScope,
+): Promise<Ranking | undefined> {
+  for (const plan of plans) {
+    const ranking = await executePlan(transaction, plan, scope);
+    if (ranking.total > 0) {
+      return ranking;
+    }
+  }
+  return undefined;
+}

@@ -1,0 +1,72 @@
+import type { ParsedQuery } from '@save-search/contract';
+import { DateTime } from 'luxon';
+import type { ParseContext } from '../parseContext.ts';
+import { findRuleValue, type CompiledGrammar, type Rule } from './compileGrammar.ts';
+import type { PeriodKind, RangeKind } from './grammars/queryGrammar.ts';
+import { resolvePeriod, type Period } from './periods.ts';
+
+type DateRange = Pick<ParsedQuery, 'dateFrom' | 'dateTo'>;
+
+function parseDigits(digits: string | undefined): number | undefined {
+  return digits === undefined ? undefined : Number(digits);
+}
+
+/** Returns undefined for a day that does not exist and for a future period, in which nothing can have been saved. */
+function parsePeriod(
+  phrase: string,
+  rules: Rule<PeriodKind>[],
+  grammar: CompiledGrammar,
+  context: ParseContext,
+): Period | undefined {
+  const rule = rules.find(({ pattern }) => pattern.test(phrase));
+  if (!rule) {
+    return undefined;
+  }
+  const groups = rule.pattern.exec(phrase)?.groups ?? {};
+  const fields = {
+    unit: findRuleValue(grammar.units, groups.unit),
+    count: findRuleValue(grammar.counts, groups.count) ?? parseDigits(groups.count),
+    weekday: findRuleValue(grammar.weekdays, groups.weekday),
+    day: parseDigits(groups.day),
+    month: findRuleValue(grammar.months, groups.month),
+    year: parseDigits(groups.year),
+  };
+  const now = DateTime.fromJSDate(context.now, { zone: context.timezone });
+  const period = resolvePeriod(rule.value, fields, now);
+  const isExistingDay = fields.day === undefined || fields.day === period.start.day;
+  return isExistingDay && period.start <= now ? period : undefined;
+}
+
+function toDateRange(kind: RangeKind, period: Period): DateRange {
+  const start = period.start.toJSDate().toISOString();
+  const end = period.end.toJSDate().toISOString();
+  const ranges: Record<RangeKind, DateRange> = {
+    during: { dateFrom: start, dateTo: end },
+    since: { dateFrom: start },
+    after: { dateFrom: end },
+    before: { dateTo: start },
+  };
+  return ranges[kind];
+}
+
+/** Parses a phrase that can only be a date: "last week", "June 2025", "in May" or "since Friday". */
+export function parseDateRange(phrase: string, grammar: CompiledGrammar, context: ParseContext): DateRange | undefined {
+  const wholePeriod = parsePeriod(phrase, grammar.periods, grammar, context);
+  if (wholePeriod) {
+    return toDateRange('during', wholePeriod);
+  }
+  const rule = grammar.ranges.find(({ pattern }) => pattern.test(phrase));
+  if (!rule) {
+    return undefined;
+  }
+  const periodPhrase = rule.pattern.exec(phrase)?.groups?.period ?? '';
+  const periodRules = [...grammar.periods, ...grammar.bareDates, grammar.bareWeekday];
+  const period = parsePeriod(periodPhrase, periodRules, grammar, context);
+  return period && toDateRange(rule.value, period);
+}
+
+/** Parses a month or year that could also be a keyword: "may" or "2025". */
+export function parseBareDate(phrase: string, grammar: CompiledGrammar, context: ParseContext): DateRange | undefined {
+  const period = parsePeriod(phrase, grammar.bareDates, grammar, context);
+  return period && toDateRange('during', period);
+}

@@ -1,0 +1,71 @@
+import computeEditDistance from 'damerau-levenshtein';
+import type { Keyword } from './keywords.ts';
+
+/** Words of a library, each with the number of items that contain it. */
+export type Vocabulary = Map<string, number>;
+
+/** A keyword, resolved to the words of one library. */
+export interface SearchTerm {
+  /** The keyword's forms or, if `isCorrection` is set, the corrections of a typo. */
+  words: string[];
+  /** Words that start with this match too. */
+  prefix: string | null;
+  isCorrection: boolean;
+  /** An estimate of the number of matching items. */
+  itemCount: number;
+}
+
+const MIN_LENGTH_FOR_ONE_TYPO = 5;
+const MIN_LENGTH_FOR_TWO_TYPOS = 9;
+const MAX_CORRECTION_COUNT = 5;
+
+function sumItemCounts(words: string[], vocabulary: Vocabulary): number {
+  return words.reduce((sum, word) => sum + (vocabulary.get(word) ?? 0), 0);
+}
+
+/**
+ * Returns null if no word of the library matches `keyword`. `vocabulary` has at least the library's words that are
+ * among the keyword's spellings or start with one of its roots.
+ */
+export function resolveKeyword(keyword: Keyword, vocabulary: Vocabulary): SearchTerm | null {
+  const candidates = [...vocabulary.keys()];
+  const forms = candidates.filter((candidate) => keyword.isForm(candidate));
+  const completions = candidates.filter(
+    (candidate) => candidate.startsWith(keyword.word) && !forms.includes(candidate),
+  );
+  // `vocabulary` does not list the completions of a keyword without roots.
+  const mayHaveCompletions = completions.length > 0 || keyword.roots.length === 0;
+  const isPrefix = mayHaveCompletions && (keyword.isLast || forms.length === 0);
+  if (forms.length === 0 && !isPrefix) {
+    return null;
+  }
+  const itemCount = sumItemCounts(forms.length > 0 ? forms : completions, vocabulary);
+  return { words: forms, prefix: isPrefix ? keyword.word : null, isCorrection: false, itemCount };
+}
+
+/** A word with a digit is an amount or a code, in which one character changes the meaning. */
+export function getMaxTypoCount(word: string): number {
+  if (word.length < MIN_LENGTH_FOR_ONE_TYPO || /\d/.test(word)) {
+    return 0;
+  }
+  return word.length < MIN_LENGTH_FOR_TWO_TYPOS ? 1 : 2;
+}
+
+/** Resolves a misspelled `keyword` to the nearest words of `vocabulary`. Returns null if none is near enough. */
+export function correctKeyword({ word }: Keyword, vocabulary: Vocabulary): SearchTerm | null {
+  const maxTypoCount = getMaxTypoCount(word);
+  const corrections = [...vocabulary]
+    .filter(([candidate]) => Math.abs(candidate.length - word.length) <= maxTypoCount)
+    .map(([candidate, itemCount]) => ({ candidate, itemCount, typoCount: computeEditDistance(word, candidate).steps }))
+    .filter(({ typoCount }) => typoCount <= maxTypoCount)
+    .sort((first, second) => first.typoCount - second.typoCount || second.itemCount - first.itemCount);
+  const words = corrections.slice(0, MAX_CORRECTION_COUNT).map(({ candidate }) => candidate);
+  if (words.length === 0) {
+    return null;
+  }
+  return { words, prefix: null, isCorrection: true, itemCount: sumItemCounts(words, vocabulary) };
+}
+
+export function matchesTerm(word: string, { words, prefix }: Pick<SearchTerm, 'words' | 'prefix'>): boolean {
+  return words.includes(word) || (prefix !== null && word.startsWith(prefix));
+}

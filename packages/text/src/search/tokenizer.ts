@@ -1,0 +1,114 @@
+import { truncateText } from '../shortenText.ts';
+
+const MAX_WORD_LENGTH = 64;
+
+/** Characters that are each one word: emoji, "½", and the scripts of Chinese and Japanese, which use no spaces. */
+export const STANDALONE = String.raw`[\p{Extended_Pictographic}\p{No}\p{Script=Han}\p{Script=Hiragana}\p{Script=Katakana}]`;
+const STANDALONE_CHARACTER = new RegExp(String.raw`${STANDALONE}\p{M}*`, 'gu');
+const NON_ASCII_RUN = /[\u0080-\uffff]+/g;
+/** Latin accents, Arabic vowel marks, the Devanagari nukta and variation selectors. */
+const OPTIONAL_MARK = /[\u0300-\u036f]|[\u064b-\u065f]|\u0670|\u093c|[\ufe00-\ufe0f]/g;
+/** The soft hyphen, the Arabic tatweel and zero-width joiners. */
+const LAYOUT_CHARACTER = /[\u00ad\u0640\u2060\u200c\u200d]/g;
+const SEPARATOR = /[^\p{L}\p{M}\p{N}\p{Extended_Pictographic}'.,-]/gu;
+
+const ARABIC_AND_DEVANAGARI_DIGITS = [...'٠١٢٣٤٥٦٧٨٩', ...'۰۱۲۳۴۵۶۷۸۹', ...'०१२३४५६७८९'];
+/** Equivalences that Unicode decomposition does not give. */
+const REPLACEMENTS = new Map([
+  ...Object.entries({ ß: 'ss', æ: 'ae', œ: 'oe', ø: 'o', ł: 'l', đ: 'd', ı: 'i', ς: 'σ' }),
+  ...Object.entries({ '’': "'", '‐': '-', '\u066b': '.', '\u066c': ',' }),
+  // Alef maksura is yeh, teh marbuta is heh, and candrabindu is anusvara.
+  ...Object.entries({ '\u0649': '\u064a', '\u0629': '\u0647', '\u0901': '\u0902' }),
+  ...ARABIC_AND_DEVANAGARI_DIGITS.map((digit, index): [string, string] => [digit, String(index % 10)]),
+]);
+const REPLACED_CHARACTER = new RegExp([...REPLACEMENTS.keys()].join('|'), 'g');
+
+/** Examples: "18,40", "1.234,50", "14.06.2026". */
+const PUNCTUATED_NUMBER = /(?<!\d)\d+(?:[.,]\d+)+/g;
+/** Examples: "45.000", "1,234.50", "1,23,456". */
+const GROUPED_NUMBER = /^[1-9]\d{0,2}(?:[.,]\d{2,3})*[.,]\d{3}(?:[.,]\d{1,2})?$/;
+const GROUP_SEPARATOR = /[.,](?!\d{1,2}$)/g;
+
+/** After `foldCharacters`, every character outside ASCII belongs to a word. */
+const WORD_CHARACTER = String.raw`[A-Za-z0-9\u0080-\uffff]`;
+/** Examples: "cafe", "18.40". */
+const WORD = new RegExp(String.raw`${WORD_CHARACTER}+(?:(?<=\d)\.\d${WORD_CHARACTER}*)?`, 'g');
+/** Examples: "wi-fi", "McDonald's", "H&M", "node.js". */
+const CONNECTED_WORDS = new RegExp(
+  String.raw`(?<!${WORD_CHARACTER})${WORD_CHARACTER}+(?:(?:['&-]|\.(?!\d))${WORD_CHARACTER}+)+`,
+  'g',
+);
+const CONNECTOR = /['&.,-]/g;
+/** Examples: "RentalAgreement", "invoice2025", "250g", "18.40". */
+const MIXED_WORD = /(?<![A-Za-z0-9])[A-Za-z0-9]*?(?:[a-z][A-Z]|[A-Za-z]\d|\d[A-Za-z]|\d\.\d)(?:[A-Za-z0-9]|\.\d)*/g;
+const MIXED_WORD_PART = /[A-Z]*[a-z]+|[A-Z]+|\d+(?:\.\d+)?/g;
+const FRACTION = /\.\d+$/;
+
+function foldNonAsciiRun(run: string): string {
+  return run
+    .replace(STANDALONE_CHARACTER, ' $& ')
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(OPTIONAL_MARK, '')
+    .replace(LAYOUT_CHARACTER, '')
+    .replace(REPLACED_CHARACTER, (character) => REPLACEMENTS.get(character) ?? character)
+    .replace(SEPARATOR, ' ');
+}
+
+/** Removes accents and other distinctions that users do not type. ASCII, its letter case included, is unchanged. */
+export function foldCharacters(text: string): string {
+  return text.replace(NON_ASCII_RUN, foldNonAsciiRun);
+}
+
+/** Writes an amount as "1234.50", and separates the parts of a date or version. */
+function foldNumber(number: string): string {
+  const parts = (GROUPED_NUMBER.test(number) ? number.replace(GROUP_SEPARATOR, '') : number).split(/[.,]/);
+  return parts.join(parts.length === 2 ? '.' : ' ');
+}
+
+function foldText(text: string): string {
+  return foldCharacters(text).replace(PUNCTUATED_NUMBER, foldNumber);
+}
+
+function splitFoldedText(foldedText: string): string[] {
+  return (foldedText.toLowerCase().match(WORD) ?? []).map((word) => truncateText(word, MAX_WORD_LENGTH));
+}
+
+function joinConnectedWords(foldedText: string): string {
+  return (foldedText.match(CONNECTED_WORDS) ?? []).join(' ').replace(CONNECTOR, '');
+}
+
+function splitMixedWord(word: string): string[] {
+  const parts = (word.match(MIXED_WORD_PART) ?? []).flatMap((part) => [part, part.replace(FRACTION, '')]);
+  return [...new Set(parts)].filter((part) => part !== word);
+}
+
+/** Returns the normalized words of `text` in order: "Café 18,40 €" gives "cafe" and "18.40". */
+export function splitWords(text: string): string[] {
+  return splitFoldedText(foldText(text));
+}
+
+/** Returns "wifi" for "Wi-Fi". */
+export function listJoinedWords(text: string): string[] {
+  return splitFoldedText(joinConnectedWords(foldText(text)));
+}
+
+/** Returns every word that finds `text`: those of `splitWords` and `listJoinedWords`, and the parts of mixed words. */
+export function listSearchableWords(text: string): string[] {
+  const foldedText = foldText(text);
+  const mixedWordParts = (foldedText.match(MIXED_WORD) ?? []).flatMap(splitMixedWord);
+  return splitFoldedText(`${foldedText} ${joinConnectedWords(foldedText)} ${mixedWordParts.join(' ')}`);
+}
+
+/** A quick test for candidates: `compactText(text)` contains `compactText(word)` for each searchable word of `text`. */
+export function compactText(text: string): string {
+  return foldCharacters(text).toLowerCase().replace(CONNECTOR, '');
+}
+
+export function countWords(words: string[]): Map<string, number> {
+  const counts = new Map<string, number>();
+  for (const word of words) {
+    counts.set(word, (counts.get(word) ?? 0) + 1);
+  }
+  return counts;
+}
