@@ -33,7 +33,7 @@ const pullResponseSchema = z.object({
   cursor: syncCursorSchema,
   /** True if the request had no cursor of this database, so any cached item can be outdated. */
   isReset: z.boolean(),
-  /** Newest first: the items of the window and of `retainedIds` that changed, and those that entered the window. */
+  /** The changed items of the window and of `retainedIds`, then those that entered the window. Each is newest first. */
   changedItems: z.array(itemKeySchema),
   purgedIds: z.array(idSchema),
   /** True if an item that the client does not cache has changed. */

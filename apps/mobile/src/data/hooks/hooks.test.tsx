@@ -10,6 +10,7 @@ import { useIsOffline } from './useIsOffline';
 import { useItem } from './useItem';
 import { useItemActions } from './useItemActions';
 import { useLibraryItems, useTrashItems } from './useItemList';
+import { useDownloadMedia } from './useItemMedia';
 import { useReaderContent } from './useReaderContent';
 import { useIsSignedIn } from './useSession';
 import { usePendingChangeCount, useRejectedChanges } from './useSync';
@@ -78,7 +79,7 @@ describe('live updates', () => {
     await act(() => result.current.saveNote({ note: 'Buy stamps' }));
     expect(result.current.pendingCount).toBe(1);
 
-    device.controls.setNetworkStatus('online');
+    act(() => device.controls.setNetworkStatus('online'));
 
     await waitFor(() => expect(result.current.pendingCount).toBe(0));
     expect(getTitles(await server.listItems(user))).toEqual(['Buy stamps']);
@@ -188,6 +189,20 @@ describe('items outside the cache', () => {
 
     expect(result.current).toMatchObject({ item: { articleText: 'Once upon a time' }, initialPosition: 0.4 });
   });
+});
+
+it("downloads an item's file after its cached URL has expired", async () => {
+  const item = await server.saveFile(user, Buffer.from('Lease'), 'lease.txt');
+  const mediaKey = `${user.id}/${item.id}/original`;
+  await server.writeMediaFile(mediaKey, 'Lease');
+  await server.updateItem(item.id, { mediaKey });
+  await syncWithCacheSize(500);
+  await server.advanceTime(3_600_000);
+  const { result } = await renderDataHook(useDownloadMedia);
+
+  const path = await act(() => result.current.mutateAsync({ itemId: item.id, fileName: 'lease.txt' }));
+
+  expect(await device.files.readText(path)).toBe('Lease');
 });
 
 it('has the library, its text and its tags after a restart without a network', async () => {

@@ -11,6 +11,8 @@ import { useDataLayer } from '../DataProvider';
 
 /** With fewer cached matches than this, older items are read without waiting for a scroll. */
 const MIN_INITIAL_ITEM_COUNT = 30;
+/** The thumbnail URLs of uncached items are valid for at least 15 minutes. */
+const URL_RENEWAL_INTERVAL_MS = 14 * 60_000;
 const TRASH_SELECTION: ListSelection = { collection: 'trash' };
 
 export interface ItemList {
@@ -44,6 +46,7 @@ function useOlderPages(
     enabled: (query) => isNeeded || query.state.status !== 'pending',
     gcTime: 0,
     staleTime: Infinity,
+    refetchInterval: URL_RENEWAL_INTERVAL_MS,
     meta: NOT_LIVE,
   });
 }
@@ -80,7 +83,8 @@ function useSelectedItems(selection: ListSelection): ItemList {
     }
     // An old pinned item appears when the pages reach it, so that no page is inserted above a visible row.
     const listEnd = canLoadMore ? (olderItems.at(-1) ?? windowStart) : null;
-    return [...cachedItems.filter((item) => isInWindow(item, listEnd)), ...uncachedItems].sort(compareNewestFirst);
+    const reachedItems = cachedItems.filter((item) => isInWindow(item, windowStart) || isInWindow(item, listEnd));
+    return [...reachedItems, ...uncachedItems].sort(compareNewestFirst);
   }, [cachedItems, canLoadMore, pages, selection, snapshot, windowStart]);
 
   function loadMore(): void {

@@ -5,7 +5,7 @@ import { countTags, type TagCount } from '../cache/tagCounts';
 import { useDataLayer } from '../DataProvider';
 import { useEndpointQuery } from './useEndpoint';
 
-/** The user's tags, most used first, with those of unsynced changes. Offline, it counts the cached items. */
+/** The user's tags, most used first, with unused and unsynced ones. Offline, it counts the cached items. */
 export function useTagCounts(): TagCount[] {
   const { cache, syncState } = useDataLayer();
   const items = useStore(cache, (snapshot) => snapshot.items);

@@ -1,5 +1,6 @@
 import type { Unsubscribe } from '../../device/unsubscribe';
 import { ApiError, OfflineError } from '../api/errors';
+import { OLDER_PAGES_KEY } from '../cache/uncachedItems';
 import type { DataLayer } from '../dataLayer';
 import { getRetryDelayMs } from './backoff';
 import { subscribeToChanges } from './changeSocket';
@@ -60,7 +61,7 @@ function serveSyncRequests(data: DataLayer): Unsubscribe {
 }
 
 function startSessionSync(data: DataLayer, sessionToken: string): Unsubscribe {
-  const { device, preferences, sync } = data;
+  const { device, preferences, queryClient, sync } = data;
 
   function handleServerChange(): void {
     sync.markQueriesStale();
@@ -72,6 +73,7 @@ function startSessionSync(data: DataLayer, sessionToken: string): Unsubscribe {
     subscribeToChanges(device.serverUrl, sessionToken, handleServerChange),
     preferences.subscribe(({ cacheSize }, previousPreferences) => {
       if (cacheSize !== previousPreferences.cacheSize) {
+        void queryClient.resetQueries({ queryKey: [OLDER_PAGES_KEY] });
         sync.requestSync();
       }
     }),
@@ -91,6 +93,14 @@ export function startAutomaticSync(data: DataLayer, subscribeToForeground: Subsc
     stopSessionSync = sessionToken === null ? null : startSessionSync(data, sessionToken);
   }
 
+  function handleConnectionStatus(isConnected: boolean): void {
+    if (isConnected !== wasConnected) {
+      wasConnected = isConnected;
+      data.activity.setState({ isOffline: !isConnected });
+      restartSync();
+    }
+  }
+
   const subscriptions = [
     subscribeToForeground(restartSync),
     data.session.subscribe(({ sessionToken }, previousSession) => {
@@ -98,14 +108,7 @@ export function startAutomaticSync(data: DataLayer, subscribeToForeground: Subsc
         restartSync();
       }
     }),
-    data.device.network.subscribeToConnection((isConnected) => {
-      if (!isConnected) {
-        data.activity.setState({ isOffline: true });
-      } else if (!wasConnected) {
-        restartSync();
-      }
-      wasConnected = isConnected;
-    }),
+    data.device.network.subscribeToConnection(handleConnectionStatus),
   ];
   restartSync();
 

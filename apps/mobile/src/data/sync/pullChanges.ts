@@ -15,6 +15,13 @@ import { prependToQueue } from './syncState';
 
 /** A batch holds whole articles, which take long on a slow network. */
 const BATCH_TIMEOUT_MS = 60_000;
+const MAX_CLOCK_ROUND_TRIP_MS = 10_000;
+
+/** A slow response, or one that arrives after the app was suspended, leaves the previous offset. */
+function measureClockOffset({ getTime, syncState }: SyncContext, requestTime: number, serverTime: string): number {
+  const isRecent = getTime() - requestTime < MAX_CLOCK_ROUND_TRIP_MS;
+  return isRecent ? Date.parse(serverTime) - getTime() : syncState.getState().clockOffsetMs;
+}
 
 /** The items that are never evicted: pinned ones and those with an unsynced change. */
 function getRetainedIds({ itemRecords, outbox }: CacheSnapshot): Set<string> {
@@ -44,6 +51,7 @@ async function removePurgedItems({ cache, queryClient }: SyncContext, itemIds: s
 export async function pullChanges(context: SyncContext): Promise<PullResponse> {
   const { api, cache, preferences, session, syncState } = context;
   const previousAccount = session.getState().account;
+  const requestTime = context.getTime();
   const response = await api.callEndpoint(pullChangesEndpoint, {
     body: {
       cursor: syncState.getState().cursor,
@@ -51,7 +59,7 @@ export async function pullChanges(context: SyncContext): Promise<PullResponse> {
       retainedIds: [...getRetainedIds(cache.getState())],
     },
   });
-  const clockOffsetMs = Date.parse(response.serverTime) - context.getTime();
+  const clockOffsetMs = measureClockOffset(context, requestTime, response.serverTime);
 
   // An account that was saved during the request can be newer than the response.
   if (session.getState().account === previousAccount) {
