@@ -1,1 +1,4 @@
-export type ProcessingTables = object;
+export interface ProcessingTables {
+  /** The time of the last deferred fetch of an imported link from each host. */
+  hostSchedules: { hostHash: string; reservedUntil: Date };
+}

@@ -1,0 +1,63 @@
+import type { FetchedPage } from '../../../adapters/web/pageFetcher.ts';
+import { findPendingFile } from '../itemFiles.ts';
+import { ProcessingError } from '../processingError.ts';
+import type { StepContext } from '../step.ts';
+import type { LinkContent } from './linkContent.ts';
+import { storeLinkedFile } from './linkedFiles.ts';
+import { readPage } from './readPage.ts';
+import { unwrapUrl } from './redirectors.ts';
+import { findSite, getSiteName } from './sites.ts';
+
+const RETRYABLE_CLIENT_STATUS_CODES = [408, 425, 429];
+const REFUSAL_STATUS_CODES = [400, 401, 403, 429];
+
+function assertSuccess({ statusCode }: FetchedPage): void {
+  if (statusCode >= 300) {
+    const isPermanent = statusCode < 500 && !RETRYABLE_CLIENT_STATUS_CODES.includes(statusCode);
+    throw new ProcessingError('page_unavailable', { isPermanent });
+  }
+}
+
+/** Returns undefined unless `url` belongs to a site with its own reader, and that reader knows `url`. */
+async function readKnownSite(context: StepContext, url: URL): Promise<LinkContent | undefined> {
+  const content = await findSite(url)?.readUrl?.(url, context);
+  return content && { siteName: getSiteName(url), ...content };
+}
+
+async function loadPage(context: StepContext, url: URL): Promise<FetchedPage> {
+  const capturedHtml = await findPendingFile(context);
+  if (capturedHtml) {
+    return { url: url.href, statusCode: 200, contentType: 'text/html; charset=utf-8', body: capturedHtml };
+  }
+  return context.services.pageFetcher.fetchPage(url.href, { locale: context.user.locale });
+}
+
+/** Social sites refuse most requests from servers although the post exists. */
+function isRefusedBySite(url: URL, { statusCode }: FetchedPage): boolean {
+  return findSite(url) !== undefined && REFUSAL_STATUS_CODES.includes(statusCode);
+}
+
+export async function readLink(context: StepContext): Promise<LinkContent> {
+  const savedUrl = unwrapUrl(new URL(context.item.url ?? ''));
+  const siteContent = await readKnownSite(context, savedUrl);
+  if (siteContent) {
+    return siteContent;
+  }
+
+  const page = await loadPage(context, savedUrl);
+  const finalUrl = unwrapUrl(new URL(page.url));
+  const redirectedContent = finalUrl.href === savedUrl.href ? undefined : await readKnownSite(context, finalUrl);
+  if (redirectedContent) {
+    return redirectedContent;
+  }
+  if (isRefusedBySite(finalUrl, page)) {
+    return { siteName: getSiteName(finalUrl) };
+  }
+
+  assertSuccess(page);
+  const file = await storeLinkedFile(context, page);
+  if (file) {
+    return { siteName: getSiteName(finalUrl), ...file };
+  }
+  return (await readPage(context, page)) ?? { siteName: getSiteName(savedUrl) };
+}
