@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View, type AccessibilityProps } from 'react-native';
+import type { LibraryItem } from '../../data/cache/libraryItem';
+import { Card, sizes, spacing, Text, useFormatter } from '../../ui';
+import { ItemMeta } from './ItemMeta';
+import { hasStatusBadge, ItemStatusBadge } from './ItemStatusBadge';
+import { describeItem, getDisplayTitle } from './itemTexts';
+import { ItemThumbnail, LIST_THUMBNAIL_SIZE } from './ItemThumbnail';
+import { SelectionMark } from './SelectionMark';
+import { SourceBadge } from './SourceBadge';
+import { TagRow } from './TagRow';
+
+export interface ItemCardProps extends Pick<AccessibilityProps, 'accessibilityActions' | 'onAccessibilityAction'> {
+  item: LibraryItem;
+  onPress: () => void;
+  onLongPress?: () => void;
+  /** Undefined outside multi-select. */
+  isSelected?: boolean;
+  /** Replaces the default meta line. */
+  metaText?: string;
+}
+
+const CARD_PADDING = 10;
+/** The part of the window's width that is outside the card's text column. */
+const RESERVED_WIDTH = 2 * (sizes.screenMargin + CARD_PADDING) + LIST_THUMBNAIL_SIZE + spacing.md;
+
+/** A list's card. Its default meta line names the time of the save but not the day, which a heading gives. */
+export function ItemCard({ item, isSelected, metaText, ...cardProps }: ItemCardProps): ReactElement {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const { width } = useWindowDimensions();
+
+  return (
+    <Card gap="md" isSelected={isSelected} aria-selected={isSelected} style={styles.card} {...cardProps}>
+      <ItemThumbnail item={item} />
+      <View style={styles.texts}>
+        <Text variant="cardTitle" numberOfLines={2}>
+          {getDisplayTitle(item, t)}
+        </Text>
+        <ItemMeta
+          type={item.type}
+          text={metaText ?? describeItem(item, formatter.formatTime(item.createdAt), t, formatter)}
+        >
+          {isSelected === undefined ? <SourceBadge source={item.source} /> : <SelectionMark isSelected={isSelected} />}
+        </ItemMeta>
+        {hasStatusBadge(item) ? (
+          <ItemStatusBadge item={item} />
+        ) : (
+          <TagRow tags={item.tags} width={width - RESERVED_WIDTH} />
+        )}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', padding: CARD_PADDING },
+  texts: { flex: 1, gap: spacing.xs, paddingEnd: 2 },
+});

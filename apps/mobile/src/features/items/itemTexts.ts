@@ -1,0 +1,59 @@
+import type { ItemSummary } from '@save-search/contract';
+import type { TFunction } from 'i18next';
+import type { Formatter } from '../../ui';
+
+/** Captures "pdf" in "lease.pdf". */
+const FILE_EXTENSION = /\.([a-z\d]{1,5})$/i;
+
+export function getDisplayTitle(item: Pick<ItemSummary, 'title' | 'type'>, t: TFunction): string {
+  return item.title || t(`item.types.${item.type}`);
+}
+
+/** "https://www.news.example/long-read" gives "news.example". */
+export function getHostName(url: string): string {
+  return new URL(url).hostname.replace(/^www\./, '');
+}
+
+export function isVideo({ mimeType }: Pick<ItemSummary, 'mimeType'>): boolean {
+  return mimeType?.startsWith('video/') ?? false;
+}
+
+/** Joins the parts that are present, as in "PDF · 6 pages". */
+export function joinMetaParts(parts: (string | null | false)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+function getFileKind(item: ItemSummary, t: TFunction): string {
+  const extension = item.fileName?.match(FILE_EXTENSION)?.[1];
+  return isVideo(item) ? t('item.video') : (extension?.toUpperCase() ?? t('item.types.document'));
+}
+
+/** The meta line of a card. It ends with `savedAt`, a formatted time or day, unless the item has better facts. */
+export function describeItem(item: ItemSummary, savedAt: string, t: TFunction, formatter: Formatter): string {
+  if (item.status === 'failed') {
+    return t(`item.processingErrors.${item.processingError ?? 'processing_failed'}`);
+  }
+
+  const duration = item.durationSeconds !== null && formatter.formatDuration(item.durationSeconds);
+  switch (item.type) {
+    case 'link':
+      return joinMetaParts([
+        item.url && getHostName(item.url),
+        item.readingMinutes ? t('item.readingTime', { minutes: item.readingMinutes }) : savedAt,
+      ]);
+    case 'document':
+      return joinMetaParts([
+        getFileKind(item, t),
+        duration,
+        item.pageCount !== null && t('item.pageCount', { count: item.pageCount }),
+        item.sizeBytes !== null && formatter.formatFileSize(item.sizeBytes),
+      ]);
+    case 'voice':
+      return joinMetaParts([duration, savedAt]);
+    case 'location':
+      return item.placeAddress || joinMetaParts([t('item.types.location'), savedAt]);
+    case 'photo':
+    case 'text':
+      return joinMetaParts([item.title && t(`item.types.${item.type}`), savedAt]);
+  }
+}
