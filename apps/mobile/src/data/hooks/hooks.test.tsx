@@ -200,9 +200,10 @@ it("downloads an item's file after its cached URL has expired", async () => {
   await server.advanceTime(3_600_000);
   const { result } = await renderDataHook(useDownloadMedia);
 
-  const path = await act(() => result.current.mutateAsync({ itemId: item.id, fileName: 'lease.txt' }));
+  act(() => result.current.mutate({ itemId: item.id, fileName: 'lease.txt' }));
 
-  expect(await device.files.readText(path)).toBe('Lease');
+  await waitFor(() => expect(result.current.isSuccess).toBe(true));
+  expect(await device.files.readText(result.current.data)).toBe('Lease');
 });
 
 it('has the library, its text and its tags after a restart without a network', async () => {
