@@ -1,5 +1,6 @@
 import type { HtmlContent } from '../../../adapters/extraction/contentExtractor.ts';
 import { INTERSTITIAL_TITLES } from './interstitialTitles.ts';
+import { findSite } from './sites.ts';
 
 /** Matches "consent.youtube.com" and "login.news.example". */
 const INTERSTITIAL_HOSTNAME = /^(accounts?|auth|consent|guce|login|myprivacy|signin|sso)\./;
@@ -33,5 +34,6 @@ export function isInterstitial({ savedUrl, finalUrl, content }: VisitedPage): bo
   const isRedirected = isInterstitialUrl(finalUrl) && !isInterstitialUrl(savedUrl);
   const hasKnownTitle = isInterstitialTitle(content.documentTitle) && textLength <= MAX_INTERSTITIAL_TEXT_LENGTH;
   const isLoginForm = content.hasPasswordField && !content.imageUrl && textLength <= MAX_LOGIN_FORM_TEXT_LENGTH;
-  return isRedirected || hasKnownTitle || isLoginForm;
+  const isAppShell = content.title === findSite(finalUrl)?.name;
+  return isRedirected || hasKnownTitle || isLoginForm || isAppShell;
 }

@@ -24,12 +24,12 @@ async function readKnownSite(context: StepContext, url: URL): Promise<LinkConten
   return content && { siteName: getSiteName(url), ...content };
 }
 
-async function loadPage(context: StepContext, url: URL): Promise<FetchedPage> {
-  const capturedHtml = await findPendingFile(context);
-  if (capturedHtml) {
-    return { url: url.href, statusCode: 200, contentType: 'text/html; charset=utf-8', body: capturedHtml };
-  }
-  return context.services.pageFetcher.fetchPage(url.href, { locale: context.user.locale });
+/** Returns undefined unless the extension captured a page with text. A browser's PDF or image viewer has none. */
+async function readCapturedPage(context: StepContext, url: URL): Promise<LinkContent | undefined> {
+  const body = await findPendingFile(context);
+  const page = body && { url: url.href, statusCode: 200, contentType: 'text/html; charset=utf-8', body };
+  const content = page && (await readPage(context, page));
+  return content?.articleText ? content : undefined;
 }
 
 /** Social sites refuse most requests from servers although the post exists. */
@@ -37,14 +37,8 @@ function isRefusedBySite(url: URL, { statusCode }: FetchedPage): boolean {
   return findSite(url) !== undefined && REFUSAL_STATUS_CODES.includes(statusCode);
 }
 
-export async function readLink(context: StepContext): Promise<LinkContent> {
-  const savedUrl = unwrapUrl(new URL(context.item.url ?? ''));
-  const siteContent = await readKnownSite(context, savedUrl);
-  if (siteContent) {
-    return siteContent;
-  }
-
-  const page = await loadPage(context, savedUrl);
+async function fetchLink(context: StepContext, savedUrl: URL): Promise<LinkContent> {
+  const page = await context.services.pageFetcher.fetchPage(savedUrl.href, { locale: context.user.locale });
   const finalUrl = unwrapUrl(new URL(page.url));
   const redirectedContent = finalUrl.href === savedUrl.href ? undefined : await readKnownSite(context, finalUrl);
   if (redirectedContent) {
@@ -60,4 +54,9 @@ export async function readLink(context: StepContext): Promise<LinkContent> {
     return { siteName: getSiteName(finalUrl), ...file };
   }
   return (await readPage(context, page)) ?? { siteName: getSiteName(savedUrl) };
+}
+
+export async function readLink(context: StepContext): Promise<LinkContent> {
+  const url = unwrapUrl(new URL(context.item.url ?? ''));
+  return (await readKnownSite(context, url)) ?? (await readCapturedPage(context, url)) ?? fetchLink(context, url);
 }
