@@ -1,3 +1,4 @@
+import { getEventListeners } from 'node:events';
 import { gzipSync } from 'node:zlib';
 import { startLoopbackServer } from '../../../test/loopbackServer.ts';
 import { createHttpPageFetcher } from './httpPageFetcher.ts';
@@ -51,6 +52,10 @@ describe('responses', () => {
 
   it.each([
     ['resets the connection', (_request, response) => response.destroy()],
+    [
+      'sends invalid gzip',
+      (_request, response) => response.writeHead(200, { 'content-encoding': 'gzip' }).end('<html>'),
+    ],
     ['never responds', () => undefined],
     ['never ends the body', (_request, response) => response.write('<html>')],
     [
@@ -62,6 +67,34 @@ describe('responses', () => {
     const { fetchPage } = createHttpPageFetcher({ allowedAddresses: ['127.0.0.1'], timeoutMs: 200 });
 
     await expect(fetchPage(url, options)).rejects.toMatchObject({ code: 'unreachable' });
+  });
+});
+
+describe('signal', () => {
+  it('is released after the response', async () => {
+    const { url } = await startServer(sendText);
+    const { signal } = new AbortController();
+
+    await fetcher.fetchPage(url, { ...options, signal });
+
+    expect(getEventListeners(signal, 'abort')).toHaveLength(0);
+  });
+
+  it('rejects a request if it is already aborted', async () => {
+    const { url } = await startServer(sendText);
+
+    await expect(fetcher.fetchPage(url, { ...options, signal: AbortSignal.abort() })).rejects.toMatchObject({
+      code: 'unreachable',
+    });
+  });
+
+  it('ends a request in progress', async () => {
+    const controller = new AbortController();
+    const { url } = await startServer(() => controller.abort());
+
+    await expect(fetcher.fetchPage(url, { ...options, signal: controller.signal })).rejects.toMatchObject({
+      code: 'unreachable',
+    });
   });
 });
 

@@ -78,6 +78,8 @@ export function createHttpPageFetcher({
         throw toPageFetchError(error);
       } finally {
         clearTimeout(timer);
+        // got keeps a finished stream subscribed to `signal`, and would emit an unhandled error when it aborts.
+        request.destroy();
       }
     },
   };

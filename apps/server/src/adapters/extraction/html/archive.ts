@@ -40,9 +40,17 @@ function renameImages(article: Element): ArticleArchive['images'] {
   return Array.from(namesByUrl, ([url, name]) => ({ name, url }));
 }
 
+/** A markdown table has only inline content. The converter leaves a table with these elements as HTML. */
+function flattenTableCells(article: Element): void {
+  for (const element of article.querySelectorAll('table :is(ul, ol, h1, h2, h3, h4, h5, h6, hr, blockquote, code)')) {
+    element.replaceWith(...element.childNodes);
+  }
+}
+
 /** Mutates `article`. */
 export function buildArchive(article: Element): ArticleArchive {
   resolveLinks(article);
+  flattenTableCells(article);
   const images = renameImages(article);
   const converter = new TurndownService({ headingStyle: 'atx', codeBlockStyle: 'fenced', bulletListMarker: '-' });
   return { markdown: converter.use(gfm).turndown(article.innerHTML), images };
