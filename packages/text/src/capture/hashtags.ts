@@ -25,6 +25,6 @@ export function findTagNames(text: string): string[] {
 export function removeTrailingTags(text: string, tagNames: string[]): string {
   const removableWords = new Set(['', ...tagNames.map((name) => getTagKey(`#${name}`))]);
   const tokens = text.split(CAPTURED_WHITESPACE);
-  const lastIndex = tokens.findLastIndex((token) => !removableWords.has(getTagKey(token.trim())));
-  return tokens.slice(0, lastIndex + 1).join('');
+  const isRemovable = tokens.map((token) => removableWords.has(getTagKey(token.trim())));
+  return tokens.slice(0, isRemovable.lastIndexOf(false) + 1).join('');
 }
