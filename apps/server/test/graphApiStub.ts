@@ -16,6 +16,12 @@ const parameterSchema = z.object({
   type: z.literal('text'),
   text: createTextSchema(1024).refine((text) => !/[\n\t]| {5}/.test(text)),
 });
+const buttonSchema = z.object({
+  type: z.literal('button'),
+  sub_type: z.literal('quick_reply'),
+  index: z.string(),
+  parameters: z.tuple([z.object({ type: z.literal('payload'), payload: z.string() })]),
+});
 
 /** The documented shape and limits of `POST /{PHONE_NUMBER_ID}/messages`. */
 const sendRequestSchema = z
@@ -45,7 +51,9 @@ const sendRequestSchema = z
     template: z.object({
       name: z.string().regex(/^[a-z0-9_]+$/),
       language: z.object({ code: z.string().refine((code) => code !== 'pt') }),
-      components: z.array(z.object({ type: z.literal('body'), parameters: z.array(parameterSchema) })),
+      components: z.array(
+        z.union([z.object({ type: z.literal('body'), parameters: z.array(parameterSchema) }), buttonSchema]),
+      ),
     }),
   })
   .partial()

@@ -5,7 +5,7 @@ import type { ListRow, OutboundContent, OutboundFile, OutboundMessage, OutboundT
 const MAX_BODY_LENGTH = 4096;
 const MAX_CAPTION_LENGTH = 1024;
 const MAX_BUTTON_LABEL_LENGTH = 20;
-const MAX_ROW_TITLE_LENGTH = 24;
+export const MAX_ROW_TITLE_LENGTH = 24;
 const MAX_ROW_DESCRIPTION_LENGTH = 72;
 /** Leaves room for a template's own text and a URL in a body of 1,024 characters. */
 const MAX_PARAMETER_LENGTH = 600;
@@ -23,10 +23,12 @@ function buildRow({ selectionId, title, description }: ListRow): object {
   };
 }
 
-function buildTemplate({ name, languageCode, parameters }: OutboundTemplate): object {
+function buildTemplate({ name, languageCode, parameters, buttonSelectionId: payload }: OutboundTemplate): object {
   // A parameter cannot contain a line break, a tab or a run of spaces.
   const textParameters = parameters.map((text) => ({ type: 'text', text: shortenText(text, MAX_PARAMETER_LENGTH) }));
-  return { name, language: { code: languageCode }, components: [{ type: 'body', parameters: textParameters }] };
+  const body = { type: 'body', parameters: textParameters };
+  const button = { type: 'button', sub_type: 'quick_reply', index: '0', parameters: [{ type: 'payload', payload }] };
+  return { name, language: { code: languageCode }, components: payload ? [body, button] : [body] };
 }
 
 export function buildEnvelope({ recipient, quotedMessageId, reference }: OutboundMessage): object {

@@ -60,6 +60,8 @@ export interface OutboundTemplate {
   name: string;
   languageCode: string;
   parameters: string[];
+  /** For a template with a quick-reply button. */
+  buttonSelectionId?: string;
 }
 
 /** The gateway shortens each text to WhatsApp's limit for its field. */
