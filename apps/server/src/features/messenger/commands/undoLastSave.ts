@@ -1,0 +1,39 @@
+import { applyItemEdit } from '../../items/editItem.ts';
+import { getDisplayTitle } from '../../notifications/itemTitles.ts';
+import { isSentBefore } from '../inboundMessages.ts';
+import type { PlanContext } from '../messagePlan.ts';
+import { listMessageItems } from '../quotedItems.ts';
+import { sendText } from '../replies.ts';
+
+async function findPreviousMessageId({ transaction, message }: PlanContext): Promise<string | null> {
+  const previousMessage = await transaction
+    .selectFrom('inboundMessages')
+    .select('id')
+    .where(isSentBefore(message))
+    .where('isReadOnly', '=', false)
+    .orderBy('sentAt', 'desc')
+    .orderBy('sequenceNumber', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  return previousMessage?.id ?? null;
+}
+
+/** Moves the items that the previous message created to Trash. An item that it only repeated or annotated stays. */
+export async function undoLastSave(context: PlanContext): Promise<void> {
+  const { transaction, user, now, t } = context;
+  const messageItems = await listMessageItems(context, await findPreviousMessageId(context));
+  const items = messageItems.filter((item) => item.isCreated);
+  const [firstItem] = items;
+  if (!firstItem) {
+    return sendText(context, t('chat.undo.nothing'));
+  }
+
+  for (const item of items) {
+    await applyItemEdit(transaction, user, { itemId: item.id, edit: { isDeleted: true } }, now);
+  }
+  const confirmation =
+    items.length === 1
+      ? t('chat.undo.done', { title: getDisplayTitle(t, firstItem) })
+      : t('chat.undo.doneMany', { count: items.length });
+  await sendText(context, confirmation);
+}

@@ -1,0 +1,73 @@
+import { randomInt } from 'node:crypto';
+import type { LinkCode } from '@save-search/contract';
+import type { InboundMessage } from '../../adapters/messenger/messengerGateway.ts';
+import { addMilliseconds, MINUTE_MS } from '../../clock.ts';
+import { runAsUser, type Transaction } from '../../database/database.ts';
+import { consumeRateLimit, type RateLimit } from '../../database/rateLimits.ts';
+import type { User } from '../../database/tables/accounts.ts';
+import type { Services } from '../../services.ts';
+import { computeSignature } from '../../signatures.ts';
+import { findActiveUser } from '../accounts/users.ts';
+
+/** Omits 0, 1, I, L and O. */
+const ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
+const CODE_LENGTH = 6;
+const CODE_LIFETIME_MS = 10 * MINUTE_MS;
+/** Matches "K7M2QX". A code has a letter and a digit, so neither "thanks" nor "120000" counts as an attempt. */
+const CODE_FORMAT = /^(?=.*[A-Z])(?=.*\d)[A-Z\d]{6}$/;
+
+export const CODE_ATTEMPT_LIMIT: RateLimit = { name: 'link-code', maxCount: 5, windowMs: 10 * MINUTE_MS };
+
+export type Redemption = { outcome: 'valid'; user: User } | { outcome: 'not_a_code' | 'invalid' | 'rate_limited' };
+
+function generateCode(): string {
+  const code = Array.from({ length: CODE_LENGTH }, () => ALPHABET[randomInt(ALPHABET.length)]).join('');
+  return CODE_FORMAT.test(code) ? code : generateCode();
+}
+
+/** Replaces the user's previous code. */
+export async function createLinkCode({ database, clock, settings }: Services, user: User): Promise<LinkCode> {
+  const linkCode = generateCode();
+  const codeHash = computeSignature(settings, 'link-code', linkCode);
+  const expiresAt = addMilliseconds(clock.getNow(), CODE_LIFETIME_MS);
+  await runAsUser(database, user.id, (transaction) =>
+    transaction
+      .insertInto('linkCodes')
+      .values({ ownerId: user.id, codeHash, expiresAt })
+      .onConflict((conflict) => conflict.column('ownerId').doUpdateSet({ codeHash, expiresAt }))
+      .execute(),
+  );
+  return {
+    linkCode,
+    expiresAt: expiresAt.toISOString(),
+    messengerUrl: `https://wa.me/${settings.contactPhone}?text=${linkCode}`,
+  };
+}
+
+/** Consumes the code that is the whole text of `message`, and returns the account that requested it. */
+export async function redeemLinkCode(
+  { clock, settings }: Services,
+  transaction: Transaction,
+  { content, sender, isForwarded }: InboundMessage,
+): Promise<Redemption> {
+  const code = content.kind === 'text' && !isForwarded ? content.text.trim().toUpperCase() : '';
+  if (!CODE_FORMAT.test(code)) {
+    return { outcome: 'not_a_code' };
+  }
+  const now = clock.getNow();
+  if (!(await consumeRateLimit(transaction, CODE_ATTEMPT_LIMIT, String(sender.userId ?? sender.phone), now))) {
+    return { outcome: 'rate_limited' };
+  }
+  const linkCode = await transaction
+    .deleteFrom('linkCodes')
+    .where('codeHash', '=', computeSignature(settings, 'link-code', code))
+    .where('expiresAt', '>', now)
+    .returning('ownerId')
+    .executeTakeFirst();
+  const user = linkCode && (await findActiveUser(transaction, linkCode.ownerId));
+  return user ? { outcome: 'valid', user } : { outcome: 'invalid' };
+}
+
+export async function deleteExpiredLinkCodes({ database, clock }: Services): Promise<void> {
+  await database.deleteFrom('linkCodes').where('expiresAt', '<=', clock.getNow()).execute();
+}

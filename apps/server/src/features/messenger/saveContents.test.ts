@@ -1,0 +1,260 @@
+import { MAX_MEDIA_BYTES } from '@save-search/contract';
+import sharp from 'sharp';
+import {
+  buildLocationMessage,
+  buildMediaMessage,
+  buildMessage,
+  buildTextMessage,
+} from '../../../dev/fakes/webhookMessages.ts';
+import { createLinkedUser } from '../../../test/testChat.ts';
+import type { TestUser } from '../../../test/testClient.ts';
+import { startTestServer, type TestServer } from '../../../test/testServer.ts';
+
+const SERVER_ERROR_CODE = 131000;
+
+const photo = await sharp({ create: { width: 8, height: 8, channels: 3, background: 'teal' } })
+  .jpeg()
+  .toBuffer();
+
+let server: TestServer;
+let user: TestUser;
+beforeAll(async () => {
+  server = await startTestServer();
+});
+beforeEach(async () => {
+  user = await createLinkedUser(server);
+});
+afterAll(() => server.stop());
+
+function buildPhotoMessage(fields: Partial<Parameters<typeof buildMediaMessage>[0]> = {}) {
+  const mediaId = server.messenger.addMedia(photo);
+  return buildMediaMessage({ from: user.messengerPhone, type: 'image', mediaId, mimeType: 'image/jpeg', ...fields });
+}
+
+describe('text', () => {
+  it('becomes a note with its tags', async () => {
+    await server.deliverText(user, 'Try the café ☕ #lisbon');
+
+    expect(await server.listItems(user)).toMatchObject([
+      {
+        type: 'text',
+        source: 'messenger',
+        note: 'Try the café ☕ #lisbon',
+        tags: [{ name: 'lisbon', source: 'user' }],
+      },
+    ]);
+  });
+
+  it('is acknowledged with only a reaction', async () => {
+    const message = await server.deliverText(user, 'Buy stamps');
+
+    expect(server.listSentMessages(user)).toMatchObject([{ content: { messageId: message.id, emoji: '✅' } }]);
+  });
+
+  it('becomes one link for each URL', async () => {
+    await server.deliverText(user, `Compare ${server.url}/a ${server.url}/b`);
+
+    expect(await server.listItems(user)).toMatchObject([
+      { type: 'link', note: 'Compare' },
+      { type: 'link', note: 'Compare' },
+    ]);
+  });
+
+  it('gives no tags when forwarded', async () => {
+    await server.deliverText(user, 'Wow #viral', { isForwarded: true });
+
+    expect(await server.listItems(user)).toMatchObject([{ tags: [] }]);
+  });
+
+  it('is saved with a NUL character and a lone surrogate', async () => {
+    await server.deliverText(user, 'a\0b\ud800');
+
+    expect(await server.listItems(user)).toMatchObject([{ note: 'ab\ufffd' }]);
+  });
+
+  it('keeps the time of sending when its webhook is delayed', async () => {
+    await server.deliverText(user, 'Buy stamps', { sentAt: new Date('2025-06-01T10:00:00Z') });
+
+    expect(await server.listItems(user)).toMatchObject([{ createdAt: '2025-06-01T10:00:00.000Z' }]);
+  });
+});
+
+describe('media', () => {
+  it('takes its caption as the note and tags', async () => {
+    await server.deliverMessage(buildPhotoMessage({ caption: 'Lunch #receipt' }));
+
+    expect(await server.listItems(user)).toMatchObject([{ type: 'photo', note: 'Lunch', tags: [{ name: 'receipt' }] }]);
+  });
+
+  it('is a photo when an image is sent as a file', async () => {
+    await server.deliverMessage(buildPhotoMessage({ type: 'document', fileName: 'scan.jpg' }));
+
+    expect(await server.listItems(user)).toMatchObject([{ type: 'photo', fileName: 'scan.jpg' }]);
+  });
+
+  it('is refused above 25 MB', async () => {
+    const mediaId = server.messenger.addMedia(Buffer.alloc(MAX_MEDIA_BYTES + 1));
+
+    await server.deliverMessage(buildPhotoMessage({ mediaId }));
+
+    expect(server.listSentTexts(user)).toEqual(['File too large (max 25 MB).']);
+    expect(await server.listItems(user)).toEqual([]);
+  });
+
+  it('is saved by the retry of a failed download', async () => {
+    await server.deliverMessage(buildPhotoMessage({ mediaId: server.messenger.addMedia(photo, [SERVER_ERROR_CODE]) }));
+
+    await server.runDelayedJobs();
+
+    expect(await server.listItems(user)).toMatchObject([{ type: 'photo' }]);
+  });
+
+  it('gets a reply after five failed downloads', async () => {
+    await server.deliverMessage(buildPhotoMessage({ mediaId: 'expired' }));
+
+    for (let retryCount = 0; retryCount < 4; retryCount += 1) {
+      await server.runDelayedJobs();
+    }
+
+    expect(server.listSentTexts(user)).toEqual([expect.stringContaining('couldn’t be downloaded')]);
+  });
+
+  it('does not delay a later note while its download fails', async () => {
+    await server.deliverMessage(buildPhotoMessage({ mediaId: 'expired' }));
+
+    await server.deliverText(user, 'Buy stamps');
+
+    expect(await server.listItems(user)).toMatchObject([{ note: 'Buy stamps' }]);
+  });
+});
+
+describe('other kinds', () => {
+  it('saves a location under its name', async () => {
+    const place = { latitude: 38.7107, longitude: -9.1421, name: 'Example Bakery' };
+
+    await server.deliverMessage(buildLocationMessage({ from: user.messengerPhone, ...place }));
+
+    expect(await server.listItems(user)).toMatchObject([{ title: 'Example Bakery', lat: 38.7107, lng: -9.1421 }]);
+  });
+
+  it('saves a contact as a note', async () => {
+    const contact = { name: { formatted_name: 'Dana Plumber' }, phones: [{ phone: '+1 555-000-4444' }] };
+
+    await server.deliverMessage(buildMessage({ from: user.messengerPhone }, 'contacts', [contact]));
+
+    expect(await server.listItems(user)).toMatchObject([
+      { title: 'Dana Plumber', note: 'Dana Plumber\n+1 555-000-4444' },
+    ]);
+  });
+
+  it('does not answer a sticker', async () => {
+    await server.deliverMessage(buildMessage({ from: user.messengerPhone }, 'sticker', { id: '1' }));
+
+    expect(server.listSentMessages(user)).toEqual([]);
+  });
+
+  it('explains that a poll cannot be saved', async () => {
+    await server.deliverMessage(buildMessage({ from: user.messengerPhone }, 'unsupported', { type: 'poll_creation' }));
+
+    expect(server.listSentTexts(user)).toEqual([expect.stringContaining('can’t be saved')]);
+  });
+
+  it('does not answer the unsupported message that accompanies an album', async () => {
+    const companion = buildMessage({ from: user.messengerPhone }, 'unsupported', {});
+
+    await server.messenger.replayMessages(server.url, [companion, buildPhotoMessage()]);
+    await server.runDelayedJobs();
+
+    expect(server.listSentMessages(user)).toMatchObject([{ content: { emoji: '✅' } }]);
+  });
+});
+
+describe('duplicates', () => {
+  it('add their caption to the existing item', async () => {
+    await server.deliverMessage(buildPhotoMessage({ caption: 'Lunch' }));
+    await server.deliverMessage(buildPhotoMessage({ caption: 'With Sam' }));
+
+    expect(await server.listItems(user)).toMatchObject([{ note: 'Lunch\n\nWith Sam' }]);
+  });
+
+  it("get the date of the first save, in the user's time zone", async () => {
+    const tokyoUser = await createLinkedUser(server, { timezone: 'Asia/Tokyo' });
+    await server.saveLink(tokyoUser, `${server.url}/dal`, { createdAt: '2025-06-01T20:00:00Z' });
+
+    await server.deliverText(tokyoUser, `${server.url}/dal?utm_source=chat`);
+
+    expect(server.listSentTexts(tokyoUser)).toEqual(['You first saved this on June 2, 2025.']);
+  });
+});
+
+describe('the free plan', () => {
+  it('refuses item 501 with a link to Upgrade', async () => {
+    await server.fillLibrary(user, 500);
+
+    await server.deliverText(user, 'Buy stamps');
+
+    expect(server.listSentTexts(user)).toEqual([
+      `Not saved: your free library is full (500 items). Upgrade to keep saving: ${server.url}/upgrade`,
+    ]);
+    expect((await server.callApi(user, 'GET', '/api/v1/account')).itemCount).toBe(500);
+  });
+
+  it('says so when only some links of a message fit', async () => {
+    await server.fillLibrary(user, 499);
+
+    await server.deliverText(user, `${server.url}/a ${server.url}/b`);
+
+    expect(server.listSentTexts(user)).toEqual([expect.stringContaining('Only some of these were saved')]);
+  });
+
+  it('warns once, at 450 items', async () => {
+    await server.fillLibrary(user, 448);
+
+    for (const body of ['Item 449', 'Item 450', 'Item 451']) {
+      await server.deliverText(user, body);
+    }
+
+    expect(server.listSentTexts(user)).toEqual([expect.stringContaining('450 of your 500')]);
+  });
+});
+
+describe('a reply', () => {
+  it('adds its text and tags to the quoted item', async () => {
+    const { id } = await server.deliverMessage(buildPhotoMessage({ caption: 'Lunch' }));
+
+    await server.deliverText(user, 'With Sam #work', { quotedMessageId: id });
+
+    expect(await server.listItems(user)).toMatchObject([{ note: 'Lunch\n\nWith Sam', tags: [{ name: 'work' }] }]);
+  });
+
+  it('waits for the download of the quoted photo', async () => {
+    const photoMessage = buildPhotoMessage({ mediaId: server.messenger.addMedia(photo, [SERVER_ERROR_CODE]) });
+    const replies = ['First', 'Second'].map((body) =>
+      buildTextMessage({ from: user.messengerPhone, body, quotedMessageId: photoMessage.id }),
+    );
+
+    await server.messenger.replayMessages(server.url, [photoMessage, ...replies]);
+    await server.runJobs();
+    await server.runDelayedJobs();
+
+    expect(await server.listItems(user)).toMatchObject([{ type: 'photo', note: 'First\n\nSecond' }]);
+  });
+
+  it("is saved on its own if it quotes none of the user's items", async () => {
+    const otherUser = await createLinkedUser(server);
+    const { id } = await server.deliverText(otherUser, 'Buy stamps');
+
+    await server.deliverText(user, 'And envelopes', { quotedMessageId: id });
+
+    expect(await server.listItems(user)).toMatchObject([{ note: 'And envelopes' }]);
+    expect(await server.listItems(otherUser)).toMatchObject([{ note: 'Buy stamps' }]);
+  });
+
+  it('is refused if the note would exceed its limit', async () => {
+    const { id } = await server.deliverText(user, 'first '.repeat(10_000));
+
+    await server.deliverText(user, 'second '.repeat(8000), { quotedMessageId: id });
+
+    expect(server.listSentTexts(user)).toEqual(['Not saved: a note can have up to 100,000 characters.']);
+  });
+});

@@ -1,0 +1,103 @@
+import { randomUUID } from 'node:crypto';
+import { FREE_ITEM_LIMIT, FREE_ITEM_WARNING_COUNT } from '@save-search/contract';
+import { splitCapturedText } from '@save-search/text';
+import { MINUTE_MS } from '../../clock.ts';
+import type { InboundMessageRow } from '../../database/tables/messenger.ts';
+import { getRemainingQuota, ItemLimitError } from '../accounts/quota.ts';
+import { buildLinkContent, buildTextContent, type ItemContent, type ItemDraft } from '../items/itemDrafts.ts';
+import { saveItem, type SavedItem } from '../items/saveItem.ts';
+import { formatDate } from './formatDate.ts';
+import type { PlanContext } from './messagePlan.ts';
+import { acknowledgeMessage, refuseMessage, sendText, sendThrottledText } from './replies.ts';
+
+export type CapturedContent = ItemContent & Pick<ItemDraft, 'tagNames'>;
+
+/** `receivedAt` orders the messages of one second, and `sentAt` dates a message whose webhook was delayed. */
+function getSaveTime({ sentAt, receivedAt }: InboundMessageRow): Date {
+  return receivedAt.getTime() - sentAt.getTime() > MINUTE_MS ? sentAt : receivedAt;
+}
+
+function getQuotaValues({ services }: PlanContext): { limit: number; url: string } {
+  return { limit: FREE_ITEM_LIMIT, url: `${services.settings.publicUrl}/upgrade` };
+}
+
+/** Skips the contents that exceed the quota. */
+async function saveWithinQuota(context: PlanContext, contents: CapturedContent[]): Promise<SavedItem[]> {
+  const { transaction, user, message, now } = context;
+  const savedItems: SavedItem[] = [];
+  for (const content of contents) {
+    const draft: ItemDraft = { ...content, id: randomUUID(), source: 'messenger', createdAt: getSaveTime(message) };
+    try {
+      savedItems.push(await saveItem(transaction, user, draft, now));
+    } catch (error) {
+      if (!(error instanceof ItemLimitError)) {
+        throw error;
+      }
+    }
+  }
+  return savedItems;
+}
+
+/** Lets a later reply or `/undo` find the items of the message. `items` is not empty. */
+export async function recordMessageItems(
+  { transaction, user, message }: PlanContext,
+  items: { itemId: string; isCreated?: boolean }[],
+): Promise<void> {
+  await transaction
+    .insertInto('messageItems')
+    .values(items.map((item) => ({ ...item, messageId: message.id, ownerId: user.id })))
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+}
+
+async function reportDuplicates(context: PlanContext, savedItems: SavedItem[]): Promise<void> {
+  const { user, t } = context;
+  const saveTimes = savedItems.filter((item) => item.outcome === 'duplicate').map((item) => item.createdAt.getTime());
+  if (saveTimes.length > 0) {
+    const date = formatDate(new Date(Math.min(...saveTimes)), user, 'long');
+    const text = savedItems.length === 1 ? t('chat.alreadySaved', { date }) : t('chat.someAlreadySaved', { date });
+    await sendThrottledText(context, text);
+  }
+}
+
+/** Sends the warning once, with the first chat save that leaves the library at `FREE_ITEM_WARNING_COUNT` or above. */
+async function warnAboutQuota(context: PlanContext): Promise<void> {
+  const { transaction, user, now, t } = context;
+  const itemCount = FREE_ITEM_LIMIT - (await getRemainingQuota(transaction, user, now));
+  if (itemCount < FREE_ITEM_WARNING_COUNT) {
+    return;
+  }
+  const newWarning = await transaction
+    .insertInto('quotaWarnings')
+    .values({ ownerId: user.id })
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('ownerId')
+    .executeTakeFirst();
+  if (newWarning) {
+    await sendText(context, t('chat.quotaWarning', { itemCount, ...getQuotaValues(context) }));
+  }
+}
+
+/** Saves one item for each of `contents`, and answers with a reaction or with the reason for a refusal. */
+export async function saveContents(context: PlanContext, contents: CapturedContent[]): Promise<void> {
+  const { t } = context;
+  const savedItems = await saveWithinQuota(context, contents);
+  if (savedItems.length === 0) {
+    return refuseMessage(context, t('chat.problems.itemLimit', getQuotaValues(context)));
+  }
+  const messageItems = savedItems.map(({ itemId, outcome }) => ({ itemId, isCreated: outcome === 'created' }));
+  await recordMessageItems(context, messageItems);
+  if (savedItems.length < contents.length) {
+    return refuseMessage(context, t('chat.problems.itemLimitPartial', getQuotaValues(context)));
+  }
+  await acknowledgeMessage(context);
+  await reportDuplicates(context, savedItems);
+  await warnAboutQuota(context);
+}
+
+/** Saves one link for each URL of `text`, or else `text` as a note. */
+export function saveText(context: PlanContext, text: string): Promise<void> {
+  const { urls, note, tagNames } = splitCapturedText(text, context.message);
+  const links = urls.map((url) => ({ ...buildLinkContent(url), note, tagNames }));
+  return saveContents(context, links.length > 0 ? links : [{ ...buildTextContent(note), tagNames }]);
+}
