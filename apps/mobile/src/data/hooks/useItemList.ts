@@ -1,9 +1,9 @@
 import type { ItemFilters } from '@save-search/contract';
+import { matchesFilters } from '@save-search/text';
 import { useInfiniteQuery, type InfiniteData, type UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { NOT_LIVE } from '../api/queryClient';
-import { matchesFilters } from '../cache/itemFilters';
 import { compareLastDeletedFirst, compareNewestFirst, isInWindow } from '../cache/itemOrder';
 import type { LibraryItem } from '../cache/libraryItem';
 import { fetchOlderPage, OLDER_PAGES_KEY, type ListSelection, type OlderPage } from '../cache/uncachedItems';
