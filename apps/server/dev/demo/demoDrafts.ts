@@ -20,6 +20,7 @@ import { drawIllustration } from './drawing/drawIllustration.ts';
 import { drawReceipt } from './drawing/drawReceipt.ts';
 import type { DrawnImage } from './drawing/textCanvas.ts';
 import { resolveTime } from './resolveTime.ts';
+import { getCachedResult } from './resultCache.ts';
 
 export interface DemoDraft {
   draft: ItemDraft;
@@ -50,10 +51,10 @@ async function buildContent(content: DemoContent, savedAt: DateTime): Promise<Bu
     return buildLocationContent(content.place);
   }
   if ('receipt' in content) {
-    return buildImageContent(await drawReceipt(content.receipt, savedAt));
+    return buildImageContent(await getCachedResult([content, savedAt], () => drawReceipt(content.receipt, savedAt)));
   }
   if ('conversation' in content) {
-    return buildImageContent(await drawConversation(content.conversation));
+    return buildImageContent(await getCachedResult([content], () => drawConversation(content.conversation)));
   }
   if ('illustration' in content) {
     return buildFileContent({ content: await drawIllustration(content.illustration, 'portrait') });
@@ -61,7 +62,8 @@ async function buildContent(content: DemoContent, savedAt: DateTime): Promise<Bu
   if ('recording' in content) {
     return buildFileContent({ content: await readFile(getRecordingPath(content.recording)) });
   }
-  return buildFileContent({ content: drawDocument(content.document), fileName: `${content.document.title}.pdf` });
+  const pdf = await getCachedResult([content], async () => drawDocument(content.document));
+  return buildFileContent({ content: pdf, fileName: `${content.document.title}.pdf` });
 }
 
 async function buildDraft(id: string, item: DemoItem, now: DateTime): Promise<DemoDraft> {

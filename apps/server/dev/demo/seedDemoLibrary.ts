@@ -5,6 +5,7 @@ import type { User } from '../../src/database/tables/accounts.ts';
 import { saveItems } from '../../src/features/items/saveItem.ts';
 import { processItem } from '../../src/features/processing/processItem.ts';
 import type { Services } from '../../src/services.ts';
+import { createCachingExtractor } from './cachingExtractor.ts';
 import { buildDemoDrafts, type DemoDraft } from './demoDrafts.ts';
 import { createDemoPageFetcher } from './demoPageFetcher.tsx';
 import { transcribeDemoAudio } from './demoTranscriber.ts';
@@ -46,6 +47,7 @@ export async function seedDemoLibrary(services: Services, user: User): Promise<v
   const demoServices = {
     ...services,
     ai: createDemoAiService(services.ai, demoDrafts),
+    extractor: createCachingExtractor(services.extractor),
     pageFetcher: createDemoPageFetcher(services.pageFetcher),
   };
   await Promise.all(drafts.map((draft) => processItem(demoServices, { ownerId: user.id, itemId: draft.id }, 1)));

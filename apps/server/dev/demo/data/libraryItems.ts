@@ -36,6 +36,7 @@ export const LIBRARY_ITEMS: Record<string, DemoItem> = {
   },
   lease: {
     content: { document: DOCUMENTS.lease },
+    title: 'Rental agreement',
     savedAt: { daysAgo: 1, time: '09:48' },
     tagNames: ['home', 'legal'],
   },
@@ -89,7 +90,12 @@ export const LIBRARY_ITEMS: Record<string, DemoItem> = {
     savedAt: { daysAgo: 9, time: '18:44' },
     tagNames: ['gifts', 'family'],
   },
-  ticket: { content: { document: DOCUMENTS.ticket }, savedAt: { daysAgo: 12, time: '10:31' }, tagNames: ['travel'] },
+  ticket: {
+    content: { document: DOCUMENTS.ticket },
+    title: 'Train tickets to Porto',
+    savedAt: { daysAgo: 12, time: '10:31' },
+    tagNames: ['travel'],
+  },
   bookshopReceipt: {
     content: { receipt: RECEIPTS.bookshop },
     source: 'app',
