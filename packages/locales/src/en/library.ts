@@ -1,1 +1,56 @@
-export const library = {};
+export const library = {
+  showGrid: 'Show as grid',
+  showList: 'Show as list',
+  empty: {
+    title: 'Send your first message to the capture contact',
+    message: 'A link, a photo, a voice note or just a thought. It shows up here in seconds.',
+    openMessenger: 'Open WhatsApp',
+    linkMessenger: 'Link WhatsApp',
+  },
+  noMatch: {
+    title: 'Nothing matches these filters',
+    message: 'Change one of them, or clear them to see everything you saved.',
+  },
+  olderItems: {
+    offline: "Older saves load when you're back online.",
+    failed: "We couldn't load older saves.",
+  },
+  selection: {
+    select: 'Select',
+    count_one: '{{count, number}} selected',
+    count_other: '{{count, number}} selected',
+    editTags: 'Edit tags',
+    tagTitle_one: 'Tag {{count, number}} card',
+    tagTitle_other: 'Tag {{count, number}} cards',
+  },
+  filters: {
+    tag: 'Tag',
+    type: 'Type',
+    source: 'Source',
+    date: 'Date',
+    activeLabel: '{{filter}}: {{value}}',
+    clear: 'Clear filters',
+    anyTag: 'Any tag',
+    anyType: 'Any type',
+    anySource: 'Any source',
+    anyDate: 'Any time',
+    findTag: 'Find a tag',
+    noTags: 'No tags found.',
+    moreTags: 'These are your most used tags. Type to find the others.',
+  },
+  dates: {
+    presets: {
+      today: 'Today',
+      last7Days: 'Last 7 days',
+      last30Days: 'Last 30 days',
+      thisYear: 'This year',
+    },
+    custom: 'Choose dates',
+    firstDay: 'First day',
+    lastDay: 'Last day',
+    from: 'From {{date}}',
+    until: 'Until {{date}}',
+    range: '{{firstDate}} – {{lastDate}}',
+    apply: 'Show saves',
+  },
+};

@@ -1,1 +1,47 @@
-export const search = {};
+export const search = {
+  placeholder: 'Search or ask anything',
+  resultCount_one: '{{count, number}} result',
+  resultCount_other: '{{count, number}} results',
+  searching: 'Searching…',
+  related: 'Related',
+  offline: "You're offline. Searching the saves on this phone.",
+  failed: "We couldn't search your older saves.",
+  chips: {
+    tag: 'tag: {{name}}',
+    types: {
+      link: 'type: link',
+      photo: 'type: photo',
+      voice: 'type: voice note',
+      document: 'type: document',
+      location: 'type: place',
+      text: 'type: note',
+    },
+  },
+  fields: {
+    note: 'In note',
+    ocrText: 'In photo',
+    transcript: 'In transcript',
+    articleText: 'In article',
+    documentText: 'In document',
+    place: 'In place',
+    fileName: 'In file name',
+    tags: 'In tags',
+    url: 'In link',
+  },
+  noResults: {
+    title: 'No results',
+    message: 'Try fewer words, or other ones. We look in titles, notes, photos, recordings, articles and files.',
+    filteredMessage: 'Nothing matches with these filters. Clear them to search everything you saved.',
+  },
+  recent: {
+    title: 'Recent',
+  },
+  topTags: 'Your tags',
+  examples: {
+    title: 'Ask in your own words',
+    footnote: 'Search also reads the text in your photos, voice notes, articles and files.',
+    photo: 'receipts from last month',
+    voice: 'voice notes this week',
+    link: 'links from yesterday',
+  },
+};

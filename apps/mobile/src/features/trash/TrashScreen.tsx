@@ -1,8 +1,108 @@
-import type { ReactElement } from 'react';
+import { TRASH_RETENTION_DAYS } from '@save-search/contract';
+import { FlashList } from '@shopify/flash-list';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Header, Screen } from '../../ui';
+import { StyleSheet } from 'react-native';
+import { useEmptyTrash } from '../../data/hooks/useItemActions';
+import { useTrashItems } from '../../data/hooks/useItemList';
+import { useRefreshLibrary } from '../../data/hooks/useSync';
+import {
+  Button,
+  ConfirmationSheet,
+  EmptyState,
+  Header,
+  Illustration,
+  RefreshControl,
+  Screen,
+  sizes,
+  spacing,
+  Text,
+} from '../../ui';
+import { ItemListFooter, ItemListPlaceholder } from '../items/ItemListStates';
+import { SyncBanners } from '../library/SyncBanners';
+import { TrashCard } from './TrashCard';
 
 export function TrashScreen(): ReactElement {
   const { t } = useTranslation();
-  return <Screen header={<Header leading="menu" title={t('drawer.trash')} />} />;
+  const list = useTrashItems();
+  const refreshLibrary = useRefreshLibrary();
+  const hasItems = list.items.length > 0;
+  const retentionText = t('trash.retention', { days: TRASH_RETENTION_DAYS });
+  const refreshControl = <RefreshControl onRefresh={refreshLibrary.mutateAsync} />;
+
+  return (
+    <Screen
+      layout={hasItems ? 'fill' : 'scroll'}
+      refreshControl={refreshControl}
+      header={
+        <>
+          <Header leading="menu" title={t('drawer.trash')} />
+          <SyncBanners />
+        </>
+      }
+      footer={hasItems && <EmptyTrashButton />}
+    >
+      {hasItems ? (
+        <FlashList
+          data={list.items}
+          keyExtractor={(item) => item.id}
+          renderItem={({ item }) => <TrashCard item={item} />}
+          maintainVisibleContentPosition={{ disabled: true }}
+          onEndReached={list.loadMore}
+          refreshControl={refreshControl}
+          ListHeaderComponent={
+            <Text variant="bodySmall" color="secondary" style={styles.explanation}>
+              {retentionText}
+            </Text>
+          }
+          ListFooterComponent={<ItemListFooter list={list} />}
+          contentContainerStyle={styles.content}
+        />
+      ) : (
+        <ItemListPlaceholder
+          list={list}
+          emptyState={
+            <EmptyState
+              illustration={<Illustration icon={Trash2} />}
+              title={t('trash.emptyTitle')}
+              message={retentionText}
+            />
+          }
+        />
+      )}
+    </Screen>
+  );
 }
+
+function EmptyTrashButton(): ReactElement {
+  const { t } = useTranslation();
+  const emptyTrash = useEmptyTrash();
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  function closeConfirmation(): void {
+    setIsConfirming(false);
+    emptyTrash.reset();
+  }
+
+  return (
+    <>
+      <Button variant="danger" icon={Trash2} label={t('trash.emptyTrash')} onPress={() => setIsConfirming(true)} />
+      <ConfirmationSheet
+        isVisible={isConfirming}
+        onClose={closeConfirmation}
+        title={t('trash.confirmation.title')}
+        message={t('trash.confirmation.message')}
+        confirmLabel={t('trash.confirmation.confirm')}
+        onConfirm={() => emptyTrash.mutate(undefined, { onSuccess: closeConfirmation })}
+        isLoading={emptyTrash.isPending}
+        error={emptyTrash.error}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: sizes.screenMargin },
+  explanation: { paddingHorizontal: spacing.xs, paddingTop: spacing.xs, paddingBottom: spacing.md },
+});

@@ -1,0 +1,34 @@
+import { useNavigation } from '@react-navigation/native';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAccount } from '../../data/hooks/useAccount';
+import { useDevice } from '../../device/DeviceProvider';
+import { Collage, EmptyState, useErrorToast, useIsShortWindow } from '../../ui';
+
+const SMALL_COLLAGE_WIDTH = 130;
+
+export function EmptyLibrary(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { links } = useDevice();
+  const { isMessengerLinked, contactPhone } = useAccount();
+  const isShortWindow = useIsShortWindow();
+  const showError = useErrorToast();
+
+  const action = isMessengerLinked
+    ? {
+        label: t('library.empty.openMessenger'),
+        onPress: () => links.openUrl(`https://wa.me/${contactPhone}`).catch(showError),
+      }
+    : { label: t('library.empty.linkMessenger'), onPress: () => navigation.navigate('LinkMessenger') };
+
+  return (
+    <EmptyState
+      illustration={<Collage width={isShortWindow ? SMALL_COLLAGE_WIDTH : undefined} />}
+      title={t('library.empty.title')}
+      message={t('library.empty.message')}
+      action={{ ...action, icon: MessageCircle }}
+    />
+  );
+}

@@ -1,0 +1,80 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { useWindowDimensions, type ScrollViewProps } from 'react-native';
+import type { SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import type { LibraryItem } from '../../data/cache/libraryItem';
+import type { ItemList } from '../../data/hooks/useItemList';
+import type { Preferences } from '../../data/storage/preferences';
+import { FLOATING_BAR_CLEARANCE, useBottomInset, useFormatter } from '../../ui';
+import { ItemListFooter } from '../items/ItemListStates';
+import { BottomFade } from './BottomFade';
+import { CELL_PADDING, LibraryCell, LIST_PADDING } from './LibraryCell';
+import type { ItemSelection } from './useItemSelection';
+
+interface LibraryListProps {
+  list: ItemList;
+  layout: Preferences['libraryLayout'];
+  selection: ItemSelection;
+  refreshControl: ScrollViewProps['refreshControl'];
+}
+
+const MIN_GRID_COLUMN_COUNT = 2;
+const GRID_COLUMN_WIDTH = 190;
+/** Up to this scroll offset, the list counts as being at its top. */
+const MAX_TOP_OFFSET = 40;
+
+export function LibraryList({ list, layout, selection, refreshControl }: LibraryListProps): ReactElement {
+  const { formatRelativeDay } = useFormatter();
+  const { width } = useWindowDimensions();
+  const endPadding = useBottomInset() + FLOATING_BAR_CLEARANCE;
+  const listRef = useRef<FlashListRef<LibraryItem>>(null);
+  const isAtTopRef = useRef(true);
+  const openSwipeableRef = useRef<SwipeableMethods>(null);
+  const columnCount = layout === 'list' ? 1 : Math.max(MIN_GRID_COLUMN_COUNT, Math.floor(width / GRID_COLUMN_WIDTH));
+  const newestItemId = list.items[0]?.id;
+
+  // FlashList keeps the visible cards in position, which would leave a new save above the viewport.
+  useEffect(() => {
+    if (isAtTopRef.current) {
+      listRef.current?.scrollToTop({ animated: true });
+    }
+  }, [newestItemId]);
+
+  function getDayHeading(item: LibraryItem, previousItem: LibraryItem | undefined): string | undefined {
+    const day = formatRelativeDay(item.createdAt);
+    return previousItem && formatRelativeDay(previousItem.createdAt) === day ? undefined : day;
+  }
+
+  return (
+    <>
+      <FlashList
+        ref={listRef}
+        data={list.items}
+        masonry={layout === 'grid'}
+        numColumns={columnCount}
+        keyExtractor={(item) => item.id}
+        renderItem={({ item, index }) => (
+          <LibraryCell
+            item={item}
+            columnCount={columnCount}
+            dayHeading={layout === 'list' ? getDayHeading(item, list.items[index - 1]) : undefined}
+            isSelected={selection.isActive ? selection.selectedIds.has(item.id) : undefined}
+            onToggleSelection={selection.toggleItem}
+            openSwipeableRef={openSwipeableRef}
+          />
+        )}
+        onScroll={({ nativeEvent }) => {
+          isAtTopRef.current = nativeEvent.contentOffset.y <= MAX_TOP_OFFSET;
+        }}
+        onScrollBeginDrag={() => openSwipeableRef.current?.close()}
+        onEndReached={list.loadMore}
+        onEndReachedThreshold={2}
+        refreshControl={refreshControl}
+        ListFooterComponent={<ItemListFooter list={list} />}
+        ListFooterComponentStyle={{ padding: CELL_PADDING }}
+        contentContainerStyle={{ paddingHorizontal: LIST_PADDING, paddingBottom: endPadding }}
+      />
+      <BottomFade height={endPadding} />
+    </>
+  );
+}

@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FilterChip } from '../../../ui';
+
+interface FilterButtonProps {
+  name: string;
+  /** Undefined while the filter is off. */
+  valueLabel: string | undefined;
+  onPress: () => void;
+}
+
+export function FilterButton({ name, valueLabel, onPress }: FilterButtonProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <FilterChip
+      label={valueLabel ?? name}
+      accessibilityLabel={valueLabel && t('library.filters.activeLabel', { filter: name, value: valueLabel })}
+      isActive={valueLabel !== undefined}
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,37 @@
+import { useState, type ReactElement } from 'react';
+import { OptionSheet, type Option } from '../../../ui';
+import { FilterButton } from './FilterButton';
+
+interface OptionFilterProps<Value> {
+  name: string;
+  /** The option whose value is undefined turns the filter off. */
+  options: readonly Option<Value | undefined>[];
+  value: Value | undefined;
+  /** Replaces the selected option's label on the chip. */
+  valueLabel?: string;
+  onChange: (value: Value | undefined) => void;
+}
+
+export function OptionFilter<Value extends string>({
+  name,
+  options,
+  value,
+  valueLabel = value && options.find((option) => option.value === value)?.label,
+  onChange,
+}: OptionFilterProps<Value>): ReactElement {
+  const [isOpen, setIsOpen] = useState(false);
+
+  return (
+    <>
+      <FilterButton name={name} valueLabel={valueLabel} onPress={() => setIsOpen(true)} />
+      <OptionSheet
+        isVisible={isOpen}
+        onClose={() => setIsOpen(false)}
+        title={name}
+        options={options}
+        value={value}
+        onChange={onChange}
+      />
+    </>
+  );
+}

@@ -1,0 +1,37 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useCallback, useMemo, useState } from 'react';
+import type { LibraryItem } from '../../data/cache/libraryItem';
+import { useDevice } from '../../device/DeviceProvider';
+import { useBackButton } from '../../ui';
+
+export interface ItemSelection {
+  isActive: boolean;
+  selectedIds: ReadonlySet<string>;
+  selectedItems: LibraryItem[];
+  toggleItem: (item: LibraryItem) => void;
+  clearSelection: () => void;
+}
+
+/** Multi-select lasts while one of `items` is selected. The Android back button ends it. */
+export function useItemSelection(items: LibraryItem[]): ItemSelection {
+  const { haptics } = useDevice();
+  const isFocused = useIsFocused();
+  const [selectedIds, setSelectedIds] = useState<ReadonlySet<string>>(new Set());
+  const selectedItems = useMemo(() => items.filter((item) => selectedIds.has(item.id)), [items, selectedIds]);
+  const isActive = selectedItems.length > 0;
+
+  const toggleItem = useCallback(
+    ({ id }: LibraryItem) => {
+      haptics.triggerFeedback('selection');
+      setSelectedIds((ids) => new Set(ids.has(id) ? [...ids].filter((otherId) => otherId !== id) : [...ids, id]));
+    },
+    [haptics],
+  );
+
+  function clearSelection(): void {
+    setSelectedIds(new Set());
+  }
+
+  useBackButton({ isEnabled: isActive && isFocused, onPress: clearSelection });
+  return { isActive, selectedIds, selectedItems, toggleItem, clearSelection };
+}

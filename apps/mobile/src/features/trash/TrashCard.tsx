@@ -1,0 +1,44 @@
+import { TRASH_RETENTION_DAYS, type ItemSummary } from '@save-search/contract';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useItemActions } from '../../data/hooks/useItemActions';
+import { useDevice } from '../../device/DeviceProvider';
+import { Card, Chip, Column, spacing, Text, useErrorToast, useFormatter, useToast } from '../../ui';
+import { ItemMeta } from '../items/ItemMeta';
+import { getDisplayTitle } from '../items/itemTexts';
+import { ItemThumbnail } from '../items/ItemThumbnail';
+
+export function TrashCard({ item }: { item: ItemSummary }): ReactElement {
+  const { t } = useTranslation();
+  const { haptics } = useDevice();
+  const { toDateTime } = useFormatter();
+  const { restoreItems } = useItemActions();
+  const showToast = useToast();
+  const showError = useErrorToast();
+  const title = getDisplayTitle(item, t);
+  const elapsedDays = Math.trunc(-toDateTime(item.deletedAt ?? Date.now()).diffNow('days').days);
+  const remainingDays = Math.max(1, TRASH_RETENTION_DAYS - elapsedDays);
+
+  function restoreItem(): void {
+    haptics.triggerFeedback('success');
+    restoreItems([item]).then(() => showToast({ message: t('trash.restored') }), showError);
+  }
+
+  return (
+    <Card gap="md" style={styles.card}>
+      <ItemThumbnail item={item} width={56} />
+      <Column flex={1} gap="xs">
+        <Text variant="cardTitle" numberOfLines={2}>
+          {title}
+        </Text>
+        <ItemMeta type={item.type} text={t('trash.daysLeft', { count: remainingDays })} />
+      </Column>
+      <Chip label={t('trash.restore')} accessibilityLabel={t('trash.restoreNamed', { title })} onPress={restoreItem} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', padding: 10, marginBottom: spacing.sm },
+});
