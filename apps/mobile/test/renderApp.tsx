@@ -43,3 +43,8 @@ export async function renderComponent(element: ReactElement, device = createFake
   await waitForFirstView(device);
   return device;
 }
+
+/** Fails unless the route named `routeName` becomes the focused one. */
+export async function waitForView(device: FakeDevice, routeName: string) {
+  await waitFor(() => expect(device.monitoring.startView).toHaveBeenLastCalledWith(routeName));
+}

@@ -1,0 +1,77 @@
+import { createMagicLink } from '../../apps/server/src/features/auth/magicLinks.ts';
+import { captureScreen } from '../support/captureScreen.ts';
+import { expect, test } from '../support/fixtures.ts';
+
+const PHONES = [
+  { suffix: '', viewport: { width: 390, height: 844 }, name: 'ana', messengerPhone: '15550001111' },
+  { suffix: '-320', viewport: { width: 320, height: 640 }, name: 'rui', messengerPhone: '15550002222' },
+];
+
+for (const { suffix, viewport, name, messengerPhone } of PHONES) {
+  test.describe(`at ${viewport.width} px`, () => {
+    test.use({ viewport, contextOptions: { reducedMotion: 'reduce' } });
+
+    test('sign-in', async ({ page, phone }) => {
+      await phone.openLink('savesearch://sign-in#token=expired');
+      await expect(page.getByText('This link has expired')).toBeVisible();
+      await captureScreen(page, `sign-in-link-expired${suffix}`);
+
+      await page.getByRole('button', { name: 'Get a new link' }).click();
+      await captureScreen(page, `welcome${suffix}`);
+
+      await page.getByLabel('Email address').fill(`${name}@`);
+      await page.getByRole('button', { name: 'Email me a sign-in link' }).click();
+      await captureScreen(page, `welcome-invalid-email${suffix}`);
+
+      await page.getByLabel('Email address').fill(`${name}@example.com`);
+      await page.getByRole('button', { name: 'Email me a sign-in link' }).click();
+      await page.getByLabel('Sign-in code').fill('482');
+      await captureScreen(page, `check-email${suffix}`);
+
+      await page.getByLabel('Sign-in code').fill('000000');
+      await expect(page.getByText('That code is wrong or has expired.')).toBeVisible();
+      await captureScreen(page, `check-email-wrong-code${suffix}`);
+    });
+
+    test('linking WhatsApp', async ({ page, phone, server }) => {
+      await page.route('**/link-codes', (route) => route.abort(), { times: 1 });
+      await phone.openLink((await createMagicLink(server.services, `${name}.new@example.com`)).url);
+      await expect(page.getByText('This needs a connection')).toBeVisible();
+      await captureScreen(page, `link-messenger-offline${suffix}`);
+
+      server.clock.setTime(new Date(Date.now() - 3_600_000));
+      await page.getByRole('button', { name: 'Retry' }).click();
+      await expect(page.getByText('That code has expired.')).toBeVisible();
+      await captureScreen(page, `link-messenger-expired${suffix}`);
+
+      server.clock.setTime(new Date());
+      await page.getByRole('button', { name: 'Get a new code' }).click();
+      const linkCode = await page.getByRole('button', { name: 'Copy code' }).textContent();
+      await captureScreen(page, `link-messenger${suffix}`);
+
+      await server.deliverText({ messengerPhone }, linkCode);
+      await expect(page.getByText("You're linked")).toBeVisible();
+      await captureScreen(page, `linked${suffix}`);
+    });
+
+    test('drawer', async ({ page, phone, server }) => {
+      const user = await server.createUser({ email: `${name}.silva@example.com` });
+      await server.fillLibrary(user, 312);
+      await phone.signIn(user);
+      await page.getByRole('button', { name: 'Open menu' }).click();
+      await expect(page.getByText('312 of 500 saves')).toBeVisible();
+      await captureScreen(page, `drawer${suffix}`);
+
+      const premiumUser = await server.createUser({ email: `${name}.costa@example.com`, plan: 'premium' });
+      const { url } = await createMagicLink(server.services, premiumUser.email);
+      await page.evaluate((link) => window.deviceControls.deliverUrl(link), url);
+      await expect(page.getByText('Already signed in')).toBeVisible();
+      await captureScreen(page, `sign-in-link-switch-account${suffix}`);
+
+      await page.getByRole('button', { name: 'Switch account' }).click();
+      await page.getByRole('button', { name: 'Open menu' }).click();
+      await expect(page.getByText('Unlimited saves')).toBeVisible();
+      await captureScreen(page, `drawer-premium${suffix}`);
+    });
+  });
+}
