@@ -9,6 +9,15 @@ import { createFakeDevice, type FakeDevice } from './fakeDevice';
 // Queries wait for SQLite and HTTP, which can exceed the default second on a busy machine.
 configure({ asyncUtilTimeout: 15_000 });
 
+// The test renderer has no native view handles, so the bottom sheet library logs this for every sheet.
+const MISSING_HANDLE_WARNING = "Couldn't find the scrollable node handle id!";
+const logWarning = console.warn;
+console.warn = (...values) => {
+  if (values[0] !== MISSING_HANDLE_WARNING) {
+    logWarning(...values);
+  }
+};
+
 const PHONE_METRICS = {
   frame: { x: 0, y: 0, width: 390, height: 844 },
   insets: { top: 47, right: 0, bottom: 34, left: 0 },

@@ -9,16 +9,17 @@ import { Button, Card, ErrorBanner, formatPhoneNumber, Hero, ListRow, Screen, Sw
 
 interface DigestStepProps {
   header: ReactNode;
+  initialDigestEnabled: boolean;
   finishLabel: string;
   onFinish: () => void;
 }
 
-export function DigestStep({ header, finishLabel, onFinish }: DigestStepProps): ReactElement {
+export function DigestStep({ header, initialDigestEnabled, finishLabel, onFinish }: DigestStepProps): ReactElement {
   const { t } = useTranslation();
   const { haptics, monitoring, permissions } = useDevice();
   const account = useAccount();
   const updateAccount = useUpdateAccount();
-  const [digestEnabled, setDigestEnabled] = useState(account.digestEnabled);
+  const [digestEnabled, setDigestEnabled] = useState(initialDigestEnabled);
   const [digestTime, setDigestTime] = useState(account.digestTime);
   const message = account.messengerPhone
     ? t('onboarding.linked.message', { phone: formatPhoneNumber(account.messengerPhone) })

@@ -10,11 +10,18 @@ import { LinkCodeStep } from './LinkCodeStep';
 export function LinkMessengerScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { isMessengerLinked } = useAccount();
+  const { isMessengerLinked, digestEnabled } = useAccount();
   const header = <Header leading="back" />;
 
   if (isMessengerLinked) {
-    return <DigestStep header={header} finishLabel={t('common.done')} onFinish={navigation.goBack} />;
+    return (
+      <DigestStep
+        header={header}
+        initialDigestEnabled={digestEnabled}
+        finishLabel={t('common.done')}
+        onFinish={navigation.goBack}
+      />
+    );
   }
   return <LinkCodeStep header={header} onSkip={navigation.goBack} />;
 }

@@ -20,6 +20,7 @@ export function OnboardingScreen(): ReactElement {
     return (
       <DigestStep
         header={<StepIndicator step={3} />}
+        initialDigestEnabled
         finishLabel={t('onboarding.linked.finish')}
         onFinish={finishOnboarding}
       />
