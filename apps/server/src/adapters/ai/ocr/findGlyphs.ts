@@ -5,6 +5,10 @@ import type { Rectangle } from './rectangle.ts';
 const INK_THRESHOLD = 205;
 const MIN_GLYPH_SIZE_PX = 5;
 
+const PAPER = 0;
+const UNVISITED_INK = 1;
+const VISITED_INK = 2;
+
 /** A connected area of ink: a letter or, in joined scripts and blurred photos, a word. */
 export interface Glyph extends Rectangle {
   /** The mean number of strokes that a row of pixels crosses: 1 for `l`, nearly 3 for `m`. */
@@ -12,64 +16,63 @@ export interface Glyph extends Rectangle {
   strokesPerColumn: number;
 }
 
+/** The state of each pixel, inside a border of paper that saves the bounds checks. */
+interface InkMask {
+  states: Uint8Array;
+  stride: number;
+}
+
 /** Finds the connected components of a flattened image. */
 export function findGlyphs(image: GreyscaleImage): Glyph[] {
-  const visited = new Uint8Array(image.pixels.length);
+  const mask = createInkMask(image);
   const glyphs: Glyph[] = [];
-  for (let y = 0; y < image.height; y++) {
-    for (let x = 0; x < image.width; x++) {
-      const index = y * image.width + x;
-      if (visited[index] === 0 && isInk(image, x, y)) {
-        const glyph = floodFillGlyph(image, visited, index);
-        if (Math.max(glyph.width, glyph.height) >= MIN_GLYPH_SIZE_PX) {
-          glyphs.push(glyph);
-        }
-      }
+  for (let index = mask.states.indexOf(UNVISITED_INK); index >= 0; index = mask.states.indexOf(UNVISITED_INK, index)) {
+    const glyph = floodFillGlyph(mask, index);
+    if (Math.max(glyph.width, glyph.height) >= MIN_GLYPH_SIZE_PX) {
+      glyphs.push(glyph);
     }
   }
   return glyphs;
 }
 
-function isInk({ pixels, width, height }: GreyscaleImage, x: number, y: number): boolean {
-  return x >= 0 && x < width && y >= 0 && y < height && (pixels[y * width + x] ?? WHITE) < INK_THRESHOLD;
+function createInkMask({ pixels, width, height }: GreyscaleImage): InkMask {
+  const stride = width + 2;
+  const states = new Uint8Array(stride * (height + 2));
+  for (let y = 0; y < height; y++) {
+    for (let x = 0; x < width; x++) {
+      states[(y + 1) * stride + x + 1] = (pixels[y * width + x] ?? WHITE) < INK_THRESHOLD ? UNVISITED_INK : PAPER;
+    }
+  }
+  return { states, stride };
 }
 
-function floodFillGlyph(image: GreyscaleImage, visited: Uint8Array, startIndex: number): Glyph {
-  const extent = { left: image.width, top: image.height, right: 0, bottom: 0 };
+function floodFillGlyph({ states, stride }: InkMask, startIndex: number): Glyph {
+  const extent = { left: stride, top: Math.floor(startIndex / stride), right: 0, bottom: 0 };
   let leftEdgeCount = 0;
   let topEdgeCount = 0;
   const stack = [startIndex];
-  visited[startIndex] = 1;
+  states[startIndex] = VISITED_INK;
 
   for (let index = stack.pop(); index !== undefined; index = stack.pop()) {
-    const x = index % image.width;
-    const y = (index - x) / image.width;
+    const x = index % stride;
     extent.left = Math.min(extent.left, x);
-    extent.top = Math.min(extent.top, y);
-    extent.right = Math.max(extent.right, x + 1);
-    extent.bottom = Math.max(extent.bottom, y + 1);
-    leftEdgeCount += isInk(image, x - 1, y) ? 0 : 1;
-    topEdgeCount += isInk(image, x, y - 1) ? 0 : 1;
+    extent.right = Math.max(extent.right, x);
+    extent.bottom = Math.max(extent.bottom, (index - x) / stride);
+    leftEdgeCount += states[index - 1] === PAPER ? 1 : 0;
+    topEdgeCount += states[index - stride] === PAPER ? 1 : 0;
 
-    for (let neighborY = y - 1; neighborY <= y + 1; neighborY++) {
-      for (let neighborX = x - 1; neighborX <= x + 1; neighborX++) {
-        const neighborIndex = neighborY * image.width + neighborX;
-        if (isInk(image, neighborX, neighborY) && visited[neighborIndex] === 0) {
-          visited[neighborIndex] = 1;
-          stack.push(neighborIndex);
+    for (let rowCenter = index - stride; rowCenter <= index + stride; rowCenter += stride) {
+      for (let neighbor = rowCenter - 1; neighbor <= rowCenter + 1; neighbor++) {
+        if (states[neighbor] === UNVISITED_INK) {
+          states[neighbor] = VISITED_INK;
+          stack.push(neighbor);
         }
       }
     }
   }
 
-  const width = extent.right - extent.left;
-  const height = extent.bottom - extent.top;
-  return {
-    left: extent.left,
-    top: extent.top,
-    width,
-    height,
-    strokesPerRow: leftEdgeCount / height,
-    strokesPerColumn: topEdgeCount / width,
-  };
+  const width = extent.right - extent.left + 1;
+  const height = extent.bottom - extent.top + 1;
+  const strokes = { strokesPerRow: leftEdgeCount / height, strokesPerColumn: topEdgeCount / width };
+  return { left: extent.left - 1, top: extent.top - 1, width, height, ...strokes };
 }

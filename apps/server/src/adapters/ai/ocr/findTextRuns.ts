@@ -46,6 +46,11 @@ export function findVerticalRuns(glyphs: Glyph[], maxGap: number): TextRun[] {
   }));
 }
 
+/** The length of the runs in pixels, each less one glyph height, so that a squarish cluster scores little. */
+export function scoreRuns(runs: TextRun[]): number {
+  return getSum(runs.map((run) => (run.aspectRatio - 1) * run.glyphHeight));
+}
+
 interface Chain {
   glyphs: Glyph[];
   first: Glyph;

@@ -1,12 +1,10 @@
-import { type GreyscaleImage, WHITE } from './greyscaleImage.ts';
+import { type GreyscaleImage, invertImage, WHITE } from './greyscaleImage.ts';
 
 const BLOCK_SIZE_PX = 8;
 /** A dark area that is wider than twice this radius is background, such as a shadow. A narrower one is ink. */
 const CLOSING_RADIUS_BLOCKS = 3;
 /** Added to both sides of the division, so that the noise of a nearly black area is not amplified. */
 const BRIGHTNESS_OFFSET = 16;
-/** A pixel with this fraction of the paper's brightness becomes white, which removes the grain. */
-const WHITE_POINT = 0.94;
 
 /** Divides each pixel by the brightness of the paper around it, which removes shadows and colored backgrounds. */
 export function flattenBackground(image: GreyscaleImage): GreyscaleImage {
@@ -20,18 +18,10 @@ export function flattenBackground(image: GreyscaleImage): GreyscaleImage {
       const paper = background.pixels[getBlockIndex(x, y, background.width)] ?? WHITE;
       const value = image.pixels[y * width + x] ?? WHITE;
       const ratio = (value + BRIGHTNESS_OFFSET) / (paper + BRIGHTNESS_OFFSET);
-      pixels[y * width + x] = WHITE * Math.min(1, ratio / WHITE_POINT);
+      pixels[y * width + x] = WHITE * ratio;
     }
   }
   return { pixels, width, height };
-}
-
-export function invertImage({ pixels, width, height }: GreyscaleImage): GreyscaleImage {
-  const inverted = new Uint8Array(pixels.length);
-  for (let index = 0; index < pixels.length; index++) {
-    inverted[index] = WHITE - (pixels[index] ?? 0);
-  }
-  return { pixels: inverted, width, height };
 }
 
 function getBlockIndex(x: number, y: number, blocksPerRow: number): number {

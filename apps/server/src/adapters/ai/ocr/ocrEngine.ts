@@ -7,6 +7,8 @@ import { startTesseractWorker } from './tesseractWorker.ts';
 
 /** An idle thread exits after this time, which releases about 100 MB. */
 const IDLE_TIMEOUT_MS = 60_000;
+/** tesseract.js never settles if a language fails to load. */
+const START_TIMEOUT_MS = 60_000;
 
 export interface RecognizedWord {
   text: string;
@@ -19,7 +21,7 @@ export type RecognizedLine = RecognizedWord[];
 
 export type SegmentationMode = 'SINGLE_BLOCK' | 'SPARSE_TEXT';
 
-export interface OcrRequest {
+interface OcrRequest {
   image: GreyscaleImage;
   locale: Locale;
   segmentationMode: SegmentationMode;
@@ -53,7 +55,7 @@ export function createOcrEngine(timeoutMs: number): OcrEngine {
     try {
       if (thread?.locale !== request.locale) {
         await stopThread();
-        const worker = await rejectOnTimeout(startTesseractWorker(request.locale), timeoutMs);
+        const worker = await rejectOnTimeout(startTesseractWorker(request.locale), START_TIMEOUT_MS);
         thread = { locale: request.locale, worker };
       }
       const lines = await rejectOnTimeout(runTesseract(thread.worker, request), timeoutMs);

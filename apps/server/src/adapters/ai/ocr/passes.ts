@@ -5,8 +5,8 @@ import { assembleRows, countCharacters, countConfidentCharacters } from './recog
 import type { TextArea } from './textLayout.worker.ts';
 import { limitScale, locateWord, transformImage } from './transformImage.ts';
 
-export interface PassSettings {
-  source: 'flattened' | 'original';
+interface PassSettings {
+  source: 'flattened' | 'masked' | 'original';
   segmentationMode: SegmentationMode;
   /** The image is scaled so that its typical glyph has this height. */
   glyphHeightPx: number;
@@ -30,7 +30,7 @@ export const FIRST_PASS: PassSettings = {
 
 /** Their settings differ from those of the first pass, so that their errors differ too. */
 export const FURTHER_PASSES: PassSettings[] = [
-  { source: 'flattened', segmentationMode: 'SINGLE_BLOCK', glyphHeightPx: 30, blurSigma: 1.2 },
+  { source: 'masked', segmentationMode: 'SINGLE_BLOCK', glyphHeightPx: 26 },
   { source: 'original', segmentationMode: 'SINGLE_BLOCK', glyphHeightPx: 24 },
 ];
 

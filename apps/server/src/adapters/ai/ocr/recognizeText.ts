@@ -1,8 +1,10 @@
+import type { Locale } from '@save-search/contract';
 import type { RecognitionOptions, RecognizedText } from '../aiService.ts';
 import { findUprightRotation } from './findUprightRotation.ts';
 import type { GreyscaleImage } from './greyscaleImage.ts';
 import type { OcrEngine } from './ocrEngine.ts';
-import { FIRST_PASS, FURTHER_PASSES, type PassResult, type RecognizeLines, runPass } from './passes.ts';
+import { FIRST_PASS, FURTHER_PASSES, type PassInput, type PassResult, type RecognizeLines, runPass } from './passes.ts';
+import type { SerialQueue } from './serialQueue.ts';
 import { splitImage } from './splitImage.ts';
 import type { TextLayout } from './textLayout.worker.ts';
 import { decodeImage } from './transformImage.ts';
@@ -12,48 +14,62 @@ const COMPLETE_PASS_CONFIDENT_SHARE = 0.97;
 
 export interface OcrThreads {
   analyzeTextLayout(image: GreyscaleImage): Promise<TextLayout | null>;
+  /** Admits one image at a time up to its first pass, so that the engines do not alternate between languages. */
+  firstPassQueue: SerialQueue;
   /** Runs no further passes, so a new photo never waits for the refinement of earlier ones. */
   firstPassEngine: OcrEngine;
   furtherPassEngine: OcrEngine;
 }
 
 export async function recognizeText(
-  { analyzeTextLayout, firstPassEngine, furtherPassEngine }: OcrThreads,
+  threads: OcrThreads,
   file: Buffer,
   { locale, onFirstPass }: RecognitionOptions,
 ): Promise<RecognizedText> {
-  const recognizeUrgently: RecognizeLines = (image, segmentationMode) => {
-    const engine = [firstPassEngine, furtherPassEngine].find((candidate) => candidate.isIdle()) ?? firstPassEngine;
-    return engine.recognizeLines({ image, locale, segmentationMode });
-  };
-  const recognizeInBackground: RecognizeLines = (image, segmentationMode) =>
-    furtherPassEngine.recognizeLines({ image, locale, segmentationMode });
-
-  const original = await decodeImage(file);
-  const layout = await analyzeTextLayout(original);
-  if (!layout) {
+  const firstPass = await threads.firstPassQueue.enqueueTask(() => runFirstPass(threads, file, locale));
+  if (!firstPass) {
     return combinePasses([]);
   }
 
-  const images = { original, flattened: layout.flattenedImage };
-  const rotationDegrees = await findUprightRotation(layout, images, recognizeUrgently);
-  if (rotationDegrees === null) {
-    return combinePasses([]);
+  const passes = [firstPass.result];
+  if (!isComplete(firstPass.result)) {
+    await onFirstPass?.(combinePasses(passes));
   }
 
-  const input = { images, area: layout.body, rotationDegrees };
-  const passes = [await runPass(FIRST_PASS, input, splitAcrossThreads(recognizeUrgently))];
-  if (passes.some(isComplete)) {
-    return combinePasses(passes);
-  }
-
-  await onFirstPass?.(combinePasses(passes));
+  const recognizeLines: RecognizeLines = (image, segmentationMode) =>
+    threads.furtherPassEngine.recognizeLines({ image, locale, segmentationMode });
   for (const settings of FURTHER_PASSES) {
     if (!passes.some(isComplete)) {
-      passes.push(await runPass(settings, input, recognizeInBackground));
+      passes.push(await runPass(settings, firstPass.input, recognizeLines));
     }
   }
   return combinePasses(passes);
+}
+
+/** Returns null for an image without text. */
+async function runFirstPass(
+  { analyzeTextLayout, firstPassEngine, furtherPassEngine }: OcrThreads,
+  file: Buffer,
+  locale: Locale,
+): Promise<{ input: PassInput; result: PassResult } | null> {
+  const original = await decodeImage(file);
+  const layout = await analyzeTextLayout(original);
+  if (!layout) {
+    return null;
+  }
+
+  const recognizeOnIdleEngine: RecognizeLines = (image, segmentationMode) => {
+    const engine = [firstPassEngine, furtherPassEngine].find((candidate) => candidate.isIdle()) ?? firstPassEngine;
+    return engine.recognizeLines({ image, locale, segmentationMode });
+  };
+  const images = { original, flattened: layout.flattenedImage, masked: layout.maskedImage };
+  const rotationDegrees = await findUprightRotation(layout, images, recognizeOnIdleEngine);
+  if (rotationDegrees === null) {
+    return null;
+  }
+
+  const input = { images, area: layout.body, rotationDegrees };
+  return { input, result: await runPass(FIRST_PASS, input, splitAcrossThreads(recognizeOnIdleEngine)) };
 }
 
 /** Returns a function that recognizes the upper and lower half of an image concurrently. */

@@ -1,4 +1,4 @@
-interface SerialQueue {
+export interface SerialQueue {
   /** Starts `task` when all earlier tasks have settled. A timeout that `task` sets thus excludes the queue time. */
   enqueueTask<Result>(task: () => Promise<Result>): Promise<Result>;
   isIdle(): boolean;

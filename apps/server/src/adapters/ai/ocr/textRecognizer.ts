@@ -15,12 +15,10 @@ export function createTextRecognizer(): Pick<AiService, 'recognizeText' | 'close
     threadCount: 1,
     maxHeapMegabytes: 256,
   });
-  const layoutQueue = createSerialQueue();
   const threads: OcrThreads = {
     analyzeTextLayout: (image) =>
-      layoutQueue.enqueueTask(() =>
-        layoutPool.run(image, { name: 'analyzeTextLayout', signal: AbortSignal.timeout(STEP_TIMEOUT_MS) }),
-      ),
+      layoutPool.run(image, { name: 'analyzeTextLayout', signal: AbortSignal.timeout(STEP_TIMEOUT_MS) }),
+    firstPassQueue: createSerialQueue(),
     firstPassEngine: createOcrEngine(STEP_TIMEOUT_MS),
     furtherPassEngine: createOcrEngine(STEP_TIMEOUT_MS),
   };

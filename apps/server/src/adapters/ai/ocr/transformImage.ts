@@ -13,7 +13,7 @@ const MAX_TRANSFORMED_SIDE_PX = 20_000;
 const FRACTION_DIGITS = 4;
 
 /** Crops to `region`, scales, then rotates clockwise around the center. */
-export interface Transform {
+interface Transform {
   region: Rectangle;
   scale: number;
   rotationDegrees: number;

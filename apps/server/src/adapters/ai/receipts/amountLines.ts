@@ -11,10 +11,11 @@ export interface AmountLine extends Amount {
 
 /** A line with more words is a sentence, whatever labels it contains. */
 const MAX_LABEL_WORD_COUNT = 7;
-/** Longer than any currency sign or code. */
-const LONG_WORD = /\p{L}{4}/u;
+/** A word longer than a currency code, or a rate: the line has a label of its own. */
+const OWN_LABEL = /\p{L}{4}|%/u;
 
 const TOTAL_LABEL = compilePhrases(labels.TOTAL_LABELS);
+const CONVERSATION_WORD = compilePhrases(labels.CONVERSATION_WORDS);
 const INCLUSION_WORD = compilePhrases(labels.INCLUSION_WORDS);
 
 /** The first match decides, so `Total discount` is an adjustment and `Total tax` is a tax. */
@@ -35,7 +36,7 @@ export function findAmountLines(reading: Reading, currency: string): AmountLine[
   return reading.flatMap(({ normalized }, index) => {
     const role = classifyLine(normalized);
     const nextLine = reading[index + 1]?.normalized ?? '';
-    const isAmountOnNextLine = role !== 'item' && !/\d/.test(normalized) && !LONG_WORD.test(nextLine);
+    const isAmountOnNextLine = role !== 'item' && !/\d/.test(normalized) && !OWN_LABEL.test(nextLine);
     const amounts = findAmounts(isAmountOnNextLine ? nextLine : normalized, currency);
     const amount = amounts.findLast(({ isFormatted }) => isFormatted) ?? amounts.at(-1);
     if (!amount) {
@@ -52,11 +53,11 @@ export function isTotalLine({ role }: AmountLine): boolean {
 }
 
 function classifyLine(line: string): LineRole {
-  if (countWords(line) > MAX_LABEL_WORD_COUNT) {
+  if (countWords(line) > MAX_LABEL_WORD_COUNT || CONVERSATION_WORD.test(line)) {
     return 'item';
   }
   const role = ROLE_PATTERNS.find(([, pattern]) => pattern.test(line))?.[0] ?? 'item';
-  return role === 'tax' && isTaxInclusiveTotal(line) ? 'total' : role;
+  return (role === 'tax' || role === 'total') && isTaxInclusiveTotal(line) ? 'finalTotal' : role;
 }
 
 /** True for `Total incl. VAT`, false for `VAT included in total`. */

@@ -9,9 +9,10 @@ const SENTENCE_WORD_COUNT = 9;
 const MAX_SENTENCE_LINE_SHARE = 0.5;
 const MIN_SIGNAL_COUNT_WITH_TOTAL = 2;
 /** OCR can miss the total's label, which is often bold or double-width. */
-const MIN_SIGNAL_COUNT_WITHOUT_TOTAL = 4;
+const MIN_SIGNAL_COUNT_WITHOUT_TOTAL = 5;
 const MIN_PRICED_LINE_COUNT = 2;
 
+const CURRENCY_SIGN = /\p{Sc}/u;
 const DOCUMENT_TITLE = compilePhrases(DOCUMENT_TITLES);
 const NON_RECEIPT_TITLE = compilePhrases(NON_RECEIPT_TITLES);
 const CHECKOUT_WORD = compilePhrases(CHECKOUT_WORDS);
@@ -42,6 +43,7 @@ export function detectReceipt({ reading, amountLines, date }: ReceiptEvidence): 
     containsPhrase(reading, DOCUMENT_TITLE),
     containsPhrase(reading, CHECKOUT_WORD),
     amountLines.some(hasPriceList),
+    containsPhrase(reading, CURRENCY_SIGN),
     date !== null,
   ].filter(Boolean).length;
 

@@ -6,18 +6,18 @@ import { formatCents } from './findAmounts.ts';
 import { findCurrency } from './findCurrency.ts';
 import { findDate } from './findDate.ts';
 import { findMerchant } from './findMerchant.ts';
-import { findRegionCurrency, getHomeCurrency } from './findRegionCurrency.ts';
+import { findRegionCurrency, getDateOrder, getHomeCurrency } from './regions.ts';
 import { findTotal } from './findTotal.ts';
 import { parseReading } from './receiptText.ts';
 
-/** About ten pages of an invoice. The limit bounds the time that a long document takes on the main thread. */
+/** Bounds the time that a long document takes on the main thread. */
 const MAX_TEXT_LENGTH = 20_000;
 
 /** Reads a receipt's fields from OCR passes or a PDF's text. The passes vote, so one misread digit is outvoted. */
 export function extractReceipt(source: RecognizedText, context: ParseContext): Receipt {
-  const readings = [source.text, ...source.alternateTexts].map((text) => parseReading(text.slice(0, MAX_TEXT_LENGTH)));
+  const readings = [source.text, ...source.alternateTexts].map((text) => parseReading(omitMiddle(text)));
   const currency = findCurrency(readings, findRegionCurrency(readings.flat()) ?? getHomeCurrency(context));
-  const date = findDate(readings.flat(), currency, context);
+  const date = findDate(readings.flat(), getDateOrder(currency, context), context.now);
   const amountLines = readings.map((reading) => findAmountLines(reading, currency));
   const total = findTotal(amountLines);
 
@@ -29,4 +29,12 @@ export function extractReceipt(source: RecognizedText, context: ParseContext): R
     currency,
     confidence: total?.confidence ?? 0,
   };
+}
+
+/** A long invoice has its merchant and date at the start, and its total at either end. */
+function omitMiddle(text: string): string {
+  if (text.length <= MAX_TEXT_LENGTH) {
+    return text;
+  }
+  return `${text.slice(0, MAX_TEXT_LENGTH / 2)}\n${text.slice(-MAX_TEXT_LENGTH / 2)}`;
 }

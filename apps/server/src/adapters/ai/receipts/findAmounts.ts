@@ -6,6 +6,8 @@ const MAX_CENTS = 999_999_999_999;
 /** Dates, times and percentages: `12.03.2026`, `14:05`, `7,5 %`. */
 const NON_MONETARY_NUMBER =
   /(?<![\d.,])\d{1,2}([./-])\d{1,2}\1(?:\d{4}|\d{2})(?![\d,])|\d{4}-\d\d-\d\d|\d{1,2}:\d\d(?::\d\d)?|[\d.,]+ ?%/g;
+/** `8g`, `10.25 km`. */
+const MEASUREMENT = /[\d.,]+ ?(?:mg|kg|ml|km|kcal|kwh|min)\b|(?<![\d.,])\d+(?:[.,]\d)? ?g\b/g;
 /** OCR reads both `5` and `$` as `§`, so the value of `§3.55` is unknown. */
 const ILLEGIBLE_NUMBER = /§[\d.,]+/g;
 /** OCR puts spaces around a decimal separator: `12. 50`, `12 ,50`. */
@@ -28,6 +30,7 @@ export interface Amount {
 export function findAmounts(line: string, currency: string): Amount[] {
   const tokens = line
     .replace(NON_MONETARY_NUMBER, '|')
+    .replace(MEASUREMENT, '|')
     .replace(ILLEGIBLE_NUMBER, '|')
     .replace(SPACED_DECIMAL_SEPARATOR, '$1')
     .replace(GROUPING_SPACE, '')

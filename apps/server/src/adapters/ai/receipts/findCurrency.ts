@@ -9,14 +9,13 @@ const SIGN_PATTERNS = [...CURRENCY_CODES.map((code) => ({ signs: code, currencie
 /** Takes the most frequent sign or code. `regionCurrency` applies without one, and resolves a shared sign such as `$`. */
 export function findCurrency(readings: Reading[], regionCurrency: string): string {
   const lines = readings.flat();
-  const votes = SIGN_PATTERNS.map(({ pattern, currencies }) => ({
-    value: currencies,
-    weight: lines.filter(({ normalized }) => pattern.test(normalized)).length,
-  }));
-  // A sign that most readings lack is a misread digit.
-  const [candidates = [], ...otherSigns] = tallyVotes(votes)
-    .filter(({ weight }) => weight >= readings.length / 2)
-    .map(({ value }) => value);
+  const votes = SIGN_PATTERNS.filter(({ pattern }) => occursInMostReadings(pattern, readings)).map(
+    ({ pattern, currencies }) => ({
+      value: currencies,
+      weight: lines.filter(({ normalized }) => pattern.test(normalized)).length,
+    }),
+  );
+  const [candidates = [], ...otherSigns] = tallyVotes(votes).map(({ value }) => value);
 
   // One `USD` beside the total says which dollar the `$` of the other lines is.
   const unambiguousCurrencies = otherSigns.filter((currencies) => currencies.length === 1).flat();
@@ -26,9 +25,18 @@ export function findCurrency(readings: Reading[], regionCurrency: string): strin
   return preferredCurrency ?? candidates[0] ?? regionCurrency;
 }
 
-/** Matches a sign beside a price or in parentheses: `$4.50`, `Rs. 450`, `12,50 €`, `Amount (RM)`. */
+/** A sign that most readings lack is a misread digit or a speck. */
+function occursInMostReadings(pattern: RegExp, readings: Reading[]): boolean {
+  const matchingReadings = readings.filter((reading) => reading.some(({ normalized }) => pattern.test(normalized)));
+  return matchingReadings.length >= readings.length / 2;
+}
+
+/**
+ * Matches a sign before a line's last price, after a number or in parentheses: `Rs. 450`, `12,50 €`, `Amount (RM)`.
+ * Before an earlier price, as in `€9.00 18.00`, it is a misread `@`.
+ */
 function compileSignPattern(signs: string): RegExp {
   const sign = compilePhrases([signs]).source;
-  const price = String.raw`(?:\d+[.,] ?\d|\d+\D*$)`;
-  return new RegExp(String.raw`${sign}[ .:]{0,3}${price}|\d ?${sign}(?!\d)|\(${sign}\)`, 'u');
+  const lastPrice = String.raw`\d[\d.,]*(?: \d\d)?\D*$`;
+  return new RegExp(String.raw`${sign}[ .:]{0,3}${lastPrice}|\d ?${sign}(?!\d)|\(${sign}\)`, 'u');
 }

@@ -1,7 +1,5 @@
 import { LOCALES } from '@save-search/contract';
-import type { ParseContext } from '@save-search/text';
 import { DateTime, Info } from 'luxon';
-import { MONTH_FIRST_CURRENCIES } from './data/currencies.ts';
 import { DATE_LABELS, OTHER_DATE_LABELS } from './data/documentWords.ts';
 import { compilePhrases, normalizeText, type ReceiptLine } from './receiptText.ts';
 import { tallyVotes } from './votes.ts';
@@ -24,7 +22,7 @@ const DAY_AND_MONTH_NAME = new RegExp(
 );
 /** `June 9, 2026`, `Jun09'26`. */
 const MONTH_NAME_AND_DAY = new RegExp(
-  String.raw`${MONTH_NAME}[ ./-]{0,2}${DAY}(?:st|nd|rd|th)?[ .,'’/-]{1,3}${YEAR}`,
+  String.raw`${MONTH_NAME}[ ./-]{0,2}${DAY}(?:st|nd|rd|th)?[ .,'/-]{1,3}${YEAR}`,
   'gu',
 );
 /** `14:05`. */
@@ -38,16 +36,18 @@ const MONTH_BY_NAME = new Map(
   ),
 );
 
+export type DateOrder = 'dayFirst' | 'monthFirst';
+
 type DateFields = Partial<Record<'year' | 'month' | 'day', string>>;
 
-/** Returns the purchase date as `YYYY-MM-DD`. The region of `currency` decides the order of day and month. */
-export function findDate(lines: ReceiptLine[], currency: string, { now }: ParseContext): string | null {
+/** Returns the purchase date as `YYYY-MM-DD`. `dateOrder` applies where both orders give a possible date. */
+export function findDate(lines: ReceiptLine[], dateOrder: DateOrder, now: Date): string | null {
   // A receipt from a time zone ahead of UTC can have tomorrow's date.
   const latestDate = DateTime.fromJSDate(now).plus({ days: 1 });
   const earliestDate = latestDate.minus({ years: MAX_AGE_YEARS });
 
   const votes = lines.flatMap(({ normalized }) =>
-    findDateInterpretations(normalized, currency).flatMap((interpretations) => {
+    findDateInterpretations(normalized, dateOrder).flatMap((interpretations) => {
       const date = interpretations
         .map(buildDate)
         .find((candidate) => candidate && candidate >= earliestDate && candidate <= latestDate);
@@ -58,13 +58,13 @@ export function findDate(lines: ReceiptLine[], currency: string, { now }: ParseC
 }
 
 /** Returns, for each date in `line`, its possible interpretations with the likelier one first. */
-function findDateInterpretations(line: string, currency: string): DateFields[][] {
+function findDateInterpretations(line: string, dateOrder: DateOrder): DateFields[][] {
   const unambiguousDates = [YEAR_FIRST_DATE, MONTH_NAME_AND_DAY, DAY_AND_MONTH_NAME].flatMap((pattern) =>
     matchDateFields(line, pattern),
   );
   const numericDates = matchDateFields(line, NUMERIC_DATE).map((dayFirst) => {
     const monthFirst = { year: dayFirst.year, month: dayFirst.day, day: dayFirst.month };
-    return MONTH_FIRST_CURRENCIES.includes(currency) ? [monthFirst, dayFirst] : [dayFirst, monthFirst];
+    return dateOrder === 'monthFirst' ? [monthFirst, dayFirst] : [dayFirst, monthFirst];
   });
   return [...unambiguousDates.map((fields) => [fields]), ...numericDates];
 }

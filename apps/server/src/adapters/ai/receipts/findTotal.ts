@@ -67,7 +67,7 @@ function isSuperseded(line: AmountLine, laterLines: AmountLine[]): boolean {
 
 function voteBySubtotalAndTax(lines: AmountLine[]): Vote<number>[] {
   const [subtotal] = selectCents(lines, ['subtotal']);
-  const charges = selectCents(lines, ['tax', 'surcharge']);
+  const charges = selectCents(lines.slice(lines.findIndex(({ role }) => role === 'subtotal')), ['tax', 'surcharge']);
   if (subtotal === undefined) {
     return [];
   }

@@ -10,7 +10,16 @@ const MISREAD_EURO_SIGN = /(?<=[.,]\d\d ?)¢/g;
 const REGEXP_SYNTAX = /[.*+?^${}()|[\]\\]/g;
 
 /** The characters that OCR reads for a letter: `Tota1`, `2U ZAHLEN`, `Ant Due`. */
-const OCR_CONFUSIONS: Record<string, string> = { i: '[i1l]', l: '[l1i]', m: '[mn]', o: '[o0]', s: '[s5]', z: '[z2]' };
+const OCR_CONFUSIONS: Record<string, string> = {
+  d: '[do]',
+  e: '[ea]',
+  i: '[i1l]',
+  l: '[l1i]',
+  m: '[mn]',
+  o: '[o0]',
+  s: '[s5]',
+  z: '[z2]',
+};
 /** In a shorter phrase, a confusion would match other words. */
 const MIN_TOLERANT_PHRASE_LENGTH = 5;
 
@@ -38,6 +47,7 @@ export function normalizeText(text: string): string {
     .replace(COMBINING_ACCENTS, '')
     .replace(NATIVE_DIGIT, (digit) => String(NATIVE_DIGITS.indexOf(digit) % 10))
     .replace(MISREAD_EURO_SIGN, '€')
+    .replaceAll('’', "'")
     .replaceAll('٫', '.')
     .replaceAll('٬', ',');
 }

@@ -132,3 +132,17 @@ export const CHANGE_LABELS = [
   'वापसी',
   'الباقي, المتبقي',
 ];
+
+/** Words that people use when they talk about a total, and that no label has. */
+export const CONVERSATION_WORDS = [
+  'was, we, me, my, our, owe, came to, comes to, about',
+  'fue, fueron, debes',
+  'foi, deu, ficou',
+  'était, dois',
+  'war, waren, ich',
+  'era, devi',
+  'ik',
+  'tadi, aku, kamu',
+  'था, थी',
+  'كان',
+];

@@ -58,8 +58,8 @@ export const REGION_WORDS_BY_CURRENCY: Record<string, string> = {
 /** Currencies with three fraction digits, in which `12.500` is twelve and a half. */
 export const THREE_DECIMAL_CURRENCIES = ['BHD', 'JOD', 'KWD', 'LYD', 'OMR', 'TND'];
 
-/** The currencies of the regions that write the month before the day. */
-export const MONTH_FIRST_CURRENCIES = ['USD', 'CAD', 'PHP'];
+/** The countries that write the month before the day. */
+export const MONTH_FIRST_COUNTRIES = ['US', 'PR', 'CA', 'PH'];
 
 /** Idaho is left out, because `Terminal ID 12345` is no address. */
 export const US_STATE_CODES =

@@ -27,7 +27,7 @@ export const BUSINESS_TYPES = [
 
 /** Phrases that the merchant's name follows. */
 export const MERCHANT_PREFIXES = [
-  'welcome to, receipt from, invoice from, sold by, thank you for shopping at, thanks for shopping at, thank you for dining at, thank you for visiting, thank you for choosing',
+  'welcome to, receipt from, invoice from, sold by, for shopping at, for dining at, for visiting, for choosing',
   'bienvenido a, bienvenidos a, vendido por',
   'bem vindo ao',
   'bienvenue chez, vendu par',

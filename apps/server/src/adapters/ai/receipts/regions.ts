@@ -1,7 +1,8 @@
 import type { ParseContext } from '@save-search/text';
 import { getAllTimezones, getCountryForTimezone } from 'countries-and-timezones';
 import countryToCurrency from 'country-to-currency';
-import { REGION_WORDS_BY_CURRENCY, US_STATE_CODES } from './data/currencies.ts';
+import { MONTH_FIRST_COUNTRIES, REGION_WORDS_BY_CURRENCY, US_STATE_CODES } from './data/currencies.ts';
+import type { DateOrder } from './findDate.ts';
 import { compilePhrases, type ReceiptLine } from './receiptText.ts';
 import { tallyVotes } from './votes.ts';
 
@@ -28,9 +29,22 @@ const REGION_PATTERNS = Object.entries(REGION_WORDS_BY_CURRENCY).map(([currency,
   currency,
 }));
 
-/** Returns the currency of the user's time zone or, for a zone without a country such as UTC, of their language. */
-export function getHomeCurrency({ timezone, locale }: ParseContext): string {
-  return getTimezoneCurrency(timezone) ?? CURRENCY_BY_COUNTRY.get(new Intl.Locale(locale).maximize().region) ?? 'USD';
+export function getHomeCurrency(context: ParseContext): string {
+  return CURRENCY_BY_COUNTRY.get(getHomeCountry(context)) ?? 'USD';
+}
+
+/** A receipt in the user's currency is taken to be from their country, and another from that of its currency. */
+export function getDateOrder(currency: string, context: ParseContext): DateOrder {
+  const isDomestic = currency === getHomeCurrency(context);
+  const isMonthFirst = MONTH_FIRST_COUNTRIES.some((country) =>
+    isDomestic ? country === getHomeCountry(context) : CURRENCY_BY_COUNTRY.get(country) === currency,
+  );
+  return isMonthFirst ? 'monthFirst' : 'dayFirst';
+}
+
+/** Returns the country of the user's time zone or, for a zone without one such as UTC, of their language. */
+function getHomeCountry({ timezone, locale }: ParseContext): string | undefined {
+  return getCountryForTimezone(timezone)?.id ?? new Intl.Locale(locale).maximize().region;
 }
 
 /** Returns the currency of the region that the receipt's address, tax names or legal forms point to. */
@@ -46,11 +60,7 @@ function findLineCurrency({ original, normalized }: ReceiptLine): string | undef
   const [, cityAfterCode, cityBeforeCode] = CITY_AND_POSTAL_CODE.exec(normalized) ?? [];
   const timezone = TIMEZONE_BY_CITY.get(cityAfterCode ?? cityBeforeCode ?? '');
   if (timezone) {
-    return getTimezoneCurrency(timezone);
+    return CURRENCY_BY_COUNTRY.get(getCountryForTimezone(timezone)?.id);
   }
   return REGION_PATTERNS.find(({ pattern }) => pattern.test(normalized))?.currency;
-}
-
-function getTimezoneCurrency(timezone: string): string | undefined {
-  return CURRENCY_BY_COUNTRY.get(getCountryForTimezone(timezone)?.id);
 }
