@@ -1,8 +1,10 @@
 import { test as base, expect, type Page } from '@playwright/test';
 import { createLocalAiService } from '../../apps/server/src/adapters/ai/localAiService.ts';
+import { createWhisperTranscriber } from '../../apps/server/src/adapters/ai/whisperTranscriber.ts';
 import { createMagicLink } from '../../apps/server/src/features/auth/magicLinks.ts';
 import { startWorkers } from '../../apps/server/src/server.ts';
 import { startTestServer, type TestServer } from '../../apps/server/test/testServer.ts';
+import { startWhisperStub, type WhisperStub } from '../../apps/server/test/whisperStub.ts';
 
 /** Drives the phone app's preview in `page`. */
 export function createPhone(page: Page, server: TestServer) {
@@ -26,14 +28,33 @@ export function createPhone(page: Page, server: TestServer) {
     await page.getByRole('navigation').getByRole('button', { name }).click();
   }
 
-  return { openApp, openLink, signIn, openDrawerScreen };
+  /** Opens Card detail in the running app, as a link from a reminder does. */
+  async function openItem(itemId: string) {
+    await page.evaluate((url) => window.deviceControls.deliverUrl(url), `savesearch://items/${itemId}`);
+  }
+
+  return { openApp, openLink, signIn, openDrawerScreen, openItem };
 }
 
-export const test = base.extend<{ phone: ReturnType<typeof createPhone> }, { server: TestServer }>({
+interface WorkerFixtures {
+  whisper: WhisperStub;
+  server: TestServer;
+}
+
+export const test = base.extend<{ phone: ReturnType<typeof createPhone> }, WorkerFixtures>({
+  whisper: [
+    async ({}, use) => {
+      const whisper = await startWhisperStub();
+      await use(whisper);
+      await whisper.stop();
+    },
+    { scope: 'worker' },
+  ],
+
   /** One server for each Playwright worker, with the real models and running job workers. */
   server: [
-    async ({}, use) => {
-      const server = await startTestServer({ ai: createLocalAiService(async () => '') });
+    async ({ whisper }, use) => {
+      const server = await startTestServer({ ai: createLocalAiService(createWhisperTranscriber(whisper.url)) });
       const workers = startWorkers(server.services);
       await use(server);
       await workers.stop();
