@@ -2,6 +2,7 @@ export const search = {
   placeholder: 'Search or ask anything',
   resultCount_one: '{{count, number}} result',
   resultCount_other: '{{count, number}} results',
+  noExactMatches: 'Nothing has these exact words',
   searching: 'Searching…',
   related: 'Related',
   offline: "You're offline. Searching the saves on this phone.",

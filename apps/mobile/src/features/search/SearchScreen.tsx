@@ -1,8 +1,99 @@
+import { useNavigation } from '@react-navigation/native';
+import { MAX_QUERY_LENGTH } from '@save-search/contract';
+import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Header, Screen } from '../../ui';
+import { Keyboard } from 'react-native';
+import type { RootStackParams } from '../../app/routes';
+import { CardListSkeleton, EmptyState, ErrorState, Header, Illustration, Screen, SearchField } from '../../ui';
+import { FilterBar } from '../library/filters/FilterBar';
+import { hasActiveFilters } from '../library/filters/filterProps';
+import { ParsedFilterChips } from './ParsedFilterChips';
+import { SearchBanner } from './SearchBanner';
+import { SearchResultList } from './SearchResultList';
+import { SearchSuggestions } from './SearchSuggestions';
+import { useRecentSearches } from './useRecentSearches';
+import { useSearchCriteria } from './useSearchCriteria';
+import { hasMatches, useSearchResults, type SearchResults } from './useSearchResults';
 
 export function SearchScreen(): ReactElement {
   const { t } = useTranslation();
-  return <Screen header={<Header leading="back" title={t('drawer.search')} />} />;
+  const navigation = useNavigation();
+  const { addQuery } = useRecentSearches();
+  const { query, filters, criteria, changeQuery, setFilters, ignoreParsedFilter, clearFilters } = useSearchCriteria();
+  const search = useSearchResults(criteria);
+  const { results } = search;
+
+  function selectQuery(selectedQuery: string): void {
+    Keyboard.dismiss();
+    changeQuery(selectedQuery);
+  }
+
+  function openItem(params: RootStackParams['ItemDetail']): void {
+    Keyboard.dismiss();
+    addQuery(query);
+    navigation.navigate('ItemDetail', params);
+  }
+
+  function renderContent(): ReactElement {
+    if (!search.isActive) {
+      return <SearchSuggestions onSelectQuery={selectQuery} onSelectTag={(tag) => setFilters({ tag })} />;
+    }
+    if (!results) {
+      return <CardListSkeleton count={3} />;
+    }
+    if (hasMatches(results)) {
+      return <SearchResultList search={search} results={results} onOpenItem={openItem} />;
+    }
+    if (search.error) {
+      return <ErrorState error={search.error} onRetry={search.retrySearch} />;
+    }
+    return <NoResultsState results={results} onClearFilters={clearFilters} />;
+  }
+
+  return (
+    <Screen
+      layout={results && hasMatches(results) ? 'fill' : 'scroll'}
+      header={
+        <>
+          <Header leading="back">
+            <SearchField
+              label={t('search.placeholder')}
+              icon={undefined}
+              autoFocus
+              maxLength={MAX_QUERY_LENGTH}
+              value={query}
+              onChangeText={changeQuery}
+              onSubmitEditing={() => addQuery(query)}
+            />
+          </Header>
+          <SearchBanner search={search} />
+          <FilterBar filters={filters} onChange={setFilters}>
+            {results && <ParsedFilterChips parsedQuery={results.parsedQuery} onRemove={ignoreParsedFilter} />}
+          </FilterBar>
+        </>
+      }
+    >
+      {renderContent()}
+    </Screen>
+  );
+}
+
+interface NoResultsStateProps {
+  results: SearchResults;
+  onClearFilters: () => void;
+}
+
+function NoResultsState({ results: { criteria, parsedQuery }, onClearFilters }: NoResultsStateProps): ReactElement {
+  const { t } = useTranslation();
+  const isFiltered = hasActiveFilters(criteria) || hasActiveFilters(parsedQuery);
+
+  return (
+    <EmptyState
+      illustration={<Illustration icon={SearchX} />}
+      title={t('search.noResults.title')}
+      message={isFiltered ? t('search.noResults.filteredMessage') : t('search.noResults.message')}
+      action={isFiltered ? { label: t('library.filters.clear'), onPress: onClearFilters } : undefined}
+    />
+  );
 }

@@ -1,0 +1,47 @@
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Card, Column, HighlightedText, Text, useFormatter } from '../../ui';
+import { ItemMeta } from '../items/ItemMeta';
+import { getDisplayTitle, getHostName, joinMetaParts } from '../items/itemTexts';
+import { ItemThumbnail } from '../items/ItemThumbnail';
+import { SourceBadge } from '../items/SourceBadge';
+import type { SearchHit } from './mergeResults';
+
+interface SearchResultCardProps {
+  hit: SearchHit;
+  onPress: (matchedWords: string[]) => void;
+}
+
+export function SearchResultCard({ hit: { item, describeMatch }, onPress }: SearchResultCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatDuration, formatShortDate } = useFormatter();
+  const { titleRanges, snippet, matchedWords } = useMemo(() => describeMatch(), [describeMatch]);
+  const metaText = joinMetaParts([
+    formatShortDate(item.createdAt),
+    item.url && getHostName(item.url),
+    item.durationSeconds !== null && formatDuration(item.durationSeconds),
+  ]);
+
+  return (
+    <Card gap="md" onPress={() => onPress(matchedWords)} style={styles.card}>
+      <ItemThumbnail item={item} />
+      <Column flex={1} gap="xs" justify="center" style={styles.texts}>
+        <HighlightedText variant="cardTitle" numberOfLines={2} text={getDisplayTitle(item, t)} ranges={titleRanges} />
+        {snippet && snippet.text !== item.title && (
+          <Text variant="bodySmall" color="secondary" numberOfLines={2}>
+            <Text variant="bodySmall" font="semibold" color="secondary">
+              {t(`search.fields.${snippet.field}`)}
+            </Text>{' '}
+            <HighlightedText variant="bodySmall" color="secondary" text={snippet.text} ranges={snippet.ranges} />
+          </Text>
+        )}
+        <ItemMeta type={item.type} text={metaText}>
+          <SourceBadge source={item.source} />
+        </ItemMeta>
+      </Column>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { flexDirection: 'row', padding: 10 }, texts: { paddingEnd: 2 } });

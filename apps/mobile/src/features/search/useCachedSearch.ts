@@ -1,0 +1,43 @@
+import type { SearchCriteria } from '@save-search/contract';
+import { prepareItemWords, searchCachedItems } from '@save-search/text';
+import { useEffect, useMemo } from 'react';
+import type { LibraryItemWithText } from '../../data/cache/libraryItem';
+import { useAccount } from '../../data/hooks/useAccount';
+import { useSearchableItems } from '../../data/hooks/useCachedItems';
+import type { CachedResults } from './mergeResults';
+
+const PREPARATION_BATCH_SIZE = 10;
+
+/** Normalizes the text of `items` between frames, so that the first keystroke does not wait for all of it. */
+function useWordPreparation(items: LibraryItemWithText[] | null): void {
+  useEffect(() => {
+    const remainingItems = [...(items ?? [])];
+    const timer = setInterval(() => {
+      remainingItems.splice(0, PREPARATION_BATCH_SIZE).forEach(prepareItemWords);
+      if (remainingItems.length === 0) {
+        clearInterval(timer);
+      }
+    }, 0);
+    return () => clearInterval(timer);
+  }, [items]);
+}
+
+/** Searches the cached items, unsynced changes included. Returns null until their text has been read from disk. */
+export function useCachedSearch(criteria: SearchCriteria): CachedResults | null {
+  const { locale, timezone } = useAccount();
+  const items = useSearchableItems();
+  useWordPreparation(items);
+
+  return useMemo(() => {
+    if (!items) {
+      return null;
+    }
+    const search = searchCachedItems(items, criteria, { locale, timezone, now: new Date() });
+    const hits = search.items.map((item) => ({
+      item,
+      isSynced: item.syncStatus === 'synced',
+      describeMatch: () => search.describeMatch(item),
+    }));
+    return { hits, parsedQuery: search.parsedQuery };
+  }, [criteria, items, locale, timezone]);
+}
