@@ -1,6 +1,6 @@
 import type { TextRange } from '@save-search/contract';
 import { matchesTerm, type SearchTerm } from './searchTerms.ts';
-import { compactText, listSearchableWords, STANDALONE } from './tokenizer.ts';
+import { compactText, compactWord, listSearchableWords, STANDALONE } from './tokenizer.ts';
 
 export interface WordMatch extends TextRange {
   /** The normalized words in the range that matched. */
@@ -21,7 +21,7 @@ const WRITTEN_WORD = new RegExp(String.raw`${STANDALONE}\p{M}*|${LETTERS}(?:[.,Ù
 export function createWordMatcher(terms: Pick<SearchTerm, 'words' | 'prefix'>[]): WordMatcher {
   const substrings = terms
     .flatMap(({ words, prefix }) => (prefix === null ? words : [prefix, ...words]))
-    .map(compactText);
+    .map(compactWord);
   return {
     matchesWord: (word) => terms.some((term) => matchesTerm(word, term)),
     mayMatchText: (compactedText) => substrings.some((substring) => compactedText.includes(substring)),
@@ -52,6 +52,9 @@ function findTokenMatches(token: string, matcher: WordMatcher): WordMatch[] {
 
 /** Returns the matches in `text`, in order and without overlaps. */
 export function findWordMatches(text: string, matcher: WordMatcher): WordMatch[] {
+  if (!matcher.mayMatchText(compactText(text))) {
+    return [];
+  }
   return [...text.matchAll(NON_WHITESPACE_RUN)]
     .filter(([token]) => matcher.mayMatchText(compactText(token)))
     .flatMap((token) =>

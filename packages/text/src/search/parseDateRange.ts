@@ -11,13 +11,13 @@ function parseDigits(digits: string | undefined): number | undefined {
   return digits === undefined ? undefined : Number(digits);
 }
 
-/** Returns undefined for a day that does not exist and for a future period, in which nothing can have been saved. */
+/** Returns null for a day that does not exist and for a future period, in which nothing can have been saved. */
 function parsePeriod(
   phrase: string,
   rules: Rule<PeriodKind>[],
   grammar: CompiledGrammar,
   context: ParseContext,
-): Period | undefined {
+): Period | null | undefined {
   const rule = rules.find(({ pattern }) => pattern.test(phrase));
   if (!rule) {
     return undefined;
@@ -34,7 +34,7 @@ function parsePeriod(
   const now = DateTime.fromJSDate(context.now, { zone: context.timezone });
   const period = resolvePeriod(rule.value, fields, now);
   const isExistingDay = fields.day === undefined || fields.day === period.start.day;
-  return isExistingDay && period.start <= now ? period : undefined;
+  return isExistingDay && period.start <= now ? period : null;
 }
 
 function toDateRange(kind: RangeKind, period: Period): DateRange {
@@ -50,10 +50,14 @@ function toDateRange(kind: RangeKind, period: Period): DateRange {
 }
 
 /** Parses a phrase that can only be a date: "last week", "June 2025", "in May" or "since Friday". */
-export function parseDateRange(phrase: string, grammar: CompiledGrammar, context: ParseContext): DateRange | undefined {
+export function parseDateRange(
+  phrase: string,
+  grammar: CompiledGrammar,
+  context: ParseContext,
+): DateRange | null | undefined {
   const wholePeriod = parsePeriod(phrase, grammar.periods, grammar, context);
-  if (wholePeriod) {
-    return toDateRange('during', wholePeriod);
+  if (wholePeriod !== undefined) {
+    return wholePeriod && toDateRange('during', wholePeriod);
   }
   const rule = grammar.ranges.find(({ pattern }) => pattern.test(phrase));
   if (!rule) {
@@ -66,7 +70,11 @@ export function parseDateRange(phrase: string, grammar: CompiledGrammar, context
 }
 
 /** Parses a month or year that could also be a keyword: "may" or "2025". */
-export function parseBareDate(phrase: string, grammar: CompiledGrammar, context: ParseContext): DateRange | undefined {
+export function parseBareDate(
+  phrase: string,
+  grammar: CompiledGrammar,
+  context: ParseContext,
+): DateRange | null | undefined {
   const period = parsePeriod(phrase, grammar.bareDates, grammar, context);
   return period && toDateRange('during', period);
 }

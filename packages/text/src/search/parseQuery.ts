@@ -8,11 +8,16 @@ import { splitWords } from './tokenizer.ts';
 interface Token {
   text: string;
   words: string[];
-  /** A `literal` token is quoted or has no words, and is never part of a filter. */
+  /** A `literal` token, such as a quoted one, is never part of a filter. */
   role: 'keyword' | 'literal' | 'filter';
 }
 
-type PhraseParser<Value> = (phrase: string, grammar: CompiledGrammar, context: ParseContext) => Value | undefined;
+/** Returns undefined for an unknown phrase, and null for a known one that is no usable filter: "June 2099". */
+type PhraseParser<Value> = (
+  phrase: string,
+  grammar: CompiledGrammar,
+  context: ParseContext,
+) => Value | null | undefined;
 
 const MAX_PHRASE_TOKEN_COUNT = 7;
 /** Quoted text, which is captured, or a run without whitespace. */
@@ -48,7 +53,7 @@ function listSpans(tokens: Token[]): Token[][] {
   return spans.filter((span) => span.every((token) => token.role === 'keyword'));
 }
 
-/** Returns the value of the longest phrase that `parsePhrase` accepts, and gives its tokens the role `filter`. */
+/** Returns the value of the longest phrase that `parsePhrase` knows, and sets the role of its tokens. */
 function consumePhrase<Value>(
   tokens: Token[],
   parsePhrase: PhraseParser<Value>,
@@ -57,12 +62,14 @@ function consumePhrase<Value>(
   const grammars = getGrammars(context.locale);
   for (const span of listSpans(tokens)) {
     const phrase = span.flatMap((token) => token.words).join(' ');
-    const value = grammars.map((grammar) => parsePhrase(phrase, grammar, context)).find(Boolean);
-    if (value) {
+    const value = grammars
+      .map((grammar) => parsePhrase(phrase, grammar, context))
+      .find((result) => result !== undefined);
+    if (value !== undefined) {
       for (const token of span) {
-        token.role = 'filter';
+        token.role = value === null ? 'literal' : 'filter';
       }
-      return value;
+      return value ?? undefined;
     }
   }
   return undefined;

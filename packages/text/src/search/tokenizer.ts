@@ -100,9 +100,13 @@ export function listSearchableWords(text: string): string[] {
   return splitFoldedText(`${foldedText} ${joinConnectedWords(foldedText)} ${mixedWordParts.join(' ')}`);
 }
 
-/** A quick test for candidates: `compactText(text)` contains `compactText(word)` for each searchable word of `text`. */
+/** A quick test for candidates: `compactText(text)` contains `compactWord(word)` for each searchable word of `text`. */
 export function compactText(text: string): string {
   return foldCharacters(text).toLowerCase().replace(CONNECTOR, '');
+}
+
+export function compactWord(word: string): string {
+  return word.replace(CONNECTOR, '');
 }
 
 export function countWords(words: string[]): Map<string, number> {

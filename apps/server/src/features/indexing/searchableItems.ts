@@ -5,14 +5,13 @@ import type { Tables } from '../../database/tables/index.ts';
 import { selectItemSummaries } from '../items/itemQueries.ts';
 import { TEXT_COLUMNS, type ItemWithTextRow } from '../items/serializeItem.ts';
 
-/** Selects those of `itemIds` that are outside Trash, with the first `maxTextLength` characters of each extracted text. */
+/** Selects those of `itemIds` that are outside Trash, without the extracted text that is too far in to be indexed. */
 export function selectSearchableItems(
   transaction: Transaction,
   itemIds: string[],
-  maxTextLength = MAX_INDEXED_TEXT_LENGTH,
 ): SelectQueryBuilder<Tables, 'items', ItemWithTextRow> {
   const textColumns = TEXT_COLUMNS.map((column) =>
-    sql<string | null>`substr(${sql.ref(column)}, 1, ${sql.lit(maxTextLength)})`.as(column),
+    sql<string | null>`substr(${sql.ref(column)}, 1, ${MAX_INDEXED_TEXT_LENGTH})`.as(column),
   );
   return selectItemSummaries(transaction)
     .select(textColumns)

@@ -1,24 +1,44 @@
 import type { ItemFilters, ItemSummary, SearchCriteria } from '@save-search/contract';
+import { sql } from 'kysely';
 import type { Embedding } from '../../adapters/ai/aiService.ts';
+import { computeDotProduct } from '../../adapters/ai/embeddings/vectors.ts';
 import { isAnyOf, runAsUser, type Transaction } from '../../database/database.ts';
 import type { User } from '../../database/tables/accounts.ts';
 import type { Services } from '../../services.ts';
+import { encodeEmbedding } from '../indexing/embeddings.ts';
 import { buildFilterCondition, selectItemSummaries } from '../items/itemQueries.ts';
 import { serializeItemSummary } from '../items/serializeItem.ts';
 import { findMatches } from './findMatches.ts';
 import { embedQuery, planUserSearch } from './interpretQuery.ts';
 import { computeSimilarity, MAX_ANSWER_COUNT } from './similarity.ts';
 
-const MIN_SIMILARITY = 0.4;
+interface QueryMeaning {
+  embedding: Embedding;
+  minSimilarity: number;
+}
+
+const MIN_SIMILARITY = 0.43;
+const RANDOM_LETTERS = 'xqzvw';
 const MAX_RELATED_COUNT = 5;
+const CANDIDATE_COUNT = 200;
 /** Long enough for the first request of a process to load the model. */
 const EMBEDDING_TIMEOUT_MS = 8000;
 
-/** Returns the IDs of the items that pass `filters` and reach `MIN_SIMILARITY`, most similar first. */
+/** Nonsense is fairly similar to many texts, so an item must also be more similar to `text` than random letters are. */
+async function embedMeaning(services: Services, text: string): Promise<QueryMeaning | null> {
+  const embedding = await embedQuery(services, text, EMBEDDING_TIMEOUT_MS);
+  if (!embedding) {
+    return null;
+  }
+  const baseline = await embedQuery(services, RANDOM_LETTERS, EMBEDDING_TIMEOUT_MS);
+  return { embedding, minSimilarity: Math.max(MIN_SIMILARITY, baseline ? computeDotProduct(embedding, baseline) : 0) };
+}
+
+/** Returns the IDs of the items that pass `filters` and reach `minSimilarity`, most similar first. */
 async function listSimilarItemIds(
   transaction: Transaction,
-  embedding: Embedding,
-  filters: ItemFilters,
+  { embedding, minSimilarity }: QueryMeaning,
+  { filters, excludedIds }: { filters: ItemFilters; excludedIds: string[] },
 ): Promise<string[]> {
   const rows = await transaction
     .selectFrom('itemEmbeddings')
@@ -26,10 +46,13 @@ async function listSimilarItemIds(
     .select(['itemId', 'embedding'])
     .where('deletedAt', 'is', null)
     .where(buildFilterCondition(filters))
+    .where(({ not }) => not(isAnyOf('itemId', excludedIds)))
+    .orderBy(sql`bit_count(sign_bits # get_sign_bits(${encodeEmbedding(embedding)}))`)
+    .limit(CANDIDATE_COUNT)
     .execute();
   return rows
     .map((row) => ({ itemId: row.itemId, similarity: computeSimilarity(embedding, row.embedding) }))
-    .filter(({ similarity }) => similarity >= MIN_SIMILARITY)
+    .filter(({ similarity }) => similarity >= minSimilarity)
     .sort((first, second) => second.similarity - first.similarity)
     .map(({ itemId }) => itemId);
 }
@@ -45,17 +68,19 @@ export async function findRelatedItems(
   if (!preferredPlan || preferredPlan.keywords.length === 0) {
     return [];
   }
-  const embedding = await embedQuery(services, parsedQuery.text, EMBEDDING_TIMEOUT_MS);
-  if (!embedding) {
+  const meaning = await embedMeaning(services, parsedQuery.text);
+  if (!meaning) {
     return [];
   }
 
   return runAsUser(services.database, user.id, async (transaction) => {
     const maxMatchCount = isQuestion ? MAX_ANSWER_COUNT : Number.MAX_SAFE_INTEGER;
     const ranking = await findMatches(transaction, plans, { ownerId: user.id, maxMatchCount });
-    const matchedIds = new Set(ranking?.matches.map((match) => match.itemId));
-    const similarIds = await listSimilarItemIds(transaction, embedding, (ranking?.plan ?? preferredPlan).filters);
-    const relatedIds = similarIds.filter((itemId) => !matchedIds.has(itemId)).slice(0, MAX_RELATED_COUNT);
+    const similarIds = await listSimilarItemIds(transaction, meaning, {
+      filters: (ranking?.plan ?? preferredPlan).filters,
+      excludedIds: ranking?.matches.map((match) => match.itemId) ?? [],
+    });
+    const relatedIds = similarIds.slice(0, MAX_RELATED_COUNT);
 
     const rows = await selectItemSummaries(transaction).where(isAnyOf('id', relatedIds)).execute();
     return rows

@@ -47,7 +47,7 @@ describe('matching', () => {
         title: 'Contract',
         type: 'document',
         fileName: 'RentalAgreement_2027.pdf',
-        documentText: `${'Terms apply. '.repeat(2000)} The deposit is due.`,
+        documentText: `${'Terms apply. '.repeat(2000)} The deposit is due.\nRésumé`,
       },
       { title: 'Viewpoint', type: 'location', placeName: 'Miradouro da Graça', placeAddress: 'Lisboa' },
       { title: 'Router', note: 'Wi-Fi password is under the router' },
@@ -128,7 +128,13 @@ describe('matching', () => {
   it('takes the snippet from the end of a long document', async () => {
     const { results } = await client.searchItems(user, 'deposit');
 
-    expect(results[0].snippet.text).toBe('…apply. Terms apply. The deposit is due.');
+    expect(results[0].snippet.text).toBe('…apply. Terms apply. The deposit is due. Résumé');
+  });
+
+  it('gives a snippet for an accented word at the end of a long document', async () => {
+    const { results } = await client.searchItems(user, 'resume');
+
+    expect(results[0].snippet.text).toBe('…The deposit is due. Résumé');
   });
 
   it('finds a word of an alternate OCR pass without showing that pass', async () => {

@@ -24,10 +24,10 @@ export async function searchItems(services: Services, user: User, request: Searc
     }
 
     const matches = embedding ? await rerankByMeaning(transaction, ranking.matches, embedding) : ranking.matches;
-    const pageItemIds = matches.slice(offset, pageEnd).map((match) => match.itemId);
+    const itemIds = matches.slice(offset, pageEnd).map((match) => match.itemId);
     const total = isQuestion ? matches.length : ranking.total;
     return {
-      results: await readResults(services, transaction, pageItemIds, ranking.terms),
+      results: await readResults(services, transaction, { itemIds, terms: ranking.terms, isQuestion }),
       parsedQuery: ranking.plan.parsedQuery,
       total,
       nextOffset: pageEnd < total ? pageEnd : null,

@@ -1,0 +1,108 @@
+import { sql } from 'kysely';
+import { createSearchClient } from '../../../test/searchClient.ts';
+import { startTestServer, type TestServer } from '../../../test/testServer.ts';
+import { runAsUser, type Transaction } from '../../database/database.ts';
+import { findMatches } from '../search/findMatches.ts';
+import { planUserSearch } from '../search/interpretQuery.ts';
+
+let server: TestServer;
+let client: ReturnType<typeof createSearchClient>;
+
+beforeAll(async () => {
+  server = await startTestServer();
+  client = createSearchClient(server);
+});
+afterAll(() => server.stop());
+
+async function readTermCounts(ownerId: string) {
+  const terms = await server.services.database
+    .selectFrom('searchTerms')
+    .selectAll()
+    .where('ownerId', '=', ownerId)
+    .execute();
+  return Object.fromEntries(terms.map(({ word, itemCount }) => [word, itemCount]));
+}
+
+/** `EXPLAIN` does not show the plan inside a function, but the connection's statistics count what it reads. */
+async function readScanCounts(transaction: Transaction) {
+  const { rows } = await sql<{ indexRowCount: number; sequentialScanCount: number }>`
+    SELECT pg_stat_get_xact_tuples_returned('search_entries_text_index'::regclass)::integer AS index_row_count,
+           pg_stat_get_xact_numscans('search_entries'::regclass)::integer AS sequential_scan_count
+  `.execute(transaction);
+  return rows[0];
+}
+
+it('makes a note searchable when it is saved', async () => {
+  const user = await server.createUser();
+
+  await server.saveNote(user, 'Buy stamps');
+
+  expect(await client.searchTitles(user, 'stamps')).toEqual(['Buy stamps']);
+});
+
+it('replaces the words of an edited item', async () => {
+  const user = await server.createUser();
+  const item = await server.saveNote(user, 'Buy stamps');
+
+  await server.editItem(user, item.id, { note: 'Buy milk', addedTags: ['errands'] });
+
+  expect(await client.searchTitles(user, 'stamps')).toEqual([]);
+  expect(await client.searchTitles(user, 'milk errands')).toEqual(['Buy milk']);
+});
+
+it('finds an item only while it is outside Trash', async () => {
+  const user = await server.createUser();
+  const item = await server.saveNote(user, 'Buy stamps');
+
+  await server.editItem(user, item.id, { isDeleted: true });
+  const pageInTrash = await client.searchItems(user, 'stamps');
+  await server.editItem(user, item.id, { isDeleted: false });
+
+  expect(pageInTrash.total).toBe(0);
+  expect(await client.searchTitles(user, 'stamps')).toEqual(['Buy stamps']);
+});
+
+it('counts the items of each word, and deletes a word that no item has', async () => {
+  const user = await server.createUser();
+  await server.saveNote(user, 'Buy milk');
+  await server.saveNote(user, 'Buy more milk, milk');
+  const item = await server.saveNote(user, 'Buy stamps');
+
+  await server.editItem(user, item.id, { isDeleted: true });
+
+  expect(await readTermCounts(user.id)).toEqual({ '*': 2, buy: 2, milk: 2, more: 1 });
+});
+
+it('indexes the first 200,000 characters of an item', async () => {
+  const documentText = `${'x '.repeat(99_995)}included excluded`;
+
+  const user = await client.createLibrary([{ title: 'Manual', documentText }]);
+
+  expect(await client.searchTitles(user, 'included')).toEqual(['Manual']);
+  expect(await client.searchTitles(user, 'excluded')).toEqual([]);
+});
+
+it('indexes an item with more distinct words than a tsvector holds', async () => {
+  const getSyllable = (index: number) => String.fromCodePoint(0xac00 + (index % 11_172));
+  const words = Array.from({ length: 50_000 }, (_, index) => getSyllable(index) + getSyllable(index >> 8).repeat(2));
+
+  const user = await client.createLibrary([{ title: 'Word list', documentText: words.join(' ') }]);
+
+  expect(await client.searchTitles(user, words[100])).toEqual(['Word list']);
+});
+
+it('reads only the matching rows, from the text index, under the restricted role', async () => {
+  const items = [{ title: 'Soup', note: 'saffron' }, { title: 'Stew' }, { title: 'Salad' }];
+  const user = await client.createLibrary(items, { id: '00000000-0000-4000-8000-000000000001' });
+  await client.createLibrary(items, { id: 'ffffffff-0000-4000-8000-000000000001' });
+  const { plans } = planUserSearch(server.services, user, { q: 'saffron' });
+
+  const [before, after] = await runAsUser(server.services.database, user.id, async (transaction) => {
+    const initialCounts = await readScanCounts(transaction);
+    await findMatches(transaction, plans, { ownerId: user.id, maxMatchCount: 20 });
+    return [initialCounts, await readScanCounts(transaction)];
+  });
+
+  expect(after.indexRowCount - before.indexRowCount).toBe(1);
+  expect(after.sequentialScanCount - before.sequentialScanCount).toBe(0);
+});
