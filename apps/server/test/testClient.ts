@@ -36,7 +36,7 @@ export function createTestClient(services: Pick<Services, 'database' | 'clock' |
     const response = await fetch(new URL(path, settings.publicUrl), {
       method,
       headers,
-      body: Buffer.isBuffer(body) ? body : JSON.stringify(body),
+      body: Buffer.isBuffer(body) ? new Uint8Array(body) : JSON.stringify(body),
     });
     const text = await response.text();
     const isJson = response.headers.get('content-type')?.startsWith('application/json');

@@ -5,7 +5,7 @@ export { prepareItemWords } from './itemWords.ts';
 export type { Keyword } from './keywords.ts';
 export { matchesFilters } from './matchesFilters.ts';
 export { parseQuery } from './parseQuery.ts';
-export { planSearch, type SearchPlan, type SearchStrategy } from './planSearch.ts';
+export { hasFilters, planSearch, type SearchPlan, type SearchStrategy } from './planSearch.ts';
 export { computeLengthFactor, listScoreRules, type ScoreRule, type WordSetName } from './scoring.ts';
 export { searchCachedItems, type CachedSearch } from './searchCachedItems.ts';
 export { correctKeyword, getMaxTypoCount, resolveKeyword, type SearchTerm, type Vocabulary } from './searchTerms.ts';

@@ -42,7 +42,7 @@ function detectQuestion(query: string, locale: Locale): boolean {
   return FINAL_QUESTION_MARK.test(query) || (hasQuestionWord && words.length >= MIN_QUESTION_WORD_COUNT);
 }
 
-function hasFilters({ tag, type, source, dateFrom, dateTo }: ItemFilters): boolean {
+export function hasFilters({ tag, type, source, dateFrom, dateTo }: ItemFilters): boolean {
   return [tag, type, source, dateFrom, dateTo].some(Boolean);
 }
 
@@ -82,7 +82,8 @@ function allowPartialMatches(plan: SearchPlan, matchShare: number): SearchPlan {
 /** Decides how the server and the phone search for `criteria`. `parserResult` is the parse of `criteria.q`. */
 export function planSearch(criteria: SearchCriteria, parserResult: ParsedQuery, locale: Locale): SearchStrategy {
   const parsedQuery = selectAppliedFilters(parserResult, criteria);
-  const interpretations = hasFilters(parsedQuery) ? [parsedQuery, { text: criteria.q.trim() }] : [parsedQuery];
+  const hasKeywordFallback = hasFilters(parsedQuery) || parsedQuery.text === '';
+  const interpretations = hasKeywordFallback ? [parsedQuery, { text: criteria.q.trim() }] : [parsedQuery];
   const strictPlans = interpretations
     .map((interpretation) => createPlan(interpretation, criteria, locale))
     .filter((plan) => plan.keywords.length > 0 || hasFilters(plan.filters));

@@ -158,6 +158,10 @@ describe('matching', () => {
     expect(page.total).toBe(2);
   });
 
+  it('searches plain keywords once the only chip of a query without text is removed', async () => {
+    expect(await client.searchTitles(user, 'photos', { ignoredFilters: 'type' })).toEqual(['Wedding']);
+  });
+
   it.each([
     [{ dateFrom: '2026-07-01T00:00:00Z' }, ['Mercado Sul']],
     [{ tag: 'RECEIPT', dateTo: '2026-07-01T00:00:00Z' }, ['Café Aurora']],
