@@ -16,6 +16,11 @@ body,
   scrollbar-width: none;
 }
 
+/* On a phone, a multiline input grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
 /* Unlike a phone, a browser scrolls a clipped view to its focused child, which would displace an opening sheet. */
 [role='dialog'] [style*='overflow: hidden'] {
   overflow: clip !important;
