@@ -23,7 +23,7 @@ function createFilterSchema<Element>(schema: z.ZodType<Element>): z.ZodType<Elem
 const messageSchema = typedMessageSchema
   .extend({
     id: z.string(),
-    timestamp: z.coerce.number(),
+    timestamp: z.coerce.number().pipe(z.uint32()),
     from: z.string().optional(),
     from_user_id: z.string().optional(),
     system: z.looseObject({ previous_user_id: z.string().optional() }).optional(),

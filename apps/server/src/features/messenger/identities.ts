@@ -1,6 +1,13 @@
-import type { MessengerIdentity } from '../../adapters/messenger/messengerGateway.ts';
-import { runAsUser, type Database, type Transaction } from '../../database/database.ts';
+import type { InboundMessage, MessengerIdentity } from '../../adapters/messenger/messengerGateway.ts';
+import { isAnyOf, runAsUser, type Database, type Transaction } from '../../database/database.ts';
 import type { User } from '../../database/tables/accounts.ts';
+
+type LinkedUser = Pick<User, 'id' | 'messengerUserId' | 'messengerPhone'>;
+
+export interface ResolvedMessage extends InboundMessage {
+  /** Null for an unlinked sender. */
+  ownerId: string | null;
+}
 
 const NO_IDENTITY = { messengerUserId: null, messengerPhone: null };
 
@@ -30,29 +37,39 @@ export async function unlinkIdentity(database: Database, user: User): Promise<vo
 }
 
 /** Carriers reassign numbers, so a number matches only if the two user IDs do not contradict each other. */
-async function findLinkedUser(database: Database, { userId, phone }: MessengerIdentity): Promise<User | undefined> {
-  const users = await database
-    .selectFrom('users')
-    .selectAll()
-    .where((builder) => builder('messengerUserId', '=', userId).or('messengerPhone', '=', phone))
-    .where('deletionRequestedAt', 'is', null)
-    .execute();
+function findLinkedUser(users: LinkedUser[], { userId, phone }: MessengerIdentity): LinkedUser | undefined {
   return (
-    users.find((user) => user.messengerUserId === userId) ??
-    users.find((user) => userId === null || user.messengerUserId === null)
+    users.find((user) => userId && user.messengerUserId === userId) ??
+    users.find((user) => phone && user.messengerPhone === phone && !(userId && user.messengerUserId))
   );
 }
 
-/** Returns the account that `sender` is linked to, and stores any key of `sender` that is new to it. */
-export async function resolveSender(transaction: Transaction, sender: MessengerIdentity): Promise<User | undefined> {
-  const user = await findLinkedUser(transaction, sender);
-  if (!user) {
-    return undefined;
-  }
+async function storeNewKeys(transaction: Transaction, user: LinkedUser, sender: MessengerIdentity): Promise<void> {
   const userId = sender.userId ?? user.messengerUserId;
   const phone = sender.phone ?? user.messengerPhone;
   if (userId !== user.messengerUserId || phone !== user.messengerPhone) {
     await assignIdentity(transaction, user.id, { userId, phone });
   }
-  return user;
+}
+
+/** Finds the account that each message's sender is linked to, and stores any key of the sender that is new to it. */
+export async function resolveOwners(transaction: Transaction, messages: InboundMessage[]): Promise<ResolvedMessage[]> {
+  const userIds = messages.flatMap(({ sender }) => sender.userId ?? []);
+  const phones = messages.flatMap(({ sender }) => sender.phone ?? []);
+  const users = await transaction
+    .selectFrom('users')
+    .select(['id', 'messengerUserId', 'messengerPhone'])
+    .where((builder) => builder.or([isAnyOf('messengerUserId', userIds), isAnyOf('messengerPhone', phones)]))
+    .where('deletionRequestedAt', 'is', null)
+    .execute();
+
+  const resolvedMessages: ResolvedMessage[] = [];
+  for (const message of messages) {
+    const user = findLinkedUser(users, message.sender);
+    if (user) {
+      await storeNewKeys(transaction, user, message.sender);
+    }
+    resolvedMessages.push({ ...message, ownerId: user?.id ?? null });
+  }
+  return resolvedMessages;
 }

@@ -1,12 +1,11 @@
 import { sql, type Expression, type SqlBool } from 'kysely';
 import { z } from 'zod';
-import type { InboundContent, InboundMessage } from '../../adapters/messenger/messengerGateway.ts';
 import { addMilliseconds, DAY_MS, SECOND_MS } from '../../clock.ts';
 import { toJson, type Transaction } from '../../database/database.ts';
-import type { User } from '../../database/tables/accounts.ts';
 import type { InboundMessageRow } from '../../database/tables/messenger.ts';
-import { enqueueJobs, type JobType } from '../../jobs/jobs.ts';
+import { enqueueJobs, type JobRequest, type JobType } from '../../jobs/jobs.ts';
 import type { Services } from '../../services.ts';
+import type { ResolvedMessage } from './identities.ts';
 
 /** WhatsApp repeats a webhook for up to 7 days. */
 const RETENTION_MS = 10 * DAY_MS;
@@ -21,50 +20,56 @@ type MessageJobType = JobType<MessageJobPayload>;
 export const handleMessageJob: MessageJobType = { name: 'handle_message', queue: 'inbound', payloadSchema };
 export const handleMediaMessageJob: MessageJobType = { name: 'handle_media_message', queue: 'download', payloadSchema };
 
-interface InsertedMessage {
+export interface InsertedMessage extends ResolvedMessage {
   sequenceNumber: string;
   /** The owner's other pending messages, up to `LOWEST_PRIORITY`. */
   backlogCount: number;
 }
 
-/** Returns undefined if the message was inserted before. */
-export function insertMessage(
+const ownerBacklogCount = sql<number>`(
+  SELECT count(*)::integer FROM (
+    SELECT FROM inbound_messages AS other
+    WHERE other.owner_id = inbound_messages.owner_id AND other.status = 'pending' LIMIT ${LOWEST_PRIORITY}
+  ) AS backlog
+)`;
+
+/** Returns the messages that were not inserted before. */
+export async function insertMessages(
   transaction: Transaction,
-  { sender, content, ...columns }: InboundMessage,
-  owner: User | undefined,
+  messages: ResolvedMessage[],
   now: Date,
-): Promise<InsertedMessage | undefined> {
-  const backlogCount = sql<number>`(
-    SELECT count(*)::integer FROM (
-      SELECT FROM inbound_messages AS other
-      WHERE other.owner_id = inbound_messages.owner_id AND other.status = 'pending' LIMIT ${LOWEST_PRIORITY}
-    ) AS backlog
-  )`;
-  return transaction
+): Promise<InsertedMessage[]> {
+  const rows = await transaction
     .insertInto('inboundMessages')
-    .values({
-      ...columns,
-      kind: content.kind,
-      ownerId: owner?.id,
-      status: owner ? 'pending' : 'done',
-      content: owner && toJson(content),
-      receivedAt: now,
-    })
+    .values(
+      messages.map(({ sender, content, ...columns }) => ({
+        ...columns,
+        kind: content.kind,
+        status: columns.ownerId ? 'pending' : 'done',
+        content: columns.ownerId ? toJson(content) : null,
+        receivedAt: now,
+      })),
+    )
     .onConflict((conflict) => conflict.column('id').doNothing())
-    .returning(['sequenceNumber', backlogCount.as('backlogCount')])
-    .executeTakeFirst();
+    .returning(['id', 'sequenceNumber', ownerBacklogCount.as('backlogCount')])
+    .execute();
+  return rows.flatMap((row) => {
+    const message = messages.find(({ id }) => id === row.id);
+    return message ? { ...message, ...row } : [];
+  });
 }
 
 /** The priority is the sender's backlog, so one sender's album runs after another sender's single photo. */
-export function enqueueMessage(
-  transaction: Transaction,
-  { sequenceNumber, backlogCount }: InsertedMessage,
-  content: InboundContent,
-): Promise<void> {
+function buildJobRequest({ sequenceNumber, backlogCount, content }: InsertedMessage): JobRequest<MessageJobPayload> {
   const delayMs = content.kind === 'unsupported' && content.mayBelongToAlbum ? ALBUM_INTERVAL_MS : 0;
-  return enqueueJobs(transaction, content.kind === 'media' ? handleMediaMessageJob : handleMessageJob, [
-    { payload: { sequenceNumber }, priority: backlogCount, delayMs },
-  ]);
+  return { payload: { sequenceNumber }, priority: backlogCount, delayMs };
+}
+
+export async function enqueueMessages(transaction: Transaction, messages: InsertedMessage[]): Promise<void> {
+  const mediaMessages = messages.filter(({ content }) => content.kind === 'media');
+  const otherMessages = messages.filter(({ content }) => content.kind !== 'media');
+  await enqueueJobs(transaction, handleMediaMessageJob, mediaMessages.map(buildJobRequest));
+  await enqueueJobs(transaction, handleMessageJob, otherMessages.map(buildJobRequest));
 }
 
 /** Holds for the messages that the same user sent before `message`. Webhooks can arrive out of order. */

@@ -1,14 +1,16 @@
 import { z, ZodError } from 'zod';
 import { InvalidSignatureError } from '../../adapters/messenger/messengerErrors.ts';
-import type { WebhookEvents } from '../../adapters/messenger/messengerGateway.ts';
+import type { InboundMessage, WebhookEvents } from '../../adapters/messenger/messengerGateway.ts';
 import { ApiError } from '../../http/apiError.ts';
 import type { App } from '../../http/types.ts';
 import type { Services } from '../../services.ts';
 import { recordDeliveryFailure } from '../notifications/sendOutcomes.ts';
-import { receiveMessage } from './receiveMessage.ts';
+import { createBatcher } from './batcher.ts';
+import { receiveMessages } from './receiveMessages.ts';
 
 const WEBHOOK_PATH = '/webhooks/whatsapp';
 const MAX_BODY_BYTES = 3 * 1024 * 1024;
+const MAX_BATCH_SIZE = 100;
 
 const handshakeSchema = z.object({
   'hub.mode': z.literal('subscribe'),
@@ -30,14 +32,19 @@ function parseEvents({ messenger }: Services, rawBody: Buffer, signature: string
   }
 }
 
-/** Each event commits on its own. After an exception WhatsApp repeats the body, and committed events are skipped. */
-async function receiveEvents(services: Services, { messages, deliveryFailures }: WebhookEvents): Promise<void> {
-  for (const message of messages) {
-    await receiveMessage(services, message);
-  }
-  for (const failure of deliveryFailures) {
-    await recordDeliveryFailure(services, failure);
-  }
+/** After an exception WhatsApp repeats the body, and the events that were committed are then skipped. */
+function createEventReceiver(services: Services): (events: WebhookEvents) => Promise<void> {
+  // The messages of concurrent requests share a transaction.
+  const receiveMessage = createBatcher<InboundMessage>(MAX_BATCH_SIZE, (batch) => receiveMessages(services, batch));
+
+  return async ({ messages, deliveryFailures }) => {
+    for (const message of messages.filter(({ content }) => content.kind !== 'ignored')) {
+      await receiveMessage(message);
+    }
+    for (const failure of deliveryFailures) {
+      await recordDeliveryFailure(services, failure);
+    }
+  };
 }
 
 export function registerWebhookRoutes(app: App, services: Services): void {
@@ -54,6 +61,7 @@ export function registerWebhookRoutes(app: App, services: Services): void {
     },
   });
 
+  const receiveEvents = createEventReceiver(services);
   // The signature covers the bytes as received.
   app.addContentTypeParser('application/json', { parseAs: 'buffer' }, (_request, body, done) => done(null, body));
   app.route({
@@ -63,6 +71,6 @@ export function registerWebhookRoutes(app: App, services: Services): void {
     bodyLimit: MAX_BODY_BYTES,
     schema: { hide: true, body: z.custom<Buffer>(Buffer.isBuffer, 'Expected an application/json body') },
     handler: ({ body, headers }) =>
-      receiveEvents(services, parseEvents(services, body, String(headers['x-hub-signature-256'] ?? ''))),
+      receiveEvents(parseEvents(services, body, String(headers['x-hub-signature-256'] ?? ''))),
   });
 }

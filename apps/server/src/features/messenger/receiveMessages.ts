@@ -5,8 +5,8 @@ import { MINUTE_MS } from '../../clock.ts';
 import type { Transaction } from '../../database/database.ts';
 import type { User } from '../../database/tables/accounts.ts';
 import type { Services } from '../../services.ts';
-import { assignIdentity, resolveSender } from './identities.ts';
-import { completeMessage, enqueueMessage, insertMessage } from './inboundMessages.ts';
+import { assignIdentity, resolveOwners } from './identities.ts';
+import { completeMessage, enqueueMessages, insertMessages, type InsertedMessage } from './inboundMessages.ts';
 import { CODE_ATTEMPT_LIMIT, redeemLinkCode, type Redemption } from './linkCodes.ts';
 import { refuseMessage, sendText } from './replies.ts';
 
@@ -40,39 +40,43 @@ async function linkSender(transaction: Transaction, message: InboundMessage, use
 }
 
 /**
- * Commits `message` once and queues its handling. Link codes and number changes apply here instead of in a job,
- * because they decide who owns the sender's next message.
+ * Handles a number change, a link code or a message of an unlinked sender, and returns false for any other message.
+ * It runs before the webhook's response, because its result decides who owns the sender's next message.
  */
-export async function receiveMessage(services: Services, message: InboundMessage): Promise<void> {
-  const { sender, content } = message;
-  if (content.kind === 'ignored') {
-    return;
-  }
+async function handleLinking(services: Services, transaction: Transaction, message: InsertedMessage): Promise<boolean> {
+  const { id, ownerId, sender, content } = message;
   const now = services.clock.getNow();
+  if (content.kind === 'identity_change') {
+    if (ownerId) {
+      await assignIdentity(transaction, ownerId, content.newIdentity);
+      await completeMessage(transaction, { id, ownerId, isReadOnly: true });
+    }
+    return true;
+  }
 
+  const redemption = await redeemLinkCode(services, transaction, message);
+  if (redemption.outcome === 'valid') {
+    await linkSender(transaction, message, redemption.user, now);
+    return true;
+  }
+  if (!ownerId) {
+    const target = { transaction, recipient: { unlinkedRecipient: sender }, message, now };
+    await refuseMessage(target, getUnlinkedReason(sender, redemption));
+    return true;
+  }
+  return false;
+}
+
+/** Commits each of `messages` once, and queues its handling. `messages` is not empty. */
+export async function receiveMessages(services: Services, messages: InboundMessage[]): Promise<void> {
   await services.database.transaction().execute(async (transaction) => {
-    const user = await resolveSender(transaction, sender);
-    const insertedMessage = await insertMessage(transaction, message, user, now);
-    if (!insertedMessage) {
-      return;
-    }
-
-    if (content.kind === 'identity_change') {
-      if (user) {
-        await assignIdentity(transaction, user.id, content.newIdentity);
-        await completeMessage(transaction, { id: message.id, ownerId: user.id, isReadOnly: true });
+    const resolvedMessages = await resolveOwners(transaction, messages);
+    const unhandledMessages: InsertedMessage[] = [];
+    for (const message of await insertMessages(transaction, resolvedMessages, services.clock.getNow())) {
+      if (!(await handleLinking(services, transaction, message))) {
+        unhandledMessages.push(message);
       }
-      return;
     }
-
-    const redemption = await redeemLinkCode(services, transaction, message);
-    if (redemption.outcome === 'valid') {
-      await linkSender(transaction, message, redemption.user, now);
-    } else if (user) {
-      await enqueueMessage(transaction, insertedMessage, content);
-    } else {
-      const target = { transaction, recipient: { unlinkedRecipient: sender }, message, now };
-      await refuseMessage(target, getUnlinkedReason(sender, redemption));
-    }
+    await enqueueMessages(transaction, unhandledMessages);
   });
 }
