@@ -1,8 +1,21 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import type { ScreenProps } from '../../app/routes';
+import { useItem } from '../../data/hooks/useItem';
 import { Header, Screen } from '../../ui';
+import { DetailSkeleton } from './DetailSkeleton';
+import { ItemDetail } from './ItemDetail';
+import { ItemErrorState } from './ItemErrorState';
 
-export function ItemDetailScreen(): ReactElement {
-  const { t } = useTranslation();
-  return <Screen header={<Header leading="back" title={t('common.appName')} />} />;
+export function ItemDetailScreen({ route }: ScreenProps<'ItemDetail'>): ReactElement {
+  const { itemId, matchedWords } = route.params;
+  const { item, error, refetch } = useItem(itemId);
+
+  if (!item) {
+    return (
+      <Screen header={<Header leading="back" />}>
+        {error ? <ItemErrorState error={error} onRetry={refetch} /> : <DetailSkeleton />}
+      </Screen>
+    );
+  }
+  return <ItemDetail item={item} matchedWords={matchedWords} />;
 }

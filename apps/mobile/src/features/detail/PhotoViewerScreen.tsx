@@ -1,8 +1,21 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Header, Screen } from '../../ui';
+import type { ScreenProps } from '../../app/routes';
+import { useItem } from '../../data/hooks/useItem';
+import { Screen, ThemeProvider } from '../../ui';
+import { ItemErrorState } from './ItemErrorState';
+import { ZoomablePhoto } from './photo/ZoomablePhoto';
+import { ViewerHeader } from './ViewerHeader';
 
-export function PhotoViewerScreen(): ReactElement {
-  const { t } = useTranslation();
-  return <Screen header={<Header leading="close" title={t('common.appName')} />} />;
+export function PhotoViewerScreen({ route }: ScreenProps<'PhotoViewer'>): ReactElement {
+  const { itemId, matchedWords } = route.params;
+  const { item, error, refetch } = useItem(itemId);
+
+  return (
+    <ThemeProvider name="dark">
+      <Screen layout="fill" header={<ViewerHeader title={item?.title} />}>
+        {item && <ZoomablePhoto item={item} matchedWords={matchedWords} />}
+        {error && <ItemErrorState error={error} onRetry={refetch} />}
+      </Screen>
+    </ThemeProvider>
+  );
 }

@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Item } from '@save-search/contract';
+import Download from 'lucide-react-native/icons/download';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionBar, type Action } from '../../ui';
+import { useDeleteWithUndo } from '../items/useDeleteWithUndo';
+import { ExportSheet } from './export/ExportSheet';
+import { useExportItem } from './export/useExportItem';
+
+export function DetailActionBar({ item }: { item: Item }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const deleteWithUndo = useDeleteWithUndo();
+  const { mutate: exportItem, isPending: isExporting } = useExportItem(item);
+  const [visibleSheet, setVisibleSheet] = useState<'export' | null>(null);
+  const closeSheet = (): void => setVisibleSheet(null);
+
+  function startExport(): void {
+    if (item.mediaUrl === null) {
+      exportItem('text');
+    } else {
+      setVisibleSheet('export');
+    }
+  }
+
+  function deleteItem(): void {
+    deleteWithUndo([item]);
+    navigation.goBack();
+  }
+
+  const actions: Action[] = [
+    { label: t('detail.export.action'), icon: Download, isLoading: isExporting, onPress: startExport },
+    { label: t('common.delete'), icon: Trash2, isDestructive: true, onPress: deleteItem },
+  ];
+
+  return (
+    <>
+      <ActionBar actions={actions} />
+      <ExportSheet isVisible={visibleSheet === 'export'} onClose={closeSheet} itemType={item.type} onExport={exportItem} />
+    </>
+  );
+}

@@ -1,0 +1,53 @@
+import type { ItemSummary } from '@save-search/contract';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useIsOffline } from '../../data/hooks/useIsOffline';
+import { useItemActions } from '../../data/hooks/useItemActions';
+import { useRejectedChanges } from '../../data/hooks/useSync';
+import { Banner, useErrorToast } from '../../ui';
+
+export function StatusBanners({ item }: { item: ItemSummary }): ReactElement {
+  const { t } = useTranslation();
+  const isOffline = useIsOffline();
+  const { restoreItems, retryItems } = useItemActions();
+  const rejectedChanges = useRejectedChanges().filter((change) => change.item?.id === item.id);
+  const showError = useErrorToast();
+
+  function retryChanges(): void {
+    Promise.all(rejectedChanges.map((change) => change.retryChange())).catch(showError);
+  }
+
+  if (item.deletedAt !== null) {
+    return (
+      <Banner
+        icon={Trash2}
+        message={t('detail.status.trashed')}
+        action={{ label: t('detail.status.restore'), onPress: () => restoreItems([item]).catch(showError) }}
+      />
+    );
+  }
+  return (
+    <>
+      {isOffline && <Banner icon={CloudOff} message={t('detail.status.offline')} />}
+      {rejectedChanges.length > 0 && (
+        <Banner
+          tone="danger"
+          icon={CircleAlert}
+          message={t('sync.rejected.summary', { count: rejectedChanges.length })}
+          action={{ label: t('common.retry'), onPress: retryChanges }}
+        />
+      )}
+      {item.status === 'failed' && (
+        <Banner
+          tone="danger"
+          icon={CircleAlert}
+          message={t(`item.processingErrors.${item.processingError ?? 'processing_failed'}`)}
+          action={{ label: t('common.retry'), onPress: () => retryItems([item]).catch(showError) }}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,39 @@
+import type { ItemSummary } from '@save-search/contract';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDownloadMedia } from '../../../data/hooks/useItemMedia';
+import { useDevice } from '../../../device/DeviceProvider';
+import { useErrorToast, useToast } from '../../../ui';
+import { getFileName, getMimeType } from '../itemFiles';
+
+interface FileOpener {
+  /** Downloads the item's file and opens it in the system's viewer, unless the user has left the screen by then. */
+  openFile: () => void;
+  /** From 0 to 1 during the download, and null otherwise. */
+  downloadedFraction: number | null;
+}
+
+export function useOpenFile(item: ItemSummary): FileOpener {
+  const { t } = useTranslation();
+  const { documentViewer } = useDevice();
+  const download = useDownloadMedia();
+  const showToast = useToast();
+  const showError = useErrorToast();
+  const [fraction, setFraction] = useState(0);
+
+  function openViewer(path: string): void {
+    documentViewer
+      .openDocument({ path, mimeType: getMimeType(item) })
+      .catch(() => showToast({ message: t('detail.document.noViewer'), isError: true }));
+  }
+
+  function openFile(): void {
+    setFraction(0);
+    download.mutate(
+      { itemId: item.id, fileName: getFileName(item), onProgress: setFraction },
+      { onSuccess: openViewer, onError: showError },
+    );
+  }
+
+  return { openFile, downloadedFraction: download.isPending ? fraction : null };
+}

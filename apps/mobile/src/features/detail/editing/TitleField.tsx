@@ -1,0 +1,55 @@
+import type { ItemSummary } from '@save-search/contract';
+import { deriveTitle } from '@save-search/text';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BareTextInput, createStyles, FieldError } from '../../../ui';
+import { useAutosavedField, type ItemFieldProps } from './useAutosavedField';
+
+const MAX_FONT_SCALE = 1.5;
+
+/** Returns an empty title for a text item whose title only repeats its first words. */
+function useVisibleTitle({ type, title, note }: ItemSummary): string {
+  // Kept in state, because the title is derived again only after an edit of the note has synced.
+  const [derivedTitle, setDerivedTitle] = useState<string | null>(null);
+  if (type === 'text' && title !== derivedTitle && title === deriveTitle(note)) {
+    setDerivedTitle(title);
+  }
+  return title === derivedTitle ? '' : title;
+}
+
+export function TitleField({ item, onEditingChange }: ItemFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const title = useVisibleTitle(item);
+  const { inputProps, isFocused, error } = useAutosavedField('title', { item: { ...item, title }, onEditingChange });
+
+  return (
+    <>
+      <BareTextInput
+        {...inputProps}
+        aria-label={t('detail.title')}
+        placeholder={t('detail.addTitle')}
+        scrollEnabled={false}
+        submitBehavior="blurAndSubmit"
+        returnKeyType="done"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={[styles.input, isFocused && styles.focused]}
+      />
+      {error && <FieldError message={error} />}
+    </>
+  );
+}
+
+const useStyles = createStyles(({ colors, textStyles }) => ({
+  // The padding makes a 44-point target, and the margins take it out of the layout.
+  input: {
+    ...textStyles.title,
+    paddingTop: 9,
+    paddingBottom: 3,
+    marginTop: -8,
+    marginBottom: -2,
+    borderBottomWidth: 2,
+    borderColor: 'transparent',
+  },
+  focused: { borderColor: colors.tones.accent.color },
+}));

@@ -1,0 +1,69 @@
+import { MAX_NOTE_LENGTH, MAX_TITLE_LENGTH, type ItemSummary } from '@save-search/contract';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { TextInputProps } from 'react-native';
+import { useItemActions } from '../../../data/hooks/useItemActions';
+import { useErrorMessage, useToast } from '../../../ui';
+import { useDebouncedSave } from '../useDebouncedSave';
+
+export interface ItemFieldProps {
+  item: ItemSummary;
+  onEditingChange: (isEditing: boolean) => void;
+}
+
+interface AutosavedField {
+  inputProps: Pick<TextInputProps, 'value' | 'maxLength' | 'readOnly' | 'multiline' | 'onChangeText' | 'onFocus' | 'onBlur'>;
+  isFocused: boolean;
+  error: string | null;
+}
+
+const AUTOSAVE_DELAY_MS = 2000;
+const MAX_LENGTHS = { title: MAX_TITLE_LENGTH, note: MAX_NOTE_LENGTH };
+
+/** Saves typed text without a Save button. The draft hides synced values until it is saved and the field is blurred. */
+export function useAutosavedField(field: 'title' | 'note', { item, onEditingChange }: ItemFieldProps): AutosavedField {
+  const { t } = useTranslation();
+  const { editItems } = useItemActions();
+  const showToast = useToast();
+  const getErrorMessage = useErrorMessage();
+  const { scheduleSave, flushSave } = useDebouncedSave(AUTOSAVE_DELAY_MS);
+  const [draft, setDraft] = useState<{ text: string; isSaved: boolean } | null>(null);
+  const [isFocused, setIsFocused] = useState(false);
+  const maxLength = MAX_LENGTHS[field];
+
+  if (draft?.isSaved && !isFocused) {
+    setDraft(null);
+  }
+
+  function saveText(text: string): void {
+    const retryAction = { label: t('common.retry'), onPress: () => saveText(text) };
+    editItems([item], { [field]: text }).then(
+      () => setDraft((current) => (current?.text === text ? { text, isSaved: true } : current)),
+      (error: unknown) => showToast({ message: getErrorMessage(error), isError: true, action: retryAction }),
+    );
+  }
+
+  return {
+    inputProps: {
+      value: draft?.text ?? item[field],
+      maxLength,
+      multiline: true,
+      readOnly: item.deletedAt !== null,
+      onChangeText(text) {
+        setDraft({ text, isSaved: false });
+        scheduleSave(() => saveText(text));
+      },
+      onFocus() {
+        setIsFocused(true);
+        onEditingChange(true);
+      },
+      onBlur() {
+        flushSave();
+        setIsFocused(false);
+        onEditingChange(false);
+      },
+    },
+    isFocused,
+    error: draft && draft.text.length >= maxLength ? t('detail.lengthLimit', { maxLength }) : null,
+  };
+}

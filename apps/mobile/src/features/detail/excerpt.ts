@@ -1,0 +1,31 @@
+import type { TextRange } from '@save-search/contract';
+import { findWordRanges, truncateText } from '@save-search/text';
+
+const LEADING_CONTEXT_LENGTH = 60;
+/** Matches "ng " in "ng word". */
+const LEADING_PARTIAL_WORD = /^\S*\s*/;
+/** Matches " wor" in "a long wor". */
+const TRAILING_PARTIAL_WORD = /\s+\S{0,20}$/;
+
+function skipToMatch(text: string, match: TextRange): string {
+  const context = text.slice(Math.max(0, match.start - LEADING_CONTEXT_LENGTH), match.start);
+  return `…${context.replace(LEADING_PARTIAL_WORD, '')}${text.slice(match.start)}`;
+}
+
+/**
+ * Returns about `maxLength` characters of `text` with its line breaks, and the ranges of `matchedWords` in them.
+ * The excerpt is the start of `text`, unless the first match lies beyond that.
+ */
+export function createExcerpt(
+  text: string,
+  maxLength: number,
+  matchedWords?: string[],
+): { text: string; ranges: TextRange[] } {
+  const findRanges = (source: string): TextRange[] => (matchedWords ? findWordRanges(source, matchedWords) : []);
+
+  const [firstMatch] = findRanges(text);
+  const remainder = firstMatch && firstMatch.end >= maxLength && text.length > maxLength ? skipToMatch(text, firstMatch) : text;
+  const excerpt =
+    remainder.length > maxLength ? `${truncateText(remainder, maxLength).replace(TRAILING_PARTIAL_WORD, '')}…` : remainder;
+  return { text: excerpt, ranges: findRanges(excerpt) };
+}

@@ -1,0 +1,21 @@
+import type { Item } from '@save-search/contract';
+import type { TFunction } from 'i18next';
+import { TEXT_FIELDS } from '../../../data/cache/libraryItem';
+import type { Formatter } from '../../../ui';
+import { getDisplayTitle, joinMetaParts } from '../../items/itemTexts';
+import { formatCoordinates } from '../location/coordinates';
+
+/** Returns everything that a card holds besides its file, as plain text. */
+export function formatItemText(item: Item, t: TFunction, { formatDate }: Formatter): string {
+  const tagNames = item.tags.map(({ name }) => name).join(', ');
+  const headerLines = [
+    getDisplayTitle(item, t),
+    item.url,
+    item.placeAddress,
+    formatCoordinates(item),
+    joinMetaParts([t(`detail.savedFrom.${item.source}`), formatDate(item.createdAt)]),
+    tagNames && t('detail.export.tags', { names: tagNames }),
+  ];
+  const sections = [headerLines.filter(Boolean).join('\n'), item.note, ...TEXT_FIELDS.map((field) => item[field])];
+  return `${sections.filter(Boolean).join('\n\n')}\n`;
+}
