@@ -13,7 +13,7 @@ import { formatItemText } from './formatItemText';
 export type ItemExportFormat = 'original' | 'text';
 
 /** Hands one item to the system's share sheet as a file. */
-export function useExportItem(item: Item): UseMutationResult<void, Error, ItemExportFormat> {
+export function useExportItem(item: Item): UseMutationResult<void, unknown, ItemExportFormat> {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { files, share } = useDevice();

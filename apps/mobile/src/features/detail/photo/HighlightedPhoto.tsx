@@ -10,15 +10,13 @@ interface HighlightedPhotoProps {
   /** `width` and `height` have the photo's aspect ratio, once that is known. */
   width: number;
   height: number;
-  /** Android decodes the original at this multiple of its displayed size. */
-  decodeScale?: number;
 }
 
 /** A highlight extends beyond its word by this fraction of the word's smaller side. */
 const HIGHLIGHT_PADDING_RATIO = 0.35;
 
 /** The cached thumbnail shows at once and offline. The original covers it when it has loaded. */
-export function HighlightedPhoto({ item, wordBoxes, width, height, decodeScale = 1 }: HighlightedPhotoProps): ReactElement {
+export function HighlightedPhoto({ item, wordBoxes, width, height }: HighlightedPhotoProps): ReactElement {
   const mediaUrl = useMediaUrls(item).data?.mediaUrl;
 
   return (
@@ -28,8 +26,6 @@ export function HighlightedPhoto({ item, wordBoxes, width, height, decodeScale =
         <Image
           source={{ uri: mediaUrl }}
           resizeMode="contain"
-          resizeMethod="resize"
-          resizeMultiplier={decodeScale}
           style={StyleSheet.absoluteFill}
         />
       )}

@@ -33,7 +33,6 @@ export function ZoomablePhoto({ item, matchedWords }: { item: ItemSummary; match
             wordBoxes={wordBoxes}
             width={width}
             height={width / aspectRatio}
-            decodeScale={DOUBLE_TAP_SCALE}
           />
         </Zoomable>
       )}

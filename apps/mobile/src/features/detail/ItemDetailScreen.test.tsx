@@ -1,0 +1,88 @@
+import { randomUUID } from 'node:crypto';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+import { renderComponent } from '../../../test/renderApp';
+import { createSignedInDevice } from '../../../test/signedInDevice';
+import { setUpTestServer } from '../../../test/testServer';
+import { ItemDetailScreen } from './ItemDetailScreen';
+
+const server = setUpTestServer();
+
+const RECORDING = { type: 'voice', mediaKey: 'recording', mimeType: 'audio/ogg', durationSeconds: 24 };
+
+async function renderDetail(user, itemId: string) {
+  const route = { key: 'detail', name: 'ItemDetail', params: { itemId } } as const;
+  return renderComponent(<ItemDetailScreen route={route} />, await createSignedInDevice(server, user));
+}
+
+/** Shows a note, or the item that `columns` turn it into. */
+async function openItem(columns = {}) {
+  const user = await server.createUser();
+  const { id } = await server.saveNote(user, 'Buy stamps');
+  await server.updateItem(id, { status: 'ready', ...columns });
+  const device = await renderDetail(user, id);
+  await screen.findByLabelText('Title');
+  return { device, getServerItem: () => server.getItem(user, id) };
+}
+
+async function pressPlay() {
+  fireEvent.press(await screen.findByRole('button', { name: 'Play', disabled: false }));
+}
+
+it('saves typed text at once when the app goes to the background', async () => {
+  const { getServerItem } = await openItem();
+
+  // The autosave timer is a fake one that never fires.
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate', 'Date'] });
+  fireEvent.changeText(screen.getByLabelText('Note'), 'Buy stamps and ink');
+  jest.useRealTimers();
+  await act(async () => {
+    jest.mocked(AppState.addEventListener).mock.calls.forEach(([, listener]) => listener('background'));
+  });
+
+  await waitFor(async () => expect((await getServerItem()).note).toBe('Buy stamps and ink'));
+});
+
+it('processes a failed item again on Retry', async () => {
+  const { getServerItem } = await openItem({ status: 'failed', processingError: 'processing_failed' });
+
+  fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
+
+  await waitFor(async () => expect((await getServerItem()).status).toBe('received'));
+});
+
+it('says that an unknown item is gone', async () => {
+  await renderDetail(await server.createUser(), randomUUID());
+
+  expect(await screen.findByText('This card is gone')).toBeOnTheScreen();
+});
+
+it('opens a location in the maps app', async () => {
+  const { device } = await openItem({ type: 'location', title: 'Viewpoint', lat: 38.7191, lng: -9.1328 });
+
+  fireEvent.press(screen.getByRole('button', { name: 'Open in Maps' }));
+
+  expect(device.links.openMap).toHaveBeenCalledWith({ latitude: 38.7191, longitude: -9.1328, label: 'Viewpoint' });
+});
+
+it('plays a recording from the position and at the speed chosen before playback', async () => {
+  const { device } = await openItem(RECORDING);
+
+  fireEvent(screen.getByLabelText('Playback position'), 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
+  fireEvent.press(screen.getByRole('button', { name: 'Playback speed 1×' }));
+  await pressPlay();
+
+  const [player] = device.audio.players;
+  expect(player.seekTo).toHaveBeenLastCalledWith(5);
+  expect(player.setRate).toHaveBeenLastCalledWith(1.5);
+});
+
+it('resumes a recording where its playback failed', async () => {
+  const { device } = await openItem(RECORDING);
+  await pressPlay();
+
+  act(() => device.audio.players[0].emitState({ status: 'failed', positionSeconds: 9 }));
+  await pressPlay();
+
+  expect(device.audio.players[1].seekTo).toHaveBeenLastCalledWith(9);
+});

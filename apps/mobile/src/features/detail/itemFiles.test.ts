@@ -1,0 +1,10 @@
+import { getFileName } from './itemFiles';
+
+it.each([
+  ['audio/ogg; codecs=opus', 'Idea.ogg'],
+  ['audio/mpeg', 'Idea.mp3'],
+  ['audio/x-m4a', 'Idea.m4a'],
+  [null, 'Idea.bin'],
+])('names a file of type %s after its title', (mimeType, expectedName) => {
+  expect(getFileName({ type: 'voice', title: 'Idea', fileName: null, mimeType })).toBe(expectedName);
+});

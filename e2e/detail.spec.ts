@@ -1,0 +1,60 @@
+import { text } from 'node:stream/consumers';
+import type { Item } from '@save-search/contract';
+import type { TestUser } from '../apps/server/test/testClient.ts';
+import { expect, test } from './support/fixtures.ts';
+
+let user: TestUser;
+let item: Item;
+
+test.beforeEach(async ({ page, phone, server }) => {
+  user = await server.createUser();
+  item = await server.saveNote(user, 'Buy stamps', { tags: ['errands'] });
+  await phone.signIn(user);
+  await page.getByRole('button', { name: 'Buy stamps' }).click();
+});
+
+test('a title typed just before going back shows in Library and reaches the server', async ({ page, server }) => {
+  await page.getByRole('textbox', { name: 'Title' }).fill('Post office');
+  await page.getByRole('button', { name: 'Back' }).click();
+
+  await expect(page.getByRole('button', { name: 'Post office' })).toBeVisible();
+  await expect.poll(async () => (await server.getItem(user, item.id)).title).toBe('Post office');
+});
+
+test('a sync updates the other fields but not the one being typed in', async ({ page, server }) => {
+  await page.getByRole('textbox', { name: 'Note' }).fill('Buy stamps and env');
+
+  await server.editItem(user, item.id, { title: 'From the tablet', note: 'Buy ink' });
+
+  await expect(page.getByRole('textbox', { name: 'Title' })).toHaveValue('From the tablet');
+  await expect(page.getByRole('textbox', { name: 'Note' })).toHaveValue('Buy stamps and env');
+});
+
+test('the tag picker adds and removes tags', async ({ page, server }) => {
+  await page.getByRole('button', { name: 'Add a tag' }).click();
+  await page.getByRole('button', { name: 'Remove errands' }).click();
+  await page.getByLabel('Find or create a tag').fill('letters');
+  await page.getByRole('button', { name: 'Done' }).click();
+
+  await expect(page.getByRole('button', { name: 'Tag letters' })).toBeVisible();
+  await expect
+    .poll(async () => (await server.getItem(user, item.id)).tags.filter(({ source }) => source === 'user'))
+    .toEqual([{ name: 'letters', source: 'user' }]);
+});
+
+test('Undo brings a deleted card back', async ({ page }) => {
+  await page.getByRole('button', { name: 'Delete' }).click();
+  await expect(page.getByText('Card deleted')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Buy stamps' })).toHaveCount(0);
+
+  await page.getByRole('button', { name: 'Undo' }).click();
+
+  await expect(page.getByRole('button', { name: 'Buy stamps' })).toBeVisible();
+});
+
+test('Export hands the card to the share sheet as a text file', async ({ page }) => {
+  const [download] = await Promise.all([page.waitForEvent('download'), page.getByRole('button', { name: 'Export' }).click()]);
+
+  expect(download.suggestedFilename()).toBe('Buy stamps.txt');
+  expect(await text(await download.createReadStream())).toMatch(/^Buy stamps\nSaved in the app · .+\nTags: .*errands.*\n\nBuy stamps\n$/);
+});

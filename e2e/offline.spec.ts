@@ -1,0 +1,56 @@
+import { ARTICLE_PARAGRAPH, buildArticleHtml } from '../apps/server/test/sampleFiles.ts';
+import { expect, test } from './support/fixtures.ts';
+import { saveArticle } from './support/saveArticle.ts';
+
+test('check 9: Library, search and the reader work in airplane mode', async ({ context, page, phone, server }) => {
+  const user = await server.createUser();
+  await server.saveNote(user, 'Buy stamps');
+  await saveArticle(server, user, buildArticleHtml());
+  await phone.signIn(user);
+  await expect(page.getByRole('button', { name: 'Lemon pasta' })).toBeVisible();
+
+  await context.setOffline(true);
+
+  await expect(page.getByText("You're offline. Your saves are still here.")).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Buy stamps' })).toBeVisible();
+
+  await page.getByRole('button', { name: 'Search or ask anything' }).click();
+  await page.getByPlaceholder('Search or ask anything').fill('pasta');
+  await expect(page.getByText('1 result')).toBeVisible();
+
+  await page.getByRole('button', { name: 'Lemon pasta' }).click();
+  await page.getByRole('button', { name: 'Read', exact: true }).click();
+  await expect(page.getByRole('heading', { name: 'Lemon pasta' })).toBeVisible();
+  await expect(page.getByText(ARTICLE_PARAGRAPH, { exact: true }).first()).toBeVisible();
+  await expect(page.getByText("You're offline. This copy is on your phone.")).toBeVisible();
+});
+
+test('a note typed offline reaches the server when the connection returns', async ({ context, page, phone, server }) => {
+  const user = await server.createUser();
+  const item = await server.saveNote(user, 'Buy stamps');
+  await phone.signIn(user);
+  await page.getByRole('button', { name: 'Buy stamps' }).click();
+  await context.setOffline(true);
+  await page.getByRole('textbox', { name: 'Note' }).fill('Buy stamps and envelopes');
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(page.getByText('1 change will sync later')).toBeVisible();
+
+  await context.setOffline(false);
+
+  await expect.poll(async () => (await server.getItem(user, item.id)).note).toBe('Buy stamps and envelopes');
+});
+
+test('a saved copy that was read once opens offline', async ({ context, page, phone, server }) => {
+  const user = await server.createUser({ plan: 'premium' });
+  await saveArticle(server, user, buildArticleHtml({ body: `<h2>To serve</h2><p>${ARTICLE_PARAGRAPH}</p>` }));
+  await phone.signIn(user);
+  await page.getByRole('button', { name: 'Lemon pasta' }).click();
+  await page.getByRole('button', { name: 'Read', exact: true }).click();
+  await expect(page.getByRole('heading', { name: 'To serve' })).toBeVisible();
+  await page.getByRole('button', { name: 'Back' }).click();
+
+  await context.setOffline(true);
+  await page.getByRole('button', { name: 'Read', exact: true }).click();
+
+  await expect(page.getByRole('heading', { name: 'To serve' })).toBeVisible();
+});

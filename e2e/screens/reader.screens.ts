@@ -1,0 +1,65 @@
+import { getDemoItemId } from '../../apps/server/dev/demo/demoDrafts.ts';
+import { seedDemoLibrary } from '../../apps/server/dev/demo/seedDemoLibrary.ts';
+import { buildArticleHtml } from '../../apps/server/test/sampleFiles.ts';
+import { captureScreen } from '../support/captureScreen.ts';
+import { expect, test } from '../support/fixtures.ts';
+import { saveArticle } from '../support/saveArticle.ts';
+
+const PHONES = [
+  { suffix: '', viewport: { width: 390, height: 844 } },
+  { suffix: '-320', viewport: { width: 320, height: 640 } },
+];
+
+for (const { suffix, viewport } of PHONES) {
+  test.describe(`at ${viewport.width} px`, () => {
+    test.use({ viewport, contextOptions: { reducedMotion: 'reduce' } });
+
+    test('saved copy', async ({ page, phone, server }) => {
+      async function scrollTo(locator) {
+        await expect(async () => {
+          await page.mouse.wheel(0, 400);
+          expect(await locator.count()).toBeGreaterThan(0);
+        }).toPass({ intervals: [100] });
+        await locator.first().evaluate((element) => element.scrollIntoView({ block: 'center' }));
+      }
+
+      const user = await server.createUser({ plan: 'premium' });
+      await seedDemoLibrary(server.services, user);
+      await phone.signIn(user);
+      await phone.openItem(getDemoItemId(user, 'beaches'));
+      const archiveRequest = new Promise((resolve) => page.route('**/archive', resolve, { times: 1 }));
+      await page.getByRole('button', { name: 'Read', exact: true }).click();
+      await captureScreen(page, `reader-loading${suffix}`);
+
+      await (await archiveRequest).continue();
+      await page.getByRole('heading', { name: 'Five quiet beaches' }).hover();
+      await captureScreen(page, `reader${suffix}`);
+
+      await page.getByRole('button', { name: 'Text size and theme' }).click();
+      await captureScreen(page, `reader-appearance${suffix}`);
+
+      await page.getByRole('button', { name: 'Text size and theme' }).click();
+      await page.getByRole('heading', { name: 'Five quiet beaches' }).hover();
+      await scrollTo(page.getByRole('table'));
+      await captureScreen(page, `reader-table${suffix}`);
+
+      await scrollTo(page.getByRole('link'));
+      await captureScreen(page, `reader-list${suffix}`);
+
+      await page.getByRole('button', { name: 'Text size and theme' }).click();
+      await page.getByRole('tab', { name: 'Sepia' }).click();
+      await page.getByRole('slider').click({ position: { x: 170, y: 20 } });
+      await captureScreen(page, `reader-sepia${suffix}`);
+    });
+
+    test('plain text', async ({ context, page, phone, server }) => {
+      const user = await server.createUser();
+      await saveArticle(server, user, buildArticleHtml());
+      await phone.signIn(user);
+      await page.getByRole('button', { name: 'Lemon pasta' }).click();
+      await context.setOffline(true);
+      await page.getByRole('button', { name: 'Read', exact: true }).click();
+      await captureScreen(page, `reader-plain-offline${suffix}`);
+    });
+  });
+}

@@ -1,0 +1,17 @@
+import { randomUUID } from 'node:crypto';
+import type { TestUser } from '../../apps/server/test/testClient.ts';
+import { createFakePageFetcher } from '../../apps/server/test/fakePageFetcher.ts';
+import type { TestServer } from '../../apps/server/test/testServer.ts';
+import { expect } from './fixtures.ts';
+
+/** Saves a link whose page is `html`, and resolves with the item when it is ready. */
+export async function saveArticle(server: TestServer, user: TestUser, html: string) {
+  const url = `https://kitchen.example/${randomUUID()}`;
+  const { pageFetcher } = server.services;
+  server.services.pageFetcher = createFakePageFetcher({ [url]: { body: html } });
+
+  const { id } = await server.saveLink(user, url);
+  await expect.poll(async () => (await server.getItem(user, id)).status, { timeout: 60_000 }).toBe('ready');
+  server.services.pageFetcher = pageFetcher;
+  return server.getItem(user, id);
+}
