@@ -31,14 +31,20 @@ async function linkMessenger(page: Page, server: TestServer, messengerPhone: str
   await page.getByRole('button', { name: 'Go to my library' }).click();
 }
 
-test('check 1: a new user sends a receipt, reads its text and finds it by merchant', async ({ page, phone, server }) => {
+test('check 1: a new user sends a receipt, reads its text and finds it by merchant', async ({
+  page,
+  phone,
+  server,
+}) => {
   const messengerPhone = generatePhone();
   await phone.openApp();
   await signUp(page, server, `${messengerPhone}@example.com`);
   await linkMessenger(page, server, messengerPhone);
   const mediaId = server.messenger.addMedia((await drawReceipt(RECEIPT, DateTime.now())).jpeg);
 
-  await server.deliverMessage(buildMediaMessage({ from: messengerPhone, type: 'image', mediaId, mimeType: 'image/jpeg' }));
+  await server.deliverMessage(
+    buildMediaMessage({ from: messengerPhone, type: 'image', mediaId, mimeType: 'image/jpeg' }),
+  );
 
   await page.getByRole('button', { name: /Harbour Bakery · £12\.90/i }).click({ timeout: PROCESSING_TIMEOUT_MS });
   await expect(page.getByText(/Quay Street[^]*Croissant/)).toBeVisible();
@@ -63,7 +69,9 @@ test('check 2: a voice note shows its transcript and plays', async ({ page, phon
   await page.getByRole('button', { name: 'Call the landlord on Monday' }).click({ timeout: PROCESSING_TIMEOUT_MS });
   await page.getByRole('button', { name: 'Play', exact: true }).click();
 
-  await expect(page.getByRole('heading', { name: 'Transcript' }).locator('..')).toContainText('Call the landlord on Monday');
+  await expect(page.getByRole('heading', { name: 'Transcript' }).locator('..')).toContainText(
+    'Call the landlord on Monday',
+  );
   expect(whisper.requests.at(-1).durationSeconds).toBeCloseTo(20, 0);
   const position = page.getByRole('slider', { name: 'Playback position' });
   await expect.poll(async () => Number(await position.getAttribute('aria-valuenow'))).toBeGreaterThanOrEqual(1);
@@ -76,7 +84,10 @@ test('check 3: an unlinked number is told to link first, and nothing is saved', 
   await server.deliverText(sender, 'A thought from a stranger');
 
   await expect.poll(() => server.listSentTexts(sender)).toEqual(['Link this number in the app first.']);
-  const savedItems = server.services.database.selectFrom('items').select('id').where('note', '=', 'A thought from a stranger');
+  const savedItems = server.services.database
+    .selectFrom('items')
+    .select('id')
+    .where('note', '=', 'A thought from a stranger');
   expect(await savedItems.execute()).toEqual([]);
   await expect(page.getByText('A thought from a stranger')).toHaveCount(0);
 });

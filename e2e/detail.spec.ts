@@ -53,8 +53,13 @@ test('Undo brings a deleted card back', async ({ page }) => {
 });
 
 test('Export hands the card to the share sheet as a text file', async ({ page }) => {
-  const [download] = await Promise.all([page.waitForEvent('download'), page.getByRole('button', { name: 'Export' }).click()]);
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    page.getByRole('button', { name: 'Export' }).click(),
+  ]);
 
   expect(download.suggestedFilename()).toBe('Buy stamps.txt');
-  expect(await text(await download.createReadStream())).toMatch(/^Buy stamps\nSaved in the app · .+\nTags: .*errands.*\n\nBuy stamps\n$/);
+  expect(await text(await download.createReadStream())).toMatch(
+    /^Buy stamps\nSaved in the app · .+\nTags: .*errands.*\n\nBuy stamps\n$/,
+  );
 });

@@ -25,7 +25,12 @@ test('check 9: Library, search and the reader work in airplane mode', async ({ c
   await expect(page.getByText("You're offline. This copy is on your phone.")).toBeVisible();
 });
 
-test('a note typed offline reaches the server when the connection returns', async ({ context, page, phone, server }) => {
+test('a note typed offline reaches the server when the connection returns', async ({
+  context,
+  page,
+  phone,
+  server,
+}) => {
   const user = await server.createUser();
   const item = await server.saveNote(user, 'Buy stamps');
   await phone.signIn(user);

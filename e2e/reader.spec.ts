@@ -3,7 +3,10 @@ import { expect, test } from './support/fixtures.ts';
 import { saveArticle } from './support/saveArticle.ts';
 
 /** 450 paragraphs of 46 words: more than 20,000 words. */
-const LONG_BODY = Array.from({ length: 450 }, (_, index) => `<p>Step ${index}: ${ARTICLE_PARAGRAPH} ${ARTICLE_PARAGRAPH}</p>`).join('');
+const LONG_BODY = Array.from(
+  { length: 450 },
+  (_, index) => `<p>Step ${index}: ${ARTICLE_PARAGRAPH} ${ARTICLE_PARAGRAPH}</p>`,
+).join('');
 
 test.beforeEach(async ({ page, phone, server }) => {
   const user = await server.createUser({ plan: 'premium' });

@@ -7,6 +7,7 @@ import { SignInLinkScreen } from '../features/auth/SignInLinkScreen';
 import { WelcomeScreen } from '../features/auth/WelcomeScreen';
 import { UpgradeScreen } from '../features/billing/UpgradeScreen';
 import { ItemDetailScreen } from '../features/detail/ItemDetailScreen';
+import { PdfViewerScreen } from '../features/detail/PdfViewerScreen';
 import { PhotoViewerScreen } from '../features/detail/PhotoViewerScreen';
 import { ImportDetailScreen } from '../features/imports/ImportDetailScreen';
 import { LinkMessengerScreen } from '../features/onboarding/LinkMessengerScreen';
@@ -54,6 +55,7 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="Search" component={SearchScreen} options={FADE_OPTIONS} />
           <Stack.Screen name="ItemDetail" component={ItemDetailScreen} getId={({ params }) => params.itemId} />
           <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} options={FADE_OPTIONS} />
+          <Stack.Screen name="PdfViewer" component={PdfViewerScreen} options={FADE_OPTIONS} />
           <Stack.Screen name="Reader" component={ReaderScreen} />
           <Stack.Screen name="SharedTag" component={SharedTagScreen} />
           <Stack.Screen name="SharedItem" component={SharedItemScreen} />

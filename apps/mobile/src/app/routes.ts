@@ -22,6 +22,7 @@ export type RootStackParams = {
   Search: undefined;
   ItemDetail: { itemId: string; matchedWords?: string[] };
   PhotoViewer: { itemId: string; matchedWords?: string[] };
+  PdfViewer: { itemId: string };
   Reader: { itemId: string };
   SharedTag: { tagId: string };
   SharedItem: { tagId: string; itemId: string };

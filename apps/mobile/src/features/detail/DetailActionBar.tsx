@@ -38,7 +38,12 @@ export function DetailActionBar({ item }: { item: Item }): ReactElement {
   return (
     <>
       <ActionBar actions={actions} />
-      <ExportSheet isVisible={visibleSheet === 'export'} onClose={closeSheet} itemType={item.type} onExport={exportItem} />
+      <ExportSheet
+        isVisible={visibleSheet === 'export'}
+        onClose={closeSheet}
+        itemType={item.type}
+        onExport={exportItem}
+      />
     </>
   );
 }

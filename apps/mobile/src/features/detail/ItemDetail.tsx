@@ -39,7 +39,11 @@ export function ItemDetail({ item, matchedWords }: ItemDetailProps): ReactElemen
       floatingBar={hasActionBar && <DetailActionBar item={item} />}
     >
       <StatusBanners item={item} />
-      {item.type === 'text' ? <TextItemField {...fieldProps} /> : <ItemPreview item={item} matchedWords={matchedWords} />}
+      {item.type === 'text' ? (
+        <TextItemField {...fieldProps} />
+      ) : (
+        <ItemPreview item={item} matchedWords={matchedWords} />
+      )}
       <Column gap="xs">
         <TitleField {...fieldProps} />
         <SaveInfo item={item} />

@@ -68,7 +68,9 @@ it('opens a location in the maps app', async () => {
 it('plays a recording from the position and at the speed chosen before playback', async () => {
   const { device } = await openItem(RECORDING);
 
-  fireEvent(screen.getByLabelText('Playback position'), 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
+  fireEvent(screen.getByLabelText('Playback position'), 'accessibilityAction', {
+    nativeEvent: { actionName: 'increment' },
+  });
   fireEvent.press(screen.getByRole('button', { name: 'Playback speed 1×' }));
   await pressPlay();
 

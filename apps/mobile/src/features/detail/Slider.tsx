@@ -26,7 +26,17 @@ const DRAG_THRESHOLD_POINTS = 4;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 /** The gestures and accessibility of a slider. The caller draws it. */
-export function Slider({ label, value, valueText, min, max, step, onChange, direction, renderTrack }: SliderProps): ReactElement {
+export function Slider({
+  label,
+  value,
+  valueText,
+  min,
+  max,
+  step,
+  onChange,
+  direction,
+  renderTrack,
+}: SliderProps): ReactElement {
   const [width, setWidth] = useState(0);
   const fraction = max > min ? clamp((value - min) / (max - min), 0, 1) : 0;
 

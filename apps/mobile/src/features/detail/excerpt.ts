@@ -24,8 +24,11 @@ export function createExcerpt(
   const findRanges = (source: string): TextRange[] => (matchedWords ? findWordRanges(source, matchedWords) : []);
 
   const [firstMatch] = findRanges(text);
-  const remainder = firstMatch && firstMatch.end >= maxLength && text.length > maxLength ? skipToMatch(text, firstMatch) : text;
+  const remainder =
+    firstMatch && firstMatch.end >= maxLength && text.length > maxLength ? skipToMatch(text, firstMatch) : text;
   const excerpt =
-    remainder.length > maxLength ? `${truncateText(remainder, maxLength).replace(TRAILING_PARTIAL_WORD, '')}…` : remainder;
+    remainder.length > maxLength
+      ? `${truncateText(remainder, maxLength).replace(TRAILING_PARTIAL_WORD, '')}…`
+      : remainder;
   return { text: excerpt, ranges: findRanges(excerpt) };
 }

@@ -53,7 +53,9 @@ export const Article = memo(function Article({
   function renderRow({ item: row }: ListRenderItemInfo<ArticleRow>): ReactElement {
     return (
       <View style={styles.row}>
-        {row.format === 'header' && <ArticleHeader item={item} isArchived={archive !== null} imageUri={headerImageUri} />}
+        {row.format === 'header' && (
+          <ArticleHeader item={item} isArchived={archive !== null} imageUri={headerImageUri} />
+        )}
         {row.format === 'markdown' && <MarkdownBlock source={row.source} imageUrls={archive?.imageUrls} />}
         {row.format === 'plain' && <ArticleText>{row.source}</ArticleText>}
       </View>

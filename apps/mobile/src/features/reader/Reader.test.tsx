@@ -31,15 +31,20 @@ it('opens a web link in the browser', async () => {
   expect(device.links.openUrl).toHaveBeenCalledWith('https://rail.example/times');
 });
 
-it.each(['tel:5550100', 'javascript:alert', 'savesearch://upgrade', '/relative'])('shows a link to %s as text', async (url) => {
-  await renderMarkdown(`[timetable](${url})`);
+it.each(['tel:5550100', 'javascript:alert', 'savesearch://upgrade', '/relative'])(
+  'shows a link to %s as text',
+  async (url) => {
+    await renderMarkdown(`[timetable](${url})`);
 
-  expect(screen.getByText('timetable')).toBeOnTheScreen();
-  expect(screen.queryByRole('link')).not.toBeOnTheScreen();
-});
+    expect(screen.getByText('timetable')).toBeOnTheScreen();
+    expect(screen.queryByRole('link')).not.toBeOnTheScreen();
+  },
+);
 
 it('loads only the images of the archive', async () => {
-  await renderMarkdown('![Cove](image-1.jpg) ![Tracker](https://ads.example/pixel.jpg)', { 'image-1.jpg': 'file:///cove' });
+  await renderMarkdown('![Cove](image-1.jpg) ![Tracker](https://ads.example/pixel.jpg)', {
+    'image-1.jpg': 'file:///cove',
+  });
 
   expect(screen.getByLabelText('Cove')).toHaveProp('source', { uri: 'file:///cove' });
   expect(screen.queryByLabelText('Tracker')).not.toBeOnTheScreen();

@@ -29,7 +29,9 @@ export function Reader({ content, onPositionChange }: ReaderProps): ReactElement
   const plainText = articleText || documentText || transcript || ocrText || '';
   const blocks = useMemo(() => (markdown ? splitMarkdown(markdown) : splitPlainText(plainText)), [markdown, plainText]);
   const openOriginalAction =
-    url === null ? undefined : { label: t('detail.link.openOriginal'), icon: ExternalLink, onPress: () => openWebPage(url) };
+    url === null
+      ? undefined
+      : { label: t('detail.link.openOriginal'), icon: ExternalLink, onPress: () => openWebPage(url) };
 
   if (blocks.length === 0) {
     return (
@@ -56,7 +58,11 @@ export function Reader({ content, onPositionChange }: ReaderProps): ReactElement
     </>
   );
   return (
-    <Screen layout="fill" header={<Header leading="back" actions={actions} />} floatingBar={isPanelVisible && <AppearancePanel />}>
+    <Screen
+      layout="fill"
+      header={<Header leading="back" actions={actions} />}
+      floatingBar={isPanelVisible && <AppearancePanel />}
+    >
       <ReadingProgress percent={progressPercent} />
       <Article
         {...content}

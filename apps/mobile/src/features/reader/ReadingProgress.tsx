@@ -12,7 +12,14 @@ export function ReadingProgress({ percent }: { percent: number }): ReactElement 
   }));
 
   return (
-    <View accessible role="progressbar" aria-label={t('reader.progress')} aria-valuemin={0} aria-valuemax={100} aria-valuenow={percent}>
+    <View
+      accessible
+      role="progressbar"
+      aria-label={t('reader.progress')}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+    >
       <Animated.View style={[styles.bar, widthStyle]} />
     </View>
   );

@@ -3,7 +3,7 @@ import type { ItemSummary } from '@save-search/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, createStyles, Pressable, radii, spacing, useFormatter } from '../../../ui';
-import { describeFile } from '../../items/itemTexts';
+import { describeItem } from '../../items/itemTexts';
 import { ItemThumbnail } from '../../items/ItemThumbnail';
 import { isPdf } from '../itemFiles';
 import { usePreviewWidth } from '../usePreviewWidth';
@@ -28,7 +28,12 @@ export function DocumentPreview({ item }: { item: ItemSummary }): ReactElement {
       onPress={isPdf(item) ? () => navigation.navigate('PdfViewer', { itemId: item.id }) : openFile}
     >
       <ItemThumbnail item={item} width={width} height={width / FRAME_ASPECT_RATIO} style={styles.frame} />
-      <Badge tone="document" label={describeFile(item, t, formatter)} isLoading={isDownloading} style={styles.badge} />
+      <Badge
+        tone="document"
+        label={describeItem({ ...item, status: 'ready' }, '', t, formatter)}
+        isLoading={isDownloading}
+        style={styles.badge}
+      />
     </Pressable>
   );
 }

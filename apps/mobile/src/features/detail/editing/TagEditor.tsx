@@ -35,7 +35,13 @@ export function TagEditor({ item }: { item: ItemSummary }): ReactElement {
           onPress={openPicker}
         />
       ))}
-      <Chip isActive icon={Plus} label={t('detail.tags.add')} accessibilityLabel={t('detail.tags.addLabel')} onPress={openPicker} />
+      <Chip
+        isActive
+        icon={Plus}
+        label={t('detail.tags.add')}
+        accessibilityLabel={t('detail.tags.addLabel')}
+        onPress={openPicker}
+      />
       <TagPickerSheet
         isVisible={isPickerVisible}
         onClose={() => setIsPickerVisible(false)}

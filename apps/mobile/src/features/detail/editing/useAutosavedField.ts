@@ -12,7 +12,10 @@ export interface ItemFieldProps {
 }
 
 interface AutosavedField {
-  inputProps: Pick<TextInputProps, 'value' | 'maxLength' | 'readOnly' | 'multiline' | 'onChangeText' | 'onFocus' | 'onBlur'>;
+  inputProps: Pick<
+    TextInputProps,
+    'value' | 'maxLength' | 'readOnly' | 'multiline' | 'onChangeText' | 'onFocus' | 'onBlur'
+  >;
   isFocused: boolean;
   error: string | null;
 }

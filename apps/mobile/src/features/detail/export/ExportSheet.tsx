@@ -20,8 +20,18 @@ export function ExportSheet({ itemType, onExport, ...sheetProps }: ExportSheetPr
       {...sheetProps}
       title={t('detail.export.title')}
       actions={[
-        { label: t('detail.export.originalFile'), icon: ITEM_TYPE_ICONS[itemType], tone: itemType, onPress: () => onExport('original') },
-        { label: t('detail.export.textFile'), icon: ITEM_TYPE_ICONS.text, tone: 'text', onPress: () => onExport('text') },
+        {
+          label: t('detail.export.originalFile'),
+          icon: ITEM_TYPE_ICONS[itemType],
+          tone: itemType,
+          onPress: () => onExport('original'),
+        },
+        {
+          label: t('detail.export.textFile'),
+          icon: ITEM_TYPE_ICONS.text,
+          tone: 'text',
+          onPress: () => onExport('text'),
+        },
       ]}
     />
   );

@@ -33,7 +33,8 @@ export function useExportItem(item: Item): UseMutationResult<void, unknown, Item
   }
 
   return useMutation({
-    mutationFn: async (format) => share.shareFile(await (format === 'original' ? downloadOriginalFile() : writeTextFile())),
+    mutationFn: async (format) =>
+      share.shareFile(await (format === 'original' ? downloadOriginalFile() : writeTextFile())),
     onError: showError,
   });
 }

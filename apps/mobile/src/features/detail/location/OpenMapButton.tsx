@@ -19,5 +19,11 @@ export function OpenMapButton({ item }: { item: Pick<ItemSummary, 'lat' | 'lng' 
     links.openMap(location).catch(() => showToast({ message: t('detail.location.openFailed'), isError: true }));
   }
 
-  return <Button icon={Navigation} label={t('detail.location.open')} onPress={() => openMap({ latitude, longitude, label })} />;
+  return (
+    <Button
+      icon={Navigation}
+      label={t('detail.location.open')}
+      onPress={() => openMap({ latitude, longitude, label })}
+    />
+  );
 }

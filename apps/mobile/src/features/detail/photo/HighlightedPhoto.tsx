@@ -22,13 +22,7 @@ export function HighlightedPhoto({ item, wordBoxes, width, height }: Highlighted
   return (
     <View style={[styles.photo, { width, height }]}>
       {item.thumbnailUrl && <Image source={{ uri: item.thumbnailUrl }} style={StyleSheet.absoluteFill} />}
-      {mediaUrl && (
-        <Image
-          source={{ uri: mediaUrl }}
-          resizeMode="contain"
-          style={StyleSheet.absoluteFill}
-        />
-      )}
+      {mediaUrl && <Image source={{ uri: mediaUrl }} resizeMode="contain" style={StyleSheet.absoluteFill} />}
       {wordBoxes.map((box, index) => {
         const padding = Math.min(box.width * width, box.height * height) * HIGHLIGHT_PADDING_RATIO;
         const frame = {

@@ -28,12 +28,7 @@ export function ZoomablePhoto({ item, matchedWords }: { item: ItemSummary; match
     >
       {area.height > 0 && (
         <Zoomable maxScale={MAX_SCALE} doubleTapScale={DOUBLE_TAP_SCALE} isDoubleTapEnabled style={styles.centered}>
-          <HighlightedPhoto
-            item={item}
-            wordBoxes={wordBoxes}
-            width={width}
-            height={width / aspectRatio}
-          />
+          <HighlightedPhoto item={item} wordBoxes={wordBoxes} width={width} height={width / aspectRatio} />
         </Zoomable>
       )}
     </View>

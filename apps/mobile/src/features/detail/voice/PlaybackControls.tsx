@@ -42,9 +42,17 @@ export function PlaybackControls({ playback, isUriPending, onPlay }: PlaybackCon
         onPress={isPlaying ? playback.pause : onPlay}
         style={[styles.button, styles.playButton]}
       >
-        {isLoading ? <Spinner size={PLAY_ICON_SIZE} color="onAccent" /> : <Glyph size={PLAY_ICON_SIZE} color={tint} fill={tint} />}
+        {isLoading ? (
+          <Spinner size={PLAY_ICON_SIZE} color="onAccent" />
+        ) : (
+          <Glyph size={PLAY_ICON_SIZE} color={tint} fill={tint} />
+        )}
       </Pressable>
-      <Pressable aria-label={t('detail.voice.rateLabel', { rate })} onPress={() => playback.setRate(nextRate)} style={styles.button}>
+      <Pressable
+        aria-label={t('detail.voice.rateLabel', { rate })}
+        onPress={() => playback.setRate(nextRate)}
+        style={styles.button}
+      >
         <Text variant="cardTitle" color="voice">
           {t('detail.voice.rate', { rate })}
         </Text>

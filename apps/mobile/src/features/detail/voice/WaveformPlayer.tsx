@@ -45,7 +45,12 @@ export function WaveformPlayer({ recording, uri, isUriPending, onRenewUri }: Wav
           onChange={playback.seekTo}
           direction="ltr"
           renderTrack={({ fraction, width }) => (
-            <Waveform amplitudes={recording.waveform} width={width} height={WAVEFORM_HEIGHT} playedFraction={fraction} />
+            <Waveform
+              amplitudes={recording.waveform}
+              width={width}
+              height={WAVEFORM_HEIGHT}
+              playedFraction={fraction}
+            />
           )}
         />
       </View>

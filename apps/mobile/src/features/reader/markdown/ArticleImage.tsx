@@ -23,7 +23,9 @@ export function ArticleImage({ uri, description }: { uri: string; description?: 
     return null;
   }
 
-  return <Image source={{ uri }} accessible={Boolean(description)} aria-label={description} style={[styles.image, size]} />;
+  return (
+    <Image source={{ uri }} accessible={Boolean(description)} aria-label={description} style={[styles.image, size]} />
+  );
 }
 
 const useStyles = createStyles(({ colors }) => ({

@@ -25,11 +25,19 @@ export class ArticleRenderer extends Renderer {
   }
 
   override paragraph(children: ReactNode[]): ReactNode {
-    return <Column key={this.getKey()} gap="sm">{children}</Column>;
+    return (
+      <Column key={this.getKey()} gap="sm">
+        {children}
+      </Column>
+    );
   }
 
   override heading(children: ReactNode, _style?: TextStyle, depth = 1): ReactNode {
-    return <Heading key={this.getKey()} depth={depth}>{children}</Heading>;
+    return (
+      <Heading key={this.getKey()} depth={depth}>
+        {children}
+      </Heading>
+    );
   }
 
   override blockquote(children: ReactNode[]): ReactNode {
@@ -44,7 +52,13 @@ export class ArticleRenderer extends Renderer {
     return <SectionBreak key={this.getKey()} />;
   }
 
-  override list(isOrdered: boolean, items: ReactNode[], _style?: ViewStyle, _textStyle?: TextStyle, start = 1): ReactNode {
+  override list(
+    isOrdered: boolean,
+    items: ReactNode[],
+    _style?: ViewStyle,
+    _textStyle?: TextStyle,
+    start = 1,
+  ): ReactNode {
     return <List key={this.getKey()} items={items} firstNumber={isOrdered ? start : null} />;
   }
 
@@ -85,7 +99,11 @@ export class ArticleRenderer extends Renderer {
     if (!webUrlSchema.safeParse(url).success) {
       return <Text key={this.getKey()}>{children}</Text>;
     }
-    return <InlineLink key={this.getKey()} url={url}>{children}</InlineLink>;
+    return (
+      <InlineLink key={this.getKey()} url={url}>
+        {children}
+      </InlineLink>
+    );
   }
 
   override strong(children: ReactNode): ReactNode {
@@ -105,6 +123,10 @@ export class ArticleRenderer extends Renderer {
   }
 
   private renderSpan(format: InlineFormat, children: ReactNode): ReactNode {
-    return <InlineText key={this.getKey()} format={format}>{children}</InlineText>;
+    return (
+      <InlineText key={this.getKey()} format={format}>
+        {children}
+      </InlineText>
+    );
   }
 }

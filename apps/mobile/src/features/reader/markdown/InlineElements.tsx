@@ -14,7 +14,9 @@ const CODE_FONT_SCALE = 0.82;
 export function InlineText({ format, children }: { format: InlineFormat; children: ReactNode }): ReactElement {
   const styles = useStyles();
   const [fontSize] = usePreference('readerFontSize');
-  return <Text style={[styles[format], format === 'code' && { fontSize: fontSize * CODE_FONT_SCALE }]}>{children}</Text>;
+  return (
+    <Text style={[styles[format], format === 'code' && { fontSize: fontSize * CODE_FONT_SCALE }]}>{children}</Text>
+  );
 }
 
 export function InlineLink({ url, children }: { url: string; children: ReactNode }): ReactElement {
