@@ -1,4 +1,10 @@
-import type { ItemSource } from '@save-search/contract';
+import type { Account, ItemSource } from '@save-search/contract';
+
+export interface DemoUser {
+  email: string;
+  messengerPhone: string;
+  plan: Account['plan'];
+}
 
 export interface DemoPage {
   url: string;

@@ -1,6 +1,4 @@
-import { sql } from 'kysely';
 import type { AiService, RecognizedText } from '../../src/adapters/ai/aiService.ts';
-import type { Transaction } from '../../src/database/database.ts';
 import type { User } from '../../src/database/tables/accounts.ts';
 import { saveItems } from '../../src/features/items/saveItem.ts';
 import { processItem } from '../../src/features/processing/processItem.ts';
@@ -9,6 +7,7 @@ import { createCachingExtractor } from './cachingExtractor.ts';
 import { buildDemoDrafts, type DemoDraft } from './demoDrafts.ts';
 import { createDemoPageFetcher } from './demoPageFetcher.tsx';
 import { transcribeDemoAudio } from './demoTranscriber.ts';
+import { removeEnqueuedJobs } from './enqueuedJobs.ts';
 
 const NO_TEXT: RecognizedText = { text: '', alternateTexts: [], wordBoxes: [] };
 
@@ -22,13 +21,6 @@ function createDemoAiService(ai: AiService, demoDrafts: DemoDraft[]): AiService 
     suggestTags: async () => [],
     embedText: async () => null,
   };
-}
-
-/** `now()` is the start time of the transaction, so it selects the jobs that `transaction` enqueued. */
-async function removeEnqueuedJobs(transaction: Transaction): Promise<void> {
-  await sql`SELECT graphile_worker.complete_jobs(array_agg(id)) FROM graphile_worker.jobs WHERE created_at = now()`.execute(
-    transaction,
-  );
 }
 
 /**

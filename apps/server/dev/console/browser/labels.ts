@@ -1,0 +1,27 @@
+import type { ChatContent } from '../consoleContract.ts';
+
+export const PLAN_NAMES = { premium: 'Premium', free: 'Free' };
+
+/** Formats a North American number: "15550009000" becomes "+1 555 000 9000". */
+export function formatPhone(phone: string): string {
+  return phone.replace(/^(\d)(\d{3})(\d{3})/, '+$1 $2 $3 ');
+}
+
+export function formatFileSize(sizeBytes: number): string {
+  const [value, unit] = sizeBytes < 1e6 ? [sizeBytes / 1e3, 'kilobyte'] : [sizeBytes / 1e6, 'megabyte'];
+  return value.toLocaleString('en', { style: 'unit', unit, maximumFractionDigits: 1 });
+}
+
+/** Returns the line that stands for `content` in a quote. */
+export function summarizeContent(content: ChatContent): string {
+  switch (content.kind) {
+    case 'file':
+      return content.caption || content.fileName;
+    case 'location':
+      return content.placeName || 'Location';
+    case 'template':
+      return content.name;
+    default:
+      return content.text;
+  }
+}

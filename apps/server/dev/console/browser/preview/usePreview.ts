@@ -1,0 +1,59 @@
+import type { RefObject } from 'preact';
+import { useLayoutEffect, useRef, useState } from 'preact/hooks';
+import type { DeviceControls } from '../../../../../mobile/dev/web/device/simulatedSystem.ts';
+import { deletePreviewSession, useSignedInEmail } from './previewSession.ts';
+
+const POLL_INTERVAL_MS = 100;
+
+declare global {
+  interface Window {
+    deviceControls?: DeviceControls;
+  }
+}
+
+export interface Preview {
+  frameRef: RefObject<HTMLIFrameElement>;
+  url: string;
+  isOffline: boolean;
+  signedInEmail: string | undefined;
+  /** Undefined while the app starts. */
+  controls: DeviceControls | undefined;
+  setIsOffline(isOffline: boolean): void;
+  /** Restarts the app from `link`, signed out so that it asks for no confirmation. */
+  signInWithLink(link: string): void;
+}
+
+/** Acts as the operating system of the app in `frameRef`. `onOpenUrl` receives the URLs that the app opens. */
+export function usePreview(apiUrl: string, onOpenUrl: (url: string) => void): Preview {
+  const frameRef = useRef<HTMLIFrameElement>(null);
+  const [controls, setControls] = useState<DeviceControls>();
+  const [isOffline, setIsOffline] = useState(false);
+  const signedInEmail = useSignedInEmail(apiUrl);
+  const url = `/preview/?${new URLSearchParams({ server: apiUrl })}`;
+
+  // Each start of the app creates new controls, some time after the frame's load event.
+  useLayoutEffect(() => {
+    const intervalId = setInterval(
+      () => setControls(frameRef.current?.contentWindow?.deviceControls),
+      POLL_INTERVAL_MS,
+    );
+    return () => clearInterval(intervalId);
+  }, []);
+
+  useLayoutEffect(() => {
+    if (controls) {
+      controls.handleOpenedUrl = onOpenUrl;
+    }
+  }, [controls, onOpenUrl]);
+
+  useLayoutEffect(() => controls?.setNetworkStatus(isOffline ? 'offline' : 'online'), [controls, isOffline]);
+
+  function signInWithLink(link: string): void {
+    deletePreviewSession();
+    setControls(undefined);
+    setIsOffline(false);
+    frameRef.current?.contentWindow?.location.replace(`${url}&${new URLSearchParams({ link })}`);
+  }
+
+  return { frameRef, url, controls, isOffline, signedInEmail, setIsOffline, signInWithLink };
+}

@@ -1,0 +1,51 @@
+import { Check, Sparkles, UserRound } from 'lucide-preact';
+import type { VNode } from 'preact';
+import type { DemoAccount } from '../../consoleContract.ts';
+import { PLAN_NAMES } from '../labels.ts';
+import { useAction } from '../useAction.ts';
+import { SidebarRow } from './SidebarRow.tsx';
+
+const PLAN_APPEARANCES = {
+  premium: { icon: Sparkles, tone: 'warning' },
+  free: { icon: UserRound, tone: 'link' },
+} as const;
+
+interface AccountListProps {
+  accounts: DemoAccount[];
+  signedInEmail: string | undefined;
+  onSignIn(account: DemoAccount): Promise<void>;
+}
+
+export function AccountList({ accounts, signedInEmail, onSignIn }: AccountListProps): VNode {
+  const { errorMessage, runAction } = useAction();
+
+  return (
+    <section aria-label="Demo users">
+      <h2 class="section-title">Demo users</h2>
+      <div class="row-group">
+        {accounts.map((account) => (
+          <SidebarRow
+            key={account.email}
+            {...PLAN_APPEARANCES[account.plan]}
+            title={PLAN_NAMES[account.plan]}
+            subtitle={account.email}
+            onClick={() => runAction(() => onSignIn(account))}
+          >
+            {account.email === signedInEmail ? (
+              <span class="signed-in-mark" role="img" aria-label="Signed in">
+                <Check size={16} strokeWidth={3} />
+              </span>
+            ) : (
+              <span class="sign-in-label">Sign in</span>
+            )}
+          </SidebarRow>
+        ))}
+      </div>
+      {errorMessage && (
+        <p class="error" role="alert">
+          Couldn’t sign in: {errorMessage}
+        </p>
+      )}
+    </section>
+  );
+}

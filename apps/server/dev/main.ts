@@ -1,0 +1,48 @@
+import { once } from 'node:events';
+import { isFfmpegInstalled } from '../src/adapters/extraction/ffmpeg.ts';
+import { migrateDatabase } from '../src/database/migrateDatabase.ts';
+import { closeServices, startApi, startWorkers } from '../src/server.ts';
+import { startConsole } from './console/startConsole.ts';
+import { createDatabaseIfMissing, PrerequisiteError } from './databases.ts';
+import { seedDemoUsers } from './demo/seedDemoUsers.ts';
+import { readDevConfig, type DevConfig } from './devConfig.ts';
+import { createDevServices } from './devServices.ts';
+import { assertPortAvailable, LOOPBACK_HOST } from './ports.ts';
+
+async function runDevServer(config: DevConfig): Promise<void> {
+  const apiHost = config.LAN_HOST ? '0.0.0.0' : LOOPBACK_HOST;
+  await assertPortAvailable(apiHost, config.PORT, 'PORT');
+  await assertPortAvailable(LOOPBACK_HOST, config.CONSOLE_PORT, 'CONSOLE_PORT');
+  await createDatabaseIfMissing(config.DATABASE_URL);
+  if (!isFfmpegInstalled()) {
+    console.warn(
+      'ffmpeg and ffprobe are not on PATH, so voice notes and videos will fail. Install the ffmpeg package.',
+    );
+  }
+
+  const services = await createDevServices(config);
+  await migrateDatabase(services);
+  await seedDemoUsers(services);
+  const api = await startApi(services, { host: apiHost, port: config.PORT });
+  const workers = startWorkers(services);
+  const devConsole = await startConsole(services, {
+    port: config.CONSOLE_PORT,
+    apiUrl: `http://${LOOPBACK_HOST}:${config.PORT}`,
+  });
+  console.log(`Save Search is running. Open ${devConsole.url}`);
+
+  await Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
+  await Promise.all([devConsole.stop(), api.stop(), workers.stop()]);
+  await Promise.all([closeServices(services), services.smtpSink.stop()]);
+}
+
+try {
+  await runDevServer(readDevConfig());
+  process.exit(0);
+} catch (error) {
+  if (!(error instanceof PrerequisiteError)) {
+    throw error;
+  }
+  console.error(error.message);
+  process.exit(1);
+}
