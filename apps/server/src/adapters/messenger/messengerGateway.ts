@@ -6,7 +6,7 @@ export interface MessengerIdentity {
   phone: string | null;
 }
 
-export interface SharedLocation {
+interface SharedLocation {
   lat: number;
   lng: number;
   placeName?: string;
