@@ -92,7 +92,8 @@ export async function buildFileContent({
   mimeType: declaredType,
 }: ReceivedFile): Promise<ItemContent> {
   assertFileSize(content.length);
-  const detectedType = await fileTypeFromBuffer(content);
+  // Text can start with another format's signature: a UTF-16 byte order mark reads as MP3.
+  const detectedType = declaredType?.startsWith('text/') ? undefined : await fileTypeFromBuffer(content);
   const mimeType = (detectedType?.mime || declaredType || 'application/octet-stream').replace(/;.*/, '').toLowerCase();
   const type = getFileItemType(mimeType);
   return {
