@@ -83,7 +83,7 @@ export function buildDocx(text: string): Promise<Buffer> {
   return buffer(zip.outputStream);
 }
 
-function generateMedia(options: string): Buffer {
+export function generateMedia(options: string): Buffer {
   return execFileSync('ffmpeg', ['-loglevel', 'error', ...options.split(' '), 'pipe:1'], { maxBuffer: Infinity });
 }
 

@@ -9,6 +9,7 @@ import {
   buildVideo,
   buildVoiceNote,
   createImage,
+  generateMedia,
 } from '../../../../test/sampleFiles.ts';
 import { startTestServer } from '../../../../test/testServer.ts';
 import { startWhisperStub } from '../../../../test/whisperStub.ts';
@@ -178,6 +179,12 @@ describe('recordings', () => {
       aspectRatio: 16 / 9,
       transcript,
     });
+  });
+
+  it('turns a video container with only audio into a voice note', async () => {
+    const content = generateMedia('-f lavfi -i sine=d=1 -c:a libopus -f webm');
+
+    expect(await processFile(content, 'memo.webm')).toMatchObject({ type: 'voice', status: 'ready', playbackUrl: expect.any(String) });
   });
 
   it("does not follow a playlist to another item's file", async () => {

@@ -15,7 +15,8 @@ async function createVideoThumbnail(context: StepContext): Promise<StepResult> {
   const { extractor } = context.services;
   const { hasVideo, durationSeconds } = await extractor.probeMedia(getOriginalPath(context));
   if (!hasVideo) {
-    return { durationSeconds };
+    // The signature of an MP4 or WebM file does not tell a recording from a video.
+    return { type: 'voice' };
   }
   const frame = await extractor.captureFrame(getOriginalPath(context));
   return { durationSeconds, ...(await writeThumbnail(context, frame)) };
