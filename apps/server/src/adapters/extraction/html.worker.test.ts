@@ -77,6 +77,14 @@ describe('article text', () => {
     expect((await readHtml(html)).articleText).toContain(ARTICLE_PARAGRAPH);
   });
 
+  it('omits text that is nested 2,000 levels deep', async () => {
+    expect((await readArticleEnd(`${'<div>'.repeat(2000)}Nested`)).text).toBe('');
+  });
+
+  it('omits text after the first 80,000 nodes', async () => {
+    expect((await readArticleEnd(`${'<!---->'.repeat(80_000)}<p>The last paragraph.</p>`)).text).toBe('');
+  });
+
   it('keeps the indentation of code', async () => {
     expect((await readArticleEnd('<pre>if hot:\n    serve()</pre>')).text).toBe('if hot:\n    serve()');
   });

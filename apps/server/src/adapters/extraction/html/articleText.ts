@@ -1,6 +1,7 @@
-const BLOCK_SELECTOR =
-  'address, article, blockquote, dd, div, dt, h1, h2, h3, h4, h5, h6, hr, li, main, ol, p, section, table, tr, ul';
-const MEDIA_SELECTOR = 'figcaption, figure:has(img), svg, video, audio';
+/** Elements are tested by name, because linkedom compiles a selector on every call of `matches`. */
+const BLOCK_NAME = /^(address|article|blockquote|dd|div|dt|h[1-6]|hr|li|main|ol|p|section|table|tr|ul)$/;
+const MEDIA_NAMES = ['audio', 'figcaption', 'svg', 'video'];
+const CELL_NAMES = ['td', 'th'];
 const MAX_CAPTION_LENGTH = 500;
 
 function isElement(node: Node): node is Element {
@@ -11,7 +12,8 @@ function isElement(node: Node): node is Element {
 function isMediaOrCaption(element: Element): boolean {
   const isCaption =
     /caption/i.test(element.getAttribute('class') ?? '') && element.textContent.trim().length <= MAX_CAPTION_LENGTH;
-  return isCaption || element.matches(MEDIA_SELECTOR);
+  const isImageFigure = element.localName === 'figure' && element.querySelector('img') !== null;
+  return isCaption || isImageFigure || MEDIA_NAMES.includes(element.localName);
 }
 
 /** Separates paragraphs with an empty line. `textContent` would join the words of adjacent blocks. */
@@ -30,18 +32,18 @@ export function buildArticleText(article: Element): string {
   }
 
   function visitElement(element: Element): void {
-    if (element.matches('pre')) {
+    if (element.localName === 'pre') {
       endParagraph();
       paragraphs.push(element.textContent.trimEnd());
-    } else if (element.matches(BLOCK_SELECTOR)) {
+    } else if (BLOCK_NAME.test(element.localName)) {
       endParagraph();
       element.childNodes.forEach(visitNode);
       endParagraph();
-    } else if (element.matches('br')) {
+    } else if (element.localName === 'br') {
       inlineText += '\n';
     } else {
       element.childNodes.forEach(visitNode);
-      inlineText += element.matches('td, th') ? ' ' : '';
+      inlineText += CELL_NAMES.includes(element.localName) ? ' ' : '';
     }
   }
 

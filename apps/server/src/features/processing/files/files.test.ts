@@ -184,7 +184,11 @@ describe('recordings', () => {
   it('turns a video container with only audio into a voice note', async () => {
     const content = generateMedia('-f lavfi -i sine=d=1 -c:a libopus -f webm');
 
-    expect(await processFile(content, 'memo.webm')).toMatchObject({ type: 'voice', status: 'ready', playbackUrl: expect.any(String) });
+    expect(await processFile(content, 'memo.webm')).toMatchObject({
+      type: 'voice',
+      status: 'ready',
+      playbackUrl: expect.any(String),
+    });
   });
 
   it("does not follow a playlist to another item's file", async () => {
