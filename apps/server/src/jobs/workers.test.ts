@@ -100,3 +100,13 @@ it('runs new jobs after every connection was terminated', async () => {
 
   expect(await startJob({ name: 'after' })).toBe(1);
 });
+
+it('resumes after a termination although a long job is still in progress', async () => {
+  startWorkers();
+  await startJob({ name: 'long', isBlocking: true });
+
+  await terminateConnections();
+  await insertAbandonedJob('abandoned');
+
+  expect(await once(jobEvents, 'abandoned')).toEqual([2]);
+});

@@ -48,15 +48,12 @@ async function unlockAbandonedJobs(connection: pg.PoolClient, livePoolIds: strin
   );
 }
 
-/** Runs jobs until `signal` aborts, a worker pool exits or the connection that holds the liveness locks closes. */
-async function runWorkerPools(
-  services: Services,
-  handlers: JobHandler[],
-  connections: pg.Pool,
+/** Holds the pools' liveness locks until `signal` aborts or a pool exits. Throws if `lockConnection` closes. */
+async function superviseWorkerPools(
+  pools: WorkerPool[],
+  lockConnection: pg.PoolClient,
   signal: AbortSignal,
 ): Promise<void> {
-  const lockConnection = await connections.connect();
-  const pools = startWorkerPools(services, handlers, connections);
   const poolIds = pools.map((pool) => pool.id);
   let hasPoolExited = false;
   const recordExit = (): void => {
@@ -64,31 +61,39 @@ async function runWorkerPools(
   };
   Promise.race(pools.map((pool) => pool.promise)).then(recordExit, recordExit);
 
-  try {
-    await lockConnection.query('SELECT pg_advisory_lock(hashtextextended(id, 0)) FROM unnest($1::text[]) AS id', [
-      poolIds,
-    ]);
-    while (!signal.aborted && !hasPoolExited) {
-      await unlockAbandonedJobs(lockConnection, poolIds);
-      await waitUnlessAborted(RECOVERY_INTERVAL_MS, signal);
-    }
-  } finally {
-    await Promise.allSettled(pools.map((pool) => pool.gracefulShutdown()));
-    // Closing the connection releases its locks.
-    lockConnection.release(true);
+  await lockConnection.query('SELECT pg_advisory_lock(hashtextextended(id, 0)) FROM unnest($1::text[]) AS id', [
+    poolIds,
+  ]);
+  while (!signal.aborted && !hasPoolExited) {
+    await unlockAbandonedJobs(lockConnection, poolIds);
+    await waitUnlessAborted(RECOVERY_INTERVAL_MS, signal);
   }
+}
+
+/** Resolves once the jobs in progress have finished. */
+async function stopWorkerPools(pools: WorkerPool[], lockConnection: pg.PoolClient): Promise<void> {
+  await Promise.allSettled(pools.map((pool) => pool.gracefulShutdown()));
+  // Closing the connection releases its locks.
+  lockConnection.release(true);
 }
 
 /** Runs jobs until `signal` aborts, and restarts the workers after a database failure. */
 export async function runWorkers(services: Services, handlers: JobHandler[], signal: AbortSignal): Promise<void> {
   const connections = createPool(services.settings.databaseUrl, CONNECTION_COUNT, services.logger);
+  const shutdowns: Promise<void>[] = [];
   while (!signal.aborted) {
     try {
-      await runWorkerPools(services, handlers, connections, signal);
+      const lockConnection = await connections.connect();
+      const pools = startWorkerPools(services, handlers, connections);
+      // The restart does not await the shutdown, because one long job would stop every queue.
+      await superviseWorkerPools(pools, lockConnection, signal).finally(() =>
+        shutdowns.push(stopWorkerPools(pools, lockConnection)),
+      );
     } catch (error) {
       services.logger.error({ error }, 'Workers stopped and will restart');
     }
     await waitUnlessAborted(RESTART_DELAY_MS, signal);
   }
+  await Promise.all(shutdowns);
   await connections.end();
 }
