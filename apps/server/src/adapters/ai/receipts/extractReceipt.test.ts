@@ -134,6 +134,7 @@ describe('merchant', () => {
     ['The Coffee Shop\nLatte 4.00', 'The Coffee Shop'],
     ['COFFEE SHOP\nLatte 4.00', 'COFFEE SHOP'],
     ['12 Mill St\nTotal 4.00\nThank you for shopping at Northwind', 'Northwind'],
+    ['12 Mill St\nSpringfield\nTotal 4.00', null],
     ['Invoice\nBill to\nAda Lovelace', null],
   ])('reads %j as %s', (text, expectedMerchant) => {
     expect(extractFromText(text).merchant).toBe(expectedMerchant);

@@ -20,7 +20,7 @@ const LEGAL_FORM_WEIGHT = 0.5;
 const BUSINESS_TYPE_WEIGHT = 0.3;
 const PREFIXED_NAME_WEIGHT = 0.6;
 const MENTION_WEIGHT = 0.8;
-/** Scales the weight of a line below the start of the address, which is more likely a district or a city. */
+/** Scales the weight of a line below the start of the address, which is more likely a city or a cashier. */
 const BELOW_ADDRESS_FACTOR = 0.3;
 /** A logo or a texture is often read as a few letters, so the weight grows with the length up to this. */
 const FULL_WEIGHT_NAME_LENGTH = 5;
@@ -50,11 +50,13 @@ function voteByHeader(reading: Reading): Vote<string>[] {
     .filter(isNameLike)
     .sort((first, second) => Number(isGenericName(first)) - Number(isGenericName(second)));
 
-  return names.map((name, index) => {
+  const votes = names.map((name, index) => {
     const isBelowAddress = addressIndex >= 0 && lines.indexOf(name) > addressIndex;
-    const weight = weighName(name, index) + (isMentioned(name, reading) ? MENTION_WEIGHT : 0);
-    return { value: name, weight: isBelowAddress ? weight * BELOW_ADDRESS_FACTOR : weight };
+    const wordingWeight = weighWording(name, reading);
+    const weight = isBelowAddress ? wordingWeight * BELOW_ADDRESS_FACTOR : wordingWeight + weighPosition(name, index);
+    return { value: name, weight };
   });
+  return votes.filter(({ weight }) => weight > 0);
 }
 
 function voteByPrefix(reading: Reading): Vote<string>[] {
@@ -79,12 +81,16 @@ function joinContinuations(lines: string[]): string[] {
   return names;
 }
 
-function weighName(name: string, index: number): number {
+function weighPosition(name: string, index: number): number {
+  return POSITION_DECAY ** index * Math.min(1, name.length / FULL_WEIGHT_NAME_LENGTH);
+}
+
+function weighWording(name: string, reading: Reading): number {
   const normalized = normalizeText(name);
   const legalFormWeight = LEGAL_FORM.test(normalized) ? LEGAL_FORM_WEIGHT : 0;
   const businessTypeWeight = BUSINESS_TYPE.test(normalized) && !isGenericName(name) ? BUSINESS_TYPE_WEIGHT : 0;
-  const lengthFactor = Math.min(1, name.length / FULL_WEIGHT_NAME_LENGTH);
-  return POSITION_DECAY ** index * lengthFactor + legalFormWeight + businessTypeWeight;
+  const mentionWeight = isMentioned(name, reading) ? MENTION_WEIGHT : 0;
+  return legalFormWeight + businessTypeWeight + mentionWeight;
 }
 
 /** Whether a web address or a greeting has the first distinctive word of `name`. */
