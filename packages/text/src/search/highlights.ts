@@ -13,7 +13,7 @@ export interface WordMatcher {
   mayMatchText(compactedText: string): boolean;
 }
 
-const NON_WHITESPACE_RUN = /\S+/g;
+const WHITESPACE = /\s/;
 const LETTERS = String.raw`(?:(?!${STANDALONE})[\p{L}\p{M}\p{N}\p{Cf}])+`;
 /** A word as it is written. Examples: "Café", "18,40", "🍝". */
 const WRITTEN_WORD = new RegExp(String.raw`${STANDALONE}\p{M}*|${LETTERS}(?:[.,٫٬](?=\p{N})${LETTERS})*`, 'gu');
@@ -28,6 +28,15 @@ export function createWordMatcher(terms: Pick<SearchTerm, 'words' | 'prefix'>[])
   };
 }
 
+function listWordRanges(token: string): TextRange[] {
+  let end = 0;
+  return (token.match(WRITTEN_WORD) ?? []).map((word) => {
+    const start = token.indexOf(word, end);
+    end = start + word.length;
+    return { start, end };
+  });
+}
+
 /** `token` has no whitespace. If only its joined form matches, as "wifi" does "Wi-Fi", the match is all of it. */
 function findTokenMatches(token: string, matcher: WordMatcher): WordMatch[] {
   const selectMatches = (ranges: TextRange[]): WordMatch[] =>
@@ -39,10 +48,7 @@ function findTokenMatches(token: string, matcher: WordMatcher): WordMatch[] {
       }))
       .filter(({ words }) => words.length > 0);
 
-  const wordRanges = [...token.matchAll(WRITTEN_WORD)].map((word) => ({
-    start: word.index,
-    end: word.index + word[0].length,
-  }));
+  const wordRanges = listWordRanges(token);
   const wordMatches = selectMatches(wordRanges);
   if (wordMatches.length > 0) {
     return wordMatches;
@@ -55,15 +61,16 @@ export function findWordMatches(text: string, matcher: WordMatcher): WordMatch[]
   if (!matcher.mayMatchText(compactText(text))) {
     return [];
   }
-  return [...text.matchAll(NON_WHITESPACE_RUN)]
-    .filter(([token]) => matcher.mayMatchText(compactText(token)))
-    .flatMap((token) =>
-      findTokenMatches(token[0], matcher).map(({ start, end, words }) => ({
-        start: token.index + start,
-        end: token.index + end,
-        words,
-      })),
-    );
+  const matches: WordMatch[] = [];
+  let offset = 0;
+  for (const token of text.split(WHITESPACE)) {
+    const tokenMatches = matcher.mayMatchText(compactText(token)) ? findTokenMatches(token, matcher) : [];
+    for (const { start, end, words } of tokenMatches) {
+      matches.push({ start: offset + start, end: offset + end, words });
+    }
+    offset += token.length + 1;
+  }
+  return matches;
 }
 
 export function toRanges(matches: WordMatch[]): TextRange[] {

@@ -8,5 +8,12 @@ export { parseQuery } from './parseQuery.ts';
 export { hasFilters, planSearch, type SearchPlan, type SearchStrategy } from './planSearch.ts';
 export { computeLengthFactor, listScoreRules, type ScoreRule, type WordSetName } from './scoring.ts';
 export { searchCachedItems, type CachedSearch } from './searchCachedItems.ts';
-export { correctKeyword, getMaxTypoCount, resolveKeyword, type SearchTerm, type Vocabulary } from './searchTerms.ts';
+export {
+  correctKeyword,
+  findRarestTerm,
+  getMaxTypoCount,
+  resolveKeyword,
+  type SearchTerm,
+  type Vocabulary,
+} from './searchTerms.ts';
 export { countWords, listSearchableWords } from './tokenizer.ts';

@@ -55,7 +55,10 @@ export function findWordsByPrefix({ wordsByInitial }: ItemWords, prefixes: strin
   return [...words];
 }
 
-/** A `start` that ends with a space is a whole word. */
 export function hasWordStart({ wordsByInitial }: ItemWords, start: string): boolean {
   return wordsByInitial.get(start.charAt(0))?.includes(` ${start}`) ?? false;
+}
+
+export function hasWord(itemWords: ItemWords, word: string): boolean {
+  return hasWordStart(itemWords, `${word} `);
 }

@@ -4,15 +4,14 @@ import type { SearchTerm } from './searchTerms.ts';
 export type WordSetName = 'all' | 'repeated' | 'frequent' | 'title' | 'tags';
 
 /**
- * Holds for an item that has one of `words`, or a word that starts with `prefix`, in `wordSet`. An item's score is
+ * Without a `prefix`, a rule holds for an item that has one of `words` in `wordSet`. With one, it holds for an item that
+ * has a completion of `prefix` there and none of `words`. An item's score is
  * `sum(fixedScore) + sum(lengthScaledScore) * computeLengthFactor(wordCount)` over the rules that hold for it.
  */
 export interface ScoreRule extends Pick<SearchTerm, 'words' | 'prefix'> {
   wordSet: WordSetName;
   fixedScore: number;
   lengthScaledScore: number;
-  /** 1 for the rule of each term that holds for every item that matches the term, and 0 for the others. */
-  matchCount: number;
 }
 
 /** The first three add up to a step function that approximates the term frequency saturation of BM25. */
@@ -45,25 +44,19 @@ function computeRarity(term: SearchTerm, libraryItemCount: number): number {
 function listTermRules(term: SearchTerm, libraryItemCount: number): ScoreRule[] {
   const termWeight = computeRarity(term, libraryItemCount) * (term.isCorrection ? CORRECTION_SHARE : 1);
   return WORD_SET_WEIGHTS.flatMap(({ wordSet, fixed, lengthScaled, scoresCompletions }) => {
-    const createWholeWordRule = (share: number): ScoreRule => ({
+    const createRule = (prefix: string | null, share: number): ScoreRule => ({
       wordSet,
       words: term.words,
-      prefix: null,
+      prefix,
       fixedScore: fixed * termWeight * share,
       lengthScaledScore: lengthScaled * termWeight * share,
-      matchCount: 0,
     });
-    const matchCount = wordSet === 'all' ? 1 : 0;
-    if (term.prefix === null || !scoresCompletions) {
-      return [{ ...createWholeWordRule(1), matchCount }];
-    }
-    return [
-      { ...createWholeWordRule(COMPLETION_SHARE), prefix: term.prefix, matchCount },
-      createWholeWordRule(1 - COMPLETION_SHARE),
-    ];
+    const hasCompletionRule = scoresCompletions && term.prefix !== null;
+    return hasCompletionRule ? [createRule(null, 1), createRule(term.prefix, COMPLETION_SHARE)] : [createRule(null, 1)];
   });
 }
 
+/** For each term that an item matches, exactly one rule of the word set `all` holds. */
 export function listScoreRules(terms: SearchTerm[], libraryItemCount: number): ScoreRule[] {
   return terms
     .flatMap((term) => listTermRules(term, libraryItemCount))

@@ -1,13 +1,13 @@
 import type { Item, ParsedQuery, SearchCriteria } from '@save-search/contract';
 import type { ParseContext } from '../parseContext.ts';
 import { createMatchDescriber, type MatchDescription } from './describeMatch.ts';
-import { findWordsByPrefix, hasWordStart, prepareItemWords, type ItemWords } from './itemWords.ts';
+import { findWordsByPrefix, hasWord, hasWordStart, prepareItemWords, type ItemWords } from './itemWords.ts';
 import type { Keyword } from './keywords.ts';
 import { matchesFilters } from './matchesFilters.ts';
 import { parseQuery } from './parseQuery.ts';
 import { planSearch, type SearchPlan } from './planSearch.ts';
 import { computeLengthFactor, listScoreRules, type ScoreRule, type WordSetName } from './scoring.ts';
-import { correctKeyword, matchesTerm, resolveKeyword, type SearchTerm } from './searchTerms.ts';
+import { correctKeyword, getMaxTypoCount, resolveKeyword, type SearchTerm } from './searchTerms.ts';
 import { countWords } from './tokenizer.ts';
 
 export interface CachedSearch<CachedItem> {
@@ -24,39 +24,59 @@ function listCorrectionCandidates(itemWords: ItemWords, { word }: Keyword): stri
   return [...new Set([...headingWords, ...findWordsByPrefix(itemWords, [word.slice(0, 2)])])];
 }
 
+function listMatchCandidates(itemWords: ItemWords, { spellings, roots }: Keyword): string[] {
+  const words = findWordsByPrefix(itemWords, roots);
+  return words.concat(spellings.filter((spelling) => !words.includes(spelling) && hasWord(itemWords, spelling)));
+}
+
 function resolveTerm(keyword: Keyword, library: ItemWords[]): SearchTerm | null {
-  const prefixes = [...new Set([...keyword.spellings, ...keyword.roots])];
-  return (
-    resolveKeyword(keyword, countWords(library.flatMap((itemWords) => findWordsByPrefix(itemWords, prefixes)))) ??
-    correctKeyword(keyword, countWords(library.flatMap((itemWords) => listCorrectionCandidates(itemWords, keyword))))
-  );
+  const term = resolveKeyword(keyword, countWords(library.flatMap((words) => listMatchCandidates(words, keyword))));
+  if (term || getMaxTypoCount(keyword.word) === 0) {
+    return term;
+  }
+  return correctKeyword(keyword, countWords(library.flatMap((words) => listCorrectionCandidates(words, keyword))));
+}
+
+function holdsInWords(itemWords: string[], { words, prefix }: ScoreRule): boolean {
+  const hasWholeWord = words.some((word) => itemWords.includes(word));
+  return prefix === null ? hasWholeWord : !hasWholeWord && itemWords.some((word) => word.startsWith(prefix));
+}
+
+function holdsInAllWords(itemWords: ItemWords, { words, prefix }: ScoreRule): boolean {
+  const hasWholeWord = words.some((word) => hasWord(itemWords, word));
+  return prefix === null ? hasWholeWord : !hasWholeWord && hasWordStart(itemWords, prefix);
 }
 
 /** The prepared text has each word once, so the rules for repeated words never hold. */
 const RULE_TESTS: Record<WordSetName, (itemWords: ItemWords, rule: ScoreRule) => boolean> = {
-  all: (itemWords, { words, prefix }) =>
-    (prefix !== null && hasWordStart(itemWords, prefix)) || words.some((word) => hasWordStart(itemWords, `${word} `)),
-  title: ({ title }, rule) => title.some((word) => matchesTerm(word, rule)),
-  tags: ({ tags }, rule) => tags.some((word) => matchesTerm(word, rule)),
+  all: holdsInAllWords,
+  title: ({ title }, rule) => holdsInWords(title, rule),
+  tags: ({ tags }, rule) => holdsInWords(tags, rule),
   repeated: () => false,
   frequent: () => false,
 };
 
-function scoreItem(itemWords: ItemWords, rules: ScoreRule[]): { score: number; matchCount: number } {
-  const lengthFactor = computeLengthFactor(itemWords.wordCount);
-  const heldRules = rules.filter((rule) => RULE_TESTS[rule.wordSet](itemWords, rule));
-  return {
-    score: heldRules.reduce((sum, rule) => sum + rule.fixedScore + rule.lengthScaledScore * lengthFactor, 0),
-    matchCount: heldRules.reduce((sum, rule) => sum + rule.matchCount, 0),
-  };
+function selectHeldRules(item: Item, rules: ScoreRule[]): ScoreRule[] {
+  const itemWords = prepareItemWords(item);
+  return rules.filter((rule) => RULE_TESTS[rule.wordSet](itemWords, rule));
+}
+
+function scoreItem(item: Item, rules: ScoreRule[]): number {
+  const lengthFactor = computeLengthFactor(prepareItemWords(item).wordCount);
+  return selectHeldRules(item, rules).reduce(
+    (sum, rule) => sum + rule.fixedScore + rule.lengthScaledScore * lengthFactor,
+    0,
+  );
 }
 
 function rankItems<CachedItem extends Item>(items: CachedItem[], plan: SearchPlan, terms: SearchTerm[]): CachedItem[] {
   const rules = listScoreRules(terms, items.length);
+  const matchRules = rules.filter((rule) => rule.wordSet === 'all');
   const matches = items
-    .filter((item) => matchesFilters(item, plan.filters))
-    .map((item) => ({ item, ...scoreItem(prepareItemWords(item), rules) }))
-    .filter(({ matchCount }) => matchCount >= plan.minMatchCount)
+    .filter(
+      (item) => matchesFilters(item, plan.filters) && selectHeldRules(item, matchRules).length >= plan.minMatchCount,
+    )
+    .map((item) => ({ item, score: scoreItem(item, rules) }))
     .sort((first, second) => second.score - first.score);
   const minScore = (matches[0]?.score ?? 0) * plan.minRelativeScore;
   return matches.filter(({ score }) => score >= minScore).map(({ item }) => item);

@@ -1,5 +1,6 @@
 import computeEditDistance from 'damerau-levenshtein';
 import type { Keyword } from './keywords.ts';
+import { MIN_ROOT_LENGTH } from './wordForms.ts';
 
 /** Words of a library, each with the number of items that contain it. */
 export type Vocabulary = Map<string, number>;
@@ -68,4 +69,11 @@ export function correctKeyword({ word }: Keyword, vocabulary: Vocabulary): Searc
 
 export function matchesTerm(word: string, { words, prefix }: Pick<SearchTerm, 'words' | 'prefix'>): boolean {
   return words.includes(word) || (prefix !== null && word.startsWith(prefix));
+}
+
+/** A very short prefix comes last, because its `itemCount` leaves out its many completions. */
+export function findRarestTerm(terms: SearchTerm[]): SearchTerm | undefined {
+  const estimateMatchCount = ({ prefix, itemCount }: SearchTerm): number =>
+    prefix !== null && prefix.length < MIN_ROOT_LENGTH ? Number.MAX_SAFE_INTEGER : itemCount;
+  return [...terms].sort((first, second) => estimateMatchCount(first) - estimateMatchCount(second))[0];
 }

@@ -5,7 +5,8 @@ const MAX_WORD_LENGTH = 64;
 /** Characters that are each one word: emoji, "½", and the scripts of Chinese and Japanese, which use no spaces. */
 export const STANDALONE = String.raw`[\p{Extended_Pictographic}\p{No}\p{Script=Han}\p{Script=Hiragana}\p{Script=Katakana}]`;
 const STANDALONE_CHARACTER = new RegExp(String.raw`${STANDALONE}\p{M}*`, 'gu');
-const NON_ASCII_RUN = /[\u0080-\uffff]+/g;
+/** Bounded, because normalizing a run of combining marks takes quadratic time. It ends with a whole character. */
+const NON_ASCII_RUN = /[\u0080-\uffff]{1,256}[\udc00-\udfff]?/g;
 /** Latin accents, Arabic vowel marks, the Devanagari nukta and variation selectors. */
 const OPTIONAL_MARK = /[\u0300-\u036f]|[\u064b-\u065f]|\u0670|\u093c|[\ufe00-\ufe0f]/g;
 /** The soft hyphen, the Arabic tatweel and zero-width joiners. */

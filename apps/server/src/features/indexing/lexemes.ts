@@ -1,4 +1,4 @@
-import type { ScoreRule, WordSetName } from '@save-search/text';
+import type { ScoreRule, SearchTerm, WordSetName } from '@save-search/text';
 
 /** Counted once for every indexed item, so its `itemCount` is the size of the library. No text produces it. */
 export const LIBRARY_SIZE_WORD = '*';
@@ -21,11 +21,21 @@ export function listCountedWords(ownerId: string, lexemes: string[]): string[] {
   return [LIBRARY_SIZE_WORD, ...words];
 }
 
-/** Returns the `tsquery` of `rule`. The tokenizer's words have no quote or backslash to escape. */
-export function formatTextQuery(ownerId: string, rule: ScoreRule): string {
-  const lexemePrefix = getLexemePrefix(ownerId, rule.wordSet);
-  const { prefix } = rule;
-  const otherWords = rule.words.filter((word) => prefix === null || !word.startsWith(prefix));
-  const operands = otherWords.map((word) => `'${lexemePrefix}${word}'`);
-  return (prefix === null ? operands : [...operands, `'${lexemePrefix}${prefix}':*`]).join(' | ');
+/** The tokenizer's words have no quote or backslash to escape. */
+function formatOperand(ownerId: string, wordSet: WordSetName, word: string): string {
+  return `'${getLexemePrefix(ownerId, wordSet)}${word}'`;
+}
+
+/** Returns the `tsquery` of the entries for which a rule holds. */
+export function formatRuleQuery(ownerId: string, { wordSet, words, prefix }: ScoreRule): string {
+  const operands = words.map((word) => formatOperand(ownerId, wordSet, word));
+  return prefix === null
+    ? operands.join(' | ')
+    : [`${formatOperand(ownerId, wordSet, prefix)}:*`, ...operands].join(' & !');
+}
+
+/** Returns the `tsquery` of the entries that match a term. */
+export function formatTermQuery(ownerId: string, { words, prefix }: SearchTerm): string {
+  const operands = words.map((word) => formatOperand(ownerId, 'all', word));
+  return (prefix === null ? operands : [`${formatOperand(ownerId, 'all', prefix)}:*`, ...operands]).join(' | ');
 }

@@ -1,8 +1,8 @@
 import type { ItemFilters } from '@save-search/contract';
-import { listScoreRules, type ScoreRule, type SearchPlan, type SearchTerm } from '@save-search/text';
+import { findRarestTerm, listScoreRules, type ScoreRule, type SearchPlan, type SearchTerm } from '@save-search/text';
 import { sql } from 'kysely';
 import type { Transaction } from '../../database/database.ts';
-import { formatTextQuery } from '../indexing/lexemes.ts';
+import { formatRuleQuery, formatTermQuery } from '../indexing/lexemes.ts';
 import { buildFilterCondition } from '../items/itemQueries.ts';
 import { resolveTerms } from './resolveTerms.ts';
 
@@ -22,6 +22,11 @@ interface Ranking {
   /** Best first. */
   matches: Match[];
   total: number;
+}
+
+interface Scoring {
+  terms: SearchTerm[];
+  rules: ScoreRule[];
 }
 
 interface MatchScope {
@@ -46,12 +51,20 @@ function listFilteredItems(
     .execute();
 }
 
+/** If every term is required, each query also requires the rarest one, so the index skips most rows of the others. */
+function formatQueries(ownerId: string, plan: SearchPlan, { terms, rules }: Scoring): string[] {
+  const queries = rules.map((rule) => formatRuleQuery(ownerId, rule));
+  const requiredTerm = terms.length > 1 && terms.length === plan.minMatchCount ? findRarestTerm(terms) : undefined;
+  return requiredTerm ? queries.map((query) => `(${query}) & (${formatTermQuery(ownerId, requiredTerm)})`) : queries;
+}
+
 async function scoreEntries(
   transaction: Transaction,
   plan: SearchPlan,
-  rules: ScoreRule[],
+  scoring: Scoring,
   { ownerId, maxMatchCount }: MatchScope,
 ): Promise<MatchRow[]> {
+  const { rules } = scoring;
   const filterCondition = Object.values(plan.filters).some(Boolean)
     ? sql`EXISTS (SELECT FROM items WHERE items.id = entry.item_id AND ${buildFilterCondition(plan.filters)})`
     : sql`true`;
@@ -62,10 +75,10 @@ async function scoreEntries(
       FROM (
         SELECT item_id, max(created_at) AS created_at, sum(fixed_score + length_scaled_score * length_factor) AS score
         FROM unnest(
-          ${rules.map((rule) => formatTextQuery(ownerId, rule))}::tsquery[],
+          ${formatQueries(ownerId, plan, scoring)}::tsquery[],
           ${rules.map((rule) => rule.fixedScore)}::double precision[],
           ${rules.map((rule) => rule.lengthScaledScore)}::double precision[],
-          ${rules.map((rule) => rule.matchCount)}::integer[]
+          ${rules.map((rule) => Number(rule.wordSet === 'all'))}::integer[]
         ) AS rule (query, fixed_score, length_scaled_score, match_count), match_search_entries(rule.query) AS entry
         GROUP BY item_id
         HAVING sum(match_count) >= ${plan.minMatchCount} AND ${filterCondition}
@@ -85,7 +98,8 @@ async function executePlan(transaction: Transaction, plan: SearchPlan, scope: Ma
   }
   const { terms, libraryItemCount } = await resolveTerms(transaction, plan.keywords);
   const rules = listScoreRules(terms, libraryItemCount);
-  const matches = terms.length < plan.minMatchCount ? [] : await scoreEntries(transaction, plan, rules, scope);
+  const matches =
+    terms.length < plan.minMatchCount ? [] : await scoreEntries(transaction, plan, { terms, rules }, scope);
   return { plan, terms, matches, total: matches[0]?.total ?? 0 };
 }
 

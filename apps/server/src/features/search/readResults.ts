@@ -1,5 +1,5 @@
 import type { SearchResult } from '@save-search/contract';
-import { createMatchDescriber, type SearchTerm } from '@save-search/text';
+import { createMatchDescriber, findRarestTerm, type SearchTerm } from '@save-search/text';
 import { sql } from 'kysely';
 import { isAnyOf, type Transaction } from '../../database/database.ts';
 import type { SigningServices } from '../../http/signedUrls.ts';
@@ -15,7 +15,7 @@ interface ResultSelection {
 
 /** Reads items with only an excerpt of each extracted text, around the rarest of `terms`. */
 function readExcerptRows(transaction: Transaction, { itemIds, terms }: ResultSelection): Promise<ItemWithTextRow[]> {
-  const [rarestTerm] = terms.toSorted((first, second) => first.itemCount - second.itemCount);
+  const rarestTerm = findRarestTerm(terms);
   const wordStart = rarestTerm?.prefix ?? rarestTerm?.words[0] ?? null;
   return selectItemSummaries(transaction)
     .select(TEXT_COLUMNS.map((column) => sql<string | null>`cut_excerpt(${sql.ref(column)}, ${wordStart})`.as(column)))
