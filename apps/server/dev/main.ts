@@ -25,10 +25,7 @@ async function runDevServer(config: DevConfig): Promise<void> {
   await seedDemoUsers(services);
   const api = await startApi(services, { host: apiHost, port: config.PORT });
   const workers = startWorkers(services);
-  const devConsole = await startConsole(services, {
-    port: config.CONSOLE_PORT,
-    apiUrl: `http://${LOOPBACK_HOST}:${config.PORT}`,
-  });
+  const devConsole = await startConsole(services, config);
   console.log(`Save Search is running. Open ${devConsole.url}`);
 
   await Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);

@@ -84,6 +84,8 @@ export interface ConsoleState {
   apiUrl: string;
   /** The URL patterns that a phone opens in the app. A trailing `*` matches any text. */
   appLinks: string[];
+  /** Milliseconds since the epoch. */
+  previewBuiltAt: number;
   contactPhone: string;
   accounts: DemoAccount[];
   /** The three lists are oldest first. */

@@ -12,6 +12,12 @@ import { buildSample } from './samples.ts';
 /** WhatsApp's own limit. It is above the product's, so that the reply to a large file can be tried. */
 const MAX_UPLOAD_BYTES = 100_000_000;
 
+interface RouteOptions {
+  /** The API's address on loopback. */
+  apiUrl: string;
+  getPreviewBuildTime(): number;
+}
+
 function registerUploadRoutes(app: App, { messenger }: DevServices): void {
   const options = { bodyLimit: MAX_UPLOAD_BYTES, schema: { body: z.custom<Buffer>(Buffer.isBuffer) } };
   app.addContentTypeParser('application/octet-stream', { parseAs: 'buffer' }, (_request, body, done) =>
@@ -23,8 +29,11 @@ function registerUploadRoutes(app: App, { messenger }: DevServices): void {
   }));
 }
 
-/** `apiUrl` is the API's address on loopback. */
-export function registerConsoleRoutes(app: App, services: DevServices, apiUrl: string): void {
+export function registerConsoleRoutes(
+  app: App,
+  services: DevServices,
+  { apiUrl, getPreviewBuildTime }: RouteOptions,
+): void {
   const { publicUrl, contactPhone } = services.settings;
   const chat = createDevChat(services, apiUrl);
   registerUploadRoutes(app, services);
@@ -32,6 +41,7 @@ export function registerConsoleRoutes(app: App, services: DevServices, apiUrl: s
   app.get('/console/state', async (): Promise<ConsoleState> => ({
     apiUrl: publicUrl,
     appLinks: ['savesearch://*', ...APP_PATHS.map((path) => publicUrl + path)],
+    previewBuiltAt: getPreviewBuildTime(),
     contactPhone,
     accounts: DEMO_USERS,
     messages: chat.listMessages(),

@@ -1,29 +1,45 @@
 import { fileURLToPath } from 'node:url';
-import { createServer, type ViteDevServer } from 'vite';
+import { send } from '@fastify/send';
+import { build, type Plugin } from 'vite';
 import type { App } from '../../src/http/types.ts';
 
 const CONFIG_FILE = fileURLToPath(new URL('../../../mobile/vite.config.mts', import.meta.url));
 
-/** Transforms the app and bundles its dependencies now, so that the first page load neither waits nor reloads. */
-async function warmUpPreview(vite: ViteDevServer): Promise<void> {
-  const { client } = vite.environments;
-  await client.warmupRequest('/main.tsx');
-  await client.waitForRequestsIdle();
-  await Promise.all(client.depsOptimizer?.metadata.depInfoList.map((dependency) => dependency.processing) ?? []);
+/** Resolves after the first build, and keeps rebuilding until the process exits. Vite prints the errors of a build. */
+function watchPreview(outputDirectory: string, onBuild: () => void): Promise<void> {
+  return new Promise((resolve, reject) => {
+    const reportBuilds: Plugin = {
+      name: 'report-builds',
+      writeBundle() {
+        onBuild();
+        resolve();
+      },
+    };
+    build({
+      configFile: CONFIG_FILE,
+      logLevel: 'error',
+      clearScreen: false,
+      plugins: [reportBuilds],
+      build: { outDir: outputDirectory, watch: { exclude: /node_modules/ } },
+    }).catch(reject);
+  });
 }
 
-/** Serves the phone app's browser preview at `/preview/`, on the console's origin. */
-export async function registerPhonePreview(app: App): Promise<void> {
-  const vite = await createServer({
-    configFile: CONFIG_FILE,
-    logLevel: 'error',
-    clearScreen: false,
-    server: { middlewareMode: true, ws: { server: app.server }, forwardConsole: false },
+/**
+ * Serves the phone app's browser preview at `/preview/`, on the console's origin. It is one bundle, which loads much
+ * faster than the hundreds of modules of Vite's development server. Returns a getter for the latest build's time.
+ */
+export async function registerPhonePreview(app: App, outputDirectory: string): Promise<() => number> {
+  app.get<{ Params: { '*': string } }>('/preview/*', async (request, reply) => {
+    const { statusCode, headers, stream } = await send(request.raw, `/${request.params['*']}`, {
+      root: outputDirectory,
+    });
+    return reply.status(statusCode).headers(headers).send(stream);
   });
-  app.get('/preview/*', (request, reply) => {
-    reply.hijack();
-    vite.middlewares(request.raw, reply.raw);
+
+  let builtAt = 0;
+  await watchPreview(outputDirectory, () => {
+    builtAt = Date.now();
   });
-  app.addHook('preClose', () => vite.close());
-  await warmUpPreview(vite);
+  return () => builtAt;
 }

@@ -1,5 +1,7 @@
+import { resolve } from 'node:path';
 import { fastify, type FastifyReply, type FastifyRequest } from 'fastify';
 import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import type { DevConfig } from '../devConfig.ts';
 import type { DevServices } from '../devServices.ts';
 import { LOOPBACK_HOST } from '../ports.ts';
 import { registerConsolePage } from './consolePage.ts';
@@ -19,17 +21,14 @@ async function refuseForeignHost(request: FastifyRequest, reply: FastifyReply): 
 }
 
 /** Serves the console and the phone preview, on loopback only. */
-export async function startConsole(
-  services: DevServices,
-  { port, apiUrl }: { port: number; apiUrl: string },
-): Promise<DevConsole> {
+export async function startConsole(services: DevServices, config: DevConfig): Promise<DevConsole> {
   const app = fastify({ forceCloseConnections: true }).withTypeProvider<ZodTypeProvider>();
   app.setValidatorCompiler(validatorCompiler);
   app.addHook('onRequest', refuseForeignHost);
   registerConsolePage(app);
-  registerConsoleRoutes(app, services, apiUrl);
-  await registerPhonePreview(app);
+  const getPreviewBuildTime = await registerPhonePreview(app, resolve(config.DATA_DIRECTORY, 'preview'));
+  registerConsoleRoutes(app, services, { apiUrl: `http://${LOOPBACK_HOST}:${config.PORT}`, getPreviewBuildTime });
 
-  await app.listen({ host: LOOPBACK_HOST, port });
-  return { url: `http://localhost:${port}`, stop: () => app.close() };
+  await app.listen({ host: LOOPBACK_HOST, port: config.CONSOLE_PORT });
+  return { url: `http://localhost:${config.CONSOLE_PORT}`, stop: () => app.close() };
 }

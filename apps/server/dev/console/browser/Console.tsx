@@ -12,7 +12,7 @@ import { useConsoleState } from './useConsoleState.ts';
 
 export function Console({ initialState }: { initialState: ConsoleState }): VNode {
   const { state, isConnected } = useConsoleState(initialState);
-  const preview = usePreview(state.apiUrl, openUrl);
+  const preview = usePreview(state, openUrl);
   const [senderPhone, setSenderPhone] = useState(state.accounts[0]?.messengerPhone ?? UNLINKED_PHONE);
   const [draftText, setDraftText] = useState('');
   const inputRef = useRef<HTMLTextAreaElement>(null);

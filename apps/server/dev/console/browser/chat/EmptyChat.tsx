@@ -15,8 +15,8 @@ export function EmptyChat({ senderPhone }: { senderPhone: string }): VNode {
   return (
     <div class="empty-chat">
       <div class="illustrations" aria-hidden="true">
-        <span class="coast" />
-        <span class="dish" />
+        <span class="tram" />
+        <span class="pottery" />
         <span class="receipt" />
       </div>
       <h2>{title}</h2>

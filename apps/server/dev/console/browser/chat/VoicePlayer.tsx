@@ -1,30 +1,37 @@
 import { Pause, Play } from 'lucide-preact';
 import type { VNode } from 'preact';
-import { useRef, useState } from 'preact/hooks';
+import { useEffect, useRef, useState } from 'preact/hooks';
 import { IconButton } from '../controls.tsx';
 
 function formatDuration(seconds: number): string {
   return `${Math.floor(seconds / 60)}:${String(Math.floor(seconds % 60)).padStart(2, '0')}`;
 }
 
+/** A browser finds the duration of an Ogg file by seeking, which a blob supports and the console's file route does not. */
+function useBlobUrl(url: string): string | undefined {
+  const [blobUrl, setBlobUrl] = useState<string>();
+  useEffect(() => {
+    fetch(url)
+      .then((response) => response.blob())
+      .then((blob) => setBlobUrl(URL.createObjectURL(blob)), reportError);
+  }, [url]);
+  return blobUrl;
+}
+
 export function VoicePlayer({ url, onError }: { url: string; onError(): void }): VNode {
+  const blobUrl = useBlobUrl(url);
   const audioRef = useRef<HTMLAudioElement>(null);
   const [{ paused, currentTime, duration }, setPlayback] = useState({ paused: true, currentTime: 0, duration: 0 });
 
   function updatePlayback({ currentTarget: audio }: { currentTarget: HTMLAudioElement }): void {
-    // The duration of an Ogg file is infinite until the browser has read its last page.
-    setPlayback({
-      paused: audio.paused,
-      currentTime: audio.currentTime,
-      duration: Number.isFinite(audio.duration) ? audio.duration : 0,
-    });
+    setPlayback({ paused: audio.paused, currentTime: audio.currentTime, duration: audio.duration });
   }
 
   return (
     <div class="voice-player">
       <audio
         ref={audioRef}
-        src={url}
+        src={blobUrl}
         onDurationChange={updatePlayback}
         onTimeUpdate={updatePlayback}
         onPlay={updatePlayback}

@@ -85,14 +85,14 @@
     background-size: cover;
     box-shadow: 0 10px 24px -8px #0005;
   }
-  & .coast {
-    background-image: url('../../../demo/data/illustrations/coast.svg');
+  & .tram {
+    background-image: url('../../../demo/data/illustrations/tram.svg');
     rotate: -10deg;
     translate: 16px 12px;
   }
-  & .dish {
+  & .pottery {
     z-index: 1;
-    background-image: url('../../../demo/data/illustrations/dish.svg');
+    background-image: url('../../../demo/data/illustrations/pottery.svg');
   }
   & .receipt {
     background-image: url('../../../demo/data/illustrations/receipt.svg');

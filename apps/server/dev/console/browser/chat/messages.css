@@ -14,7 +14,7 @@
   margin-top: 6px;
   animation: appear 200ms;
   &:has(.reaction) {
-    margin-bottom: 22px;
+    margin-bottom: 26px;
   }
   &:not(:hover, :focus-within) > .icon-button {
     opacity: 0;

@@ -54,8 +54,8 @@
     width: 390px;
     height: 844px;
     border: 0;
-    border-radius: 50px;
-    background: var(--background);
+    /* With `border-radius`, Chromium draws the app's blended system bars outside the corners. */
+    clip-path: inset(1px round 50px);
   }
 }
 

@@ -1,6 +1,7 @@
 import type { RefObject } from 'preact';
 import { useLayoutEffect, useRef, useState } from 'preact/hooks';
 import type { DeviceControls } from '../../../../../mobile/dev/web/device/simulatedSystem.ts';
+import type { ConsoleState } from '../../consoleContract.ts';
 import { deletePreviewSession, useSignedInEmail } from './previewSession.ts';
 
 const POLL_INTERVAL_MS = 100;
@@ -19,17 +20,17 @@ export interface Preview {
   /** Undefined while the app starts. */
   controls: DeviceControls | undefined;
   setIsOffline(isOffline: boolean): void;
-  /** Restarts the app from `link`, signed out so that it asks for no confirmation. */
   signInWithLink(link: string): void;
 }
 
 /** Acts as the operating system of the app in `frameRef`. `onOpenUrl` receives the URLs that the app opens. */
-export function usePreview(apiUrl: string, onOpenUrl: (url: string) => void): Preview {
+export function usePreview({ apiUrl, previewBuiltAt }: ConsoleState, onOpenUrl: (url: string) => void): Preview {
   const frameRef = useRef<HTMLIFrameElement>(null);
   const [controls, setControls] = useState<DeviceControls>();
   const [isOffline, setIsOffline] = useState(false);
   const signedInEmail = useSignedInEmail(apiUrl);
-  const url = `/preview/?${new URLSearchParams({ server: apiUrl })}`;
+  // A new build changes the URL, which reloads the frame.
+  const url = `/preview/?${new URLSearchParams({ server: apiUrl, build: String(previewBuiltAt) })}`;
 
   // Each start of the app creates new controls, some time after the frame's load event.
   useLayoutEffect(() => {
@@ -49,8 +50,12 @@ export function usePreview(apiUrl: string, onOpenUrl: (url: string) => void): Pr
   useLayoutEffect(() => controls?.setNetworkStatus(isOffline ? 'offline' : 'online'), [controls, isOffline]);
 
   function signInWithLink(link: string): void {
+    if (controls && !isOffline && !signedInEmail) {
+      controls.deliverUrl(link);
+      return;
+    }
+    // The app restarts signed out, so that it asks for no confirmation.
     deletePreviewSession();
-    setControls(undefined);
     setIsOffline(false);
     frameRef.current?.contentWindow?.location.replace(`${url}&${new URLSearchParams({ link })}`);
   }
