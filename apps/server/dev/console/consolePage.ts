@@ -16,8 +16,8 @@ async function bundleFile(fileName: string): Promise<string> {
   return outputFiles.map((file) => file.text).join('');
 }
 
-/** The page is bundled for each request, so a reload shows an edit. */
-export function registerConsolePage(app: App): void {
+export async function registerConsolePage(app: App): Promise<void> {
+  const [script, stylesheet] = await Promise.all([bundleFile('main.tsx'), bundleFile('main.css')]);
   registerFontRoutes(app);
   app.get('/', (_request, reply) =>
     reply.type('text/html').send(createReadStream(new URL('browser/index.html', import.meta.url))),
@@ -25,8 +25,8 @@ export function registerConsolePage(app: App): void {
   app.get('/icon.svg', (_request, reply) =>
     reply.type('image/svg+xml').send(createReadStream(new URL('../../../mobile/assets/icon.svg', import.meta.url))),
   );
-  app.get('/console.js', async (_request, reply) => reply.type('text/javascript').send(await bundleFile('main.tsx')));
-  app.get('/console.css', async (_request, reply) =>
-    reply.type('text/css').send(fontStylesheet + baseStylesheet + (await bundleFile('main.css'))),
+  app.get('/console.js', (_request, reply) => reply.type('text/javascript').send(script));
+  app.get('/console.css', (_request, reply) =>
+    reply.type('text/css').send(fontStylesheet + baseStylesheet + stylesheet),
   );
 }

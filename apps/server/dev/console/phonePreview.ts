@@ -1,5 +1,5 @@
 import { fileURLToPath } from 'node:url';
-import { send } from '@fastify/send';
+import send from '@fastify/send';
 import { build, type Plugin } from 'vite';
 import type { App } from '../../src/http/types.ts';
 

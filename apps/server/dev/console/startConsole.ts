@@ -25,7 +25,7 @@ export async function startConsole(services: DevServices, config: DevConfig): Pr
   const app = fastify({ forceCloseConnections: true }).withTypeProvider<ZodTypeProvider>();
   app.setValidatorCompiler(validatorCompiler);
   app.addHook('onRequest', refuseForeignHost);
-  registerConsolePage(app);
+  await registerConsolePage(app);
   const getPreviewBuildTime = await registerPhonePreview(app, resolve(config.DATA_DIRECTORY, 'preview'));
   registerConsoleRoutes(app, services, { apiUrl: `http://${LOOPBACK_HOST}:${config.PORT}`, getPreviewBuildTime });
 

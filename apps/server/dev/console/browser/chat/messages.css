@@ -71,7 +71,7 @@
   display: flex;
   align-items: center;
   gap: 4px;
-  padding: 3px 8px 0;
+  padding: 3px 8px;
   color: var(--textSecondary);
   font-size: 0.75rem;
 }

@@ -27,6 +27,7 @@ export function PhoneFrame({ preview }: { preview: Preview }): VNode {
             <img class="app-icon" src="/icon.svg" alt="" />
           </div>
         )}
+        <div class="bezel" />
       </div>
     </section>
   );

@@ -5,27 +5,40 @@
 }
 
 .phone {
-  --bezel-color: #0b0e0d;
-  --rim-color: #4a524e;
   position: relative;
   width: 414px;
   height: 868px;
-  margin-bottom: calc(868px * (var(--scale) - 1));
   padding: 12px;
   border-radius: 62px;
-  background: var(--bezel-color);
-  box-shadow:
-    inset 0 0 0 2px var(--rim-color),
-    0 24px 48px -20px #0e131166;
+  box-shadow: 0 24px 48px -20px #0e131166;
   scale: var(--scale);
   transform-origin: top left;
+
+  & iframe {
+    display: block;
+    width: 390px;
+    height: 844px;
+    border: 0;
+    border-radius: 28px;
+  }
+}
+
+/* The bezel covers the screen's corners, because Chromium clips a scaled frame to a large radius inexactly. */
+.bezel {
+  --rim-color: #4a524e;
+  position: absolute;
+  inset: 0;
+  border: 13px solid #0b0e0d;
+  border-radius: 62px;
+  outline: 2px solid var(--rim-color);
+  outline-offset: -2px;
+  pointer-events: none;
 
   /* The camera cutout. */
   &::before {
     content: '';
     position: absolute;
-    z-index: 1;
-    top: 24px;
+    top: 11px;
     left: calc(50% - 54px);
     width: 108px;
     height: 30px;
@@ -37,8 +50,8 @@
   &::after {
     content: '';
     position: absolute;
-    top: 180px;
-    left: -3px;
+    top: 170px;
+    left: -16px;
     width: 4px;
     height: 60px;
     border-radius: 2px;
@@ -48,15 +61,6 @@
       416px 20px var(--rim-color),
       416px 56px var(--rim-color);
   }
-
-  & iframe {
-    display: block;
-    width: 390px;
-    height: 844px;
-    border: 0;
-    /* With `border-radius`, Chromium draws the app's blended system bars outside the corners. */
-    clip-path: inset(1px round 50px);
-  }
 }
 
 .launch-screen {
@@ -64,7 +68,7 @@
   inset: 12px;
   display: grid;
   place-items: center;
-  border-radius: 50px;
+  border-radius: 28px;
   background: var(--background);
   & .app-icon {
     width: 84px;
