@@ -1,0 +1,145 @@
+import { getDemoItemId } from '../../apps/server/dev/demo/demoDrafts.ts';
+import { seedDemoLibrary } from '../../apps/server/dev/demo/seedDemoLibrary.ts';
+import { createLinkedUser } from '../../apps/server/test/testChat.ts';
+import { captureScreen } from '../support/captureScreen.ts';
+import { expect, test } from '../support/fixtures.ts';
+import { addText, getCard, longPressCard, selectFilter, swipeCard } from '../support/library.ts';
+
+const VOICE_TITLE = 'Call the landlord on Monday';
+const RECIPE_TITLE = 'Weeknight shakshuka';
+
+for (const [suffix, viewport] of Object.entries({
+  '': { width: 390, height: 844 },
+  '.small': { width: 320, height: 568 },
+})) {
+  test.describe(`at ${viewport.width} px`, () => {
+    test.use({ viewport });
+
+    let user;
+    test.beforeEach(async ({ server }) => {
+      user = await createLinkedUser(server, { timezone: 'Europe/Lisbon' });
+    });
+
+    test('list, grid and filters', async ({ page, phone, server }) => {
+      await seedDemoLibrary(server.services, user);
+      await phone.signIn(user);
+      await expect(getCard(page, VOICE_TITLE)).toBeVisible();
+      await captureScreen(page, `library-list${suffix}`);
+
+      await page.getByRole('button', { name: 'Show as grid' }).click();
+      await captureScreen(page, `library-grid${suffix}`);
+
+      await page.getByRole('button', { name: 'Tag', exact: true }).click();
+      await captureScreen(page, `library-tag-filter${suffix}`);
+      await page.getByRole('radio', { name: 'lisbon' }).click();
+      await captureScreen(page, `library-filtered${suffix}`);
+
+      await page.getByRole('button', { name: 'Type', exact: true }).click();
+      await captureScreen(page, `library-type-filter${suffix}`);
+      await page.getByRole('radio', { name: 'Voice note' }).click();
+
+      await selectFilter(page, 'Date', 'Choose dates');
+      await captureScreen(page, `library-date-range${suffix}`);
+      await page.getByRole('button', { name: 'Show saves' }).click();
+      await captureScreen(page, `library-no-match${suffix}`);
+    });
+
+    test('swipe, multi-select and Trash', async ({ page, phone, server }) => {
+      await seedDemoLibrary(server.services, user);
+      await phone.signIn(user);
+
+      await swipeCard(getCard(page, VOICE_TITLE));
+      await captureScreen(page, `library-swipe${suffix}`);
+      await page.getByRole('button', { name: 'Delete' }).click();
+
+      await longPressCard(getCard(page, RECIPE_TITLE));
+      await getCard(page, 'Rental agreement').click();
+      await captureScreen(page, `library-selection${suffix}`);
+
+      await page.getByRole('button', { name: 'Edit tags' }).click();
+      await page.getByRole('button', { name: 'Add home' }).click();
+      await captureScreen(page, `library-tag-picker${suffix}`);
+      await page.getByRole('button', { name: 'Done' }).click();
+      await page.getByRole('button', { name: 'Delete' }).click();
+
+      await phone.openDrawerScreen('Trash');
+      await expect(page.getByRole('status')).toBeHidden();
+      await captureScreen(page, `trash${suffix}`);
+      await page.getByRole('button', { name: 'Empty Trash' }).click();
+      await captureScreen(page, `trash-confirmation${suffix}`);
+      await page.getByRole('button', { name: 'Delete for good' }).click();
+      await expect(page.getByText('Trash is empty')).toBeVisible();
+      await captureScreen(page, `trash-empty${suffix}`);
+    });
+
+    test('processing, failed and offline', async ({ context, page, phone, server }) => {
+      await seedDemoLibrary(server.services, user);
+      const updateItem = (key, columns) =>
+        server.services.database.updateTable('items').set(columns).where('id', '=', getDemoItemId(user, key)).execute();
+      await updateItem('cafeReceipt', { status: 'processing', title: '' });
+      await updateItem('shakshuka', { status: 'failed', processingError: 'page_unavailable', thumbnailKey: null });
+      await phone.signIn(user);
+      await expect(getCard(page, VOICE_TITLE)).toBeVisible();
+      await captureScreen(page, `library-statuses${suffix}`);
+
+      await context.setOffline(true);
+      await addText(page, 'Ask Marta about the ferry times #travel');
+      await expect(page.getByText('Waiting to sync')).toBeVisible();
+      await captureScreen(page, `library-offline${suffix}`);
+    });
+
+    test('empty library and Add sheet', async ({ page, phone }) => {
+      await phone.signIn(user);
+      await expect(page.getByRole('button', { name: 'Open WhatsApp' })).toBeVisible();
+      await captureScreen(page, `library-empty${suffix}`);
+
+      await page.getByRole('button', { name: 'Add to library' }).click();
+      await captureScreen(page, `add-item${suffix}`);
+      await page.getByRole('textbox').fill('For Sunday https://kitchen.example/lemon-tart #recipe #baking');
+      page.once('filechooser', (chooser) =>
+        chooser.setFiles({ name: 'scan.pdf', mimeType: 'application/pdf', buffer: Buffer.alloc(0) }),
+      );
+      await page.getByRole('button', { name: 'File' }).click();
+      await expect(page.getByRole('alert')).toBeVisible();
+      await captureScreen(page, `add-item-link${suffix}`);
+
+      await page.evaluate(`deviceControls.setPermission('camera', 'denied')`);
+      await page.getByRole('button', { name: 'Camera' }).click();
+      await captureScreen(page, `add-item-permission${suffix}`);
+    });
+
+    test('full library and rejected change', async ({ context, page, phone, server }) => {
+      await phone.signIn(user);
+      await expect(page.getByRole('button', { name: 'Open WhatsApp' })).toBeVisible();
+      await context.setOffline(true);
+      await addText(page, 'Ferry times https://ferries.example/cacilhas');
+      await server.fillLibrary(user, 500);
+      await context.setOffline(false);
+
+      await expect(page.getByRole('button', { name: 'Review' })).toBeVisible();
+      await captureScreen(page, `library-rejected${suffix}`);
+      await page.getByRole('button', { name: 'Review' }).click();
+      await captureScreen(page, `library-rejected-review${suffix}`);
+      await page.getByRole('button', { name: 'Discard' }).click();
+
+      await page.getByRole('button', { name: 'Add to library' }).click();
+      await captureScreen(page, `add-item-limit${suffix}`);
+    });
+
+    test('loading and error', async ({ page, phone }) => {
+      let failRequests;
+      const failure = new Promise((resolve) => (failRequests = resolve));
+      await page.route('**/api/v1/sync/**', async (route) => {
+        await failure;
+        await route.fulfill({ status: 500, json: { error: { code: 'internal_error', message: 'Failed' } } });
+      });
+
+      await phone.signIn(user);
+      await captureScreen(page, `library-loading${suffix}`);
+
+      failRequests();
+      await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+      await captureScreen(page, `library-error${suffix}`);
+    });
+  });
+}
