@@ -5,7 +5,7 @@ export const search = {
   noExactMatches: 'Nothing has these exact words',
   searching: 'Searching…',
   related: 'Related',
-  offline: "You're offline. Searching the saves on this phone.",
+  offline: "You're offline. Searching this phone only.",
   failed: "We couldn't search your older saves.",
   chips: {
     tag: 'tag: {{name}}',

@@ -36,11 +36,11 @@ export function ItemGridCard({
 }: ItemCardProps & { width: number }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { formatDuration, formatRelativeDay } = useFormatter();
+  const { formatDuration, formatShortDate } = useFormatter();
   const isNote = item.type === 'text';
   const hasOwnTitle = !isNote || item.title !== deriveTitle(item.note);
   const durationOrDay =
-    item.durationSeconds === null ? formatRelativeDay(item.createdAt) : formatDuration(item.durationSeconds);
+    item.durationSeconds === null ? formatShortDate(item.createdAt) : formatDuration(item.durationSeconds);
 
   return (
     <Card

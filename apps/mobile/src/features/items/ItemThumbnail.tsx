@@ -10,7 +10,7 @@ import { ITEM_TYPE_ICONS } from './itemIcons';
 import { getHostName, isVideo } from './itemTexts';
 import { Waveform } from './Waveform';
 
-type ThumbnailItem = Pick<ItemSummary, 'type' | 'thumbnailUrl' | 'url' | 'mimeType' | 'waveform'>;
+type ThumbnailItem = Pick<ItemSummary, 'type' | 'thumbnailUrl' | 'aspectRatio' | 'url' | 'mimeType' | 'waveform'>;
 
 interface ItemThumbnailProps {
   item: ThumbnailItem;
@@ -21,6 +21,7 @@ interface ItemThumbnailProps {
 }
 
 export const LIST_THUMBNAIL_SIZE = 80;
+const A4_ASPECT_RATIO = 210 / 297;
 
 /** The item's picture or, without one, a drawing of its type. */
 export function ItemThumbnail({
@@ -40,7 +41,11 @@ export function ItemThumbnail({
 
   return (
     <View aria-hidden style={[styles.frame, { width, height, backgroundColor: tint }, style]}>
-      {item.type === 'document' && !isVideo(item) ? <View style={styles.page}>{picture}</View> : picture}
+      {item.type === 'document' && !isVideo(item) ? (
+        <View style={[styles.page, { aspectRatio: item.aspectRatio ?? A4_ASPECT_RATIO }]}>{picture}</View>
+      ) : (
+        picture
+      )}
       {isVideo(item) && (
         <View style={styles.playBadge}>
           <Play size={14} color={lightPalette.surface} fill={lightPalette.surface} />
@@ -98,8 +103,7 @@ const styles = StyleSheet.create({
   page: {
     position: 'absolute',
     top: '12%',
-    bottom: 0,
-    width: '62%',
+    width: '64%',
     overflow: 'hidden',
     borderTopStartRadius: 4,
     borderTopEndRadius: 4,

@@ -28,13 +28,22 @@ function getFileKind(item: ItemSummary, t: TFunction): string {
   return isVideo(item) ? t('item.video') : (extension?.toUpperCase() ?? t('item.types.document'));
 }
 
+/** "PDF · 6 pages · 420 KB" */
+export function describeFile(item: ItemSummary, t: TFunction, formatter: Formatter): string {
+  return joinMetaParts([
+    getFileKind(item, t),
+    item.durationSeconds !== null && formatter.formatDuration(item.durationSeconds),
+    item.pageCount !== null && t('item.pageCount', { count: item.pageCount }),
+    item.sizeBytes !== null && formatter.formatFileSize(item.sizeBytes),
+  ]);
+}
+
 /** The meta line of a card. It ends with `savedAt`, a formatted time or day, unless the item has better facts. */
 export function describeItem(item: ItemSummary, savedAt: string, t: TFunction, formatter: Formatter): string {
   if (item.status === 'failed') {
     return t(`item.processingErrors.${item.processingError ?? 'processing_failed'}`);
   }
 
-  const duration = item.durationSeconds !== null && formatter.formatDuration(item.durationSeconds);
   switch (item.type) {
     case 'link':
       return joinMetaParts([
@@ -42,14 +51,9 @@ export function describeItem(item: ItemSummary, savedAt: string, t: TFunction, f
         item.readingMinutes ? t('item.readingTime', { minutes: item.readingMinutes }) : savedAt,
       ]);
     case 'document':
-      return joinMetaParts([
-        getFileKind(item, t),
-        duration,
-        item.pageCount !== null && t('item.pageCount', { count: item.pageCount }),
-        item.sizeBytes !== null && formatter.formatFileSize(item.sizeBytes),
-      ]);
+      return describeFile(item, t, formatter);
     case 'voice':
-      return joinMetaParts([duration, savedAt]);
+      return joinMetaParts([item.durationSeconds !== null && formatter.formatDuration(item.durationSeconds), savedAt]);
     case 'location':
       return item.placeAddress || joinMetaParts([t('item.types.location'), savedAt]);
     case 'photo':

@@ -1,4 +1,5 @@
 import type { ItemFilters } from '@save-search/contract';
+import { hasFilters } from '@save-search/text';
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +11,6 @@ import { EmptyState, Illustration, RefreshControl, Screen } from '../../ui';
 import { ItemListPlaceholder } from '../items/ItemListStates';
 import { EmptyLibrary } from './EmptyLibrary';
 import { FilterBar } from './filters/FilterBar';
-import { hasActiveFilters } from './filters/filterProps';
 import { GridSkeleton } from './GridSkeleton';
 import { LibraryHeader } from './LibraryHeader';
 import { LibraryList } from './LibraryList';
@@ -39,7 +39,7 @@ export function LibraryScreen({ route: { params } }: ScreenProps<'Library'>): Re
 
   const clearFilters = (): void => changeFilters({});
   const hasItems = list.items.length > 0;
-  const isFiltered = hasActiveFilters(filters);
+  const isFiltered = hasFilters(filters);
   const hasControls = hasItems || isFiltered || list.isPending;
   const refreshControl = <RefreshControl onRefresh={refreshLibrary.mutateAsync} />;
 

@@ -42,6 +42,12 @@ export function SwipeableItemCard({
     swipeableRef.current?.close();
   }
 
+  function pressCard(): void {
+    if (!isOpen) {
+      onPress();
+    }
+  }
+
   function renderActions(): ReactElement {
     return (
       <View style={[styles.actions, { width: actions.length * ACTION_WIDTH }]}>
@@ -61,7 +67,7 @@ export function SwipeableItemCard({
       onSwipeableClose={() => setIsOpen(false)}
       containerStyle={styles.container}
     >
-      <ItemCard {...cardProps} onPress={isOpen ? hideActions : onPress} />
+      <ItemCard {...cardProps} onPress={pressCard} />
     </Swipeable>
   );
 }

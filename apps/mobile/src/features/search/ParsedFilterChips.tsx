@@ -1,10 +1,10 @@
 import type { ParsedFilterName, ParsedQuery } from '@save-search/contract';
+import { hasFilters } from '@save-search/text';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Icon, RemovableChip, useFormatter } from '../../ui';
 import { formatDateRange } from '../library/filters/dateRanges';
-import { hasActiveFilters } from '../library/filters/filterProps';
 
 interface ParsedFilterChipsProps {
   parsedQuery: ParsedQuery;
@@ -18,7 +18,7 @@ export function ParsedFilterChips({ parsedQuery, onRemove }: ParsedFilterChipsPr
 
   return (
     <>
-      {hasActiveFilters(parsedQuery) && <Icon icon={Sparkles} color="accent" />}
+      {hasFilters(parsedQuery) && <Icon icon={Sparkles} color="accent" />}
       {type && <RemovableChip label={t(`search.chips.types.${type}`)} onRemove={() => onRemove('type')} />}
       {tag ? <RemovableChip label={t('search.chips.tag', { name: tag })} onRemove={() => onRemove('tag')} /> : null}
       {dateLabel ? <RemovableChip label={dateLabel} onRemove={() => onRemove('date')} /> : null}

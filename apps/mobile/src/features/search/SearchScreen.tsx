@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { MAX_QUERY_LENGTH } from '@save-search/contract';
+import { hasFilters } from '@save-search/text';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +8,6 @@ import { Keyboard } from 'react-native';
 import type { RootStackParams } from '../../app/routes';
 import { CardListSkeleton, EmptyState, ErrorState, Header, Illustration, Screen, SearchField } from '../../ui';
 import { FilterBar } from '../library/filters/FilterBar';
-import { hasActiveFilters } from '../library/filters/filterProps';
 import { ParsedFilterChips } from './ParsedFilterChips';
 import { SearchBanner } from './SearchBanner';
 import { SearchResultList } from './SearchResultList';
@@ -86,7 +86,7 @@ interface NoResultsStateProps {
 
 function NoResultsState({ results: { criteria, parsedQuery }, onClearFilters }: NoResultsStateProps): ReactElement {
   const { t } = useTranslation();
-  const isFiltered = hasActiveFilters(criteria) || hasActiveFilters(parsedQuery);
+  const isFiltered = hasFilters(criteria) || hasFilters(parsedQuery);
 
   return (
     <EmptyState

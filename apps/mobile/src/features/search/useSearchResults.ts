@@ -1,9 +1,9 @@
 import type { SearchCriteria } from '@save-search/contract';
+import { hasFilters } from '@save-search/text';
 import { useMemo, useState } from 'react';
 import type { LibraryItem } from '../../data/cache/libraryItem';
 import { useLocalItemResolver } from '../../data/hooks/useCachedItems';
 import { useIsOffline } from '../../data/hooks/useIsOffline';
-import { hasActiveFilters } from '../library/filters/filterProps';
 import { mergeResults, type MergedResults } from './mergeResults';
 import { useCachedSearch } from './useCachedSearch';
 import { useServerSearch } from './useServerSearch';
@@ -35,7 +35,7 @@ export function hasMatches({ hits, relatedItems }: SearchResults): boolean {
 export function useSearchResults(criteria: SearchCriteria): SearchState {
   const isOffline = useIsOffline();
   const resolveItem = useLocalItemResolver();
-  const isActive = criteria.q.trim() !== '' || hasActiveFilters(criteria);
+  const isActive = criteria.q.trim() !== '' || hasFilters(criteria);
   const cachedResults = useCachedSearch(criteria);
   const { pages, relatedItems, isPending, error, ...paging } = useServerSearch(criteria, {
     isEnabled: isActive && !isOffline,

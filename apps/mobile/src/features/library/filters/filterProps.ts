@@ -4,7 +4,3 @@ export interface FilterProps {
   filters: ItemFilters;
   onChange: (filters: ItemFilters) => void;
 }
-
-export function hasActiveFilters({ tag, type, source, dateFrom, dateTo }: ItemFilters): boolean {
-  return [tag, type, source, dateFrom, dateTo].some(Boolean);
-}
