@@ -1,0 +1,20 @@
+import { stringify, type Options } from 'csv-stringify/sync';
+import type { Services } from '../../services.ts';
+import { EXPORTED_ITEM_FIELDS, readItemPages } from './exportedItems.ts';
+
+const CSV_OPTIONS: Options = {
+  columns: EXPORTED_ITEM_FIELDS,
+  record_delimiter: 'windows',
+  escape_formulas: true,
+  // A spreadsheet can also split at these characters, and the text after one could be a formula.
+  quoted_match: /[;\t\r\n]/,
+};
+
+export async function* generateCsv({ database }: Services, ownerId: string): AsyncGenerator<string> {
+  // Excel reads a CSV file as UTF-8 only if it has a byte order mark.
+  yield stringify([], { ...CSV_OPTIONS, header: true, bom: true });
+  for await (const items of readItemPages(database, ownerId)) {
+    const rows = items.map((item) => ({ ...item, tags: item.tags.join(', ') }));
+    yield stringify(rows, CSV_OPTIONS);
+  }
+}
