@@ -16,6 +16,7 @@ import { closeServices, startApi } from '../src/server.ts';
 import type { Services } from '../src/services.ts';
 import { createFakeAiService } from './fakeAiService.ts';
 import { createFakePageFetcher } from './fakePageFetcher.ts';
+import { createSharingClient } from './sharingClient.ts';
 import { createTemporaryStorage } from './temporaryStorage.ts';
 import { createTestChat } from './testChat.ts';
 import { createTestClient } from './testClient.ts';
@@ -92,6 +93,7 @@ export async function startTestServer(overrides: Partial<Services> = {}) {
     messenger,
     push,
     ...createTestClient(services),
+    ...createSharingClient(services),
     ...createTestChat(messenger, api.url, jobRunner.runJobs),
     ...jobRunner,
     async stop() {

@@ -16,6 +16,7 @@ export * from './primitives.ts';
 export * from './receipts.ts';
 export * from './reminders.ts';
 export * from './search.ts';
+export * from './sharedTags.ts';
 export * from './sharing.ts';
 export * from './sync.ts';
 export * from './tags.ts';

@@ -21,7 +21,7 @@ async function createThumbnail(context: StepContext): Promise<StepResult> {
 function toStepResult(context: StepContext, { text, alternateTexts, wordBoxes }: RecognizedText): StepResult {
   const columns = { ocrText: text, ocrAlternateTexts: alternateTexts, wordBoxes };
   // The first line of a photo is often a single word or a status bar, so the title continues past it.
-  const firstWords = deriveTitle(context.item.note) || deriveTitle(text.replaceAll('\n', ' '));
+  const firstWords = deriveTitle(text.replaceAll('\n', ' '));
   return { ...columns, title: findReceiptTitle(context, columns) ?? firstWords };
 }
 

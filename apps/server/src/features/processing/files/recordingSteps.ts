@@ -33,12 +33,12 @@ async function transcribeRecording(context: StepContext): Promise<StepResult> {
     segmentTexts.push(await ai.transcribeAudio(wav).catch(throwTranscriptionError));
   }
   const transcript = segmentTexts.filter(Boolean).join(' ');
-  return { transcript, title: context.item.title || deriveTitle(context.item.note || transcript) };
+  return { transcript, title: context.item.title || deriveTitle(transcript) };
 }
 
 async function transcribeVideo(context: StepContext): Promise<StepResult> {
   const { hasAudio } = await context.services.extractor.probeMedia(getOriginalPath(context));
-  return hasAudio ? transcribeRecording(context) : { title: context.item.title || deriveTitle(context.item.note) };
+  return hasAudio ? transcribeRecording(context) : {};
 }
 
 export const VOICE_STEPS: Step[] = [

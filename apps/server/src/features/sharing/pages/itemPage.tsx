@@ -1,0 +1,87 @@
+import type { Locale, SharedContent } from '@save-search/contract';
+import { getTranslator } from '@save-search/locales';
+import { deriveTitle, shortenText } from '@save-search/text';
+import type { FastifyReply } from 'fastify';
+import type { VNode } from 'preact';
+import { OpenGraphTags } from '../../../http/pages/OpenGraphTags.tsx';
+import { getRequestLocale, sendPage } from '../../../http/pages/sendPage.tsx';
+import { getDisplayTitle } from '../../notifications/itemTitles.ts';
+import { Icon } from './Icon.tsx';
+import { ItemMeta } from './ItemMeta.tsx';
+import { ItemActions, ItemMedia, ItemText } from './ItemParts.tsx';
+import { describeItem } from './itemTexts.ts';
+import { PublicLayout } from './PublicLayout.tsx';
+import { itemStylesheet } from './stylesheets.ts';
+
+interface ItemPage {
+  item: SharedContent;
+  url: string;
+  /** The public tag through which the viewer reached the item. */
+  tag?: { name: string; url: string };
+}
+
+const MAX_DESCRIPTION_LENGTH = 160;
+
+function ItemContent({ item, locale }: { item: SharedContent; locale: Locale }): VNode {
+  const t = getTranslator(locale);
+  if (item.type === 'text') {
+    const repeatsText = item.title === deriveTitle(item.text);
+    return (
+      <>
+        <div class="note">
+          <span class="quotation-mark" aria-hidden="true" />
+          <h1 dir="auto" class={repeatsText ? 'visually-hidden' : undefined}>
+            {getDisplayTitle(t, item)}
+          </h1>
+          <p dir="auto">{item.text}</p>
+        </div>
+        <ItemMeta item={item} locale={locale} />
+      </>
+    );
+  }
+  return (
+    <>
+      <ItemMedia item={item} t={t} />
+      <hgroup>
+        <h1 dir="auto">{getDisplayTitle(t, item)}</h1>
+        <ItemMeta item={item} locale={locale} />
+      </hgroup>
+      <ItemActions item={item} t={t} />
+      <ItemText item={item} t={t} />
+    </>
+  );
+}
+
+export function sendItemPage(reply: FastifyReply, { item, url, tag }: ItemPage): FastifyReply {
+  const locale = getRequestLocale(reply.request);
+  const t = getTranslator(locale);
+  const title = getDisplayTitle(t, item);
+
+  return sendPage(reply, {
+    locale,
+    title,
+    head: (
+      <OpenGraphTags
+        siteName={t('common.appName')}
+        title={title}
+        description={shortenText(item.text, MAX_DESCRIPTION_LENGTH) || describeItem(item, locale)}
+        url={url}
+        imageUrl={item.thumbnailUrl}
+      />
+    ),
+    stylesheet: itemStylesheet,
+    body: (
+      <PublicLayout t={t} width="narrow">
+        {tag && (
+          <a class="back" href={tag.url}>
+            <Icon name="back" />
+            <bdi>{tag.name}</bdi>
+          </a>
+        )}
+        <article data-type={item.type}>
+          <ItemContent item={item} locale={locale} />
+        </article>
+      </PublicLayout>
+    ),
+  });
+}

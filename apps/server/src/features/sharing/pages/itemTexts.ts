@@ -1,0 +1,45 @@
+import { extname } from 'node:path';
+import type { Locale, SharedContent } from '@save-search/contract';
+import { getTranslator } from '@save-search/locales';
+import { Duration } from 'luxon';
+
+const KILOBYTE = 1024;
+const MEGABYTE = KILOBYTE * 1024;
+
+/** "https://www.news.example/long-read" gives "news.example". */
+export function getHostName(url: string): string {
+  return new URL(url).hostname.replace(/^www\./, '');
+}
+
+export function isVideo({ mimeType }: SharedContent): boolean {
+  return mimeType?.startsWith('video/') ?? false;
+}
+
+function formatFileSize(byteCount: number, locale: Locale): string {
+  const t = getTranslator(locale);
+  if (byteCount < MEGABYTE) {
+    return t('common.format.kilobytes', { size: Math.ceil(byteCount / KILOBYTE).toLocaleString(locale) });
+  }
+  const size = (byteCount / MEGABYTE).toLocaleString(locale, { maximumFractionDigits: 1 });
+  return t('common.format.megabytes', { size });
+}
+
+/** Examples: "news.example · 4 min read", "PDF · 6 pages · 420 KB". */
+export function describeItem(item: SharedContent, locale: Locale): string {
+  const t = getTranslator(locale);
+  const isDocument = item.type === 'document';
+  const fileKind =
+    isDocument &&
+    extname(item.fileName ?? '')
+      .slice(1)
+      .toUpperCase();
+  const parts = [
+    item.type === 'link' && item.url ? getHostName(item.url) : fileKind || t(`item.types.${item.type}`),
+    item.readingMinutes && t('item.readingTime', { minutes: item.readingMinutes }),
+    item.durationSeconds && Duration.fromObject({ seconds: item.durationSeconds }, { locale }).toFormat('m:ss'),
+    item.pageCount && t('item.pageCount', { count: item.pageCount }),
+    isDocument && item.sizeBytes && formatFileSize(item.sizeBytes, locale),
+    item.placeAddress,
+  ];
+  return parts.filter(Boolean).join(' · ');
+}

@@ -1,0 +1,74 @@
+import type { SharedItem, SharedItemPage } from '@save-search/contract';
+import { shortenText } from '@save-search/text';
+import { sql, type SelectQueryBuilder } from 'kysely';
+import type { Database } from '../../database/database.ts';
+import type { Tables } from '../../database/tables/index.ts';
+import type { ItemRow } from '../../database/tables/items.ts';
+import { ApiError } from '../../http/apiError.ts';
+import type { Services } from '../../services.ts';
+import { buildCursorCondition, formatItemCursor } from '../items/listItems.ts';
+import { buildVisibilityCondition, type Viewer } from './access.ts';
+import { createSharedMediaUrls, MEDIA_COLUMNS } from './sharedMedia.ts';
+
+const PAGE_SIZE = 48;
+const MAX_EXCERPT_LENGTH = 400;
+
+const SHARED_COLUMNS = [
+  ...MEDIA_COLUMNS,
+  'title',
+  'url',
+  'readingMinutes',
+  'sizeBytes',
+  'pageCount',
+  'durationSeconds',
+  'waveform',
+  'aspectRatio',
+  'lat',
+  'lng',
+  'placeAddress',
+  'createdAt',
+] as const;
+
+type SharedRow = Pick<ItemRow, (typeof SHARED_COLUMNS)[number]> & { ownerEmail: string };
+
+/** A note is private, except where it is the item's content. */
+const contentText = sql<string>`
+  CASE type WHEN 'text' THEN note ELSE coalesce(transcript, article_text, document_text, ocr_text, '') END`;
+
+function selectVisibleItems(database: Database, viewer: Viewer): SelectQueryBuilder<Tables, 'items', SharedRow> {
+  return database
+    .selectFrom('items')
+    .select(SHARED_COLUMNS)
+    .select(sql<string>`(SELECT email FROM users WHERE users.id = items.owner_id)`.as('ownerEmail'))
+    .where(buildVisibilityCondition(viewer));
+}
+
+function serializeSharedItem(services: Services, viewer: Viewer, row: SharedRow, text: string): SharedItem {
+  const { ownerId, mediaKey, thumbnailKey, playbackKey, ...fields } = row;
+  return { ...fields, ...createSharedMediaUrls(services, viewer, row), text, createdAt: row.createdAt.toISOString() };
+}
+
+export async function listSharedItems(services: Services, viewer: Viewer, cursor?: string): Promise<SharedItemPage> {
+  const rows = await selectVisibleItems(services.database, viewer)
+    .select(sql<string>`substr(${contentText}, 1, ${2 * MAX_EXCERPT_LENGTH})`.as('text'))
+    .where(buildCursorCondition(cursor))
+    .orderBy('createdAt', 'desc')
+    .orderBy('id', 'desc')
+    .limit(PAGE_SIZE + 1)
+    .execute();
+  const items = rows
+    .slice(0, PAGE_SIZE)
+    .map((row) => serializeSharedItem(services, viewer, row, shortenText(row.text, MAX_EXCERPT_LENGTH)));
+  const lastItem = items.at(-1);
+  return { items, nextCursor: lastItem && rows.length > PAGE_SIZE ? formatItemCursor(lastItem) : null };
+}
+
+/** An `itemLink` viewer sees one item, and so needs no `itemId`. */
+export async function getSharedItem(services: Services, viewer: Viewer, itemId?: string): Promise<SharedItem> {
+  const row = await selectVisibleItems(services.database, viewer)
+    .select(contentText.as('text'))
+    .where(itemId ? sql<boolean>`items.id = ${itemId}` : sql.lit(true))
+    .executeTakeFirstOrThrow(() => new ApiError('not_found', 'The item is not shared with the viewer'));
+  const isExcerpt = row.type === 'link' || row.type === 'document';
+  return serializeSharedItem(services, viewer, row, isExcerpt ? shortenText(row.text, MAX_EXCERPT_LENGTH) : row.text);
+}

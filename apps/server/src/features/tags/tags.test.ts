@@ -1,0 +1,212 @@
+import { startTestServer } from '../../../test/testServer.ts';
+
+const server = await startTestServer();
+afterAll(server.stop);
+
+async function renameTag(user, name, newName) {
+  const { id } = await server.getTag(user, name);
+  return server.sendRequest(user, 'PATCH', `/api/v1/tags/${id}`, { name: newName });
+}
+
+async function mergeTag(user, name, targetName, confirmedItemCount = 0) {
+  const [source, target] = [await server.getTag(user, name), await server.getTag(user, targetName)];
+  const body = { targetTagId: target.id, confirmedItemCount };
+  return server.sendRequest(user, 'POST', `/api/v1/tags/${source.id}/merge`, body);
+}
+
+async function countExposedItems(user, name, targetName) {
+  const [source, target] = [await server.getTag(user, name), await server.getTag(user, targetName)];
+  const preview = await server.callApi(user, 'GET', `/api/v1/tags/${source.id}/merge?targetTagId=${target.id}`);
+  return preview.exposedItemCount;
+}
+
+async function deleteTag(user, name) {
+  await server.callApi(user, 'DELETE', `/api/v1/tags/${(await server.getTag(user, name)).id}`);
+}
+
+async function searchTitles(user, query) {
+  const { results } = await server.callApi(user, 'GET', `/api/v1/search?q=${query}`);
+  return results.map(({ item }) => item.title).sort();
+}
+
+async function listTagNames(user, itemId) {
+  return (await server.getItem(user, itemId)).tags.map((tag) => tag.name);
+}
+
+/** A user with the note Soup, tagged "cooking", and the note Bread, tagged "baking". */
+async function createCook() {
+  const user = await server.createUser();
+  const soup = await server.saveNote(user, 'Soup', { tags: ['cooking'] });
+  const bread = await server.saveNote(user, 'Bread', { tags: ['baking'] });
+  return { user, soup, bread };
+}
+
+async function createAutomation(user, tagName) {
+  const triggerTagId = (await server.getTag(user, tagName)).id;
+  await server.services.database
+    .insertInto('automations')
+    .values({ ownerId: user.id, triggerTagId, kind: 'receipt' })
+    .execute();
+}
+
+describe('renaming', () => {
+  it('changes the name on items and in search', async () => {
+    const { user, soup } = await createCook();
+
+    await renameTag(user, 'cooking', ' Dinner ');
+
+    expect(await listTagNames(user, soup.id)).toEqual(['Dinner']);
+    expect(await searchTitles(user, 'dinner')).toEqual(['Soup']);
+    expect(await searchTitles(user, 'cooking')).toEqual([]);
+  });
+
+  it.each([
+    ['its own name in another letter case', 'Cooking', 204],
+    ['40 characters', 'a'.repeat(40), 204],
+    ['41 characters', 'a'.repeat(41), 400],
+    ['a blank name', '  ', 400],
+    ["another tag's name in another letter case", 'BAKING', 409],
+  ])('answers %s with the expected status', async (_description, newName, expectedStatus) => {
+    const { user } = await createCook();
+
+    expect((await renameTag(user, 'cooking', newName)).status).toBe(expectedStatus);
+  });
+
+  it('keeps the tag off an item from which the user removed it', async () => {
+    const { user, soup } = await createCook();
+    await server.editItem(user, soup.id, { removedTags: ['cooking'] });
+
+    await renameTag(user, 'cooking', 'dinner');
+    await server.addAutomaticTag(user, soup.id, 'dinner');
+
+    expect(await listTagNames(user, soup.id)).toEqual([]);
+  });
+
+  it('reindexes the older items of a large tag in jobs', async () => {
+    const { user } = await createCook();
+    await server.runJobs();
+    server.clock.advanceTime(1000);
+    await server.fillLibrary(user, 200);
+    const notes = await server.listItems(user, { limit: '200' });
+    await Promise.all(notes.map((note) => server.addAutomaticTag(user, note.id, 'cooking')));
+
+    await renameTag(user, 'cooking', 'dinner');
+    const titlesBeforeJobs = await searchTitles(user, 'cooking');
+    await server.runJobs();
+
+    expect(titlesBeforeJobs).toEqual(['Soup']);
+    expect(await searchTitles(user, 'cooking')).toEqual([]);
+  });
+});
+
+describe('merging', () => {
+  it('moves the items, and counts an item that has both tags once', async () => {
+    const { user } = await createCook();
+    await server.saveNote(user, 'Pie', { tags: ['cooking', 'baking'] });
+
+    await mergeTag(user, 'baking', 'cooking');
+
+    expect(await server.listTags(user)).toMatchObject([{ name: 'cooking', itemCount: 3 }]);
+    expect(await searchTitles(user, 'cooking')).toEqual(['Bread', 'Pie', 'Soup']);
+    expect(await searchTitles(user, 'baking')).toEqual([]);
+  });
+
+  it('refuses to merge a tag into itself', async () => {
+    const { user } = await createCook();
+
+    expect((await mergeTag(user, 'baking', 'baking')).status).toBe(400);
+  });
+
+  it('keeps the target off an item from which the user removed the source', async () => {
+    const { user, bread } = await createCook();
+    await server.editItem(user, bread.id, { removedTags: ['baking'] });
+
+    await mergeTag(user, 'baking', 'cooking');
+    await server.addAutomaticTag(user, bread.id, 'cooking');
+
+    expect(await listTagNames(user, bread.id)).toEqual([]);
+  });
+
+  it('moves the automation', async () => {
+    const { user } = await createCook();
+    await createAutomation(user, 'baking');
+
+    await mergeTag(user, 'baking', 'cooking');
+
+    expect(await server.listTags(user)).toMatchObject([{ name: 'cooking', hasAutomation: true }]);
+  });
+
+  it.each(['baking', 'cooking'])('needs a confirmation of the exposed items when %s is shared', async (sharedName) => {
+    const { user } = await createCook();
+    await server.shareTag(user, sharedName, { mode: 'link' });
+
+    expect(await countExposedItems(user, 'baking', 'cooking')).toBe(1);
+    expect((await mergeTag(user, 'baking', 'cooking', 0)).status).toBe(409);
+    expect((await mergeTag(user, 'baking', 'cooking', 1)).status).toBe(204);
+  });
+
+  it('keeps the links of both tags working', async () => {
+    const { user } = await createCook();
+    const sourceShare = await server.shareTag(user, 'baking', { mode: 'link' });
+    const targetShare = await server.shareTag(user, 'cooking', { mode: 'link' });
+
+    await mergeTag(user, 'baking', 'cooking', 2);
+
+    expect(await server.callApi(null, 'GET', `/t/${sourceShare.slug}`)).toContain('Soup');
+    expect(await server.callApi(null, 'GET', `/t/${targetShare.slug}`)).toContain('Bread');
+  });
+
+  it('leaves the pending items of a shared tag pending', async () => {
+    const { user } = await createCook();
+    await server.shareTag(user, 'baking', { mode: 'link' });
+    await server.addAutomaticTag(user, (await server.saveNote(user, 'Diet plan')).id, 'baking');
+
+    await mergeTag(user, 'baking', 'cooking', 1);
+
+    expect(await server.listTags(user)).toMatchObject([{ itemCount: 3, pendingItemCount: 1 }]);
+  });
+
+  it("keeps members' items when both tags are shared with one team", async () => {
+    const { user } = await createCook();
+    const member = await server.createUser();
+    const audience = { mode: 'team', teamId: (await server.createTeam(user, [member])).id } as const;
+    const sourceShare = await server.shareTag(user, 'baking', audience);
+    const targetShare = await server.shareTag(user, 'cooking', audience);
+    await server.addTeamItem(member, sourceShare, (await server.saveNote(member, 'Scones')).id);
+
+    await mergeTag(user, 'baking', 'cooking', 2);
+
+    const items = await server.listSharedItems(member, targetShare.tagId);
+    expect(items.map((item) => item.title).sort()).toEqual(['Bread', 'Scones', 'Soup']);
+  });
+});
+
+describe('deleting', () => {
+  it('removes the tag from items and from search, and keeps the items', async () => {
+    const { user, soup } = await createCook();
+
+    await deleteTag(user, 'cooking');
+
+    expect(await listTagNames(user, soup.id)).toEqual([]);
+    expect(await searchTitles(user, 'cooking')).toEqual([]);
+  });
+
+  it('keeps AI from adding the tag to its items again', async () => {
+    const { user, soup } = await createCook();
+
+    await deleteTag(user, 'cooking');
+    await server.addAutomaticTag(user, soup.id, 'cooking');
+
+    expect(await listTagNames(user, soup.id)).toEqual([]);
+  });
+
+  it('keeps the automation, without a trigger', async () => {
+    const { user } = await createCook();
+    await createAutomation(user, 'cooking');
+
+    await deleteTag(user, 'cooking');
+
+    const automations = server.services.database.selectFrom('automations').where('ownerId', '=', user.id);
+    expect(await automations.select('triggerTagId').execute()).toEqual([{ triggerTagId: null }]);
+  });
+});

@@ -1,0 +1,54 @@
+import { runAsUser, type Transaction } from '../../database/database.ts';
+import type { User } from '../../database/tables/accounts.ts';
+import { ApiError } from '../../http/apiError.ts';
+import type { Services } from '../../services.ts';
+import { updateTeam } from './editTeam.ts';
+import { generateInviteToken } from './invites.ts';
+import { announceTeamChange } from './teamChanges.ts';
+
+class MemberNotFoundError extends ApiError {
+  constructor(teamId: string, userId: string) {
+    super('not_found', `Team ${teamId} has no member with ID ${userId}`);
+  }
+}
+
+export async function assertMembership(transaction: Transaction, teamId: string, userId: string): Promise<void> {
+  await transaction
+    .selectFrom('teamMembers')
+    .select('role')
+    .where('teamId', '=', teamId)
+    .where('userId', '=', userId)
+    .executeTakeFirstOrThrow(() => new MemberNotFoundError(teamId, userId));
+}
+
+/** The deletion cascades to the member's shares with the team, and to the items that they added to its tags. */
+async function deleteMembership(transaction: Transaction, teamId: string, userId: string): Promise<void> {
+  const { role } = await transaction
+    .deleteFrom('teamMembers')
+    .where('teamId', '=', teamId)
+    .where('userId', '=', userId)
+    .returning('role')
+    .executeTakeFirstOrThrow(() => new MemberNotFoundError(teamId, userId));
+  if (role === 'owner') {
+    throw new ApiError('forbidden', `User ${userId} owns team ${teamId}, and can only delete it`);
+  }
+}
+
+export async function removeMember(
+  { database }: Services,
+  user: User,
+  teamId: string,
+  memberId: string,
+): Promise<void> {
+  await runAsUser(database, user.id, async (transaction) => {
+    // The removed member still has the link with which they joined.
+    await updateTeam(transaction, teamId, { inviteToken: generateInviteToken() });
+    await deleteMembership(transaction, teamId, memberId);
+  });
+  await announceTeamChange(database, teamId);
+}
+
+export async function leaveTeam({ database }: Services, user: User, teamId: string): Promise<void> {
+  await runAsUser(database, user.id, (transaction) => deleteMembership(transaction, teamId, user.id));
+  await announceTeamChange(database, teamId);
+}

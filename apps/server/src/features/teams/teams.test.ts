@@ -1,0 +1,112 @@
+import { startTestServer } from '../../../test/testServer.ts';
+
+const server = await startTestServer();
+afterAll(server.stop);
+
+/** The owner shares "research" with the note Brief, and the member has added the note Sketch to it. */
+async function createStudio() {
+  const [owner, member] = [await server.createUser(), await server.createUser()];
+  const team = await server.createTeam(owner, [member]);
+  const brief = await server.saveNote(owner, 'Brief', { tags: ['research'] });
+  const share = await server.shareTag(owner, 'research', { mode: 'team', teamId: team.id });
+  const sketch = await server.saveNote(member, 'Sketch', { tags: ['drafts'] });
+  await server.addTeamItem(member, share, sketch.id);
+  return { owner, member, team, share, brief, sketch };
+}
+
+async function listTitles(user, share) {
+  return (await server.listSharedItems(user, share.tagId)).map((item) => item.title).sort();
+}
+
+function joinTeam(user, inviteToken) {
+  return server.sendRequest(user, 'POST', `/api/v1/team-invites/${inviteToken}/acceptance`);
+}
+
+describe('invitations', () => {
+  it('lists a user who joined twice as one member', async () => {
+    const { owner, member, team } = await createStudio();
+
+    await joinTeam(member, team.inviteToken);
+
+    const [{ members }] = await server.listTeams(owner);
+    expect(members).toMatchObject([
+      { email: owner.email, role: 'owner' },
+      { email: member.email, role: 'member' },
+    ]);
+  });
+
+  it('hides the invite token from a member', async () => {
+    const { member } = await createStudio();
+
+    expect(await server.listTeams(member)).toMatchObject([{ role: 'member', inviteToken: null }]);
+  });
+
+  it('accepts only the new token after a regeneration', async () => {
+    const { owner, team } = await createStudio();
+    const newUser = await server.createUser();
+
+    await server.callApi(owner, 'POST', `/api/v1/teams/${team.id}/invite-token`);
+
+    const [{ inviteToken }] = await server.listTeams(owner);
+    expect((await server.sendRequest(null, 'GET', `/join/${team.inviteToken}`)).status).toBe(404);
+    expect((await joinTeam(newUser, team.inviteToken)).status).toBe(404);
+    expect((await joinTeam(newUser, inviteToken)).status).toBe(204);
+  });
+
+  it('refuses the link with which a removed member joined', async () => {
+    const { owner, member, team } = await createStudio();
+
+    await server.callApi(owner, 'DELETE', `/api/v1/teams/${team.id}/members/${member.id}`);
+
+    expect((await joinTeam(member, team.inviteToken)).status).toBe(404);
+  });
+});
+
+describe("a member's item", () => {
+  it('is visible to the team and stays out of the library of the tag owner', async () => {
+    const { owner, share } = await createStudio();
+
+    expect(await listTitles(owner, share)).toEqual(['Brief', 'Sketch']);
+    expect(await server.listItems(owner)).toMatchObject([{ title: 'Brief' }]);
+  });
+
+  it("is hidden from the tag's link, invited people and other teams", async () => {
+    const { owner, share } = await createStudio();
+    const [invitedUser, otherMember] = [await server.createUser(), await server.createUser()];
+    const otherTeam = await server.createTeam(owner, [otherMember]);
+
+    const { slug } = await server.shareTag(owner, 'research', { mode: 'link' });
+    await server.shareTag(owner, 'research', { mode: 'people', email: invitedUser.email });
+    await server.shareTag(owner, 'research', { mode: 'team', teamId: otherTeam.id });
+
+    expect(await server.callApi(null, 'GET', `/t/${slug}`)).not.toContain('Sketch');
+    expect(await listTitles(invitedUser, share)).toEqual(['Brief']);
+    expect(await listTitles(otherMember, share)).toEqual(['Brief']);
+  });
+
+  it("cannot be another user's private item", async () => {
+    const { owner, member, share } = await createStudio();
+    const diary = await server.saveNote(owner, 'Diary');
+
+    await expect(server.addTeamItem(member, share, diary.id)).rejects.toThrow('returned 404');
+  });
+
+  it('is detached when the member leaves, and stays in their library', async () => {
+    const { owner, member, team, share } = await createStudio();
+
+    await server.callApi(member, 'DELETE', `/api/v1/teams/${team.id}/membership`);
+
+    expect(await listTitles(owner, share)).toEqual(['Brief']);
+    expect(await server.listItems(member)).toMatchObject([{ title: 'Sketch' }]);
+  });
+});
+
+it("ends a removed member's shares with the team", async () => {
+  const { owner, member, team } = await createStudio();
+  await server.shareTag(member, 'drafts', { mode: 'team', teamId: team.id });
+
+  await server.callApi(owner, 'DELETE', `/api/v1/teams/${team.id}/members/${member.id}`);
+
+  const { sharedTags } = await server.callApi(owner, 'GET', '/api/v1/shared-tags');
+  expect(sharedTags).toMatchObject([{ name: 'research', itemCount: 1, teams: [{ name: 'Studio' }] }]);
+});
