@@ -11,7 +11,7 @@
   padding: 12px;
   border-radius: 62px;
   box-shadow: 0 24px 48px -20px #0e131166;
-  scale: var(--scale);
+  transform: scale(var(--scale));
   transform-origin: top left;
 
   & iframe {
