@@ -10,6 +10,7 @@ export const QUEUE_CONCURRENCY = {
   outbound: 24,
   processing: 8,
   media: 3,
+  imports: 2,
   background: 3,
 };
 export type QueueName = keyof typeof QUEUE_CONCURRENCY;

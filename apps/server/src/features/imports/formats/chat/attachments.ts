@@ -1,0 +1,61 @@
+import { parse } from 'node:path/posix';
+import type { ImportFile } from '../importFile.ts';
+import type { ChatMessage } from './chatMessages.ts';
+import { ATTACHMENT_LABELS } from './chatWords.ts';
+
+export interface Attachment {
+  /** Empty for media that the export omits. */
+  fileName: string;
+  /** Undefined if the export does not contain the file. */
+  file?: ImportFile;
+  caption: string;
+}
+
+/** Looks up a file beside the transcript. */
+export type FindFile = (entryName: string) => ImportFile | undefined;
+
+/** Matches the first line "IMG-20250305-WA0001.jpg (file attached)", and also "Node.js (learn this)". */
+const ANDROID_ATTACHMENT = /^(.{1,255}) \(([^()\n]{1,40})\) *(?:\n|$)/;
+/** Matches the first line "<Media omitted>" in any language, but not "<div>". */
+const ANDROID_OMITTED_MEDIA = /^<(?![a-z]+>)[\p{L}\p{M} ]+> *(?:\n|$)/u;
+/** Captures the entry name and the file name in "<attached: 00000004-Train ticket.pdf>". */
+const IOS_ATTACHMENT = /<[^<>\d]{1,30}(\d{8}-([^<>\n]{1,255}?))\s?>/;
+/** Matches "image omitted" in any language. */
+const IOS_OMITTED_MEDIA = /^[\p{L}\p{M} ]+$/u;
+/** Matches "Train ticket.pdf • 1 page", which iOS writes before a document's attachment. */
+const IOS_DOCUMENT_SUMMARY = /^[^\n]+ • \p{Nd}+ [^\n•]{1,20}$/u;
+
+function findAndroidAttachment(text: string, findFile: FindFile): Attachment | undefined {
+  if (text === '' || ANDROID_OMITTED_MEDIA.test(text)) {
+    return { fileName: '', caption: text.replace(ANDROID_OMITTED_MEDIA, '') };
+  }
+  const [firstLine = '', fileName = '', label = ''] = ANDROID_ATTACHMENT.exec(text) ?? [];
+  const file = findFile(fileName);
+  if (!file && !ATTACHMENT_LABELS.includes(label.toLowerCase())) {
+    return undefined;
+  }
+  return { fileName, file, caption: text.slice(firstLine.length) };
+}
+
+function findIosAttachment(
+  { text, hasMediaMark, generatedText }: ChatMessage,
+  findFile: FindFile,
+): Attachment | undefined {
+  const [reference, entryName = '', fileName = ''] = IOS_ATTACHMENT.exec(text) ?? [];
+  const isOmitted = hasMediaMark && IOS_OMITTED_MEDIA.test(generatedText);
+  if (!reference && !isOmitted) {
+    return undefined;
+  }
+  const caption = text.replace(reference ?? generatedText, '').trim();
+  return { fileName, file: findFile(entryName), caption: caption.replace(IOS_DOCUMENT_SUMMARY, '') };
+}
+
+export function findAttachment(message: ChatMessage, findFile: FindFile): Attachment | undefined {
+  const attachment =
+    message.platform === 'ios' ? findIosAttachment(message, findFile) : findAndroidAttachment(message.text, findFile);
+  // A document without a caption has its name in that position.
+  if (attachment && [attachment.fileName, parse(attachment.fileName).name].includes(attachment.caption)) {
+    return { ...attachment, caption: '' };
+  }
+  return attachment;
+}

@@ -1,0 +1,52 @@
+import { DateTime } from 'luxon';
+import { z } from 'zod';
+import { buildDirectory, type LinkSource } from './directories.ts';
+import { parseEpochTime } from './epochTime.ts';
+import { ImportFileError, type LinkRecord } from './importRecord.ts';
+import { parseJson } from './parseJson.ts';
+
+/** Captures the whole part of "1700000000", "1,700,000,000" and "1.700.000.000,00". */
+const FORMATTED_INTEGER = /^(\d+|\d{1,3}(?:[,.'’\s]\d{2,3})*[,.'’\s]\d{3})(?:[.,]\d{1,2})?$/;
+/** Matches "1.7E+09", which has lost its digits, and "9/3/2024 20:06", which has two readings. */
+const AMBIGUOUS_DATE = /^\d([.,]\d+)?e\+?\d+$|^\d{1,2}[./-]\d{1,2}[./-]\d{2,4}\b/i;
+const HIGHLIGHT_PREFIX = /^Highlight:/m;
+
+const tagListSchema = z.array(z.string());
+
+/** Throws `ambiguous_date` for a value that a spreadsheet has made unreadable. */
+function parseDateCell(cell: string): Date | undefined {
+  if (AMBIGUOUS_DATE.test(cell)) {
+    throw new ImportFileError('ambiguous_date', 'A date is in scientific notation or has no unique day and month');
+  }
+  const digits = FORMATTED_INTEGER.exec(cell)?.[1]?.replace(/\D/g, '');
+  if (digits) {
+    return parseEpochTime(digits);
+  }
+  const dateTime = DateTime.fromISO(cell.replaceAll('/', '-').replace(' ', 'T'), { zone: 'utc' });
+  return dateTime.isValid ? dateTime.toJSDate() : undefined;
+}
+
+function parseTagsCell(source: LinkSource, cell: string): string[] {
+  const jsonNames = source === 'instapaper' ? parseJson(tagListSchema, cell) : undefined;
+  const names = jsonNames ?? cell.split(source === 'pocket' ? '|' : ',');
+  return names.map((name) => name.trim()).filter(Boolean);
+}
+
+/** `row` has the keys of `CsvLayout.columnNames`. */
+export function toLinkRecord(source: LinkSource, row: Record<string, string | undefined>): LinkRecord {
+  const { url = '', title = '', tags = '', folder = '', highlights = '' } = row;
+  const directoryNames = source === 'raindrop' ? folder.split(' / ') : [folder];
+  return {
+    kind: 'link',
+    url,
+    title,
+    note: row.note ?? row.selection ?? '',
+    highlights: highlights
+      .split(HIGHLIGHT_PREFIX)
+      .map((highlight) => highlight.trim())
+      .filter(Boolean),
+    tagNames: parseTagsCell(source, tags),
+    directories: directoryNames.filter(Boolean).map((name) => buildDirectory(source, name)),
+    createdAt: parseDateCell(row.timeadded ?? row.timestamp ?? row.created ?? ''),
+  };
+}

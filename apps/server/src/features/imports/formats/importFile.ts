@@ -1,0 +1,75 @@
+import { createReadStream } from 'node:fs';
+import { stat } from 'node:fs/promises';
+import { basename } from 'node:path';
+import { getEncoding } from 'encoding-sniffer/sniffer';
+import { ImportFileError } from './importRecord.ts';
+
+/** An uploaded file, or an entry of an uploaded ZIP file. It can be read repeatedly. */
+export interface ImportFile {
+  path: string;
+  sizeBytes: number;
+  readChunks(): AsyncIterable<Buffer>;
+}
+
+/** Bounds the text that a parser holds for one CSV row, chat line or HTML tag. No real export comes near it. */
+export const MAX_TOKEN_LENGTH = 5_000_000;
+
+const HEAD_BYTES = 16_384;
+/** A CR at the end of a chunk is not a line break yet, because the next chunk can start with its LF. */
+const LINE_BREAK = /\r\n|\n|\r(?!$)/;
+
+export async function openDiskFile(path: string): Promise<ImportFile> {
+  const { size } = await stat(path);
+  return { path: basename(path), sizeBytes: size, readChunks: () => createReadStream(path) };
+}
+
+async function readHeadBytes(file: ImportFile): Promise<Buffer> {
+  let head = Buffer.alloc(0);
+  for await (const chunk of file.readChunks()) {
+    head = Buffer.concat([head, chunk]);
+    if (head.length >= HEAD_BYTES) {
+      break;
+    }
+  }
+  return head.subarray(0, HEAD_BYTES);
+}
+
+function sniffEncoding(headBytes: Buffer): string {
+  return getEncoding(headBytes, { defaultEncoding: 'utf-8' });
+}
+
+/** Returns the first text of `file`, for format detection. */
+export async function readHead(file: ImportFile): Promise<string> {
+  const headBytes = await readHeadBytes(file);
+  return new TextDecoder(sniffEncoding(headBytes)).decode(headBytes);
+}
+
+/** Throws `unsupported_encoding` instead of replacing the characters that it cannot decode. */
+export async function* readText(file: ImportFile): AsyncGenerator<string> {
+  const decoder = new TextDecoder(sniffEncoding(await readHeadBytes(file)), { fatal: true });
+  for await (const chunk of file.readChunks()) {
+    try {
+      yield decoder.decode(chunk, { stream: true });
+    } catch (cause) {
+      throw new ImportFileError('unsupported_encoding', `The file is not valid ${decoder.encoding}`, { cause });
+    }
+  }
+}
+
+export function assertTokenLength(length: number): void {
+  if (length > MAX_TOKEN_LENGTH) {
+    throw new ImportFileError('file_corrupt', `A token's length ${length} exceeds the limit of ${MAX_TOKEN_LENGTH}`);
+  }
+}
+
+/** Unlike `readline`, it limits the length of a line. */
+export async function* readLines(file: ImportFile): AsyncGenerator<string> {
+  let partialLine = '';
+  for await (const text of readText(file)) {
+    const lines = (partialLine + text).split(LINE_BREAK);
+    partialLine = lines.pop() ?? '';
+    assertTokenLength(partialLine.length);
+    yield* lines;
+  }
+  yield partialLine.trimEnd();
+}

@@ -1,0 +1,238 @@
+import fc from 'fast-check';
+import { buildBookmarks, buildZip, wrapBookmarks } from '../../../../test/importFiles.ts';
+import { parseImport, parseRecords } from '../../../../test/parseImport.ts';
+
+const POCKET_HEADER = 'title,url,time_added,tags,status';
+const POCKET_CSV = `${POCKET_HEADER}\nCrème,https://example.com/a,1700000000,food|slow food,unread\n`;
+const POCKET_RECORD = {
+  url: 'https://example.com/a',
+  title: 'Crème',
+  tagNames: ['food', 'slow food'],
+  createdAt: new Date('2023-11-14T22:13:20Z'),
+};
+const PASSWORDS_CSV = 'Title,URL,Username,Password,Notes,OTPAuth\nBank,https://bank.example,sam,secret,PIN 1234,\n';
+
+describe('CSV files', () => {
+  it.each([
+    ['its original form', POCKET_CSV],
+    ['semicolons', POCKET_CSV.replaceAll(',', ';')],
+    ['tabs in UTF-16', Buffer.from(`\uFEFF${POCKET_CSV.replaceAll(',', '\t')}`, 'utf16le')],
+    ['a byte order mark and CRLF', `\uFEFF${POCKET_CSV.replaceAll('\n', '\r\n')}`],
+    ['another spelling of the header', POCKET_CSV.replace(POCKET_HEADER, '"Title","URL","Time Added",TAGS,Status')],
+    ['title rows and empty rows', `My links,,,,\n\n${POCKET_CSV}\n,,,,\n`],
+    ['a number with separators', POCKET_CSV.replace('1700000000', '"1,700,000,000.00"')],
+  ])('reads Pocket CSV with %s', async (_form, content) => {
+    expect(await parseImport(content)).toMatchObject({ source: 'pocket', records: [POCKET_RECORD] });
+  });
+
+  it('reads the selection, directory and JSON tags of Instapaper', async () => {
+    const csv = `URL,Title,Selection,Folder,Timestamp,Tags\nhttps://example.com/a,Tides,The moon,Sea,1700000000,"[""a, b"",""c""]"`;
+
+    expect(await parseImport(csv)).toMatchObject({
+      source: 'instapaper',
+      records: [{ note: 'The moon', tagNames: ['a, b', 'c'], directories: [{ name: 'Sea', isBuiltIn: false }] }],
+    });
+  });
+
+  it('reads the note, nested directories and highlights of Raindrop', async () => {
+    const csv = `title,note,excerpt,url,folder,tags,created,highlights
+Type,Mine,Theirs,https://example.com/a,Design / Type,"a, b",2024-08-16T09:51:12.091Z,"Highlight:One\n\nHighlight:Two"`;
+
+    expect(await parseRecords(csv)).toMatchObject([
+      {
+        note: 'Mine',
+        tagNames: ['a', 'b'],
+        directories: [{ name: 'Design' }, { name: 'Type' }],
+        highlights: ['One', 'Two'],
+        createdAt: new Date('2024-08-16T09:51:12.091Z'),
+      },
+    ]);
+  });
+
+  it.each([
+    ['an unclosed quote', '"Cut off,https://exam'],
+    ['an unquoted comma', 'Bread,https://example.com/b,c,1700000000,,unread'],
+  ])('marks only the row with %s as malformed', async (_fault, row) => {
+    expect(await parseRecords(POCKET_CSV + row)).toMatchObject([POCKET_RECORD, { reason: 'malformed_record' }]);
+  });
+});
+
+describe('ZIP files', () => {
+  it('reads every part of a Pocket export that macOS compressed again', async () => {
+    const zip = await buildZip({
+      'pocket/part_000000.csv': POCKET_CSV,
+      'pocket/part_000001.csv': POCKET_CSV.replace('/a', '/b'),
+      '__MACOSX/pocket/._part_000000.csv': POCKET_CSV,
+    });
+
+    expect(await parseRecords(zip)).toMatchObject([{ url: 'https://example.com/a' }, { url: 'https://example.com/b' }]);
+  });
+
+  it('joins Pocket highlights to their link', async () => {
+    const annotations = [{ url: 'https://example.com/a', highlights: [{ quote: 'Whisk' }, { quote: '' }] }];
+    const zip = await buildZip({ 'part_0.csv': POCKET_CSV, 'annotations/part_0.json': JSON.stringify(annotations) });
+
+    expect(await parseRecords(zip)).toMatchObject([{ highlights: ['Whisk'] }]);
+  });
+
+  it("reads only the bookmarks of Safari's export", async () => {
+    const zip = await buildZip({ 'Passwörter.csv': PASSWORDS_CSV, 'Lesezeichen.html': buildBookmarks(1) });
+
+    expect(await parseImport(zip)).toMatchObject({ source: 'bookmarks', records: [{ title: 'Page 0' }] });
+  });
+
+  // The offsets are those of the central directory's file header.
+  it.each([
+    ['zip_too_large', 'declares more than 2 GB', (header) => header.writeUInt32LE(2 ** 31 + 1, 24)],
+    ['file_corrupt', 'expands beyond its declared size', (header) => header.writeUInt32LE(10, 24)],
+    ['zip_encrypted', 'is encrypted', (header) => header.writeUInt16LE(1, 8)],
+  ])('reports %s for an entry that %s', async (code, _fault, editHeader) => {
+    const zip = await buildZip({ 'part_0.csv': POCKET_CSV });
+    editHeader(zip.subarray(zip.indexOf('PK\x01\x02')));
+
+    await expect(parseImport(zip)).rejects.toMatchObject({ code });
+  });
+
+  it('refuses more than 50,000 entries', async () => {
+    const zip = await buildZip({ 'part_0.csv': POCKET_CSV });
+    const entryCountOffset = zip.indexOf('PK\x05\x06') + 10;
+    zip.writeUInt16LE(50_001, entryCountOffset);
+
+    await expect(parseImport(zip)).rejects.toMatchObject({ code: 'zip_too_large' });
+  });
+
+  it('reports a truncated file as corrupt', async () => {
+    const zip = await buildZip({ 'part_0.csv': POCKET_CSV });
+
+    await expect(parseImport(zip.subarray(0, 80))).rejects.toMatchObject({ code: 'file_corrupt' });
+  });
+});
+
+describe('HTML files', () => {
+  it("reads Pocket's dates and tags", async () => {
+    const html = `<title>Pocket Export</title><h1>Unread</h1><ul>
+      <li><a href="https://example.com/a" time_added="1700000000" tags="food,slow food">Crème</a></li></ul>`;
+
+    expect(await parseImport(html)).toMatchObject({ source: 'pocket', records: [POCKET_RECORD] });
+  });
+
+  it("distinguishes Instapaper's states from the user's directories", async () => {
+    const html = `<title>Instapaper: Export</title>
+      <h1>Archive</h1><ol><li><a href="https://example.com/a">A</a></ol>
+      <h1>Recipes</h1><ol><li><a href="https://example.com/b">B</a></ol>`;
+
+    expect(await parseRecords(html)).toMatchObject([
+      { directories: [{ name: 'Archive', isBuiltIn: true }] },
+      { directories: [{ name: 'Recipes', isBuiltIn: false }] },
+    ]);
+  });
+
+  it("does not take a directory's description as the previous link's note", async () => {
+    const html = wrapBookmarks('<DT><A HREF="https://example.com">A</A><DT><H3>Comics</H3><DD>Fun<DL><p></DL><p>');
+
+    expect(await parseRecords(html)).toMatchObject([{ note: '' }]);
+  });
+
+  it('separates highlights from the note', async () => {
+    const html = wrapBookmarks(`<DT><A HREF="https://example.com">A</A>
+      <DD>First line\nsecond line<DD><blockquote>Quoted</blockquote>My comment`);
+
+    expect(await parseRecords(html)).toMatchObject([
+      { note: 'First line\nsecond line\n\nMy comment', highlights: ['Quoted'] },
+    ]);
+  });
+
+  it('reads an anchor in a note as text', async () => {
+    const html = wrapBookmarks('<DT><A HREF="https://example.com">A</A><DD>See <a href="https://b.example">B</a> too');
+
+    expect(await parseRecords(html)).toMatchObject([{ note: 'See B too' }]);
+  });
+
+  it('keeps a query parameter that is named like an entity', async () => {
+    const url = 'https://example.com/?a=1&copy=2';
+
+    expect(await parseRecords(wrapBookmarks(`<DT><A HREF="${url}">A</A>`))).toMatchObject([{ url }]);
+  });
+
+  it.each([
+    ['1700000000', POCKET_RECORD.createdAt],
+    ['1700000000000', POCKET_RECORD.createdAt],
+    ['1700000000000000', POCKET_RECORD.createdAt],
+    ['0', undefined],
+    ['soon', undefined],
+  ])('reads the date %s as %s', async (value, createdAt) => {
+    const html = wrapBookmarks(`<DT><A HREF="https://example.com" ADD_DATE="${value}">A</A>`);
+
+    expect(await parseRecords(html)).toMatchObject([{ createdAt }]);
+  });
+});
+
+describe('unusable files', () => {
+  it.each([
+    ['no_records', 'an empty file', ''],
+    ['unknown_format', 'a web page', '<!doctype html><title>News</title><a href="https://example.com">Home</a>'],
+    ['unknown_format', 'a password export', PASSWORDS_CSV],
+    ['unsupported_encoding', 'CSV in Windows-1252', Buffer.from(POCKET_CSV, 'latin1')],
+    ['ambiguous_date', 'a rounded timestamp', POCKET_CSV.replace('1700000000', '1.7E+09')],
+    ['ambiguous_date', 'a regional date', POCKET_CSV.replace('1700000000', '03/04/2024 10:00')],
+    ['file_corrupt', 'a row of 6 MB', POCKET_CSV + 'x'.repeat(6_000_000)],
+    ['file_corrupt', 'an attribute of 6 MB', wrapBookmarks(`<DT><A HREF="${'x'.repeat(6_000_000)}`)],
+    ['file_corrupt', '30,000 nested lists', wrapBookmarks('<DL>'.repeat(30_000))],
+  ])('reports %s for %s', async (code, _description, content) => {
+    await expect(parseImport(content)).rejects.toMatchObject({ code });
+  });
+
+  it('reports spreadsheet_file for an Excel workbook', async () => {
+    const workbook = await buildZip({ 'xl/workbook.xml': '<workbook/>' });
+
+    await expect(parseImport(workbook)).rejects.toMatchObject({ code: 'spreadsheet_file' });
+  });
+});
+
+describe('properties of the bookmark parser', () => {
+  const PARAMETERS = { seed: 8, numRuns: 100 };
+  const text = fc.string({ unit: fc.constantFrom(...'ab <>&"\';#é日😀') }).map((value) => value.trim());
+  const link = fc.record({ url: fc.webUrl({ withQueryParameters: true }), title: text, note: text });
+  const { entries } = fc.letrec((tie) => ({
+    entries: fc.array(fc.oneof({ maxDepth: 3 }, link, fc.record({ name: text, children: tie('entries') })), {
+      maxLength: 4,
+    }),
+  }));
+
+  function escapeHtml(value) {
+    return value.replaceAll('&', '&amp;').replaceAll('<', '&lt;').replaceAll('"', '&quot;');
+  }
+
+  function formatEntry({ url, title, note, name, children }) {
+    return children
+      ? `<DT><H3>${escapeHtml(name)}</H3>\n<DL><p>\n${children.map(formatEntry).join('')}</DL><p>\n`
+      : `<DT><A HREF="${escapeHtml(url)}">${escapeHtml(title)}</A>\n${note && `<DD>${escapeHtml(note)}\n`}`;
+  }
+
+  function flattenEntries(tree, directories = []) {
+    return tree.flatMap(({ name, children, ...fields }) =>
+      children ? flattenEntries(children, [...directories, { name }]) : { ...fields, directories },
+    );
+  }
+
+  it('returns each link of any tree with its directories', async () => {
+    const property = fc.asyncProperty(entries, async (tree) => {
+      expect(await parseRecords(wrapBookmarks(tree.map(formatEntry).join('')))).toMatchObject(flattenEntries(tree));
+    });
+
+    await fc.assert(property, PARAMETERS);
+  });
+
+  it('finds a link after any sequence of misplaced tags', async () => {
+    const tags = fc.constantFrom(
+      ...'<DL> </DL> <DT> <DD> <H3> </H3> <A> </A> <p> <ul> </ul> <blockquote> x'.split(' '),
+    );
+    const property = fc.asyncProperty(fc.array(tags, { maxLength: 30 }), async (sequence) => {
+      const records = await parseRecords(wrapBookmarks(`${sequence.join('')}<DT><A HREF="https://z.example">Z</A>`));
+
+      expect(records.at(-1)).toMatchObject({ url: 'https://z.example', title: 'Z' });
+    });
+
+    await fc.assert(property, PARAMETERS);
+  });
+});
