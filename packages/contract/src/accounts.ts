@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { Endpoint } from './endpoint.ts';
-import { idSchema, timestampSchema } from './primitives.ts';
+import { emptyResponse, idSchema, timestampSchema } from './primitives.ts';
 
 export const LOCALES = ['en', 'es', 'pt', 'fr', 'de', 'it', 'nl', 'id', 'hi', 'ar'] as const;
 export const localeSchema = z.enum(LOCALES);
@@ -59,4 +59,29 @@ export const updateAccountEndpoint = {
   method: 'PATCH',
   url: '/api/v1/account',
   schema: { summary: 'Change account settings', body: accountChangesSchema, response: { 200: accountSchema } },
+} as const satisfies Endpoint;
+
+export const deleteAccountEndpoint = {
+  method: 'DELETE',
+  url: '/api/v1/account',
+  schema: { summary: 'Close the account at once, and schedule the purge of its data', response: emptyResponse },
+} as const satisfies Endpoint;
+
+const timezoneOptionSchema = z.object({
+  /** An IANA name, such as Europe/Lisbon. */
+  name: z.string(),
+  /** Null for UTC. */
+  countryName: z.string().nullable(),
+  /** The current offset from UTC. */
+  offsetMinutes: z.int(),
+});
+export type TimezoneOption = z.infer<typeof timezoneOptionSchema>;
+
+export const listTimezonesEndpoint = {
+  method: 'GET',
+  url: '/api/v1/timezones',
+  schema: {
+    summary: "List the time zones from west to east, with country names in the user's language",
+    response: { 200: z.object({ timezones: z.array(timezoneOptionSchema) }) },
+  },
 } as const satisfies Endpoint;

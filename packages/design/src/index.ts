@@ -1,2 +1,3 @@
 export * from './baseStylesheet.ts';
 export * from './colors.ts';
+export * from './saveFormStylesheet.ts';

@@ -1,12 +1,11 @@
 import { once } from 'node:events';
 import type { Readable } from 'node:stream';
-import { MAX_MEDIA_BYTES } from '@save-search/contract';
+import { MAX_MEDIA_BYTES, MAX_PAGE_BYTES } from '@save-search/contract';
 import type { PlainResponse } from 'got';
 import { RequestFilteringHttpAgent, RequestFilteringHttpsAgent } from 'request-filtering-agent';
 import { z } from 'zod';
 import { PageFetchError, type PageFetcher } from './pageFetcher.ts';
 
-const MAX_PAGE_BYTES = 10 * 1024 * 1024;
 const MAX_REDIRECT_COUNT = 10;
 const DEFAULT_TIMEOUT_MS = 20_000;
 const USER_AGENT = 'Mozilla/5.0 (compatible; SaveSearchBot/1.0)';

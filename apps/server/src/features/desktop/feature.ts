@@ -1,3 +1,46 @@
+import {
+  DESKTOP_PAGE_PATH,
+  getDesktopTokenEndpoint,
+  MAX_PAGE_BYTES,
+  regenerateDesktopTokenEndpoint,
+  saveFromDesktopEndpoint,
+  verifyDesktopTokenEndpoint,
+} from '@save-search/contract';
+import type { FastifyRequest } from 'fastify';
 import type { Feature } from '../../feature.ts';
+import { createJobHandler } from '../../jobs/jobs.ts';
+import { getBearerToken } from '../auth/sessions.ts';
+import { getDesktopToken, regenerateDesktopToken, verifyDesktopToken } from './desktopTokens.ts';
+import { EXTENSION_ARCHIVE_PATH, sendExtensionArchive } from './extensionArchive.ts';
+import { applyPageCapture, applyPageCaptureJob } from './pageCaptures.ts';
+import { SAVE_PAGE_PATH } from './pages/bookmarklet.ts';
+import { sendDesktopPage } from './pages/desktopPage.tsx';
+import { sendSavePage } from './pages/savePage.tsx';
+import { saveFromDesktop } from './saveFromDesktop.ts';
 
-export const desktopFeature: Feature = {};
+/** JSON escapes the quotes and line breaks of `html`. */
+const MAX_BODY_BYTES = 2 * MAX_PAGE_BYTES;
+const PAGE_OPTIONS = { config: { isPublic: true }, schema: { hide: true } };
+
+export const desktopFeature: Feature = {
+  registerRoutes(app, services) {
+    async function authenticateDesktop(request: FastifyRequest): Promise<void> {
+      request.user = await verifyDesktopToken(services, getBearerToken(request));
+    }
+
+    app.route({ ...getDesktopTokenEndpoint, handler: ({ user }) => getDesktopToken(services, user) });
+    app.route({ ...regenerateDesktopTokenEndpoint, handler: ({ user }) => regenerateDesktopToken(services, user) });
+    app.route({ ...verifyDesktopTokenEndpoint, handler: authenticateDesktop });
+    app.route({
+      ...saveFromDesktopEndpoint,
+      bodyLimit: MAX_BODY_BYTES,
+      onRequest: authenticateDesktop,
+      handler: ({ user, body, query }) => saveFromDesktop(services, user, body, query.source),
+    });
+
+    app.get(DESKTOP_PAGE_PATH, PAGE_OPTIONS, (request, reply) => sendDesktopPage(services.settings, request, reply));
+    app.get(SAVE_PAGE_PATH, PAGE_OPTIONS, sendSavePage);
+    app.get(EXTENSION_ARCHIVE_PATH, PAGE_OPTIONS, sendExtensionArchive);
+  },
+  jobHandlers: [createJobHandler(applyPageCaptureJob, applyPageCapture)],
+};

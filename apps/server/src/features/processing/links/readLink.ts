@@ -4,7 +4,7 @@ import { ProcessingError } from '../processingError.ts';
 import type { StepContext } from '../step.ts';
 import type { LinkContent } from './linkContent.ts';
 import { storeLinkedFile } from './linkedFiles.ts';
-import { readPage } from './readPage.ts';
+import { readCapturedPage, readPage } from './readPage.ts';
 import { unwrapUrl } from './redirectors.ts';
 import { findSite, getSiteName } from './sites.ts';
 
@@ -24,12 +24,9 @@ async function readKnownSite(context: StepContext, url: URL): Promise<LinkConten
   return content && { siteName: getSiteName(url), ...content };
 }
 
-/** Returns undefined unless the extension captured a page with text. A browser's PDF or image viewer has none. */
-async function readCapturedPage(context: StepContext, url: URL): Promise<LinkContent | undefined> {
-  const body = await findPendingFile(context);
-  const page = body && { url: url.href, statusCode: 200, contentType: 'text/html; charset=utf-8', body };
-  const content = page && (await readPage(context, page));
-  return content?.articleText ? content : undefined;
+async function readPendingHtml(context: StepContext, url: URL): Promise<LinkContent | undefined> {
+  const html = await findPendingFile(context);
+  return html && readCapturedPage(context, url, html);
 }
 
 /** Social sites refuse most requests from servers although the post exists. */
@@ -58,5 +55,5 @@ async function fetchLink(context: StepContext, savedUrl: URL): Promise<LinkConte
 
 export async function readLink(context: StepContext): Promise<LinkContent> {
   const url = unwrapUrl(new URL(context.item.url ?? ''));
-  return (await readKnownSite(context, url)) ?? (await readCapturedPage(context, url)) ?? fetchLink(context, url);
+  return (await readKnownSite(context, url)) ?? (await readPendingHtml(context, url)) ?? fetchLink(context, url);
 }

@@ -47,3 +47,10 @@ export async function readPage(
   const articleText = limitExtractedText(content.articleText);
   return { ...card, articleText, readingMinutes: getReadingMinutes(articleText), archive: content.archive };
 }
+
+/** Returns undefined unless the page that the extension captured has text. A browser's PDF or image viewer has none. */
+export async function readCapturedPage(context: StepContext, url: URL, html: Buffer): Promise<LinkContent | undefined> {
+  const page = { url: url.href, statusCode: 200, contentType: 'text/html; charset=utf-8', body: html };
+  const content = await readPage(context, page);
+  return content?.articleText ? content : undefined;
+}

@@ -1,0 +1,73 @@
+import { idSchema } from '@save-search/contract';
+import { z } from 'zod';
+import { SECOND_MS } from '../../clock.ts';
+import { runAsUser, type Transaction } from '../../database/database.ts';
+import { enqueueJobs, type JobType } from '../../jobs/jobs.ts';
+import type { Services } from '../../services.ts';
+import { findActiveUser } from '../accounts/users.ts';
+import { enqueueProcessing } from '../items/itemJobs.ts';
+import { pageStep, storeLinkContent } from '../processing/links/pageStep.ts';
+import { readCapturedPage } from '../processing/links/readPage.ts';
+import type { StepContext } from '../processing/step.ts';
+import { storeResult } from '../processing/storeResult.ts';
+
+const MAX_ATTEMPT_COUNT = 4;
+const PROCESSING_POLL_INTERVAL_MS = 3 * SECOND_MS;
+
+const payloadSchema = z.object({ ownerId: idSchema, captureId: idSchema });
+type CapturePayload = z.infer<typeof payloadSchema>;
+
+export const applyPageCaptureJob: JobType<CapturePayload> = {
+  name: 'apply_page_capture',
+  queue: 'processing',
+  payloadSchema,
+};
+
+/** Offers `html` to a link that is already saved, whose page may have been paywalled or unreachable. */
+export async function enqueuePageCapture(
+  transaction: Transaction,
+  capture: { ownerId: string; itemId: string; html: Buffer },
+): Promise<void> {
+  const { id } = await transaction.insertInto('pageCaptures').values(capture).returning('id').executeTakeFirstOrThrow();
+  await enqueueJobs(transaction, applyPageCaptureJob, [{ payload: { ownerId: capture.ownerId, captureId: id } }]);
+}
+
+/** Shorter text never replaces the article, because the page may have gone behind a paywall since. */
+async function replaceArticle(context: StepContext, html: Buffer): Promise<void> {
+  const { services, item } = context;
+  const content = await readCapturedPage(context, new URL(item.url ?? ''), html);
+  if (!content?.articleText || content.articleText.length < (item.articleText?.length ?? 0)) {
+    return;
+  }
+
+  const columns = await storeLinkContent(context, content);
+  // With its page step completed, processing only tags the item and marks it ready.
+  await storeResult(context, { ...columns, status: 'received', processingError: null }, pageStep);
+  await runAsUser(services.database, item.ownerId, (transaction) => enqueueProcessing(transaction, item));
+}
+
+export async function applyPageCapture(services: Services, payload: CapturePayload, attempt: number): Promise<void> {
+  const { database } = services;
+  const user = await findActiveUser(database, payload.ownerId);
+  const capture = await database
+    .selectFrom('pageCaptures')
+    .innerJoin('items', 'items.id', 'pageCaptures.itemId')
+    .selectAll('items')
+    .select('pageCaptures.html')
+    .where('pageCaptures.id', '=', payload.captureId)
+    .executeTakeFirst();
+  if (!user || !capture) {
+    return;
+  }
+
+  const { html, ...item } = capture;
+  if (item.status === 'processing') {
+    // The fetch in progress would overwrite the captured article.
+    await enqueueJobs(database, applyPageCaptureJob, [{ payload, delayMs: PROCESSING_POLL_INTERVAL_MS }]);
+    return;
+  }
+  if (item.type === 'link' && attempt <= MAX_ATTEMPT_COUNT) {
+    await replaceArticle({ services, user, item }, html);
+  }
+  await database.deleteFrom('pageCaptures').where('id', '=', payload.captureId).execute();
+}

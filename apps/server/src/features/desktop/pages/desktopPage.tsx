@@ -1,0 +1,119 @@
+import { getTranslator, type Translator } from '@save-search/locales';
+import type { FastifyReply, FastifyRequest } from 'fastify';
+import type { VNode } from 'preact';
+import { Logo } from '../../../http/pages/MessageLayout.tsx';
+import { getRequestLocale, sendPage } from '../../../http/pages/sendPage.tsx';
+import type { Settings } from '../../../services.ts';
+import { EXTENSION_ARCHIVE_PATH } from '../extensionArchive.ts';
+import { buildBookmarkletUrl } from './bookmarklet.ts';
+import { desktopPageStylesheet } from './desktopPageStylesheet.ts';
+import { TOKEN_FORM_SCRIPT, TokenForm } from './TokenForm.tsx';
+
+const CHROME_EXTENSIONS_URL = 'chrome://extensions';
+
+/** A token in the fragment only fills in the field, so a stranger's link cannot connect this browser by itself. */
+const script = `${TOKEN_FORM_SCRIPT}
+function showCurrentState() {
+  const isConnected = localStorage.getItem(TOKEN_KEY) !== null && tokenForm.elements.token.value === '';
+  tokenForm.hidden = isConnected;
+  document.querySelector('#connected').hidden = !isConnected;
+}
+
+document.querySelector('#bookmarklet').addEventListener('click', (event) => event.preventDefault());
+document.querySelector('#disconnect').addEventListener('click', () => {
+  localStorage.removeItem(TOKEN_KEY);
+  showCurrentState();
+});
+
+tokenForm.elements.token.value = new URLSearchParams(location.hash.slice(1)).get('token') ?? '';
+history.replaceState(null, '', location.pathname);
+showCurrentState();
+`;
+
+interface InstructionsProps {
+  t: Translator;
+  publicUrl: string;
+}
+
+function ExtensionInstructions({ t, publicUrl }: InstructionsProps): VNode {
+  return (
+    <section class="card">
+      <h2>{t('desktop.page.extension.title')}</h2>
+      <p class="secondary">{t('desktop.page.extension.message')}</p>
+      <ol>
+        <li class="stack">
+          {t('desktop.page.extension.downloadStep')}
+          <a class="button" href={EXTENSION_ARCHIVE_PATH} download>
+            {t('desktop.page.extension.download')}
+          </a>
+        </li>
+        <li class="stack">
+          {t('desktop.page.extension.installStep')}
+          <code dir="ltr">{CHROME_EXTENSIONS_URL}</code>
+        </li>
+        <li class="stack">
+          {t('desktop.page.extension.connectStep')}
+          <code dir="ltr">{publicUrl}</code>
+        </li>
+        <li class="stack">{t('desktop.page.extension.useStep')}</li>
+      </ol>
+    </section>
+  );
+}
+
+function BookmarkletInstructions({ t, publicUrl }: InstructionsProps): VNode {
+  return (
+    <section class="card">
+      <h2>{t('desktop.page.bookmarklet.title')}</h2>
+      <p class="secondary">{t('desktop.page.bookmarklet.message')}</p>
+      <ol>
+        <li class="stack">
+          {t('desktop.page.bookmarklet.dragStep')}
+          <a id="bookmarklet" class="button" href={buildBookmarkletUrl(publicUrl)}>
+            <Logo />
+            {t('desktop.extension.savePage')}
+          </a>
+        </li>
+        <li class="stack">
+          {t('desktop.page.bookmarklet.connectStep')}
+          <TokenForm t={t} />
+          <div id="connected" class="stack" hidden>
+            <p class="banner success" role="status">
+              {t('desktop.page.bookmarklet.connected')}
+            </p>
+            <button id="disconnect" class="button neutral">
+              {t('desktop.page.bookmarklet.disconnect')}
+            </button>
+          </div>
+        </li>
+        <li class="stack">{t('desktop.page.bookmarklet.useStep')}</li>
+      </ol>
+    </section>
+  );
+}
+
+export function sendDesktopPage({ publicUrl }: Settings, request: FastifyRequest, reply: FastifyReply): FastifyReply {
+  const locale = getRequestLocale(request);
+  const t = getTranslator(locale);
+  return sendPage(reply, {
+    locale,
+    title: t('desktop.title'),
+    stylesheet: desktopPageStylesheet,
+    script,
+    body: (
+      <main>
+        <header class="stack hero">
+          <span class="tile">
+            <Logo />
+          </span>
+          <h1>{t('desktop.title')}</h1>
+          <p class="secondary">{t('desktop.page.message')}</p>
+        </header>
+        <div class="methods">
+          <ExtensionInstructions t={t} publicUrl={publicUrl} />
+          <BookmarkletInstructions t={t} publicUrl={publicUrl} />
+        </div>
+      </main>
+    ),
+  });
+}
