@@ -32,12 +32,14 @@ export function LibraryList({ list, layout, selection, refreshControl }: Library
   const openSwipeableRef = useRef<SwipeableMethods>(null);
   const columnCount = layout === 'list' ? 1 : Math.max(MIN_GRID_COLUMN_COUNT, Math.floor(width / GRID_COLUMN_WIDTH));
   const newestItemId = list.items[0]?.id;
+  const previousNewestItemIdRef = useRef(newestItemId);
 
   // FlashList keeps the visible cards in position, which would leave a new save above the viewport.
   useEffect(() => {
-    if (isAtTopRef.current) {
-      listRef.current?.scrollToTop({ animated: true });
+    if (isAtTopRef.current && newestItemId !== previousNewestItemIdRef.current) {
+      void listRef.current?.scrollToIndex({ index: 0, animated: false });
     }
+    previousNewestItemIdRef.current = newestItemId;
   }, [newestItemId]);
 
   function getDayHeading(item: LibraryItem, previousItem: LibraryItem | undefined): string | undefined {
