@@ -26,7 +26,8 @@ async function openItem(columns = {}) {
 }
 
 async function pressPlay() {
-  fireEvent.press(await screen.findByRole('button', { name: 'Play', disabled: false }));
+  fireEvent.press(screen.getByLabelText('Play'));
+  await screen.findByLabelText('Pause');
 }
 
 it('saves typed text at once when the app goes to the background', async () => {

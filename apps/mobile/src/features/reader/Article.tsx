@@ -1,5 +1,5 @@
-import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
-import { memo, useMemo, useRef, type ReactElement } from 'react';
+import { FlashList, type ListRenderItemInfo, type ViewToken } from '@shopify/flash-list';
+import { memo, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
 import { clamp } from 'react-native-reanimated';
 import type { ReaderContent } from '../../data/hooks/useReaderContent';
@@ -21,6 +21,7 @@ interface ArticleProps extends ReaderContent {
 type ArticleRow = Block | { format: 'header' };
 
 const POSITION_SAVE_DELAY_MS = 1000;
+const VIEWABILITY_CONFIG = { minimumViewTime: 0, viewAreaCoveragePercentThreshold: 3 };
 /** An image among this many blocks replaces the page's image, which is usually the same picture. */
 const LEADING_BLOCK_COUNT = 2;
 const MAX_COLUMN_WIDTH = 680;
@@ -35,7 +36,6 @@ export const Article = memo(function Article({
   onPositionChange,
 }: ArticleProps): ReactElement {
   const bottomInset = useBottomInset();
-  const listRef = useRef<FlashListRef<ArticleRow>>(null);
   const { scheduleSave } = useDebouncedSave(POSITION_SAVE_DELAY_MS);
   const rows = useMemo((): ArticleRow[] => [{ format: 'header' }, ...blocks], [blocks]);
   const hasLeadingImage = blocks.slice(0, LEADING_BLOCK_COUNT).some(isImageBlock);
@@ -44,8 +44,11 @@ export const Article = memo(function Article({
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
     const maxOffset = Math.max(1, nativeEvent.contentSize.height - nativeEvent.layoutMeasurement.height);
     onProgressChange(clamp(Math.round((100 * nativeEvent.contentOffset.y) / maxOffset), 0, 100));
-    const position = listRef.current?.getFirstVisibleIndex();
-    if (position !== undefined) {
+  }
+
+  function trackPosition({ viewableItems }: { viewableItems: ViewToken<ArticleRow>[] }): void {
+    const position = viewableItems[0]?.index;
+    if (typeof position === 'number') {
       scheduleSave(() => onPositionChange(position));
     }
   }
@@ -64,11 +67,12 @@ export const Article = memo(function Article({
 
   return (
     <FlashList
-      ref={listRef}
       data={rows}
       renderItem={renderRow}
       getItemType={(row) => row.format}
       initialScrollIndex={clamp(initialPosition, 0, rows.length - 1)}
+      viewabilityConfig={VIEWABILITY_CONFIG}
+      onViewableItemsChanged={trackPosition}
       onScroll={handleScroll}
       onScrollBeginDrag={onDragStart}
       scrollEventThrottle={16}

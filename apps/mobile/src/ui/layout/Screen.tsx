@@ -6,6 +6,7 @@ import { createStyles } from '../theme/createStyles';
 import { useTheme } from '../theme/ThemeProvider';
 import { sizes, spacing } from '../theme/tokens';
 import { useToastClearance } from '../toast/ToastProvider';
+import { BottomFade } from './BottomFade';
 import { useBottomInset } from './useBottomInset';
 
 interface ScreenProps {
@@ -65,6 +66,7 @@ export function Screen({
             {footer}
           </View>
         ) : null}
+        {floatingBar ? <BottomFade height={bottomInset + FLOATING_BAR_CLEARANCE} /> : null}
         {floatingBar ? (
           <View onLayout={measureBar} style={[styles.floatingBar, { bottom: bottomInset }]}>
             {floatingBar}

@@ -28,6 +28,9 @@ export function useOpenFile(item: ItemSummary): FileOpener {
   }
 
   function openFile(): void {
+    if (download.isPending) {
+      return;
+    }
     setFraction(0);
     download.mutate(
       { itemId: item.id, fileName: getFileName(item), onProgress: setFraction },

@@ -12,7 +12,7 @@ export function ArticleExcerpt({ item, matchedWords }: { item: Item; matchedWord
   const navigation = useNavigation();
   const text = item.articleText ?? '';
   const excerpt = useMemo(
-    () => createExcerpt(text.replace(/\n+/g, ' '), MAX_EXCERPT_LENGTH, matchedWords),
+    () => createExcerpt(text.replace(/\n+/g, '\n'), MAX_EXCERPT_LENGTH, matchedWords),
     [text, matchedWords],
   );
   if (text === '') {

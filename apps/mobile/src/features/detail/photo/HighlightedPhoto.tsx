@@ -1,6 +1,6 @@
 import type { ItemSummary, WordBox } from '@save-search/contract';
 import { darkPalette } from '@save-search/design';
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { useMediaUrls } from '../../../data/hooks/useItemMedia';
 
@@ -13,7 +13,8 @@ interface HighlightedPhotoProps {
 }
 
 /** A highlight extends beyond its word by this fraction of the word's smaller side. */
-const HIGHLIGHT_PADDING_RATIO = 0.35;
+const HIGHLIGHT_PADDING_RATIO = 0.3;
+const HIGHLIGHT_COLOR = darkPalette.tones.warning.color;
 
 /** The cached thumbnail shows at once and offline. The original covers it when it has loaded. */
 export function HighlightedPhoto({ item, wordBoxes, width, height }: HighlightedPhotoProps): ReactElement {
@@ -31,7 +32,12 @@ export function HighlightedPhoto({ item, wordBoxes, width, height }: Highlighted
           borderRadius: padding,
           transform: [{ translateX: box.left * width - padding }, { translateY: box.top * height - padding }],
         };
-        return <View key={index} testID="photo-highlight" style={[styles.highlight, frame]} />;
+        return (
+          <Fragment key={index}>
+            <View testID="photo-highlight" style={[styles.highlightFill, frame]} />
+            <View style={[styles.highlightOutline, frame]} />
+          </Fragment>
+        );
       })}
     </View>
   );
@@ -40,10 +46,7 @@ export function HighlightedPhoto({ item, wordBoxes, width, height }: Highlighted
 // A photo is neither mirrored nor themed, so its highlights are not either.
 const styles = StyleSheet.create({
   photo: { direction: 'ltr' },
-  highlight: {
-    position: 'absolute',
-    borderWidth: 1,
-    borderColor: darkPalette.tones.warning.color,
-    backgroundColor: `${darkPalette.tones.warning.color}66`,
-  },
+  highlightFill: { position: 'absolute', opacity: 0.6, mixBlendMode: 'multiply', backgroundColor: HIGHLIGHT_COLOR },
+  // The multiplied fill keeps dark letters sharp, but is invisible on a dark background.
+  highlightOutline: { position: 'absolute', borderWidth: 1, borderColor: HIGHLIGHT_COLOR },
 });

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ItemSummary } from '@save-search/contract';
+import type { ItemSummary, WordBox } from '@save-search/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -10,9 +10,25 @@ import { usePreviewWidth } from '../usePreviewWidth';
 import { HighlightedPhoto } from './HighlightedPhoto';
 import { useMatchedWordBoxes } from './useMatchedWordBoxes';
 
-const MIN_FRAME_ASPECT_RATIO = 1.2;
+const MIN_FRAME_ASPECT_RATIO = 1.25;
+const MATCH_MARGIN_POINTS = 48;
 
-/** A tall photo is cropped around its first match, or else its center. A press shows all of it. */
+/** Centers the frame on the photo, then moves it as little as is needed to contain `match`. */
+function getCropOffset(photoHeight: number, frameHeight: number, match?: WordBox): number {
+  const maxOffset = photoHeight - frameHeight;
+  if (!match) {
+    return maxOffset / 2;
+  }
+  const matchOffset = match.top * photoHeight;
+  const offset = clamp(
+    maxOffset / 2,
+    matchOffset + MATCH_MARGIN_POINTS - frameHeight,
+    matchOffset - MATCH_MARGIN_POINTS,
+  );
+  return clamp(offset, 0, maxOffset);
+}
+
+/** A tall photo is cropped. A press shows all of it. */
 export function PhotoPreview({ item, matchedWords }: { item: ItemSummary; matchedWords?: string[] }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -21,8 +37,7 @@ export function PhotoPreview({ item, matchedWords }: { item: ItemSummary; matche
 
   const photoHeight = width / (item.aspectRatio ?? MIN_FRAME_ASPECT_RATIO);
   const frameHeight = Math.min(photoHeight, width / MIN_FRAME_ASPECT_RATIO);
-  const focusOffset = (wordBoxes[0]?.top ?? 0.5) * photoHeight;
-  const cropOffset = clamp(focusOffset - frameHeight / 2, 0, photoHeight - frameHeight);
+  const cropOffset = getCropOffset(photoHeight, frameHeight, wordBoxes[0]);
 
   return (
     <Pressable

@@ -6,23 +6,17 @@ import { useTranslation } from 'react-i18next';
 import { createStyles, IconButton, Pressable, radii, Row, sizes, Spinner, Text, useTheme } from '../../../ui';
 import type { Playback } from './usePlayback';
 
-interface PlaybackControlsProps {
-  playback: Playback;
-  isUriPending: boolean;
-  onPlay: () => void;
-}
-
 const REWIND_SECONDS = 10;
 const RATES = [1, 1.5, 2] as const;
 const PLAY_ICON_SIZE = 26;
 
-export function PlaybackControls({ playback, isUriPending, onPlay }: PlaybackControlsProps): ReactElement {
+export function PlaybackControls({ playback }: { playback: Playback }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { tint } = useTheme().colors.tones.voice;
   const { status, rate } = playback;
   const isPlaying = status === 'playing';
-  const isLoading = status === 'loading' || (isUriPending && !isPlaying);
+  const isLoading = status === 'loading';
   const Glyph = isPlaying ? Pause : Play;
   const nextRate = RATES.find((candidate) => candidate > rate) ?? RATES[0];
 
@@ -39,7 +33,7 @@ export function PlaybackControls({ playback, isUriPending, onPlay }: PlaybackCon
         aria-label={isPlaying ? t('detail.voice.pause') : t('detail.voice.play')}
         aria-busy={isLoading}
         disabled={isLoading}
-        onPress={isPlaying ? playback.pause : onPlay}
+        onPress={isPlaying ? playback.pause : playback.play}
         style={[styles.button, styles.playButton]}
       >
         {isLoading ? (
@@ -50,6 +44,7 @@ export function PlaybackControls({ playback, isUriPending, onPlay }: PlaybackCon
       </Pressable>
       <Pressable
         aria-label={t('detail.voice.rateLabel', { rate })}
+        disabled={isLoading}
         onPress={() => playback.setRate(nextRate)}
         style={styles.button}
       >

@@ -6,12 +6,14 @@ import { WaveformPlayer } from './WaveformPlayer';
 export function VoicePlayer({ item }: { item: ItemSummary }): ReactElement {
   const mediaUrls = useMediaUrls(item);
 
-  return (
-    <WaveformPlayer
-      recording={item}
-      uri={mediaUrls.data?.playbackUrl ?? mediaUrls.data?.mediaUrl ?? null}
-      isUriPending={mediaUrls.isFetching}
-      onRenewUri={() => void mediaUrls.refetch()}
-    />
-  );
+  async function loadUri(): Promise<string> {
+    const { data } = await mediaUrls.refetch({ throwOnError: true });
+    const uri = data?.playbackUrl ?? data?.mediaUrl;
+    if (!uri) {
+      throw new Error(`Item ${item.id} has no media file`);
+    }
+    return uri;
+  }
+
+  return <WaveformPlayer recording={item} loadUri={loadUri} />;
 }

@@ -2,7 +2,7 @@ import type { ItemSummary } from '@save-search/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { createStyles, radii, Row, spacing, Text, useFormatter, useToast } from '../../../ui';
+import { createStyles, radii, Row, spacing, Text, useFormatter } from '../../../ui';
 import { Waveform } from '../../items/Waveform';
 import { Slider } from '../Slider';
 import { PlaybackControls } from './PlaybackControls';
@@ -10,27 +10,18 @@ import { usePlayback } from './usePlayback';
 
 interface WaveformPlayerProps {
   recording: Pick<ItemSummary, 'waveform' | 'durationSeconds'>;
-  uri: string | null;
-  isUriPending: boolean;
-  /** Called after a failure, because a signed `uri` expires. */
-  onRenewUri: () => void;
+  loadUri: () => Promise<string>;
 }
 
 const WAVEFORM_HEIGHT = 64;
 const SEEK_STEP_SECONDS = 5;
 
-export function WaveformPlayer({ recording, uri, isUriPending, onRenewUri }: WaveformPlayerProps): ReactElement {
+export function WaveformPlayer({ recording, loadUri }: WaveformPlayerProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatDuration } = useFormatter();
-  const showToast = useToast();
-  const playback = usePlayback(handleFailure);
+  const playback = usePlayback(loadUri);
   const durationSeconds = recording.durationSeconds ?? playback.durationSeconds ?? 0;
-
-  function handleFailure(): void {
-    showToast({ message: t('detail.voice.failed'), isError: true });
-    onRenewUri();
-  }
 
   return (
     <View style={styles.card}>
@@ -62,11 +53,7 @@ export function WaveformPlayer({ recording, uri, isUriPending, onRenewUri }: Wav
           {durationSeconds > 0 && formatDuration(durationSeconds)}
         </Text>
       </Row>
-      <PlaybackControls
-        playback={playback}
-        isUriPending={isUriPending}
-        onPlay={uri === null ? handleFailure : () => playback.play(uri)}
-      />
+      <PlaybackControls playback={playback} />
     </View>
   );
 }

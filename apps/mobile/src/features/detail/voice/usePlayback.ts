@@ -1,19 +1,27 @@
 import { useFocusEffect } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
 import { useCallback, useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import type { AudioPlayer, PlaybackState } from '../../../device/audio';
 import { useDevice } from '../../../device/DeviceProvider';
+import { useToast } from '../../../ui';
 
 export interface Playback extends PlaybackState {
   rate: number;
-  /** `uri` is used by the first call and after a failure, so a renewed URL does not interrupt the recording. */
-  play: (uri: string) => void;
+  play: () => void;
   pause: () => void;
   seekTo: (positionSeconds: number) => void;
   setRate: (rate: number) => void;
 }
 
-/** Pauses when the screen loses focus. The position and rate survive a failure. */
-export function usePlayback(onFailure: () => void): Playback {
+/**
+ * Calls `loadUri` on the first play and after a failure, because a signed URL expires. The position and rate survive a
+ * failure. Playback pauses when the screen loses focus.
+ */
+export function usePlayback(loadUri: () => Promise<string>): Playback {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const uriRequest = useMutation({ mutationFn: loadUri });
   const { audio } = useDevice();
   const playerRef = useRef<AudioPlayer | null>(null);
   const [state, setState] = useState<PlaybackState>({ status: 'paused', positionSeconds: 0, durationSeconds: null });
@@ -28,27 +36,36 @@ export function usePlayback(onFailure: () => void): Playback {
   useFocusEffect(useCallback(() => pause, [pause]));
   useEffect(() => releasePlayer, [releasePlayer]);
 
+  function showFailure(): void {
+    showToast({ message: t('detail.voice.failed'), isError: true });
+  }
+
   function handleStateChange(newState: PlaybackState): void {
     setState(newState);
     if (newState.status === 'failed') {
       releasePlayer();
-      onFailure();
+      showFailure();
     }
   }
 
-  function createPlayer(uri: string): AudioPlayer {
+  function startPlayer(uri: string): void {
     const player = audio.createPlayer(uri, handleStateChange);
+    playerRef.current = player;
     player.setRate(rate);
     player.seekTo(state.positionSeconds);
-    return player;
+    player.play();
   }
 
   return {
     ...state,
+    status: uriRequest.isPending ? 'loading' : state.status,
     rate,
-    play(uri) {
-      playerRef.current ??= createPlayer(uri);
-      playerRef.current.play();
+    play() {
+      if (playerRef.current) {
+        playerRef.current.play();
+      } else {
+        uriRequest.mutate(undefined, { onSuccess: startPlayer, onError: showFailure });
+      }
     },
     pause,
     seekTo(positionSeconds) {
