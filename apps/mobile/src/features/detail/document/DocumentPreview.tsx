@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card, Column, Icon, Row, spacing, Spinner, Text, useFormatter } from '../../../ui';
-import { describeItem } from '../../items/itemTexts';
+import { describeFile } from '../../items/itemTexts';
 import { ItemThumbnail } from '../../items/ItemThumbnail';
 import { getFileName, isPdf } from '../itemFiles';
 import { usePreviewWidth } from '../usePreviewWidth';
@@ -34,7 +34,7 @@ export function DocumentPreview({ item }: { item: ItemSummary }): ReactElement {
             {getFileName(item)}
           </Text>
           <Text variant="bodySmall" color="secondary">
-            {describeItem({ ...item, status: 'ready' }, '', t, formatter)}
+            {describeFile(item, t, formatter)}
           </Text>
         </Column>
         {downloadedFraction === null ? <Icon icon={ChevronRight} color="secondary" /> : <Spinner />}
