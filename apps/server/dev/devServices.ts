@@ -17,11 +17,13 @@ import { transcribeDemoAudio } from './demo/demoTranscriber.ts';
 import type { DevConfig } from './devConfig.ts';
 import { createFakeMessengerGateway, type FakeMessengerGateway } from './fakes/fakeMessengerGateway.ts';
 import { createFakePushSender, type FakePushSender } from './fakes/fakePushSender.ts';
+import { startFakePaymentGateway, type FakePaymentGateway } from './fakes/payments/fakePaymentGateway.ts';
 import { startSmtpSink, type SmtpSink } from './smtpSink.ts';
 
 /** The production services, with the fakes that the console reads and drives. */
 export interface DevServices extends Services {
   messenger: FakeMessengerGateway;
+  payments: FakePaymentGateway;
   push: FakePushSender;
   smtpSink: SmtpSink;
 }
@@ -57,6 +59,7 @@ export async function createDevServices(config: DevConfig): Promise<DevServices>
     extractor: createLocalContentExtractor(),
     mediaStore: createDiskMediaStore(join(config.DATA_DIRECTORY, 'media')),
     messenger: createFakeMessengerGateway(systemClock),
+    payments: await startFakePaymentGateway(systemClock, config.LAN_HOST),
     push: createFakePushSender(),
     pageFetcher: createDemoPageFetcher(createHttpPageFetcher({ allowedAddresses: [] })),
     smtpSink,

@@ -49,6 +49,10 @@ const configSchema = z.object({
   FCM_PROJECT_ID: textSchema.optional(),
   FCM_CLIENT_EMAIL: textSchema.optional(),
   FCM_PRIVATE_KEY: privateKeySchema.optional(),
+  STRIPE_SECRET_KEY: textSchema.regex(/^[sr]k_/, 'Expected a secret key (sk_…) or a restricted key (rk_…)').optional(),
+  STRIPE_WEBHOOK_SECRET: textSchema.optional(),
+  STRIPE_MONTHLY_PRICE_ID: textSchema.optional(),
+  STRIPE_YEARLY_PRICE_ID: textSchema.optional(),
 });
 export type Config = z.infer<typeof configSchema>;
 
@@ -57,6 +61,7 @@ const VARIABLE_GROUPS: (keyof Config)[][] = [
   ['ANDROID_PACKAGE_NAME', 'ANDROID_CERTIFICATE_FINGERPRINTS'],
   ['APNS_PRIVATE_KEY', 'APNS_KEY_ID', 'APNS_TEAM_ID', 'APNS_BUNDLE_ID'],
   ['FCM_PROJECT_ID', 'FCM_CLIENT_EMAIL', 'FCM_PRIVATE_KEY'],
+  ['STRIPE_SECRET_KEY', 'STRIPE_WEBHOOK_SECRET', 'STRIPE_MONTHLY_PRICE_ID', 'STRIPE_YEARLY_PRICE_ID'],
 ];
 
 export class ConfigError extends Error {}

@@ -5,6 +5,7 @@ import { createSmtpEmailSender } from './adapters/email/smtpEmailSender.ts';
 import { isFfmpegInstalled } from './adapters/extraction/ffmpeg.ts';
 import { createLocalContentExtractor } from './adapters/extraction/localContentExtractor.ts';
 import { createCloudApiGateway } from './adapters/messenger/cloudApiGateway.ts';
+import { loadPaymentGateway } from './adapters/payments/loadPaymentGateway.ts';
 import { createPlatformPushSender } from './adapters/push/platformPushSender.ts';
 import { createDiskMediaStore } from './adapters/storage/diskMediaStore.ts';
 import { createHttpPageFetcher } from './adapters/web/httpPageFetcher.ts';
@@ -15,7 +16,7 @@ import { createLogger } from './logger.ts';
 import { startServer } from './server.ts';
 import type { Services } from './services.ts';
 
-function createServices(config: Config): Services {
+async function createServices(config: Config): Promise<Services> {
   const logger = createLogger('info');
   return {
     settings: {
@@ -42,6 +43,7 @@ function createServices(config: Config): Services {
       appSecret: config.WHATSAPP_APP_SECRET,
       verifyToken: config.WHATSAPP_VERIFY_TOKEN,
     }),
+    payments: await loadPaymentGateway(config),
     push: createPlatformPushSender(config),
     pageFetcher: createHttpPageFetcher({ allowedAddresses: config.LINK_FETCH_ALLOWED_ADDRESSES }),
   };
@@ -52,7 +54,7 @@ try {
   if (!isFfmpegInstalled()) {
     throw new ConfigError('ffmpeg and ffprobe must be on PATH. Install the ffmpeg package.');
   }
-  const server = await startServer(createServices(config), {
+  const server = await startServer(await createServices(config), {
     role: config.SERVER_ROLE,
     host: '0.0.0.0',
     port: config.PORT,

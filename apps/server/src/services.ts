@@ -3,6 +3,7 @@ import type { AiService } from './adapters/ai/aiService.ts';
 import type { EmailSender } from './adapters/email/emailSender.ts';
 import type { ContentExtractor } from './adapters/extraction/contentExtractor.ts';
 import type { MessengerGateway } from './adapters/messenger/messengerGateway.ts';
+import type { PaymentGateway } from './adapters/payments/paymentGateway.ts';
 import type { PushSender } from './adapters/push/pushSender.ts';
 import type { MediaStore } from './adapters/storage/mediaStore.ts';
 import type { PageFetcher } from './adapters/web/pageFetcher.ts';
@@ -33,6 +34,8 @@ export interface Services {
   extractor: ContentExtractor;
   mediaStore: MediaStore;
   messenger: MessengerGateway;
+  /** Null if the server takes no payments. */
+  payments: PaymentGateway | null;
   push: PushSender;
   pageFetcher: PageFetcher;
 }

@@ -3,6 +3,7 @@ import pg from 'pg';
 import { pino } from 'pino';
 import { createFakeMessengerGateway } from '../dev/fakes/fakeMessengerGateway.ts';
 import { createFakePushSender } from '../dev/fakes/fakePushSender.ts';
+import { startFakePaymentGateway } from '../dev/fakes/payments/fakePaymentGateway.ts';
 import { startSmtpSink } from '../dev/smtpSink.ts';
 import { createSmtpEmailSender } from '../src/adapters/email/smtpEmailSender.ts';
 import { createLocalContentExtractor } from '../src/adapters/extraction/localContentExtractor.ts';
@@ -64,6 +65,7 @@ export async function startTestServer(overrides: Partial<Services> = {}) {
   const smtpSink = await startSmtpSink();
   const clock = createTestClock();
   const messenger = createFakeMessengerGateway(clock);
+  const payments = await startFakePaymentGateway(clock);
   const push = createFakePushSender();
   const logger = pino({ level: process.env.LOG_LEVEL ?? 'silent', serializers: { error: pino.stdSerializers.err } });
   const services: Services = {
@@ -77,6 +79,7 @@ export async function startTestServer(overrides: Partial<Services> = {}) {
     mediaStore: createDiskMediaStore(mediaDirectory),
     pageFetcher: createFakePageFetcher(),
     messenger,
+    payments,
     push,
     ...overrides,
   };
@@ -97,7 +100,7 @@ export async function startTestServer(overrides: Partial<Services> = {}) {
     ...createTestChat(messenger, api.url, jobRunner.runJobs),
     ...jobRunner,
     async stop() {
-      await Promise.all([api.stop(), smtpSink.stop(), disconnect()]);
+      await Promise.all([api.stop(), smtpSink.stop(), payments.stop(), disconnect()]);
       await closeServices(services);
       await deleteStorage();
     },

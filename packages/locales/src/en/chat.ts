@@ -15,6 +15,7 @@ Reply to a saved message to add a note or #tags.
 
 *Commands*
 ? pasta or /{{find}} pasta – search your library
+remind me Friday at 5 to call Anna – set a reminder, also as a reply to a saved message (Premium)
 /{{undo}} – move your last save to Trash
 /{{stop}} – turn off the daily digest
 /{{help}} – show this message`,

@@ -1,1 +1,67 @@
-export const reminders = {};
+export const reminders = {
+  /** The action on a card. */
+  remind: 'Remind',
+  add: 'New reminder',
+  tabs: { upcoming: 'Upcoming', past: 'Past' },
+  sections: {
+    today: 'Today',
+    tomorrow: 'Tomorrow',
+    nextSevenDays: 'Next 7 days',
+    later: 'Later',
+    lastSevenDays: 'Last 7 days',
+    earlier: 'Earlier',
+    cancelled: 'Cancelled',
+  },
+  failed: 'WhatsApp couldn’t deliver it',
+  offline: "You're offline. Your reminders still arrive on time.",
+  empty: {
+    upcoming: {
+      title: 'Nothing coming up',
+      message: 'Say when in your own words, like “call Anna on Friday at 5”, and we’ll message you then.',
+    },
+    past: {
+      title: 'No past reminders',
+      message: 'Reminders move here once they’re sent or cancelled.',
+    },
+  },
+  premium: {
+    title: 'Come back to it on time',
+    message: 'Type “Saturday” or “in two hours”, and get any save or thought back as a WhatsApp message.',
+  },
+  form: {
+    titles: { create: 'Remind me', edit: 'Edit reminder', repeat: 'Remind me again' },
+    text: 'Reminder',
+    time: 'When',
+    newTime: 'New time',
+    textAndTime: 'What and when',
+    /** The examples and the suggestions must be phrases that `parseReminder` understands. */
+    timeExample: 'Saturday, or tomorrow at 6 pm',
+    textAndTimeExample: 'Call Anna on Friday at 5',
+    suggestions: { inOneHour: 'In 1 hour', tonight: 'Tonight', tomorrow: 'Tomorrow', nextWeek: 'Next week' },
+    submit: 'Set reminder',
+    cancel: 'Cancel reminder',
+    textMissing: 'Add what to remind you of.',
+    textTooLong: 'A reminder can have up to {{limit}} characters.',
+    itemUnsynced: 'This card hasn’t reached your library yet. Try again once it has synced.',
+  },
+  preview: {
+    weekdayAndTime: '{{weekday}} at {{time}}',
+    viaMessenger: '{{date}} · we’ll message you on WhatsApp',
+    viaPush: '{{date}} · we’ll notify you on this phone',
+    noTime: { title: 'Add a day or a time', message: 'Try “in 2 hours”, “Friday at 5” or “12 March”.' },
+    inPast: { title: 'That time has passed', message: 'Choose a time that’s still ahead.' },
+    recurring: { title: 'Reminders don’t repeat', message: 'Choose one day, like “next Monday”.' },
+  },
+  confirmation: 'Reminder set: {{time}}',
+  cancelled: 'Reminder cancelled',
+  notificationsTitle: 'One more thing',
+  chat: {
+    confirmation: '⏰ Reminder set for *{{date}}*\n{{text}}',
+    savedAsNote: '{{reason}}\n\nYour message is saved as a note.',
+    premiumRequired: 'No reminder set: reminders are part of Premium. Upgrade here: {{url}}',
+    noTime: 'No reminder set: it needs a day or a time, like “remind me Friday at 5 to call Anna”.',
+    inPast: 'No reminder set: that time has already passed.',
+    recurring: 'No reminder set: reminders don’t repeat. Choose one day, like “remind me next Monday”.',
+    tooLong: 'No reminder set: a reminder can have up to {{limit}} characters.',
+  },
+};

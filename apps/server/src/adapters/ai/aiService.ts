@@ -1,5 +1,5 @@
 import type { ItemType, Locale, ParsedQuery, WordBox } from '@save-search/contract';
-import type { ParseContext } from '@save-search/text';
+import type { ParseContext, ParsedReminder } from '@save-search/text';
 
 export interface RecognizedText {
   /** The best pass, for display. It is empty for an image without text. */
@@ -55,6 +55,7 @@ export interface AiService {
   /** `wav` is 16 kHz mono PCM. */
   transcribeAudio(wav: Buffer): Promise<string>;
   parseQuery(query: string, context: ParseContext): ParsedQuery;
+  parseReminder(text: string, context: ParseContext): ParsedReminder;
   /** Returns null for text that the model cannot represent: empty or not English. */
   embedText(text: string): Promise<Embedding | null>;
   close(): Promise<void>;

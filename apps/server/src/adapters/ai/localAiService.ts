@@ -1,4 +1,4 @@
-import { parseQuery } from '@save-search/text';
+import { parseQuery, parseReminder } from '@save-search/text';
 import type { AiService } from './aiService.ts';
 import { createTextRecognizer } from './ocr/textRecognizer.ts';
 import { extractReceipt } from './receipts/extractReceipt.ts';
@@ -13,6 +13,7 @@ export function createLocalAiService(transcribeAudio: AiService['transcribeAudio
     ...tagger,
     extractReceipt,
     parseQuery,
+    parseReminder,
     transcribeAudio,
     async close() {
       await Promise.all([textRecognizer.close(), tagger.close()]);

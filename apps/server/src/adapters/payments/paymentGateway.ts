@@ -35,7 +35,7 @@ export interface PaymentGateway {
   /** Returns the URL of the page on which the customer changes or cancels a subscription. */
   createPortalSession(request: PortalRequest): Promise<string>;
   /** `customerId` is null for an event that concerns no customer. Throws `InvalidWebhookError`. */
-  parseWebhookEvent(rawBody: Buffer, signature: string): Promise<{ customerId: string | null }>;
+  parseWebhookEvent(rawBody: Buffer, signature: string): { customerId: string | null };
   /** Includes ended subscriptions. */
   listSubscriptions(customerId: string): Promise<GatewaySubscription[]>;
   /** Takes effect immediately. */

@@ -3,7 +3,7 @@ import { shortenText } from '@save-search/text';
 import type { OutboundTemplate } from '../../adapters/messenger/messengerGateway.ts';
 import { getDisplayTitle, type TitledItem } from './itemTitles.ts';
 
-const MAX_DIGEST_ITEMS = 10;
+export const MAX_DIGEST_ITEMS = 10;
 const MAX_DIGEST_TITLE_LENGTH = 100;
 export const STOP_DIGEST_SELECTION_ID = 'digest:stop';
 

@@ -1,8 +1,10 @@
 import { getTranslator, type Translator } from '@save-search/locales';
+import { isReminderCommand } from '@save-search/text';
 import { STOP_DIGEST_SELECTION_ID } from '../../notifications/renderNotice.ts';
 import { planAnswer, type MessageContext, type MessagePlan } from '../messagePlan.ts';
 import { planSearch } from './planSearch.ts';
 import { sendSelectedItem } from './sendSelectedItem.ts';
+import { setReminder } from './setReminder.ts';
 import { stopDigest } from './stopDigest.ts';
 import { undoLastSave } from './undoLastSave.ts';
 
@@ -25,9 +27,13 @@ function findCommandName(t: Translator, word: string): CommandName | undefined {
   );
 }
 
+function planReminder(text: string): MessagePlan {
+  return { isOrdered: true, applyPlan: (context) => setReminder(context, text) };
+}
+
 /** Returns null if the trimmed `text` is not a command, and so is content to save. */
 export async function planCommand(context: MessageContext, text: string): Promise<MessagePlan | null> {
-  const { t } = context;
+  const { user, t } = context;
   const shortcutQuery = SEARCH_SHORTCUT.exec(text)?.[1];
   if (shortcutQuery !== undefined) {
     return planSearch(context, shortcutQuery);
@@ -44,7 +50,7 @@ export async function planCommand(context: MessageContext, text: string): Promis
     case 'stop':
       return { isReadOnly: true, applyPlan: stopDigest };
     default:
-      return null;
+      return isReminderCommand(text, user.locale) ? planReminder(text) : null;
   }
 }
 

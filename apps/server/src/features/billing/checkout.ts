@@ -1,0 +1,43 @@
+import { isOpenSubscription, type BillingPeriod, type Subscription } from '@save-search/contract';
+import { runAsUser } from '../../database/database.ts';
+import type { User } from '../../database/tables/accounts.ts';
+import { ApiError } from '../../http/apiError.ts';
+import type { Services } from '../../services.ts';
+import { findCustomerId, findOrCreateCustomerId, getPaymentGateway } from './customers.ts';
+import { findCurrentSubscription } from './subscriptions.ts';
+import { synchronizePlan } from './synchronizePlan.ts';
+
+export const CHECKOUT_RETURN_PATH = '/checkout/return';
+
+/** The user can return from the gateway's page before its webhook arrives. */
+export async function refreshSubscription(services: Services, user: User): Promise<Subscription | null> {
+  const { database } = services;
+  const customerId = await runAsUser(database, user.id, (transaction) => findCustomerId(transaction, user.id));
+  if (customerId) {
+    await synchronizePlan(services, customerId);
+  }
+  return findCurrentSubscription(database, user.id);
+}
+
+/** Throws `conflict` if the user would pay twice. */
+export async function createCheckoutUrl(services: Services, user: User, billingPeriod: BillingPeriod): Promise<string> {
+  const gateway = getPaymentGateway(services);
+  const customerId = await findOrCreateCustomerId(services, user);
+  await gateway.expireCheckoutSessions(customerId);
+  const subscription = await refreshSubscription(services, user);
+  if (subscription && isOpenSubscription(subscription)) {
+    throw new ApiError('conflict', `The user already has a subscription in status ${subscription.status}`);
+  }
+  const returnUrl = services.settings.publicUrl + CHECKOUT_RETURN_PATH;
+  return gateway.createCheckoutSession({ customerId, billingPeriod, locale: user.locale, returnUrl });
+}
+
+export async function createPortalUrl(services: Services, user: User): Promise<string> {
+  const { database, settings } = services;
+  const customerId = await runAsUser(database, user.id, (transaction) => findCustomerId(transaction, user.id));
+  if (!customerId) {
+    throw new ApiError('not_found', 'The user has never started a checkout');
+  }
+  const returnUrl = `${settings.publicUrl}/upgrade`;
+  return getPaymentGateway(services).createPortalSession({ customerId, locale: user.locale, returnUrl });
+}

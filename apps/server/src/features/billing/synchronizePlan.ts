@@ -1,0 +1,69 @@
+import type { GatewaySubscription } from '../../adapters/payments/paymentGateway.ts';
+import { addMilliseconds, DAY_MS } from '../../clock.ts';
+import type { Transaction } from '../../database/database.ts';
+import type { SubscriptionRow } from '../../database/tables/billing.ts';
+import type { Services } from '../../services.ts';
+import { getPaymentGateway } from './customers.ts';
+import { listStoredSubscriptions } from './subscriptions.ts';
+
+/** A renewal is paid after its period ends, and a lapse in between would cancel the user's reminders. */
+const GRACE_PERIOD_MS = 3 * DAY_MS;
+
+/** Only a payment extends the expiry. A cancellation or a suspension shortens it. */
+function computeExpiry(subscription: GatewaySubscription, storedExpiry: Date | null, now: Date): Date | null {
+  const { status, periodEndsAt, endsAt } = subscription;
+  const paidExpiry = status === 'paid' ? addMilliseconds(periodEndsAt, GRACE_PERIOD_MS) : storedExpiry;
+  const endTime = status === 'suspended' ? now : endsAt;
+  return paidExpiry && endTime && endTime < paidExpiry ? endTime : paidExpiry;
+}
+
+/** Returns 0 if no subscription was ever paid. */
+function getLatestExpiryMs(subscriptions: SubscriptionRow[]): number {
+  return Math.max(0, ...subscriptions.map(({ expiresAt }) => expiresAt?.getTime() ?? 0));
+}
+
+async function applySubscriptions(
+  transaction: Transaction,
+  ownerId: string,
+  subscriptions: GatewaySubscription[],
+  now: Date,
+): Promise<void> {
+  const previousRows = await listStoredSubscriptions(transaction, ownerId);
+  for (const subscription of subscriptions) {
+    const storedExpiry = previousRows.find(({ id }) => id === subscription.id)?.expiresAt ?? null;
+    const row = { ...subscription, ownerId, expiresAt: computeExpiry(subscription, storedExpiry, now) };
+    await transaction
+      .insertInto('subscriptions')
+      .values(row)
+      .onConflict((conflict) => conflict.column('id').doUpdateSet(row))
+      .execute();
+  }
+
+  // Without a change of expiry the plan stays as it is, which keeps a plan that an operator granted.
+  const planExpiresAt = new Date(getLatestExpiryMs(await listStoredSubscriptions(transaction, ownerId)));
+  if (planExpiresAt.getTime() !== getLatestExpiryMs(previousRows)) {
+    // `endLapsedPlans` sets an expired plan to `free`.
+    const plan = planExpiresAt > now ? 'premium' : undefined;
+    await transaction.updateTable('users').set({ plan, planExpiresAt }).where('id', '=', ownerId).execute();
+  }
+}
+
+/**
+ * Derives the plan from the gateway's current records, never from an event's content, so events can repeat and arrive
+ * in any order. It ignores an unknown customer, such as that of a purged account.
+ */
+export async function synchronizePlan(services: Services, customerId: string): Promise<void> {
+  await services.database.transaction().execute(async (transaction) => {
+    // The lock is held during the gateway's request, so an older response never overwrites a newer one.
+    const customer = await transaction
+      .selectFrom('billingCustomers')
+      .select('ownerId')
+      .where('customerId', '=', customerId)
+      .forUpdate()
+      .executeTakeFirst();
+    if (customer) {
+      const subscriptions = await getPaymentGateway(services).listSubscriptions(customerId);
+      await applySubscriptions(transaction, customer.ownerId, subscriptions, services.clock.getNow());
+    }
+  });
+}

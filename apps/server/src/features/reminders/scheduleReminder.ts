@@ -1,0 +1,100 @@
+import type { NewReminder, Reminder, ReminderEdit } from '@save-search/contract';
+import { getTranslator } from '@save-search/locales';
+import { isAnyOf, type Transaction } from '../../database/database.ts';
+import type { User } from '../../database/tables/accounts.ts';
+import { ApiError } from '../../http/apiError.ts';
+import { assertPremium } from '../accounts/plans.ts';
+import { getDisplayTitle } from '../notifications/itemTitles.ts';
+import { findReminder } from './reminderQueries.ts';
+
+function parseDueTime(dueAt: string, now: Date): Date {
+  const dueTime = new Date(dueAt);
+  if (dueTime <= now) {
+    throw new ApiError('invalid_request', `dueAt ${dueAt} is not after the current time ${now.toISOString()}`);
+  }
+  return dueTime;
+}
+
+async function getItemTitle(transaction: Transaction, user: User, itemId: string): Promise<string> {
+  const item = await transaction
+    .selectFrom('items')
+    .select(['type', 'title'])
+    .where('id', '=', itemId)
+    .where('ownerId', '=', user.id)
+    .where('deletedAt', 'is', null)
+    .executeTakeFirstOrThrow(() => new ApiError('not_found', `Item ${itemId} does not exist`));
+  return getDisplayTitle(getTranslator(user.locale), item);
+}
+
+async function getReminder(transaction: Transaction, user: User, id: string): Promise<Reminder> {
+  const reminder = await findReminder(transaction, user.id, id);
+  if (!reminder) {
+    throw new ApiError('not_found', `Reminder ${id} does not exist`);
+  }
+  return reminder;
+}
+
+/** Returns the stored reminder unchanged if the user already has one with this `id`. */
+export async function createReminder(
+  transaction: Transaction,
+  user: User,
+  { id, itemId, text: ownText, dueAt }: NewReminder,
+  now: Date,
+): Promise<Reminder> {
+  assertPremium(user, now);
+  const itemTitle = itemId && (await getItemTitle(transaction, user, itemId));
+  const text = ownText ?? itemTitle;
+  if (!text) {
+    throw new ApiError('invalid_request', 'text is required without itemId');
+  }
+  await transaction
+    .insertInto('reminders')
+    .values({ id, ownerId: user.id, itemId, text, isTextFromItem: !ownText, dueAt: parseDueTime(dueAt, now) })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+  return getReminder(transaction, user, id);
+}
+
+export async function editReminder(
+  transaction: Transaction,
+  user: User,
+  { id, text, dueAt }: ReminderEdit & { id: string },
+  now: Date,
+): Promise<Reminder> {
+  assertPremium(user, now);
+  const textColumns = text && { text, isTextFromItem: false };
+  await transaction
+    .updateTable('reminders')
+    .set({ ...textColumns, dueAt: parseDueTime(dueAt, now), status: 'scheduled', notificationId: null })
+    .where('id', '=', id)
+    .where('ownerId', '=', user.id)
+    .execute();
+  return getReminder(transaction, user, id);
+}
+
+/** Throws `conflict` if the reminder is already sent. */
+export async function cancelReminder(transaction: Transaction, user: User, id: string): Promise<void> {
+  await transaction
+    .updateTable('reminders')
+    .set({ status: 'cancelled' })
+    .where('id', '=', id)
+    .where('ownerId', '=', user.id)
+    .where('status', '=', 'scheduled')
+    .execute();
+  const { status } = await getReminder(transaction, user, id);
+  if (status !== 'cancelled') {
+    throw new ApiError('conflict', `Reminder ${id} cannot be cancelled in status ${status}`);
+  }
+}
+
+/** Returns the owner ID of each reminder that it cancelled. */
+export async function cancelScheduledReminders(transaction: Transaction, ownerIds: string[]): Promise<string[]> {
+  const reminders = await transaction
+    .updateTable('reminders')
+    .set({ status: 'cancelled' })
+    .where(isAnyOf('ownerId', ownerIds))
+    .where('status', '=', 'scheduled')
+    .returning('ownerId')
+    .execute();
+  return reminders.map((reminder) => reminder.ownerId);
+}
