@@ -1,6 +1,6 @@
 import { Portal } from '@gorhom/portal';
 import { NavigationContext, NavigationRouteContext, useIsFocused } from '@react-navigation/native';
-import { useContext, useEffect, useState, type ReactElement } from 'react';
+import { useContext, useEffect, useId, useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import { useBackButton } from '../layout/useBackButton';
 import { ThemeProvider, useTheme } from '../theme/ThemeProvider';
@@ -13,6 +13,7 @@ export function Sheet(props: SheetProps): ReactElement | null {
   const theme = useTheme();
   const navigation = useContext(NavigationContext);
   const route = useContext(NavigationRouteContext);
+  const portalKey = useId();
   const [isMounted, setIsMounted] = useState(false);
 
   useBackButton({ isEnabled: isOpen, onPress: props.onClose });
@@ -34,10 +35,11 @@ export function Sheet(props: SheetProps): ReactElement | null {
     return null;
   }
 
-  // The portal renders at the root, so the screen's own contexts are provided again.
+  // The portal renders at the root, so the screen's own contexts are provided again. Its host renders all sheets
+  // as one array: without `portalKey`, a sheet loses its state when an earlier one unmounts.
   return (
     <Portal>
-      <NavigationContext value={navigation}>
+      <NavigationContext key={portalKey} value={navigation}>
         <NavigationRouteContext value={route}>
           <ThemeProvider name={theme.name}>
             <SheetPanel {...props} isVisible={isOpen} />
