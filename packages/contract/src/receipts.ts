@@ -14,7 +14,7 @@ const CURRENCY_CODE = /^[A-Z]{3}$/;
 /** Example: `2026-06`. */
 const MONTH = /^\d{4}-(0[1-9]|1[0-2])$/;
 /** Spreadsheets have no earlier dates. */
-const MIN_DATE = '1900-01-01';
+export const MIN_RECEIPT_DATE = '1900-01-01';
 
 const monthSchema = z.string().regex(MONTH, 'Expected YYYY-MM');
 const hasProperties = (changes: object): boolean => Object.keys(changes).length > 0;
@@ -22,7 +22,7 @@ const hasProperties = (changes: object): boolean => Object.keys(changes).length 
 export const receiptCellsSchema = z.object({
   date: z.iso
     .date()
-    .refine((date) => date >= MIN_DATE, `Expected a date from ${MIN_DATE}`)
+    .refine((date) => date >= MIN_RECEIPT_DATE, `Expected a date from ${MIN_RECEIPT_DATE}`)
     .nullable(),
   merchant: z.string().trim().min(1).max(MAX_MERCHANT_LENGTH).nullable(),
   amount: z
@@ -81,6 +81,13 @@ const automationSchema = z.object({
 });
 export type Automation = z.infer<typeof automationSchema>;
 
+const automationListSchema = z.object({
+  automations: z.array(automationSchema),
+  /** The tag that the user's receipts get automatically. It may not exist yet. */
+  suggestedTagName: z.string(),
+});
+export type AutomationList = z.infer<typeof automationListSchema>;
+
 /** A name selects the tag with that name, which is created if it is missing. */
 const triggerSchema = z.union([z.object({ triggerTagId: idSchema }), z.object({ triggerTagName: tagNameSchema })]);
 export type AutomationTrigger = z.infer<typeof triggerSchema>;
@@ -90,7 +97,7 @@ export const listAutomationsEndpoint = {
   url: '/api/v1/automations',
   schema: {
     summary: 'List automations by tag name',
-    response: { 200: z.object({ automations: z.array(automationSchema) }) },
+    response: { 200: automationListSchema },
   },
 } as const satisfies Endpoint;
 

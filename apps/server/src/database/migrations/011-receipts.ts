@@ -10,7 +10,7 @@ const createTables = sql`
     kind text NOT NULL CHECK (kind = 'receipt'),
     table_id uuid NOT NULL UNIQUE DEFAULT gen_random_uuid(),
     monthly_summary boolean NOT NULL DEFAULT true,
-    summarized_month text,
+    summarized_month text NOT NULL DEFAULT '',
     checked_tag_id uuid,
     checked_item_version bigint NOT NULL DEFAULT 0
   );

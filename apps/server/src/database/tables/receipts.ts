@@ -10,7 +10,7 @@ interface AutomationTable {
   tableId: Generated<string>;
   monthlySummary: Generated<boolean>;
   /** The latest month, as `YYYY-MM`, whose summary is sent or skipped. */
-  summarizedMonth: string | null;
+  summarizedMonth: Generated<string>;
   /** The trigger tag and the owner's latest `item_changes.version` when the last update of the table was enqueued. */
   checkedTagId: string | null;
   checkedItemVersion: Generated<string>;

@@ -1,5 +1,6 @@
-import type { Automation } from '@save-search/contract';
+import type { Automation, AutomationList } from '@save-search/contract';
 import { sql, type SelectQueryBuilder } from 'kysely';
+import { resolveTagName } from '../../adapters/ai/tagging/tagNames.ts';
 import { runAsUser, type Transaction } from '../../database/database.ts';
 import type { User } from '../../database/tables/accounts.ts';
 import type { Tables } from '../../database/tables/index.ts';
@@ -43,10 +44,20 @@ function createNotFoundError(automationId: string): ApiError {
   return new ApiError('not_found', `Automation ${automationId} does not exist`);
 }
 
-export function listAutomations({ database }: Services, user: User): Promise<Automation[]> {
-  return runAsUser(database, user.id, (transaction) =>
-    selectAutomations(transaction, user.id).orderBy('triggerTagName').orderBy('automations.id').execute(),
-  );
+/** Returns the name that automatic tagging gives the user's receipts. */
+async function suggestTagName(transaction: Transaction, user: User): Promise<string> {
+  const existingTags = await transaction.selectFrom('tags').select('name').where('ownerId', '=', user.id).execute();
+  return resolveTagName({ existingTags, locale: user.locale }, ({ formNames }) => formNames.receipt);
+}
+
+export function listAutomations({ database }: Services, user: User): Promise<AutomationList> {
+  return runAsUser(database, user.id, async (transaction) => ({
+    automations: await selectAutomations(transaction, user.id)
+      .orderBy('triggerTagName')
+      .orderBy('automations.id')
+      .execute(),
+    suggestedTagName: await suggestTagName(transaction, user),
+  }));
 }
 
 export function readAutomation(transaction: Transaction, user: User, automationId: string): Promise<Automation> {

@@ -1,6 +1,7 @@
 import {
   idSchema,
   RECEIPT_CELL_NAMES,
+  receiptCellsSchema,
   type ReceiptCells,
   type ReceiptRow,
   type ReceiptRowPage,
@@ -16,7 +17,7 @@ import { assertPremium } from '../accounts/plans.ts';
 import { assertAutomationOwner } from './automationQueries.ts';
 import { queryTableRows, ROW_COLUMNS } from './tableRows.ts';
 
-const cursorSchema = z.tuple([z.iso.date(), idSchema]);
+const cursorSchema = z.tuple([receiptCellsSchema.shape.date.unwrap(), idSchema]);
 
 function buildCursorCondition(cursor: string | undefined): Expression<SqlBool> {
   if (!cursor) {

@@ -1,4 +1,5 @@
-import type { Taxonomy } from '@save-search/locales/taxonomy';
+import type { Locale } from '@save-search/contract';
+import { TAXONOMIES, type Taxonomy } from '@save-search/locales/taxonomy';
 import { listPhraseForms } from './phrases.ts';
 
 function listNameKeys(name: string, taxonomy: Taxonomy): string[] {
@@ -11,6 +12,20 @@ export function findSimilarName(name: string, candidates: string[], taxonomy: Ta
   const exactMatch = candidates.find((candidate) => candidate.toLowerCase() === name.toLowerCase());
   return (
     exactMatch ?? candidates.find((candidate) => listNameKeys(candidate, taxonomy).some((key) => keys.includes(key)))
+  );
+}
+
+/** Prefers an existing tag with a similar name, in the user's language or in English, to the taxonomy's name. */
+export function resolveTagName(
+  { existingTags, locale }: { existingTags: { name: string }[]; locale: Locale },
+  getName: (taxonomy: Taxonomy) => string,
+): string {
+  const existingNames = existingTags.map(({ name }) => name);
+  const localizedName = getName(TAXONOMIES[locale]);
+  return (
+    findSimilarName(localizedName, existingNames, TAXONOMIES[locale]) ??
+    findSimilarName(getName(TAXONOMIES.en), existingNames, TAXONOMIES.en) ??
+    localizedName
   );
 }
 

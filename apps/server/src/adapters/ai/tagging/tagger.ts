@@ -1,12 +1,12 @@
 import { LOCALES, MAX_AI_TAGS_PER_ITEM } from '@save-search/contract';
-import { TAXONOMIES, type FormId, type Taxonomy, type TopicId } from '@save-search/locales/taxonomy';
+import { TAXONOMIES, type FormId, type TopicId } from '@save-search/locales/taxonomy';
 import type { AiService, TaggingRequest } from '../aiService.ts';
 import { createEncoder, type Encoder } from '../embeddings/encoder.ts';
 import { weighPhrases, type PhraseWeights } from './phrases.ts';
 import { selectForm } from './selectForm.ts';
 import { selectTopicsByEmbedding, selectTopicsByKeyphrases } from './selectTopics.ts';
 import { selectUserTags } from './selectUserTags.ts';
-import { findSimilarName } from './tagNames.ts';
+import { resolveTagName } from './tagNames.ts';
 
 async function selectTopics(encoder: Encoder, request: TaggingRequest, weights: PhraseWeights): Promise<TopicId[]> {
   const language = await encoder.detectLanguage(`${request.title} ${request.text}`);
@@ -21,17 +21,6 @@ async function selectTopics(encoder: Encoder, request: TaggingRequest, weights: 
     return keyphraseTopicIds;
   }
   return selectTopicsByEmbedding(request.embedding, weights, request.text.length);
-}
-
-/** Prefers an existing tag with a similar name, in the user's language or in English, to the taxonomy's name. */
-function resolveTagName({ existingTags, locale }: TaggingRequest, getName: (taxonomy: Taxonomy) => string): string {
-  const existingNames = existingTags.map(({ name }) => name);
-  const localizedName = getName(TAXONOMIES[locale]);
-  return (
-    findSimilarName(localizedName, existingNames, TAXONOMIES[locale]) ??
-    findSimilarName(getName(TAXONOMIES.en), existingNames, TAXONOMIES.en) ??
-    localizedName
-  );
 }
 
 function resolveFormName(request: TaggingRequest, formId: FormId): string {

@@ -1,0 +1,143 @@
+import { idSchema, MAX_MERCHANT_LENGTH, type ReceiptCells } from '@save-search/contract';
+import { shortenText } from '@save-search/text';
+import { sql, type RawBuilder } from 'kysely';
+import { DateTime } from 'luxon';
+import { z } from 'zod';
+import type { Receipt } from '../../adapters/ai/aiService.ts';
+import { runAsUser, type Database, type Transaction } from '../../database/database.ts';
+import type { NewReceiptRow } from '../../database/tables/receipts.ts';
+import { enqueueJobs, type JobType } from '../../jobs/jobs.ts';
+import type { Services } from '../../services.ts';
+import { buildPremiumCondition } from '../accounts/plans.ts';
+import { findActiveUser } from '../accounts/users.ts';
+import { extractItemReceipt } from '../processing/files/itemReceipt.ts';
+import type { StepContext } from '../processing/step.ts';
+import { isPhotoOrPdf } from './automationQueries.ts';
+
+const payloadSchema = z.object({ ownerId: idSchema, tableId: idSchema });
+type TablePayload = z.infer<typeof payloadSchema>;
+
+export const updateTableJob: JobType<TablePayload> = {
+  name: 'update_receipt_table',
+  queue: 'background',
+  payloadSchema,
+};
+
+/** Returns the tagged, processed items that have no row, or that completed a step after their row was extracted. */
+async function listOutdatedItemIds(database: Database, { ownerId, tableId }: TablePayload): Promise<string[]> {
+  const items = await database
+    .selectFrom('automations')
+    .innerJoin('itemTags', 'itemTags.tagId', 'automations.triggerTagId')
+    .innerJoin('items', 'items.id', 'itemTags.itemId')
+    .leftJoin('receiptRows', (join) =>
+      join.onRef('receiptRows.itemId', '=', 'items.id').on('receiptRows.tableId', '=', tableId),
+    )
+    .select('items.id')
+    .where('automations.tableId', '=', tableId)
+    // A team tag also has the items of other members.
+    .where('items.ownerId', '=', ownerId)
+    .where('items.status', 'in', ['ready', 'failed'])
+    .where(isPhotoOrPdf)
+    .where('completedStepCount', 'is distinct from', sql<number>`cardinality(completed_steps)`)
+    .orderBy('items.createdAt', 'desc')
+    .execute();
+  return items.map((item) => item.id);
+}
+
+/** An item without text gets empty cells and the currency of its owner's region. */
+function extractEmptyReceipt({ services, user, item }: StepContext): Receipt {
+  return services.ai.extractReceipt(
+    { text: '', alternateTexts: [], wordBoxes: [] },
+    { locale: user.locale, timezone: user.timezone, now: item.createdAt },
+  );
+}
+
+function buildRow(context: StepContext, tableId: string): NewReceiptRow {
+  const { user, item } = context;
+  const { date, merchant, amount, currency, confidence } = extractItemReceipt(context) ?? extractEmptyReceipt(context);
+  return {
+    ownerId: user.id,
+    tableId,
+    itemId: item.id,
+    savedDate: DateTime.fromJSDate(item.createdAt, { zone: user.timezone }).toFormat('yyyy-MM-dd'),
+    date,
+    merchant: shortenText(merchant ?? '', MAX_MERCHANT_LENGTH) || null,
+    amount,
+    currency,
+    confidence,
+    completedStepCount: item.completedSteps.length,
+  };
+}
+
+function keepIfEdited<Name extends keyof ReceiptCells>(name: Name): RawBuilder<ReceiptCells[Name]> {
+  return sql`
+    CASE WHEN ${name} = ANY(receipt_rows.edited_cells) THEN receipt_rows.${sql.id(name)} ELSE excluded.${sql.id(name)} END
+  `;
+}
+
+async function upsertRow(transaction: Transaction, row: NewReceiptRow): Promise<void> {
+  await transaction
+    .insertInto('receiptRows')
+    .values(row)
+    .onConflict((conflict) =>
+      conflict
+        .columns(['tableId', 'itemId'])
+        .doUpdateSet({
+          date: keepIfEdited('date'),
+          merchant: keepIfEdited('merchant'),
+          amount: keepIfEdited('amount'),
+          currency: keepIfEdited('currency'),
+          confidence: row.confidence,
+          completedStepCount: row.completedStepCount,
+        })
+        .whereRef('receiptRows.completedStepCount', '<', 'excluded.completedStepCount'),
+    )
+    .execute();
+  // Connected apps then read the table again.
+  await sql`SELECT pg_notify('user_changes', ${row.ownerId})`.execute(transaction);
+}
+
+/** Extracts the missing and outdated rows of a table. This is the only function that creates rows. */
+export async function updateTable(services: Services, payload: TablePayload): Promise<void> {
+  const { database } = services;
+  const user = await findActiveUser(database, payload.ownerId);
+  if (!user) {
+    return;
+  }
+  for (const itemId of await listOutdatedItemIds(database, payload)) {
+    await runAsUser(database, user.id, async (transaction) => {
+      const item = await transaction.selectFrom('items').selectAll().where('id', '=', itemId).executeTakeFirst();
+      if (item) {
+        await upsertRow(transaction, buildRow({ services, user, item }, payload.tableId));
+      }
+    });
+  }
+}
+
+/**
+ * Enqueues an update of each table whose owner's items or whose trigger tag changed since the last one. `item_changes`
+ * records every write to an item or its tags, so no code that adds a tag has to call this feature.
+ */
+export function enqueueTableUpdates({ database, clock }: Services): Promise<void> {
+  return database.transaction().execute(async (transaction) => {
+    const { rows: payloads } = await sql<TablePayload>`
+      UPDATE automations SET checked_tag_id = trigger_tag_id, checked_item_version = outdated.version
+      FROM (
+        SELECT automations.id, latest.version
+        FROM automations
+        JOIN users ON users.id = automations.owner_id
+        CROSS JOIN LATERAL (SELECT max(version) AS version FROM item_changes WHERE owner_id = users.id) AS latest
+        WHERE ${buildPremiumCondition(clock.getNow())} AND latest.version IS NOT NULL
+          AND (latest.version > checked_item_version OR checked_tag_id IS DISTINCT FROM trigger_tag_id)
+        FOR NO KEY UPDATE OF automations SKIP LOCKED
+      ) AS outdated
+      WHERE automations.id = outdated.id
+      RETURNING owner_id, table_id
+    `.execute(transaction);
+    await enqueueJobs(
+      transaction,
+      updateTableJob,
+      payloads.map((payload) => ({ payload })),
+    );
+  });
+}
