@@ -1,0 +1,97 @@
+import { getTagKey, MAX_TAG_NAME_LENGTH } from '@save-search/contract';
+import { useMutation } from '@tanstack/react-query';
+import Hash from 'lucide-react-native/icons/hash';
+import Table from 'lucide-react-native/icons/table';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useTagCounts } from '../../data/hooks/useTagCounts';
+import { useDevice } from '../../device/DeviceProvider';
+import { Button, Chip, ErrorBanner, FormSheet, ListRow, ListSection, Row, spacing, TextField } from '../../ui';
+import { parseTypedTagName } from '../../ui/format/parseTypedTagName';
+import { useAutomations } from './useAutomations';
+
+const MAX_CHIP_COUNT = 6;
+
+interface TriggerSheetProps {
+  /** `restore` replaces the deleted tag of an existing automation. */
+  mode: 'create' | 'restore';
+  isVisible: boolean;
+  onClose: () => void;
+  /** The sheet closes when the promise resolves, and shows a rejection. */
+  onSubmit: (tagName: string) => Promise<unknown>;
+}
+
+export function TriggerSheet({ mode, isVisible, onClose, onSubmit }: TriggerSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { haptics } = useDevice();
+  const suggestedName = useAutomations().data?.suggestedTagName ?? '';
+  const existingNames = useTagCounts().map(({ name }) => name);
+  const [typedText, setTypedText] = useState<string | null>(null);
+  const submission = useMutation({ mutationFn: onSubmit });
+
+  const text = typedText ?? suggestedName;
+  const tagName = parseTypedTagName(text);
+  const knownNames = [...new Set([suggestedName, ...existingNames])].filter(Boolean);
+
+  function closeSheet(): void {
+    setTypedText(null);
+    submission.reset();
+    onClose();
+  }
+
+  function completeSubmission(): void {
+    haptics.triggerFeedback('success');
+    closeSheet();
+  }
+
+  function submitTag(): void {
+    if (tagName !== '' && !submission.isPending) {
+      submission.mutate(tagName, { onSuccess: completeSubmission });
+    }
+  }
+
+  return (
+    <FormSheet
+      isVisible={isVisible}
+      onClose={closeSheet}
+      title={t(`receipts.trigger.${mode}.title`)}
+      hasUnsavedInput={tagName !== '' && !knownNames.includes(tagName)}
+    >
+      <TextField
+        label={t('receipts.trigger.field')}
+        icon={Hash}
+        value={text}
+        onChangeText={setTypedText}
+        onSubmitEditing={submitTag}
+        maxLength={MAX_TAG_NAME_LENGTH}
+        returnKeyType="done"
+        autoCapitalize="none"
+        autoCorrect={false}
+        hint={tagName === suggestedName ? t('receipts.trigger.automaticHint') : t('receipts.trigger.manualHint')}
+        error={tagName === '' ? t('receipts.trigger.missing') : null}
+      />
+      <Row wrap style={styles.chips}>
+        {knownNames.slice(0, MAX_CHIP_COUNT).map((name) => (
+          <Chip
+            key={name}
+            label={name}
+            isActive={getTagKey(name) === getTagKey(tagName)}
+            onPress={() => setTypedText(name)}
+          />
+        ))}
+      </Row>
+      <ListSection>
+        <ListRow
+          icon={Table}
+          title={t(`receipts.trigger.${mode}.result`)}
+          subtitle={t(`receipts.trigger.${mode}.detail`)}
+        />
+      </ListSection>
+      <ErrorBanner error={submission.error} />
+      <Button label={t('receipts.trigger.submit')} isLoading={submission.isPending} onPress={submitTag} />
+    </FormSheet>
+  );
+}
+
+const styles = StyleSheet.create({ chips: { columnGap: spacing.sm } });

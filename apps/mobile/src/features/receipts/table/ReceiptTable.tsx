@@ -1,0 +1,79 @@
+import type { Automation, ReceiptMonth, ReceiptRow } from '@save-search/contract';
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactElement } from 'react';
+import { Column, ListCell, RefreshControl, sizes, spacing, useBottomInset, useFormatter } from '../../../ui';
+import { RowEditorSheet } from '../editor/RowEditorSheet';
+import { MonthCard } from './MonthCard';
+import { selectInitialMonth, toMonthKey } from './months';
+import { FlaggedRowsBanner, StatusBanner } from './TableBanners';
+import { ColumnHeadings, TableRow } from './TableRow';
+import { TableSettings } from './TableSettings';
+import { EmptyTable, RowsStatus } from './TableStates';
+import { useReceiptRows } from './useReceiptRows';
+
+interface ReceiptTableProps {
+  automation: Automation;
+  months: ReceiptMonth[];
+  onRefresh: () => Promise<unknown>;
+}
+
+export function ReceiptTable({ automation, months, onRefresh }: ReceiptTableProps): ReactElement {
+  const { toDateTime } = useFormatter();
+  const bottomInset = useBottomInset();
+  const [selectedMonth, setSelectedMonth] = useState<string | null>(null);
+  const [isReviewRequested, setIsReviewRequested] = useState(false);
+  const [editedRow, setEditedRow] = useState<ReceiptRow | null>(null);
+
+  const currentMonth = toMonthKey(toDateTime(Date.now()));
+  const month = selectedMonth ?? selectInitialMonth(months, currentMonth);
+  const isReviewing = isReviewRequested && automation.flaggedRowCount > 0;
+  const rowsResult = useReceiptRows(automation.id, isReviewing ? { filter: 'flagged' } : { month });
+  const rows = rowsResult.data ?? [];
+  const isEmpty = months.length === 0;
+
+  const header = (
+    <Column gap="md">
+      <StatusBanner automation={automation} />
+      <FlaggedRowsBanner
+        rowCount={automation.flaggedRowCount}
+        isReviewing={isReviewing}
+        onChange={setIsReviewRequested}
+      />
+      {!isEmpty && !isReviewing && (
+        <MonthCard months={months} selectedMonth={month} currentMonth={currentMonth} onSelectMonth={setSelectedMonth} />
+      )}
+      {rows.length > 0 && <ColumnHeadings />}
+    </Column>
+  );
+  const footer = (
+    <Column gap="md" style={{ paddingTop: spacing.md, paddingBottom: bottomInset }}>
+      {isEmpty ? <EmptyTable automation={automation} /> : <RowsStatus result={rowsResult} month={month} />}
+      <TableSettings automation={automation} />
+    </Column>
+  );
+
+  return (
+    <>
+      <FlashList
+        data={rows}
+        keyExtractor={(row) => row.id}
+        renderItem={({ item: row, index }) => (
+          <ListCell isFirst={index === 0} isLast={index === rows.length - 1}>
+            <TableRow row={row} onPress={() => setEditedRow(row)} />
+          </ListCell>
+        )}
+        maintainVisibleContentPosition={{ disabled: true }}
+        onEndReached={
+          rowsResult.hasNextPage ? () => void rowsResult.fetchNextPage({ cancelRefetch: false }) : undefined
+        }
+        refreshControl={
+          <RefreshControl onRefresh={() => Promise.all([onRefresh(), rowsResult.refetch({ throwOnError: true })])} />
+        }
+        ListHeaderComponent={header}
+        ListFooterComponent={footer}
+        contentContainerStyle={{ paddingHorizontal: sizes.screenMargin }}
+      />
+      <RowEditorSheet row={editedRow} onClose={() => setEditedRow(null)} />
+    </>
+  );
+}
