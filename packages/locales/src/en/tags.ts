@@ -4,7 +4,7 @@ export const tags = {
   shared: 'Shared with you',
   showAll: 'Show all {{tagCount, number}} tags',
   options: 'Options for {{name}}',
-  offline: "You're offline. These are the tags on this phone.",
+  offline: "You're offline. Changing and sharing tags needs a connection.",
   sort: { title: 'Sort tags', itemCount: 'Most used', name: 'Alphabetical' },
   empty: {
     title: 'No tags yet',
@@ -12,14 +12,13 @@ export const tags = {
     action: 'Go to Library',
   },
   noMatch: { title: 'No tag found', message: 'None of your tags matches “{{query}}”.' },
+  noOthers: 'You have no other tags. Tag a card first.',
   badges: {
     link: 'Link',
     team: 'Team',
     people_one: '{{count, number}} person',
     people_other: '{{count, number}} people',
   },
-  pendingCount_one: '{{count, number}} to review',
-  pendingCount_other: '{{count, number}} to review',
   actions: {
     review: 'Review new matches',
     share: 'Share',

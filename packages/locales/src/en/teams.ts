@@ -3,6 +3,7 @@ export const teams = {
     title: 'Save things together',
     message: 'Invite people with one link, share tags with them, and let everyone add their own cards.',
   },
+  offline: "You're offline. Changing a team needs a connection.",
   create: 'Create a team',
   createSubmit: 'Create team',
   rename: 'Rename team',
@@ -36,7 +37,6 @@ export const teams = {
   tags: {
     title: 'Shared tags',
     share: 'Share a tag',
-    none: 'You have no other tags to share. Tag a card first.',
   },
   leave: {
     action: 'Leave team',

@@ -1,8 +1,56 @@
+import { getSharedItemEndpoint } from '@save-search/contract';
+import { deriveTitle } from '@save-search/text';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Header, Screen } from '../../ui';
+import type { ScreenProps } from '../../app/routes';
+import { hasErrorCode } from '../../data/api/errors';
+import { useEndpointQuery } from '../../data/hooks/useEndpoint';
+import { Column, Header, Screen, Text } from '../../ui';
+import { DetailSkeleton } from '../detail/DetailSkeleton';
+import { getDisplayTitle } from '../items/itemTexts';
+import { RemoveItemButton } from './viewer/RemoveItemButton';
+import { SharedPreview, SharedText } from './viewer/SharedContent';
+import { SharedErrorState } from './viewer/SharedErrorState';
+import { SharedItemButtons } from './viewer/SharedItemButtons';
+import { SharedItemMeta } from './viewer/SharedItemMeta';
+import { SHARED_ITEM_REFETCH_INTERVAL_MS } from './viewer/useSharedItems';
+import { useSharedTag } from './viewer/useSharedTag';
 
-export function SharedItemScreen(): ReactElement {
+export function SharedItemScreen({ route }: ScreenProps<'SharedItem'>): ReactElement {
   const { t } = useTranslation();
-  return <Screen header={<Header leading="back" title={t('common.appName')} />} />;
+  const { tagId, itemId } = route.params;
+  const tag = useSharedTag(tagId);
+  const query = useEndpointQuery(
+    getSharedItemEndpoint,
+    { params: { id: tagId, itemId } },
+    { refetchInterval: SHARED_ITEM_REFETCH_INTERVAL_MS },
+  );
+  const item = hasErrorCode(query.error, 'not_found') ? undefined : query.data;
+  const refetchItem = (): void => void query.refetch();
+
+  if (!item) {
+    return (
+      <Screen header={<Header leading="back" />}>
+        {query.error ? <SharedErrorState error={query.error} onRetry={refetchItem} /> : <DetailSkeleton />}
+      </Screen>
+    );
+  }
+
+  const hasOwnTitle = item.type !== 'text' || item.title !== deriveTitle(item.text);
+  return (
+    <Screen header={<Header leading="back" />}>
+      <SharedPreview item={item} onRenewUrls={refetchItem} />
+      <Column gap="xs">
+        {hasOwnTitle && (
+          <Text role="heading" variant="title" selectable>
+            {getDisplayTitle(item, t)}
+          </Text>
+        )}
+        <SharedItemMeta item={item} tagOwnerEmail={tag?.ownerEmail} />
+      </Column>
+      <SharedItemButtons item={item} />
+      <SharedText item={item} />
+      {tag && <RemoveItemButton tag={tag} item={item} />}
+    </Screen>
+  );
 }

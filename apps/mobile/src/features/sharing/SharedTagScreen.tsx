@@ -1,8 +1,100 @@
+import type { SharedTag } from '@save-search/contract';
+import { FlashList } from '@shopify/flash-list';
+import Hash from 'lucide-react-native/icons/hash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Header, Screen } from '../../ui';
+import { StyleSheet } from 'react-native';
+import type { ScreenProps } from '../../app/routes';
+import { hasErrorCode } from '../../data/api/errors';
+import { useAccount } from '../../data/hooks/useAccount';
+import { CardListSkeleton, EmptyState, Header, Illustration, RefreshControl, Screen, sizes, spacing, Text, useBottomInset } from '../../ui';
+import { ItemListFooter } from '../items/ItemListStates';
+import { joinMetaParts } from '../items/itemTexts';
+import { describeTagOwner } from './describeTagOwner';
+import { AddItemsButton } from './viewer/AddItemsButton';
+import { LeaveTagButton } from './viewer/LeaveTagButton';
+import { SharedErrorState } from './viewer/SharedErrorState';
+import { SharedItemCard } from './viewer/SharedItemCard';
+import { useSharedItems } from './viewer/useSharedItems';
+import { useSharedTag } from './viewer/useSharedTag';
 
-export function SharedTagScreen(): ReactElement {
-  const { t } = useTranslation();
-  return <Screen header={<Header leading="back" title={t('drawer.tags')} />} />;
+export function SharedTagScreen({ route }: ScreenProps<'SharedTag'>): ReactElement {
+  const { tagId } = route.params;
+  const { email } = useAccount();
+  const bottomInset = useBottomInset();
+  const tag = useSharedTag(tagId);
+  const query = useSharedItems(tagId);
+
+  const items = hasErrorCode(query.error, 'not_found') ? [] : (query.data ?? []);
+  const team = tag?.teams[0];
+  const canAddItems = team !== undefined && tag?.ownerEmail !== email;
+  const refreshControl = <RefreshControl onRefresh={() => query.refetch()} />;
+
+  function loadMore(): void {
+    if (query.isRefetchError) {
+      void query.refetch();
+    } else if (query.hasNextPage && !query.isFetching) {
+      void query.fetchNextPage();
+    }
+  }
+
+  return (
+    <Screen
+      layout={items.length > 0 ? 'fill' : 'scroll'}
+      refreshControl={refreshControl}
+      header={<Header leading="back" title={tag?.name} actions={tag && !team && <LeaveTagButton tag={tag} />} />}
+      footer={canAddItems && <AddItemsButton tagId={tagId} team={team} sharedItemIds={items.map(({ id }) => id)} />}
+    >
+      {items.length > 0 ? (
+        <FlashList
+          data={items}
+          keyExtractor={(item) => item.id}
+          renderItem={({ item }) => <SharedItemCard tagId={tagId} tagOwnerEmail={tag?.ownerEmail} item={item} />}
+          maintainVisibleContentPosition={{ disabled: true }}
+          onEndReached={query.isError ? undefined : loadMore}
+          refreshControl={refreshControl}
+          ListHeaderComponent={tag && <TagSummary tag={tag} />}
+          ListFooterComponent={
+            <ItemListFooter list={{ isLoadingMore: query.isFetchingNextPage, error: query.error, loadMore }} />
+          }
+          contentContainerStyle={{ paddingHorizontal: sizes.screenMargin, paddingBottom: canAddItems ? 0 : bottomInset }}
+        />
+      ) : (
+        <Placeholder query={query} />
+      )}
+    </Screen>
+  );
 }
+
+function TagSummary({ tag }: { tag: SharedTag }): ReactElement {
+  const { t } = useTranslation();
+  const account = useAccount();
+
+  return (
+    <Text variant="bodySmall" color="secondary" style={styles.summary}>
+      {joinMetaParts([t('sharing.cardCount', { count: tag.itemCount }), describeTagOwner(tag, account, t)])}
+    </Text>
+  );
+}
+
+function Placeholder({ query }: { query: ReturnType<typeof useSharedItems> }): ReactElement {
+  const { t } = useTranslation();
+
+  if (query.isPending) {
+    return <CardListSkeleton />;
+  }
+  if (query.error) {
+    return <SharedErrorState error={query.error} onRetry={() => void query.refetch()} />;
+  }
+  return (
+    <EmptyState
+      illustration={<Illustration icon={Hash} />}
+      title={t('sharing.sharedTag.emptyTitle')}
+      message={t('sharing.sharedTag.emptyMessage')}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { paddingHorizontal: spacing.xs, paddingTop: spacing.xs, paddingBottom: spacing.md },
+});

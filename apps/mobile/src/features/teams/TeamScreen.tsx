@@ -1,8 +1,95 @@
-import type { ReactElement } from 'react';
+import { createTeamEndpoint, listSharedTagsEndpoint, listTeamsEndpoint, type Team } from '@save-search/contract';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Plus from 'lucide-react-native/icons/plus';
+import Users from 'lucide-react-native/icons/users';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Header, Screen } from '../../ui';
+import type { ScreenProps } from '../../app/routes';
+import { useDrawerNavigation } from '../../app/useDrawerNavigation';
+import { useEndpointQuery } from '../../data/hooks/useEndpoint';
+import { useIsOffline } from '../../data/hooks/useIsOffline';
+import { useRefreshLibrary } from '../../data/hooks/useSync';
+import { Banner, Chip, ChipBar, EmptyState, ErrorState, Header, IconButton, Illustration, radii, RefreshControl, RowListSkeleton, Screen, SkeletonBlock } from '../../ui';
+import { useSharingMutation } from '../sharing/useSharingMutation';
+import { MemberSection } from './MemberSection';
+import { MemberActions, OwnerActions } from './TeamActions';
+import { TeamCard } from './TeamCard';
+import { TeamNameSheet } from './TeamNameSheet';
+import { TeamTagSection } from './TeamTagSection';
 
-export function TeamScreen(): ReactElement {
+export function TeamScreen({ route }: ScreenProps<'Team'>): ReactElement {
   const { t } = useTranslation();
-  return <Screen header={<Header leading="menu" title={t('drawer.team')} />} />;
+  const openDrawerScreen = useDrawerNavigation();
+  const refreshLibrary = useRefreshLibrary();
+  const teamsQuery = useEndpointQuery(listTeamsEndpoint, {});
+  const createTeam = useSharingMutation(createTeamEndpoint);
+  const [isCreating, setIsCreating] = useState(false);
+
+  const teams = teamsQuery.data?.teams ?? [];
+  const team = teams.find(({ id }) => id === route.params?.teamId) ?? teams[0];
+  const selectTeam = ({ id }: Team): void => openDrawerScreen({ screen: 'Team', params: { teamId: id } });
+  const createAction = { icon: Plus, label: t('teams.create'), onPress: () => setIsCreating(true) };
+
+  return (
+    <Screen
+      refreshControl={<RefreshControl onRefresh={refreshLibrary.mutateAsync} />}
+      header={
+        <>
+          <Header leading="menu" title={t('drawer.team')} actions={team && <IconButton {...createAction} />} />
+          {teams.length > 1 && (
+            <ChipBar>
+              {teams.map((option) => (
+                <Chip key={option.id} label={option.name} isActive={option === team} onPress={() => selectTeam(option)} />
+              ))}
+            </ChipBar>
+          )}
+        </>
+      }
+    >
+      {teamsQuery.isPending && <TeamSkeleton />}
+      {teamsQuery.isLoadingError && <ErrorState error={teamsQuery.error} onRetry={() => void teamsQuery.refetch()} />}
+      {teamsQuery.data && !team && (
+        <EmptyState
+          illustration={<Illustration icon={Users} tone="link" />}
+          title={t('teams.empty.title')}
+          message={t('teams.empty.message')}
+          action={createAction}
+        />
+      )}
+      {team && <TeamDetails key={team.id} team={team} />}
+      <TeamNameSheet
+        title={t('teams.create')}
+        isVisible={isCreating}
+        onClose={() => setIsCreating(false)}
+        submitLabel={t('teams.createSubmit')}
+        onSubmit={(name) => createTeam.mutateAsync({ body: { name } }).then(selectTeam)}
+      />
+    </Screen>
+  );
+}
+
+function TeamSkeleton(): ReactElement {
+  return (
+    <>
+      <SkeletonBlock height={200} radius={radii.card} />
+      <RowListSkeleton count={3} />
+    </>
+  );
+}
+
+function TeamDetails({ team }: { team: Team }): ReactElement {
+  const { t } = useTranslation();
+  const isOffline = useIsOffline();
+  const allSharedTags = useEndpointQuery(listSharedTagsEndpoint, {}).data?.sharedTags ?? [];
+  const sharedTags = allSharedTags.filter((tag) => tag.teams.some(({ id }) => id === team.id));
+
+  return (
+    <>
+      {isOffline && <Banner icon={CloudOff} message={t('teams.offline')} />}
+      <TeamCard team={team} tagCount={sharedTags.length} />
+      <MemberSection team={team} />
+      <TeamTagSection team={team} sharedTags={sharedTags} />
+      {team.role === 'owner' ? <OwnerActions team={team} /> : <MemberActions team={team} />}
+    </>
+  );
 }

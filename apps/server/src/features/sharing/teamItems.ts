@@ -27,7 +27,10 @@ export async function addTeamItems(
   tagId: string,
   { teamId, itemIds }: NewTeamItems,
 ): Promise<void> {
-  const { teams } = await getSharedTag(database, user.id, tagId);
+  const { teams, ownerEmail } = await getSharedTag(database, user.id, tagId);
+  if (ownerEmail === user.email) {
+    throw new ApiError('forbidden', `The user owns tag ${tagId}, and adds an item to it by tagging the item`);
+  }
   if (!teams.some((team) => team.id === teamId)) {
     throw new ApiError('forbidden', `Tag ${tagId} is not shared with the user through team ${teamId}`);
   }

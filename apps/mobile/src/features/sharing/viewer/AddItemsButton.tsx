@@ -1,0 +1,85 @@
+import { addTeamItemsEndpoint, type ItemSummary, type SharedTag } from '@save-search/contract';
+import Check from 'lucide-react-native/icons/check';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useLibraryItems } from '../../../data/hooks/useItemList';
+import { useDevice } from '../../../device/DeviceProvider';
+import { Badge, Button, IconButton, ListSection, SearchField, Sheet, Text, useErrorToast } from '../../../ui';
+import { getDisplayTitle } from '../../items/itemTexts';
+import { useSearchCriteria } from '../../search/useSearchCriteria';
+import { useSearchResults } from '../../search/useSearchResults';
+import { ItemRow } from '../ItemRow';
+import { useSharingMutation } from '../useSharingMutation';
+
+interface AddItemsProps {
+  tagId: string;
+  team: SharedTag['teams'][number];
+  /** The loaded items of the tag. */
+  sharedItemIds: string[];
+}
+
+/** The search field finds the others. */
+const MAX_LISTED_ITEM_COUNT = 20;
+
+export function AddItemsButton(props: AddItemsProps): ReactElement {
+  const { t } = useTranslation();
+  const [isVisible, setIsVisible] = useState(false);
+
+  return (
+    <>
+      <Button icon={Plus} label={t('sharing.add.action')} onPress={() => setIsVisible(true)} />
+      <Sheet title={t('sharing.add.action')} isVisible={isVisible} onClose={() => setIsVisible(false)}>
+        <ItemPicker {...props} />
+        <Button label={t('common.done')} onPress={() => setIsVisible(false)} />
+      </Sheet>
+    </>
+  );
+}
+
+function ItemPicker(props: AddItemsProps): ReactElement {
+  const { t } = useTranslation();
+  const library = useLibraryItems();
+  const { query, changeQuery, criteria } = useSearchCriteria();
+  const { results } = useSearchResults(criteria);
+  const items = (results?.hits.map((hit) => hit.item) ?? library.items).slice(0, MAX_LISTED_ITEM_COUNT);
+
+  return (
+    <>
+      <Text variant="bodySmall" color="secondary">
+        {t('sharing.add.message', { team: props.team.name })}
+      </Text>
+      <SearchField label={t('sharing.add.search')} value={query} onChangeText={changeQuery} />
+      <ListSection footnote={items.length === 0 ? t('sharing.add.noMatch') : undefined}>
+        {items.map((item) => (
+          <ItemRow key={item.id} item={item} control={<AddButton item={item} {...props} />} />
+        ))}
+      </ListSection>
+    </>
+  );
+}
+
+function AddButton({ item, tagId, team, sharedItemIds }: AddItemsProps & { item: ItemSummary }): ReactElement {
+  const { t } = useTranslation();
+  const { haptics } = useDevice();
+  const showError = useErrorToast();
+  const addition = useSharingMutation(addTeamItemsEndpoint);
+
+  function addItem(): void {
+    haptics.triggerFeedback('selection');
+    addition.mutate({ params: { id: tagId }, body: { teamId: team.id, itemIds: [item.id] } }, { onError: showError });
+  }
+
+  if (addition.isSuccess || sharedItemIds.includes(item.id)) {
+    return <Badge icon={Check} label={t('sharing.add.added')} />;
+  }
+  return (
+    <IconButton
+      icon={Plus}
+      color="accent"
+      label={t('sharing.add.addNamed', { title: getDisplayTitle(item, t) })}
+      isLoading={addition.isPending}
+      onPress={addItem}
+    />
+  );
+}

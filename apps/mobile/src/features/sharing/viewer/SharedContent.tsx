@@ -1,0 +1,78 @@
+import { Zoomable } from '@likashefqet/react-native-image-zoom';
+import type { SharedItem } from '@save-search/contract';
+import Quote from 'lucide-react-native/icons/quote';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Image, StyleSheet, View } from 'react-native';
+import { Column, createStyles, Icon, radii, Text } from '../../../ui';
+import { CopyableCard } from '../../detail/CopyableCard';
+import { LocationPreview } from '../../detail/location/LocationPreview';
+import { usePreviewWidth } from '../../detail/usePreviewWidth';
+import { WaveformPlayer } from '../../detail/voice/WaveformPlayer';
+import { getDisplayTitle } from '../../items/itemTexts';
+import { ItemThumbnail } from '../../items/ItemThumbnail';
+
+const FRAME_ASPECT_RATIOS = { link: 1.9, document: 1.5 };
+
+/** The picture, player or text above the title. */
+export function SharedPreview({ item, onRenewUrls }: { item: SharedItem; onRenewUrls: () => void }): ReactElement {
+  const styles = useStyles();
+  const width = usePreviewWidth();
+
+  switch (item.type) {
+    case 'link':
+    case 'document':
+      return <ItemThumbnail item={item} width={width} height={width / FRAME_ASPECT_RATIOS[item.type]} style={styles.frame} />;
+    case 'photo':
+      return <SharedPhoto item={item} width={width} />;
+    case 'voice':
+      return <WaveformPlayer recording={item} uri={item.mediaUrl} isUriPending={false} onRenewUri={onRenewUrls} />;
+    case 'location':
+      return <LocationPreview item={item} />;
+    case 'text':
+      return (
+        <Column gap="md" style={[styles.frame, styles.note]}>
+          <Icon icon={Quote} size={24} color="text" />
+          <Text variant="reader" selectable>
+            {item.text}
+          </Text>
+        </Column>
+      );
+  }
+}
+
+/** The whole photo. A pinch magnifies it until the fingers lift. */
+function SharedPhoto({ item, width }: { item: SharedItem; width: number }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const size = { width, height: width / (item.aspectRatio ?? 1) };
+
+  return (
+    <View accessible role="img" aria-label={getDisplayTitle(item, t)} style={[styles.frame, size]}>
+      <Zoomable>
+        <ItemThumbnail item={item} {...size} />
+        {item.mediaUrl !== null && <Image source={{ uri: item.mediaUrl }} style={StyleSheet.absoluteFill} />}
+      </Zoomable>
+    </View>
+  );
+}
+
+export function SharedText({ item: { type, text } }: { item: SharedItem }): ReactElement | null {
+  const { t } = useTranslation();
+
+  if (type === 'text' || text === '') {
+    return null;
+  }
+  return (
+    <CopyableCard heading={t(`sharing.textHeadings.${type}`)} text={text} copyLabel={t('detail.texts.copy')}>
+      <Text variant={type === 'photo' ? 'body' : 'transcript'} selectable>
+        {text}
+      </Text>
+    </CopyableCard>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  frame: { overflow: 'hidden', borderRadius: radii.card },
+  note: { padding: 20, backgroundColor: colors.tones.text.tint },
+}));

@@ -1,0 +1,36 @@
+import { useNavigation } from '@react-navigation/native';
+import type { SharedItem } from '@save-search/contract';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Card, Column, spacing, Text } from '../../../ui';
+import { getDisplayTitle } from '../../items/itemTexts';
+import { ItemThumbnail } from '../../items/ItemThumbnail';
+import { SharedItemMeta } from './SharedItemMeta';
+
+interface SharedItemCardProps {
+  tagId: string;
+  tagOwnerEmail?: string;
+  item: SharedItem;
+}
+
+export function SharedItemCard({ tagId, tagOwnerEmail, item }: SharedItemCardProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  return (
+    <Card gap="md" onPress={() => navigation.navigate('SharedItem', { tagId, itemId: item.id })} style={styles.card}>
+      <ItemThumbnail item={item} />
+      <Column flex={1} gap="xs">
+        <Text variant="cardTitle" numberOfLines={2}>
+          {getDisplayTitle(item, t)}
+        </Text>
+        <SharedItemMeta item={item} tagOwnerEmail={tagOwnerEmail} />
+      </Column>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', padding: 10, marginBottom: spacing.sm },
+});
