@@ -7,7 +7,7 @@ export type DrawerParams = {
   Tags: undefined;
   Reminders: undefined;
   Automations: undefined;
-  Team: undefined;
+  Team: { teamId: string } | undefined;
   Import: undefined;
   Trash: undefined;
   Settings: undefined;

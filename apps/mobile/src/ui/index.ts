@@ -47,6 +47,8 @@ export { ActionSheet } from './sheets/ActionSheet';
 export { ConfirmationSheet } from './sheets/ConfirmationSheet';
 export { FormSheet } from './sheets/FormSheet';
 export { OptionSheet, type Option } from './sheets/OptionSheet';
+export { PromptSheet } from './sheets/PromptSheet';
+export { RequestSheet } from './sheets/RequestSheet';
 export { Sheet } from './sheets/Sheet';
 export { SheetProvider } from './sheets/SheetProvider';
 export { EmptyState } from './states/EmptyState';

@@ -1,6 +1,7 @@
 import { parseDeepLink } from './parseDeepLink';
 
 const ITEM_ID = '3f0c1d52-7a47-4b0e-9d55-0a6f1c2b3d4e';
+const TAG_ID = '8b1e6f20-53c9-4d7a-a4e2-91c07d5b6f38';
 
 describe.each(['https://save.example/', 'savesearch://', 'savesearch:///'])('with the prefix %s', (prefix) => {
   it.each([
@@ -8,6 +9,7 @@ describe.each(['https://save.example/', 'savesearch://', 'savesearch:///'])('wit
     ['join/Zr81kQw', { name: 'JoinTeam', params: { inviteToken: 'Zr81kQw' } }],
     ['join/Zr81kQw/?utm_source=chat', { name: 'JoinTeam', params: { inviteToken: 'Zr81kQw' } }],
     [`items/${ITEM_ID}`, { name: 'ItemDetail', params: { itemId: ITEM_ID } }],
+    [`shared/${TAG_ID}`, { name: 'SharedTag', params: { tagId: TAG_ID } }],
     ['upgrade', { name: 'Upgrade' }],
     ['checkout/return?session_id=1', { name: 'Upgrade', params: { isCheckoutReturn: true } }],
   ])('parses %s', (path, expected) => {

@@ -1,7 +1,7 @@
 import { idSchema } from '@save-search/contract';
 import type { RootStackParams } from '../routes';
 
-type LinkedRouteName = 'SignInLink' | 'JoinTeam' | 'Upgrade' | 'ItemDetail';
+type LinkedRouteName = 'SignInLink' | 'JoinTeam' | 'Upgrade' | 'ItemDetail' | 'SharedTag';
 type DeepLink = { [Name in LinkedRouteName]: { name: Name; params: RootStackParams[Name] } }[LinkedRouteName];
 
 /** Captures the path and the fragment. Examples: `https://save.example/sign-in#token=x`, `savesearch://join/x?a=b`. */
@@ -22,6 +22,10 @@ export function parseDeepLink(url: string): DeepLink | null {
     case 'items': {
       const { data: itemId } = idSchema.safeParse(argument);
       return itemId ? { name: 'ItemDetail', params: { itemId } } : null;
+    }
+    case 'shared': {
+      const { data: tagId } = idSchema.safeParse(argument);
+      return tagId ? { name: 'SharedTag', params: { tagId } } : null;
     }
     case 'upgrade':
       return { name: 'Upgrade', params: undefined };

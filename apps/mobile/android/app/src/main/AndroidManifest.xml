@@ -51,6 +51,7 @@
                 <data android:path="/upgrade" />
                 <data android:pathPrefix="/join/" />
                 <data android:pathPrefix="/items/" />
+                <data android:pathPrefix="/shared/" />
             </intent-filter>
         </activity>
     </application>

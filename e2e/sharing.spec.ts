@@ -1,0 +1,101 @@
+import { createPhone, expect, test } from './support/fixtures.ts';
+import { getCard } from './support/library.ts';
+import { chooseTagAction, pressButton } from './support/sharing.ts';
+
+test.use({ permissions: ['clipboard-read', 'clipboard-write'], contextOptions: { reducedMotion: 'reduce' } });
+
+async function copyLink(page, buttonName) {
+  await pressButton(page, buttonName);
+  return page.evaluate(() => navigator.clipboard.readText());
+}
+
+test('check 7: a public link shows the card until it is revoked', async ({ browser, page, phone, server }) => {
+  const user = await server.createUser();
+  const item = await server.saveNote(user, 'Bring the good bread');
+  await phone.signIn(user);
+  await phone.openItem(item.id);
+  const visitor = await browser.newPage({ javaScriptEnabled: false });
+
+  await pressButton(page, 'Share');
+  await page.getByRole('switch', { name: 'Public link' }).click();
+  await visitor.goto(await copyLink(page, 'Copy link'));
+  await expect(visitor.getByRole('article')).toContainText('Bring the good bread');
+
+  await pressButton(page, 'Revoke link');
+  await expect(page.getByText('Link revoked')).toBeVisible();
+  await visitor.reload();
+  await expect(visitor.getByRole('heading')).toHaveText('Page not found');
+  await visitor.close();
+});
+
+test("check 8: an invited account joins after sign-in and sees the team's tag", async ({ browser, page, phone, server }) => {
+  const owner = await server.createUser();
+  await server.saveNote(owner, 'Interview three bakers', { tags: ['fieldwork'] });
+  await phone.signIn(owner);
+  await phone.openDrawerScreen('Team');
+  await pressButton(page, 'Create a team');
+  await page.getByLabel('Team name').fill('Studio');
+  await pressButton(page, 'Create team');
+  await pressButton(page, /^Share a tag/);
+  await pressButton(page, /^fieldwork/);
+  await expect(page.getByRole('heading', { name: 'Share 1 card?' })).toBeVisible();
+  await pressButton(page, 'Share tag');
+
+  const guestPage = await browser.newPage();
+  await guestPage.goto(await copyLink(page, 'Copy invite link'));
+  const appUrl = await guestPage.getByRole('link', { name: 'Join in the app' }).getAttribute('href');
+  await createPhone(guestPage, server).openLink(appUrl);
+  await guestPage.getByLabel('Email address').fill('guest@example.com');
+  await pressButton(guestPage, 'Email me a sign-in link');
+  await expect(guestPage.getByLabel('Sign-in code')).toBeAttached();
+  const [code] = server.emails.find(({ to }) => to === 'guest@example.com').text.match(/^\d{6}$/m);
+  await guestPage.getByLabel('Sign-in code').fill(code);
+  await pressButton(guestPage, "I'll do this later");
+  await pressButton(guestPage, 'Join team');
+
+  await expect(page.getByText('guest@example.com')).toBeVisible();
+  await pressButton(guestPage, /^fieldwork/);
+  await expect(getCard(guestPage, 'Interview three bakers')).toBeVisible();
+  await guestPage.close();
+});
+
+test('a member adds a card to a team tag and takes it out again', async ({ page, phone, server }) => {
+  const [owner, member] = [await server.createUser(), await server.createUser()];
+  const team = await server.createTeam(owner, [member]);
+  await server.saveNote(owner, 'Interview three bakers', { tags: ['fieldwork'] });
+  await server.saveNote(member, 'Ask about rye');
+  const { tagId } = await server.shareTag(owner, 'fieldwork', { mode: 'team', teamId: team.id });
+  await phone.signIn(member);
+  await phone.openDrawerScreen('Tags');
+  await pressButton(page, /^fieldwork Studio team/);
+
+  await pressButton(page, 'Add your cards');
+  await pressButton(page, 'Add Ask about rye');
+  await pressButton(page, 'Done');
+  await getCard(page, 'Ask about rye').click();
+  expect(await server.listSharedItems(owner, tagId)).toHaveLength(2);
+
+  await pressButton(page, 'Remove from this tag');
+  await page.getByRole('dialog').getByRole('button', { name: 'Remove from this tag' }).click();
+  await expect(getCard(page, 'Interview three bakers')).toBeVisible();
+  await expect(getCard(page, 'Ask about rye')).toBeHidden();
+});
+
+test('Library follows a renamed and merged tag', async ({ page, phone, server }) => {
+  const user = await server.createUser();
+  await server.saveNote(user, 'Lentil soup', { tags: ['monday'] });
+  await server.saveNote(user, 'Rye bread', { tags: ['tuesday'] });
+  await phone.signIn(user);
+  await phone.openDrawerScreen('Tags');
+
+  await chooseTagAction(page, 'monday', 'Rename');
+  await page.getByLabel('Tag name').fill('weekdays');
+  await pressButton(page, 'Save');
+  await chooseTagAction(page, 'tuesday', 'Merge into another tag');
+  await page.getByRole('dialog').getByRole('button', { name: 'weekdays' }).click();
+  await pressButton(page, 'Merge tags');
+  await pressButton(page, 'weekdays 2');
+
+  await expect(getCard(page, 'Lentil soup')).toContainText('weekdays');
+  await expect(getCard(page, 'Rye bread')).toContainText('weekdays');
+});
