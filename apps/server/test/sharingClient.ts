@@ -12,8 +12,12 @@ export function createSharingClient(services: Services) {
     return (await callApi(user, 'GET', '/api/v1/tags')).tags;
   }
 
-  async function getTag(user: TestUser, name: string): Promise<Tag> {
-    return (await listTags(user)).find((tag) => tag.name === name);
+  async function getTag(user: TestUser, name: string) {
+    const tag = (await listTags(user)).find((candidate) => candidate.name === name);
+    if (!tag) {
+      throw new Error(`User ${user.id} has no tag named ${name}`);
+    }
+    return tag;
   }
 
   async function shareTag(user: TestUser, name: string, audience: Audience) {

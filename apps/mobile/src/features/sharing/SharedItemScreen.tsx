@@ -26,12 +26,11 @@ export function SharedItemScreen({ route }: ScreenProps<'SharedItem'>): ReactEle
     { refetchInterval: SHARED_ITEM_REFETCH_INTERVAL_MS },
   );
   const item = hasErrorCode(query.error, 'not_found') ? undefined : query.data;
-  const refetchItem = (): void => void query.refetch();
 
   if (!item) {
     return (
       <Screen header={<Header leading="back" />}>
-        {query.error ? <SharedErrorState error={query.error} onRetry={refetchItem} /> : <DetailSkeleton />}
+        {query.error ? <SharedErrorState error={query.error} onRetry={() => void query.refetch()} /> : <DetailSkeleton />}
       </Screen>
     );
   }
@@ -39,7 +38,7 @@ export function SharedItemScreen({ route }: ScreenProps<'SharedItem'>): ReactEle
   const hasOwnTitle = item.type !== 'text' || item.title !== deriveTitle(item.text);
   return (
     <Screen header={<Header leading="back" />}>
-      <SharedPreview item={item} onRenewUrls={refetchItem} />
+      <SharedPreview item={item} />
       <Column gap="xs">
         {hasOwnTitle && (
           <Text role="heading" variant="title" selectable>

@@ -14,8 +14,15 @@ import { ItemThumbnail } from '../../items/ItemThumbnail';
 
 const FRAME_ASPECT_RATIOS = { link: 1.9, document: 1.5 };
 
+async function getRecordingUrl({ id, mediaUrl }: SharedItem): Promise<string> {
+  if (mediaUrl === null) {
+    throw new Error(`Item ${id} has no media file`);
+  }
+  return mediaUrl;
+}
+
 /** The picture, player or text above the title. */
-export function SharedPreview({ item, onRenewUrls }: { item: SharedItem; onRenewUrls: () => void }): ReactElement {
+export function SharedPreview({ item }: { item: SharedItem }): ReactElement {
   const styles = useStyles();
   const width = usePreviewWidth();
 
@@ -26,7 +33,7 @@ export function SharedPreview({ item, onRenewUrls }: { item: SharedItem; onRenew
     case 'photo':
       return <SharedPhoto item={item} width={width} />;
     case 'voice':
-      return <WaveformPlayer recording={item} uri={item.mediaUrl} isUriPending={false} onRenewUri={onRenewUrls} />;
+      return <WaveformPlayer recording={item} loadUri={() => getRecordingUrl(item)} />;
     case 'location':
       return <LocationPreview item={item} />;
     case 'text':

@@ -1,0 +1,52 @@
+import { subscribe, unsubscribe } from 'node:diagnostics_channel';
+import { startTestServer } from '../testServer.ts';
+import { ACCESS_MATRIX } from './accessMatrix.ts';
+import { createScenario, PRIVATE_TEXT } from './scenario.ts';
+
+const API_PREFIX = '/api/v1';
+/** In ascending order of privilege, so that a refusal never follows from an earlier role's deletion. */
+const ROLES = ['anonymous', 'stranger', 'removedMember', 'invitedPerson', 'member', 'owner'] as const;
+
+const authenticatedRoutes = [];
+
+function recordRoutes({ fastify }) {
+  fastify.addHook('onRoute', ({ method, url, config }) => {
+    if (!config?.isPublic && method !== 'HEAD' && method !== 'OPTIONS') {
+      authenticatedRoutes.push(`${method} ${url.replace(API_PREFIX, '')}`);
+    }
+  });
+}
+
+subscribe('fastify.initialization', recordRoutes);
+const server = await startTestServer();
+unsubscribe('fastify.initialization', recordRoutes);
+afterAll(server.stop);
+
+const readOnlyScenario = await createScenario(server);
+
+it('has a row in ACCESS_MATRIX for each authenticated route', () => {
+  expect(ACCESS_MATRIX.map(([route]) => route).sort()).toEqual(authenticatedRoutes.sort());
+});
+
+for (const [route, expectedStatuses, buildRequest] of ACCESS_MATRIX) {
+  it(`gives each role its status, and private data to the owner only: ${route}`, async () => {
+    const [method, pattern] = route.split(' ');
+    const scenario = method === 'GET' ? readOnlyScenario : await createScenario(server);
+    const statuses = {};
+    const nonOwnerBodies = [];
+
+    for (const role of ROLES) {
+      const { params, query, body } = buildRequest?.(scenario, role) ?? {};
+      const path = pattern.replace(/:(\w+)/g, (_match, name) => params[name]);
+      const url = `${API_PREFIX}${path}?${new URLSearchParams(query)}`;
+      const response = await server.sendRequest(scenario.users[role], method, url, body);
+      statuses[role] = response.status;
+      if (role !== 'owner') {
+        nonOwnerBodies.push(response.body);
+      }
+    }
+
+    expect(statuses).toEqual(expectedStatuses);
+    expect(JSON.stringify(nonOwnerBodies)).not.toContain(PRIVATE_TEXT);
+  });
+}
