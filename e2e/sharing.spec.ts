@@ -28,7 +28,12 @@ test('check 7: a public link shows the card until it is revoked', async ({ brows
   await visitor.close();
 });
 
-test("check 8: an invited account joins after sign-in and sees the team's tag", async ({ browser, page, phone, server }) => {
+test("check 8: an invited account joins after sign-in and sees the team's tag", async ({
+  browser,
+  page,
+  phone,
+  server,
+}) => {
   const owner = await server.createUser();
   await server.saveNote(owner, 'Interview three bakers', { tags: ['fieldwork'] });
   await phone.signIn(owner);

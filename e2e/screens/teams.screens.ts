@@ -71,7 +71,11 @@ test("an invited person's view", async ({ page, phone, server }) => {
   await phone.signIn({ email: 'tom@studio.example' });
   await deliverUrl(page, `savesearch://shared/${tagId}`);
 
-  const titles = { voice: 'Call the landlord on Monday', document: 'Rental agreement', photo: 'Reading corner for the small room' };
+  const titles = {
+    voice: 'Call the landlord on Monday',
+    document: 'Rental agreement',
+    photo: 'Reading corner for the small room',
+  };
   for (const [type, title] of Object.entries(titles)) {
     await getCard(page, title).click();
     await expect(page.getByRole('heading', { name: title })).toBeVisible();

@@ -5,7 +5,12 @@ import { runAsUser } from '../../src/database/database.ts';
 import type { User } from '../../src/database/tables/accounts.ts';
 import { lockUser } from '../../src/features/accounts/users.ts';
 import { indexItems } from '../../src/features/indexing/indexItems.ts';
-import { buildLinkContent, buildLocationContent, buildTextContent, type ItemContent } from '../../src/features/items/itemDrafts.ts';
+import {
+  buildLinkContent,
+  buildLocationContent,
+  buildTextContent,
+  type ItemContent,
+} from '../../src/features/items/itemDrafts.ts';
 import { addItemTags, type TagAddition } from '../../src/features/items/itemTags.ts';
 import { saveItems } from '../../src/features/items/saveItem.ts';
 import { createTagShare } from '../../src/features/sharing/tagShares.ts';
@@ -39,7 +44,12 @@ function createFriend({ database }: Services, user: User, name: string): Promise
     .executeTakeFirst();
 }
 
-async function saveContents({ database, clock }: Services, user: User, tagName: string, contents: ItemContent[]): Promise<void> {
+async function saveContents(
+  { database, clock }: Services,
+  user: User,
+  tagName: string,
+  contents: ItemContent[],
+): Promise<void> {
   const now = clock.getNow();
   const drafts = contents.map((content, index) => ({
     ...content,
@@ -61,7 +71,12 @@ async function shareTag(services: Services, user: User, tagName: string, audienc
   return tag.id;
 }
 
-function addPendingMatches({ database, clock }: Services, user: User, name: string, itemNames: string[]): Promise<void> {
+function addPendingMatches(
+  { database, clock }: Services,
+  user: User,
+  name: string,
+  itemNames: string[],
+): Promise<void> {
   const itemIds = itemNames.map((itemName) => getDemoItemId(user, itemName));
   const additions = itemIds.map((itemId): TagAddition => ({ itemId, name, origin: 'import', addedAt: clock.getNow() }));
   return runAsUser(database, user.id, async (transaction) => {

@@ -15,7 +15,14 @@ type Row = [route: string, statuses: Statuses, buildRequest?: (scenario: Scenari
 
 /** For a route that acts on the caller's own account. */
 function allowSignedIn(status: number): Statuses {
-  return { anonymous: 401, stranger: status, removedMember: status, invitedPerson: status, member: status, owner: status };
+  return {
+    anonymous: 401,
+    stranger: status,
+    removedMember: status,
+    invitedPerson: status,
+    member: status,
+    owner: status,
+  };
 }
 
 /** A role without access cannot tell that the resource exists. */

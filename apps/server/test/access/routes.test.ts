@@ -11,7 +11,9 @@ const authenticatedRoutes = [];
 
 function recordRoutes({ fastify }) {
   fastify.addHook('onRoute', ({ method, url, config }) => {
-    if (!config?.isPublic && method !== 'HEAD' && method !== 'OPTIONS') {
+    // A fake, such as the checkout page, is a Fastify instance too.
+    const isApi = fastify.hasRequestDecorator('user');
+    if (isApi && !config?.isPublic && method !== 'HEAD' && method !== 'OPTIONS') {
       authenticatedRoutes.push(`${method} ${url.replace(API_PREFIX, '')}`);
     }
   });

@@ -38,13 +38,16 @@ const SAMPLE_ROWS = {
   quota_warnings: owned,
   send_buckets: { name: 'recipient', subject_hash: 'hash', refilled_at: now },
   subscriptions: { ...owned, id, status: 'paid', billing_period: 'yearly', period_ends_at: now, created_at: now },
+  tag_removals: { ...ofItem, name_key: 'news', removed_at: now },
 };
 
 for (const [table, row] of Object.entries(SAMPLE_ROWS)) {
   await insertRow(server, table, row);
 }
 
-const tables = (await database.introspection.getTables()).filter(({ schema }) => schema === 'public').map(({ name }) => name);
+const tables = (await database.introspection.getTables())
+  .filter(({ schema }) => schema === 'public')
+  .map(({ name }) => name);
 
 /** Returns the number of rows that `statement` returns for `userId`. A table without a grant returns none. */
 async function countRowsAsUser(userId, statement) {

@@ -39,7 +39,12 @@ async function createPrivateResources(server: TestServer, ownerId: string) {
   return {
     privateItemId,
     reminderId: await insertResource('reminders', { text: PRIVATE_TEXT, due_at: '2099-01-01' }),
-    importId: await insertResource('import_jobs', { source: 'pocket', status: 'done', file_name: PRIVATE_TEXT, created_at: now }),
+    importId: await insertResource('import_jobs', {
+      source: 'pocket',
+      status: 'done',
+      file_name: PRIVATE_TEXT,
+      created_at: now,
+    }),
     automationId: await insertResource('automations', { kind: 'receipt', table_id: tableId }),
     receiptRowId: await insertResource('receipt_rows', {
       table_id: tableId,
@@ -64,7 +69,10 @@ export async function createScenario(server: TestServer) {
     createUser(),
   ]);
 
-  const item = await server.saveLink(owner, 'https://news.example/', { note: PRIVATE_TEXT, tags: ['research', PRIVATE_TEXT] });
+  const item = await server.saveLink(owner, 'https://news.example/', {
+    note: PRIVATE_TEXT,
+    tags: ['research', PRIVATE_TEXT],
+  });
   const { id: teamId } = await server.createTeam(owner, [member, removedMember]);
   const share = await server.shareTag(owner, 'research', { mode: 'team', teamId });
   await server.shareTag(owner, 'research', { mode: 'people', email: invitedPerson.email });

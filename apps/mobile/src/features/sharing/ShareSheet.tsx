@@ -77,7 +77,11 @@ function ShareControls({ item, onClose }: Omit<ShareSheetProps, 'isVisible'>): R
         </>
       ) : (
         <>
-          <Button icon={Share} label={t('sharing.link.share')} onPress={() => void share.shareUrl(url).catch(showError)} />
+          <Button
+            icon={Share}
+            label={t('sharing.link.share')}
+            onPress={() => void share.shareUrl(url).catch(showError)}
+          />
           <Button
             variant="danger"
             label={t('sharing.link.revoke')}

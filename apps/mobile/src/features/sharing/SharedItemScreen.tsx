@@ -30,7 +30,11 @@ export function SharedItemScreen({ route }: ScreenProps<'SharedItem'>): ReactEle
   if (!item) {
     return (
       <Screen header={<Header leading="back" />}>
-        {query.error ? <SharedErrorState error={query.error} onRetry={() => void query.refetch()} /> : <DetailSkeleton />}
+        {query.error ? (
+          <SharedErrorState error={query.error} onRetry={() => void query.refetch()} />
+        ) : (
+          <DetailSkeleton />
+        )}
       </Screen>
     );
   }

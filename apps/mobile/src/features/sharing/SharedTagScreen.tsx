@@ -7,7 +7,18 @@ import { StyleSheet } from 'react-native';
 import type { ScreenProps } from '../../app/routes';
 import { hasErrorCode } from '../../data/api/errors';
 import { useAccount } from '../../data/hooks/useAccount';
-import { CardListSkeleton, EmptyState, Header, Illustration, RefreshControl, Screen, sizes, spacing, Text, useBottomInset } from '../../ui';
+import {
+  CardListSkeleton,
+  EmptyState,
+  Header,
+  Illustration,
+  RefreshControl,
+  Screen,
+  sizes,
+  spacing,
+  Text,
+  useBottomInset,
+} from '../../ui';
 import { ItemListFooter } from '../items/ItemListStates';
 import { joinMetaParts } from '../items/itemTexts';
 import { describeTagOwner } from './describeTagOwner';
@@ -57,7 +68,10 @@ export function SharedTagScreen({ route }: ScreenProps<'SharedTag'>): ReactEleme
           ListFooterComponent={
             <ItemListFooter list={{ isLoadingMore: query.isFetchingNextPage, error: query.error, loadMore }} />
           }
-          contentContainerStyle={{ paddingHorizontal: sizes.screenMargin, paddingBottom: canAddItems ? 0 : bottomInset }}
+          contentContainerStyle={{
+            paddingHorizontal: sizes.screenMargin,
+            paddingBottom: canAddItems ? 0 : bottomInset,
+          }}
         />
       ) : (
         <Placeholder query={query} />

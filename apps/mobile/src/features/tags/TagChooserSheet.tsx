@@ -21,7 +21,11 @@ export function TagChooserSheet({ tags, onChoose, ...sheetProps }: TagChooserShe
   const { t } = useTranslation();
   return (
     <Sheet {...sheetProps}>
-      {tags.length > 0 ? <TagChoices tags={tags} onChoose={onChoose} /> : <Text color="secondary">{t('tags.noOthers')}</Text>}
+      {tags.length > 0 ? (
+        <TagChoices tags={tags} onChoose={onChoose} />
+      ) : (
+        <Text color="secondary">{t('tags.noOthers')}</Text>
+      )}
     </Sheet>
   );
 }

@@ -17,9 +17,7 @@ interface TagListProps {
 }
 
 type Cell = { key: string } & (
-  | { kind: 'ownTag'; tag: Tag | TagCount }
-  | { kind: 'sharedTag'; tag: SharedTag }
-  | { kind: 'showAll' }
+  { kind: 'ownTag'; tag: Tag | TagCount } | { kind: 'sharedTag'; tag: SharedTag } | { kind: 'showAll' }
 );
 type Entry = Cell | { key: string; kind: 'heading'; title: string };
 

@@ -26,7 +26,9 @@ export function TagsScreen(): ReactElement {
   const [visibleSheet, setVisibleSheet] = useState<TagSheetName | null>(null);
 
   const tags = tagsQuery.data?.tags ?? [];
-  const sharedTags = filterTags(sharedTagsQuery.data?.sharedTags ?? [], query).filter((tag) => tag.ownerEmail !== email);
+  const sharedTags = filterTags(sharedTagsQuery.data?.sharedTags ?? [], query).filter(
+    (tag) => tag.ownerEmail !== email,
+  );
   const ownTags = filterTags(isOffline ? cachedTags : tags, query);
   if (sortKey === 'name') {
     const collator = new Intl.Collator(locale);

@@ -12,7 +12,22 @@ import { useDrawerNavigation } from '../../app/useDrawerNavigation';
 import { hasErrorCode } from '../../data/api/errors';
 import { useEndpointQuery } from '../../data/hooks/useEndpoint';
 import { useDevice } from '../../device/DeviceProvider';
-import { Button, Column, EmptyState, ErrorBanner, ErrorState, Header, Hero, Illustration, ListRow, ListSection, RowListSkeleton, Screen, SkeletonBlock, useToast } from '../../ui';
+import {
+  Button,
+  Column,
+  EmptyState,
+  ErrorBanner,
+  ErrorState,
+  Header,
+  Hero,
+  Illustration,
+  ListRow,
+  ListSection,
+  RowListSkeleton,
+  Screen,
+  SkeletonBlock,
+  useToast,
+} from '../../ui';
 import { useSharingMutation } from '../sharing/useSharingMutation';
 
 export function JoinTeamScreen({ route: { params } }: ScreenProps<'JoinTeam'>): ReactElement {

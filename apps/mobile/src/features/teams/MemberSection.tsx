@@ -20,7 +20,9 @@ export function MemberSection({ team }: { team: Team }): ReactElement {
   }
 
   function describeMember({ userId, joinedAt }: TeamMember): string {
-    return userId === account.id ? t('teams.members.you') : t('teams.members.since', { date: formatShortDate(joinedAt) });
+    return userId === account.id
+      ? t('teams.members.you')
+      : t('teams.members.since', { date: formatShortDate(joinedAt) });
   }
 
   return (

@@ -4,7 +4,9 @@ import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PromptSheet } from '../../ui';
 
-export function TeamNameSheet(props: Omit<ComponentProps<typeof PromptSheet>, 'field' | 'validateValue'>): ReactElement {
+export function TeamNameSheet(
+  props: Omit<ComponentProps<typeof PromptSheet>, 'field' | 'validateValue'>,
+): ReactElement {
   const { t } = useTranslation();
 
   return (

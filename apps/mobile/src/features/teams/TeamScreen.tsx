@@ -9,7 +9,21 @@ import { useDrawerNavigation } from '../../app/useDrawerNavigation';
 import { useEndpointQuery } from '../../data/hooks/useEndpoint';
 import { useIsOffline } from '../../data/hooks/useIsOffline';
 import { useRefreshLibrary } from '../../data/hooks/useSync';
-import { Banner, Chip, ChipBar, EmptyState, ErrorState, Header, IconButton, Illustration, radii, RefreshControl, RowListSkeleton, Screen, SkeletonBlock } from '../../ui';
+import {
+  Banner,
+  Chip,
+  ChipBar,
+  EmptyState,
+  ErrorState,
+  Header,
+  IconButton,
+  Illustration,
+  radii,
+  RefreshControl,
+  RowListSkeleton,
+  Screen,
+  SkeletonBlock,
+} from '../../ui';
 import { useSharingMutation } from '../sharing/useSharingMutation';
 import { MemberSection } from './MemberSection';
 import { MemberActions, OwnerActions } from './TeamActions';
@@ -39,7 +53,12 @@ export function TeamScreen({ route }: ScreenProps<'Team'>): ReactElement {
           {teams.length > 1 && (
             <ChipBar>
               {teams.map((option) => (
-                <Chip key={option.id} label={option.name} isActive={option === team} onPress={() => selectTeam(option)} />
+                <Chip
+                  key={option.id}
+                  label={option.name}
+                  isActive={option === team}
+                  onPress={() => selectTeam(option)}
+                />
               ))}
             </ChipBar>
           )}

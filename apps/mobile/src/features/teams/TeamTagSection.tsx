@@ -45,7 +45,12 @@ export function TeamTagSection({ team, sharedTags }: { team: Team; sharedTags: S
         onChoose={chooseTag}
       />
       {chosenTag && (
-        <StartSharingSheet tag={chosenTag} team={team} isVisible={visibleSheet === 'confirmation'} onClose={closeSheet} />
+        <StartSharingSheet
+          tag={chosenTag}
+          team={team}
+          isVisible={visibleSheet === 'confirmation'}
+          onClose={closeSheet}
+        />
       )}
     </>
   );

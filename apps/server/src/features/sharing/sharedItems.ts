@@ -1,5 +1,5 @@
 import type { SharedItem, SharedItemPage } from '@save-search/contract';
-import { shortenText } from '@save-search/text';
+import { truncateText } from '@save-search/text';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../database/database.ts';
 import type { Tables } from '../../database/tables/index.ts';
@@ -12,6 +12,8 @@ import { createSharedMediaUrls, MEDIA_COLUMNS } from './sharedMedia.ts';
 
 const PAGE_SIZE = 48;
 const MAX_EXCERPT_LENGTH = 400;
+/** Matches " wor" in "a long wor". */
+const TRAILING_PARTIAL_WORD = /\s+\S{0,20}$/;
 
 const SHARED_COLUMNS = [
   ...MEDIA_COLUMNS,
@@ -43,6 +45,14 @@ function selectVisibleItems(database: Database, viewer: Viewer): SelectQueryBuil
     .where(buildVisibilityCondition(viewer));
 }
 
+/** Unlike `shortenText`, it keeps line breaks. */
+function createExcerpt(text: string): string {
+  if (text.length <= MAX_EXCERPT_LENGTH) {
+    return text;
+  }
+  return `${truncateText(text, MAX_EXCERPT_LENGTH).replace(TRAILING_PARTIAL_WORD, '')}…`;
+}
+
 function serializeSharedItem(services: Services, viewer: Viewer, row: SharedRow, text: string): SharedItem {
   const { ownerId, mediaKey, thumbnailKey, playbackKey, ...fields } = row;
   return { ...fields, ...createSharedMediaUrls(services, viewer, row), text, createdAt: row.createdAt.toISOString() };
@@ -50,7 +60,7 @@ function serializeSharedItem(services: Services, viewer: Viewer, row: SharedRow,
 
 export async function listSharedItems(services: Services, viewer: Viewer, cursor?: string): Promise<SharedItemPage> {
   const rows = await selectVisibleItems(services.database, viewer)
-    .select(sql<string>`substr(${contentText}, 1, ${2 * MAX_EXCERPT_LENGTH})`.as('text'))
+    .select(sql<string>`substr(${contentText}, 1, ${MAX_EXCERPT_LENGTH + 1})`.as('text'))
     .where(buildCursorCondition(cursor))
     .orderBy('createdAt', 'desc')
     .orderBy('id', 'desc')
@@ -58,7 +68,7 @@ export async function listSharedItems(services: Services, viewer: Viewer, cursor
     .execute();
   const items = rows
     .slice(0, PAGE_SIZE)
-    .map((row) => serializeSharedItem(services, viewer, row, shortenText(row.text, MAX_EXCERPT_LENGTH)));
+    .map((row) => serializeSharedItem(services, viewer, row, createExcerpt(row.text)));
   const lastItem = items.at(-1);
   return { items, nextCursor: lastItem && rows.length > PAGE_SIZE ? formatItemCursor(lastItem) : null };
 }
@@ -70,5 +80,5 @@ export async function getSharedItem(services: Services, viewer: Viewer, itemId?:
     .where(itemId ? sql<boolean>`items.id = ${itemId}` : sql.lit(true))
     .executeTakeFirstOrThrow(() => new ApiError('not_found', 'The item is not shared with the viewer'));
   const isExcerpt = row.type === 'link' || row.type === 'document';
-  return serializeSharedItem(services, viewer, row, isExcerpt ? shortenText(row.text, MAX_EXCERPT_LENGTH) : row.text);
+  return serializeSharedItem(services, viewer, row, isExcerpt ? createExcerpt(row.text) : row.text);
 }

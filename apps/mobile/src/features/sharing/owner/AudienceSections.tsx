@@ -8,7 +8,19 @@ import { useTranslation } from 'react-i18next';
 import { useDrawerNavigation } from '../../../app/useDrawerNavigation';
 import { useEndpointQuery } from '../../../data/hooks/useEndpoint';
 import { useDevice } from '../../../device/DeviceProvider';
-import { Avatar, Column, CopyField, ErrorBanner, IconButton, ListRow, ListSection, Row, RowListSkeleton, Switch, useErrorToast } from '../../../ui';
+import {
+  Avatar,
+  Column,
+  CopyField,
+  ErrorBanner,
+  IconButton,
+  ListRow,
+  ListSection,
+  Row,
+  RowListSkeleton,
+  Switch,
+  useErrorToast,
+} from '../../../ui';
 import { PublicLinkRow } from '../PublicLinkRow';
 
 interface SectionProps {
@@ -107,7 +119,12 @@ export function TeamSection({ tag, onStart, onStop }: SectionProps): ReactElemen
         );
       })}
       {data.teams.length === 0 && (
-        <ListRow icon={Users} tone="link" title={t('teams.create')} onPress={() => openDrawerScreen({ screen: 'Team' })} />
+        <ListRow
+          icon={Users}
+          tone="link"
+          title={t('teams.create')}
+          onPress={() => openDrawerScreen({ screen: 'Team' })}
+        />
       )}
     </ListSection>
   );

@@ -5,7 +5,19 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEndpointQuery } from '../../../data/hooks/useEndpoint';
 import { useItemActions } from '../../../data/hooks/useItemActions';
-import { Banner, Button, ErrorBanner, ErrorState, IconButton, ListSection, Row, RowListSkeleton, Sheet, Text, useErrorToast } from '../../../ui';
+import {
+  Banner,
+  Button,
+  ErrorBanner,
+  ErrorState,
+  IconButton,
+  ListSection,
+  Row,
+  RowListSkeleton,
+  Sheet,
+  Text,
+  useErrorToast,
+} from '../../../ui';
 import { getDisplayTitle } from '../../items/itemTexts';
 import { ItemRow } from '../ItemRow';
 import { useSharingMutation } from '../useSharingMutation';

@@ -29,7 +29,9 @@ export function SharedPreview({ item }: { item: SharedItem }): ReactElement {
   switch (item.type) {
     case 'link':
     case 'document':
-      return <ItemThumbnail item={item} width={width} height={width / FRAME_ASPECT_RATIOS[item.type]} style={styles.frame} />;
+      return (
+        <ItemThumbnail item={item} width={width} height={width / FRAME_ASPECT_RATIOS[item.type]} style={styles.frame} />
+      );
     case 'photo':
       return <SharedPhoto item={item} width={width} />;
     case 'voice':
@@ -72,7 +74,7 @@ export function SharedText({ item: { type, text } }: { item: SharedItem }): Reac
   }
   return (
     <CopyableCard heading={t(`sharing.textHeadings.${type}`)} text={text} copyLabel={t('detail.texts.copy')}>
-      <Text variant={type === 'photo' ? 'body' : 'transcript'} selectable>
+      <Text variant={type === 'link' || type === 'voice' ? 'transcript' : 'body'} selectable>
         {text}
       </Text>
     </CopyableCard>

@@ -43,7 +43,7 @@ export function ItemText({ item, t }: PartProps): VNode | null {
   if (item.type === 'text' || text.trim() === '') {
     return null;
   }
-  const isProse = item.type !== 'photo' && item.type !== 'location';
+  const isProse = item.type === 'link' || item.type === 'voice';
   return (
     <section class="card extract">
       <h2>{t(`sharing.textHeadings.${item.type}`)}</h2>

@@ -45,6 +45,7 @@ video { max-height: 80vh; }
 .player { display: grid; gap: 20px; padding: clamp(20px, 4vw, 32px); border-radius: 20px; background: var(--tint); }
 .player .waveform { width: 100%; height: clamp(64px, 14vw, 104px); }
 audio { width: 100%; }
+audio::-webkit-media-controls-enclosure { background: var(--surface); }
 .note { display: grid; gap: 12px; padding: clamp(24px, 6vw, 48px); border-radius: 20px; background: var(--tint); }
 .note .quotation-mark { color: var(--color); font-size: 4rem; }
 .note p { font: clamp(1.25rem, 4vw, 1.5rem)/1.5 var(--serif); white-space: pre-wrap; }
