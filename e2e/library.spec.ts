@@ -40,7 +40,7 @@ test('filters combine, and Clear filters removes them', async ({ page, phone, se
   await expect(getCard(page, 'news.example/long-read')).toBeHidden();
 
   await selectFilter(page, 'Type', 'Link');
-  await expect(page.getByText('Nothing matches these filters')).toBeVisible();
+  await expect(page.getByText('No saves match')).toBeVisible();
 
   await page.getByRole('button', { name: 'Clear filters' }).click();
   await expect(getCard(page, 'news.example/long-read')).toBeVisible();

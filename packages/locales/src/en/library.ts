@@ -8,8 +8,8 @@ export const library = {
     linkMessenger: 'Link WhatsApp',
   },
   noMatch: {
-    title: 'Nothing matches these filters',
-    message: 'Change one of them, or clear them to see everything you saved.',
+    title: 'No saves match',
+    message: 'Change a filter, or clear them all to see everything you saved.',
   },
   olderItems: {
     offline: "Older saves load when you're back online.",

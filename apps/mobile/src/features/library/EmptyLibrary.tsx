@@ -6,7 +6,7 @@ import { useAccount } from '../../data/hooks/useAccount';
 import { useDevice } from '../../device/DeviceProvider';
 import { Collage, EmptyState, useErrorToast, useIsShortWindow } from '../../ui';
 
-const SMALL_COLLAGE_WIDTH = 130;
+const SMALL_COLLAGE_WIDTH = 180;
 
 export function EmptyLibrary(): ReactElement {
   const { t } = useTranslation();
@@ -27,7 +27,7 @@ export function EmptyLibrary(): ReactElement {
     <EmptyState
       illustration={<Collage width={isShortWindow ? SMALL_COLLAGE_WIDTH : undefined} />}
       title={t('library.empty.title')}
-      message={t('library.empty.message')}
+      message={isShortWindow ? undefined : t('library.empty.message')}
       action={{ ...action, icon: MessageCircle }}
     />
   );

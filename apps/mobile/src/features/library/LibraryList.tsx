@@ -7,7 +7,6 @@ import type { ItemList } from '../../data/hooks/useItemList';
 import type { Preferences } from '../../data/storage/preferences';
 import { FLOATING_BAR_CLEARANCE, useBottomInset, useFormatter } from '../../ui';
 import { ItemListFooter } from '../items/ItemListStates';
-import { BottomFade } from './BottomFade';
 import { CELL_PADDING, LibraryCell, LIST_PADDING } from './LibraryCell';
 import type { ItemSelection } from './useItemSelection';
 
@@ -48,35 +47,32 @@ export function LibraryList({ list, layout, selection, refreshControl }: Library
   }
 
   return (
-    <>
-      <FlashList
-        ref={listRef}
-        data={list.items}
-        masonry={layout === 'grid'}
-        numColumns={columnCount}
-        keyExtractor={(item) => item.id}
-        renderItem={({ item, index }) => (
-          <LibraryCell
-            item={item}
-            columnCount={columnCount}
-            dayHeading={layout === 'list' ? getDayHeading(item, list.items[index - 1]) : undefined}
-            isSelected={selection.isActive ? selection.selectedIds.has(item.id) : undefined}
-            onToggleSelection={selection.toggleItem}
-            openSwipeableRef={openSwipeableRef}
-          />
-        )}
-        onScroll={({ nativeEvent }) => {
-          isAtTopRef.current = nativeEvent.contentOffset.y <= MAX_TOP_OFFSET;
-        }}
-        onScrollBeginDrag={() => openSwipeableRef.current?.close()}
-        onEndReached={list.loadMore}
-        onEndReachedThreshold={2}
-        refreshControl={refreshControl}
-        ListFooterComponent={<ItemListFooter list={list} />}
-        ListFooterComponentStyle={{ padding: CELL_PADDING }}
-        contentContainerStyle={{ paddingHorizontal: LIST_PADDING, paddingBottom: endPadding }}
-      />
-      <BottomFade height={endPadding} />
-    </>
+    <FlashList
+      ref={listRef}
+      data={list.items}
+      masonry={layout === 'grid'}
+      numColumns={columnCount}
+      keyExtractor={(item) => item.id}
+      renderItem={({ item, index }) => (
+        <LibraryCell
+          item={item}
+          columnCount={columnCount}
+          dayHeading={layout === 'list' ? getDayHeading(item, list.items[index - 1]) : undefined}
+          isSelected={selection.isActive ? selection.selectedIds.has(item.id) : undefined}
+          onToggleSelection={selection.toggleItem}
+          openSwipeableRef={openSwipeableRef}
+        />
+      )}
+      onScroll={({ nativeEvent }) => {
+        isAtTopRef.current = nativeEvent.contentOffset.y <= MAX_TOP_OFFSET;
+      }}
+      onScrollBeginDrag={() => openSwipeableRef.current?.close()}
+      onEndReached={list.loadMore}
+      onEndReachedThreshold={2}
+      refreshControl={refreshControl}
+      ListFooterComponent={<ItemListFooter list={list} />}
+      ListFooterComponentStyle={{ padding: CELL_PADDING }}
+      contentContainerStyle={{ paddingHorizontal: LIST_PADDING, paddingBottom: endPadding }}
+    />
   );
 }

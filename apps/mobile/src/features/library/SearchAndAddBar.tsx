@@ -3,21 +3,30 @@ import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { createStyles, Icon, IconButton, Pressable, radii, Row, sizes, Text } from '../../ui';
 import { AddItemSheet } from '../addItem/AddItemSheet';
+
+const MIN_LONG_LABEL_WINDOW_WIDTH = 350;
 
 export function SearchAndAddBar({ onItemsSaved }: { onItemsSaved: () => void }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
+  const { width, fontScale } = useWindowDimensions();
   const [isAdding, setIsAdding] = useState(false);
 
   return (
     <Row style={styles.bar}>
-      <Pressable feedback="highlight" onPress={() => navigation.navigate('Search')} style={styles.searchButton}>
+      <Pressable
+        aria-label={t('search.placeholder')}
+        feedback="highlight"
+        onPress={() => navigation.navigate('Search')}
+        style={styles.searchButton}
+      >
         <Icon icon={Search} color="secondary" />
         <Text color="secondary" numberOfLines={1} style={styles.placeholder}>
-          {t('search.placeholder')}
+          {width / fontScale < MIN_LONG_LABEL_WINDOW_WIDTH ? t('drawer.search') : t('search.placeholder')}
         </Text>
       </Pressable>
       <IconButton variant="floating" icon={Plus} label={t('addItem.title')} onPress={() => setIsAdding(true)} />

@@ -1,21 +1,24 @@
 import type { ToneName } from '@save-search/design';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
+import { useIsShortWindow } from '../layout/useIsShortWindow';
 import { Icon } from '../primitives/Icon';
 import { useTheme } from '../theme/ThemeProvider';
 
 const SPARKLE_PATH = 'M0-8Q1-1 8 0Q1 1 0 8Q-1 1-8 0Q-1-1 0-8z';
+const SHORT_WINDOW_SCALE = 0.65;
 
 /** Three fanned cards with `icon` on the front one: the picture of an empty, error or premium state. */
 export function Illustration({ icon, tone = 'accent' }: { icon: LucideIcon; tone?: ToneName }): ReactElement {
   const { colors } = useTheme();
   const { color, tint } = colors.tones[tone];
+  const scale = useIsShortWindow() ? SHORT_WINDOW_SCALE : 1;
 
   return (
     <View aria-hidden>
-      <Svg width={240} height={176}>
+      <Svg width={240 * scale} height={176 * scale} viewBox="0 0 240 176">
         <Circle cx={120} cy={88} r={86} fill={colors.fill} opacity={0.7} />
         <MiniatureCard transform="translate(66 98) rotate(-13) scale(.8)" thumbnailColor={colors.tones.photo.tint} />
         <MiniatureCard transform="translate(174 98) rotate(13) scale(.8)" thumbnailColor={colors.tones.location.tint} />
@@ -24,8 +27,8 @@ export function Illustration({ icon, tone = 'accent' }: { icon: LucideIcon; tone
         <Path d={SPARKLE_PATH} transform="translate(220 42) scale(.5)" fill={color} opacity={0.6} />
         <Path d={SPARKLE_PATH} transform="translate(24 40) scale(.7)" fill={color} opacity={0.45} />
       </Svg>
-      <View style={styles.icon}>
-        <Icon icon={icon} size={36} color={tone} />
+      <View style={{ position: 'absolute', top: 53 * scale, start: 102 * scale }}>
+        <Icon icon={icon} size={36 * scale} color={tone} />
       </View>
     </View>
   );
@@ -45,5 +48,3 @@ function MiniatureCard({ transform, thumbnailColor }: { transform: string; thumb
     </G>
   );
 }
-
-const styles = StyleSheet.create({ icon: { position: 'absolute', top: 53, start: 102 } });
