@@ -1,11 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Item } from '@save-search/contract';
 import Download from 'lucide-react-native/icons/download';
+import Share from 'lucide-react-native/icons/share';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionBar, type Action } from '../../ui';
 import { useDeleteWithUndo } from '../items/useDeleteWithUndo';
+import { ShareSheet } from '../sharing/ShareSheet';
 import { ExportSheet } from './export/ExportSheet';
 import { useExportItem } from './export/useExportItem';
 
@@ -14,7 +16,7 @@ export function DetailActionBar({ item }: { item: Item }): ReactElement {
   const navigation = useNavigation();
   const deleteWithUndo = useDeleteWithUndo();
   const { mutate: exportItem, isPending: isExporting } = useExportItem(item);
-  const [visibleSheet, setVisibleSheet] = useState<'export' | null>(null);
+  const [visibleSheet, setVisibleSheet] = useState<'share' | 'export' | null>(null);
   const closeSheet = (): void => setVisibleSheet(null);
 
   function startExport(): void {
@@ -31,6 +33,7 @@ export function DetailActionBar({ item }: { item: Item }): ReactElement {
   }
 
   const actions: Action[] = [
+    { label: t('sharing.card.action'), icon: Share, onPress: () => setVisibleSheet('share') },
     { label: t('detail.export.action'), icon: Download, isLoading: isExporting, onPress: startExport },
     { label: t('common.delete'), icon: Trash2, isDestructive: true, onPress: deleteItem },
   ];
@@ -38,6 +41,7 @@ export function DetailActionBar({ item }: { item: Item }): ReactElement {
   return (
     <>
       <ActionBar actions={actions} />
+      <ShareSheet item={item} isVisible={visibleSheet === 'share'} onClose={closeSheet} />
       <ExportSheet
         isVisible={visibleSheet === 'export'}
         onClose={closeSheet}
