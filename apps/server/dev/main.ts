@@ -22,6 +22,7 @@ async function runDevServer(config: DevConfig): Promise<void> {
 
   const services = await createDevServices(config);
   await migrateDatabase(services);
+  await services.payments.restoreSubscriptions(services.database);
   await seedDemoUsers(services);
   const api = await startApi(services, { host: apiHost, port: config.PORT });
   const workers = startWorkers(services);
@@ -30,7 +31,7 @@ async function runDevServer(config: DevConfig): Promise<void> {
 
   await Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
   await Promise.all([devConsole.stop(), api.stop(), workers.stop()]);
-  await Promise.all([closeServices(services), services.smtpSink.stop()]);
+  await Promise.all([closeServices(services), services.smtpSink.stop(), services.payments.stop()]);
 }
 
 try {

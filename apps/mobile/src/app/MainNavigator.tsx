@@ -5,6 +5,8 @@ import { useWindowDimensions } from 'react-native';
 import { DrawerContent } from '../features/drawer/DrawerContent';
 import { ImportScreen } from '../features/imports/ImportScreen';
 import { LibraryScreen } from '../features/library/LibraryScreen';
+import { useNotificationTaps } from '../features/notifications/useNotificationTaps';
+import { usePushRegistration } from '../features/notifications/usePushRegistration';
 import { AutomationsScreen } from '../features/receipts/AutomationsScreen';
 import { RemindersScreen } from '../features/reminders/RemindersScreen';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
@@ -29,6 +31,8 @@ export function MainNavigator(): ReactElement {
   const { colors } = useTheme();
   const { width } = useWindowDimensions();
   usePendingLink();
+  usePushRegistration();
+  useNotificationTaps();
 
   return (
     <Drawer.Navigator

@@ -5,7 +5,7 @@ export type DrawerParams = {
   /** `tag` is the name of a tag to filter by. */
   Library: { tag?: string } | undefined;
   Tags: undefined;
-  Reminders: undefined;
+  Reminders: { tab: 'upcoming' | 'past' } | undefined;
   Automations: undefined;
   Team: { teamId: string } | undefined;
   Import: undefined;

@@ -8,6 +8,7 @@ import type { Services } from '../../src/services.ts';
 import { DEMO_USERS } from './data/users.ts';
 import { buildDemoDrafts } from './demoDrafts.ts';
 import { deprioritizeEnqueuedJobs } from './enqueuedJobs.ts';
+import { seedDemoReminders } from './seedDemoReminders.ts';
 
 const NO_FILES = { mediaKey: null, thumbnailKey: null, playbackKey: null, archiveKey: null };
 
@@ -71,6 +72,9 @@ export async function seedDemoUsers(services: Services): Promise<void> {
     const markerKey = `${user.id}/demo/seeded`;
     if (!existsSync(services.mediaStore.getPath(markerKey))) {
       await enqueueDemoLibrary(services, user);
+      if (user.plan === 'premium') {
+        await seedDemoReminders(services, user);
+      }
       await services.mediaStore.writeFile(markerKey, '');
     }
   }

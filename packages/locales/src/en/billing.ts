@@ -2,6 +2,7 @@ export const billing = {
   offerTitle: 'Keep everything, for good',
   premiumTitle: 'You’re on Premium',
   welcomeTitle: 'Welcome to Premium',
+  inactiveTitle: 'Premium isn’t active',
   benefits: {
     saves: { title: 'Unlimited saves', description: 'No {{limit, number}}-item limit' },
     articles: { title: 'Permanent article copies', description: 'Still there when the page is gone' },
@@ -17,6 +18,7 @@ export const billing = {
   footnote: 'Cancel anytime. Your saves stay yours.',
   unavailable: 'Upgrading isn’t available on this server. Everything in the free plan keeps working.',
   confirming: 'Checking your payment…',
+  unconfirmed: 'We couldn’t check your payment. If you paid, your plan will update by itself.',
   notCompleted: 'Checkout wasn’t finished, so you haven’t been charged.',
   lapsed: 'Your Premium plan ended on {{date}}. Everything you saved is still yours.',
   paymentStatuses: {

@@ -12,7 +12,7 @@ export const reminders = {
     earlier: 'Earlier',
     cancelled: 'Cancelled',
   },
-  failed: 'WhatsApp couldn’t deliver it',
+  failed: '{{time}} · WhatsApp couldn’t deliver it',
   offline: "You're offline. Your reminders still arrive on time.",
   empty: {
     upcoming: {
@@ -42,7 +42,6 @@ export const reminders = {
     cancel: 'Cancel reminder',
     textMissing: 'Add what to remind you of.',
     textTooLong: 'A reminder can have up to {{limit}} characters.',
-    itemUnsynced: 'This card hasn’t reached your library yet. Try again once it has synced.',
   },
   preview: {
     weekdayAndTime: '{{weekday}} at {{time}}',

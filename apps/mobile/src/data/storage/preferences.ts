@@ -14,6 +14,8 @@ export interface Preferences {
   /** Newest first. */
   recentSearches: string[];
   isOnboardingDone: boolean;
+  /** The first reminder asks for the notification permission. */
+  hasSetReminder: boolean;
   /** A deep link that waits for sign-in, such as a team invitation. */
   pendingLink: string | null;
 }
@@ -26,5 +28,6 @@ export const DEFAULT_PREFERENCES: Preferences = {
   cacheSize: 500,
   recentSearches: [],
   isOnboardingDone: false,
+  hasSetReminder: false,
   pendingLink: null,
 };

@@ -6,6 +6,8 @@ import { StyleSheet, View } from 'react-native';
 import { useAccount, useUpdateAccount } from '../../data/hooks/useAccount';
 import { useDevice } from '../../device/DeviceProvider';
 import { Button, Card, ErrorBanner, formatPhoneNumber, Hero, ListRow, Screen, Switch, TimePicker } from '../../ui';
+import { NotificationsDeniedSheet } from '../notifications/NotificationsDeniedSheet';
+import { useNotificationPrompt } from '../notifications/useNotificationPrompt';
 
 interface DigestStepProps {
   header: ReactNode;
@@ -16,9 +18,10 @@ interface DigestStepProps {
 
 export function DigestStep({ header, initialDigestEnabled, finishLabel, onFinish }: DigestStepProps): ReactElement {
   const { t } = useTranslation();
-  const { haptics, monitoring, permissions } = useDevice();
+  const { haptics } = useDevice();
   const account = useAccount();
   const updateAccount = useUpdateAccount();
+  const notificationPrompt = useNotificationPrompt(onFinish);
   const [digestEnabled, setDigestEnabled] = useState(initialDigestEnabled);
   const [digestTime, setDigestTime] = useState(account.digestTime);
   const message = account.messengerPhone
@@ -29,13 +32,8 @@ export function DigestStep({ header, initialDigestEnabled, finishLabel, onFinish
     haptics.triggerFeedback('success');
   }, [haptics]);
 
-  function handleSaved(): void {
-    if (digestEnabled) {
-      // Push is only the digest's fallback, so a refusal does not block the step.
-      permissions.requestPermission('notifications').catch(monitoring.reportError);
-    }
-    onFinish();
-  }
+  // Push is only the digest's fallback, so a denial is explained and does not block the step.
+  const handleSaved = digestEnabled ? notificationPrompt.requestPermission : onFinish;
 
   const footer = (
     <>
@@ -73,6 +71,7 @@ export function DigestStep({ header, initialDigestEnabled, finishLabel, onFinish
           </View>
         )}
       </Card>
+      <NotificationsDeniedSheet prompt={notificationPrompt} />
     </Screen>
   );
 }

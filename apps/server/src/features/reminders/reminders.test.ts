@@ -62,6 +62,28 @@ describe('API', () => {
     ]);
   });
 
+  it('applies a time that was changed before a retry', async () => {
+    const { body } = await postReminder();
+
+    await postReminder({ id: body.id, dueAt: LATER_DUE_AT });
+
+    expect(await listReminders()).toMatchObject([{ dueAt: LATER_DUE_AT }]);
+  });
+
+  it("does not replace another user's reminder with the same ID", async () => {
+    const { body } = await postReminder();
+    const otherUser = await server.createUser({ plan: 'premium' });
+
+    const response = await server.sendRequest(otherUser, 'POST', '/api/v1/reminders', {
+      id: body.id,
+      text: 'Other',
+      dueAt: DUE_AT,
+    });
+
+    expect(response.status).toBe(404);
+    expect(await listReminders()).toEqual([body]);
+  });
+
   it.each([
     ['a past time', { dueAt: '2027-03-26T11:59:00Z' }],
     ['neither text nor item', { text: undefined }],

@@ -7,6 +7,8 @@ import { assertPremium } from '../accounts/plans.ts';
 import { getDisplayTitle } from '../notifications/itemTitles.ts';
 import { findReminder } from './reminderQueries.ts';
 
+const UNSENT_COLUMNS = { status: 'scheduled', notificationId: null } as const;
+
 function parseDueTime(dueAt: string, now: Date): Date {
   const dueTime = new Date(dueAt);
   if (dueTime <= now) {
@@ -34,7 +36,7 @@ async function getReminder(transaction: Transaction, user: User, id: string): Pr
   return reminder;
 }
 
-/** Returns the stored reminder unchanged if the user already has one with this `id`. */
+/** A repeated `id` replaces the text and time, which the user can change before a retry. */
 export async function createReminder(
   transaction: Transaction,
   user: User,
@@ -47,10 +49,16 @@ export async function createReminder(
   if (!text) {
     throw new ApiError('invalid_request', 'text is required without itemId');
   }
+  const columns = { itemId, text, isTextFromItem: !ownText, dueAt: parseDueTime(dueAt, now) };
   await transaction
     .insertInto('reminders')
-    .values({ id, ownerId: user.id, itemId, text, isTextFromItem: !ownText, dueAt: parseDueTime(dueAt, now) })
-    .onConflict((conflict) => conflict.doNothing())
+    .values({ id, ownerId: user.id, ...columns })
+    .onConflict((conflict) =>
+      conflict
+        .column('id')
+        .doUpdateSet({ ...columns, ...UNSENT_COLUMNS })
+        .where('reminders.ownerId', '=', user.id),
+    )
     .execute();
   return getReminder(transaction, user, id);
 }
@@ -65,7 +73,7 @@ export async function editReminder(
   const textColumns = text && { text, isTextFromItem: false };
   await transaction
     .updateTable('reminders')
-    .set({ ...textColumns, dueAt: parseDueTime(dueAt, now), status: 'scheduled', notificationId: null })
+    .set({ ...textColumns, dueAt: parseDueTime(dueAt, now), ...UNSENT_COLUMNS })
     .where('id', '=', id)
     .where('ownerId', '=', user.id)
     .execute();

@@ -1,0 +1,66 @@
+import { createPortalSessionEndpoint, type Subscription } from '@save-search/contract';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import CreditCard from 'lucide-react-native/icons/credit-card';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useAccount } from '../../data/hooks/useAccount';
+import { Banner, Button, Card, ErrorBanner, Header, Hero, ListRow, Screen, spacing, Text } from '../../ui';
+import { Benefits } from './Benefits';
+import { useBillingPage } from './useBillingPage';
+import { usePlanDescription } from './usePlanDescription';
+
+interface PlanDetailsProps {
+  /** The open subscription. It is null while it loads, and for a plan that an operator granted. */
+  subscription: Subscription | null;
+  subscriptionError: Error | null;
+  isNewPlan: boolean;
+}
+
+export function PlanDetails({ subscription, subscriptionError, isNewPlan }: PlanDetailsProps): ReactElement {
+  const { t } = useTranslation();
+  const isPremium = useAccount().plan === 'premium';
+  const planDescription = usePlanDescription();
+  const portal = useBillingPage((api) => api.callEndpoint(createPortalSessionEndpoint, {}));
+  const status = subscription?.status;
+  // Every renewal is pending for a short time, during which the plan continues.
+  const needsAttention = status === 'overdue' || status === 'suspended' || (status === 'pending' && !isPremium);
+  const premiumTitle = isNewPlan ? t('billing.welcomeTitle') : t('billing.premiumTitle');
+
+  const footer = (
+    <>
+      <ErrorBanner error={portal.error} />
+      <Button
+        variant={needsAttention ? 'primary' : 'secondary'}
+        label={t('billing.manage')}
+        isLoading={portal.isPending}
+        onPress={portal.mutate}
+      />
+      <Text variant="caption" color="secondary" align="center">
+        {t('billing.manageFootnote')}
+      </Text>
+    </>
+  );
+
+  return (
+    <Screen
+      header={<Header leading="close" />}
+      footer={subscription ? footer : <ErrorBanner error={subscriptionError} />}
+    >
+      <Hero icon={Sparkles} title={isPremium ? premiumTitle : t('billing.inactiveTitle')} />
+      {needsAttention && <Banner icon={CreditCard} message={t(`billing.paymentStatuses.${status}`)} />}
+      <Card padding="none" style={styles.plan}>
+        <ListRow
+          variant="strong"
+          icon={CalendarCheck}
+          title={subscription ? t(`billing.periods.${subscription.billingPeriod}.plan`) : t('common.premium')}
+          subtitle={planDescription}
+        />
+      </Card>
+      <Benefits />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ plan: { paddingVertical: spacing.sm } });

@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+import { idSchema } from '@save-search/contract';
+import { useEffect, useEffectEvent } from 'react';
+import { useDrawerNavigation } from '../../app/useDrawerNavigation';
+import { useDevice } from '../../device/DeviceProvider';
+import type { NotificationData } from '../../device/push';
+
+/** Opens the item or screen that a tapped notification is about, also if the tap launched the app. */
+export function useNotificationTaps(): void {
+  const { push, monitoring } = useDevice();
+  const navigation = useNavigation();
+  const openDrawerScreen = useDrawerNavigation();
+
+  const openNotification = useEffectEvent((data: NotificationData | null) => {
+    const itemId = idSchema.safeParse(data?.itemId).data;
+    if (itemId) {
+      return navigation.navigate('ItemDetail', { itemId });
+    }
+    switch (data?.kind) {
+      case 'reminder':
+        return openDrawerScreen({ screen: 'Reminders', params: { tab: 'past' } });
+      case 'digest':
+        return openDrawerScreen({ screen: 'Library' });
+      case 'monthly_summary':
+        return openDrawerScreen({ screen: 'Automations' });
+      case 'lapse':
+        return navigation.navigate('Upgrade');
+    }
+  });
+
+  useEffect(() => {
+    push.getInitialNotification().then((data) => openNotification(data), monitoring.reportError);
+    return push.subscribeToNotificationTaps((data) => openNotification(data));
+  }, [push, monitoring]);
+}

@@ -1,0 +1,36 @@
+import { registerPushDeviceEndpoint } from '@save-search/contract';
+import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { NOT_LIVE } from '../../data/api/queryClient';
+import { useApiClient } from '../../data/hooks/useEndpoint';
+import { useDevice } from '../../device/DeviceProvider';
+
+export const PUSH_REGISTRATION_QUERY_KEY = ['pushRegistration'];
+
+/** Gives the server this device's push token. It is a query so that a failure is repeated on reconnect. */
+export function usePushRegistration(): void {
+  const { push } = useDevice();
+  const api = useApiClient();
+  const { refetch } = useQuery({
+    queryKey: PUSH_REGISTRATION_QUERY_KEY,
+    meta: NOT_LIVE,
+    async queryFn() {
+      const registration = await push.registerDevice();
+      if (registration) {
+        await api.callEndpoint(registerPushDeviceEndpoint, { body: registration });
+      }
+      return registration;
+    },
+  });
+
+  // The user can allow notifications in the system settings while the app is in the background.
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state === 'active') {
+        void refetch();
+      }
+    });
+    return () => subscription.remove();
+  }, [refetch]);
+}

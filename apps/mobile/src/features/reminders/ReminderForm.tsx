@@ -1,0 +1,75 @@
+import { MAX_REMINDER_TEXT_LENGTH, type Reminder } from '@save-search/contract';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, ErrorBanner } from '../../ui';
+import { EditReminderFields, NewReminderFields } from './ReminderFields';
+import { TimePreview } from './TimePreview';
+import { useReminderActions } from './useReminderActions';
+import { useReminderDraft } from './useReminderDraft';
+
+interface ReminderFormProps {
+  /** The reminder to edit. Without it, the form creates one for `itemId`. */
+  reminder: Reminder | undefined;
+  itemId: string | undefined;
+  onUnsavedInputChange: (hasUnsavedInput: boolean) => void;
+  onSaved: () => void;
+  onCancelled: () => void;
+}
+
+export function ReminderForm({ onUnsavedInputChange, ...options }: ReminderFormProps): ReactElement {
+  const { t } = useTranslation();
+  const { reminder, itemId } = options;
+  const draft = useReminderDraft(reminder);
+  const actions = useReminderActions(options);
+  const [hasSubmitted, setHasSubmitted] = useState(false);
+  const { time, hasChanges } = draft;
+  const text = draft.text.trim();
+  const isScheduled = reminder?.status === 'scheduled';
+
+  useEffect(() => onUnsavedInputChange(hasChanges), [hasChanges, onUnsavedInputChange]);
+
+  function getTextError(): string | null {
+    if (text === '' && itemId === undefined) {
+      return t('reminders.form.textMissing');
+    }
+    return text.length > MAX_REMINDER_TEXT_LENGTH
+      ? t('reminders.form.textTooLong', { limit: MAX_REMINDER_TEXT_LENGTH })
+      : null;
+  }
+
+  function submitDraft(): void {
+    setHasSubmitted(true);
+    if (time.status !== 'parsed' || time.dueAt <= new Date()) {
+      draft.refreshTime();
+    } else if (getTextError() === null) {
+      actions.saveReminder(text, time.dueAt.toISOString());
+    }
+  }
+
+  const fieldProps = { draft, textError: hasSubmitted ? getTextError() : null, onSubmit: submitDraft };
+  return (
+    <>
+      {reminder ? (
+        <EditReminderFields {...fieldProps} />
+      ) : (
+        <NewReminderFields {...fieldProps} hasItem={itemId !== undefined} />
+      )}
+      <TimePreview time={time} />
+      <ErrorBanner error={actions.error} />
+      <Button
+        label={isScheduled ? t('common.save') : t('reminders.form.submit')}
+        isDisabled={time.status !== 'parsed'}
+        isLoading={actions.isSaving}
+        onPress={submitDraft}
+      />
+      {isScheduled && (
+        <Button
+          variant="danger"
+          label={t('reminders.form.cancel')}
+          isLoading={actions.isCancelling}
+          onPress={() => actions.cancelReminder(reminder)}
+        />
+      )}
+    </>
+  );
+}

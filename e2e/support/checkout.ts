@@ -1,0 +1,21 @@
+import type { Page } from '@playwright/test';
+
+/** Presses `buttonName` in the app, and returns the tab that shows the fake gateway's page. */
+export async function openPaymentPage(page: Page, buttonName: string) {
+  const newTab = page.context().waitForEvent('page');
+  await page.getByRole('button', { name: buttonName }).click();
+  return newTab;
+}
+
+/** Follows the link of the page to which the gateway redirects, as the phone's browser does. */
+export async function returnToApp(page: Page, tab: Page) {
+  const appUrl = await tab.getByRole('link', { name: 'Open the app' }).getAttribute('href');
+  await tab.close();
+  await page.evaluate((url) => window.deviceControls.deliverUrl(url), appUrl);
+}
+
+export async function completePaymentPage(page: Page, buttonName: string, actionName: string) {
+  const tab = await openPaymentPage(page, buttonName);
+  await tab.getByRole('link', { name: actionName, exact: true }).click();
+  await returnToApp(page, tab);
+}
