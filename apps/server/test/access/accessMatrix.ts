@@ -43,6 +43,13 @@ export const ACCESS_MATRIX: Row[] = [
   ['PATCH /account', allowSignedIn(200), () => ({ body: { locale: 'de' } })],
   ['DELETE /auth/sessions/current', allowSignedIn(204)],
 
+  ['POST /billing/checkout-sessions', allowSignedIn(200), () => ({ body: { billingPeriod: 'yearly' } })],
+  // No user of the scenario has started a checkout.
+  ['POST /billing/portal-sessions', allowSignedIn(404)],
+  ['GET /billing/prices', allowSignedIn(200)],
+  ['GET /billing/subscription', allowSignedIn(200)],
+  ['POST /billing/subscription/refresh', allowSignedIn(200)],
+
   ['GET /desktop/token', allowSignedIn(200)],
   ['POST /desktop/token', allowSignedIn(200)],
 
@@ -70,6 +77,12 @@ export const ACCESS_MATRIX: Row[] = [
 
   ['PUT /push-device', allowSignedIn(204), () => ({ body: { provider: 'fcm', token: randomUUID() } })],
   ['DELETE /push-device', allowSignedIn(204)],
+
+  ['GET /reminders', allowSignedIn(200)],
+  ['POST /reminders', allowOnly({ owner: 200 }),
+    ({ itemId }) => ({ body: { id: randomUUID(), itemId, dueAt: '2099-01-01T09:00:00Z' } })],
+  ['PATCH /reminders/:id', allowOnly({ owner: 200 }), targetResource('reminderId', { dueAt: '2099-01-01T09:00:00Z' })],
+  ['DELETE /reminders/:id', allowOnly({ owner: 204 }), targetResource('reminderId')],
 
   ['GET /search', allowSignedIn(200), () => ({ query: { q: PRIVATE_TEXT.slice(0, 6) } })],
   ['GET /search/related', allowSignedIn(200), () => ({ query: { q: 'news' } })],

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Item } from '@save-search/contract';
+import Bell from 'lucide-react-native/icons/bell';
 import Download from 'lucide-react-native/icons/download';
 import Share from 'lucide-react-native/icons/share';
 import Trash2 from 'lucide-react-native/icons/trash-2';
@@ -7,6 +8,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionBar, type Action } from '../../ui';
 import { useDeleteWithUndo } from '../items/useDeleteWithUndo';
+import { ReminderSheet } from '../reminders/ReminderSheet';
 import { ShareSheet } from '../sharing/ShareSheet';
 import { ExportSheet } from './export/ExportSheet';
 import { useExportItem } from './export/useExportItem';
@@ -16,7 +18,7 @@ export function DetailActionBar({ item }: { item: Item }): ReactElement {
   const navigation = useNavigation();
   const deleteWithUndo = useDeleteWithUndo();
   const { mutate: exportItem, isPending: isExporting } = useExportItem(item);
-  const [visibleSheet, setVisibleSheet] = useState<'share' | 'export' | null>(null);
+  const [visibleSheet, setVisibleSheet] = useState<'share' | 'reminder' | 'export' | null>(null);
   const closeSheet = (): void => setVisibleSheet(null);
 
   function startExport(): void {
@@ -34,6 +36,7 @@ export function DetailActionBar({ item }: { item: Item }): ReactElement {
 
   const actions: Action[] = [
     { label: t('sharing.card.action'), icon: Share, onPress: () => setVisibleSheet('share') },
+    { label: t('reminders.remind'), icon: Bell, onPress: () => setVisibleSheet('reminder') },
     { label: t('detail.export.action'), icon: Download, isLoading: isExporting, onPress: startExport },
     { label: t('common.delete'), icon: Trash2, isDestructive: true, onPress: deleteItem },
   ];
@@ -42,6 +45,7 @@ export function DetailActionBar({ item }: { item: Item }): ReactElement {
     <>
       <ActionBar actions={actions} />
       <ShareSheet item={item} isVisible={visibleSheet === 'share'} onClose={closeSheet} />
+      <ReminderSheet itemId={item.id} isVisible={visibleSheet === 'reminder'} onClose={closeSheet} />
       <ExportSheet
         isVisible={visibleSheet === 'export'}
         onClose={closeSheet}
