@@ -1,8 +1,8 @@
 export const receipts = {
   tableTitle: 'Receipts',
   flag: 'Check',
-  rowCount_one: '{{count}} receipt',
-  rowCount_other: '{{count, number}} receipts',
+  rowCount_one: '{{count}} receipt in all',
+  rowCount_other: '{{count, number}} receipts in all',
   introduction: {
     title: 'Receipts that add themselves up',
     message: 'Send a photo or PDF of a receipt. Its date, merchant and amount go into a table, with totals by month.',
@@ -28,7 +28,7 @@ export const receipts = {
     create: {
       title: 'New automation',
       result: 'Add a row to a receipts table',
-      detail: 'Saves that already have the tag are added too',
+      detail: 'Includes the saves you already tagged',
     },
     restore: {
       title: 'Choose a new tag',
@@ -43,6 +43,7 @@ export const receipts = {
     done: 'Automation deleted',
   },
   banners: {
+    offline: "You're offline. New receipts will appear when you reconnect.",
     paused: 'Paused without Premium. You can still read and export.',
     deletedTag: 'The tag was deleted, so nothing new is added.',
     chooseTag: 'Choose tag',

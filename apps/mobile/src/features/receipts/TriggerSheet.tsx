@@ -11,7 +11,7 @@ import { Button, Chip, ErrorBanner, FormSheet, ListRow, ListSection, Row, spacin
 import { parseTypedTagName } from '../../ui/format/parseTypedTagName';
 import { useAutomations } from './useAutomations';
 
-const MAX_CHIP_COUNT = 6;
+const MAX_CHIP_COUNT = 5;
 
 interface TriggerSheetProps {
   /** `restore` replaces the deleted tag of an existing automation. */
@@ -71,7 +71,7 @@ export function TriggerSheet({ mode, isVisible, onClose, onSubmit }: TriggerShee
         hint={tagName === suggestedName ? t('receipts.trigger.automaticHint') : t('receipts.trigger.manualHint')}
         error={tagName === '' ? t('receipts.trigger.missing') : null}
       />
-      <Row wrap style={styles.chips}>
+      {existingNames.length > 0 && <Row wrap style={styles.chips}>
         {knownNames.slice(0, MAX_CHIP_COUNT).map((name) => (
           <Chip
             key={name}
@@ -80,7 +80,7 @@ export function TriggerSheet({ mode, isVisible, onClose, onSubmit }: TriggerShee
             onPress={() => setTypedText(name)}
           />
         ))}
-      </Row>
+      </Row>}
       <ListSection>
         <ListRow
           icon={Table}

@@ -62,6 +62,8 @@ const useStyles = createStyles(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',
+    borderWidth: 1,
+    borderColor: colors.border,
     borderRadius: radii.field,
     backgroundColor: colors.fill,
   },

@@ -1,6 +1,7 @@
 import type { Automation, ReceiptMonth, ReceiptRow } from '@save-search/contract';
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
+import { useAccount } from '../../../data/hooks/useAccount';
 import { Column, ListCell, RefreshControl, sizes, spacing, useBottomInset, useFormatter } from '../../../ui';
 import { RowEditorSheet } from '../editor/RowEditorSheet';
 import { MonthCard } from './MonthCard';
@@ -21,12 +22,16 @@ export function ReceiptTable({ automation, months, onRefresh }: ReceiptTableProp
   const { toDateTime } = useFormatter();
   const bottomInset = useBottomInset();
   const [selectedMonth, setSelectedMonth] = useState<string | null>(null);
-  const [isReviewRequested, setIsReviewRequested] = useState(false);
+  const [isReviewing, setIsReviewing] = useState(false);
   const [editedRow, setEditedRow] = useState<ReceiptRow | null>(null);
+
+  const reviewableRowCount = useAccount().plan === 'premium' ? automation.flaggedRowCount : 0;
+  if (isReviewing && reviewableRowCount === 0) {
+    setIsReviewing(false);
+  }
 
   const currentMonth = toMonthKey(toDateTime(Date.now()));
   const month = selectedMonth ?? selectInitialMonth(months, currentMonth);
-  const isReviewing = isReviewRequested && automation.flaggedRowCount > 0;
   const rowsResult = useReceiptRows(automation.id, isReviewing ? { filter: 'flagged' } : { month });
   const rows = rowsResult.data ?? [];
   const isEmpty = months.length === 0;
@@ -35,9 +40,9 @@ export function ReceiptTable({ automation, months, onRefresh }: ReceiptTableProp
     <Column gap="md">
       <StatusBanner automation={automation} />
       <FlaggedRowsBanner
-        rowCount={automation.flaggedRowCount}
+        rowCount={reviewableRowCount}
         isReviewing={isReviewing}
-        onChange={setIsReviewRequested}
+        onChange={setIsReviewing}
       />
       {!isEmpty && !isReviewing && (
         <MonthCard months={months} selectedMonth={month} currentMonth={currentMonth} onSelectMonth={setSelectedMonth} />

@@ -1,4 +1,5 @@
 import { listAutomationsEndpoint, restoreTriggerEndpoint, type Automation } from '@save-search/contract';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Hash from 'lucide-react-native/icons/hash';
 import ScanText from 'lucide-react-native/icons/scan-text';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -6,6 +7,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../../data/hooks/useAccount';
 import { useEndpointMutation } from '../../../data/hooks/useEndpoint';
+import { useIsOffline } from '../../../data/hooks/useIsOffline';
 import { Banner } from '../../../ui';
 import { PausedBanner } from '../PausedBanner';
 import { TriggerSheet } from '../TriggerSheet';
@@ -14,7 +16,11 @@ import { TriggerSheet } from '../TriggerSheet';
 export function StatusBanner({ automation }: { automation: Automation }): ReactElement | null {
   const { t } = useTranslation();
   const { plan } = useAccount();
+  const isOffline = useIsOffline();
 
+  if (isOffline) {
+    return <Banner icon={CloudOff} message={t('receipts.banners.offline')} />;
+  }
   if (plan !== 'premium') {
     return <PausedBanner />;
   }

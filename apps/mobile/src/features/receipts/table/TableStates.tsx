@@ -65,7 +65,7 @@ export function RowsStatus({ result, month }: { result: ReceiptRowsResult; month
   if (result.isPending || result.isFetchingNextPage) {
     return <RowListSkeleton count={2} />;
   }
-  if (result.isError) {
+  if (result.isLoadingError || result.isFetchNextPageError) {
     const retryRequest = result.isFetchNextPageError ? result.fetchNextPage : result.refetch;
     const action = { label: t('common.retry'), onPress: () => void retryRequest() };
     return <Banner tone="danger" icon={CircleAlert} message={getErrorMessage(result.error)} action={action} />;
