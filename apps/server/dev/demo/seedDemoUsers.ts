@@ -4,6 +4,7 @@ import type { User } from '../../src/database/tables/accounts.ts';
 import type { ItemDraft } from '../../src/features/items/itemDrafts.ts';
 import { enqueueProcessing } from '../../src/features/items/itemJobs.ts';
 import { saveItems } from '../../src/features/items/saveItem.ts';
+import { createAutomation } from '../../src/features/receipts/automations.ts';
 import type { Services } from '../../src/services.ts';
 import { DEMO_USERS } from './data/users.ts';
 import { buildDemoDrafts } from './demoDrafts.ts';
@@ -74,6 +75,7 @@ export async function seedDemoUsers(services: Services): Promise<void> {
       await enqueueDemoLibrary(services, user);
       if (user.plan === 'premium') {
         await seedDemoReminders(services, user);
+        await createAutomation(services, user, { triggerTagName: 'receipt' });
       }
       await services.mediaStore.writeFile(markerKey, '');
     }
