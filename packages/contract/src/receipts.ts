@@ -89,7 +89,10 @@ const automationListSchema = z.object({
 export type AutomationList = z.infer<typeof automationListSchema>;
 
 /** A name selects the tag with that name, which is created if it is missing. */
-const triggerSchema = z.union([z.object({ triggerTagId: idSchema }), z.object({ triggerTagName: tagNameSchema })], 'Expected triggerTagId or triggerTagName');
+const triggerSchema = z.union(
+  [z.object({ triggerTagId: idSchema }), z.object({ triggerTagName: tagNameSchema })],
+  'Expected triggerTagId or triggerTagName',
+);
 export type AutomationTrigger = z.infer<typeof triggerSchema>;
 
 export const listAutomationsEndpoint = {

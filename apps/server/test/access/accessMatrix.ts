@@ -43,6 +43,18 @@ export const ACCESS_MATRIX: Row[] = [
   ['PATCH /account', allowSignedIn(200), () => ({ body: { locale: 'de' } })],
   ['DELETE /auth/sessions/current', allowSignedIn(204)],
 
+  ['GET /automations', allowSignedIn(200)],
+  ['POST /automations', allowOnly({ owner: 200 }), ({ tagId }) => ({ body: { kind: 'receipt', triggerTagId: tagId } })],
+  ['PATCH /automations/:id', allowOnly({ owner: 200 }), targetResource('automationId', { monthlySummary: false })],
+  ['DELETE /automations/:id', allowOnly({ owner: 204 }), targetResource('automationId')],
+  ['GET /automations/:id/export', allowOnly({ owner: 200 }),
+    ({ automationId }) => ({ params: { id: automationId }, query: { format: 'csv' } })],
+  ['GET /automations/:id/months', allowOnly({ owner: 200 }), targetResource('automationId')],
+  ['GET /automations/:id/rows', allowOnly({ owner: 200 }), targetResource('automationId')],
+  ['POST /automations/:id/trigger', allowOnly({ owner: 200 }),
+    targetResource('automationId', { triggerTagName: 'receipt' })],
+  ['PATCH /receipt-rows/:id', allowOnly({ owner: 200 }), targetResource('receiptRowId', { amount: '1.00' })],
+
   ['POST /billing/checkout-sessions', allowSignedIn(200), () => ({ body: { billingPeriod: 'yearly' } })],
   // No user of the scenario has started a checkout.
   ['POST /billing/portal-sessions', allowSignedIn(404)],

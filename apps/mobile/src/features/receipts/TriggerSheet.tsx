@@ -71,16 +71,18 @@ export function TriggerSheet({ mode, isVisible, onClose, onSubmit }: TriggerShee
         hint={tagName === suggestedName ? t('receipts.trigger.automaticHint') : t('receipts.trigger.manualHint')}
         error={tagName === '' ? t('receipts.trigger.missing') : null}
       />
-      {existingNames.length > 0 && <Row wrap style={styles.chips}>
-        {knownNames.slice(0, MAX_CHIP_COUNT).map((name) => (
-          <Chip
-            key={name}
-            label={name}
-            isActive={getTagKey(name) === getTagKey(tagName)}
-            onPress={() => setTypedText(name)}
-          />
-        ))}
-      </Row>}
+      {existingNames.length > 0 && (
+        <Row wrap style={styles.chips}>
+          {knownNames.slice(0, MAX_CHIP_COUNT).map((name) => (
+            <Chip
+              key={name}
+              label={name}
+              isActive={getTagKey(name) === getTagKey(tagName)}
+              onPress={() => setTypedText(name)}
+            />
+          ))}
+        </Row>
+      )}
       <ListSection>
         <ListRow
           icon={Table}

@@ -21,13 +21,22 @@ describe('cell texts', () => {
   });
 
   it("shows an amount with the locale's decimal separator and no grouping", () => {
-    expect(toCellTexts({ date: null, merchant: null, amount: '1234.50', currency: 'EUR' }, 'de').amount).toBe('1234,50');
+    expect(toCellTexts({ date: null, merchant: null, amount: '1234.50', currency: 'EUR' }, 'de').amount).toBe(
+      '1234,50',
+    );
   });
 });
 
 describe('months', () => {
   it.each(['2026-09', '2027-02'])('charts the last six months while %s is selected', (month) => {
-    expect(listChartMonths(month, '2027-02')).toEqual(['2026-09', '2026-10', '2026-11', '2026-12', '2027-01', '2027-02']);
+    expect(listChartMonths(month, '2027-02')).toEqual([
+      '2026-09',
+      '2026-10',
+      '2026-11',
+      '2026-12',
+      '2027-01',
+      '2027-02',
+    ]);
   });
 
   it.each(['2026-08', '2001-01', '2027-03'])('moves the chart to include %s', (month) => {

@@ -39,11 +39,7 @@ export function ReceiptTable({ automation, months, onRefresh }: ReceiptTableProp
   const header = (
     <Column gap="md">
       <StatusBanner automation={automation} />
-      <FlaggedRowsBanner
-        rowCount={reviewableRowCount}
-        isReviewing={isReviewing}
-        onChange={setIsReviewing}
-      />
+      <FlaggedRowsBanner rowCount={reviewableRowCount} isReviewing={isReviewing} onChange={setIsReviewing} />
       {!isEmpty && !isReviewing && (
         <MonthCard months={months} selectedMonth={month} currentMonth={currentMonth} onSelectMonth={setSelectedMonth} />
       )}
