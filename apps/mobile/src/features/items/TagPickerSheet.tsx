@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTagCounts } from '../../data/hooks/useTagCounts';
 import { useDevice } from '../../device/DeviceProvider';
 import { Button, Chip, FormSheet, RemovableChip, Row, SectionHeading, spacing, TextField } from '../../ui';
+import { parseTypedTagName } from '../../ui/format/parseTypedTagName';
 
 interface TagPickerSheetProps {
   isVisible: boolean;
@@ -19,8 +20,6 @@ interface TagPickerSheetProps {
 }
 
 const MAX_SUGGESTION_COUNT = 15;
-/** Matches "# " in "# travel". */
-const LEADING_HASHES = /^[#\s]+/;
 
 export function TagPickerSheet({
   isVisible,
@@ -35,7 +34,7 @@ export function TagPickerSheet({
   const existingNames = useTagCounts().map(({ name }) => name);
   const [text, setText] = useState('');
 
-  const typedName = text.replace(LEADING_HASHES, '').trim();
+  const typedName = parseTypedTagName(text);
   const typedKey = getTagKey(typedName);
   const isTooLong = typedName.length > MAX_TAG_NAME_LENGTH;
   const existingName = [...selectedNames, ...existingNames].find((name) => getTagKey(name) === typedKey);

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import Bell from 'lucide-react-native/icons/bell';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { memo, type ReactElement, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -20,6 +21,7 @@ interface LibraryCellProps {
   /** Undefined outside multi-select. */
   isSelected: boolean | undefined;
   onToggleSelection: (item: LibraryItem) => void;
+  onRemind: (itemId: string) => void;
   openSwipeableRef: RefObject<SwipeableMethods | null>;
 }
 
@@ -32,6 +34,7 @@ export const LibraryCell = memo(function LibraryCell({
   dayHeading,
   isSelected,
   onToggleSelection,
+  onRemind,
   openSwipeableRef,
 }: LibraryCellProps): ReactElement {
   const { t } = useTranslation();
@@ -41,6 +44,7 @@ export const LibraryCell = memo(function LibraryCell({
 
   const toggleSelection = (): void => onToggleSelection(item);
   const swipeActions: Action[] = [
+    { label: t('reminders.remind'), icon: Bell, onPress: () => onRemind(item.id) },
     { label: t('common.delete'), icon: Trash2, isDestructive: true, onPress: () => deleteWithUndo([item]) },
   ];
   const screenReaderActions = [{ label: t('library.selection.select'), onPress: toggleSelection }, ...swipeActions];

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useWindowDimensions, type ScrollViewProps } from 'react-native';
 import type { SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import type { LibraryItem } from '../../data/cache/libraryItem';
@@ -7,6 +7,7 @@ import type { ItemList } from '../../data/hooks/useItemList';
 import type { Preferences } from '../../data/storage/preferences';
 import { FLOATING_BAR_CLEARANCE, useBottomInset, useFormatter } from '../../ui';
 import { ItemListFooter } from '../items/ItemListStates';
+import { ReminderSheet } from '../reminders/ReminderSheet';
 import { CELL_PADDING, LibraryCell, LIST_PADDING } from './LibraryCell';
 import type { ItemSelection } from './useItemSelection';
 
@@ -29,6 +30,7 @@ export function LibraryList({ list, layout, selection, refreshControl }: Library
   const listRef = useRef<FlashListRef<LibraryItem>>(null);
   const isAtTopRef = useRef(true);
   const openSwipeableRef = useRef<SwipeableMethods>(null);
+  const [reminderItemId, setReminderItemId] = useState<string>();
   const columnCount = layout === 'list' ? 1 : Math.max(MIN_GRID_COLUMN_COUNT, Math.floor(width / GRID_COLUMN_WIDTH));
   const newestItemId = list.items[0]?.id;
   const previousNewestItemIdRef = useRef(newestItemId);
@@ -47,32 +49,40 @@ export function LibraryList({ list, layout, selection, refreshControl }: Library
   }
 
   return (
-    <FlashList
-      ref={listRef}
-      data={list.items}
-      masonry={layout === 'grid'}
-      numColumns={columnCount}
-      keyExtractor={(item) => item.id}
-      renderItem={({ item, index }) => (
-        <LibraryCell
-          item={item}
-          columnCount={columnCount}
-          dayHeading={layout === 'list' ? getDayHeading(item, list.items[index - 1]) : undefined}
-          isSelected={selection.isActive ? selection.selectedIds.has(item.id) : undefined}
-          onToggleSelection={selection.toggleItem}
-          openSwipeableRef={openSwipeableRef}
-        />
-      )}
-      onScroll={({ nativeEvent }) => {
-        isAtTopRef.current = nativeEvent.contentOffset.y <= MAX_TOP_OFFSET;
-      }}
-      onScrollBeginDrag={() => openSwipeableRef.current?.close()}
-      onEndReached={list.loadMore}
-      onEndReachedThreshold={2}
-      refreshControl={refreshControl}
-      ListFooterComponent={<ItemListFooter list={list} />}
-      ListFooterComponentStyle={{ padding: CELL_PADDING }}
-      contentContainerStyle={{ paddingHorizontal: LIST_PADDING, paddingBottom: endPadding }}
-    />
+    <>
+      <FlashList
+        ref={listRef}
+        data={list.items}
+        masonry={layout === 'grid'}
+        numColumns={columnCount}
+        keyExtractor={(item) => item.id}
+        renderItem={({ item, index }) => (
+          <LibraryCell
+            item={item}
+            columnCount={columnCount}
+            dayHeading={layout === 'list' ? getDayHeading(item, list.items[index - 1]) : undefined}
+            isSelected={selection.isActive ? selection.selectedIds.has(item.id) : undefined}
+            onToggleSelection={selection.toggleItem}
+            onRemind={setReminderItemId}
+            openSwipeableRef={openSwipeableRef}
+          />
+        )}
+        onScroll={({ nativeEvent }) => {
+          isAtTopRef.current = nativeEvent.contentOffset.y <= MAX_TOP_OFFSET;
+        }}
+        onScrollBeginDrag={() => openSwipeableRef.current?.close()}
+        onEndReached={list.loadMore}
+        onEndReachedThreshold={2}
+        refreshControl={refreshControl}
+        ListFooterComponent={<ItemListFooter list={list} />}
+        ListFooterComponentStyle={{ padding: CELL_PADDING }}
+        contentContainerStyle={{ paddingHorizontal: LIST_PADDING, paddingBottom: endPadding }}
+      />
+      <ReminderSheet
+        isVisible={reminderItemId !== undefined}
+        onClose={() => setReminderItemId(undefined)}
+        itemId={reminderItemId}
+      />
+    </>
   );
 }
