@@ -1,14 +1,9 @@
-import { stringify, type Options } from 'csv-stringify/sync';
+import { stringify } from 'csv-stringify/sync';
+import { SPREADSHEET_CSV_OPTIONS } from '../../csvOptions.ts';
 import type { Services } from '../../services.ts';
 import { EXPORTED_ITEM_FIELDS, readItemPages } from './exportedItems.ts';
 
-const CSV_OPTIONS: Options = {
-  columns: EXPORTED_ITEM_FIELDS,
-  record_delimiter: 'windows',
-  escape_formulas: true,
-  // A spreadsheet can also split at these characters, and the text after one could be a formula.
-  quoted_match: /[;\t\r\n]/,
-};
+const CSV_OPTIONS = { ...SPREADSHEET_CSV_OPTIONS, columns: EXPORTED_ITEM_FIELDS };
 
 export async function* generateCsv({ database }: Services, ownerId: string): AsyncGenerator<string> {
   // Excel reads a CSV file as UTF-8 only if it has a byte order mark.

@@ -1,6 +1,7 @@
 import { buffer } from 'node:stream/consumers';
 import { parse } from 'csv-parse/sync';
 import { fromBufferPromise } from 'yauzl';
+import { createScenario, PRIVATE_TEXT } from '../../../test/access/scenario.ts';
 import { createFakePageFetcher } from '../../../test/fakePageFetcher.ts';
 import { ARTICLE_PARAGRAPH, buildArticleHtml, createImage } from '../../../test/sampleFiles.ts';
 import { startTestServer } from '../../../test/testServer.ts';
@@ -48,6 +49,16 @@ describe('JSON', () => {
     expect(await exportJson()).toMatchObject({
       formatVersion: 1,
       items: [{ type: 'text', title: 'Buy stamps', note: 'Buy stamps', tags: ['errands', 'post'], ocrText: null }],
+    });
+  });
+
+  it('holds receipt rows and reminders', async () => {
+    const { users, receiptRowId, reminderId } = await createScenario(server);
+    user = users.owner;
+
+    expect(await exportJson()).toMatchObject({
+      receiptRows: [{ id: receiptRowId, merchant: PRIVATE_TEXT, currency: 'EUR' }],
+      reminders: [{ id: reminderId, text: PRIVATE_TEXT, status: 'scheduled' }],
     });
   });
 

@@ -1,8 +1,37 @@
+import type { ReceiptRow, Reminder } from '@save-search/contract';
+import type { Database } from '../../database/database.ts';
 import type { Services } from '../../services.ts';
+import { queryTableRows, ROW_COLUMNS } from '../receipts/tableRows.ts';
+import { selectReminders } from '../reminders/reminderQueries.ts';
 import { EXPORTED_ITEM_FIELDS, readItemPages } from './exportedItems.ts';
+import { readPages } from './readPages.ts';
+
+type ReminderRow = Omit<Reminder, 'dueAt'> & { dueAt: Date };
 
 /** Increases when a field is removed or changes its meaning. */
 const FORMAT_VERSION = 1;
+const REMINDER_FIELDS = ['id', 'itemId', 'text', 'dueAt', 'status'] as const;
+/** Sorts before every ID. */
+const NIL_UUID = '00000000-0000-0000-0000-000000000000';
+
+function readReceiptPages(database: Database, ownerId: string): AsyncGenerator<ReceiptRow[]> {
+  return readPages<ReceiptRow>(database, ownerId, (transaction, lastRow) =>
+    transaction
+      .selectFrom(queryTableRows(ownerId))
+      .select(ROW_COLUMNS)
+      .where('id', '>', lastRow?.id ?? NIL_UUID)
+      .orderBy('id'),
+  );
+}
+
+function readReminderPages(database: Database, ownerId: string): AsyncGenerator<ReminderRow[]> {
+  return readPages<ReminderRow>(database, ownerId, (transaction, lastRow) =>
+    selectReminders(transaction)
+      .where('reminders.ownerId', '=', ownerId)
+      .where('reminders.id', '>', lastRow?.id ?? NIL_UUID)
+      .orderBy('reminders.id'),
+  );
+}
 
 /** Writes `fields` of each row as one line of a JSON array. */
 async function* generateArray<Row>(
@@ -21,5 +50,9 @@ async function* generateArray<Row>(
 export async function* generateJson({ database, clock }: Services, ownerId: string): AsyncGenerator<string> {
   yield `{"formatVersion":${FORMAT_VERSION},"exportedAt":${JSON.stringify(clock.getNow())},"items":`;
   yield* generateArray(readItemPages(database, ownerId), EXPORTED_ITEM_FIELDS);
+  yield ',"receiptRows":';
+  yield* generateArray(readReceiptPages(database, ownerId), ROW_COLUMNS);
+  yield ',"reminders":';
+  yield* generateArray(readReminderPages(database, ownerId), REMINDER_FIELDS);
   yield '}\n';
 }
