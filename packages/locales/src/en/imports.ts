@@ -1,6 +1,7 @@
 export const imports = {
   sourcesHeading: 'Bring your saves from',
   earlierHeading: 'Earlier',
+  instructionsHeading: 'How to get the file',
   offline: "You're offline. Importing needs a connection.",
   listFailed: "We couldn't load your earlier imports.",
   chooseFile: 'Choose file',

@@ -3,11 +3,12 @@ import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Column, ListCell, RowListSkeleton, sizes, spacing, Text, useFormatter } from '../../ui';
+import { Column, ListCell, RowListSkeleton, SectionHeading, sizes, spacing, Text, useFormatter } from '../../ui';
 import { ImportCard } from './ImportCard';
 import { OverLimitCard } from './OverLimitCard';
 import { RetryBanner } from './RetryBanner';
 import { SkipReasonPicker } from './SkipReasonPicker';
+import { SourceInstructions } from './SourceInstructions';
 import { isImportActive, useSkippedRecords } from './useImports';
 
 /** An import's counts and, once it has ended, the records that it skipped for the selected reason. */
@@ -43,6 +44,12 @@ export function ImportReport({ job }: { job: ImportDetail }): ReactElement {
             </Text>
           )}
           <OverLimitCard job={job} />
+          {job.status === 'failed' && job.total === 0 && (
+            <Column>
+              <SectionHeading title={t('imports.instructionsHeading')} />
+              <SourceInstructions source={job.source} />
+            </Column>
+          )}
           {reason && (
             <SkipReasonPicker skipCounts={job.skipCounts} selectedReason={reason} onSelect={setSelectedReason} />
           )}

@@ -66,6 +66,14 @@ describe('with the job queue', () => {
     expect(await getImport(id)).toMatchObject({ status: 'done', total: 10, imported: 8, skipped: 2, overLimit: 0 });
   });
 
+  it('processes every item of a batch that waits as one job', async () => {
+    await uploadFile(Array.from({ length: 21 }, (_, index) => `3/14/25, 9:06 PM - Alex: Note ${index}`).join('\n'));
+
+    await server.runJobs();
+
+    expect((await server.listItems(user)).map((item) => item.status)).toEqual(Array(21).fill('ready'));
+  });
+
   it.each([
     ['a dead link', 'https://gone.example/', 'Old recipe', 'Old recipe'],
     ['a renamed bookmark', 'https://kitchen.example/pasta', 'For Friday', 'For Friday'],

@@ -1,5 +1,6 @@
 import { MAX_IMPORT_RECORD_COUNT } from '@save-search/contract';
 import { shortenText, truncateText } from '@save-search/text';
+import { sql } from 'kysely';
 import { runAsUser, toJson } from '../../database/database.ts';
 import type { User } from '../../database/tables/accounts.ts';
 import type { ImportJobRow, ImportRecordRow } from '../../database/tables/imports.ts';
@@ -52,18 +53,17 @@ async function stageRecord(
   return { ...row, content, skipReason: null };
 }
 
+/** An attempt that crashed can have inserted some of `rows`. One JSON parameter is much faster than a `VALUES` list. */
 async function insertRows({ database }: Services, job: ImportJobRow, rows: ImportRecordRow[]): Promise<void> {
-  if (rows.length === 0) {
-    return;
-  }
-  await runAsUser(database, job.ownerId, (transaction) =>
-    transaction
-      .insertInto('importRecords')
-      .values(rows.map((row) => ({ ...row, content: row.content && toJson(row.content) })))
-      // An attempt that crashed has inserted some of these rows.
-      .onConflict((conflict) => conflict.doNothing())
-      .execute(),
-  );
+  const statement = sql`
+    INSERT INTO import_records (import_id, record_index, owner_id, title, url, created_at, content, skip_reason)
+    SELECT * FROM jsonb_to_recordset(${toJson(rows)}) AS staged (
+      "importId" uuid, "recordIndex" integer, "ownerId" uuid, title text, url text, "createdAt" timestamptz,
+      content jsonb, "skipReason" text
+    )
+    ON CONFLICT DO NOTHING
+  `;
+  await runAsUser(database, job.ownerId, (transaction) => statement.execute(transaction));
 }
 
 async function stageUpload(services: Services, job: ImportJobRow, upload: ParsedUpload): Promise<StagingResult> {

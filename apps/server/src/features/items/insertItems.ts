@@ -3,7 +3,7 @@ import type { NewItemRow } from '../../database/tables/items.ts';
 import { ApiError } from '../../http/apiError.ts';
 import { indexItems } from '../indexing/indexItems.ts';
 import type { ItemDraft } from './itemDrafts.ts';
-import { enqueueImportedProcessing, enqueueProcessing } from './itemJobs.ts';
+import { enqueueImportedBatch, enqueueProcessing } from './itemJobs.ts';
 import { addItemTags, type TagAddition } from './itemTags.ts';
 
 function toItemRow(draft: ItemDraft, ownerId: string, now: Date): NewItemRow {
@@ -48,10 +48,8 @@ export async function insertItems(
     items.map((item) => item.id),
   );
 
-  await enqueueImportedProcessing(
-    transaction,
-    items.filter((item) => item.source === 'import'),
-  );
+  const importedIds = items.filter((item) => item.source === 'import').map((item) => item.id);
+  await enqueueImportedBatch(transaction, { ownerId, itemIds: importedIds });
   for (const item of items.filter((item) => item.source !== 'import')) {
     await enqueueProcessing(transaction, item);
   }

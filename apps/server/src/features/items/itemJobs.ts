@@ -1,6 +1,6 @@
 import { idSchema } from '@save-search/contract';
 import { z } from 'zod';
-import type { Transaction } from '../../database/database.ts';
+import type { Database, Transaction } from '../../database/database.ts';
 import type { ItemRow } from '../../database/tables/items.ts';
 import { enqueueJobs, type JobType } from '../../jobs/jobs.ts';
 
@@ -13,7 +13,19 @@ export const processMediaJob: ItemJobType = { name: 'process_media', queue: 'med
 export const processImportedJob: ItemJobType = { name: 'process_imported', queue: 'background', payloadSchema };
 export const deleteItemFilesJob: ItemJobType = { name: 'delete_item_files', queue: 'background', payloadSchema };
 
+const batchSchema = z.object({ ownerId: idSchema, itemIds: z.array(idSchema) });
+type ItemBatch = z.infer<typeof batchSchema>;
+
+export const expandImportedBatchJob: JobType<ItemBatch> = {
+  name: 'expand_imported_batch',
+  queue: 'background',
+  payloadSchema: batchSchema,
+};
+
 const LOWEST_PRIORITY = 1000;
+/** After every job for a single item, also one that its host's rate limit has deferred. */
+const BATCH_PRIORITY = 1002;
+const MAX_EXPANDED_BATCH_SIZE = 20;
 
 /** Counts the user's saves that wait for processing, up to `LOWEST_PRIORITY`. */
 async function countBacklog(transaction: Transaction, ownerId: string): Promise<number> {
@@ -42,13 +54,18 @@ export async function enqueueProcessing(
   ]);
 }
 
-export async function enqueueImportedProcessing(
-  transaction: Transaction,
-  items: Pick<ItemRow, 'id' | 'ownerId'>[],
-): Promise<void> {
-  const requests = items.map((item) => ({
-    payload: { ownerId: item.ownerId, itemId: item.id },
-    priority: LOWEST_PRIORITY,
-  }));
-  await enqueueJobs(transaction, processImportedJob, requests);
+export async function enqueueImportedItems(database: Database, { ownerId, itemIds }: ItemBatch): Promise<void> {
+  const requests = itemIds.map((itemId) => ({ payload: { ownerId, itemId }, priority: LOWEST_PRIORITY }));
+  await enqueueJobs(database, processImportedJob, requests);
+}
+
+/**
+ * Every idle worker scans the due jobs of all queues, so 100,000 of them would slow every save. A large batch therefore
+ * waits as one job, which becomes one job for each item when the earlier items are done.
+ */
+export async function enqueueImportedBatch(transaction: Transaction, batch: ItemBatch): Promise<void> {
+  if (batch.itemIds.length <= MAX_EXPANDED_BATCH_SIZE) {
+    return enqueueImportedItems(transaction, batch);
+  }
+  await enqueueJobs(transaction, expandImportedBatchJob, [{ payload: batch, priority: BATCH_PRIORITY }]);
 }

@@ -2,7 +2,13 @@ import { getArchiveEndpoint, getWordBoxesEndpoint } from '@save-search/contract'
 import { HOUR_MS } from '../../clock.ts';
 import type { Feature } from '../../feature.ts';
 import { createJobHandler } from '../../jobs/jobs.ts';
-import { processImportedJob, processMediaJob, processTextJob } from '../items/itemJobs.ts';
+import {
+  enqueueImportedItems,
+  expandImportedBatchJob,
+  processImportedJob,
+  processMediaJob,
+  processTextJob,
+} from '../items/itemJobs.ts';
 import { deleteExpiredHostSchedules, processDeferredJob, processImportedItem } from './importedItems.ts';
 import { getArchive, getWordBoxes } from './itemContent.ts';
 import { processItem } from './processItem.ts';
@@ -15,6 +21,7 @@ export const processingFeature: Feature = {
   jobHandlers: [
     createJobHandler(processTextJob, processItem),
     createJobHandler(processMediaJob, processItem),
+    createJobHandler(expandImportedBatchJob, ({ database }, batch) => enqueueImportedItems(database, batch)),
     createJobHandler(processImportedJob, processImportedItem),
     createJobHandler(processDeferredJob, processImportedItem),
   ],

@@ -3,7 +3,7 @@ import { runAsUser } from '../../database/database.ts';
 import type { ItemRow } from '../../database/tables/items.ts';
 import type { Services } from '../../services.ts';
 import { findActiveUser } from '../accounts/users.ts';
-import { enqueueImportedProcessing, enqueueProcessing, type ItemJobPayload } from '../items/itemJobs.ts';
+import { enqueueImportedItems, enqueueProcessing, type ItemJobPayload } from '../items/itemJobs.ts';
 import { tagItem } from '../tagging/tagItem.ts';
 import { extractItemReceipt } from './files/itemReceipt.ts';
 import { deleteOrphanedFiles } from './itemFiles.ts';
@@ -33,7 +33,9 @@ async function findUnprocessedItem(services: Services, payload: ItemJobPayload):
 /** The steps of the item's new type run in that type's queue, so OCR never occupies a worker for links and notes. */
 function requeueItem({ database }: Services, item: ItemRow): Promise<void> {
   return runAsUser(database, item.ownerId, (transaction) =>
-    item.source === 'import' ? enqueueImportedProcessing(transaction, [item]) : enqueueProcessing(transaction, item),
+    item.source === 'import'
+      ? enqueueImportedItems(transaction, { ownerId: item.ownerId, itemIds: [item.id] })
+      : enqueueProcessing(transaction, item),
   );
 }
 

@@ -18,12 +18,15 @@ interface LineGroup {
 
 /** Matches "Alex: ". A system message has no author, and the colon of its "https://" ends none. */
 const AUTHOR = /^[^:\n]+:(?!\/\/) ?/;
+/** A user can add a heading above the first message. */
+const MAX_TITLE_LINE_COUNT = 2;
 const LEFT_TO_RIGHT_MARK = '\u200E';
 /** Matches the last line's text from its last U+200E. */
 const MARKED_SUFFIX = /\u200E[^\u200E\n]*$/;
 
 export function isChatTranscript(head: string): boolean {
-  return parseHeader(removeDirectionMarks(head).trimStart()) !== undefined;
+  const firstLines = removeDirectionMarks(head).split(/[\r\n]+/, MAX_TITLE_LINE_COUNT + 1);
+  return firstLines.some((line) => parseHeader(line) !== undefined);
 }
 
 /** Yields each header with the lines up to the next one. */

@@ -51,6 +51,10 @@ describe('messages', () => {
     ]);
   });
 
+  it('ignores a heading above the first message', async () => {
+    expect(await parseRecords(`My notes\n\n${ANDROID}Buy stamps`)).toMatchObject([{ note: 'Buy stamps' }]);
+  });
+
   it('ignores a system message without an author', async () => {
     expect(await parseRecords('3/14/25, 9:05 PM - Messages are encrypted. See https://example.com')).toEqual([]);
   });
