@@ -9,6 +9,7 @@ export const desktop = {
   save: {
     title: 'Save this page',
     saving: 'Saving…',
+    savingMessage: "You can close this. We'll finish it.",
     saved: 'Saved',
     savedMessage: "It's in your library.",
     duplicate: 'Already saved',
