@@ -1,0 +1,90 @@
+import { randomUUID } from 'node:crypto';
+import { sql } from 'kysely';
+import { createMagicLink } from '../src/features/auth/magicLinks.ts';
+import { wrapBookmarks } from './importFiles.ts';
+import { createSharingClient } from './sharingClient.ts';
+import type { TestUser } from './testClient.ts';
+import type { TestServer } from './testServer.ts';
+
+export async function listTables({ services }: TestServer, schema: string) {
+  const query = sql<{ name: string }>`SELECT tablename AS name FROM pg_tables WHERE schemaname = ${schema} ORDER BY 1`;
+  return (await query.execute(services.database)).rows.map((row) => row.name);
+}
+
+/** Returns the tables, those of the job queue included, in which any column contains one of `values`. */
+export async function findTablesContaining(server: TestServer, values: string[]) {
+  const patterns = values.map((value) => `%${value}%`);
+  const matchingTables: string[] = [];
+  for (const schema of ['public', 'graphile_worker']) {
+    for (const table of await listTables(server, schema)) {
+      const query = sql`SELECT 1 FROM ${sql.id(schema, table)} AS entry WHERE entry::text LIKE ANY(${patterns}) LIMIT 1`;
+      if ((await query.execute(server.services.database)).rows.length > 0) {
+        matchingTables.push(table);
+      }
+    }
+  }
+  return matchingTables;
+}
+
+async function fillSharingTables(server: TestServer, user: TestUser, itemId: string) {
+  const sharing = createSharingClient(server.services);
+  const colleague = await server.createUser();
+  await server.saveNote(colleague, 'Office plants', { tags: ['office'] });
+  const { id: teamId } = await sharing.createTeam(colleague, [user]);
+  const { tagId } = await sharing.shareTag(colleague, 'office', { mode: 'team', teamId });
+  await sharing.addTeamItem(user, { tagId, teamId }, itemId);
+  await sharing.shareTag(colleague, 'office', { mode: 'people', email: user.email });
+  await sharing.shareTag(user, 'receipt', { mode: 'link' });
+  await sharing.createTeam(user, [colleague]);
+}
+
+/** These rows otherwise need a payment, a scanned receipt, a due reminder, a model or 450 items. */
+async function insertRemainingRows(server: TestServer, ownerId: string, receipt: { tableId: string; itemId: string }) {
+  const { database, clock } = server.services;
+  const createdAt = clock.getNow();
+  const subscription = { status: 'paid', billingPeriod: 'yearly', periodEndsAt: createdAt, createdAt };
+  const rowsByTable = {
+    billingCustomers: { customerId: randomUUID() },
+    subscriptions: { id: randomUUID(), ...subscription },
+    receiptRows: { ...receipt, savedDate: '2027-01-01', currency: 'EUR', confidence: 1 },
+    notifications: { id: randomUUID(), kind: 'reminder', createdAt },
+    reminders: { id: randomUUID(), text: 'Pay the rent', dueAt: createdAt },
+    itemEmbeddings: { itemId: receipt.itemId, embedding: Buffer.alloc(512) },
+    quotaWarnings: {},
+  };
+  for (const [table, row] of Object.entries(rowsByTable)) {
+    await database
+      .insertInto(table as keyof typeof rowsByTable)
+      .values({ ...row, ownerId })
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+  }
+}
+
+/** Gives `user`, who is premium and linked to WhatsApp, a file, a queued job and a row in every table of user data. */
+export async function fillTables(server: TestServer, user: TestUser) {
+  const item = await server.saveNote(user, 'Coffee 3.20', { tags: ['receipt', 'draft'] });
+  await server.editItem(user, item.id, { editId: randomUUID(), removedTags: ['draft'] });
+  await server.saveFile(user, Buffer.from('Lease'), 'lease.txt', 'text/plain');
+  await fillSharingTables(server, user, item.id);
+
+  const { id: triggerTagId } = await createSharingClient(server.services).getTag(user, 'receipt');
+  const { tableId } = await server.services.database
+    .insertInto('automations')
+    .values({ ownerId: user.id, kind: 'receipt', triggerTagId })
+    .returning('tableId')
+    .executeTakeFirstOrThrow();
+  const duplicateBookmarks = wrapBookmarks('<DT><A HREF="https://news.example/">News</A>'.repeat(2));
+  await server.callApi(user, 'POST', '/api/v1/imports?source=bookmarks', Buffer.from(duplicateBookmarks));
+  await server.callApi(user, 'PUT', '/api/v1/push-device', { provider: 'fcm', token: randomUUID() });
+  await server.callApi(user, 'POST', '/api/v1/messenger/link-codes');
+  await createMagicLink(server.services, user.email);
+  await server.deliverText(user, 'Buy stamps');
+
+  // No job runs from here on, so the first save stays a pending file and the second a page capture.
+  const desktop = { sessionToken: (await server.callApi(user, 'GET', '/api/v1/desktop/token')).token };
+  const save = { url: 'https://news.example/story', html: '<p>A story</p>' };
+  await server.callApi(desktop, 'POST', '/api/v1/desktop/items', save);
+  await server.callApi(desktop, 'POST', '/api/v1/desktop/items', save);
+  await insertRemainingRows(server, user.id, { tableId, itemId: item.id });
+}
