@@ -16,6 +16,7 @@ import { ReaderScreen } from '../features/reader/ReaderScreen';
 import { ReceiptTableScreen } from '../features/receipts/ReceiptTableScreen';
 import { SearchScreen } from '../features/search/SearchScreen';
 import { DesktopSavingScreen } from '../features/settings/DesktopSavingScreen';
+import { TimezoneScreen } from '../features/settings/timezone/TimezoneScreen';
 import { SharedItemScreen } from '../features/sharing/SharedItemScreen';
 import { SharedTagScreen } from '../features/sharing/SharedTagScreen';
 import { JoinTeamScreen } from '../features/teams/JoinTeamScreen';
@@ -63,6 +64,7 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="ReceiptTable" component={ReceiptTableScreen} />
           <Stack.Screen name="ImportDetail" component={ImportDetailScreen} />
           <Stack.Screen name="DesktopSaving" component={DesktopSavingScreen} />
+          <Stack.Screen name="Timezone" component={TimezoneScreen} />
           <Stack.Screen name="LinkMessenger" component={LinkMessengerScreen} />
           <Stack.Screen name="Upgrade" component={UpgradeScreen} options={MODAL_OPTIONS} />
         </Stack.Group>

@@ -30,6 +30,7 @@ export type RootStackParams = {
   ReceiptTable: { automationId: string };
   ImportDetail: { importId: string };
   DesktopSaving: undefined;
+  Timezone: undefined;
   LinkMessenger: undefined;
   /** `isCheckoutReturn` is set when the payment provider's page sends the user back. */
   Upgrade: { isCheckoutReturn?: boolean } | undefined;

@@ -26,6 +26,8 @@ export interface TransferRequest {
   timeoutMs: number;
   /** `fraction` runs from 0 to 1. Not called for a download of unknown size. */
   onProgress?: (fraction: number) => void;
+  /** The size of a download so far, also if its total size is unknown. */
+  onBytesReceived?: (byteCount: number) => void;
 }
 
 export interface TransferResponse {

@@ -19,6 +19,7 @@ export function sendRequest(request: TransferRequest, method: string, body?: Blo
         request.onProgress?.(event.loaded / event.total);
       }
     });
+    httpRequest.onprogress = (event) => request.onBytesReceived?.(event.loaded);
     httpRequest.onload = () => resolve({ status: httpRequest.status, content: httpRequest.response });
     httpRequest.onerror = () => reject(new Error(`${method} request failed`));
     httpRequest.onabort = () => reject(new Error(`${method} request made no progress in ${request.timeoutMs} ms`));

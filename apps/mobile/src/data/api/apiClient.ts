@@ -12,7 +12,7 @@ const TRANSFER_IDLE_TIMEOUT_MS = 60_000;
 type Headers = Record<string, string>;
 
 /** `url` is an absolute signed URL, or a path on the server, which is then sent the session token. */
-type FileTransfer = Pick<TransferRequest, 'url' | 'path' | 'onProgress'>;
+type FileTransfer = Pick<TransferRequest, 'url' | 'path' | 'onProgress' | 'onBytesReceived'>;
 
 /** Each request rejects with an `ApiError` or an `OfflineError`. */
 export interface ApiClient {

@@ -2,6 +2,8 @@ import BlobUtil, { type FetchBlobResponse, type StatefulPromise } from 'react-na
 import type { TransferRequest, TransferResponse } from '../files';
 import { startIdleTimer } from '../idleTimer';
 
+const FILE_SIZE_POLL_INTERVAL_MS = 500;
+
 /** Enforces `timeoutMs` itself, because on Android the library sets no read timeout for a download. */
 async function waitForTransfer(
   task: StatefulPromise<FetchBlobResponse>,
@@ -21,11 +23,27 @@ async function waitForTransfer(
   }
 }
 
+/** The library reports 0 bytes for a response of unknown length, so the file is measured instead. */
+async function reportFileSize(absolutePath: string, onBytesReceived: (byteCount: number) => void): Promise<void> {
+  // The file does not exist until the response starts.
+  const file = await BlobUtil.fs.stat(absolutePath).catch(() => null);
+  if (file) {
+    onBytesReceived(Number(file.size));
+  }
+}
+
 /** Writes the response body to `absolutePath` whatever the HTTP status, and returns that status. */
 export async function downloadToFile(request: TransferRequest, absolutePath: string): Promise<number> {
   const client = BlobUtil.config({ path: absolutePath, timeout: request.timeoutMs });
-  const response = await waitForTransfer(client.fetch('GET', request.url, request.headers), 'progress', request);
-  return response.info().status;
+  const { onBytesReceived } = request;
+  const sizeTimer =
+    onBytesReceived && setInterval(() => reportFileSize(absolutePath, onBytesReceived), FILE_SIZE_POLL_INTERVAL_MS);
+  try {
+    const response = await waitForTransfer(client.fetch('GET', request.url, request.headers), 'progress', request);
+    return response.info().status;
+  } finally {
+    clearInterval(sizeTimer);
+  }
 }
 
 export async function uploadFromFile(
