@@ -1,0 +1,50 @@
+import { FREE_ITEM_LIMIT } from '@save-search/contract';
+import { captureScreen } from '../support/captureScreen.ts';
+import { ARTICLE_TITLE, test } from '../support/desktopFixtures.ts';
+import { expect } from '../support/fixtures.ts';
+
+test('extension', async ({ extension, server, user, articleUrl }) => {
+  async function capturePopup(url: string, heading: string, screenName: string) {
+    const tab = await extension.openTab(url);
+    const popup = await extension.clickToolbarButton(tab);
+    await expect(popup.getByRole('heading')).toHaveText(heading);
+    await captureScreen(popup, screenName);
+    await popup.close();
+    await tab.close();
+  }
+
+  await extension.submitSetup(server.url, 'K7QM-2XPD');
+  await expect(extension.setupPage.getByRole('alert')).toBeVisible();
+  await captureScreen(extension.setupPage, 'extension-setup');
+  await capturePopup(articleUrl, 'Connect your library', 'extension-not-connected');
+  await extension.connectServer(server.url, user.token);
+  await captureScreen(extension.setupPage, 'extension-connected');
+
+  await capturePopup(articleUrl, 'Saved', 'extension-saved');
+  await capturePopup(articleUrl, 'Already saved', 'extension-already-saved');
+  await capturePopup('chrome://version/', 'Not saved', 'extension-unsupported-page');
+  await server.fillLibrary(user, FREE_ITEM_LIMIT);
+  await capturePopup(`${articleUrl}/part-two`, 'Your library is full', 'extension-limit-reached');
+  await server.callApi(user, 'POST', '/api/v1/desktop/token');
+  await capturePopup(articleUrl, 'Not saved', 'extension-token-changed');
+});
+
+test('desktop page and bookmarklet', async ({ page, server, user }) => {
+  await page.setViewportSize({ width: 1200, height: 900 });
+  await page.goto(user.pageUrl);
+  await captureScreen(page, 'desktop-page');
+
+  await page.setViewportSize({ width: 400, height: 500 });
+  const fields = { url: 'https://coast.example/keepers', title: ARTICLE_TITLE, selection: 'The lamp went dark.' };
+  await page.goto(`${server.url}/save#${new URLSearchParams(fields)}`);
+  await captureScreen(page, 'bookmarklet-token');
+
+  await page.getByLabel('Token').fill(user.token);
+  await page.getByRole('button', { name: 'Connect' }).click();
+  await expect(page.getByLabel('Note')).toBeVisible();
+  await captureScreen(page, 'bookmarklet');
+
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect(page.getByRole('heading')).toHaveText('Saved');
+  await captureScreen(page, 'bookmarklet-saved');
+});

@@ -1,0 +1,90 @@
+import { readFile } from 'node:fs/promises';
+import { createMagicLink } from '../apps/server/src/features/auth/magicLinks.ts';
+import { createLinkedUser } from '../apps/server/test/testChat.ts';
+import { expect, test } from './support/fixtures.ts';
+
+let user: Awaited<ReturnType<typeof createLinkedUser>>;
+
+test.beforeEach(async ({ phone, server }) => {
+  user = await createLinkedUser(server);
+  await phone.signIn(user);
+  await phone.openDrawerScreen('Settings');
+});
+
+test('check 11: the JSON export has every item outside Trash, with its tags', async ({ page, server }) => {
+  await server.saveNote(user, 'Lemon pasta', { tags: ['dinner'] });
+  await server.saveNote(user, 'Ferry at nine', { tags: ['lisbon'] });
+  const deletedItem = await server.saveNote(user, 'Old list');
+  await server.editItem(user, deletedItem.id, { isDeleted: true });
+
+  await page.getByRole('button', { name: 'Export everything' }).click();
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    page.getByRole('button', { name: /^JSON/ }).click(),
+  ]);
+
+  const { items } = JSON.parse(await readFile(await download.path(), 'utf8'));
+  expect(Object.fromEntries(items.map((item) => [item.note, item.tags]))).toEqual({
+    'Lemon pasta': expect.arrayContaining(['dinner']),
+    'Ferry at nine': expect.arrayContaining(['lisbon']),
+  });
+});
+
+test('check 12: a deletion signs out, refuses sign-in and unlinks WhatsApp', async ({ page, phone, server }) => {
+  await page.getByRole('button', { name: 'Delete account' }).click();
+  await page.getByRole('button', { name: 'Continue' }).click();
+  await expect(page.getByRole('button', { name: 'Delete my account' })).toBeDisabled();
+  await page.getByRole('checkbox', { name: 'I understand' }).click();
+  await page.getByRole('button', { name: 'Delete my account' }).click();
+  await expect(page.getByLabel('Email address')).toBeVisible();
+
+  await phone.openLink((await createMagicLink(server.services, user.email)).url);
+  await expect(page.getByText('This account was deleted')).toBeVisible();
+
+  await server.deliverText(user, 'Buy stamps');
+  await expect.poll(() => server.listSentTexts(user)).toEqual(['Link this number in the app first.']);
+});
+
+test('the digest, time zone and language reach the account', async ({ page, server }) => {
+  await page.getByRole('switch', { name: 'Daily digest' }).click();
+  await page.getByRole('button', { name: 'Time zone' }).click();
+  await page.getByRole('searchbox').fill('japan');
+  await page.getByRole('radio', { name: 'Tokyo' }).click();
+  await page.getByRole('button', { name: 'Language' }).click();
+  await page.getByRole('radio', { name: 'Deutsch' }).click();
+
+  await expect
+    .poll(() => server.callApi(user, 'GET', '/api/v1/account'))
+    .toMatchObject({ digestEnabled: true, timezone: 'Asia/Tokyo', locale: 'de' });
+});
+
+test('a setting that fails to save returns to its value', async ({ page, context }) => {
+  await context.setOffline(true);
+
+  await page.getByRole('switch', { name: 'Daily digest' }).click();
+
+  await expect(page.getByText('This needs a connection')).toBeVisible();
+  await expect(page.getByRole('switch', { name: 'Daily digest' })).not.toBeChecked();
+});
+
+test('WhatsApp can be unlinked and offered for linking again', async ({ page }) => {
+  await page.getByRole('button', { name: 'Number' }).click();
+  await page.getByRole('button', { name: 'Unlink WhatsApp' }).click();
+  await page.getByRole('button', { name: 'Unlink', exact: true }).click();
+  await page.getByRole('button', { name: 'Link your WhatsApp' }).click();
+
+  await expect(page.getByRole('button', { name: 'Send code' })).toBeVisible();
+});
+
+test('signing out warns about an unsynced change', async ({ page, context, phone, server }) => {
+  await phone.openItem((await server.saveNote(user, 'Buy stamps')).id);
+  await expect(page.getByRole('button', { name: 'Delete', exact: true })).toBeVisible();
+  await context.setOffline(true);
+  await page.getByRole('button', { name: 'Delete', exact: true }).click();
+
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await expect(page.getByText("1 change hasn't synced yet")).toBeVisible();
+  await page.getByRole('button', { name: 'Sign out anyway' }).click();
+
+  await expect(page.getByLabel('Email address')).toBeVisible();
+});
