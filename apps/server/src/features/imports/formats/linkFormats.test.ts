@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { buildBookmarks, buildZip, wrapBookmarks } from '../../../../test/importFiles.ts';
 import { parseImport, parseRecords } from '../../../../test/parseImport.ts';
+import { convertRecord } from '../recordContent.ts';
 
 const POCKET_HEADER = 'title,url,time_added,tags,status';
 const POCKET_CSV = `${POCKET_HEADER}\nCrème,https://example.com/a,1700000000,food|slow food,unread\n`;
@@ -221,6 +222,22 @@ describe('properties of the bookmark parser', () => {
     });
 
     await fc.assert(property, PARAMETERS);
+  });
+
+  it('converts or skips a link with any URL, and never throws', async () => {
+    const fragment = fc.constantFrom(
+      ...'www. a.example xn-- % %E0 %zz ? & = # / // : @ [ ] \\ . é \0 \uD800'.split(' '),
+    );
+    const property = fc.asyncProperty(fc.array(fragment), async (fragments) => {
+      const url = `https://${fragments.join('')}`;
+      const record = { kind: 'link', url, title: '', note: '', tagNames: [], highlights: [], directories: [] };
+
+      const { content, skipReason } = await convertRecord(record, 'bookmarks');
+
+      expect([url, 'invalid_url']).toContain(content?.url ?? skipReason);
+    });
+
+    await fc.assert(property, { ...PARAMETERS, numRuns: 3000 });
   });
 
   it('finds a link after any sequence of misplaced tags', async () => {
