@@ -69,3 +69,16 @@ describe('splitAnnotation', () => {
     expect(splitAnnotation('From https://example.com/a').note).toBe('From https://example.com/a');
   });
 });
+
+describe('formatting markers', () => {
+  it.each(['*https://a.example/x*', '_see https://a.example/x_', 'Old: ~https://a.example/x~'])(
+    'leaves the closing marker of %s out of the URL',
+    (text) => {
+      expect(splitCapturedText(text).urls).toEqual(['https://a.example/x']);
+    },
+  );
+
+  it('keeps a final underscore that closes no formatting', () => {
+    expect(splitCapturedText('_Nice_ https://a.example/x_').urls).toEqual(['https://a.example/x_']);
+  });
+});
