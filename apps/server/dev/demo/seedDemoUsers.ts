@@ -10,6 +10,7 @@ import { DEMO_USERS } from './data/users.ts';
 import { buildDemoDrafts } from './demoDrafts.ts';
 import { deprioritizeEnqueuedJobs } from './enqueuedJobs.ts';
 import { seedDemoReminders } from './seedDemoReminders.ts';
+import { seedDemoSharing } from './seedDemoSharing.ts';
 
 const NO_FILES = { mediaKey: null, thumbnailKey: null, playbackKey: null, archiveKey: null };
 
@@ -75,6 +76,7 @@ export async function seedDemoUsers(services: Services): Promise<void> {
       await enqueueDemoLibrary(services, user);
       if (user.plan === 'premium') {
         await seedDemoReminders(services, user);
+        await seedDemoSharing(services, user);
         await createAutomation(services, user, { triggerTagName: 'receipt' });
       }
       await services.mediaStore.writeFile(markerKey, '');

@@ -8,7 +8,7 @@ export const tags = {
   sort: { title: 'Sort tags', itemCount: 'Most used', name: 'Alphabetical' },
   empty: {
     title: 'No tags yet',
-    message: 'Everything you save is tagged for you. To add your own, put a #word in your message.',
+    message: 'We tag everything you save. For a tag of your own, add a #word to a message.',
     action: 'Go to Library',
   },
   noMatch: { title: 'No tag found', message: 'None of your tags matches “{{query}}”.' },

@@ -1,7 +1,7 @@
 export const teams = {
   empty: {
     title: 'Save things together',
-    message: 'Invite people with one link, share tags with them, and let everyone add their own cards.',
+    message: 'Invite people with one link and share tags that everyone can add to.',
   },
   offline: "You're offline. Changing a team needs a connection.",
   create: 'Create a team',
@@ -52,7 +52,7 @@ export const teams = {
   },
   join: {
     title: 'Join {{name}}',
-    message: '{{email}} invited you to their team.',
+    message: 'Invited by {{email}}',
     view: "See the team's tags",
     viewDetail: 'Links, photos and notes, in one place',
     add: 'Add your own cards',

@@ -1,4 +1,4 @@
-import type { ItemSummary } from '@save-search/contract';
+import type { ItemSummary, SharedContent } from '@save-search/contract';
 import type { TFunction } from 'i18next';
 import type { Formatter } from '../../ui';
 
@@ -23,7 +23,10 @@ export function joinMetaParts(parts: (string | null | false)[]): string {
   return parts.filter(Boolean).join(' · ');
 }
 
-function getFileKind(item: ItemSummary, t: TFunction): string {
+/** Another user's item has no processing status. */
+type DescribedItem = ItemSummary | SharedContent;
+
+function getFileKind(item: DescribedItem, t: TFunction): string {
   const extension = item.fileName?.match(FILE_EXTENSION)?.[1];
   return isVideo(item) ? t('item.video') : (extension?.toUpperCase() ?? t('item.types.document'));
 }
@@ -39,8 +42,8 @@ export function describeFile(item: ItemSummary, t: TFunction, formatter: Formatt
 }
 
 /** The meta line of a card. It ends with `savedAt`, a formatted time or day, unless the item has better facts. */
-export function describeItem(item: ItemSummary, savedAt: string, t: TFunction, formatter: Formatter): string {
-  if (item.status === 'failed') {
+export function describeItem(item: DescribedItem, savedAt: string, t: TFunction, formatter: Formatter): string {
+  if ('status' in item && item.status === 'failed') {
     return t(`item.processingErrors.${item.processingError ?? 'processing_failed'}`);
   }
 

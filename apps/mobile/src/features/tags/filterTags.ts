@@ -1,7 +1,6 @@
 import { getTagKey } from '@save-search/contract';
+import { parseTypedTagName } from '../../ui/format/parseTypedTagName';
 
-/** Matches "# " in "# travel". */
-const LEADING_HASHES = /^[#\s]+/;
 /** Matches the accent of a decomposed "é". */
 const COMBINING_ACCENTS = /[\u0300-\u036f]/g;
 
@@ -11,6 +10,6 @@ function normalizeName(name: string): string {
 
 /** The tags whose name contains `query`, ignoring letter case and accents. */
 export function filterTags<NamedTag extends { name: string }>(tags: NamedTag[], query: string): NamedTag[] {
-  const normalizedQuery = normalizeName(query.replace(LEADING_HASHES, '').trim());
+  const normalizedQuery = normalizeName(parseTypedTagName(query));
   return tags.filter((tag) => normalizeName(tag.name).includes(normalizedQuery));
 }

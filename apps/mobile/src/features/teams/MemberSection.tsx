@@ -33,6 +33,7 @@ export function MemberSection({ team }: { team: Team }): ReactElement {
             key={member.userId}
             leading={<Avatar name={member.email} />}
             title={member.email}
+            maxTitleLineCount={1}
             subtitle={describeMember(member)}
             badge={member.role === 'owner' && <Badge label={t('teams.members.owner')} />}
             control={

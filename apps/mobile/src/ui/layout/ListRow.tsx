@@ -13,6 +13,8 @@ import { sizes, spacing } from '../theme/tokens';
 
 export interface ListRowProps {
   title: string;
+  /** 1 shortens a title that has no word breaks, such as an email address. */
+  maxTitleLineCount?: number;
   subtitle?: string;
   variant?: 'regular' | 'strong' | 'danger';
   /** Shown in a tile of `tone`. */
@@ -79,6 +81,7 @@ export function ListRow({
 
 function RowContent({
   title,
+  maxTitleLineCount = 3,
   subtitle,
   variant = 'regular',
   icon,
@@ -98,7 +101,7 @@ function RowContent({
           variant="cardTitle"
           font={variant === 'strong' ? 'semibold' : 'regular'}
           color={isDanger ? 'danger' : 'primary'}
-          numberOfLines={3}
+          numberOfLines={maxTitleLineCount}
         >
           {title}
         </Text>

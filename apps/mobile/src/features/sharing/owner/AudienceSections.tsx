@@ -72,6 +72,7 @@ export function PeopleSection({ tag, onStart, onStop }: SectionProps): ReactElem
           key={share.id}
           leading={<Avatar name={share.email} />}
           title={share.email}
+          maxTitleLineCount={1}
           subtitle={t('sharing.tag.canView')}
           control={
             <IconButton

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../../data/hooks/useAccount';
 import { Badge, Row, useFormatter } from '../../../ui';
 import { ItemMeta } from '../../items/ItemMeta';
+import { describeItem } from '../../items/itemTexts';
 
 /** The item's meta line and, unless it belongs to the tag's owner, who added it. */
 export function SharedItemMeta({ item, tagOwnerEmail }: { item: SharedItem; tagOwnerEmail?: string }): ReactElement {
@@ -13,7 +14,7 @@ export function SharedItemMeta({ item, tagOwnerEmail }: { item: SharedItem; tagO
 
   return (
     <>
-      <ItemMeta type={item.type} text={formatter.formatShortDate(item.createdAt)} />
+      <ItemMeta type={item.type} text={describeItem(item, formatter.formatShortDate(item.createdAt), t, formatter)} />
       {tagOwnerEmail !== undefined && tagOwnerEmail !== item.ownerEmail && (
         <Row>
           {isOwnItem ? (
