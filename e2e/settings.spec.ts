@@ -58,6 +58,14 @@ test('the digest, time zone and language reach the account', async ({ page, serv
     .toMatchObject({ digestEnabled: true, timezone: 'Asia/Tokyo', locale: 'de' });
 });
 
+test('turning the digest on explains a denied notification permission', async ({ page }) => {
+  await page.evaluate(() => window.deviceControls.setPermission('notifications', 'denied'));
+
+  await page.getByRole('switch', { name: 'Daily digest' }).click();
+
+  await expect(page.getByRole('button', { name: 'Open Settings' })).toBeVisible();
+});
+
 test('a setting that fails to save returns to its value', async ({ page, context }) => {
   await context.setOffline(true);
 

@@ -1,4 +1,5 @@
 import { FREE_ITEM_LIMIT } from '@save-search/contract';
+import { startLoopbackServer } from '../../apps/server/test/loopbackServer.ts';
 import { captureScreen } from '../support/captureScreen.ts';
 import { ARTICLE_TITLE, test } from '../support/desktopFixtures.ts';
 import { expect } from '../support/fixtures.ts';
@@ -27,6 +28,27 @@ test('extension', async ({ extension, server, user, articleUrl }) => {
   await capturePopup(`${articleUrl}/part-two`, 'Your library is full', 'extension-limit-reached');
   await server.callApi(user, 'POST', '/api/v1/desktop/token');
   await capturePopup(articleUrl, 'Not saved', 'extension-token-changed');
+});
+
+test('extension with a server that stops answering', async ({ extension, articleUrl }) => {
+  const corsHeaders = {
+    'access-control-allow-origin': '*',
+    'access-control-allow-headers': 'authorization, content-type',
+  };
+  const stalledServer = await startLoopbackServer((request, response) => {
+    if (request.method !== 'POST') {
+      response.writeHead(204, corsHeaders).end();
+    }
+  });
+  await extension.connectServer(stalledServer.url, 'K7QM');
+
+  const popup = await extension.clickToolbarButton(await extension.openTab(articleUrl));
+  await expect(popup.getByRole('heading')).toHaveText('Saving…');
+  await captureScreen(popup, 'extension-saving');
+
+  await stalledServer.stop();
+  await expect(popup.getByRole('heading')).toHaveText('Not saved');
+  await captureScreen(popup, 'extension-offline');
 });
 
 test('desktop page and bookmarklet', async ({ page, server, user }) => {

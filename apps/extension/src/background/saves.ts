@@ -31,7 +31,9 @@ export async function saveDraft(target: SaveTarget): Promise<SaveResult> {
   }
 
   const result = await sendTarget(target, { note: draft.note, tags });
-  if (result.status === 'saved') {
+  // A reopened popup can change the draft during the request.
+  const currentDraft = await readDraft(target.url);
+  if (result.status === 'saved' && currentDraft.note === draft.note && currentDraft.tags === draft.tags) {
     await writeDraft(target.url, EMPTY_DRAFT);
   }
   return result;

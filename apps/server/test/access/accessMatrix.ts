@@ -41,7 +41,9 @@ const VIEWER_STATUSES = allowOnly({ owner: 200, member: 200, invitedPerson: 200 
 export const ACCESS_MATRIX: Row[] = [
   ['GET /account', allowSignedIn(200)],
   ['PATCH /account', allowSignedIn(200), () => ({ body: { locale: 'de' } })],
+  ['DELETE /account', allowSignedIn(204)],
   ['DELETE /auth/sessions/current', allowSignedIn(204)],
+  ['GET /timezones', allowSignedIn(200)],
 
   ['GET /automations', allowSignedIn(200)],
   ['POST /automations', allowOnly({ owner: 200 }), ({ tagId }) => ({ body: { kind: 'receipt', triggerTagId: tagId } })],

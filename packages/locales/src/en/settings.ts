@@ -3,8 +3,8 @@ export const settings = {
   sections: { messenger: 'WhatsApp', app: 'App', data: 'Your data' },
   plan: {
     free: 'Free · {{itemCount, number}} of {{limit, number}} saves',
-    renews: 'Premium · renews {{date}}',
-    ends: 'Premium · ends {{date}}',
+    premium: 'Premium · {{description}}',
+    upgrade: 'Upgrade to Premium',
   },
   messenger: {
     number: 'Number',

@@ -1,39 +1,28 @@
 import { unlinkMessengerEndpoint } from '@save-search/contract';
-import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRefreshAccount } from '../../../data/hooks/useAccount';
 import { useApiClient } from '../../../data/hooks/useEndpoint';
-import { ConfirmationSheet, useToast } from '../../../ui';
+import { RequestSheet } from '../../../ui';
 
-export function UnlinkSheet({ isVisible, onClose }: { isVisible: boolean; onClose: () => void }): ReactElement {
+export function UnlinkSheet(sheetProps: { isVisible: boolean; onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const api = useApiClient();
-  const showToast = useToast();
   const refreshAccount = useRefreshAccount();
-  const unlinking = useMutation({
-    mutationFn: async () => {
-      await api.callEndpoint(unlinkMessengerEndpoint, {});
-      await refreshAccount.mutateAsync();
-    },
-    onSuccess: () => showToast({ message: t('settings.messenger.unlinked') }),
-  });
 
-  function closeSheet(): void {
-    unlinking.reset();
-    onClose();
+  async function unlinkMessenger(): Promise<void> {
+    await api.callEndpoint(unlinkMessengerEndpoint, {});
+    await refreshAccount.mutateAsync();
   }
 
   return (
-    <ConfirmationSheet
-      isVisible={isVisible}
+    <RequestSheet
+      {...sheetProps}
       title={t('settings.messenger.unlinkTitle')}
       message={t('settings.messenger.unlinkMessage')}
       confirmLabel={t('settings.messenger.unlinkConfirm')}
-      isLoading={unlinking.isPending}
-      error={unlinking.error}
-      onConfirm={() => unlinking.mutate(undefined, { onSuccess: closeSheet })}
-      onClose={closeSheet}
+      successMessage={t('settings.messenger.unlinked')}
+      onConfirm={unlinkMessenger}
     />
   );
 }
