@@ -1,12 +1,13 @@
 import type { ItemSummary } from '@save-search/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormatter } from '../../ui';
-import { ItemMeta } from '../items/ItemMeta';
+import { StyleSheet } from 'react-native';
+import { Icon, Row, Text, useFormatter } from '../../ui';
+import { ITEM_TYPE_ICONS } from '../items/itemIcons';
 import { joinMetaParts } from '../items/itemTexts';
 import { SourceBadge } from '../items/SourceBadge';
 
-/** Where and when the item was saved. */
+/** Where and when the item was saved. Unlike a card's meta line, it wraps. */
 export function SaveInfo({ item }: { item: ItemSummary }): ReactElement {
   const { t } = useTranslation();
   const { toDateTime, formatRelativeDay, formatRelativeDayAndTime } = useFormatter();
@@ -14,8 +15,14 @@ export function SaveInfo({ item }: { item: ItemSummary }): ReactElement {
   const savedAt = isToday ? formatRelativeDayAndTime(item.createdAt) : formatRelativeDay(item.createdAt);
 
   return (
-    <ItemMeta type={item.type} text={joinMetaParts([t(`detail.savedFrom.${item.source}`), savedAt])}>
+    <Row style={styles.row}>
+      <Icon icon={ITEM_TYPE_ICONS[item.type]} size={14} color={item.type} />
+      <Text variant="caption" color="secondary" style={styles.text}>
+        {joinMetaParts([t(`detail.savedFrom.${item.source}`), savedAt])}
+      </Text>
       <SourceBadge source={item.source} />
-    </ItemMeta>
+    </Row>
   );
 }
+
+const styles = StyleSheet.create({ row: { gap: 6 }, text: { flex: 1 } });

@@ -1,14 +1,13 @@
 import { FlashList, type ListRenderItemInfo, type ViewToken } from '@shopify/flash-list';
 import { memo, useMemo, type ReactElement } from 'react';
-import { StyleSheet, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
-import { clamp } from 'react-native-reanimated';
+import { StyleSheet, View } from 'react-native';
 import type { ReaderContent } from '../../data/hooks/useReaderContent';
 import { spacing, useBottomInset } from '../../ui';
-import { useDebouncedSave } from '../detail/useDebouncedSave';
 import { ArticleHeader } from './ArticleHeader';
 import { ArticleText } from './ArticleText';
 import { isImageBlock, type Block } from './blocks';
 import { MarkdownBlock } from './markdown/MarkdownBlock';
+import { useReadingPosition } from './useReadingPosition';
 
 interface ArticleProps extends ReaderContent {
   blocks: Block[];
@@ -20,11 +19,20 @@ interface ArticleProps extends ReaderContent {
 
 type ArticleRow = Block | { format: 'header' };
 
-const POSITION_SAVE_DELAY_MS = 1000;
-const VIEWABILITY_CONFIG = { minimumViewTime: 0, viewAreaCoveragePercentThreshold: 3 };
 /** An image among this many blocks replaces the page's image, which is usually the same picture. */
 const LEADING_BLOCK_COUNT = 2;
 const MAX_COLUMN_WIDTH = 680;
+
+function countCharacters(rows: ArticleRow[]): number {
+  return rows.reduce((count, row) => count + (row.format === 'header' ? 0 : row.source.length), 0);
+}
+
+/** Compares the text above and below the visible rows. The scroll offset of a virtualized list is only an estimate. */
+function computeProgressPercent(rows: ArticleRow[], firstVisibleIndex: number, lastVisibleIndex: number): number {
+  const readCount = countCharacters(rows.slice(0, firstVisibleIndex));
+  const unreadCount = countCharacters(rows.slice(lastVisibleIndex + 1));
+  return Math.round((100 * readCount) / Math.max(1, readCount + unreadCount));
+}
 
 export const Article = memo(function Article({
   item,
@@ -36,20 +44,20 @@ export const Article = memo(function Article({
   onPositionChange,
 }: ArticleProps): ReactElement {
   const bottomInset = useBottomInset();
-  const { scheduleSave } = useDebouncedSave(POSITION_SAVE_DELAY_MS);
   const rows = useMemo((): ArticleRow[] => [{ format: 'header' }, ...blocks], [blocks]);
+  const { listProps, trackPosition } = useReadingPosition<ArticleRow>(
+    Math.min(initialPosition, rows.length - 1),
+    onPositionChange,
+  );
   const hasLeadingImage = blocks.slice(0, LEADING_BLOCK_COUNT).some(isImageBlock);
   const headerImageUri = item.type === 'link' && !hasLeadingImage ? item.thumbnailUrl : null;
 
-  function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
-    const maxOffset = Math.max(1, nativeEvent.contentSize.height - nativeEvent.layoutMeasurement.height);
-    onProgressChange(clamp(Math.round((100 * nativeEvent.contentOffset.y) / maxOffset), 0, 100));
-  }
-
-  function trackPosition({ viewableItems }: { viewableItems: ViewToken<ArticleRow>[] }): void {
-    const position = viewableItems[0]?.index;
-    if (typeof position === 'number') {
-      scheduleSave(() => onPositionChange(position));
+  function handleViewabilityChange({ viewableItems }: { viewableItems: ViewToken<ArticleRow>[] }): void {
+    const indices = viewableItems.flatMap(({ index }) => index ?? []);
+    if (indices.length > 0) {
+      const firstIndex = Math.min(...indices);
+      trackPosition(firstIndex);
+      onProgressChange(computeProgressPercent(rows, firstIndex, Math.max(...indices)));
     }
   }
 
@@ -67,15 +75,14 @@ export const Article = memo(function Article({
 
   return (
     <FlashList
+      {...listProps}
       data={rows}
       renderItem={renderRow}
       getItemType={(row) => row.format}
-      initialScrollIndex={clamp(initialPosition, 0, rows.length - 1)}
-      viewabilityConfig={VIEWABILITY_CONFIG}
-      onViewableItemsChanged={trackPosition}
-      onScroll={handleScroll}
+      // With keys, the list holds the visible row in position when the rows above it change height.
+      keyExtractor={(_, index) => String(index)}
+      onViewableItemsChanged={handleViewabilityChange}
       onScrollBeginDrag={onDragStart}
-      scrollEventThrottle={16}
       contentContainerStyle={{ paddingBottom: bottomInset + spacing.xxl }}
     />
   );
