@@ -7,7 +7,7 @@ import { ArticleText } from '../ArticleText';
 type Cell = ReactNode[];
 
 /** In multiples of the reader's font size. */
-const MIN_COLUMN_WIDTH_EM = 4.7;
+const MIN_COLUMN_WIDTH_EM = 5.8;
 
 /** Its columns share the available width, and scroll sideways where they would become too narrow. */
 export function ArticleTable({ header, rows }: { header: Cell[]; rows: Cell[][] }): ReactElement {
