@@ -55,13 +55,6 @@ export async function listReceiptRows(
   return { rows, nextCursor: lastRow && matchingRows.length > limit ? `${lastRow.effectiveDate}_${lastRow.id}` : null };
 }
 
-/** Returns the rows of all the user's tables, newest first. */
-export function listAllReceiptRows({ database }: Services, user: Pick<User, 'id'>): Promise<ReceiptRow[]> {
-  return runAsUser(database, user.id, (transaction) =>
-    transaction.selectFrom(queryTableRows(user.id)).select(ROW_COLUMNS).orderBy('effectiveDate', 'desc').execute(),
-  );
-}
-
 export function editReceiptRow(
   { database, clock }: Services,
   user: User,

@@ -14,8 +14,7 @@ import { useTranslation } from 'react-i18next';
 import { getEndpointQueryKey } from '../../../data/api/queryClient';
 import { useAccount } from '../../../data/hooks/useAccount';
 import { useEndpointMutation } from '../../../data/hooks/useEndpoint';
-import { useDevice } from '../../../device/DeviceProvider';
-import { ConfirmationSheet, ListRow, ListSection, Switch, useErrorToast, useFormatter, useToast } from '../../../ui';
+import { ListRow, ListSection, RequestSheet, Switch, useErrorToast, useFormatter } from '../../../ui';
 
 export function TableSettings({ automation }: { automation: Automation }): ReactElement {
   return (
@@ -62,14 +61,11 @@ function DeletionRow({ automationId }: { automationId: string }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const queryClient = useQueryClient();
-  const { haptics } = useDevice();
-  const showToast = useToast();
   const deletion = useEndpointMutation(deleteAutomationEndpoint);
   const [isConfirming, setIsConfirming] = useState(false);
 
-  function completeDeletion(): void {
-    haptics.triggerFeedback('success');
-    showToast({ message: t('receipts.deletion.done') });
+  async function deleteAutomation(): Promise<void> {
+    await deletion.mutateAsync({ params: { id: automationId } });
     // The screen closes first, because it shows an error once its automation is not listed.
     navigation.goBack();
     void queryClient.invalidateQueries({ queryKey: getEndpointQueryKey(listAutomationsEndpoint) });
@@ -84,15 +80,14 @@ function DeletionRow({ automationId }: { automationId: string }): ReactElement {
         indicator={null}
         onPress={() => setIsConfirming(true)}
       />
-      <ConfirmationSheet
+      <RequestSheet
         isVisible={isConfirming}
         onClose={() => setIsConfirming(false)}
         title={t('receipts.deletion.title')}
         message={t('receipts.deletion.message')}
         confirmLabel={t('common.delete')}
-        isLoading={deletion.isPending}
-        error={deletion.error}
-        onConfirm={() => deletion.mutate({ params: { id: automationId } }, { onSuccess: completeDeletion })}
+        successMessage={t('receipts.deletion.done')}
+        onConfirm={deleteAutomation}
       />
     </>
   );
