@@ -32,7 +32,7 @@ function getFileKind(item: DescribedItem, t: TFunction): string {
 }
 
 /** "PDF · 6 pages · 420 KB" */
-export function describeFile(item: ItemSummary, t: TFunction, formatter: Formatter): string {
+export function describeFile(item: DescribedItem, t: TFunction, formatter: Formatter): string {
   return joinMetaParts([
     getFileKind(item, t),
     item.durationSeconds !== null && formatter.formatDuration(item.durationSeconds),
