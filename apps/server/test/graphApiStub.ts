@@ -117,7 +117,7 @@ export async function startGraphApiStub() {
 
   app.post<{ Body: Buffer }>(`/${API_VERSION}/${phoneNumberId}/media`, async (request, reply) => {
     const headers = { 'content-type': request.headers['content-type'] ?? '' };
-    const form = await new Response(request.body, { headers }).formData();
+    const form = await new Response(new Uint8Array(request.body), { headers }).formData();
     const file = form.get('file');
     if (form.get('messaging_product') !== 'whatsapp' || !file || typeof file === 'string') {
       return sendError(reply, 100);
