@@ -10,11 +10,10 @@ interface UrlMatch {
 /** Matches "www.example.com" and "example.com/dal", but not "notes.md" or "done.it", which end in top-level domains. */
 const URL_WITHOUT_SCHEME = /^www\.|\.(com|org|net)$|\/./i;
 
-/** WhatsApp's bold, italic and strikethrough markers, each with the pattern of an unclosed one, as in "*see ". */
+/** WhatsApp's bold and italic markers, each with the pattern of an unclosed one, as in "*see ". */
 const OPEN_FORMATTING: Record<string, RegExp> = {
   '*': /(^|\s)\*(?!\s)[^*\n]*$/,
   _: /(^|\s)_(?!\s)[^_\n]*$/,
-  '~': /(^|\s)~(?!\s)[^~\n]*$/,
 };
 
 const linkify = new LinkifyIt({ fuzzyLink: true });

@@ -71,7 +71,7 @@ describe('splitAnnotation', () => {
 });
 
 describe('formatting markers', () => {
-  it.each(['*https://a.example/x*', '_see https://a.example/x_', 'Old: ~https://a.example/x~'])(
+  it.each(['*https://a.example/x*', '_see https://a.example/x_'])(
     'leaves the closing marker of %s out of the URL',
     (text) => {
       expect(splitCapturedText(text).urls).toEqual(['https://a.example/x']);
