@@ -21,11 +21,16 @@ function assertUploadSize(sizeBytes: number): void {
 /** A chunked request declares no length, so its bytes are counted. */
 async function* readLimitedBody(request: IncomingMessage): AsyncGenerator<Buffer> {
   let sizeBytes = 0;
-  // Destroying the request would close the connection before the error response.
-  for await (const chunk of request.iterator({ destroyOnReturn: false })) {
-    sizeBytes += chunk.length;
-    assertUploadSize(sizeBytes);
-    yield chunk;
+  try {
+    // Destroying the request would close the connection before the error response.
+    for await (const chunk of request.iterator({ destroyOnReturn: false })) {
+      sizeBytes += chunk.length;
+      assertUploadSize(sizeBytes);
+      yield chunk;
+    }
+  } finally {
+    // The rest of a refused body is discarded. A paused connection would stay open and delay a shutdown.
+    request.resume();
   }
 }
 
