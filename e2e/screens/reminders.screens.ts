@@ -67,14 +67,17 @@ test.describe('with the demo reminders', () => {
 
 test('loading, error and empty states', async ({ page, phone, server }) => {
   await phone.signIn(await createLinkedUser(server, { plan: 'premium' }));
-  const pendingRoute = new Promise((resolve) => void page.route('**/api/v1/reminders', resolve, { times: 1 }));
+  let resolveResponse;
+  const response = new Promise((resolve) => (resolveResponse = resolve));
+  await page.route('**/api/v1/reminders', async (route) => route.fulfill(await response));
   await phone.openDrawerScreen('Reminders');
   await captureScreen(page, 'reminders-loading');
 
-  await (await pendingRoute).fulfill({ status: 500, json: { error: { code: 'internal_error', message: '' } } });
+  resolveResponse({ status: 500, json: { error: { code: 'internal_error', message: '' } } });
   await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
   await captureScreen(page, 'reminders-error');
 
+  await page.unrouteAll();
   await page.getByRole('button', { name: 'Retry' }).click();
   await expect(page.getByText('Nothing coming up')).toBeVisible();
   await captureScreen(page, 'reminders-empty');

@@ -1,6 +1,6 @@
 import { createLinkedUser } from '../../apps/server/test/testChat.ts';
 import { captureScreen } from '../support/captureScreen.ts';
-import { completePaymentPage, openPaymentPage, returnToApp } from '../support/checkout.ts';
+import { completePaymentPage, openPaymentPage, openUpgrade, returnToApp } from '../support/checkout.ts';
 import { expect, test } from '../support/fixtures.ts';
 
 const SMALL_VIEWPORT = { width: 320, height: 640 };
@@ -10,7 +10,7 @@ test.use({ contextOptions: { reducedMotion: 'reduce' } });
 
 test('checkout and plan', async ({ page, phone, server }) => {
   await phone.signIn(await createLinkedUser(server));
-  await phone.openLink('savesearch://upgrade');
+  await openUpgrade(page);
   await expect(page.getByRole('radio', { name: 'Yearly' })).toBeVisible();
   await captureScreen(page, 'upgrade-offer');
 
@@ -36,7 +36,7 @@ test('checkout and plan', async ({ page, phone, server }) => {
 test('small phone', async ({ page, phone, server }) => {
   await page.setViewportSize(SMALL_VIEWPORT);
   await phone.signIn(await createLinkedUser(server));
-  await phone.openLink('savesearch://upgrade');
+  await openUpgrade(page);
   await expect(page.getByRole('radio', { name: 'Yearly' })).toBeVisible();
   await captureScreen(page, 'upgrade-offer-320');
 });
@@ -45,7 +45,7 @@ test('lapsed plan while the gateway fails', async ({ page, phone, server }) => {
   const json = { error: { code: 'service_unavailable', message: '' } };
   await page.route(PRICES_URL, (route) => route.fulfill({ status: 503, json }));
   await phone.signIn(await createLinkedUser(server, { planExpiresAt: server.clock.getNow() }));
-  await phone.openLink('savesearch://upgrade');
+  await openUpgrade(page);
   await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
   await captureScreen(page, 'upgrade-lapsed-error');
 });
@@ -53,7 +53,7 @@ test('lapsed plan while the gateway fails', async ({ page, phone, server }) => {
 test('server without payments', async ({ page, phone, server }) => {
   await page.route(PRICES_URL, (route) => route.fulfill({ json: { prices: [] } }));
   await phone.signIn(await createLinkedUser(server));
-  await phone.openLink('savesearch://upgrade');
+  await openUpgrade(page);
   await expect(page.getByText('Upgrading isn’t available')).toBeVisible();
   await captureScreen(page, 'upgrade-unavailable');
 });

@@ -1,5 +1,9 @@
 import type { Page } from '@playwright/test';
 
+export function openUpgrade(page: Page) {
+  return page.evaluate(() => window.deviceControls.deliverUrl('savesearch://upgrade'));
+}
+
 /** Presses `buttonName` in the app, and returns the tab that shows the fake gateway's page. */
 export async function openPaymentPage(page: Page, buttonName: string) {
   const newTab = page.context().waitForEvent('page');

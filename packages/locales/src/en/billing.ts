@@ -1,5 +1,5 @@
 export const billing = {
-  offerTitle: 'Keep everything, for good',
+  offerTitle: 'Keep everything,\nfor good',
   premiumTitle: 'You’re on Premium',
   welcomeTitle: 'Welcome to Premium',
   inactiveTitle: 'Premium isn’t active',
@@ -17,6 +17,7 @@ export const billing = {
   checkout: 'Continue to checkout',
   footnote: 'Cancel anytime. Your saves stay yours.',
   unavailable: 'Upgrading isn’t available on this server. Everything in the free plan keeps working.',
+  pricesFailed: 'We couldn’t load the prices.',
   confirming: 'Checking your payment…',
   unconfirmed: 'We couldn’t check your payment. If you paid, your plan will update by itself.',
   notCompleted: 'Checkout wasn’t finished, so you haven’t been charged.',

@@ -12,7 +12,7 @@ export const reminders = {
     earlier: 'Earlier',
     cancelled: 'Cancelled',
   },
-  failed: '{{time}} · WhatsApp couldn’t deliver it',
+  failed: '{{time}}\nWhatsApp couldn’t deliver it',
   offline: "You're offline. Your reminders still arrive on time.",
   empty: {
     upcoming: {
@@ -26,7 +26,7 @@ export const reminders = {
   },
   premium: {
     title: 'Come back to it on time',
-    message: 'Type “Saturday” or “in two hours”, and get any save or thought back as a WhatsApp message.',
+    message: 'Type “Saturday” or “in two hours”, and get any save back on WhatsApp.',
   },
   form: {
     titles: { create: 'Remind me', edit: 'Edit reminder', repeat: 'Remind me again' },
@@ -37,7 +37,7 @@ export const reminders = {
     /** The examples and the suggestions must be phrases that `parseReminder` understands. */
     timeExample: 'Saturday, or tomorrow at 6 pm',
     textAndTimeExample: 'Call Anna on Friday at 5',
-    suggestions: { inOneHour: 'In 1 hour', tonight: 'Tonight', tomorrow: 'Tomorrow', nextWeek: 'Next week' },
+    suggestions: { tonight: 'Tonight', tomorrow: 'Tomorrow', nextWeek: 'Next week' },
     submit: 'Set reminder',
     cancel: 'Cancel reminder',
     textMissing: 'Add what to remind you of.',
@@ -45,15 +45,15 @@ export const reminders = {
   },
   preview: {
     weekdayAndTime: '{{weekday}} at {{time}}',
-    viaMessenger: '{{date}} · we’ll message you on WhatsApp',
-    viaPush: '{{date}} · we’ll notify you on this phone',
-    noTime: { title: 'Add a day or a time', message: 'Try “in 2 hours”, “Friday at 5” or “12 March”.' },
+    viaMessenger: '{{date}}\nArrives on WhatsApp',
+    viaPush: '{{date}}\nArrives as a notification',
+    noTime: { title: 'Add a day or a time', message: 'Try “in 2 hours” or “Friday at 5”.' },
     inPast: { title: 'That time has passed', message: 'Choose a time that’s still ahead.' },
     recurring: { title: 'Reminders don’t repeat', message: 'Choose one day, like “next Monday”.' },
   },
   confirmation: 'Reminder set: {{time}}',
   cancelled: 'Reminder cancelled',
-  notificationsTitle: 'One more thing',
+  notNow: 'Not now',
   chat: {
     confirmation: '⏰ Reminder set for *{{date}}*\n{{text}}',
     savedAsNote: '{{reason}}\n\nYour message is saved as a note.',

@@ -6,7 +6,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NOT_LIVE } from '../../data/api/queryClient';
 import { useEndpointQuery } from '../../data/hooks/useEndpoint';
-import { Banner, Button, ErrorBanner, Header, Hero, Screen, Text, useErrorMessage, useIsShortWindow } from '../../ui';
+import { Banner, Button, ErrorBanner, getErrorReason, Header, Hero, Screen, Text, useIsShortWindow } from '../../ui';
 import { Benefits } from './Benefits';
 import { PriceOptions, PriceOptionsSkeleton } from './PriceOptions';
 import { useBillingPage } from './useBillingPage';
@@ -19,7 +19,6 @@ interface PremiumOfferProps {
 
 export function PremiumOffer({ notice, isVerifyingCheckout }: PremiumOfferProps): ReactElement {
   const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
   const isShortWindow = useIsShortWindow();
   const [billingPeriod, setBillingPeriod] = useState<BillingPeriod>('yearly');
   const priceQuery = useEndpointQuery(listPricesEndpoint, {}, { meta: NOT_LIVE });
@@ -38,7 +37,9 @@ export function PremiumOffer({ notice, isVerifyingCheckout }: PremiumOfferProps)
     }
     if (priceQuery.isError) {
       const action = { label: t('common.retry'), onPress: priceQuery.refetch };
-      return <Banner icon={CircleAlert} message={getErrorMessage(priceQuery.error)} action={action} />;
+      const isOffline = getErrorReason(priceQuery.error) === 'offline';
+      const message = isOffline ? t('common.errors.offline') : t('billing.pricesFailed');
+      return <Banner tone="danger" icon={CircleAlert} message={message} action={action} />;
     }
     return <PriceOptionsSkeleton />;
   }

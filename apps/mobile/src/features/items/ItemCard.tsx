@@ -13,7 +13,7 @@ import { TagRow } from './TagRow';
 
 export interface ItemCardProps extends Pick<AccessibilityProps, 'accessibilityActions' | 'onAccessibilityAction'> {
   item: LibraryItem;
-  onPress: () => void;
+  onPress?: () => void;
   onLongPress?: () => void;
   /** Undefined outside multi-select. */
   isSelected?: boolean;

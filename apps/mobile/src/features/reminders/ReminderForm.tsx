@@ -12,7 +12,7 @@ interface ReminderFormProps {
   reminder: Reminder | undefined;
   itemId: string | undefined;
   onUnsavedInputChange: (hasUnsavedInput: boolean) => void;
-  onSaved: () => void;
+  onSaved: (reminder: Reminder) => void;
   onCancelled: () => void;
 }
 

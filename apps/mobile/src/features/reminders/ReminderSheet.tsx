@@ -4,14 +4,13 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../data/hooks/useAccount';
 import { useItem } from '../../data/hooks/useItem';
-import { usePreference } from '../../data/hooks/usePreference';
 import { FormSheet, useFormatter, useIsKeyboardVisible } from '../../ui';
 import { ItemCard } from '../items/ItemCard';
 import { describeItem } from '../items/itemTexts';
 import { NotificationsDeniedSheet } from '../notifications/NotificationsDeniedSheet';
-import { useNotificationPrompt } from '../notifications/useNotificationPrompt';
 import { ReminderForm } from './ReminderForm';
 import { RemindersPremiumState } from './RemindersPremiumState';
+import { useSaveConfirmation } from './useSaveConfirmation';
 
 interface ReminderSheetProps {
   isVisible: boolean;
@@ -32,21 +31,16 @@ function getMode(reminder: Reminder | undefined): 'create' | 'edit' | 'repeat' {
 export function ReminderSheet({ isVisible, onClose, reminder, itemId }: ReminderSheetProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { plan, isMessengerLinked } = useAccount();
-  const notificationPrompt = useNotificationPrompt();
-  const [hasSetReminder, setHasSetReminder] = usePreference('hasSetReminder');
+  const { plan } = useAccount();
+  const { confirmSave, notificationPrompt } = useSaveConfirmation();
   const [hasUnsavedInput, setHasUnsavedInput] = useState(false);
   const displayedItemId = itemId ?? reminder?.itemId;
   // Another screen would unmount the form.
   const canOpenItem = reminder !== undefined && !hasUnsavedInput;
 
-  function handleSaved(): void {
+  function handleSaved({ dueAt }: Reminder): void {
     onClose();
-    // Without WhatsApp, a push is the only way for a reminder to arrive.
-    if (!hasSetReminder || !isMessengerLinked) {
-      notificationPrompt.requestPermission();
-    }
-    setHasSetReminder(true);
+    confirmSave(dueAt);
   }
 
   return (
@@ -94,5 +88,5 @@ function ReminderItemCard({ itemId, onPress }: { itemId: string; onPress?: () =>
     return null;
   }
   const metaText = describeItem(item, formatter.formatRelativeDay(item.createdAt), t, formatter);
-  return <ItemCard item={item} metaText={metaText} onPress={() => onPress?.()} />;
+  return <ItemCard item={item} metaText={metaText} onPress={onPress} />;
 }

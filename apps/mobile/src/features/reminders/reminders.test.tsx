@@ -90,6 +90,7 @@ describe('the reminder sheet', () => {
     await pressButton('Set reminder');
     await pressButton('Open Settings');
 
+    expect(await screen.findByText(/^Reminder set/)).toBeOnTheScreen();
     expect(device.permissions.openSettings).toHaveBeenCalledTimes(1);
   });
 });

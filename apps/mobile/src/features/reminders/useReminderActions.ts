@@ -9,7 +9,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEndpointMutation } from '../../data/hooks/useEndpoint';
 import { useDevice } from '../../device/DeviceProvider';
-import { useErrorToast, useFormatter, useToast } from '../../ui';
+import { useErrorToast, useToast } from '../../ui';
 
 const MUTATION_OPTIONS = { invalidates: [listRemindersEndpoint] };
 
@@ -17,7 +17,7 @@ interface ReminderActionOptions {
   /** The reminder to edit. Without it, saving creates one for `itemId`. */
   reminder: Reminder | undefined;
   itemId: string | undefined;
-  onSaved: () => void;
+  onSaved: (reminder: Reminder) => void;
   onCancelled: () => void;
 }
 
@@ -32,7 +32,6 @@ interface ReminderActions {
 export function useReminderActions({ reminder, itemId, onSaved, onCancelled }: ReminderActionOptions): ReminderActions {
   const { t } = useTranslation();
   const { createUuid, haptics } = useDevice();
-  const { formatRelativeDayAndTime } = useFormatter();
   const showToast = useToast();
   const showError = useErrorToast();
   const creation = useEndpointMutation(createReminderEndpoint, MUTATION_OPTIONS);
@@ -41,19 +40,13 @@ export function useReminderActions({ reminder, itemId, onSaved, onCancelled }: R
   // A retry after a timeout reuses the ID, so it creates no second reminder.
   const [newId] = useState(createUuid);
 
-  function confirmSave({ dueAt }: Reminder): void {
-    haptics.triggerFeedback('success');
-    showToast({ message: t('reminders.confirmation', { time: formatRelativeDayAndTime(dueAt) }) });
-    onSaved();
-  }
-
   function saveReminder(text: string, dueAt: string): void {
     // Without `text`, a reminder follows its item's title.
     const body = { dueAt, text: text === '' || text === reminder?.text ? undefined : text };
     if (reminder) {
-      edit.mutate({ params: { id: reminder.id }, body }, { onSuccess: confirmSave });
+      edit.mutate({ params: { id: reminder.id }, body }, { onSuccess: onSaved });
     } else {
-      creation.mutate({ body: { ...body, id: newId, itemId } }, { onSuccess: confirmSave });
+      creation.mutate({ body: { ...body, id: newId, itemId } }, { onSuccess: onSaved });
     }
   }
 
