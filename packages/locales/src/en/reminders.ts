@@ -40,6 +40,7 @@ export const reminders = {
     suggestions: { tonight: 'Tonight', tomorrow: 'Tomorrow', nextWeek: 'Next week' },
     submit: 'Set reminder',
     cancel: 'Cancel reminder',
+    itemUnsynced: 'This card hasn’t synced yet. Try again in a moment.',
     textMissing: 'Add what to remind you of.',
     textTooLong: 'A reminder can have up to {{limit}} characters.',
   },

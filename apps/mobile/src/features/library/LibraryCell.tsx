@@ -48,7 +48,7 @@ export const LibraryCell = memo(function LibraryCell({
     { label: t('common.delete'), icon: Trash2, isDestructive: true, onPress: () => deleteWithUndo([item]) },
   ];
   const screenReaderActions = [{ label: t('library.selection.select'), onPress: toggleSelection }, ...swipeActions];
-  const cardProps: ItemCardProps = {
+  const cardProps = {
     item,
     isSelected,
     onPress: isSelected === undefined ? () => navigation.navigate('ItemDetail', { itemId: item.id }) : toggleSelection,
@@ -56,7 +56,7 @@ export const LibraryCell = memo(function LibraryCell({
     accessibilityActions: screenReaderActions.map(({ label }) => ({ name: label, label })),
     onAccessibilityAction: ({ nativeEvent }) =>
       screenReaderActions.find(({ label }) => label === nativeEvent.actionName)?.onPress(),
-  };
+  } satisfies ItemCardProps;
 
   return (
     <View style={styles.cell}>

@@ -5,6 +5,7 @@ import { createStyles, Icon, Pressable, radii, spacing, Text, useTheme, type Act
 import { ItemCard, type ItemCardProps } from '../items/ItemCard';
 
 interface SwipeableItemCardProps extends ItemCardProps {
+  onPress: () => void;
   actions: readonly Action[];
   /** Shared by the cards of one list, so that opening a card closes the previous one. */
   openSwipeableRef: RefObject<SwipeableMethods | null>;

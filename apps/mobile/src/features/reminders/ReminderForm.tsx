@@ -1,7 +1,8 @@
 import { MAX_REMINDER_TEXT_LENGTH, type Reminder } from '@save-search/contract';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, ErrorBanner } from '../../ui';
+import { Banner, Button, ErrorBanner, getErrorReason } from '../../ui';
 import { EditReminderFields, NewReminderFields } from './ReminderFields';
 import { TimePreview } from './TimePreview';
 import { useReminderActions } from './useReminderActions';
@@ -24,6 +25,7 @@ export function ReminderForm({ onUnsavedInputChange, ...options }: ReminderFormP
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const { time, hasChanges } = draft;
   const text = draft.text.trim();
+  const isItemUnsynced = itemId !== undefined && getErrorReason(actions.error) === 'not_found';
   const isScheduled = reminder?.status === 'scheduled';
 
   useEffect(() => onUnsavedInputChange(hasChanges), [hasChanges, onUnsavedInputChange]);
@@ -55,7 +57,11 @@ export function ReminderForm({ onUnsavedInputChange, ...options }: ReminderFormP
         <NewReminderFields {...fieldProps} hasItem={itemId !== undefined} />
       )}
       <TimePreview time={time} />
-      <ErrorBanner error={actions.error} />
+      {isItemUnsynced ? (
+        <Banner icon={CloudUpload} message={t('reminders.form.itemUnsynced')} />
+      ) : (
+        <ErrorBanner error={actions.error} />
+      )}
       <Button
         label={isScheduled ? t('common.save') : t('reminders.form.submit')}
         isDisabled={time.status !== 'parsed'}

@@ -22,7 +22,7 @@ async function openReminders(existingTexts: string[] = []) {
 
 async function pressButton(name: string | RegExp) {
   const [button] = await screen.findAllByRole('button', { name });
-  fireEvent.press(button);
+  await act(async () => fireEvent.press(button));
 }
 
 async function typeNewReminder(phrase: string) {
