@@ -32,7 +32,7 @@ export function selectReminders(database: Database): ReminderQuery {
     ]);
 }
 
-export function serializeReminder(reminder: ReminderView): Reminder {
+function serializeReminder(reminder: ReminderView): Reminder {
   return { ...reminder, dueAt: reminder.dueAt.toISOString() };
 }
 
