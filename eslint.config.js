@@ -55,6 +55,38 @@ const MISSING_PROPERTIES = [
   { object: 'Intl', property: 'DisplayNames' },
 ];
 
+const FEATURES_DIRECTORY = 'apps/server/src/features';
+/** A server feature imports only those before it, which rules out cycles between features. */
+const FEATURE_ORDER = [
+  'accounts',
+  'auth',
+  'indexing',
+  'items',
+  'tagging',
+  'processing',
+  'search',
+  'sync',
+  'tags',
+  'notifications',
+  'teams',
+  'reminders',
+  'digests',
+  'billing',
+  'receipts',
+  'sharing',
+  'messenger',
+  'imports',
+  'exports',
+  'desktop',
+  'accountDeletion',
+];
+const FEATURE_ZONES = FEATURE_ORDER.map((feature, index) => ({
+  target: `${FEATURES_DIRECTORY}/${feature}`,
+  from: FEATURES_DIRECTORY,
+  except: FEATURE_ORDER.slice(0, index + 1),
+  message: `The feature ${feature} can import only the features before it in FEATURE_ORDER.`,
+}));
+
 function restrictImports(...patterns) {
   return { 'no-restricted-imports': ['error', { patterns }] };
 }
@@ -90,6 +122,7 @@ export default defineConfig(
       '@typescript-eslint/no-floating-promises': 'error',
       '@typescript-eslint/switch-exhaustiveness-check': ['error', { considerDefaultExhaustiveForUnions: true }],
       'import-x/no-cycle': ['error', { ignoreExternal: true }],
+      'import-x/no-restricted-paths': ['error', { basePath: import.meta.dirname, zones: FEATURE_ZONES }],
       'max-lines': ['error', 300],
     },
   },

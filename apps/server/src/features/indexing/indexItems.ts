@@ -1,9 +1,10 @@
 import { computeLengthFactor } from '@save-search/text';
 import { sql } from 'kysely';
 import { isAnyOf, type Transaction } from '../../database/database.ts';
+import { itemTagList } from '../../database/itemColumns.ts';
+import { indexedTextColumns } from './indexedColumns.ts';
 import { listCountedWords } from './lexemes.ts';
 import { listLexemes } from './listLexemes.ts';
-import { selectSearchableItems } from './searchableItems.ts';
 import { updateTermCounts } from './termCounts.ts';
 
 interface EntryWords {
@@ -24,7 +25,14 @@ async function deleteEntries(transaction: Transaction, itemIds: string[]): Promi
 }
 
 async function insertEntries(transaction: Transaction, itemIds: string[]): Promise<EntryWords[]> {
-  const items = await selectSearchableItems(transaction, itemIds).select(['ownerId', 'ocrAlternateTexts']).execute();
+  const items = await transaction
+    .selectFrom('items')
+    .select(['id', 'ownerId', 'createdAt', 'title', 'note', 'ocrAlternateTexts'])
+    .select(['url', 'siteName', 'fileName', 'placeName', 'placeAddress', itemTagList.as('tags')])
+    .select(indexedTextColumns)
+    .where(isAnyOf('id', itemIds))
+    .where('deletedAt', 'is', null)
+    .execute();
   const entries = items.map((item) => {
     const lexemes = listLexemes(item);
     return { item, ownerId: item.ownerId, lexemes, words: listCountedWords(item.ownerId, lexemes) };

@@ -1,30 +1,17 @@
-import { getTagKey, type Item, type ItemFilters, type ItemTag } from '@save-search/contract';
-import { expressionBuilder, sql, type Expression, type SelectQueryBuilder, type SqlBool } from 'kysely';
+import { getTagKey, type Item, type ItemFilters } from '@save-search/contract';
+import { expressionBuilder, type Expression, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import type { Database, Transaction } from '../../database/database.ts';
+import { itemTagList, TEXT_COLUMNS } from '../../database/itemColumns.ts';
 import type { Tables } from '../../database/tables/index.ts';
 import { ApiError } from '../../http/apiError.ts';
 import type { SigningServices } from '../../http/signedUrls.ts';
-import {
-  serializeItem,
-  SUMMARY_COLUMNS,
-  TEXT_COLUMNS,
-  type ItemSummaryRow,
-  type ItemWithTextRow,
-} from './serializeItem.ts';
+import { serializeItem, SUMMARY_COLUMNS, type ItemSummaryRow, type ItemWithTextRow } from './serializeItem.ts';
 
 export class ItemNotFoundError extends ApiError {
   constructor(itemId: string) {
     super('not_found', `Item ${itemId} does not exist`);
   }
 }
-
-// OFFSET 0 fixes the join order. Without current statistics, the planner visits all of the user's tags for each item.
-const itemTagList = sql<ItemTag[]>`(
-  SELECT coalesce(json_agg(json_build_object('name', tags.name, 'source', item_tags.source)
-                           ORDER BY item_tags.added_at, tags.name_key), '[]')
-  FROM item_tags, LATERAL (SELECT name, name_key FROM tags WHERE tags.id = item_tags.tag_id OFFSET 0) AS tags
-  WHERE item_tags.item_id = items.id
-)`;
 
 /** Selects the rows that `serializeItemSummary` takes. */
 export function selectItemSummaries(database: Database): SelectQueryBuilder<Tables, 'items', ItemSummaryRow> {

@@ -1,4 +1,5 @@
 import type { Item, ItemSummary, ItemTag } from '@save-search/contract';
+import type { TEXT_COLUMNS } from '../../database/itemColumns.ts';
 import type { ItemRow } from '../../database/tables/items.ts';
 import type { SigningServices } from '../../http/signedUrls.ts';
 import { createMediaUrl, PLAYBACK_MIME_TYPE, THUMBNAIL_MIME_TYPE } from './mediaUrls.ts';
@@ -34,7 +35,6 @@ export const SUMMARY_COLUMNS = [
   'updatedAt',
   'deletedAt',
 ] as const;
-export const TEXT_COLUMNS = ['ocrText', 'transcript', 'articleText', 'documentText'] as const;
 
 export type ItemSummaryRow = Pick<ItemRow, (typeof SUMMARY_COLUMNS)[number]> & { tags: ItemTag[] };
 export type ItemWithTextRow = ItemSummaryRow & Pick<ItemRow, (typeof TEXT_COLUMNS)[number]>;

@@ -2,10 +2,11 @@ import type { SearchResult } from '@save-search/contract';
 import { createMatchDescriber, findRarestTerm, type SearchTerm } from '@save-search/text';
 import { sql } from 'kysely';
 import { isAnyOf, type Transaction } from '../../database/database.ts';
+import { TEXT_COLUMNS } from '../../database/itemColumns.ts';
 import type { SigningServices } from '../../http/signedUrls.ts';
-import { selectSearchableItems } from '../indexing/searchableItems.ts';
+import { indexedTextColumns } from '../indexing/indexedColumns.ts';
 import { selectItemSummaries } from '../items/itemQueries.ts';
-import { serializeItemSummary, TEXT_COLUMNS, type ItemWithTextRow } from '../items/serializeItem.ts';
+import { serializeItemSummary, type ItemWithTextRow } from '../items/serializeItem.ts';
 
 interface ResultSelection {
   itemIds: string[];
@@ -46,7 +47,10 @@ export async function readResults(
 
   const remainingIds = itemIds.filter((itemId) => !results.some(({ item }) => item.id === itemId));
   if (remainingIds.length > 0) {
-    const fullRows = await selectSearchableItems(transaction, remainingIds).execute();
+    const fullRows = await selectItemSummaries(transaction)
+      .select(indexedTextColumns)
+      .where(isAnyOf('id', remainingIds))
+      .execute();
     results.push(...fullRows.map(toResult));
   }
   return results.sort((first, second) => itemIds.indexOf(first.item.id) - itemIds.indexOf(second.item.id));
