@@ -39,12 +39,12 @@ for (const { suffix, viewport, name, messengerPhone } of PHONES) {
       await expect(page.getByText('This needs a connection')).toBeVisible();
       await captureScreen(page, `link-messenger-offline${suffix}`);
 
-      server.clock.setTime(new Date(Date.now() - 3_600_000));
       await page.getByRole('button', { name: 'Retry' }).click();
+      await expect(page.getByRole('button', { name: 'Copy code' })).toBeVisible();
+      await page.clock.setSystemTime(Date.now() + 3_600_000);
       await expect(page.getByText('That code has expired.')).toBeVisible();
       await captureScreen(page, `link-messenger-expired${suffix}`);
 
-      server.clock.setTime(new Date());
       await page.getByRole('button', { name: 'Get a new code' }).click();
       const linkCode = await page.getByRole('button', { name: 'Copy code' }).textContent();
       await captureScreen(page, `link-messenger${suffix}`);

@@ -29,6 +29,7 @@ export function createFakeDevice({ serverUrl = 'https://save.test', storage = cr
     serverUrl,
     createDatabaseAdapter: (options) => new SQLiteAdapter({ ...options, dbName: storage.databasePath }),
     createUuid: (): string => randomUUID(),
+    setAppearance: jest.fn(),
     audio: createFakeAudio(),
     clipboard: {
       readText: jest.fn(async () => clipboardText),

@@ -2,6 +2,8 @@ import { z } from 'zod';
 import type { Endpoint } from './endpoint.ts';
 import { emptyResponse, timestampSchema } from './primitives.ts';
 
+export const LINK_CODE_LIFETIME_MS = 10 * 60_000;
+
 const linkCodeSchema = z.object({
   linkCode: z.string(),
   expiresAt: timestampSchema,

@@ -1,10 +1,10 @@
-import type { ComponentType, PropsWithChildren, ReactElement } from 'react';
+import { useEffect, type ComponentType, type PropsWithChildren, type ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider as NativeSafeAreaProvider } from 'react-native-safe-area-context';
 import { DataProvider } from '../data/DataProvider';
 import { useOptionalAccount } from '../data/hooks/useAccount';
 import { usePreference } from '../data/hooks/usePreference';
-import { DeviceProvider } from '../device/DeviceProvider';
+import { DeviceProvider, useDevice } from '../device/DeviceProvider';
 import type { DeviceServices } from '../device/deviceServices';
 import { SheetProvider, ToastProvider } from '../ui';
 import { ErrorBoundary } from './ErrorBoundary';
@@ -41,7 +41,10 @@ export function AppProviders({
 
 function UserProviders({ children }: PropsWithChildren): ReactElement {
   const account = useOptionalAccount();
+  const { setAppearance } = useDevice();
   const [appearance] = usePreference('appearance');
+
+  useEffect(() => setAppearance(appearance), [appearance, setAppearance]);
 
   return (
     <PresentationProvider locale={account?.locale} timezone={account?.timezone} appearance={appearance}>

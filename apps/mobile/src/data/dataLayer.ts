@@ -24,7 +24,7 @@ interface DataLayerOptions {
 
 export function createDataLayer({ device, getTime, onSetUpError }: DataLayerOptions): DataLayer {
   const database = openDatabase(device.createDatabaseAdapter, onSetUpError);
-  const session = createSessionStore(database, device.secureStorage);
+  const session = createSessionStore(database, device);
   const activity = createStore(() => INITIAL_SYNC_ACTIVITY);
   const context: SyncContext = {
     activity,

@@ -22,6 +22,8 @@ export interface DeviceServices {
   serverUrl: string;
   createDatabaseAdapter: DatabaseAdapterFactory;
   createUuid: () => string;
+  /** Themes what the system draws for the app: scroll indicators, text menus, dialogs and the navigation bar. */
+  setAppearance: (appearance: 'system' | 'light' | 'dark') => void;
   audio: Audio;
   clipboard: Clipboard;
   documentViewer: DocumentViewer;

@@ -36,6 +36,7 @@ export async function createBrowserDevice({ serverUrl }: { serverUrl: string }):
     createDatabaseAdapter: (options) =>
       new LokiJSAdapter({ ...options, dbName: 'library', useWebWorker: false, useIncrementalIndexedDB: true }),
     createUuid: () => crypto.randomUUID(),
+    setAppearance: (appearance) => console.debug('Appearance', appearance),
     audio: { createPlayer: createBrowserAudioPlayer },
     clipboard: {
       readText: () => navigator.clipboard.readText(),

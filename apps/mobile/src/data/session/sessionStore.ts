@@ -1,7 +1,7 @@
 import type { Database } from '@nozbe/watermelondb';
 import type { Account } from '@save-search/contract';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { SecureStorage } from '../../device/secureStorage';
+import type { DeviceServices } from '../../device/deviceServices';
 
 const SESSION_TOKEN_KEY = 'sessionToken';
 const ACCOUNT_KEY = 'account';
@@ -19,13 +19,26 @@ export interface SessionStore extends Omit<StoreApi<SessionState>, 'setState'> {
   saveAccount(account: Account | null): Promise<void>;
 }
 
-export function createSessionStore(database: Database, secureStorage: SecureStorage): SessionStore {
+export function createSessionStore(
+  database: Database,
+  { secureStorage, monitoring }: Pick<DeviceServices, 'secureStorage' | 'monitoring'>,
+): SessionStore {
   const { setState, ...store } = createStore<SessionState>(() => ({ sessionToken: null, account: null }));
+  /** Android can invalidate a Keystore key. The user then signs in again, which keeps the local data. */
+  async function readSessionToken(): Promise<string | null> {
+    try {
+      return await secureStorage.getValue(SESSION_TOKEN_KEY);
+    } catch (error) {
+      monitoring.reportError(error);
+      return null;
+    }
+  }
+
   return {
     ...store,
     async loadState() {
       const [sessionToken, account] = await Promise.all([
-        secureStorage.getValue(SESSION_TOKEN_KEY),
+        readSessionToken(),
         database.localStorage.get<Account | null>(ACCOUNT_KEY),
       ]);
       // The iOS keychain survives a reinstallation, so a token without an account is ignored.

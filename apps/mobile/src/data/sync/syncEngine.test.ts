@@ -321,6 +321,16 @@ describe('session', () => {
     expect(phone.listItems()).toEqual([]);
   });
 
+  it('starts signed out with its unsynced changes if the token cannot be decrypted', async () => {
+    await phone.saveNote({ note: 'Buy stamps' });
+    device.secureStorage.getValue.mockRejectedValue(new Error('Key permanently invalidated'));
+
+    const restartedPhone = await openPhone(device);
+
+    expect(restartedPhone.session.getState().sessionToken).toBeNull();
+    expect(restartedPhone.listTitles()).toEqual(['Buy stamps']);
+  });
+
   it('revokes the session at sign-out', async () => {
     await signOut(phone);
 

@@ -1,5 +1,6 @@
 import SQLiteAdapter from '@nozbe/watermelondb/adapters/sqlite';
 import Clipboard from '@react-native-clipboard/clipboard';
+import { Appearance } from 'react-native';
 import { v4 as createUuid } from 'uuid';
 import type { DeviceServices } from '../deviceServices';
 import { getDevelopmentServerUrl } from './developmentServerUrl';
@@ -33,6 +34,7 @@ export function createNativeDevice(settings: AppSettings): DeviceServices {
     // The JSI mode's Android library is not aligned for 16 KB memory pages.
     createDatabaseAdapter: (options) => new SQLiteAdapter({ ...options, dbName: 'library', jsi: false }),
     createUuid: () => createUuid(),
+    setAppearance: (appearance) => Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
     audio: { createPlayer: createNativeAudioPlayer },
     clipboard: { readText: () => Clipboard.getString(), writeText: (text) => Clipboard.setString(text) },
     documentViewer: createNativeDocumentViewer(files),

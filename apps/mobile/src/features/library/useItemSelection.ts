@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useMemo, useState } from 'react';
 import type { LibraryItem } from '../../data/cache/libraryItem';
 import { useDevice } from '../../device/DeviceProvider';
@@ -15,7 +14,6 @@ export interface ItemSelection {
 /** Multi-select lasts while one of `items` is selected. The Android back button ends it. */
 export function useItemSelection(items: LibraryItem[]): ItemSelection {
   const { haptics } = useDevice();
-  const isFocused = useIsFocused();
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string>>(new Set());
   const selectedItems = useMemo(() => items.filter((item) => selectedIds.has(item.id)), [items, selectedIds]);
   const isActive = selectedItems.length > 0;
@@ -32,6 +30,6 @@ export function useItemSelection(items: LibraryItem[]): ItemSelection {
     setSelectedIds(new Set());
   }
 
-  useBackButton({ isEnabled: isActive && isFocused, onPress: clearSelection });
+  useBackButton({ isEnabled: isActive, onPress: clearSelection });
   return { isActive, selectedIds, selectedItems, toggleItem, clearSelection };
 }

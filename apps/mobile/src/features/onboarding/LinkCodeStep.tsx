@@ -1,4 +1,4 @@
-import { createLinkCodeEndpoint } from '@save-search/contract';
+import { createLinkCodeEndpoint, LINK_CODE_LIFETIME_MS } from '@save-search/contract';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
@@ -29,8 +29,9 @@ import { LinkCodeButton, LinkCodeSkeleton } from './LinkCodeButton';
 
 export function LinkCodeStep({ header, onSkip }: { header: ReactNode; onSkip: () => void }): ReactElement {
   const { t } = useTranslation();
-  const { mutate: createLinkCode, data: linkCode, error } = useEndpointMutation(createLinkCodeEndpoint);
-  const remainingSeconds = useCountdown(linkCode ? Date.parse(linkCode.expiresAt) : 0);
+  const { mutate: createLinkCode, data: linkCode, error, submittedAt } = useEndpointMutation(createLinkCodeEndpoint);
+  // `expiresAt` is the server's time, so on a phone whose clock is ahead every code would arrive expired.
+  const remainingSeconds = useCountdown(submittedAt + LINK_CODE_LIFETIME_MS);
   const isExpired = linkCode !== undefined && remainingSeconds === 0;
   const activeCode = isExpired ? undefined : linkCode;
 

@@ -116,6 +116,14 @@ describe('linking WhatsApp', () => {
     expect(screen.queryByLabelText(/^Copy code/)).toBeNull();
   });
 
+  it('shows a code on a phone whose clock is an hour ahead', async () => {
+    advanceDeviceClock(60 * MINUTE_MS);
+
+    const { linkCode } = await signUp();
+
+    expect(linkCode).toHaveLength(6);
+  });
+
   it('saves the digest time that is picked after the code arrives', async () => {
     const { device, email, linkCode } = await signUp();
     await act(() => server.deliverText({ messengerPhone: '15550001111' }, linkCode));

@@ -97,7 +97,6 @@ export function RemindersScreen({ route: { params } }: ScreenProps<'Reminders'>)
 
   return (
     <>
-      {' '}
       <Screen
         header={header}
         layout={hasReminders ? 'fill' : 'scroll'}
@@ -105,7 +104,7 @@ export function RemindersScreen({ route: { params } }: ScreenProps<'Reminders'>)
         contentStyle={!hasReminders && styles.placeholder}
       >
         {renderContent()}
-      </Screen>{' '}
+      </Screen>
       <ReminderSheet isVisible={sheet !== null} reminder={sheet?.reminder} onClose={() => setSheet(null)} />
     </>
   );

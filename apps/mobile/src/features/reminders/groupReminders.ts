@@ -14,25 +14,36 @@ interface GroupedReminder {
   isLast: boolean;
 }
 
-function getSection({ status, dueAt }: Reminder, now: DateTime): Section {
-  const isBeforeDay = (dayOffset: number): boolean =>
-    Date.parse(dueAt) < now.startOf('day').plus({ days: dayOffset }).toMillis();
+interface SectionEnd {
+  section: Section;
+  /** Exclusive, in milliseconds since the epoch. */
+  endTime: number;
+}
 
+/** Returns the sections that have an end, earliest first. */
+function listSectionEnds(now: DateTime): SectionEnd[] {
+  const today = now.startOf('day');
+  const getDayStart = (dayOffset: number): number => today.plus({ days: dayOffset }).toMillis();
+  return [
+    { section: 'earlier', endTime: getDayStart(-DAYS_PER_WEEK) },
+    { section: 'lastSevenDays', endTime: getDayStart(0) },
+    { section: 'today', endTime: getDayStart(1) },
+    { section: 'tomorrow', endTime: getDayStart(2) },
+    { section: 'nextSevenDays', endTime: getDayStart(DAYS_PER_WEEK + 1) },
+  ];
+}
+
+function getSection({ status, dueAt }: Reminder, sectionEnds: SectionEnd[]): Section {
   if (status === 'cancelled') {
     return 'cancelled';
   }
-  if (isBeforeDay(0)) {
-    return isBeforeDay(-DAYS_PER_WEEK) ? 'earlier' : 'lastSevenDays';
-  }
-  if (isBeforeDay(2)) {
-    return isBeforeDay(1) ? 'today' : 'tomorrow';
-  }
-  return isBeforeDay(DAYS_PER_WEEK + 1) ? 'nextSevenDays' : 'later';
+  return sectionEnds.find(({ endTime }) => Date.parse(dueAt) < endTime)?.section ?? 'later';
 }
 
 /** Keeps the order of `reminders` within each section. Days start in the time zone of `now`. */
 export function groupReminders(reminders: Reminder[], now: DateTime): GroupedReminder[] {
-  const rows = reminders.map((reminder) => ({ reminder, section: getSection(reminder, now) }));
+  const sectionEnds = listSectionEnds(now);
+  const rows = reminders.map((reminder) => ({ reminder, section: getSection(reminder, sectionEnds) }));
   return SECTIONS.flatMap((section) => {
     const sectionRows = rows.filter((row) => row.section === section);
     return sectionRows.map((row, index) => ({

@@ -2,7 +2,7 @@ import type { Reminder } from '@save-search/contract';
 import { parseReminder, type ParsedReminder } from '@save-search/text';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAccount } from '../../data/hooks/useAccount';
+import { useFormatter, useLocale } from '../../ui';
 
 export interface ReminderDraft {
   /** The plain words that give the time. For a new reminder they give the text too. */
@@ -23,7 +23,8 @@ export interface ReminderDraft {
 /** An existing reminder has a separate text, so that a weekday in its words never changes its time. */
 export function useReminderDraft(reminder: Reminder | undefined): ReminderDraft {
   const { t } = useTranslation();
-  const { locale, timezone } = useAccount();
+  const locale = useLocale();
+  const { timezone } = useFormatter();
   const [{ phrase, now }, setInput] = useState(() => ({ phrase: '', now: new Date() }));
   const [editedText, setText] = useState(reminder?.text);
   const setPhrase = (newPhrase: string): void => setInput({ phrase: newPhrase, now: new Date() });
@@ -33,6 +34,10 @@ export function useReminderDraft(reminder: Reminder | undefined): ReminderDraft 
   const phraseText = parsed.status === 'parsed' ? parsed.text : phrase.trim();
   const keepsStoredTime = reminder && phrase.trim() === '' && new Date(reminder.dueAt) > now;
   const allSuggestions = Object.values(t('reminders.form.suggestions', { returnObjects: true }));
+  // Parsed once, so that a keystroke parses only `phrase`.
+  const [suggestions] = useState(() =>
+    allSuggestions.filter((suggestion) => parseReminder(suggestion, context).status === 'parsed'),
+  );
 
   return {
     phrase,
@@ -40,7 +45,7 @@ export function useReminderDraft(reminder: Reminder | undefined): ReminderDraft 
     text: editedText ?? phraseText,
     setText,
     time: keepsStoredTime ? { status: 'parsed', dueAt: new Date(reminder.dueAt), text: '' } : parsed,
-    suggestions: allSuggestions.filter((suggestion) => parseReminder(suggestion, context).status === 'parsed'),
+    suggestions,
     applySuggestion: (suggestion) =>
       setPhrase(reminder || phraseText === '' ? suggestion : `${phraseText} ${suggestion.toLocaleLowerCase(locale)}`),
     refreshTime: () => setPhrase(phrase),

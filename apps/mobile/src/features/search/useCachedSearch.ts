@@ -2,8 +2,8 @@ import type { SearchCriteria } from '@save-search/contract';
 import { prepareItemWords, searchCachedItems } from '@save-search/text';
 import { useEffect, useMemo } from 'react';
 import type { LibraryItemWithText } from '../../data/cache/libraryItem';
-import { useAccount } from '../../data/hooks/useAccount';
 import { useSearchableItems } from '../../data/hooks/useCachedItems';
+import { useFormatter, useLocale } from '../../ui';
 import type { CachedResults } from './mergeResults';
 
 const PREPARATION_BATCH_SIZE = 10;
@@ -24,7 +24,8 @@ function useWordPreparation(items: LibraryItemWithText[] | null): void {
 
 /** Searches the cached items, unsynced changes included. Returns null until their text has been read from disk. */
 export function useCachedSearch(criteria: SearchCriteria): CachedResults | null {
-  const { locale, timezone } = useAccount();
+  const locale = useLocale();
+  const { timezone } = useFormatter();
   const items = useSearchableItems();
   useWordPreparation(items);
 

@@ -61,7 +61,12 @@ export function TextField({
             setIsFocused(false);
             onBlur?.(event);
           }}
-          style={[styles.input, !trailing && styles.lastChild, inputProps.multiline && styles.multilineInput]}
+          style={[
+            styles.input,
+            !trailing && styles.lastChild,
+            inputProps.multiline && styles.multilineInput,
+            inputProps.scrollEnabled !== false && styles.scrollableInput,
+          ]}
           {...inputProps}
         />
         {trailing}
@@ -92,12 +97,8 @@ const useStyles = createStyles(({ colors, textStyles }) => ({
   invalid: { borderColor: colors.tones.danger.color, boxShadow: `inset 0 0 0 1px ${colors.tones.danger.color}` },
   input: { flex: 1, alignSelf: 'stretch' },
   lastChild: { marginEnd: spacing.lg },
-  multilineInput: {
-    maxHeight: 220,
-    paddingVertical: 14,
-    lineHeight: textStyles.body.lineHeight,
-    textAlignVertical: 'top',
-  },
+  scrollableInput: { maxHeight: 220 },
+  multilineInput: { paddingVertical: 14, lineHeight: textStyles.body.lineHeight, textAlignVertical: 'top' },
   multilineIcon: { alignSelf: 'flex-start', paddingTop: 15 },
   caption: { paddingHorizontal: spacing.xs },
 }));

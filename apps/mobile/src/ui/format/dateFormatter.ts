@@ -1,11 +1,13 @@
 import type { Locale } from '@save-search/contract';
 import { getTranslator } from '@save-search/locales';
-import { DateTime } from 'luxon';
+import { DateTime, IANAZone } from 'luxon';
 
 /** A `Date`, epoch milliseconds or ISO 8601 text. Text without an offset ("2026-06-14", "18:00") is local time. */
 export type DateInput = Date | number | string;
 
 export interface DateFormatter {
+  /** The user's time zone, or Luxon's `system` if the phone's time zone database is too old to have it. */
+  timezone: string;
   /** The value in the user's time zone and locale, for calendar arithmetic and other formats. */
   toDateTime(value: DateInput): DateTime;
   /** "June 14, 2026" */
@@ -24,7 +26,8 @@ export interface DateFormatter {
 
 const DAYS_PER_WEEK = 7;
 
-export function createDateFormatter(locale: Locale, timezone: string): DateFormatter {
+export function createDateFormatter(locale: Locale, userTimezone: string): DateFormatter {
+  const timezone = IANAZone.isValidZone(userTimezone) ? userTimezone : 'system';
   const t = getTranslator(locale);
   const options = { locale, zone: timezone };
   const dayNamesByOffset = new Map<number, string>([
@@ -56,6 +59,7 @@ export function createDateFormatter(locale: Locale, timezone: string): DateForma
   }
 
   return {
+    timezone,
     toDateTime,
     formatTime,
     formatRelativeDay,

@@ -24,6 +24,10 @@ describe('dates', () => {
     expect(formatter.formatShortDate('2026-06-14')).toBe('Jun 14');
   });
 
+  it('formats a date in a time zone that the phone does not know', () => {
+    expect(createDateFormatter('en', 'America/Future_City').formatDate('2026-06-14')).toBe('June 14, 2026');
+  });
+
   it('follows the locale', () => {
     expect(createDateFormatter('de', 'UTC').formatDate('2026-06-14')).toBe('14. Juni 2026');
   });

@@ -1,12 +1,17 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
-/** While `isEnabled`, the Android back button calls `onPress` instead of navigating. The last one enabled wins. */
+/**
+ * While `isEnabled` and the screen is focused, the Android back button calls `onPress` instead of navigating.
+ * The last one enabled wins.
+ */
 export function useBackButton({ isEnabled, onPress }: { isEnabled: boolean; onPress: () => void }): void {
+  const isActive = useIsFocused() && isEnabled;
   const handlePress = useEffectEvent(onPress);
 
   useEffect(() => {
-    if (!isEnabled || Platform.OS !== 'android') {
+    if (!isActive || Platform.OS !== 'android') {
       return undefined;
     }
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
@@ -14,5 +19,5 @@ export function useBackButton({ isEnabled, onPress }: { isEnabled: boolean; onPr
       return true;
     });
     return () => subscription.remove();
-  }, [isEnabled]);
+  }, [isActive]);
 }

@@ -21,6 +21,8 @@ export interface SheetProps {
 }
 
 const ANIMATION = { duration: durations.long, easing: Easing.out(Easing.cubic) };
+/** Only a vertical drag moves the sheet. Otherwise, on Android, it takes the drags of a horizontal list inside it. */
+const DRAG_THRESHOLDS: [number, number] = [-4, 4];
 
 export function SheetPanel({ isVisible, onClose, title, isDraggable = true, children }: SheetProps): ReactElement {
   const { t } = useTranslation();
@@ -66,6 +68,7 @@ export function SheetPanel({ isVisible, onClose, title, isDraggable = true, chil
           accessibilityLabel={null}
           animatedIndex={snapIndex}
           animationConfigs={ANIMATION}
+          activeOffsetY={DRAG_THRESHOLDS}
           enablePanDownToClose={isDraggable}
           onClose={isVisible ? onClose : undefined}
           handleComponent={SheetHandle}

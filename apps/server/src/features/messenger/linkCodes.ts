@@ -1,5 +1,5 @@
 import { randomInt } from 'node:crypto';
-import type { LinkCode } from '@save-search/contract';
+import { LINK_CODE_LIFETIME_MS, type LinkCode } from '@save-search/contract';
 import type { InboundMessage } from '../../adapters/messenger/messengerGateway.ts';
 import { addMilliseconds, MINUTE_MS } from '../../clock.ts';
 import { runAsUser, type Transaction } from '../../database/database.ts';
@@ -12,7 +12,6 @@ import { findActiveUser } from '../accounts/users.ts';
 /** Omits 0, 1, I, L and O. */
 const ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
 const CODE_LENGTH = 6;
-const CODE_LIFETIME_MS = 10 * MINUTE_MS;
 /** Matches "K7M2QX". A code has a letter and a digit, so neither "thanks" nor "120000" counts as an attempt. */
 const CODE_FORMAT = /^(?=.*[A-Z])(?=.*\d)[A-Z\d]{6}$/;
 
@@ -29,7 +28,7 @@ function generateCode(): string {
 export async function createLinkCode({ database, clock, settings }: Services, user: User): Promise<LinkCode> {
   const linkCode = generateCode();
   const codeHash = computeSignature(settings, 'link-code', linkCode);
-  const expiresAt = addMilliseconds(clock.getNow(), CODE_LIFETIME_MS);
+  const expiresAt = addMilliseconds(clock.getNow(), LINK_CODE_LIFETIME_MS);
   await runAsUser(database, user.id, (transaction) =>
     transaction
       .insertInto('linkCodes')

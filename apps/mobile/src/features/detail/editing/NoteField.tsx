@@ -19,6 +19,8 @@ export function NoteField(props: ItemFieldProps): ReactElement | null {
       icon={PencilLine}
       placeholder={t('detail.addNote')}
       error={error}
+      // iOS moves a multiline field above the keyboard only if the field itself does not scroll.
+      scrollEnabled={false}
     />
   );
 }
