@@ -21,6 +21,7 @@ import { sharing } from './sharing.ts';
 import { sync } from './sync.ts';
 import { tags } from './tags.ts';
 import { teams } from './teams.ts';
+import { templates } from './templates.ts';
 import { trash } from './trash.ts';
 import { web } from './web.ts';
 
@@ -48,6 +49,7 @@ export const en = {
   sync,
   tags,
   teams,
+  templates,
   trash,
   web,
 };

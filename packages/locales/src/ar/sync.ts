@@ -1,0 +1,28 @@
+export const sync = {
+  offline: 'أنت غير متصل. محفوظاتك ما زالت هنا.',
+  offlineWithChanges_zero: 'أنت غير متصل. ستتم مزامنة {{count, number}} تغيير لاحقًا.',
+  offlineWithChanges_one: 'أنت غير متصل. ستتم مزامنة تغيير واحد لاحقًا.',
+  offlineWithChanges_two: 'أنت غير متصل. ستتم مزامنة تغييرين لاحقًا.',
+  offlineWithChanges_few: 'أنت غير متصل. ستتم مزامنة {{count, number}} تغييرات لاحقًا.',
+  offlineWithChanges_many: 'أنت غير متصل. ستتم مزامنة {{count, number}} تغييرًا لاحقًا.',
+  offlineWithChanges_other: 'أنت غير متصل. ستتم مزامنة {{count, number}} تغيير لاحقًا.',
+  rejected: {
+    summary_zero: 'تعذّرت مزامنة {{count, number}} تغيير.',
+    summary_one: 'تعذّرت مزامنة تغيير واحد.',
+    summary_two: 'تعذّرت مزامنة تغييرين.',
+    summary_few: 'تعذّرت مزامنة {{count, number}} تغييرات.',
+    summary_many: 'تعذّرت مزامنة {{count, number}} تغييرًا.',
+    summary_other: 'تعذّرت مزامنة {{count, number}} تغيير.',
+    review: 'مراجعة',
+    title: 'لم تتم المزامنة',
+    explanation: 'تبقى هذه التغييرات على هذا الهاتف حتى تعيد المحاولة أو تتجاهلها.',
+    missingItem: 'بطاقة محذوفة',
+    discard: 'تجاهل',
+    kinds: {
+      create: 'عنصر جديد',
+      upload: 'ملف جديد',
+      edit: 'تعديل',
+      retry: 'محاولة قراءة جديدة',
+    },
+  },
+};

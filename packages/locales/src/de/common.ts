@@ -1,0 +1,82 @@
+export const common = {
+  appName: 'Save Search',
+  back: 'Zurück',
+  cancel: 'Abbrechen',
+  clearSearch: 'Suche löschen',
+  close: 'Schließen',
+  copied: 'Kopiert',
+  delete: 'Löschen',
+  dismiss: 'Ausblenden',
+  done: 'Fertig',
+  loading: 'Wird geladen',
+  openMenu: 'Menü öffnen',
+  openSettings: 'Einstellungen öffnen',
+  premium: 'Premium',
+  removeNamed: '{{name}} entfernen',
+  retry: 'Wiederholen',
+  save: 'Speichern',
+  undo: 'Rückgängig',
+  upgrade: 'Upgrade',
+  discard: {
+    title: 'Eingabe verwerfen?',
+    message: 'Sie ist noch nicht gespeichert.',
+    confirm: 'Verwerfen',
+    cancel: 'Weiter bearbeiten',
+  },
+  restart: {
+    title: 'Zum Abschluss neu starten',
+    message:
+      'Deine Sprache wird in die andere Richtung gelesen. Save Search startet einmal neu, um die Ansicht anzupassen.',
+    confirm: 'Jetzt neu starten',
+    cancel: 'Später',
+  },
+  format: {
+    yesterday: 'Gestern',
+    today: 'Heute',
+    tomorrow: 'Morgen',
+    dayAndTime: '{{day}}, {{time}}',
+    kilobytes: '{{size}} KB',
+    megabytes: '{{size}} MB',
+    gigabytes: '{{size}} GB',
+  },
+  states: { errorTitle: 'Das hat nicht geklappt', offlineTitle: 'Keine Verbindung' },
+  errors: {
+    offline: 'Dafür brauchst du Internet. Prüf deine Verbindung und versuch es noch mal.',
+    unknown: 'Etwas ist schiefgelaufen. Deine Einträge sind sicher, versuch es bitte noch mal.',
+    invalid_request: 'Da stimmt etwas nicht. Prüf deine Eingabe und versuch es noch mal.',
+    unauthorized: 'Du wurdest abgemeldet. Melde dich wieder an, um weiterzumachen.',
+    invalid_sign_in: 'Der Code ist falsch oder abgelaufen.',
+    forbidden: 'Darauf hast du keinen Zugriff.',
+    account_deleted: 'Dieses Konto wurde gelöscht. Eine Anmeldung ist nicht möglich.',
+    premium_required: 'Das gehört zu Premium. Mit einem Upgrade kannst du es nutzen.',
+    item_limit_reached: 'Der Gratis-Tarif fasst {{itemLimit, number}} Einträge. Hol dir Premium oder lösche ein paar.',
+    not_found: 'Wir konnten das nicht finden. Vielleicht wurde es gelöscht.',
+    conflict: 'Das gibt es schon oder es wurde gerade geändert. Prüf es und versuch es noch mal.',
+    file_too_large: 'Datei zu groß (max. {{megabytes}} MB).',
+    note_too_long: 'Eine Notiz kann bis zu {{noteLength, number}} Zeichen haben.',
+    rate_limited: 'Zu viele Versuche. Warte etwas und versuch es noch mal.',
+    internal_error: 'Bei uns ist etwas schiefgelaufen. Bitte versuch es noch mal.',
+    service_unavailable: 'Das ist gerade nicht verfügbar. Bitte versuch es gleich noch mal.',
+  },
+  permissions: {
+    notifications: {
+      title: 'Mitteilungen sind aus',
+      message:
+        'Wir nutzen sie für Erinnerungen und Rückblicke, die WhatsApp nicht zustellen kann. Du kannst sie in den Einstellungen erlauben.',
+    },
+    photos: {
+      title: 'Kein Zugriff auf deine Fotos',
+      message:
+        'Save Search braucht ihn, um ausgewählte Fotos zu speichern. Du kannst ihn in den Einstellungen erlauben.',
+    },
+    camera: {
+      title: 'Kein Zugriff auf deine Kamera',
+      message: 'Save Search braucht ihn, um Fotos aufzunehmen. Du kannst ihn in den Einstellungen erlauben.',
+    },
+    files: {
+      title: 'Kein Zugriff auf deine Dateien',
+      message:
+        'Save Search braucht ihn für Import und Export deiner Bibliothek. Du kannst ihn in den Einstellungen erlauben.',
+    },
+  },
+};

@@ -1,0 +1,61 @@
+export const onboarding = {
+  signInUnavailable: 'Anmeldung gerade nicht möglich, versuch es noch mal',
+  skip: 'Das mache ich später',
+  step: 'Schritt {{step}} von {{stepCount}}',
+  welcome: {
+    title: 'Jetzt senden.\nJederzeit finden.',
+    message:
+      'Leite Links, Fotos und Sprachnotizen an einen WhatsApp-Chat weiter. Wir heben sie auf und machen jedes Wort auffindbar.',
+    invited: 'Melde dich an, um deine Team-Einladung anzunehmen.',
+    email: 'E-Mail-Adresse',
+    invalidEmail: 'Gib eine E-Mail-Adresse wie name@example.com ein.',
+    submit: 'Anmeldelink senden',
+    footnote: 'Ohne Passwort. Kostenlos starten.',
+  },
+  checkEmail: {
+    title: 'Schau in dein Postfach',
+    message: 'Wir haben einen Link an {{email}} gesendet. Öffne ihn auf diesem Handy oder gib hier den Code ein.',
+    code: 'Anmeldecode',
+    submit: 'Anmelden',
+    resendIn: 'Keine E-Mail? Schau im Spam nach oder sende sie in {{time}} erneut.',
+    resend: 'E-Mail erneut senden',
+    resent: 'Wir haben dir eine neue E-Mail gesendet.',
+  },
+  signInLink: {
+    redeeming: 'Du wirst angemeldet',
+    expiredTitle: 'Dieser Link ist abgelaufen',
+    expiredMessage: 'Ein Anmeldelink gilt einmal und für {{minutes}} Minuten.',
+    requestNew: 'Neuen Link anfordern',
+  },
+  switchAccount: {
+    title: 'Schon angemeldet',
+    message:
+      'Du nutzt {{email}}. Dieser Link öffnet vielleicht ein anderes Konto. Nutze ihn nur, wenn du ihn angefordert hast.',
+    unsynced_one: '{{count, number}} Änderung ist noch nicht synchronisiert. Beim Kontowechsel geht sie verloren.',
+    unsynced_other:
+      '{{count, number}} Änderungen sind noch nicht synchronisiert. Beim Kontowechsel gehen sie verloren.',
+    stay: 'Angemeldet bleiben',
+    confirm: 'Konto wechseln',
+  },
+  link: {
+    title: 'WhatsApp verbinden',
+    message: 'Sende diesen Code an Save Search, damit wir wissen, welche Nachrichten von dir sind.',
+    copyCode: 'Code {{code}} kopieren',
+    codeCopied: 'Code kopiert',
+    copyNumber: 'Nummer kopieren',
+    waiting: 'Warten auf deine Nachricht…',
+    send: 'Code senden',
+    openFailed: 'Wir konnten WhatsApp nicht öffnen. Sende den Code selbst an die Nummer oben.',
+    expired: 'Der Code ist abgelaufen.',
+    newCode: 'Neuen Code anfordern',
+  },
+  linked: {
+    title: 'Du bist verbunden',
+    message: 'Alles, was du von {{phone}} sendest, landet jetzt in deiner Bibliothek.',
+    messageWithoutPhone: 'Alles, was du per WhatsApp sendest, landet jetzt in deiner Bibliothek.',
+    digest: 'Tagesrückblick',
+    digestDescription: 'Kurz und knapp, was du gespeichert hast',
+    digestTime: 'Uhrzeit',
+    finish: 'Zu meiner Bibliothek',
+  },
+};

@@ -1,0 +1,47 @@
+export const search = {
+  placeholder: 'Suchen oder fragen',
+  resultCount_one: '{{count, number}} Treffer',
+  resultCount_other: '{{count, number}} Treffer',
+  noExactMatches: 'Nichts enthält genau diese Wörter',
+  searching: 'Suche läuft…',
+  related: 'Ähnliches',
+  offline: 'Du bist offline. Gesucht wird nur auf diesem Handy.',
+  failed: 'Wir konnten deine älteren Einträge nicht durchsuchen.',
+  chips: {
+    tag: 'Tag: {{name}}',
+    types: {
+      link: 'Typ: Link',
+      photo: 'Typ: Foto',
+      voice: 'Typ: Sprachnotiz',
+      document: 'Typ: Dokument',
+      location: 'Typ: Ort',
+      text: 'Typ: Notiz',
+    },
+  },
+  fields: {
+    note: 'In der Notiz',
+    ocrText: 'Im Foto',
+    transcript: 'Im Transkript',
+    articleText: 'Im Artikel',
+    documentText: 'Im Dokument',
+    place: 'Im Ort',
+    fileName: 'Im Dateinamen',
+    tags: 'In den Tags',
+    url: 'Im Link',
+  },
+  noResults: {
+    title: 'Keine Treffer',
+    message:
+      'Versuch es mit weniger oder anderen Wörtern. Wir suchen in Titeln, Notizen, Fotos, Aufnahmen, Artikeln und Dateien.',
+    filteredMessage: 'Mit diesen Filtern passt nichts. Setz sie zurück, um alles zu durchsuchen.',
+  },
+  recent: { title: 'Zuletzt gesucht' },
+  topTags: 'Deine Tags',
+  examples: {
+    title: 'Frag in deinen Worten',
+    footnote: 'Die Suche liest auch den Text in deinen Fotos, Sprachnotizen, Artikeln und Dateien.',
+    photo: 'Belege vom letzten Monat',
+    voice: 'Sprachnotizen diese Woche',
+    link: 'Links von gestern',
+  },
+};

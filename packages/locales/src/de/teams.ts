@@ -1,0 +1,77 @@
+export const teams = {
+  empty: {
+    title: 'Gemeinsam sammeln',
+    message: 'Lade andere mit einem Link ein und teile Tags, zu denen alle beitragen können.',
+  },
+  offline: 'Du bist offline. Zum Ändern eines Teams brauchst du Internet.',
+  create: 'Team erstellen',
+  createSubmit: 'Team erstellen',
+  rename: 'Team umbenennen',
+  name: 'Teamname',
+  namePlaceholder: 'Familie, Studio, Buchclub…',
+  invalidName: 'Verwende 1 bis {{maxLength, number}} Zeichen.',
+  memberCount_one: '{{count, number}} Mitglied',
+  memberCount_other: '{{count, number}} Mitglieder',
+  tagCount_one: '{{count, number}} geteilter Tag',
+  tagCount_other: '{{count, number}} geteilte Tags',
+  invite: {
+    copy: 'Einladungslink kopieren',
+    share: 'Einladen',
+    regenerate: 'Neuer Link',
+    regenerateTitle: 'Neuen Einladungslink erstellen?',
+    regenerateMessage: 'Der bisherige Link wird ungültig. Wer schon dabei ist, bleibt im Team.',
+    regenerateConfirm: 'Neuen Link erstellen',
+    regenerated: 'Dein neuer Einladungslink ist bereit',
+  },
+  members: {
+    title: 'Mitglieder',
+    you: 'Du',
+    owner: 'Inhaber',
+    since: 'Mitglied seit {{date}}',
+    removeTitle: 'Dieses Mitglied entfernen?',
+    removeMessage:
+      '{{email}} verliert den Zugriff auf die Tags des Teams, und die eigenen Karten und Tags verlassen das Team. Du bekommst einen neuen Einladungslink, damit der alte nicht mehr ins Team führt.',
+    removeConfirm: 'Mitglied entfernen',
+    removed: 'Mitglied entfernt',
+  },
+  tags: { title: 'Geteilte Tags', share: 'Tag teilen' },
+  leave: {
+    action: 'Team verlassen',
+    title: '{{name}} verlassen?',
+    message:
+      'Du verlierst den Zugriff auf die Tags. Deine eigenen Karten und Tags verlassen das Team und bleiben in deiner Bibliothek.',
+    done: 'Du hast {{name}} verlassen',
+  },
+  delete: {
+    action: 'Team löschen',
+    title: '{{name}} löschen?',
+    message:
+      'Die Tags werden nicht mehr geteilt und der Einladungslink wird ungültig. Es werden keine Karten gelöscht.',
+    done: 'Team gelöscht',
+  },
+  join: {
+    title: '{{name}} beitreten',
+    message: 'Eingeladen von {{email}}',
+    view: 'Sieh die Tags des Teams',
+    viewDetail: 'Links, Fotos und Notizen an einem Ort',
+    add: 'Füge eigene Karten hinzu',
+    addDetail: 'Sie bleiben deine, auch wenn du gehst',
+    privacy: 'Deine Bibliothek bleibt privat',
+    privacyDetail: 'Mitglieder sehen deine E-Mail-Adresse und was du hinzufügst',
+    submit: 'Team beitreten',
+    decline: 'Nicht jetzt',
+    done: 'Du bist {{name}} beigetreten',
+    memberTitle: 'Du bist schon in {{name}}',
+    open: 'Team öffnen',
+    expiredTitle: 'Diese Einladung gilt nicht mehr',
+    expiredMessage: 'Bitte den Inhaber des Teams um einen neuen Link.',
+  },
+  page: {
+    message_one:
+      'Du bist in ein Team bei Save Search eingeladen. Sieh, was es gespeichert hat, und ergänze eigene Funde.',
+    message_other:
+      'Du bist in ein Team mit {{count, number}} Mitgliedern bei Save Search eingeladen. Sieh, was es gespeichert hat, und ergänze eigene Funde.',
+    button: 'In der App beitreten',
+    hint: 'Am Computer? Öffne diesen Link auf dem Handy mit Save Search.',
+  },
+};

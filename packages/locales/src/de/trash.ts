@@ -1,0 +1,16 @@
+export const trash = {
+  retention: 'Gelöschte Karten bleiben {{days, number}} Tage hier und sind dann endgültig weg.',
+  daysLeft_one: 'Noch {{count, number}} Tag',
+  daysLeft_other: 'Noch {{count, number}} Tage',
+  restore: 'Zurückholen',
+  restoreNamed: '{{title}} zurückholen',
+  restored: 'Wieder in deiner Bibliothek',
+  emptyTitle: 'Der Papierkorb ist leer',
+  emptyTrash: 'Papierkorb leeren',
+  confirmation: {
+    title: 'Papierkorb leeren?',
+    message:
+      'Alle Karten im Papierkorb werden samt Fotos und Dateien endgültig gelöscht. Das lässt sich nicht rückgängig machen.',
+    confirm: 'Endgültig löschen',
+  },
+};
