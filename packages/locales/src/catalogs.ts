@@ -2,6 +2,10 @@ import type { Locale } from '@save-search/contract';
 import { ar } from './ar/index.ts';
 import { de } from './de/index.ts';
 import { en } from './en/index.ts';
+import { es } from './es/index.ts';
+import { fr } from './fr/index.ts';
+import { it } from './it/index.ts';
+import { pt } from './pt/index.ts';
 
 export interface Catalog {
   [key: string]: string | Catalog;
@@ -10,11 +14,11 @@ export interface Catalog {
 /** Metro's inline requires evaluate an import at its first use, so the phone evaluates only the catalogs it shows. */
 const CATALOG_LOADERS: Record<Locale, () => Catalog> = {
   en: () => en,
-  es: () => en,
-  pt: () => en,
-  fr: () => en,
+  es: () => es,
+  pt: () => pt,
+  fr: () => fr,
   de: () => de,
-  it: () => en,
+  it: () => it,
   nl: () => en,
   id: () => en,
   hi: () => en,

@@ -1,5 +1,5 @@
 export const billing = {
-  offerTitle: '⏰ هذا هو التذكير الذي ضبطته: undefined. يمكنك إدارة تذكيراتك في تطبيق Save Search.',
+  offerTitle: 'احتفظ بكل شيء،\nدائمًا',
   premiumTitle: 'أنت مشترك في بريميوم',
   welcomeTitle: 'أهلًا بك في بريميوم',
   inactiveTitle: 'بريميوم غير مفعّل',
@@ -17,7 +17,7 @@ export const billing = {
   checkout: 'المتابعة إلى الدفع',
   footnote: 'ألغِ متى شئت. محفوظاتك تبقى لك.',
   unavailable: 'الترقية غير متاحة على هذا الخادم. كل مزايا الخطة المجانية تعمل كالمعتاد.',
-  pricesFailed: '⏰ هذا هو التذكير الذي ضبطته: undefined. افتح undefined لترى ما حفظته.',
+  pricesFailed: 'تعذّر تحميل الأسعار.',
   confirming: 'جارٍ التحقق من الدفع…',
   unconfirmed: 'تعذّر التحقق من الدفع. إن كنت قد دفعت فستُحدَّث خطتك تلقائيًا.',
   notCompleted: 'لم يكتمل الدفع، ولم يُخصم منك شيء.',

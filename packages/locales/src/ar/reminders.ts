@@ -11,7 +11,7 @@ export const reminders = {
     earlier: 'سابقًا',
     cancelled: 'الملغاة',
   },
-  failed: 'ملخصك اليومي جاهز. عدد العناصر التي حفظتها خلال آخر 24 ساعة: {{time}}. افتح Save Search لعرضها.',
+  failed: '{{time}}\nتعذّر على واتساب إيصاله',
   offline: 'أنت غير متصل. ستصلك تذكيراتك في موعدها.',
   empty: {
     upcoming: {
@@ -20,11 +20,7 @@ export const reminders = {
     },
     past: { title: 'لا تذكيرات سابقة', message: 'تنتقل التذكيرات إلى هنا بعد إرسالها أو إلغائها.' },
   },
-  premium: {
-    title: 'عُد إليه في وقته',
-    message:
-      'هذا ملخص إيصالاتك لشهر undefined. عدد الإيصالات: undefined. المبلغ الإجمالي: undefined. تجد الجدول كاملًا في تطبيق Save Search.',
-  },
+  premium: { title: 'عُد إليه في وقته', message: 'اكتب «السبت» أو «بعد ساعتين» ليعود إليك أي عنصر على واتساب.' },
   form: {
     titles: { create: 'ذكّرني', edit: 'تعديل التذكير', repeat: 'ذكّرني مجددًا' },
     text: 'تذكير',
@@ -36,16 +32,15 @@ export const reminders = {
     suggestions: { tonight: 'الليلة', tomorrow: 'غدًا', nextWeek: 'الأسبوع القادم' },
     submit: 'ضبط التذكير',
     cancel: 'إلغاء التذكير',
-    itemUnsynced:
-      'انتهت خطة بريميوم، فتوقفت التذكيرات والأتمتة مؤقتًا. عدد التذكيرات المجدولة التي أُلغيت: undefined. كل ما حفظته ما زال لك.',
+    itemUnsynced: 'لم تتم مزامنة هذه البطاقة بعد. حاول بعد لحظات.',
     textMissing: 'اكتب ما تريد أن نذكّرك به.',
     textTooLong: 'الحد الأقصى للتذكير {{limit, number}} حرف.',
   },
   preview: {
     weekdayAndTime: '{{weekday}} الساعة {{time}}',
-    viaMessenger: 'إيقاف الملخصات',
-    viaPush: '{{date}}\nArrives as a notification',
-    noTime: { title: 'أضف يومًا أو وقتًا', message: 'Try “in 2 hours” or “Friday at 5”.' },
+    viaMessenger: '{{date}}\nيصلك على واتساب',
+    viaPush: '{{date}}\nيصلك كإشعار',
+    noTime: { title: 'أضف يومًا أو وقتًا', message: 'جرّب «بعد ساعتين» أو «الجمعة الساعة 5».' },
     inPast: { title: 'فات هذا الموعد', message: 'اختر موعدًا لم يحن بعد.' },
     recurring: { title: 'التذكيرات لا تتكرر', message: 'اختر يومًا واحدًا، مثل «الاثنين القادم».' },
   },

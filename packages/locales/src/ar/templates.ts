@@ -1,14 +1,13 @@
 export const templates = {
   bodies: {
-    reminder_due:
-      '⏰ Here is the reminder that you set: {{text}}. You can manage your reminders in the Save Search app.',
-    item_reminder_due: '⏰ Here is the reminder that you set: {{text}}. Open {{url}} to see what you saved.',
+    reminder_due: '⏰ هذا هو التذكير الذي ضبطته: {{text}}. يمكنك إدارة تذكيراتك في تطبيق Save Search.',
+    item_reminder_due: '⏰ هذا هو التذكير الذي ضبطته: {{text}}. افتح {{url}} لترى ما حفظته.',
     daily_digest:
-      'Your daily digest is ready. Items that you saved in the last 24 hours: {{savedCount}}. Open Save Search to see them.',
+      'ملخصك اليومي جاهز. عدد العناصر التي حفظتها خلال آخر 24 ساعة: {{savedCount}}. افتح Save Search لعرضها.',
     monthly_summary:
-      'Here is your receipt summary for {{month}}. Number of receipts: {{receiptCount}}. Total amount: {{amounts}}. The full table is in the Save Search app.',
+      'هذا ملخص إيصالاتك لشهر {{month}}. عدد الإيصالات: {{receiptCount}}. المبلغ الإجمالي: {{amounts}}. تجد الجدول كاملًا في تطبيق Save Search.',
     premium_ended:
-      'Your Premium plan has ended, so reminders and automations are paused. Scheduled reminders that were cancelled: {{reminderCount}}. Everything you saved is still yours.',
+      'انتهت خطة بريميوم، فتوقفت التذكيرات والأتمتة مؤقتًا. عدد التذكيرات المجدولة التي أُلغيت: {{reminderCount}}. كل ما حفظته ما زال لك.',
   },
-  stopDigestButton: 'Stop digests',
+  stopDigestButton: 'إيقاف الملخصات',
 };

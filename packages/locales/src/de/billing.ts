@@ -1,6 +1,5 @@
 export const billing = {
-  offerTitle:
-    '⏰ Hier ist die Erinnerung, die du gestellt hast: undefined. Deine Erinnerungen verwaltest du in der Save-Search-App.',
+  offerTitle: 'Behalte alles,\nfür immer',
   premiumTitle: 'Du hast Premium',
   welcomeTitle: 'Willkommen bei Premium',
   inactiveTitle: 'Premium ist nicht aktiv',
@@ -18,8 +17,7 @@ export const billing = {
   checkout: 'Weiter zur Zahlung',
   footnote: 'Jederzeit kündbar. Deine Einträge bleiben dir.',
   unavailable: 'Auf diesem Server ist kein Upgrade möglich. Alles im Gratis-Tarif funktioniert weiter.',
-  pricesFailed:
-    '⏰ Hier ist die Erinnerung, die du gestellt hast: undefined. Unter undefined siehst du, was du gespeichert hast.',
+  pricesFailed: 'Wir konnten die Preise nicht laden.',
   confirming: 'Zahlung wird geprüft…',
   unconfirmed: 'Wir konnten deine Zahlung nicht prüfen. Wenn du bezahlt hast, ändert sich dein Tarif von selbst.',
   notCompleted: 'Die Zahlung wurde nicht abgeschlossen, also wurde nichts abgebucht.',

@@ -11,8 +11,7 @@ export const reminders = {
     earlier: 'Früher',
     cancelled: 'Abgesagt',
   },
-  failed:
-    'Dein Tagesrückblick ist da. In den letzten 24 Stunden gespeicherte Einträge: {{time}}. Öffne Save Search, um sie anzusehen.',
+  failed: '{{time}}\nWhatsApp konnte nicht zustellen',
   offline: 'Du bist offline. Deine Erinnerungen kommen trotzdem pünktlich.',
   empty: {
     upcoming: {
@@ -23,8 +22,7 @@ export const reminders = {
   },
   premium: {
     title: 'Komm rechtzeitig darauf zurück',
-    message:
-      'Hier ist deine Belegübersicht für undefined. Anzahl der Belege: undefined. Gesamtbetrag: undefined. Die ganze Tabelle findest du in der Save-Search-App.',
+    message: 'Schreib „Samstag“ oder „in zwei Stunden“ und du bekommst jeden Eintrag per WhatsApp zurück.',
   },
   form: {
     titles: { create: 'Erinnere mich', edit: 'Erinnerung bearbeiten', repeat: 'Noch mal erinnern' },
@@ -37,16 +35,15 @@ export const reminders = {
     suggestions: { tonight: 'Heute Abend', tomorrow: 'Morgen', nextWeek: 'Nächste Woche' },
     submit: 'Erinnerung stellen',
     cancel: 'Erinnerung absagen',
-    itemUnsynced:
-      'Dein Premium-Tarif ist abgelaufen, daher sind Erinnerungen und Automationen pausiert. Abgesagte Erinnerungen: undefined. Alles Gespeicherte gehört weiterhin dir.',
+    itemUnsynced: 'Diese Karte ist noch nicht synchronisiert. Versuch es gleich noch mal.',
     textMissing: 'Schreib dazu, woran wir dich erinnern sollen.',
     textTooLong: 'Eine Erinnerung kann bis zu {{limit}} Zeichen haben.',
   },
   preview: {
     weekdayAndTime: '{{weekday}} um {{time}}',
-    viaMessenger: 'Rückblick abbestellen',
-    viaPush: '{{date}}\nArrives as a notification',
-    noTime: { title: 'Nenn einen Tag oder eine Uhrzeit', message: 'Try “in 2 hours” or “Friday at 5”.' },
+    viaMessenger: '{{date}}\nKommt per WhatsApp',
+    viaPush: '{{date}}\nKommt als Mitteilung',
+    noTime: { title: 'Nenn einen Tag oder eine Uhrzeit', message: 'Probier „in 2 Stunden“ oder „Freitag um 5“.' },
     inPast: { title: 'Diese Zeit ist schon vorbei', message: 'Wähle eine Zeit in der Zukunft.' },
     recurring: {
       title: 'Erinnerungen wiederholen sich nicht',

@@ -1,14 +1,15 @@
 export const templates = {
   bodies: {
     reminder_due:
-      '⏰ Here is the reminder that you set: {{text}}. You can manage your reminders in the Save Search app.',
-    item_reminder_due: '⏰ Here is the reminder that you set: {{text}}. Open {{url}} to see what you saved.',
+      '⏰ Hier ist die Erinnerung, die du gestellt hast: {{text}}. Deine Erinnerungen verwaltest du in der Save-Search-App.',
+    item_reminder_due:
+      '⏰ Hier ist die Erinnerung, die du gestellt hast: {{text}}. Unter {{url}} siehst du, was du gespeichert hast.',
     daily_digest:
-      'Your daily digest is ready. Items that you saved in the last 24 hours: {{savedCount}}. Open Save Search to see them.',
+      'Dein Tagesrückblick ist da. In den letzten 24 Stunden gespeicherte Einträge: {{savedCount}}. Öffne Save Search, um sie anzusehen.',
     monthly_summary:
-      'Here is your receipt summary for {{month}}. Number of receipts: {{receiptCount}}. Total amount: {{amounts}}. The full table is in the Save Search app.',
+      'Hier ist deine Belegübersicht für {{month}}. Anzahl der Belege: {{receiptCount}}. Gesamtbetrag: {{amounts}}. Die ganze Tabelle findest du in der Save-Search-App.',
     premium_ended:
-      'Your Premium plan has ended, so reminders and automations are paused. Scheduled reminders that were cancelled: {{reminderCount}}. Everything you saved is still yours.',
+      'Dein Premium-Tarif ist abgelaufen, daher sind Erinnerungen und Automationen pausiert. Abgesagte Erinnerungen: {{reminderCount}}. Alles Gespeicherte gehört weiterhin dir.',
   },
-  stopDigestButton: 'Stop digests',
+  stopDigestButton: 'Rückblick abbestellen',
 };

@@ -1,0 +1,21 @@
+export const addItem = {
+  title: 'Añadir a la biblioteca',
+  field: 'Enlace o nota',
+  placeholder: 'Pega un enlace o escribe una nota',
+  hint: 'Añade #etiquetas si quieres. También lo etiquetamos por ti.',
+  paste: 'Pegar',
+  saveNote: 'Guardar nota',
+  saveLinks_one: 'Guardar enlace',
+  saveLinks_many: 'Guardar {{count, number}} de enlaces',
+  saveLinks_other: 'Guardar {{count, number}} enlaces',
+  fileSources: { photos: 'Fotos', camera: 'Cámara', files: 'Archivo' },
+  libraryFull: 'Tu biblioteca está llena',
+  saved_one: 'Guardado en tu biblioteca',
+  saved_many: '{{count, number}} de tarjetas guardadas',
+  saved_other: '{{count, number}} tarjetas guardadas',
+  errors: {
+    fileTooLarge: '{{fileName}} es demasiado grande (máx. {{megabytes, number}} MB).',
+    fileEmpty: '{{fileName}} está vacío.',
+    tooManyTags: 'Puedes añadir hasta {{tagLimit, number}} etiquetas a la vez.',
+  },
+};

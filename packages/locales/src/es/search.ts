@@ -1,0 +1,48 @@
+export const search = {
+  placeholder: 'Busca o pregunta',
+  resultCount_one: '{{count, number}} resultado',
+  resultCount_many: '{{count, number}} de resultados',
+  resultCount_other: '{{count, number}} resultados',
+  noExactMatches: 'Nada contiene estas palabras exactas',
+  searching: 'Buscando…',
+  related: 'Relacionado',
+  offline: 'Sin conexión. Buscando solo en este teléfono.',
+  failed: 'No pudimos buscar en tus guardados antiguos.',
+  chips: {
+    tag: 'etiqueta: {{name}}',
+    types: {
+      link: 'tipo: enlace',
+      photo: 'tipo: foto',
+      voice: 'tipo: nota de voz',
+      document: 'tipo: documento',
+      location: 'tipo: lugar',
+      text: 'tipo: nota',
+    },
+  },
+  fields: {
+    note: 'En la nota',
+    ocrText: 'En la foto',
+    transcript: 'En la transcripción',
+    articleText: 'En el artículo',
+    documentText: 'En el documento',
+    place: 'En el lugar',
+    fileName: 'En el nombre del archivo',
+    tags: 'En las etiquetas',
+    url: 'En el enlace',
+  },
+  noResults: {
+    title: 'Sin resultados',
+    message:
+      'Prueba con menos palabras o con otras. Buscamos en títulos, notas, fotos, grabaciones, artículos y archivos.',
+    filteredMessage: 'Nada coincide con estos filtros. Quítalos para buscar en todo lo que guardaste.',
+  },
+  recent: { title: 'Recientes' },
+  topTags: 'Tus etiquetas',
+  examples: {
+    title: 'Pregunta con tus palabras',
+    footnote: 'La búsqueda también lee el texto de tus fotos, notas de voz, artículos y archivos.',
+    photo: 'recibos del mes pasado',
+    voice: 'notas de voz de esta semana',
+    link: 'enlaces de ayer',
+  },
+};

@@ -1,0 +1,21 @@
+export const addItem = {
+  title: 'Ajouter à la bibliothèque',
+  field: 'Lien ou note',
+  placeholder: 'Colle un lien ou écris une note',
+  hint: 'Ajoute des #tags si tu veux. On en met aussi pour toi.',
+  paste: 'Coller',
+  saveNote: 'Enregistrer la note',
+  saveLinks_one: 'Enregistrer le lien',
+  saveLinks_many: 'Enregistrer {{count, number}} de liens',
+  saveLinks_other: 'Enregistrer {{count, number}} liens',
+  fileSources: { photos: 'Photos', camera: 'Caméra', files: 'Fichier' },
+  libraryFull: 'Ta bibliothèque est pleine',
+  saved_one: 'Enregistré dans ta bibliothèque',
+  saved_many: '{{count, number}} de fiches enregistrées',
+  saved_other: '{{count, number}} fiches enregistrées',
+  errors: {
+    fileTooLarge: '{{fileName}} est trop lourd ({{megabytes, number}} Mo max.).',
+    fileEmpty: '{{fileName}} est vide.',
+    tooManyTags: 'Tu peux ajouter jusqu’à {{tagLimit, number}} tags à la fois.',
+  },
+};

@@ -1,0 +1,82 @@
+export const common = {
+  appName: 'Save Search',
+  back: 'Retour',
+  cancel: 'Annuler',
+  clearSearch: 'Effacer la recherche',
+  close: 'Fermer',
+  copied: 'Copié',
+  delete: 'Supprimer',
+  dismiss: 'Masquer',
+  done: 'OK',
+  loading: 'Chargement',
+  openMenu: 'Ouvrir le menu',
+  openSettings: 'Ouvrir les Réglages',
+  premium: 'Premium',
+  removeNamed: 'Retirer {{name}}',
+  retry: 'Réessayer',
+  save: 'Enregistrer',
+  undo: 'Annuler',
+  upgrade: 'S’abonner',
+  discard: {
+    title: 'Abandonner ta saisie ?',
+    message: 'Elle n’est pas encore enregistrée.',
+    confirm: 'Abandonner',
+    cancel: 'Continuer à modifier',
+  },
+  restart: {
+    title: 'Redémarre pour terminer',
+    message: 'Ta langue se lit dans l’autre sens. Save Search redémarre une fois pour réorganiser ses écrans.',
+    confirm: 'Redémarrer',
+    cancel: 'Plus tard',
+  },
+  format: {
+    yesterday: 'Hier',
+    today: 'Aujourd’hui',
+    tomorrow: 'Demain',
+    dayAndTime: '{{day}}, {{time}}',
+    kilobytes: '{{size}} Ko',
+    megabytes: '{{size}} Mo',
+    gigabytes: '{{size}} Go',
+  },
+  states: { errorTitle: 'Ça n’a pas marché', offlineTitle: 'Pas de connexion' },
+  errors: {
+    offline: 'Il faut une connexion. Vérifie que tu es en ligne et réessaie.',
+    unknown: 'Un problème est survenu. Tes éléments sont en sécurité, réessaie.',
+    invalid_request: 'Quelque chose ne va pas. Vérifie et réessaie.',
+    unauthorized: 'Ta session a pris fin. Reconnecte-toi pour continuer.',
+    invalid_sign_in: 'Ce code est incorrect ou a expiré.',
+    forbidden: 'Tu n’y as pas accès.',
+    account_deleted: 'Ce compte a été supprimé, la connexion est impossible.',
+    premium_required: 'Cela fait partie de Premium. Abonne-toi pour en profiter.',
+    item_limit_reached:
+      'L’offre gratuite contient {{itemLimit, number}} éléments. Passe à Premium ou supprimes-en quelques-uns.',
+    not_found: 'Introuvable. Cela a peut-être été supprimé.',
+    conflict: 'Cela existe déjà ou vient de changer. Vérifie et réessaie.',
+    file_too_large: 'Fichier trop lourd ({{megabytes}} Mo max.).',
+    note_too_long: 'Une note peut contenir jusqu’à {{noteLength, number}} caractères.',
+    rate_limited: 'Trop de tentatives. Attends un peu et réessaie.',
+    internal_error: 'Un problème est survenu de notre côté. Réessaie.',
+    service_unavailable: 'Indisponible pour le moment. Réessaie bientôt.',
+  },
+  permissions: {
+    notifications: {
+      title: 'Notifications désactivées',
+      message:
+        'Elles servent aux rappels et récaps que WhatsApp ne peut pas remettre. Tu peux les autoriser dans les Réglages.',
+    },
+    photos: {
+      title: 'Pas d’accès à tes photos',
+      message:
+        'Save Search en a besoin pour enregistrer les photos que tu choisis. Tu peux l’autoriser dans les Réglages.',
+    },
+    camera: {
+      title: 'Pas d’accès à l’appareil photo',
+      message: 'Save Search en a besoin pour prendre tes photos. Tu peux l’autoriser dans les Réglages.',
+    },
+    files: {
+      title: 'Pas d’accès à tes fichiers',
+      message:
+        'Save Search en a besoin pour importer et exporter ta bibliothèque. Tu peux l’autoriser dans les Réglages.',
+    },
+  },
+};

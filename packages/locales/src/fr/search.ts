@@ -1,0 +1,48 @@
+export const search = {
+  placeholder: 'Cherche ou demande',
+  resultCount_one: '{{count, number}} résultat',
+  resultCount_many: '{{count, number}} de résultats',
+  resultCount_other: '{{count, number}} résultats',
+  noExactMatches: 'Rien ne contient ces mots exacts',
+  searching: 'Recherche…',
+  related: 'Similaires',
+  offline: 'Hors ligne. Recherche sur ce téléphone uniquement.',
+  failed: 'Impossible de chercher dans tes anciens éléments.',
+  chips: {
+    tag: 'tag : {{name}}',
+    types: {
+      link: 'type : lien',
+      photo: 'type : photo',
+      voice: 'type : note vocale',
+      document: 'type : document',
+      location: 'type : lieu',
+      text: 'type : note',
+    },
+  },
+  fields: {
+    note: 'Dans la note',
+    ocrText: 'Dans la photo',
+    transcript: 'Dans la transcription',
+    articleText: 'Dans l’article',
+    documentText: 'Dans le document',
+    place: 'Dans le lieu',
+    fileName: 'Dans le nom du fichier',
+    tags: 'Dans les tags',
+    url: 'Dans le lien',
+  },
+  noResults: {
+    title: 'Aucun résultat',
+    message:
+      'Essaie avec moins de mots, ou d’autres. On cherche dans les titres, notes, photos, audios, articles et fichiers.',
+    filteredMessage: 'Rien ne correspond à ces filtres. Efface-les pour chercher partout.',
+  },
+  recent: { title: 'Récentes' },
+  topTags: 'Tes tags',
+  examples: {
+    title: 'Demande avec tes mots',
+    footnote: 'La recherche lit aussi le texte de tes photos, notes vocales, articles et fichiers.',
+    photo: 'reçus du mois dernier',
+    voice: 'notes vocales de cette semaine',
+    link: 'liens d’hier',
+  },
+};

@@ -1,0 +1,21 @@
+export const addItem = {
+  title: 'Aggiungi alla libreria',
+  field: 'Link o nota',
+  placeholder: 'Incolla un link o scrivi una nota',
+  hint: 'Aggiungi dei #tag se vuoi. Ne mettiamo anche noi.',
+  paste: 'Incolla',
+  saveNote: 'Salva nota',
+  saveLinks_one: 'Salva link',
+  saveLinks_many: 'Salva {{count, number}} di link',
+  saveLinks_other: 'Salva {{count, number}} link',
+  fileSources: { photos: 'Foto', camera: 'Fotocamera', files: 'File' },
+  libraryFull: 'La tua libreria è piena',
+  saved_one: 'Salvato nella tua libreria',
+  saved_many: '{{count, number}} di schede salvate',
+  saved_other: '{{count, number}} schede salvate',
+  errors: {
+    fileTooLarge: '{{fileName}} è troppo grande (max {{megabytes, number}} MB).',
+    fileEmpty: '{{fileName}} è vuoto.',
+    tooManyTags: 'Puoi aggiungere fino a {{tagLimit, number}} tag alla volta.',
+  },
+};

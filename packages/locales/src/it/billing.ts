@@ -1,0 +1,38 @@
+export const billing = {
+  offerTitle: 'Conserva tutto,\nper sempre',
+  premiumTitle: 'Hai Premium',
+  welcomeTitle: 'Ora hai Premium',
+  inactiveTitle: 'Premium non è attivo',
+  benefits: {
+    saves: { title: 'Salvataggi illimitati', description: 'Niente limite di {{limit, number}} elementi' },
+    articles: { title: 'Copie permanenti degli articoli', description: 'Restano anche se la pagina sparisce' },
+    reminders: { title: 'Promemoria', description: 'A parole tue, su WhatsApp' },
+    receipts: { title: 'Tabelle delle ricevute', description: 'Totali mensili, pronti da esportare' },
+  },
+  periods: {
+    yearly: { name: 'Annuale', price: '{{price}} all’anno', plan: 'Premium, addebito annuale' },
+    monthly: { name: 'Mensile', price: '{{price}} al mese', plan: 'Premium, addebito mensile' },
+  },
+  saving: 'Risparmi {{percent}}',
+  checkout: 'Vai al pagamento',
+  footnote: 'Disdici quando vuoi. Ciò che salvi resta tuo.',
+  unavailable: 'Premium non è disponibile su questo server. Tutto il piano gratuito continua a funzionare.',
+  pricesFailed: 'Impossibile caricare i prezzi.',
+  confirming: 'Verifica del pagamento…',
+  unconfirmed: 'Impossibile verificare il pagamento. Se hai pagato, il piano si aggiornerà da solo.',
+  notCompleted: 'Il pagamento non è stato completato, quindi non c’è alcun addebito.',
+  lapsed: 'Il tuo piano Premium è terminato in data {{date}}. Tutto ciò che hai salvato resta tuo.',
+  paymentStatuses: {
+    pending: 'Il pagamento è in elaborazione. Il piano si aggiorna appena va a buon fine.',
+    declined: 'Il pagamento non è riuscito, quindi il piano non cambia. Riprova o usa un’altra carta.',
+    overdue: 'Impossibile rinnovare il piano. Aggiorna i dati di pagamento in Gestisci abbonamento.',
+    suspended: 'Il tuo abbonamento è sospeso. Puoi riattivarlo in Gestisci abbonamento.',
+  },
+  plan: { renews: 'Rinnovo: {{date}}', ends: 'Scadenza: {{date}}', unlimited: 'Nessuna scadenza' },
+  manage: 'Gestisci abbonamento',
+  manageFootnote: 'Cambia piano o carta, vedi le fatture o disdici.',
+  returnPage: {
+    title: 'Torna a Save Search',
+    message: 'Apri l’app per vedere il tuo piano. Puoi chiudere questa pagina.',
+  },
+};

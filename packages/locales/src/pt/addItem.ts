@@ -1,0 +1,21 @@
+export const addItem = {
+  title: 'Adicionar à biblioteca',
+  field: 'Link ou nota',
+  placeholder: 'Cole um link ou escreva uma nota',
+  hint: 'Adicione #tags se quiser. Também colocamos tags para você.',
+  paste: 'Colar',
+  saveNote: 'Salvar nota',
+  saveLinks_one: 'Salvar link',
+  saveLinks_many: 'Salvar {{count, number}} de links',
+  saveLinks_other: 'Salvar {{count, number}} links',
+  fileSources: { photos: 'Fotos', camera: 'Câmera', files: 'Arquivo' },
+  libraryFull: 'Sua biblioteca está cheia',
+  saved_one: 'Salvo na sua biblioteca',
+  saved_many: '{{count, number}} de cartões salvos',
+  saved_other: '{{count, number}} cartões salvos',
+  errors: {
+    fileTooLarge: '{{fileName}} é grande demais (máx. {{megabytes, number}} MB).',
+    fileEmpty: '{{fileName}} está vazio.',
+    tooManyTags: 'Você pode adicionar até {{tagLimit, number}} tags por vez.',
+  },
+};

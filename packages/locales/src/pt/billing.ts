@@ -1,0 +1,38 @@
+export const billing = {
+  offerTitle: 'Guarde tudo,\npara sempre',
+  premiumTitle: 'Você é Premium',
+  welcomeTitle: 'Boas-vindas ao Premium',
+  inactiveTitle: 'O Premium não está ativo',
+  benefits: {
+    saves: { title: 'Itens ilimitados', description: 'Sem o limite de {{limit, number}} itens' },
+    articles: { title: 'Cópias permanentes de artigos', description: 'Continuam lá quando a página some' },
+    reminders: { title: 'Lembretes', description: 'Do seu jeito, direto no WhatsApp' },
+    receipts: { title: 'Tabelas de recibos', description: 'Totais mensais, prontos para exportar' },
+  },
+  periods: {
+    yearly: { name: 'Anual', price: '{{price}} por ano', plan: 'Premium, cobrança anual' },
+    monthly: { name: 'Mensal', price: '{{price}} por mês', plan: 'Premium, cobrança mensal' },
+  },
+  saving: 'Economize {{percent}}',
+  checkout: 'Ir para o pagamento',
+  footnote: 'Cancele quando quiser. Seus itens continuam seus.',
+  unavailable: 'Este servidor não oferece o Premium. Tudo do plano grátis continua funcionando.',
+  pricesFailed: 'Não conseguimos carregar os preços.',
+  confirming: 'Verificando seu pagamento…',
+  unconfirmed: 'Não conseguimos verificar seu pagamento. Se você pagou, seu plano será atualizado sozinho.',
+  notCompleted: 'O pagamento não foi concluído, então nada foi cobrado.',
+  lapsed: 'Seu plano Premium terminou em {{date}}. Tudo o que você salvou continua seu.',
+  paymentStatuses: {
+    pending: 'Seu pagamento está em processamento. O plano muda assim que ele for aprovado.',
+    declined: 'Seu pagamento não foi aprovado, então o plano não mudou. Tente de novo ou use outro cartão.',
+    overdue: 'Não conseguimos renovar seu plano. Atualize os dados de pagamento em Gerenciar assinatura.',
+    suspended: 'Sua assinatura está suspensa. Você pode reativá-la em Gerenciar assinatura.',
+  },
+  plan: { renews: 'Renova em {{date}}', ends: 'Termina em {{date}}', unlimited: 'Sem data de término' },
+  manage: 'Gerenciar assinatura',
+  manageFootnote: 'Troque de plano ou cartão, veja faturas ou cancele.',
+  returnPage: {
+    title: 'Volte ao Save Search',
+    message: 'Abra o app para ver seu plano. Você pode fechar esta página.',
+  },
+};
