@@ -7,7 +7,7 @@ export function FakePicker({ value, onChange, accessibilityLabel }: DatePickerPr
   return <TextInput accessibilityLabel={accessibilityLabel} value={value} onChangeText={onChange} />;
 }
 
-/** A test reports a result with `fireEvent(screen.getByTestId('pdf-preview'), 'load', pageCount)`. */
+/** A test reports a failure with `fireEvent(screen.getByTestId('pdf-preview'), 'error')`. */
 export function FakePdfPreview(props: PdfPreviewProps) {
   return <View testID="pdf-preview" {...props} />;
 }

@@ -26,10 +26,6 @@ export function createFakeFiles(contents: Map<string, Buffer>) {
     deletePath: async (path) => {
       [path, ...listDescendants(path)].forEach((filePath) => contents.delete(filePath));
     },
-    listDirectory: async (directory) => {
-      const names = listDescendants(directory).map((path) => path.slice(directory.length + 1).replace(/\/.*/, ''));
-      return [...new Set(names)];
-    },
     getDirectorySize: async (directory) =>
       listDescendants(directory).reduce((sizeBytes, path) => sizeBytes + readFile(path).length, 0),
     getUri: (path) => `file:///${path}`,
@@ -53,5 +49,5 @@ export function createFakeFiles(contents: Map<string, Buffer>) {
     }),
   } satisfies Files;
 
-  return { ...files, contents };
+  return { ...files, contents, listDescendants };
 }

@@ -1,21 +1,10 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { createContext, useContext, useEffect, useState, type ReactNode } from 'react';
-import { AppState } from 'react-native';
 import { useDevice } from '../device/DeviceProvider';
-import type { Unsubscribe } from '../device/unsubscribe';
 import { createDataLayer, loadStoredData, type DataLayer } from './dataLayer';
 import { startAutomaticSync } from './sync/automaticSync';
 
 const DataContext = createContext<DataLayer | null>(null);
-
-function subscribeToForeground(listener: () => void): Unsubscribe {
-  const subscription = AppState.addEventListener('change', (status) => {
-    if (status === 'active') {
-      listener();
-    }
-  });
-  return () => subscription.remove();
-}
 
 interface DataProviderProps {
   /** Shown while the session, the preferences and the cache are read from disk. */
@@ -36,7 +25,7 @@ export function DataProvider({ fallback = null, children }: DataProviderProps): 
   }, [data]);
 
   useEffect(() => {
-    return isLoaded ? startAutomaticSync(data, subscribeToForeground) : undefined;
+    return isLoaded ? startAutomaticSync(data) : undefined;
   }, [data, isLoaded]);
 
   if (loadError) {

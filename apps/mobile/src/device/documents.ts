@@ -17,6 +17,5 @@ export interface PdfPreviewProps {
   /** The result of `Files.getUri`. */
   uri: string;
   style?: StyleProp<ViewStyle>;
-  onLoad?: (pageCount: number) => void;
   onError?: (error: unknown) => void;
 }

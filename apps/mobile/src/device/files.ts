@@ -48,8 +48,6 @@ export interface Files {
   copyFile(sourcePath: string, destinationPath: string): Promise<void>;
   /** Deletes a file, or a directory with its contents. Does nothing if `path` does not exist. */
   deletePath(path: string): Promise<void>;
-  /** Returns the names of the files and directories directly in `path`, or none if it does not exist. */
-  listDirectory(path: string): Promise<string[]>;
   /** Returns the bytes in `path` and its subdirectories, or 0 if it does not exist. */
   getDirectorySize(path: string): Promise<number>;
   /** Returns a URI for `Image`, `PdfPreview` or an audio player. It is valid until the app exits: do not store it. */

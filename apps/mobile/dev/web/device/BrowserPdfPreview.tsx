@@ -5,7 +5,7 @@ import type { PdfPreviewProps } from '../../../src/device/documents';
 const MAX_RENDERED_PAGE_COUNT = 10;
 const PAGE_SCALE = 1.5;
 
-async function renderPages(uri: string): Promise<{ canvases: HTMLCanvasElement[]; pageCount: number }> {
+async function renderPages(uri: string): Promise<HTMLCanvasElement[]> {
   const { getDocumentProxy } = await import('unpdf');
   const response = await fetch(uri);
   const pdf = await getDocumentProxy(await response.arrayBuffer());
@@ -19,21 +19,17 @@ async function renderPages(uri: string): Promise<{ canvases: HTMLCanvasElement[]
     await page.render({ canvas, viewport }).promise;
     canvases.push(canvas);
   }
-  return { canvases, pageCount: pdf.numPages };
+  return canvases;
 }
 
-export function BrowserPdfPreview({ uri, style, onLoad, onError }: PdfPreviewProps): ReactElement {
+export function BrowserPdfPreview({ uri, style, onError }: PdfPreviewProps): ReactElement {
   const pageListRef = useRef<HTMLDivElement>(null);
-  const reportLoad = useEffectEvent((pageCount: number) => onLoad?.(pageCount));
   const reportError = useEffectEvent((error: unknown) => onError?.(error));
 
   useEffect(() => {
     const pageList = pageListRef.current;
     renderPages(uri).then(
-      ({ canvases, pageCount }) => {
-        pageList?.replaceChildren(...canvases);
-        reportLoad(pageCount);
-      },
+      (canvases) => pageList?.replaceChildren(...canvases),
       (error: unknown) => reportError(error),
     );
   }, [uri]);

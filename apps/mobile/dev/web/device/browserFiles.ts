@@ -47,10 +47,6 @@ export async function createBrowserFiles(): Promise<BrowserFiles> {
     readText: async (path) => blobs.get(path)?.text() ?? null,
     writeText: (path, text) => writeBlob(path, new Blob([text])),
     copyFile: async (sourcePath, destinationPath) => writeBlob(destinationPath, getBlob(sourcePath)),
-    async listDirectory(directory) {
-      const names = listDescendants(directory).map((path) => path.slice(directory.length + 1).replace(/\/.*/, ''));
-      return [...new Set(names)];
-    },
     async getDirectorySize(directory) {
       return listDescendants(directory).reduce((sizeBytes, path) => sizeBytes + getBlob(path).size, 0);
     },

@@ -1,7 +1,10 @@
 import type { ItemKey, ItemSummary } from '@save-search/contract';
 
 function compareDescending(first: string, second: string): number {
-  return Number(first < second) - Number(first > second);
+  if (first === second) {
+    return 0;
+  }
+  return first > second ? -1 : 1;
 }
 
 /** The server's order. All timestamps have the format of `toISOString`, so they compare as strings. */

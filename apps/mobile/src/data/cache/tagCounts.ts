@@ -5,11 +5,14 @@ export type TagCount = Pick<Tag, 'name' | 'itemCount'>;
 /** Counts the tags of the `items` outside Trash, most used first. `minimumCounts` adds tags and raises counts. */
 export function countTags(items: ItemSummary[], minimumCounts: TagCount[]): TagCount[] {
   const counts = new Map<string, TagCount>();
-  for (const { name } of items.flatMap((item) => (item.deletedAt === null ? item.tags : []))) {
-    counts.set(getTagKey(name), { name, itemCount: (counts.get(getTagKey(name))?.itemCount ?? 0) + 1 });
+  const getItemCount = (name: string): number => counts.get(getTagKey(name))?.itemCount ?? 0;
+  const activeItems = items.filter((item) => item.deletedAt === null);
+
+  for (const { name } of activeItems.flatMap((item) => item.tags)) {
+    counts.set(getTagKey(name), { name, itemCount: getItemCount(name) + 1 });
   }
   for (const { name, itemCount } of minimumCounts) {
-    counts.set(getTagKey(name), { name, itemCount: Math.max(itemCount, counts.get(getTagKey(name))?.itemCount ?? 0) });
+    counts.set(getTagKey(name), { name, itemCount: Math.max(itemCount, getItemCount(name)) });
   }
   return [...counts.values()].sort((a, b) => b.itemCount - a.itemCount || (a.name < b.name ? -1 : 1));
 }

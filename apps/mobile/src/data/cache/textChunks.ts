@@ -12,7 +12,7 @@ function splitIntoChunks(text: string): string[] {
   let start = 0;
   while (start < text.length) {
     const endsInsideSurrogatePair = (text.codePointAt(start + CHUNK_LENGTH - 1) ?? 0) > MAX_SINGLE_UNIT_CODE_POINT;
-    const end = start + CHUNK_LENGTH - Number(endsInsideSurrogatePair);
+    const end = start + (endsInsideSurrogatePair ? CHUNK_LENGTH - 1 : CHUNK_LENGTH);
     chunks.push(text.slice(start, end));
     start = end;
   }

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useStore } from 'zustand';
 import { useDataLayer } from '../DataProvider';
 
-/** Returns null while signed out. */
+/** Returns null while signed out, and once the server has refused the session. */
 export function useOptionalAccount(): Account | null {
   return useStore(useDataLayer().session, (session) => (session.sessionToken === null ? null : session.account));
 }

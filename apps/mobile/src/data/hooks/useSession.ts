@@ -1,13 +1,7 @@
 import type { Session, SessionRequest } from '@save-search/contract';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { useStore } from 'zustand';
 import { useDataLayer } from '../DataProvider';
 import { signIn, signOut } from '../session/sessionActions';
-
-/** Becomes false when the server refuses the session. The local data is then kept until another user signs in. */
-export function useIsSignedIn(): boolean {
-  return useStore(useDataLayer().session, (session) => session.sessionToken !== null);
-}
 
 /** Redeems a magic link's token or an emailed code. For a new user, the `isOnboardingDone` preference is false. */
 export function useSignIn(): UseMutationResult<Session, Error, SessionRequest> {

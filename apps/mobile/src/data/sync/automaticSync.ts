@@ -1,3 +1,4 @@
+import { subscribeToForeground } from '../../device/foreground';
 import type { Unsubscribe } from '../../device/unsubscribe';
 import { ApiError, OfflineError } from '../api/errors';
 import { OLDER_PAGES_KEY } from '../cache/uncachedItems';
@@ -5,8 +6,6 @@ import type { DataLayer } from '../dataLayer';
 import { getRetryDelayMs } from './backoff';
 import { subscribeToChanges } from './changeSocket';
 import { hasSendableEntries } from './pushChanges';
-
-type SubscribeToForeground = (listener: () => void) => Unsubscribe;
 
 /** Returns false if a task failed, or if a change is still waiting after a server error. */
 async function runSyncTasks({ cache, device, sync }: DataLayer): Promise<boolean> {
@@ -83,7 +82,7 @@ function startSessionSync(data: DataLayer, sessionToken: string): Unsubscribe {
 }
 
 /** Syncs while a user is signed in. A socket does not survive suspension or a network change, so both restart it. */
-export function startAutomaticSync(data: DataLayer, subscribeToForeground: SubscribeToForeground): Unsubscribe {
+export function startAutomaticSync(data: DataLayer): Unsubscribe {
   let stopSessionSync: Unsubscribe | null = null;
   let wasConnected = true;
 

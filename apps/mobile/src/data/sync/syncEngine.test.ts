@@ -84,7 +84,7 @@ describe('outbox', () => {
       note: 'Signed',
       tags: [{ name: 'home' }],
     });
-    expect(await device.files.listDirectory('uploads')).toEqual([]);
+    expect(await device.files.listDescendants('uploads')).toEqual([]);
   });
 
   it('sends an edit while an upload is running', async () => {
@@ -195,7 +195,7 @@ describe('rejections', () => {
     await discardEntry(phone.cache, phone.listOutbox()[0]);
 
     expect(phone.listOutbox()).toEqual([]);
-    expect(await device.files.listDirectory('uploads')).toEqual([]);
+    expect(await device.files.listDescendants('uploads')).toEqual([]);
   });
 });
 
@@ -212,7 +212,7 @@ describe('eviction', () => {
     await saveSyncedNote('New');
 
     expect(phone.listTitles()).toEqual(['New']);
-    expect(await device.files.listDirectory('items')).toEqual([]);
+    expect(await device.files.listDescendants('items')).toEqual([]);
   });
 
   it('keeps a pinned item and its later changes', async () => {

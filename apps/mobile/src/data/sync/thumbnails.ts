@@ -12,11 +12,10 @@ interface Thumbnail {
 }
 
 function listMissingThumbnails({ items, itemRecords }: CacheSnapshot): Thumbnail[] {
-  return items.flatMap(({ id, thumbnailUrl }) =>
-    thumbnailUrl !== null && itemRecords.get(id)?.getColumn('has_thumbnail') === false
-      ? [{ itemId: id, url: thumbnailUrl }]
-      : [],
-  );
+  return items.flatMap(({ id, thumbnailUrl }) => {
+    const isMissing = itemRecords.get(id)?.getColumn('has_thumbnail') === false;
+    return isMissing && thumbnailUrl !== null ? [{ itemId: id, url: thumbnailUrl }] : [];
+  });
 }
 
 /** Returns false if the server refuses `request`. */

@@ -4,6 +4,6 @@ import type { PdfPreviewProps } from '../documents';
 
 const FIT_TO_WIDTH = 0;
 
-export function NativePdfPreview({ uri, style, onLoad, onError }: PdfPreviewProps): ReactElement {
-  return <Pdf source={{ uri }} style={style} fitPolicy={FIT_TO_WIDTH} onLoadComplete={onLoad} onError={onError} />;
+export function NativePdfPreview({ uri, style, onError }: PdfPreviewProps): ReactElement {
+  return <Pdf source={{ uri }} style={style} fitPolicy={FIT_TO_WIDTH} onError={onError} />;
 }

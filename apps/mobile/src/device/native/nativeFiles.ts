@@ -70,7 +70,6 @@ export function createNativeFiles(monitoring: Monitoring): NativeFiles {
     deletePath,
     getDirectorySize,
     getUri: (path) => `file://${encodeURI(getAbsolutePath(path))}`,
-    listDirectory: async (path) => ((await hasPath(path)) ? fs.ls(getAbsolutePath(path)) : []),
     readText: async (path) => ((await hasPath(path)) ? fs.readFile(getAbsolutePath(path), 'utf8') : null),
     async writeText(path, text) {
       const stagingPath = await createStagingPath();

@@ -6,7 +6,8 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useCallback, useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { hasErrorCode } from '../../data/api/errors';
-import { useIsSignedIn, useSignIn } from '../../data/hooks/useSession';
+import { useOptionalAccount } from '../../data/hooks/useAccount';
+import { useSignIn } from '../../data/hooks/useSession';
 import { Column, EmptyState, Header, Hero, Illustration, Screen, Spinner } from '../../ui';
 import { useDeviceSettings } from './useDeviceSettings';
 import { useSignInErrorMessage } from './useSignInErrorMessage';
@@ -51,7 +52,8 @@ export function TokenRedemption({ token }: { token: string }): ReactElement {
 function ExpiredLinkState(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const action = useIsSignedIn()
+  const account = useOptionalAccount();
+  const action = account
     ? { label: t('onboarding.switchAccount.stay'), onPress: navigation.goBack }
     : {
         label: t('onboarding.signInLink.requestNew'),

@@ -8,8 +8,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionBar, type Action } from '../../ui';
 import { useDeleteWithUndo } from '../items/useDeleteWithUndo';
+import { ShareSheet } from '../publicLinks/ShareSheet';
 import { ReminderSheet } from '../reminders/ReminderSheet';
-import { ShareSheet } from '../sharing/ShareSheet';
 import { ExportSheet } from './export/ExportSheet';
 import { useExportItem } from './export/useExportItem';
 

@@ -2,13 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, ErrorState, getErrorReason, Illustration } from '../../ui';
+import { hasErrorCode } from '../../data/api/errors';
+import { EmptyState, ErrorState, Illustration } from '../../ui';
 
 export function ItemErrorState({ error, onRetry }: { error: Error; onRetry: () => void }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
 
-  if (getErrorReason(error) !== 'not_found') {
+  if (!hasErrorCode(error, 'not_found')) {
     return <ErrorState error={error} onRetry={onRetry} />;
   }
   return (

@@ -1,10 +1,10 @@
 import { registerPushDeviceEndpoint } from '@save-search/contract';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
 import { NOT_LIVE } from '../../data/api/queryClient';
 import { useApiClient } from '../../data/hooks/useEndpoint';
 import { useDevice } from '../../device/DeviceProvider';
+import { subscribeToForeground } from '../../device/foreground';
 
 export const PUSH_REGISTRATION_QUERY_KEY = ['pushRegistration'];
 
@@ -25,12 +25,5 @@ export function usePushRegistration(): void {
   });
 
   // The user can allow notifications in the system settings while the app is in the background.
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'active') {
-        void refetch();
-      }
-    });
-    return () => subscription.remove();
-  }, [refetch]);
+  useEffect(() => subscribeToForeground(() => void refetch()), [refetch]);
 }

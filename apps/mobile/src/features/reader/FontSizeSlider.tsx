@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { usePreference } from '../../data/hooks/usePreference';
 import { useDevice } from '../../device/DeviceProvider';
-import { createStyles, radii, Row, spacing, Text, useFormatter, useTheme } from '../../ui';
-import { Slider } from '../detail/Slider';
+import { createStyles, radii, Row, Slider, spacing, Text, useFormatter, useTheme } from '../../ui';
 
 const MIN_FONT_SIZE = 14;
 const MAX_FONT_SIZE = 26;

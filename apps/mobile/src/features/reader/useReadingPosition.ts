@@ -1,7 +1,7 @@
 import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState, type Ref } from 'react';
 import { usePreference } from '../../data/hooks/usePreference';
-import { useDebouncedSave } from '../detail/useDebouncedSave';
+import { useDebouncedSave } from '../../ui';
 
 interface ReadingPosition<Row> {
   listProps: Pick<FlashListProps<Row>, 'onLoad' | 'viewabilityConfig' | 'style'> & { ref: Ref<FlashListRef<Row>> };

@@ -2,7 +2,8 @@ import { MAX_REMINDER_TEXT_LENGTH, type Reminder } from '@save-search/contract';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, Button, ErrorBanner, getErrorReason } from '../../ui';
+import { hasErrorCode } from '../../data/api/errors';
+import { Banner, Button, ErrorBanner } from '../../ui';
 import { EditReminderFields, NewReminderFields } from './ReminderFields';
 import { TimePreview } from './TimePreview';
 import { useReminderActions } from './useReminderActions';
@@ -25,7 +26,7 @@ export function ReminderForm({ onUnsavedInputChange, ...options }: ReminderFormP
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const { time, hasChanges } = draft;
   const text = draft.text.trim();
-  const isItemUnsynced = itemId !== undefined && getErrorReason(actions.error) === 'not_found';
+  const isItemUnsynced = itemId !== undefined && hasErrorCode(actions.error, 'not_found');
   const isScheduled = reminder?.status === 'scheduled';
 
   useEffect(() => onUnsavedInputChange(hasChanges), [hasChanges, onUnsavedInputChange]);

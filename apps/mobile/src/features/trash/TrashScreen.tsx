@@ -9,11 +9,11 @@ import { useTrashItems } from '../../data/hooks/useItemList';
 import { useRefreshLibrary } from '../../data/hooks/useSync';
 import {
   Button,
-  ConfirmationSheet,
   EmptyState,
   Header,
   Illustration,
   RefreshControl,
+  RequestSheet,
   Screen,
   sizes,
   spacing,
@@ -80,23 +80,16 @@ function EmptyTrashButton(): ReactElement {
   const emptyTrash = useEmptyTrash();
   const [isConfirming, setIsConfirming] = useState(false);
 
-  function closeConfirmation(): void {
-    setIsConfirming(false);
-    emptyTrash.reset();
-  }
-
   return (
     <>
       <Button variant="danger" icon={Trash2} label={t('trash.emptyTrash')} onPress={() => setIsConfirming(true)} />
-      <ConfirmationSheet
+      <RequestSheet
         isVisible={isConfirming}
-        onClose={closeConfirmation}
+        onClose={() => setIsConfirming(false)}
         title={t('trash.confirmation.title')}
         message={t('trash.confirmation.message')}
         confirmLabel={t('trash.confirmation.confirm')}
-        onConfirm={() => emptyTrash.mutate(undefined, { onSuccess: closeConfirmation })}
-        isLoading={emptyTrash.isPending}
-        error={emptyTrash.error}
+        onConfirm={() => emptyTrash.mutateAsync()}
       />
     </>
   );

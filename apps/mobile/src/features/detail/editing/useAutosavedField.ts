@@ -3,8 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInputProps } from 'react-native';
 import { useItemActions } from '../../../data/hooks/useItemActions';
-import { useErrorMessage, useToast } from '../../../ui';
-import { useDebouncedSave } from '../useDebouncedSave';
+import { useDebouncedSave, useErrorMessage, useToast } from '../../../ui';
 
 export interface ItemFieldProps {
   item: ItemSummary;

@@ -2,9 +2,8 @@ import type { ItemSummary } from '@save-search/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { createStyles, radii, Row, spacing, Text, useFormatter } from '../../../ui';
+import { createStyles, radii, Row, Slider, spacing, Text, useFormatter } from '../../../ui';
 import { Waveform } from '../../items/Waveform';
-import { Slider } from '../Slider';
 import { PlaybackControls } from './PlaybackControls';
 import { usePlayback } from './usePlayback';
 

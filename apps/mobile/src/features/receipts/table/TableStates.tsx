@@ -1,9 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import type { Automation } from '@save-search/contract';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDrawerNavigation } from '../../../app/useDrawerNavigation';
 import { useAccount } from '../../../data/hooks/useAccount';
 import {
   Banner,
@@ -37,7 +37,7 @@ export function TableSkeleton(): ReactElement {
 export function EmptyTable({ automation }: { automation: Automation }): ReactElement {
   const { triggerTagName, pendingItemCount } = automation;
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const openDrawerScreen = useDrawerNavigation();
   const { plan } = useAccount();
 
   if (pendingItemCount > 0 && plan === 'premium') {
@@ -50,7 +50,7 @@ export function EmptyTable({ automation }: { automation: Automation }): ReactEle
       message={triggerTagName === null ? undefined : t('receipts.table.emptyMessage', { tag: triggerTagName })}
       action={{
         label: t('receipts.table.emptyAction'),
-        onPress: () => navigation.navigate('Main', { screen: 'Library' }, { pop: true }),
+        onPress: () => openDrawerScreen({ screen: 'Library' }),
       }}
     />
   );

@@ -21,7 +21,7 @@ import {
   Switch,
   useErrorToast,
 } from '../../../ui';
-import { PublicLinkRow } from '../PublicLinkRow';
+import { PublicLinkRow } from '../../publicLinks/PublicLinkRow';
 
 interface SectionProps {
   tag: Tag;

@@ -3,7 +3,7 @@ import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { clamp } from 'react-native-reanimated';
 import type { LayoutDirection } from '../../device/localization';
-import { sizes } from '../../ui';
+import { sizes } from '../theme/tokens';
 
 interface SliderProps {
   /** The accessibility label. */
