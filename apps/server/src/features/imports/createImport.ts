@@ -29,7 +29,7 @@ async function* readLimitedBody(request: IncomingMessage): AsyncGenerator<Buffer
       yield chunk;
     }
   } finally {
-    // The rest of a refused body is discarded. A paused connection would stay open and delay a shutdown.
+    // The rest of a refused body is discarded, because some clients read the response only after sending all of it.
     request.resume();
   }
 }
