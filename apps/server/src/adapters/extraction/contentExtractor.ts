@@ -74,5 +74,7 @@ export interface ContentExtractor {
   encodeAac(inputPath: string, outputPath: string): Promise<void>;
   /** Returns a PNG of a frame near the start of a video. */
   captureFrame(path: string): Promise<Buffer>;
+  /** Returns the first video and audio streams in a new container, without encoding them again. */
+  removeVideoMetadata(path: string, mimeType: string): Promise<Buffer>;
   close(): Promise<void>;
 }

@@ -3,6 +3,7 @@ import { decodeAudio, encodeAac, measureAudio } from './audio.ts';
 import { UnreadableFileError, type ContentExtractor } from './contentExtractor.ts';
 import type { DocumentResult } from './document.worker.ts';
 import { captureFrame, probeMedia } from './ffmpeg.ts';
+import { removeVideoMetadata } from './removeVideoMetadata.ts';
 import { resizeImage } from './resizeImage.ts';
 
 /** Both timeouts include the time in the pool's queue. */
@@ -41,6 +42,7 @@ export function createLocalContentExtractor(): ContentExtractor {
     decodeAudio,
     encodeAac,
     captureFrame,
+    removeVideoMetadata,
     async close() {
       await Promise.all([htmlPool.destroy(), documentPool.destroy()]);
     },

@@ -8,7 +8,8 @@ import { ApiError } from '../../http/apiError.ts';
 import type { Services } from '../../services.ts';
 import { buildCursorCondition, formatItemCursor } from '../items/listItems.ts';
 import { buildVisibilityCondition, type Viewer } from './access.ts';
-import { createSharedMediaUrls, MEDIA_COLUMNS } from './sharedMedia.ts';
+import { MEDIA_COLUMNS } from './sharedFiles.ts';
+import { createSharedMediaUrls } from './sharedMedia.ts';
 
 const PAGE_SIZE = 48;
 const MAX_EXCERPT_LENGTH = 400;
@@ -53,9 +54,20 @@ function createExcerpt(text: string): string {
   return `${truncateText(text, MAX_EXCERPT_LENGTH).replace(TRAILING_PARTIAL_WORD, '')}…`;
 }
 
+/** "https://ana:secret@news.example/story" gives "https://news.example/story". */
+function removeCredentials(url: string): string {
+  return Object.assign(new URL(url), { username: '', password: '' }).href;
+}
+
 function serializeSharedItem(services: Services, viewer: Viewer, row: SharedRow, text: string): SharedItem {
   const { ownerId, mediaKey, thumbnailKey, playbackKey, ...fields } = row;
-  return { ...fields, ...createSharedMediaUrls(services, viewer, row), text, createdAt: row.createdAt.toISOString() };
+  return {
+    ...fields,
+    ...createSharedMediaUrls(services, viewer, row),
+    url: row.url && removeCredentials(row.url),
+    text,
+    createdAt: row.createdAt.toISOString(),
+  };
 }
 
 export async function listSharedItems(services: Services, viewer: Viewer, cursor?: string): Promise<SharedItemPage> {

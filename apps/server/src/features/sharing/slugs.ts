@@ -1,8 +1,8 @@
-import { randomInt } from 'node:crypto';
 import { PUBLIC_SLUG_LENGTH } from '@save-search/contract';
+import { generateRandomString } from '../../randomString.ts';
 
 const ALPHABET = 'ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz0123456789';
 
 export function generateSlug(): string {
-  return Array.from({ length: PUBLIC_SLUG_LENGTH }, () => ALPHABET[randomInt(ALPHABET.length)]).join('');
+  return generateRandomString(ALPHABET, PUBLIC_SLUG_LENGTH);
 }

@@ -1,6 +1,7 @@
+import { execFileSync } from 'node:child_process';
 import { parseHTML } from 'linkedom';
 import sharp from 'sharp';
-import { buildTextPdf, buildVoiceNote, createImage } from '../../../test/sampleFiles.ts';
+import { buildTextPdf, buildVoiceNote, createImage, generateMedia } from '../../../test/sampleFiles.ts';
 import { startTestServer } from '../../../test/testServer.ts';
 
 const server = await startTestServer();
@@ -17,6 +18,11 @@ async function getStatus(url, user = null) {
 
 function getOpenGraphValue(document, name) {
   return document.querySelector(`meta[property="og:${name}"]`).getAttribute('content');
+}
+
+function probeMedia(input: Buffer) {
+  const options = ['-loglevel', 'error', '-show_format', '-show_streams', 'pipe:0'];
+  return execFileSync('ffprobe', options, { input, encoding: 'utf8' });
 }
 
 function updateItem(itemId, columns) {
@@ -142,6 +148,40 @@ describe('a public link', () => {
   });
 });
 
+describe('a shared recording', () => {
+  const LOCATION_OPTIONS = '-metadata location=+38.7139-009.1394/ -metadata:s:0 title=+38.7139-009.1394/';
+  /** ffmpeg writes only a fragmented MP4 or QuickTime file to a pipe. */
+  const FRAGMENT_OPTIONS = '-movflags empty_moov';
+
+  it.each([
+    ['mp4', `-c:v mpeg4 ${FRAGMENT_OPTIONS}`],
+    ['mov', `-c:v mpeg4 ${FRAGMENT_OPTIONS}`],
+    ['webm', '-c:v libvpx'],
+  ])('in %s format keeps its video and audio, and loses its location', async (format, formatOptions) => {
+    const inputOptions = '-f lavfi -i testsrc=s=32x32:d=0.2 -f lavfi -i sine=d=0.2';
+    const video = generateMedia(`${inputOptions} ${LOCATION_OPTIONS} ${formatOptions} -f ${format}`);
+    const document = await publishFile(video, `coast.${format}`, '');
+
+    const response = await fetch(document.querySelector('video').getAttribute('src'));
+
+    const description = probeMedia(Buffer.from(await response.arrayBuffer()));
+    expect(probeMedia(video)).toContain('38.7139');
+    expect(description).not.toContain('38.7139');
+    expect(description.match(/codec_type=\w+/g)).toEqual(['codec_type=video', 'codec_type=audio']);
+  });
+
+  it('is withheld until processing has made the copy of a voice note without metadata', async () => {
+    const owner = await server.createUser();
+    const { id } = await server.saveFile(owner, buildVoiceNote(1), 'memo.ogg', 'audio/ogg');
+    await server.runJobs();
+    await updateItem(id, { playbackKey: null });
+
+    const itemPath = await server.publishItem(owner, id);
+
+    expect(await getStatus(`${itemPath}/${id}/content`)).toBe(404);
+  });
+});
+
 describe('a public page', () => {
   it('has Open Graph tags with an image that loads', async () => {
     const { owner, photo, views } = await sharePhoto();
@@ -163,6 +203,16 @@ describe('a public page', () => {
     expect(article.textContent).toContain('Opening.');
     expect(article.textContent).not.toContain('Conclusion.');
     expect(article.querySelector('a').href).toBe('https://news.example/story');
+  });
+
+  it('omits the user name and password of a source URL', async () => {
+    const owner = await server.createUser();
+    const { id } = await server.saveLink(owner, 'https://ana:secret@news.example/story');
+
+    const page = await server.callApi(null, 'GET', await server.publishItem(owner, id));
+
+    expect(page).toContain('href="https://news.example/story"');
+    expect(page).not.toContain('secret');
   });
 
   it('plays a voice note as AAC', async () => {
