@@ -61,12 +61,13 @@ export function regenerateInviteToken({ database }: Services, user: User, teamId
   );
 }
 
-export async function deleteTeam({ database }: Services, user: User, teamId: string): Promise<void> {
-  await runAsUser(database, user.id, (transaction) =>
-    transaction
+export function deleteTeam({ database }: Services, user: User, teamId: string): Promise<void> {
+  return runAsUser(database, user.id, async (transaction) => {
+    await announceTeamChange(transaction, teamId);
+    await transaction
       .deleteFrom('teams')
       .where('id', '=', teamId)
       .returning('id')
-      .executeTakeFirstOrThrow(() => new TeamNotFoundError(teamId)),
-  );
+      .executeTakeFirstOrThrow(() => new TeamNotFoundError(teamId));
+  });
 }

@@ -43,9 +43,9 @@ export async function removeMember(
   await runAsUser(database, user.id, async (transaction) => {
     // The removed member still has the link with which they joined.
     await updateTeam(transaction, teamId, { inviteToken: generateInviteToken() });
+    await announceTeamChange(transaction, teamId);
     await deleteMembership(transaction, teamId, memberId);
   });
-  await announceTeamChange(database, teamId);
 }
 
 export async function leaveTeam({ database }: Services, user: User, teamId: string): Promise<void> {

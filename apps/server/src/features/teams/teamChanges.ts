@@ -1,7 +1,10 @@
 import { sql } from 'kysely';
 import type { Database } from '../../database/database.ts';
 
-/** Makes the connected apps of the team's members read their data again. */
+/**
+ * Makes the connected apps of the team's current members read their data again. In a transaction this takes effect at
+ * the commit, so a call before a deletion also reaches the deleted members.
+ */
 export async function announceTeamChange(database: Database, teamId: string): Promise<void> {
   await database
     .selectFrom('teamMembers')

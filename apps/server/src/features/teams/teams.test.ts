@@ -1,3 +1,4 @@
+import pg from 'pg';
 import { startTestServer } from '../../../test/testServer.ts';
 
 const server = await startTestServer();
@@ -109,4 +110,34 @@ it("ends a removed member's shares with the team", async () => {
 
   const { sharedTags } = await server.callApi(owner, 'GET', '/api/v1/shared-tags');
   expect(sharedTags).toMatchObject([{ name: 'research', itemCount: 1, teams: [{ name: 'Studio' }] }]);
+});
+
+describe("a member's connected app", () => {
+  /** Returns the IDs of the users whose changes `request` announces. */
+  async function listNotifiedUserIds(...request: Parameters<typeof server.callApi>) {
+    const userIds = [];
+    const connection = new pg.Client(server.services.settings.databaseUrl);
+    connection.on('notification', ({ payload }) => userIds.push(payload));
+    await connection.connect();
+    await connection.query('LISTEN user_changes');
+    await server.callApi(...request);
+    // PostgreSQL delivers the pending notifications before it completes a query.
+    await connection.query('SELECT');
+    await connection.end();
+    return userIds;
+  }
+
+  it('is notified when the member is removed', async () => {
+    const { owner, member, team } = await createStudio();
+
+    const userIds = await listNotifiedUserIds(owner, 'DELETE', `/api/v1/teams/${team.id}/members/${member.id}`);
+
+    expect(userIds).toContain(member.id);
+  });
+
+  it('is notified when the team is deleted', async () => {
+    const { owner, member, team } = await createStudio();
+
+    expect(await listNotifiedUserIds(owner, 'DELETE', `/api/v1/teams/${team.id}`)).toContain(member.id);
+  });
 });
