@@ -1,5 +1,4 @@
 import { createHash } from 'node:crypto';
-import { setTimeout } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { SECOND_MS } from '../../clock.ts';
 import type { Database } from '../../database/database.ts';
@@ -56,9 +55,9 @@ export async function reserveRecipientTokens(
   return null;
 }
 
-/** Each worker holds at most one token, so the wait is short. */
-export async function waitForThroughputToken(database: Database): Promise<void> {
-  await setTimeout(await reserveToken(database, THROUGHPUT_LIMIT, ''));
+/** Returns the milliseconds until the next message can go out. Each worker holds at most one token, so they are few. */
+export function reserveThroughputToken(database: Database): Promise<number> {
+  return reserveToken(database, THROUGHPUT_LIMIT, '');
 }
 
 export async function deleteFullBuckets({ database }: Services): Promise<void> {

@@ -5,10 +5,11 @@ import { createLinkedUser } from '../../../test/testChat.ts';
 import type { TestUser } from '../../../test/testClient.ts';
 import { startTestServer, type TestServer } from '../../../test/testServer.ts';
 import { readWebhookFixture } from '../../../test/webhookFixtures.ts';
-import { DAY_MS } from '../../clock.ts';
+import { addMilliseconds, DAY_MS, HOUR_MS } from '../../clock.ts';
 import { runAsUser } from '../../database/database.ts';
 import { enqueueOutboundMessages } from './outboundMessages.ts';
 import type { Notice } from './renderNotice.ts';
+import { reserveThroughputToken } from './sendLimits.ts';
 import { sendNotifications } from './sendNotifications.ts';
 
 const RATE_LIMIT_CODE = 130429;
@@ -276,5 +277,39 @@ describe("a recipient's rate limit", () => {
 
     expect(listNotices()).toHaveLength(1);
     expect(server.listSentReactions(user).length).toBeLessThan(60);
+  });
+});
+
+describe('the throughput limit', () => {
+  const queryBucket = () => server.services.database.selectFrom('sendBuckets').where('name', '=', 'throughput');
+
+  /** Reserves all tokens of the next `durationMs`, as other workers do. Returns the time of the next free token. */
+  async function exhaustBucket(durationMs: number) {
+    const { database } = server.services;
+    await reserveThroughputToken(database);
+    const refilledAt = addMilliseconds(new Date(), durationMs);
+    await database.updateTable('sendBuckets').set({ refilledAt }).where('name', '=', 'throughput').execute();
+    return refilledAt;
+  }
+
+  afterEach(() => server.services.database.deleteFrom('sendBuckets').execute());
+
+  it('spreads 80 concurrent sends over one second', async () => {
+    const startTime = await exhaustBucket(HOUR_MS);
+
+    await Promise.all(Array.from({ length: 80 }, () => reserveThroughputToken(server.services.database)));
+
+    const { refilledAt } = await queryBucket().select('refilledAt').executeTakeFirstOrThrow();
+    expect(refilledAt.getTime() - startTime.getTime()).toBe(1000);
+  });
+
+  it('delays a notice until its token is usable', async () => {
+    const roundingMarginMs = 5;
+    const tokenTime = await exhaustBucket(500);
+
+    await notifyUser();
+
+    expect(Date.now()).toBeGreaterThan(tokenTime.getTime() - roundingMarginMs);
+    expect(listNotices()).toHaveLength(1);
   });
 });

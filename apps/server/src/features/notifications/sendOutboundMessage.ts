@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers/promises';
 import { classifyError } from '../../adapters/messenger/messengerErrors.ts';
 import type { MessengerIdentity, OutboundContent } from '../../adapters/messenger/messengerGateway.ts';
 import { addMilliseconds, DAY_MS, MINUTE_MS } from '../../clock.ts';
@@ -7,7 +8,7 @@ import { enqueueJobs } from '../../jobs/jobs.ts';
 import type { Services } from '../../services.ts';
 import { findActiveUser } from '../accounts/users.ts';
 import { getSendPriority, sendMessageJob, type SendPayload } from './outboundMessages.ts';
-import { reserveRecipientTokens, waitForThroughputToken } from './sendLimits.ts';
+import { reserveRecipientTokens, reserveThroughputToken } from './sendLimits.ts';
 import { formatReference, recordAcceptance, recordFailure } from './sendOutcomes.ts';
 
 /** WhatsApp's 24 hours, less a margin for clock differences. */
@@ -74,7 +75,7 @@ export async function sendOutboundMessage(services: Services, payload: SendPaylo
   let messageId: string;
   try {
     const content = await resolveContent(services, message);
-    await waitForThroughputToken(database);
+    await setTimeout(await reserveThroughputToken(database));
     const { quotedMessageId } = message;
     messageId = await messenger.sendMessage({
       recipient,
