@@ -8,6 +8,7 @@ import {
 } from '@save-search/contract';
 import type { FastifyRequest } from 'fastify';
 import type { Feature } from '../../feature.ts';
+import { pageRoute } from '../../http/pages/pageRoute.ts';
 import { createJobHandler } from '../../jobs/jobs.ts';
 import { getBearerToken } from '../auth/sessions.ts';
 import { getDesktopToken, regenerateDesktopToken, verifyDesktopToken } from './desktopTokens.ts';
@@ -20,7 +21,6 @@ import { saveFromDesktop } from './saveFromDesktop.ts';
 
 /** JSON escapes the quotes and line breaks of `html`. */
 const MAX_BODY_BYTES = 2 * MAX_PAGE_BYTES;
-const PAGE_OPTIONS = { config: { isPublic: true }, schema: { hide: true } };
 
 export const desktopFeature: Feature = {
   registerRoutes(app, services) {
@@ -38,9 +38,13 @@ export const desktopFeature: Feature = {
       handler: ({ user, body, query }) => saveFromDesktop(services, user, body, query.source),
     });
 
-    app.get(DESKTOP_PAGE_PATH, PAGE_OPTIONS, (request, reply) => sendDesktopPage(services.settings, request, reply));
-    app.get(SAVE_PAGE_PATH, PAGE_OPTIONS, sendSavePage);
-    app.get(EXTENSION_ARCHIVE_PATH, PAGE_OPTIONS, sendExtensionArchive);
+    app.route({
+      ...pageRoute,
+      url: DESKTOP_PAGE_PATH,
+      handler: (request, reply) => sendDesktopPage(services.settings, request, reply),
+    });
+    app.route({ ...pageRoute, url: SAVE_PAGE_PATH, handler: sendSavePage });
+    app.route({ ...pageRoute, url: EXTENSION_ARCHIVE_PATH, handler: sendExtensionArchive });
   },
   jobHandlers: [createJobHandler(applyPageCaptureJob, applyPageCapture)],
 };

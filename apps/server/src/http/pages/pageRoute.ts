@@ -11,4 +11,9 @@ function handlePageError(error: FastifyError, request: FastifyRequest, reply: Fa
 }
 
 /** The options of a public page's route. A malformed, unknown or revoked URL gets the same "not found" page. */
-export const pageRoute = { method: 'GET', config: { isPublic: true }, errorHandler: handlePageError } as const;
+export const pageRoute = {
+  method: 'GET',
+  config: { isPublic: true },
+  schema: { hide: true },
+  errorHandler: handlePageError,
+} as const;
