@@ -11,11 +11,12 @@ const createTables = sql`
     table_id uuid NOT NULL UNIQUE DEFAULT gen_random_uuid(),
     monthly_summary boolean NOT NULL DEFAULT true,
     summarized_month text NOT NULL DEFAULT '',
-    checked_tag_id uuid,
-    checked_item_version bigint NOT NULL DEFAULT 0
+    is_stale boolean NOT NULL DEFAULT true
   );
   CREATE INDEX ON automations (owner_id);
   CREATE INDEX ON automations (trigger_tag_id);
+  CREATE INDEX ON automations (summarized_month);
+  CREATE INDEX ON automations (id) WHERE is_stale;
 
   CREATE TABLE receipt_rows (
     id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -49,9 +50,36 @@ const createRetentionTrigger = sql`
   CREATE TRIGGER retain_receipt_rows BEFORE DELETE ON tags FOR EACH ROW EXECUTE FUNCTION retain_receipt_rows();
 `;
 
+const createInvalidationTriggers = sql`
+  -- A stale automation is updated too: its row lock keeps it stale until the change commits.
+  CREATE FUNCTION invalidate_item_automations() RETURNS trigger LANGUAGE plpgsql AS $$
+  BEGIN
+    UPDATE automations SET is_stale = true
+    WHERE owner_id = ANY(ARRAY(SELECT DISTINCT owner_id FROM changed_rows))
+      AND EXISTS (SELECT FROM changed_rows JOIN item_tags USING (item_id) WHERE tag_id = trigger_tag_id);
+    RETURN NULL;
+  END $$;
+
+  CREATE TRIGGER invalidate_automations_on_insert AFTER INSERT ON item_changes
+    REFERENCING NEW TABLE AS changed_rows FOR EACH STATEMENT EXECUTE FUNCTION invalidate_item_automations();
+  CREATE TRIGGER invalidate_automations_on_update AFTER UPDATE ON item_changes
+    REFERENCING NEW TABLE AS changed_rows FOR EACH STATEMENT EXECUTE FUNCTION invalidate_item_automations();
+
+  CREATE FUNCTION invalidate_user_automations() RETURNS trigger LANGUAGE plpgsql AS $$
+  BEGIN
+    UPDATE automations SET is_stale = true WHERE owner_id = NEW.id;
+    RETURN NULL;
+  END $$;
+
+  -- A renewal adds the rows of the items that were tagged during the lapse.
+  CREATE TRIGGER invalidate_automations AFTER UPDATE OF plan, plan_expires_at ON users
+    FOR EACH ROW EXECUTE FUNCTION invalidate_user_automations();
+`;
+
 export async function up(database: Kysely<unknown>): Promise<void> {
   await createTables.execute(database);
   await createRetentionTrigger.execute(database);
+  await createInvalidationTriggers.execute(database);
   await addOwnerPolicy(database, 'automations');
   await addOwnerPolicy(database, 'receipt_rows');
 }

@@ -11,9 +11,8 @@ interface AutomationTable {
   monthlySummary: Generated<boolean>;
   /** The latest month, as `YYYY-MM`, whose summary is sent or skipped. */
   summarizedMonth: Generated<string>;
-  /** The trigger tag and the owner's latest `item_changes.version` when the last update of the table was enqueued. */
-  checkedTagId: string | null;
-  checkedItemVersion: Generated<string>;
+  /** Whether the table needs an update. Triggers set it when a tagged item or the owner's plan changes. */
+  isStale: Generated<boolean>;
 }
 export type AutomationRow = Selectable<AutomationTable>;
 

@@ -90,7 +90,11 @@ export function restoreTrigger(
     }
 
     const tag = await resolveTriggerTag(transaction, user, trigger);
-    await transaction.updateTable('automations').set({ triggerTagId: tag.id }).where('id', '=', automationId).execute();
+    await transaction
+      .updateTable('automations')
+      .set({ triggerTagId: tag.id, isStale: true })
+      .where('id', '=', automationId)
+      .execute();
     const retainedRows = await transaction
       .updateTable('receiptRows')
       .set({ isRetained: false })

@@ -1,104 +1,54 @@
-import type { Locale, ReceiptMonth, ReceiptRow, TableFormat } from '@save-search/contract';
-import { getTextDirection, getTranslator, type Translator } from '@save-search/locales';
-import { stringify } from 'csv-stringify/sync';
-import type { Cell, Row } from 'write-excel-file/node';
-import { SPREADSHEET_CSV_OPTIONS } from '../../csvOptions.ts';
+import { exportReceiptTableRoute, TABLE_MIME_TYPES } from '@save-search/contract';
+import { createWorkerPool } from '../../adapters/workers/workerPool.ts';
+import { MINUTE_MS } from '../../clock.ts';
 import { runAsUser } from '../../database/database.ts';
 import type { User } from '../../database/tables/accounts.ts';
+import { sendDownload } from '../../http/sendDownload.ts';
+import type { App } from '../../http/types.ts';
 import type { Services } from '../../services.ts';
 import { assertAutomationOwner } from './automationQueries.ts';
 import { readMonths } from './monthTotals.ts';
-import { queryTableRows } from './tableRows.ts';
+import type { TableFileRequest } from './tableFile.worker.ts';
+import { queryTableRows, ROW_COLUMNS } from './tableRows.ts';
 
-/** In characters. The keys are in column order. */
-const ROW_COLUMN_WIDTHS = { date: 12, merchant: 36, amount: 14, currency: 10, status: 12 };
-const TOTAL_COLUMN_WIDTHS = { month: 12, total: 14, currency: 10 };
+/** Includes the time in the pool's queue. */
+const TIMEOUT_MS = MINUTE_MS;
 
-function getRowHeadings(t: Translator): string[] {
-  return [
-    t('receipts.columns.date'),
-    t('receipts.columns.merchant'),
-    t('receipts.columns.amount'),
-    t('receipts.columns.currency'),
-    t('receipts.columns.status'),
-  ];
-}
-
-function getStatus(t: Translator, row: ReceiptRow): string | null {
-  return row.isFlagged ? t('receipts.flag') : null;
-}
-
-function writeCsv(locale: Locale, rows: ReceiptRow[]): Buffer {
-  const t = getTranslator(locale);
-  const records = rows.map((row) => [row.date, row.merchant, row.amount, row.currency, getStatus(t, row)]);
-  // Excel reads a CSV file as UTF-8 only if it has a byte order mark.
-  return Buffer.from(stringify([getRowHeadings(t), ...records], { ...SPREADSHEET_CSV_OPTIONS, bom: true }));
-}
-
-function toHeadingCells(headings: string[]): Row {
-  return headings.map((value) => ({ value, fontWeight: 'bold' }));
-}
-
-function toDateCell(isoDate: string | null, format: string): Cell {
-  return isoDate === null ? null : { type: Date, value: new Date(isoDate), format, align: 'left' };
-}
-
-function toAmountCell(amount: string | null): Cell {
-  return amount === null ? null : { type: Number, value: Number(amount), format: '#,##0.00' };
-}
-
-function buildRowSheet(t: Translator, rows: ReceiptRow[]): Row[] {
-  const cells = rows.map((row) => [
-    toDateCell(row.date, 'yyyy-mm-dd'),
-    row.merchant,
-    toAmountCell(row.amount),
-    row.currency,
-    getStatus(t, row),
-  ]);
-  return [toHeadingCells(getRowHeadings(t)), ...cells];
-}
-
-function buildTotalSheet(t: Translator, months: ReceiptMonth[]): Row[] {
-  const headings = [t('receipts.columns.month'), t('receipts.columns.total'), t('receipts.columns.currency')];
-  const cells = months.flatMap(({ month, totals }) =>
-    totals.map(({ amount, currency }) => [toDateCell(month, 'yyyy-mm'), toAmountCell(amount), currency]),
-  );
-  return [toHeadingCells(headings), ...cells];
-}
-
-async function writeXlsx(locale: Locale, rows: ReceiptRow[], months: ReceiptMonth[]): Promise<Buffer> {
-  const { default: writeExcelFile } = await import('write-excel-file/node');
-  const t = getTranslator(locale);
-  const sheets = [
-    { sheet: t('receipts.tableTitle'), data: buildRowSheet(t, rows), widths: ROW_COLUMN_WIDTHS },
-    { sheet: t('receipts.export.totalsSheet'), data: buildTotalSheet(t, months), widths: TOTAL_COLUMN_WIDTHS },
-  ];
-  return writeExcelFile(
-    sheets.map(({ widths, ...sheet }) => ({
-      ...sheet,
-      columns: Object.values(widths).map((width) => ({ width })),
-      stickyRowsCount: 1,
-      rightToLeft: getTextDirection(locale) === 'rtl',
-    })),
-  ).toBuffer();
-}
-
-export async function exportTable(
+function readTable(
   { database }: Services,
   user: User,
   automationId: string,
-  format: TableFormat,
-): Promise<Buffer> {
-  const table = await runAsUser(database, user.id, async (transaction) => {
+): Promise<Pick<TableFileRequest, 'rows' | 'months'>> {
+  return runAsUser(database, user.id, async (transaction) => {
     await assertAutomationOwner(transaction, user, automationId);
     const rows = await transaction
       .selectFrom(queryTableRows(user.id))
-      .selectAll()
+      .select(ROW_COLUMNS)
       .where('automationId', '=', automationId)
       .orderBy('effectiveDate', 'desc')
       .orderBy('id', 'desc')
       .execute();
     return { rows, months: await readMonths(transaction, user, automationId) };
   });
-  return format === 'csv' ? writeCsv(user.locale, table.rows) : writeXlsx(user.locale, table.rows, table.months);
+}
+
+/** A thread writes the file, so that a large table does not delay other requests. */
+export function registerExportRoute(app: App, services: Services): void {
+  const pool = createWorkerPool({
+    moduleName: 'tableFile.worker',
+    baseUrl: import.meta.url,
+    threadCount: 1,
+    maxHeapMegabytes: 1024,
+  });
+  app.addHook('onClose', () => pool.destroy());
+
+  app.route({
+    ...exportReceiptTableRoute,
+    async handler({ user, params, query: { format } }, reply) {
+      const table = await readTable(services, user, params.id);
+      const request: TableFileRequest = { ...table, format, locale: user.locale };
+      const content = await pool.run(request, { name: 'writeTableFile', signal: AbortSignal.timeout(TIMEOUT_MS) });
+      return sendDownload(reply, { fileName: `receipts.${format}`, mimeType: TABLE_MIME_TYPES[format], content });
+    },
+  });
 }

@@ -2,15 +2,12 @@ import {
   createAutomationEndpoint,
   deleteAutomationEndpoint,
   editReceiptRowEndpoint,
-  exportReceiptTableRoute,
   listAutomationsEndpoint,
   listReceiptMonthsEndpoint,
   listReceiptRowsEndpoint,
   restoreTriggerEndpoint,
-  TABLE_MIME_TYPES,
   updateAutomationEndpoint,
 } from '@save-search/contract';
-import contentDisposition from 'content-disposition';
 import { SECOND_MS } from '../../clock.ts';
 import type { Feature } from '../../feature.ts';
 import type { App } from '../../http/types.ts';
@@ -18,7 +15,7 @@ import { createJobHandler } from '../../jobs/jobs.ts';
 import type { Services } from '../../services.ts';
 import { listAutomations } from './automationQueries.ts';
 import { createAutomation, deleteAutomation, restoreTrigger, updateAutomation } from './automations.ts';
-import { exportTable } from './exportTable.ts';
+import { registerExportRoute } from './exportTable.ts';
 import { sendDueSummaries } from './monthlySummaries.ts';
 import { listReceiptMonths } from './monthTotals.ts';
 import { editReceiptRow, listReceiptRows } from './receiptRows.ts';
@@ -54,23 +51,13 @@ function registerTableRoutes(app: App, services: Services): void {
     ...editReceiptRowEndpoint,
     handler: ({ user, params, body }) => editReceiptRow(services, user, params.id, body),
   });
-  app.route({
-    ...exportReceiptTableRoute,
-    async handler({ user, params, query: { format } }, reply) {
-      const content = await exportTable(services, user, params.id, format);
-      return reply
-        .type(TABLE_MIME_TYPES[format])
-        .header('content-disposition', contentDisposition(`receipts.${format}`))
-        .header('cache-control', 'no-store')
-        .send(content);
-    },
-  });
 }
 
 export const receiptsFeature: Feature = {
   registerRoutes(app, services) {
     registerAutomationRoutes(app, services);
     registerTableRoutes(app, services);
+    registerExportRoute(app, services);
   },
   jobHandlers: [createJobHandler(updateTableJob, updateTable)],
   schedules: [

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { text } from 'node:stream/consumers';
+import { sql } from 'kysely';
 import { fromBufferPromise } from 'yauzl';
 import { buildMediaMessage } from '../../../dev/fakes/webhookMessages.ts';
 import { createFakeAiService } from '../../../test/fakeAiService.ts';
@@ -7,6 +8,7 @@ import { buildTextPdf, createImage } from '../../../test/sampleFiles.ts';
 import { createLinkedUser } from '../../../test/testChat.ts';
 import { startTestServer, type TestServer } from '../../../test/testServer.ts';
 import { sendDueSummaries } from './monthlySummaries.ts';
+import { enqueueTableUpdates } from './updateTable.ts';
 
 const START_TIME = '2026-06-20T12:00:00Z';
 
@@ -191,6 +193,18 @@ describe('row extraction', () => {
     await server.runDelayedJobs();
 
     expect(await listRows(automation)).toMatchObject([expectedCells]);
+  });
+
+  it('queues no update after the save of an item without the trigger tag', async () => {
+    await createTableWithRow();
+    await saveReceipt({}, ['food']);
+
+    await enqueueTableUpdates(server.services);
+
+    const { rows: jobs } = await sql`SELECT task_identifier FROM graphile_worker.jobs`.execute(
+      server.services.database,
+    );
+    expect(jobs).not.toContainEqual({ taskIdentifier: 'update_receipt_table' });
   });
 
   it('ignores a tagged note', async () => {
@@ -475,7 +489,7 @@ describe('monthly summary', () => {
     expect(await listSummariesAt(SUMMARY_TIME)).toEqual([]);
   });
 
-  it('is skipped for good if it was off on the 1st', async () => {
+  it('is never sent if it was off on the 1st', async () => {
     const { automation } = await createTableWithRow();
     await setSummary(automation, { monthlySummary: false });
     expect(await listSummariesAt(SUMMARY_TIME)).toEqual([]);

@@ -1,14 +1,14 @@
 import { idSchema, MAX_MERCHANT_LENGTH, type ReceiptCells } from '@save-search/contract';
 import { shortenText } from '@save-search/text';
 import { sql, type RawBuilder } from 'kysely';
-import { DateTime } from 'luxon';
 import { z } from 'zod';
 import type { Receipt } from '../../adapters/ai/aiService.ts';
 import { runAsUser, type Database, type Transaction } from '../../database/database.ts';
 import type { NewReceiptRow } from '../../database/tables/receipts.ts';
 import { enqueueJobs, type JobType } from '../../jobs/jobs.ts';
+import { getLocalDate } from '../../localDates.ts';
 import type { Services } from '../../services.ts';
-import { buildPremiumCondition } from '../accounts/plans.ts';
+import { hasPremium } from '../accounts/plans.ts';
 import { findActiveUser } from '../accounts/users.ts';
 import { extractItemReceipt } from '../processing/files/itemReceipt.ts';
 import type { StepContext } from '../processing/step.ts';
@@ -24,7 +24,7 @@ export const updateTableJob: JobType<TablePayload> = {
 };
 
 /** Returns the tagged, processed items that have no row, or that completed a step after their row was extracted. */
-async function listOutdatedItemIds(database: Database, { ownerId, tableId }: TablePayload): Promise<string[]> {
+async function listOutdatedItemIds(database: Database, tableId: string): Promise<string[]> {
   const items = await database
     .selectFrom('automations')
     .innerJoin('itemTags', 'itemTags.tagId', 'automations.triggerTagId')
@@ -34,8 +34,6 @@ async function listOutdatedItemIds(database: Database, { ownerId, tableId }: Tab
     )
     .select('items.id')
     .where('automations.tableId', '=', tableId)
-    // A team tag also has the items of other members.
-    .where('items.ownerId', '=', ownerId)
     .where('items.status', 'in', ['ready', 'failed'])
     .where(isPhotoOrPdf)
     .where('completedStepCount', 'is distinct from', sql<number>`cardinality(completed_steps)`)
@@ -59,7 +57,7 @@ function buildRow(context: StepContext, tableId: string): NewReceiptRow {
     ownerId: user.id,
     tableId,
     itemId: item.id,
-    savedDate: DateTime.fromJSDate(item.createdAt, { zone: user.timezone }).toFormat('yyyy-MM-dd'),
+    savedDate: getLocalDate(item.createdAt, user.timezone),
     date,
     merchant: shortenText(merchant ?? '', MAX_MERCHANT_LENGTH) || null,
     amount,
@@ -99,12 +97,12 @@ async function upsertRow(transaction: Transaction, row: NewReceiptRow): Promise<
 
 /** Extracts the missing and outdated rows of a table. This is the only function that creates rows. */
 export async function updateTable(services: Services, payload: TablePayload): Promise<void> {
-  const { database } = services;
+  const { database, clock } = services;
   const user = await findActiveUser(database, payload.ownerId);
-  if (!user) {
+  if (!user || !hasPremium(user, clock.getNow())) {
     return;
   }
-  for (const itemId of await listOutdatedItemIds(database, payload)) {
+  for (const itemId of await listOutdatedItemIds(database, payload.tableId)) {
     await runAsUser(database, user.id, async (transaction) => {
       const item = await transaction.selectFrom('items').selectAll().where('id', '=', itemId).executeTakeFirst();
       if (item) {
@@ -114,30 +112,22 @@ export async function updateTable(services: Services, payload: TablePayload): Pr
   }
 }
 
-/**
- * Enqueues an update of each table whose owner's items or whose trigger tag changed since the last one. `item_changes`
- * records every write to an item or its tags, so no code that adds a tag has to call this feature.
- */
-export function enqueueTableUpdates({ database, clock }: Services): Promise<void> {
+/** Skips an automation that an open transaction has locked, because its job would not see that transaction's items. */
+export function enqueueTableUpdates({ database }: Services): Promise<void> {
   return database.transaction().execute(async (transaction) => {
-    const { rows: payloads } = await sql<TablePayload>`
-      UPDATE automations SET checked_tag_id = trigger_tag_id, checked_item_version = outdated.version
-      FROM (
-        SELECT automations.id, latest.version
-        FROM automations
-        JOIN users ON users.id = automations.owner_id
-        CROSS JOIN LATERAL (SELECT max(version) AS version FROM item_changes WHERE owner_id = users.id) AS latest
-        WHERE ${buildPremiumCondition(clock.getNow())} AND latest.version IS NOT NULL
-          AND (latest.version > checked_item_version OR checked_tag_id IS DISTINCT FROM trigger_tag_id)
-        FOR NO KEY UPDATE OF automations SKIP LOCKED
-      ) AS outdated
-      WHERE automations.id = outdated.id
-      RETURNING owner_id, table_id
-    `.execute(transaction);
-    await enqueueJobs(
-      transaction,
-      updateTableJob,
-      payloads.map((payload) => ({ payload })),
-    );
+    const staleIds = transaction
+      .selectFrom('automations')
+      .select('id')
+      .where('isStale', '=', true)
+      .forNoKeyUpdate()
+      .skipLocked();
+    const payloads = await transaction
+      .updateTable('automations')
+      .set({ isStale: false })
+      .where('id', 'in', staleIds)
+      .returning(['ownerId', 'tableId'])
+      .execute();
+    const requests = payloads.map((payload) => ({ payload }));
+    await enqueueJobs(transaction, updateTableJob, requests);
   });
 }

@@ -72,7 +72,7 @@ async function moveShares(transaction: Transaction, { source, target }: TagPair)
 async function moveAutomations(transaction: Transaction, { source, target }: TagPair): Promise<void> {
   await transaction
     .updateTable('automations')
-    .set({ triggerTagId: target.id })
+    .set({ triggerTagId: target.id, isStale: true })
     .where('triggerTagId', '=', source.id)
     .execute();
 }
