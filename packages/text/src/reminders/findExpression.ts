@@ -6,6 +6,7 @@ import {
   hasDate,
   hasTime,
   hasWeekday,
+  isRelativeMonthOrYear,
   type DateOrder,
   type Match,
 } from './findMatches.ts';
@@ -20,6 +21,8 @@ export interface DayPart {
 /** The words that say when a reminder is due. One result can fill several fields. */
 export interface TimeExpression {
   date: ParsedResult | undefined;
+  /** The month or year that contains `date`: "next year". */
+  period: ParsedResult | undefined;
   weekday: ParsedResult | undefined;
   time: ParsedResult | undefined;
   dayPart: DayPart | undefined;
@@ -112,7 +115,8 @@ export function findExpression(tokens: Token[], now: DateTime, dateOrder: DateOr
   const matchedTokens = dueMatches.flatMap(({ startIndex, endIndex }) => tokens.slice(startIndex, endIndex));
   const dueTokens = matchedTokens.length > 0 ? matchedTokens : findLoneDayPartTokens(tokens);
   return {
-    date: results.find(hasCalendarDay),
+    date: results.find((result) => hasCalendarDay(result) && !isRelativeMonthOrYear(result)),
+    period: results.find(isRelativeMonthOrYear),
     weekday: results.find(hasWeekday),
     time: results.find(hasTime),
     dayPart: dueTokens.map(({ value }) => DAY_PARTS.get(value)).find((dayPart) => dayPart !== undefined),

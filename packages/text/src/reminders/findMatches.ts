@@ -19,6 +19,8 @@ const QUANTITY_PATTERN = new RegExp(
   String.raw`(?<=${OTHER_WORD} )(\d+\.\d+(?= |$)(?! [ap]m| hours)|\d+[/-]\d+(?= ${OTHER_WORD}))`,
   'g',
 );
+/** "next year", "in 2 month" */
+const MONTH_OR_YEAR_PATTERN = /\b(month|year)\b/;
 /** "on 15", "friday the 15", or "on 15.3" with a month. */
 const DAY_OF_MONTH_PATTERN = /(?:\bon|(?<=day )the) (\d{1,2})(?:\.(\d{1,2}))?(?= |$)/;
 
@@ -69,6 +71,10 @@ export function hasWeekday({ start }: ParsedResult): boolean {
 
 export function hasCalendarDay({ start }: ParsedResult): boolean {
   return start.isCertain('day') || start.tags().has('result/relativeDate');
+}
+
+export function isRelativeMonthOrYear({ start, text }: ParsedResult): boolean {
+  return start.tags().has('result/relativeDate') && MONTH_OR_YEAR_PATTERN.test(text);
 }
 
 export function hasDate(result: ParsedResult): boolean {

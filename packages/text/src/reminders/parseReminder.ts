@@ -1,11 +1,13 @@
 import { DateTime } from 'luxon';
 import type { ParseContext } from '../parseContext.ts';
+import { normalizeClockTimes } from './clockTimes.ts';
 import { findExpression, type TimeExpression } from './findExpression.ts';
 import type { DateOrder } from './findMatches.ts';
 import { extractReminderText, findCommandTokens, isInSpans } from './reminderText.ts';
 import { resolveDueTime } from './resolveDueTime.ts';
 import { splitTokens, type Token } from './tokens.ts';
 import { OTHER_WORD, translateTokens } from './translateTokens.ts';
+import { hasUnreadWords } from './unreadWords.ts';
 import { listVocabularies } from './vocabularies/index.ts';
 import type { Vocabulary } from './vocabularies/vocabulary.ts';
 
@@ -21,6 +23,8 @@ interface Interpretation {
   vocabulary: Vocabulary;
   expression: TimeExpression;
   isRecurring: boolean;
+  /** Whether `expression` has the whole time that the text states. */
+  isComplete: boolean;
   /** The number of the user's words in `expression`. */
   wordCount: number;
 }
@@ -44,10 +48,11 @@ function hasRecurrence(translatedTokens: Token[]): boolean {
 }
 
 function interpretTokens(tokens: Token[], vocabulary: Vocabulary, now: DateTime, dateOrder: DateOrder): Interpretation {
-  const translatedTokens = translateTokens(tokens, vocabulary);
+  const translatedTokens = normalizeClockTimes(translateTokens(tokens, vocabulary));
   const expression = findExpression(translatedTokens, now, dateOrder);
   const wordCount = tokens.filter((token) => isInSpans(token, expression.tokens)).length;
-  return { vocabulary, expression, isRecurring: hasRecurrence(translatedTokens), wordCount };
+  const isComplete = wordCount > 0 && !hasUnreadWords(translatedTokens, expression.tokens);
+  return { vocabulary, expression, isRecurring: hasRecurrence(translatedTokens), isComplete, wordCount };
 }
 
 /** Resolves plain words in the user's language or English, with or without "remind me", to a time after `context.now`. */
@@ -64,10 +69,10 @@ export function parseReminder(text: string, context: ParseContext): ParsedRemind
     return { status: 'recurring' };
   }
 
-  const { expression, vocabulary, wordCount } = interpretations.reduce((best, other) =>
+  const { expression, vocabulary, isComplete } = interpretations.reduce((best, other) =>
     other.wordCount > best.wordCount ? other : best,
   );
-  const dueTime = wordCount > 0 ? resolveDueTime(expression, now, vocabulary) : undefined;
+  const dueTime = isComplete ? resolveDueTime(expression, now, vocabulary) : undefined;
   if (!dueTime?.isValid) {
     return { status: 'noTime' };
   }

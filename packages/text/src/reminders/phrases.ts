@@ -1,6 +1,6 @@
 import { splitTokens, type Token } from './tokens.ts';
 
-const NUMBER_WILDCARD = '#';
+export const NUMBER_WILDCARD = '#';
 /** "5", "18:30" */
 const NUMBER_PATTERN = /^\d/;
 

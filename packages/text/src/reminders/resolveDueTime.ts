@@ -59,17 +59,35 @@ function listDaysOfDate(date: ParsedResult, today: DateTime): DateTime[] {
   return months.map(({ year, month }) => DateTime.utc(year, month, parsedDay.day));
 }
 
+/** "Friday next month" names no single day. */
+function listDaysInPeriod(period: ParsedResult, { date, weekday }: TimeExpression): DateTime[] {
+  const periodDay = getParsedDay(period);
+  if (!date) {
+    return weekday ? [] : [periodDay];
+  }
+  const { month, day } = getParsedDay(date);
+  return [DateTime.utc(periodDay.year, date.start.isCertain('month') ? month : periodDay.month, day)];
+}
+
 function findWeekdayFrom(firstDay: DateTime, weekday: ParsedResult): DateTime {
   return firstDay.plus({ days: ((weekday.start.get('weekday') ?? 0) - firstDay.weekday + 7) % 7 });
 }
 
 /** Lists the calendar days that the expression can mean, earliest first, each as its midnight in UTC. */
-function listDays({ date, weekday, time, dayPart, tokens }: TimeExpression, today: DateTime): DateTime[] {
+function listDays(expression: TimeExpression, today: DateTime): DateTime[] {
+  const { date, period, weekday, time, dayPart, tokens } = expression;
+  if (period) {
+    return listDaysInPeriod(period, expression);
+  }
   if (date && weekday && EXPLICIT_WEEK_PATTERN.test(date.text)) {
     return [findWeekdayFrom(getParsedDay(date).startOf('week'), weekday)];
   }
   if (date) {
     return listDaysOfDate(date, today);
+  }
+  if (time?.start.isCertain('month')) {
+    // "March at 5pm" names no day.
+    return [];
   }
 
   const tomorrow = today.plus({ days: 1 });

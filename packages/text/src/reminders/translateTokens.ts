@@ -1,4 +1,4 @@
-import { findPhraseAt, isNumber, parsePhrases, type Phrase } from './phrases.ts';
+import { findPhraseAt, isNumber, NUMBER_WILDCARD, parsePhrases, type Phrase } from './phrases.ts';
 import type { Token } from './tokens.ts';
 import type { Vocabulary } from './vocabularies/vocabulary.ts';
 
@@ -36,8 +36,8 @@ function getRules(vocabulary: Vocabulary): Rules {
   return rules;
 }
 
-function fillTemplate(template: string, matchedTokens: Token[]): string {
-  const numbers = matchedTokens.filter(isNumber).map(({ value }) => value);
+function fillTemplate({ template, words }: Rule, matchedTokens: Token[]): string {
+  const numbers = matchedTokens.filter((_, index) => words[index] === NUMBER_WILDCARD).map(({ value }) => value);
   return template.replace(PLACEHOLDER_PATTERN, (placeholder) => {
     const number = numbers.shift() ?? '';
     switch (placeholder) {
@@ -61,7 +61,7 @@ function applyRules(tokens: Token[], rules: Rule[], getFallbackValue: (token: To
     const rule = findPhraseAt(tokens, index, rules);
     nextIndex = index + (rule?.words.length ?? 1);
     const matchedTokens = tokens.slice(index, nextIndex);
-    const translation = rule ? fillTemplate(rule.template, matchedTokens) : getFallbackValue(token);
+    const translation = rule ? fillTemplate(rule, matchedTokens) : getFallbackValue(token);
     const end = Math.max(...matchedTokens.map((matchedToken) => matchedToken.end));
     translatedTokens.push(...translation.split(' ').map((value) => ({ value, start: token.start, end })));
   }

@@ -50,6 +50,7 @@ export const es: Vocabulary = {
     year: 'años, año',
     'next week': 'próxima semana, semana que viene',
     'next month': 'próximo mes, mes que viene',
+    'next year': 'próximo año, año que viene',
     of: 'de',
     '{n}': 'de #',
     'on {n}': 'el #, el día #',

@@ -54,6 +54,7 @@ export const fr: Vocabulary = {
     year: 'ans, an, année',
     'next week': 'semaine prochaine, de la semaine prochaine',
     'next month': 'mois prochain',
+    'next year': "an prochain, année prochaine, l'an prochain, l'année prochaine",
     'on {n}': 'le #, le # er, # er',
     every: 'chaque, tous les, toutes les',
     'every day':

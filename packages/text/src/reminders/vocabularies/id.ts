@@ -53,6 +53,7 @@ export const id: Vocabulary = {
     year: 'tahun',
     'next week': 'minggu depan, pekan depan',
     'next month': 'bulan depan',
+    'next year': 'tahun depan',
     'on {n}': 'tanggal #, tgl #',
     every: 'setiap, tiap',
     'every day': 'setiap hari, tiap hari, setiap tanggal, setiap jam',

@@ -53,6 +53,7 @@ export const it: Vocabulary = {
     year: 'anni, anno',
     'next week': 'prossima settimana, settimana prossima',
     'next month': 'prossimo mese, mese prossimo',
+    'next year': "prossimo anno, anno prossimo, l'anno prossimo, dell'anno prossimo",
     of: 'della',
     'on {n}': "il #, l' #",
     every: 'ogni, tutti i, tutte le',

@@ -50,6 +50,7 @@ export const pt: Vocabulary = {
     year: 'anos, ano',
     'next week': 'próxima semana, semana que vem',
     'next month': 'próximo mês, mês que vem',
+    'next year': 'próximo ano, ano que vem',
     of: 'de, da',
     '{n}': 'de #',
     'on {n}': 'dia #',

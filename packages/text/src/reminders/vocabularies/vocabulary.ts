@@ -20,6 +20,7 @@ export interface Vocabulary {
    * - `<prefix>` and `<suffix>` belong to an adjacent time: "by Friday".
    * - `<datePrefix>` belongs to a named day only: "this Friday", but not "read this tomorrow".
    * - `<next>`, on either side of a weekday, rules out today.
+   * - `<modifier>` changes the time after it in a way that is not resolved, so the text is refused: "end of June".
    * - `<subject>` precedes a time that is the reminder's subject: "book a table for Friday".
    */
   phrases: Record<string, string>;
