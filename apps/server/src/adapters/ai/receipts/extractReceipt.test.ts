@@ -135,6 +135,7 @@ describe('merchant', () => {
     ['COFFEE SHOP\nLatte 4.00', 'COFFEE SHOP'],
     ['12 Mill St\nTotal 4.00\nThank you for shopping at Northwind', 'Northwind'],
     ['12 Mill St\nSpringfield\nTotal 4.00', null],
+    ['Avenue of the\nAmericas, 7\nMaria\nTotal 4.00', null],
     ['Invoice\nBill to\nAda Lovelace', null],
   ])('reads %j as %s', (text, expectedMerchant) => {
     expect(extractFromText(text).merchant).toBe(expectedMerchant);

@@ -3,7 +3,7 @@ import { CUSTOMER_LABELS } from './data/merchantWords.ts';
 import {
   BUSINESS_TYPE,
   cleanName,
-  isAddress,
+  isAddressStart,
   isGenericName,
   isNameLike,
   LEGAL_FORM,
@@ -44,7 +44,7 @@ export function findMerchant(readings: Reading[]): string | null {
 
 function voteByHeader(reading: Reading): Vote<string>[] {
   const lines = joinContinuations(selectHeader(reading).map(({ original }) => cleanName(original)));
-  const addressIndex = lines.findIndex(isAddress);
+  const addressIndex = lines.findIndex(isAddressStart);
   // `Restaurant & Bar` ranks after every specific name.
   const names = lines
     .filter(isNameLike)

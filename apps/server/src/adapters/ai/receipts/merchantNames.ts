@@ -47,7 +47,7 @@ export function isGenericName(name: string): boolean {
   return countWords(removeGenericWords(name)) === 0;
 }
 
-export function isAddress(line: string): boolean {
+function isAddress(line: string): boolean {
   const normalized = normalizeText(line);
   return NUMBERED_ADDRESS.test(normalized) || (STREET_WORD.test(normalized) && /\d/.test(normalized));
 }
@@ -62,6 +62,11 @@ export function isNameLike(name: string): boolean {
   }
   // `Mill Street Bakery` is a name despite its street word.
   return !NON_NAME_WORD.test(normalized) || BUSINESS_TYPE.test(normalized.replace(NON_NAME_WORD, ''));
+}
+
+/** Also true for `Mill Street`, whose number is on the next line. */
+export function isAddressStart(line: string): boolean {
+  return isAddress(line) || (STREET_WORD.test(normalizeText(line)) && !isNameLike(line));
 }
 
 function isMostlyLetters(name: string): boolean {
