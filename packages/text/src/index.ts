@@ -1,5 +1,6 @@
 export * from './appendNote.ts';
 export * from './capture/index.ts';
+export { foldCaseAndAccents } from './foldCaseAndAccents.ts';
 export * from './parseContext.ts';
 export * from './reminders/index.ts';
 export * from './search/index.ts';

@@ -1,3 +1,4 @@
+import { foldNonAsciiRun, NON_ASCII_RUN } from '../foldCaseAndAccents.ts';
 import { truncateText } from '../shortenText.ts';
 
 const MAX_WORD_LENGTH = 64;
@@ -5,22 +6,15 @@ const MAX_WORD_LENGTH = 64;
 /** Characters that are each one word: emoji, "½", and the scripts of Chinese and Japanese, which use no spaces. */
 export const STANDALONE = String.raw`[\p{Extended_Pictographic}\p{No}\p{Script=Han}\p{Script=Hiragana}\p{Script=Katakana}]`;
 const STANDALONE_CHARACTER = new RegExp(String.raw`${STANDALONE}\p{M}*`, 'gu');
-/** Bounded, because normalizing a run of combining marks takes quadratic time. It ends with a whole character. */
-const NON_ASCII_RUN = /[\u0080-\uffff]{1,256}[\udc00-\udfff]?/g;
-/** Latin accents, Arabic vowel marks, the Devanagari nukta and variation selectors. */
-const OPTIONAL_MARK = /[\u0300-\u036f]|[\u064b-\u065f]|\u0670|\u093c|[\ufe00-\ufe0f]/g;
 /** The soft hyphen, the Arabic tatweel and zero-width joiners. */
 const LAYOUT_CHARACTER = /[\u00ad\u0640\u2060\u200c\u200d]/g;
 const SEPARATOR = /[^\p{L}\p{M}\p{N}\p{Extended_Pictographic}'.,-]/gu;
 
-const ARABIC_AND_DEVANAGARI_DIGITS = [...'٠١٢٣٤٥٦٧٨٩', ...'۰۱۲۳۴۵۶۷۸۹', ...'०१२३४५६७८९'];
 /** Equivalences that Unicode decomposition does not give. */
 const REPLACEMENTS = new Map([
   ...Object.entries({ ß: 'ss', æ: 'ae', œ: 'oe', ø: 'o', ł: 'l', đ: 'd', ı: 'i', ς: 'σ' }),
-  ...Object.entries({ '’': "'", '‐': '-', '\u066b': '.', '\u066c': ',' }),
   // Alef maksura is yeh, teh marbuta is heh, and candrabindu is anusvara.
   ...Object.entries({ '\u0649': '\u064a', '\u0629': '\u0647', '\u0901': '\u0902' }),
-  ...ARABIC_AND_DEVANAGARI_DIGITS.map((digit, index): [string, string] => [digit, String(index % 10)]),
 ]);
 const REPLACED_CHARACTER = new RegExp([...REPLACEMENTS.keys()].join('|'), 'g');
 
@@ -45,12 +39,8 @@ const MIXED_WORD = /(?<![A-Za-z0-9])[A-Za-z0-9]*?(?:[a-z][A-Z]|[A-Za-z]\d|\d[A-Z
 const MIXED_WORD_PART = /[A-Z]*[a-z]+|[A-Z]+|\d+(?:\.\d+)?/g;
 const FRACTION = /\.\d+$/;
 
-function foldNonAsciiRun(run: string): string {
-  return run
-    .replace(STANDALONE_CHARACTER, ' $& ')
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(OPTIONAL_MARK, '')
+function foldSearchedRun(run: string): string {
+  return foldNonAsciiRun(run.replace(STANDALONE_CHARACTER, ' $& '))
     .replace(LAYOUT_CHARACTER, '')
     .replace(REPLACED_CHARACTER, (character) => REPLACEMENTS.get(character) ?? character)
     .replace(SEPARATOR, ' ');
@@ -58,7 +48,7 @@ function foldNonAsciiRun(run: string): string {
 
 /** Removes accents and other distinctions that users do not type. ASCII, its letter case included, is unchanged. */
 export function foldCharacters(text: string): string {
-  return text.replace(NON_ASCII_RUN, foldNonAsciiRun);
+  return text.replace(NON_ASCII_RUN, foldSearchedRun);
 }
 
 /** Writes an amount as "1234.50", and separates the parts of a date or version. */

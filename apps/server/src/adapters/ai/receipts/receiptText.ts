@@ -1,9 +1,7 @@
+import { foldCaseAndAccents } from '@save-search/text';
+
 /** No receipt line is longer. The limit bounds the time of the regular expressions. */
 const MAX_LINE_LENGTH = 300;
-const COMBINING_ACCENTS = /[\u0300-\u036f]|[\u064b-\u065f]/g;
-/** Arabic-Indic, Persian and Devanagari digits, each from 0 to 9. */
-const NATIVE_DIGITS = '٠١٢٣٤٥٦٧٨٩۰۱۲۳۴۵۶۷۸۹०१२३४५६७८९';
-const NATIVE_DIGIT = new RegExp(`[${NATIVE_DIGITS}]`, 'g');
 const WORDS = /[\p{L}\p{M}]{2,}/gu;
 /** `22.40 ¢`: an amount in cents has no fraction, so the sign is a misread `€`. */
 const MISREAD_EURO_SIGN = /(?<=[.,]\d\d ?)¢/g;
@@ -41,15 +39,7 @@ export function parseReading(text: string): Reading {
 }
 
 export function normalizeText(text: string): string {
-  return text
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(COMBINING_ACCENTS, '')
-    .replace(NATIVE_DIGIT, (digit) => String(NATIVE_DIGITS.indexOf(digit) % 10))
-    .replace(MISREAD_EURO_SIGN, '€')
-    .replaceAll('’', "'")
-    .replaceAll('٫', '.')
-    .replaceAll('٬', ',');
+  return foldCaseAndAccents(text).replace(MISREAD_EURO_SIGN, '€');
 }
 
 /**

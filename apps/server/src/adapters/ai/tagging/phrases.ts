@@ -1,7 +1,6 @@
 import type { Taxonomy } from '@save-search/locales/taxonomy';
+import { foldCaseAndAccents } from '@save-search/text';
 
-/** Latin accents and Arabic vowel marks, after decomposition: the acute of "é". */
-const DIACRITIC_PATTERN = /[\u0300-\u036f]|[\u064b-\u065f]/g;
 /** "pasta", "c++", "c#" */
 const WORD_PATTERN = /[\p{L}\p{N}][\p{L}\p{M}\p{N}]*[+#]*/gu;
 
@@ -17,7 +16,7 @@ export const LONG_TEXT_LENGTH = 300;
 export type PhraseWeights = Map<string, number>;
 
 function splitWords(text: string): string[] {
-  return text.normalize('NFKD').replace(DIACRITIC_PATTERN, '').toLowerCase().match(WORD_PATTERN) ?? [];
+  return foldCaseAndAccents(text).match(WORD_PATTERN) ?? [];
 }
 
 function listPhrases(words: string[]): string[] {
