@@ -19,6 +19,7 @@ export interface Rule<Value> {
 
 export interface CompiledGrammar {
   types: Rule<ItemType>[];
+  tagNames: Rule<string>[];
   units: Rule<TimeUnit>[];
   months: Rule<number>[];
   weekdays: Rule<number>[];
@@ -60,6 +61,7 @@ function compileGrammar(grammar: QueryGrammar): CompiledGrammar {
 
   return {
     types: ITEM_TYPES.map((type) => createRule(grammar.types[type], type)),
+    tagNames: [createRule(grammar.receipts.phrase, grammar.receipts.tagName)],
     units: TIME_UNITS.map((unit) => createRule(grammar.units[unit], unit)),
     months: months.map((phrase, index) => createRule(phrase, index + 1)),
     weekdays: weekdays.map((phrase, index) => createRule(phrase, index + 1)),

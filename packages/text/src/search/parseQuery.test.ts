@@ -18,7 +18,8 @@ const LAST_JUNE = buildRange('2026-06-01', '2026-07-01');
 
 describe('parseQuery', () => {
   it.each([
-    ['receipts from last June', { text: 'receipts', ...LAST_JUNE }],
+    ['receipts from last June', { text: '', tag: 'receipt', ...LAST_JUNE }],
+    ['keep receipts', { text: 'keep receipts' }],
     ['voice notes this week', { text: '', type: 'voice', ...buildRange('2026-09-14', '2026-09-21') }],
     ['that pasta link from yesterday', { text: 'pasta', type: 'link', ...YESTERDAY }],
     ['#travel photos 2025', { text: '', tag: 'travel', type: 'photo', ...buildRange('2025-01-01', '2026-01-01') }],

@@ -82,7 +82,7 @@ function isSearchText({ role, words }: Token, locale: Locale): boolean {
 /** Turns "that pasta link from yesterday" into the text "pasta", the type `link` and a date range. */
 export function parseQuery(query: string, context: ParseContext): ParsedQuery {
   const tokens = splitTokens(query);
-  const tag = consumeTag(tokens);
+  let tag = consumeTag(tokens);
   const type = consumePhrase(tokens, (phrase, grammar) => findRuleValue(grammar.types, phrase), context);
   let dateRange = consumePhrase(tokens, parseDateRange, context);
   if (tag || type) {
@@ -90,6 +90,10 @@ export function parseQuery(query: string, context: ParseContext): ParsedQuery {
     dateRange ??= consumePhrase(tokens, parseBareDate, context);
   }
 
+  if (dateRange && !type) {
+    // "receipts" is a tag in "receipts from June", and a keyword in "keep receipts" and "notes about receipts".
+    tag ??= consumePhrase(tokens, (phrase, grammar) => findRuleValue(grammar.tagNames, phrase), context);
+  }
   if (!tag && !type && !dateRange) {
     return { text: query.trim() };
   }

@@ -79,12 +79,23 @@ function allowPartialMatches(plan: SearchPlan, matchShare: number): SearchPlan {
     : plan;
 }
 
+/** Lists `parsedQuery`, then the same with its tag as a keyword, then all of `query` as keywords. */
+function listInterpretations(parsedQuery: ParsedQuery, query: string): ParsedQuery[] {
+  const { text, tag, ...otherFilters } = parsedQuery;
+  const interpretations = [parsedQuery];
+  if (tag && hasFilters(otherFilters)) {
+    interpretations.push({ text: `${text} ${tag}`.trim(), ...otherFilters });
+  }
+  if (hasFilters(parsedQuery) || text === '') {
+    interpretations.push({ text: query.trim() });
+  }
+  return interpretations;
+}
+
 /** Decides how the server and the phone search for `criteria`. `parserResult` is the parse of `criteria.q`. */
 export function planSearch(criteria: SearchCriteria, parserResult: ParsedQuery, locale: Locale): SearchStrategy {
   const parsedQuery = selectAppliedFilters(parserResult, criteria);
-  const hasKeywordFallback = hasFilters(parsedQuery) || parsedQuery.text === '';
-  const interpretations = hasKeywordFallback ? [parsedQuery, { text: criteria.q.trim() }] : [parsedQuery];
-  const strictPlans = interpretations
+  const strictPlans = listInterpretations(parsedQuery, criteria.q)
     .map((interpretation) => createPlan(interpretation, criteria, locale))
     .filter((plan) => plan.keywords.length > 0 || hasFilters(plan.filters));
 

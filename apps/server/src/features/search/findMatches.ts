@@ -1,5 +1,12 @@
 import type { ItemFilters } from '@save-search/contract';
-import { findRarestTerm, listScoreRules, type ScoreRule, type SearchPlan, type SearchTerm } from '@save-search/text';
+import {
+  findRarestTerm,
+  hasFilters,
+  listScoreRules,
+  type ScoreRule,
+  type SearchPlan,
+  type SearchTerm,
+} from '@save-search/text';
 import { sql } from 'kysely';
 import type { Transaction } from '../../database/database.ts';
 import { formatRuleQuery, formatTermQuery } from '../indexing/lexemes.ts';
@@ -65,7 +72,7 @@ async function scoreEntries(
   { ownerId, maxMatchCount }: MatchScope,
 ): Promise<MatchRow[]> {
   const { rules } = scoring;
-  const filterCondition = Object.values(plan.filters).some(Boolean)
+  const filterCondition = hasFilters(plan.filters)
     ? sql`EXISTS (SELECT FROM items WHERE items.id = entry.item_id AND ${buildFilterCondition(plan.filters)})`
     : sql`true`;
   const { rows } = await sql<MatchRow>`

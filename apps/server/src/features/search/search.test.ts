@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { SearchPage } from '@save-search/contract';
+import { TAXONOMIES } from '@save-search/locales/taxonomy';
 import { searchCachedItems } from '@save-search/text';
 import { createSearchClient } from '../../../test/searchClient.ts';
 import type { TestUser } from '../../../test/testClient.ts';
@@ -186,6 +187,33 @@ describe('matching', () => {
       total: 1,
       results: [{ item: { title: 'My coffee' } }],
     });
+  });
+});
+
+describe('receipts of a period', () => {
+  it.each([
+    ['en', 'receipts'],
+    ['es', 'recibos'],
+    ['pt', 'recibos'],
+    ['fr', 'reçus'],
+    ['de', 'Belege'],
+    ['it', 'ricevute'],
+    ['nl', 'bonnen'],
+    ['id', 'struk'],
+    ['hi', 'रसीदें'],
+    ['ar', 'الإيصالات'],
+  ] as const)('are selected in %s by the automatic tag', async (locale, word) => {
+    const tag = TAXONOMIES[locale].formNames.receipt;
+    const user = await client.createLibrary([{ title: 'Bakery', tags: [tag] }, { title: word }], { locale });
+
+    expect(await client.searchItems(user, `${word} today`)).toMatchObject({ parsedQuery: { tag }, total: 1 });
+  });
+
+  it('are found by the keyword if none has the tag', async () => {
+    const oldItem = { title: 'Old receipt', createdAt: new Date('2026-01-01') };
+    const user = await client.createLibrary([{ title: 'Taxi receipt' }, oldItem]);
+
+    expect(await client.searchTitles(user, 'receipts from today')).toEqual(['Taxi receipt']);
   });
 });
 

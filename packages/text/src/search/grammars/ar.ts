@@ -10,6 +10,7 @@ export const ar: QueryGrammar = {
     location: '(ال)?(مكان|أماكن|موقع|مواقع)',
     text: '(ال)?(ملاحظة|ملاحظات|نصوص)',
   },
+  receipts: { phrase: '(ال)?إيصالات', tagName: 'إيصال' },
   units: {
     day: '(ال)?(يوم|يوما|أيام)',
     week: '(ال)?(أسبوع|أسابيع)',

@@ -10,6 +10,7 @@ export const de: QueryGrammar = {
     location: 'standorte?|orte?',
     text: 'notiz(en)?|texte',
   },
+  receipts: { phrase: 'belege|kassenbons|quittungen', tagName: 'Beleg' },
   units: { day: 'tag(e|en)?', week: 'wochen?', month: 'monat(e|en|s)?', year: 'jahr(e|en|es)?' },
   months: 'januar, februar, märz, april, mai, juni, juli, august, september, oktober, november, dezember',
   weekdays: 'montag, dienstag, mittwoch, donnerstag, freitag, samstag, sonntag',

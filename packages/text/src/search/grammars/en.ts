@@ -9,6 +9,7 @@ export const en: QueryGrammar = {
     location: 'locations?|places?',
     text: '(text )?notes?|texts|thoughts',
   },
+  receipts: { phrase: 'receipts', tagName: 'receipt' },
   units: { day: 'days?', week: 'weeks?', month: 'months?', year: 'years?' },
   months: `january|jan, february|feb, march|mar, april|apr, may, june|jun, july|jul, august|aug,
     september|sept?, october|oct, november|nov, december|dec`,

@@ -10,6 +10,7 @@ export const es: QueryGrammar = {
     location: 'ubicación|ubicaciones|lugar|lugares',
     text: 'notas?|textos',
   },
+  receipts: { phrase: 'recibos', tagName: 'recibo' },
   units: { day: 'días?', week: 'semanas?', month: 'mes|meses', year: 'años?' },
   months: `enero, febrero, marzo, abril, mayo, junio, julio, agosto, sep?tiembre, octubre, noviembre, diciembre`,
   weekdays: 'lunes, martes, miércoles, jueves, viernes, sábado, domingo',

@@ -10,6 +10,7 @@ export const fr: QueryGrammar = {
     location: 'lieux?|endroits?|positions?',
     text: 'notes?|textes',
   },
+  receipts: { phrase: 'reçus|tickets de caisse', tagName: 'reçu' },
   units: { day: 'jours?', week: 'semaines?', month: 'mois', year: 'ans?|années?' },
   months: `janvier, février, mars, avril, mai, juin, juillet, août, septembre, octobre, novembre, décembre`,
   weekdays: 'lundi, mardi, mercredi, jeudi, vendredi, samedi, dimanche',

@@ -10,6 +10,7 @@ export const id: QueryGrammar = {
     location: 'lokasi|tempat',
     text: 'catatan|teks',
   },
+  receipts: { phrase: 'struk( struk)?', tagName: 'struk' },
   units: { day: 'hari', week: 'minggu|pekan', month: 'bulan', year: 'tahun' },
   months: `januari, februari, maret, april, mei, juni, juli, agustus, september, oktober, november, desember`,
   weekdays: 'senin, selasa, rabu, kamis, jumat, sabtu, hari minggu',

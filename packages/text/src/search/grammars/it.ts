@@ -10,6 +10,7 @@ export const it: QueryGrammar = {
     location: 'posizion[ei]|luogo|luoghi',
     text: 'not[ae]|appunti|testi',
   },
+  receipts: { phrase: 'ricevute|scontrini', tagName: 'ricevuta' },
   units: { day: 'giorn[oi]', week: 'settiman[ae]', month: 'mes[ei]', year: 'ann[oi]' },
   months: `gennaio, febbraio, marzo, aprile, maggio, giugno, luglio, agosto, settembre, ottobre, novembre,
     dicembre`,

@@ -10,6 +10,7 @@ export const nl: QueryGrammar = {
     location: 'locaties?|plek(ken)?|plaatsen',
     text: 'notities?|teksten',
   },
+  receipts: { phrase: '(kassa)?bonnen|bonnetjes', tagName: 'bon' },
   units: { day: 'dag(en)?', week: 'week|weken', month: 'maand(en)?', year: 'jaar|jaren' },
   months: `januari, februari, maart, april, mei, juni, juli, augustus, september, oktober, november, december`,
   weekdays: 'maandag, dinsdag, woensdag, donderdag, vrijdag, zaterdag, zondag',

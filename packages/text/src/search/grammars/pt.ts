@@ -10,6 +10,7 @@ export const pt: QueryGrammar = {
     location: 'localização|localizações|locais|lugar|lugares',
     text: 'notas?|anotação|anotações|textos',
   },
+  receipts: { phrase: 'recibos', tagName: 'recibo' },
   units: { day: 'dias?', week: 'semanas?', month: 'mês|meses', year: 'anos?' },
   months: `janeiro, fevereiro, março, abril, maio, junho, julho, agosto, setembro, outubro, novembro, dezembro`,
   weekdays: 'segunda( feira)?, terça( feira)?, quarta( feira)?, quinta( feira)?, sexta( feira)?, sábado, domingo',

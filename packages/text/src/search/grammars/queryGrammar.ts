@@ -26,6 +26,8 @@ export type RangeKind = (typeof RANGE_KINDS)[number];
  */
 export interface QueryGrammar {
   types: Record<ItemType, string>;
+  /** The plural that names all receipts, and the tag that the taxonomy gives each one. */
+  receipts: { phrase: string; tagName: string };
   units: Record<TimeUnit, string>;
   /** Comma-separated phrases, from January. */
   months: string;
