@@ -9,6 +9,10 @@ export interface RateLimit {
   windowMs: number;
 }
 
+function hashSubject(subject: string): string {
+  return createHash('sha256').update(subject).digest('hex');
+}
+
 /** Counts one use by `subject` in a fixed window that all processes share. Returns whether it is within the limit. */
 export async function consumeRateLimit(
   database: Database,
@@ -16,7 +20,7 @@ export async function consumeRateLimit(
   subject: string,
   now: Date,
 ): Promise<boolean> {
-  const subjectHash = createHash('sha256').update(subject).digest('hex');
+  const subjectHash = hashSubject(subject);
   const isExpired = sql`rate_limits.expires_at <= ${now}`;
   const { useCount } = await database
     .insertInto('rateLimits')
@@ -30,6 +34,16 @@ export async function consumeRateLimit(
     .returning('useCount')
     .executeTakeFirstOrThrow();
   return useCount <= limit.maxCount;
+}
+
+/** Reverts one call of `consumeRateLimit`, for a limit that counts only failures. */
+export async function refundRateLimit(database: Database, limit: RateLimit, subject: string): Promise<void> {
+  await database
+    .updateTable('rateLimits')
+    .set({ useCount: sql`use_count - 1` })
+    .where('name', '=', limit.name)
+    .where('subjectHash', '=', hashSubject(subject))
+    .execute();
 }
 
 export async function deleteExpiredRateLimits(database: Database, now: Date): Promise<void> {

@@ -2,6 +2,7 @@ import { createSessionEndpoint, requestMagicLinkEndpoint, revokeSessionEndpoint 
 import { HOUR_MS } from '../../clock.ts';
 import { deleteExpiredRateLimits } from '../../database/rateLimits.ts';
 import type { Feature } from '../../feature.ts';
+import { pageRoute } from '../../http/pages/pageRoute.ts';
 import type { Services } from '../../services.ts';
 import { registerAppLinkRoutes } from './appLinks.ts';
 import { sendMagicLink } from './magicLinks.ts';
@@ -21,10 +22,9 @@ export const authFeature: Feature = {
     app.route({ ...createSessionEndpoint, handler: ({ body }) => signIn(services, body) });
     app.route({ ...revokeSessionEndpoint, handler: ({ user, sessionId }) => revokeSession(services, user, sessionId) });
 
-    const pageOptions = { config: { isPublic: true }, schema: { hide: true } };
-    app.get('/sign-in', pageOptions, sendSignInPage);
-    app.get('/upgrade', pageOptions, sendOpenAppPage);
-    app.get('/items/:id', pageOptions, sendOpenAppPage);
+    app.route({ ...pageRoute, url: '/sign-in', handler: sendSignInPage });
+    app.route({ ...pageRoute, url: '/upgrade', handler: sendOpenAppPage });
+    app.route({ ...pageRoute, url: '/items/:id', handler: sendOpenAppPage });
     registerAppLinkRoutes(app, services.settings);
   },
   schedules: [{ name: 'delete_expired_credentials', intervalMs: HOUR_MS, runSchedule: deleteExpiredCredentials }],

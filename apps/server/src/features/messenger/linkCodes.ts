@@ -1,10 +1,10 @@
-import { randomInt } from 'node:crypto';
 import { LINK_CODE_LIFETIME_MS, type LinkCode } from '@save-search/contract';
 import type { InboundMessage } from '../../adapters/messenger/messengerGateway.ts';
 import { addMilliseconds, MINUTE_MS } from '../../clock.ts';
 import { runAsUser, type Transaction } from '../../database/database.ts';
-import { consumeRateLimit, type RateLimit } from '../../database/rateLimits.ts';
+import { consumeRateLimit, refundRateLimit, type RateLimit } from '../../database/rateLimits.ts';
 import type { User } from '../../database/tables/accounts.ts';
+import { generateRandomString } from '../../randomString.ts';
 import type { Services } from '../../services.ts';
 import { computeSignature } from '../../signatures.ts';
 import { findActiveUser } from '../accounts/users.ts';
@@ -20,7 +20,7 @@ export const CODE_ATTEMPT_LIMIT: RateLimit = { name: 'link-code', maxCount: 5, w
 export type Redemption = { outcome: 'valid'; user: User } | { outcome: 'not_a_code' | 'invalid' | 'rate_limited' };
 
 function generateCode(): string {
-  const code = Array.from({ length: CODE_LENGTH }, () => ALPHABET[randomInt(ALPHABET.length)]).join('');
+  const code = generateRandomString(ALPHABET, CODE_LENGTH);
   return CODE_FORMAT.test(code) ? code : generateCode();
 }
 
@@ -54,7 +54,8 @@ export async function redeemLinkCode(
     return { outcome: 'not_a_code' };
   }
   const now = clock.getNow();
-  if (!(await consumeRateLimit(transaction, CODE_ATTEMPT_LIMIT, String(sender.userId ?? sender.phone), now))) {
+  const senderKey = String(sender.userId ?? sender.phone);
+  if (!(await consumeRateLimit(transaction, CODE_ATTEMPT_LIMIT, senderKey, now))) {
     return { outcome: 'rate_limited' };
   }
   const linkCode = await transaction
@@ -64,7 +65,11 @@ export async function redeemLinkCode(
     .returning('ownerId')
     .executeTakeFirst();
   const user = linkCode && (await findActiveUser(transaction, linkCode.ownerId));
-  return user ? { outcome: 'valid', user } : { outcome: 'invalid' };
+  if (!user) {
+    return { outcome: 'invalid' };
+  }
+  await refundRateLimit(transaction, CODE_ATTEMPT_LIMIT, senderKey);
+  return { outcome: 'valid', user };
 }
 
 export async function deleteExpiredLinkCodes({ database, clock }: Services): Promise<void> {

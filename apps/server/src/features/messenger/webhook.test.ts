@@ -196,6 +196,18 @@ describe('link codes', () => {
     expect((await getAccount(user)).isMessengerLinked).toBe(expected);
   });
 
+  it('do not count a correct code as an attempt', async () => {
+    const user = await server.createUser();
+    const sender = createSender();
+
+    for (let linkCount = 0; linkCount < 6; linkCount += 1) {
+      await server.callApi(user, 'DELETE', '/api/v1/messenger/link');
+      await server.deliverText(sender, await createLinkCode(user));
+    }
+
+    expect((await getAccount(user)).isMessengerLinked).toBe(true);
+  });
+
   it('move a linked sender to the new account', async () => {
     const previousUser = await createLinkedUser(server);
     const nextUser = await server.createUser();
