@@ -1,4 +1,5 @@
 import type { ChatContent } from '../consoleContract.ts';
+import { renderTemplate } from './templates.ts';
 
 export const PLAN_NAMES = { premium: 'Premium', free: 'Free' };
 
@@ -20,7 +21,7 @@ export function summarizeContent(content: ChatContent): string {
     case 'location':
       return content.placeName || 'Location';
     case 'template':
-      return content.name;
+      return renderTemplate(content).text;
     default:
       return content.text;
   }

@@ -1,6 +1,7 @@
 import { ChevronRight, LayoutTemplate, MapPin } from 'lucide-preact';
 import type { VNode } from 'preact';
 import type { ChatContent, ListContent, LocationContent, TemplateContent, UserContent } from '../../consoleContract.ts';
+import { renderTemplate } from '../templates.ts';
 import { FileAttachment } from './FileAttachment.tsx';
 import { MessageText } from './MessageText.tsx';
 
@@ -29,20 +30,17 @@ function SelectionRows({ content: rows, onSelect }: ContentProps<ListContent['ro
   );
 }
 
-/** Meta stores a template's text, so the server sends only its name and parameters. */
 function Template({ content, onSelect }: ContentProps<TemplateContent>): VNode {
-  const { name, parameters, buttonSelectionId: selectionId } = content;
+  const { name, buttonSelectionId: selectionId } = content;
+  const { text, buttonLabel } = renderTemplate(content);
   return (
     <>
       <p class="bubble-label">
         <LayoutTemplate size={14} /> Template {name}
       </p>
-      <MessageText text={parameters.map((parameter, index) => `{{${index + 1}}} ${parameter}`).join('\n')} />
+      <MessageText text={text} />
       {selectionId && (
-        <SelectionRows
-          content={[{ selectionId, title: 'Quick reply', description: selectionId }]}
-          onSelect={onSelect}
-        />
+        <SelectionRows content={[{ selectionId, title: buttonLabel, description: '' }]} onSelect={onSelect} />
       )}
     </>
   );
