@@ -16,6 +16,7 @@ import { remindersFeature } from './reminders/feature.ts';
 import { searchFeature } from './search/feature.ts';
 import { sharingFeature } from './sharing/feature.ts';
 import { syncFeature } from './sync/feature.ts';
+import { taggingFeature } from './tagging/feature.ts';
 import { tagsFeature } from './tags/feature.ts';
 import { teamsFeature } from './teams/feature.ts';
 
@@ -37,6 +38,7 @@ export const features: Feature[] = [
   searchFeature,
   sharingFeature,
   syncFeature,
+  taggingFeature,
   tagsFeature,
   teamsFeature,
 ];

@@ -4,11 +4,13 @@ import { runAsUser, type Transaction } from '../../database/database.ts';
 import type { User } from '../../database/tables/accounts.ts';
 import type { ItemRow, ItemRowChanges } from '../../database/tables/items.ts';
 import { ApiError } from '../../http/apiError.ts';
+import { enqueueJobs } from '../../jobs/jobs.ts';
 import type { Services } from '../../services.ts';
 import { assertItemQuota } from '../accounts/quota.ts';
 import { lockUser } from '../accounts/users.ts';
 import { indexItems } from '../indexing/indexItems.ts';
 import { clampClientTime } from './clientTime.ts';
+import { analyzeEditedItemJob } from './itemJobs.ts';
 import { ItemNotFoundError, readItem } from './itemQueries.ts';
 import { addItemTags, removeItemTags, type TagAddition } from './itemTags.ts';
 
@@ -111,6 +113,9 @@ export async function applyItemEdit(
   await removeItemTags(transaction, user.id, { itemId, names: removedTags, removedAt: editedAt });
   await addItemTags(transaction, user.id, additions);
   await indexItems(transaction, [itemId]);
+  if (changes.title !== undefined || changes.note !== undefined) {
+    await enqueueJobs(transaction, analyzeEditedItemJob, [{ payload: { ownerId: user.id, itemId } }]);
+  }
 }
 
 export function editItem(services: Services, user: User, itemId: string, edit: ItemEdit): Promise<Item> {

@@ -11,6 +11,7 @@ type ItemJobType = JobType<ItemJobPayload>;
 export const processTextJob: ItemJobType = { name: 'process_text', queue: 'processing', payloadSchema };
 export const processMediaJob: ItemJobType = { name: 'process_media', queue: 'media', payloadSchema };
 export const processImportedJob: ItemJobType = { name: 'process_imported', queue: 'background', payloadSchema };
+export const analyzeEditedItemJob: ItemJobType = { name: 'analyze_edited_item', queue: 'background', payloadSchema };
 export const deleteItemFilesJob: ItemJobType = { name: 'delete_item_files', queue: 'background', payloadSchema };
 
 const batchSchema = z.object({ ownerId: idSchema, itemIds: z.array(idSchema) });

@@ -2,6 +2,8 @@ import { parse } from 'node:path';
 import type { TaggingRequest } from '../../adapters/ai/aiService.ts';
 import type { ItemRow } from '../../database/tables/items.ts';
 
+type ItemDescription = Pick<TaggingRequest, 'type' | 'url' | 'mimeType' | 'aspectRatio' | 'title' | 'text'>;
+
 /** The title of a link whose page gave none: "example.com/post/1". */
 const ADDRESS_PATTERN = /^\S+\.\S+$/;
 /** "tax_return-2026" */
@@ -19,8 +21,9 @@ function getInformativeTitle({ type, title, isTitleProvisional, fileName, mimeTy
   return isNamedFile ? parse(fileName).name.replace(FILE_NAME_SEPARATOR_PATTERN, ' ') : '';
 }
 
-/** Returns the words that say what `item` is about, the user's own first. */
-export function describeItem(item: ItemRow): Pick<TaggingRequest, 'title' | 'text'> {
+/** `text` has the words that say what `item` is about, the user's own first. */
+export function describeItem(item: ItemRow): ItemDescription {
   const texts = [item.note, item.placeName, item.transcript, item.articleText, item.documentText, item.ocrText];
-  return { title: getInformativeTitle(item), text: texts.filter(Boolean).join('\n') };
+  const { type, url, mimeType, aspectRatio } = item;
+  return { type, url, mimeType, aspectRatio, title: getInformativeTitle(item), text: texts.filter(Boolean).join('\n') };
 }

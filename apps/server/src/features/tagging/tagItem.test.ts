@@ -1,3 +1,4 @@
+import { createFakeAiService } from '../../../test/fakeAiService.ts';
 import { startTestServer } from '../../../test/testServer.ts';
 import { createTagger } from '../../adapters/ai/tagging/tagger.ts';
 import { loadExistingTags } from './loadExistingTags.ts';
@@ -10,10 +11,9 @@ const THESIS_NOTES = [
   'How reef ecosystems recover after marine heatwaves',
 ];
 
-const server = await startTestServer();
+const server = await startTestServer({ ai: { ...createFakeAiService(), ...createTagger() } });
 const { database } = server.services;
-const tagger = createTagger();
-afterAll(() => Promise.all([server.stop(), tagger.close()]));
+afterAll(server.stop);
 
 let user;
 beforeEach(async () => {
@@ -21,7 +21,7 @@ beforeEach(async () => {
 });
 
 function runTagging(item, { isReceipt = false, ...aiOverrides } = {}) {
-  const ai = { ...server.services.ai, ...tagger, ...aiOverrides };
+  const ai = { ...server.services.ai, ...aiOverrides };
   return tagItem({ ...server.services, ai }, { itemId: item.id, isReceipt });
 }
 
@@ -44,6 +44,53 @@ async function saveThesisNotes(owner, notes) {
     await runTagging(item);
   }
 }
+
+describe('an edit', () => {
+  it("replaces the AI tags of a text item's previous note", async () => {
+    const item = await server.saveNote(user, CORAL_NOTE);
+    await server.runJobs();
+
+    await server.editItem(user, item.id, { note: TRAVEL_NOTE });
+    await server.runJobs();
+
+    expect(await listTagNames(item)).toEqual(['travel']);
+  });
+
+  it('is tagged if it arrives while the model runs', async () => {
+    const item = await server.saveNote(user, 'before');
+    async function suggestTags({ text }) {
+      await server.editItem(user, item.id, { note: 'after' });
+      return [text];
+    }
+
+    await runTagging(item, { suggestTags });
+
+    expect(await listTagNames(item)).toEqual(['after']);
+  });
+
+  describe("of a link's note", () => {
+    let item;
+    let previousEmbeddings;
+    beforeEach(async () => {
+      item = await server.saveLink(user, 'https://news.example/1', { note: TRAVEL_NOTE });
+      await server.runJobs();
+      previousEmbeddings = await listEmbeddings(item);
+      await server.editItem(user, item.id, { note: CORAL_NOTE });
+      await server.runJobs();
+    });
+
+    it('replaces the embedding', async () => {
+      const embeddings = await listEmbeddings(item);
+
+      expect(embeddings).toHaveLength(1);
+      expect(embeddings).not.toEqual(previousEmbeddings);
+    });
+
+    it('keeps the AI tags', async () => {
+      expect(await listTagNames(item)).toEqual(['travel']);
+    });
+  });
+});
 
 it('attaches the topic as an AI tag', async () => {
   const item = await server.saveNote(user, TRAVEL_NOTE);
