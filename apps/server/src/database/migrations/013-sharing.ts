@@ -1,6 +1,29 @@
 import { sql, type Kysely } from 'kysely';
 import { addOwnerPolicy } from '../ownerPolicy.ts';
 
+// These functions run as the tables' owner, because they read the rows of other users.
+const createNotificationTriggers = sql`
+  CREATE FUNCTION notify_share_change() RETURNS trigger
+  LANGUAGE plpgsql SECURITY DEFINER SET search_path FROM CURRENT AS $$
+  BEGIN
+    PERFORM notify_team(coalesce(NEW.team_id, OLD.team_id));
+    PERFORM pg_notify('user_changes', id::text) FROM users WHERE email = coalesce(NEW.email, OLD.email);
+    RETURN NULL;
+  END $$;
+
+  CREATE FUNCTION notify_team_item_change() RETURNS trigger
+  LANGUAGE plpgsql SECURITY DEFINER SET search_path FROM CURRENT AS $$
+  BEGIN
+    PERFORM notify_team(coalesce(NEW.team_id, OLD.team_id));
+    RETURN NULL;
+  END $$;
+
+  CREATE TRIGGER notify_change AFTER INSERT OR UPDATE OR DELETE ON tag_shares
+    FOR EACH ROW EXECUTE FUNCTION notify_share_change();
+  CREATE TRIGGER notify_change AFTER INSERT OR DELETE ON team_items
+    FOR EACH ROW EXECUTE FUNCTION notify_team_item_change();
+`;
+
 export async function up(database: Kysely<unknown>): Promise<void> {
   await sql`
     -- The references to team_members end a member's shares and detach their items when they leave.
@@ -38,4 +61,5 @@ export async function up(database: Kysely<unknown>): Promise<void> {
   `.execute(database);
   await addOwnerPolicy(database, 'tag_shares');
   await addOwnerPolicy(database, 'team_items');
+  await createNotificationTriggers.execute(database);
 }

@@ -4,7 +4,6 @@ import type { User } from '../../database/tables/accounts.ts';
 import { ApiError } from '../../http/apiError.ts';
 import type { Services } from '../../services.ts';
 import { ItemNotFoundError } from '../items/itemQueries.ts';
-import { announceTeamChange } from '../teams/teamChanges.ts';
 import { getSharedTag } from './sharedTags.ts';
 
 /** `transaction` comes from `runAsUser`, so another user's item does not exist. */
@@ -43,18 +42,16 @@ export async function addTeamItems(
       .onConflict((conflict) => conflict.doNothing())
       .execute();
   });
-  await announceTeamChange(database, teamId);
 }
 
 /** Row-level security limits this to the owner of the item and the owner of the tag. */
 export async function removeTeamItem({ database }: Services, user: User, tagId: string, itemId: string): Promise<void> {
-  const { teamId } = await runAsUser(database, user.id, (transaction) =>
+  await runAsUser(database, user.id, (transaction) =>
     transaction
       .deleteFrom('teamItems')
       .where('tagId', '=', tagId)
       .where('itemId', '=', itemId)
-      .returning('teamId')
+      .returning('itemId')
       .executeTakeFirstOrThrow(() => new ItemNotFoundError(itemId)),
   );
-  await announceTeamChange(database, teamId);
 }

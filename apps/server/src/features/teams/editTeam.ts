@@ -4,7 +4,6 @@ import type { User } from '../../database/tables/accounts.ts';
 import { ApiError } from '../../http/apiError.ts';
 import type { Services } from '../../services.ts';
 import { generateInviteToken } from './invites.ts';
-import { announceTeamChange } from './teamChanges.ts';
 
 class TeamNotFoundError extends ApiError {
   constructor(teamId: string) {
@@ -52,7 +51,6 @@ export function createTeam(
 
 export async function renameTeam({ database }: Services, user: User, teamId: string, name: string): Promise<void> {
   await runAsUser(database, user.id, (transaction) => updateTeam(transaction, teamId, { name }));
-  await announceTeamChange(database, teamId);
 }
 
 export function regenerateInviteToken({ database }: Services, user: User, teamId: string): Promise<void> {
@@ -63,7 +61,6 @@ export function regenerateInviteToken({ database }: Services, user: User, teamId
 
 export function deleteTeam({ database }: Services, user: User, teamId: string): Promise<void> {
   return runAsUser(database, user.id, async (transaction) => {
-    await announceTeamChange(transaction, teamId);
     await transaction
       .deleteFrom('teams')
       .where('id', '=', teamId)

@@ -4,7 +4,6 @@ import { sql } from 'kysely';
 import type { User } from '../../database/tables/accounts.ts';
 import { ApiError } from '../../http/apiError.ts';
 import type { Services } from '../../services.ts';
-import { announceTeamChange } from './teamChanges.ts';
 
 const INVITE_TOKEN_BYTES = 16;
 
@@ -42,5 +41,4 @@ export async function joinTeam(services: Services, user: User, inviteToken: stri
     .values({ teamId, userId: user.id, role: 'member', joinedAt: clock.getNow() })
     .onConflict((conflict) => conflict.doNothing())
     .execute();
-  await announceTeamChange(database, teamId);
 }

@@ -4,7 +4,6 @@ import { ApiError } from '../../http/apiError.ts';
 import type { Services } from '../../services.ts';
 import { updateTeam } from './editTeam.ts';
 import { generateInviteToken } from './invites.ts';
-import { announceTeamChange } from './teamChanges.ts';
 
 class MemberNotFoundError extends ApiError {
   constructor(teamId: string, userId: string) {
@@ -43,12 +42,10 @@ export async function removeMember(
   await runAsUser(database, user.id, async (transaction) => {
     // The removed member still has the link with which they joined.
     await updateTeam(transaction, teamId, { inviteToken: generateInviteToken() });
-    await announceTeamChange(transaction, teamId);
     await deleteMembership(transaction, teamId, memberId);
   });
 }
 
 export async function leaveTeam({ database }: Services, user: User, teamId: string): Promise<void> {
   await runAsUser(database, user.id, (transaction) => deleteMembership(transaction, teamId, user.id));
-  await announceTeamChange(database, teamId);
 }

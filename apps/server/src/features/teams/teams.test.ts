@@ -113,31 +113,36 @@ it("ends a removed member's shares with the team", async () => {
 });
 
 describe("a member's connected app", () => {
-  /** Returns the IDs of the users whose changes `request` announces. */
-  async function listNotifiedUserIds(...request: Parameters<typeof server.callApi>) {
+  const changes = {
+    'removes the member': ({ owner, team, member }) =>
+      server.callApi(owner, 'DELETE', `/api/v1/teams/${team.id}/members/${member.id}`),
+    'renames the team': ({ owner, team }) =>
+      server.callApi(owner, 'PATCH', `/api/v1/teams/${team.id}`, { name: 'Lab' }),
+    'deletes the team': ({ owner, team }) => server.callApi(owner, 'DELETE', `/api/v1/teams/${team.id}`),
+    'deletes the shared tag': ({ owner, share }) => server.callApi(owner, 'DELETE', `/api/v1/tags/${share.tagId}`),
+    "removes the member's item": ({ owner, share, sketch }) =>
+      server.callApi(owner, 'DELETE', `/api/v1/shared-tags/${share.tagId}/items/${sketch.id}`),
+    "invites the member's address": ({ owner, member }) =>
+      server.shareTag(owner, 'research', { mode: 'people', email: member.email }),
+    'deletes their account': ({ owner }) => server.callApi(owner, 'DELETE', '/api/v1/account'),
+  };
+
+  async function listNotifiedUserIds(applyChange) {
     const userIds = [];
     const connection = new pg.Client(server.services.settings.databaseUrl);
     connection.on('notification', ({ payload }) => userIds.push(payload));
     await connection.connect();
     await connection.query('LISTEN user_changes');
-    await server.callApi(...request);
+    await applyChange();
     // PostgreSQL delivers the pending notifications before it completes a query.
     await connection.query('SELECT');
     await connection.end();
     return userIds;
   }
 
-  it('is notified when the member is removed', async () => {
-    const { owner, member, team } = await createStudio();
+  it.each(Object.entries(changes))('is notified when the owner %s', async (_description, applyChange) => {
+    const studio = await createStudio();
 
-    const userIds = await listNotifiedUserIds(owner, 'DELETE', `/api/v1/teams/${team.id}/members/${member.id}`);
-
-    expect(userIds).toContain(member.id);
-  });
-
-  it('is notified when the team is deleted', async () => {
-    const { owner, member, team } = await createStudio();
-
-    expect(await listNotifiedUserIds(owner, 'DELETE', `/api/v1/teams/${team.id}`)).toContain(member.id);
+    expect(await listNotifiedUserIds(() => applyChange(studio))).toContain(studio.member.id);
   });
 });
