@@ -27,6 +27,11 @@ export function createTestClient(services: Pick<Services, 'database' | 'clock' |
     return { ...user, sessionToken: await createSession(services, user.id) };
   }
 
+  /** Sets columns that no route changes, such as the plan. */
+  async function updateUser(user: TestUser, columns: Partial<User>) {
+    await database.updateTable('users').set(columns).where('id', '=', user.id).execute();
+  }
+
   /** A null `user` is anonymous. A Buffer is sent as it is, and any other body as JSON. */
   async function sendRequest(user: { sessionToken: string } | null, method: string, path: string, body?: object) {
     const headers = new Headers(user ? { authorization: `Bearer ${user.sessionToken}` } : {});
@@ -79,6 +84,7 @@ export function createTestClient(services: Pick<Services, 'database' | 'clock' |
 
   return {
     createUser,
+    updateUser,
     sendRequest,
     callApi,
     saveFile,

@@ -1,11 +1,10 @@
-import type { Readable } from 'node:stream';
 import contentDisposition from 'content-disposition';
 import type { FastifyReply } from 'fastify';
 
 interface Download {
   fileName: string;
   mimeType: string;
-  content: Uint8Array | Readable;
+  content: Uint8Array | NodeJS.ReadableStream;
 }
 
 /** Sends a generated file as an attachment that is never cached. */

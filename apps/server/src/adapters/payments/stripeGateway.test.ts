@@ -5,10 +5,7 @@ import { createStripeGateway } from './stripeGateway.ts';
 const PERIOD_END = '2027-02-01T00:00:00.000Z';
 const SESSION = { customerId: 'cus_1', locale: 'de', returnUrl: 'https://save.example/checkout/return' } as const;
 
-let stripe: Awaited<ReturnType<typeof startStripeStub>>;
-beforeAll(async () => {
-  stripe = await startStripeStub();
-});
+const stripe = await startStripeStub();
 afterAll(() => stripe.stop());
 
 function createGateway({ clientOptions = {}, ...options }: Partial<Parameters<typeof createStripeGateway>[0]> = {}) {

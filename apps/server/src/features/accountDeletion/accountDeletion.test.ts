@@ -2,9 +2,8 @@ import { existsSync } from 'node:fs';
 import { jest } from '@jest/globals';
 import { DELETED_ACCOUNT_RETENTION_DAYS } from '@save-search/contract';
 import { fillTables, findTablesContaining, listTables } from '../../../test/fillTables.ts';
-import { createSharingClient } from '../../../test/sharingClient.ts';
 import { createLinkedUser } from '../../../test/testChat.ts';
-import { startTestServer, type TestServer } from '../../../test/testServer.ts';
+import { startTestServer } from '../../../test/testServer.ts';
 import { DAY_MS, MINUTE_MS } from '../../clock.ts';
 import { createMagicLink } from '../auth/magicLinks.ts';
 
@@ -18,18 +17,14 @@ const TABLES_WITHOUT_USER_DATA = [
   'send_buckets',
 ];
 
-let server: TestServer;
-let sharing: ReturnType<typeof createSharingClient>;
-let user: Awaited<ReturnType<typeof createLinkedUser>>;
+const server = await startTestServer();
+afterAll(server.stop);
 
-beforeAll(async () => {
-  server = await startTestServer();
-  sharing = createSharingClient(server.services);
-});
+let user;
+
 beforeEach(async () => {
   user = await createLinkedUser(server, { plan: 'premium', digestEnabled: true });
 });
-afterAll(() => server.stop());
 
 function deleteAccount() {
   return server.callApi(user, 'DELETE', '/api/v1/account');
@@ -86,7 +81,7 @@ describe('deleting an account', () => {
   });
 
   it('revokes public links', async () => {
-    const publicPath = await sharing.publishItem(user, (await server.saveNote(user, 'Buy stamps')).id);
+    const publicPath = await server.publishItem(user, (await server.saveNote(user, 'Buy stamps')).id);
 
     await deleteAccount();
 
@@ -106,11 +101,11 @@ describe('deleting an account', () => {
 
   it('dissolves owned teams', async () => {
     const member = await server.createUser();
-    await sharing.createTeam(user, [member]);
+    await server.createTeam(user, [member]);
 
     await deleteAccount();
 
-    expect(await sharing.listTeams(member)).toEqual([]);
+    expect(await server.listTeams(member)).toEqual([]);
   });
 });
 
@@ -141,7 +136,7 @@ describe('the purge', () => {
     const sender = await server.createUser();
     await server.saveNote(sender, 'Lemon pasta', { tags: ['recipe'] });
     await deleteAccount();
-    await sharing.shareTag(sender, 'recipe', { mode: 'people', email: user.email });
+    await server.shareTag(sender, 'recipe', { mode: 'people', email: user.email });
 
     await runPurge();
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { postStripeEvent, startStripeStub } from '../../../test/stripeStub.ts';
 import { createLinkedUser } from '../../../test/testChat.ts';
-import { startTestServer, type TestServer } from '../../../test/testServer.ts';
+import { startTestServer } from '../../../test/testServer.ts';
 import { createStripeGateway } from '../../adapters/payments/stripeGateway.ts';
 import { runAsUser } from '../../database/database.ts';
 import { enqueueSubscriptionCancellation } from './cancelSubscriptions.ts';
@@ -13,19 +13,17 @@ const CANCELLED = { ...PAID, status: 'canceled', endedAt: '2027-01-01T06:00:00.0
 const FREE_PLAN = { plan: 'free', planExpiresAt: null };
 const FIRST_PERIOD_PLAN = { plan: 'premium', planExpiresAt: '2027-02-04T00:00:00.000Z' };
 
-let server: TestServer;
-let stripe: Awaited<ReturnType<typeof startStripeStub>>;
-let user: Awaited<ReturnType<typeof createLinkedUser>>;
-beforeAll(async () => {
-  [server, stripe] = await Promise.all([startTestServer(), startStripeStub()]);
-});
+const [server, stripe] = await Promise.all([startTestServer(), startStripeStub()]);
+afterAll(() => Promise.all([server.stop(), stripe.stop()]));
+
+let user;
+
 beforeEach(async () => {
   server.services.payments = createStripeGateway(stripe.gatewayOptions);
   server.clock.setTime('2027-01-01T12:00:00Z');
   user = await createLinkedUser(server);
   await startCheckout();
 });
-afterAll(() => Promise.all([server.stop(), stripe.stop()]));
 
 const getAccount = () => server.callApi(user, 'GET', '/api/v1/account');
 const refreshSubscription = () => server.callApi(user, 'POST', '/api/v1/billing/subscription/refresh');

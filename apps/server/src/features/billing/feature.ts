@@ -9,6 +9,7 @@ import { InvalidWebhookError, PaymentGatewayError } from '../../adapters/payment
 import { SECOND_MS } from '../../clock.ts';
 import type { Feature } from '../../feature.ts';
 import { ApiError } from '../../http/apiError.ts';
+import { pageRoute } from '../../http/pages/pageRoute.ts';
 import type { App } from '../../http/types.ts';
 import { createJobHandler } from '../../jobs/jobs.ts';
 import { cancelSubscriptions, cancelSubscriptionsJob } from './cancelSubscriptions.ts';
@@ -52,7 +53,7 @@ export const billingFeature: Feature = {
       ...createPortalSessionEndpoint,
       handler: async ({ user }) => ({ url: await createPortalUrl(services, user) }),
     });
-    app.get(CHECKOUT_RETURN_PATH, { config: { isPublic: true }, schema: { hide: true } }, sendCheckoutReturnPage);
+    app.route({ ...pageRoute, url: CHECKOUT_RETURN_PATH, handler: sendCheckoutReturnPage });
     void app.register(async (scope: App) => registerWebhookRoute(scope, services));
   },
   jobHandlers: [createJobHandler(cancelSubscriptionsJob, cancelSubscriptions)],

@@ -1,6 +1,6 @@
 import { FREE_ITEM_LIMIT, MAX_NOTE_LENGTH, MAX_PAGE_BYTES } from '@save-search/contract';
 import { createFakePageFetcher } from '../../../test/fakePageFetcher.ts';
-import { startTestServer, type TestServer } from '../../../test/testServer.ts';
+import { startTestServer } from '../../../test/testServer.ts';
 
 const PAGE_URL = 'https://news.example/story';
 const PAYWALLED_URL = 'https://news.example/paywalled';
@@ -15,13 +15,9 @@ function buildArticleHtml(paragraphCount: number, lastSentence: string) {
 const TEASER_HTML = buildArticleHtml(8, 'The story continues for members.');
 const FULL_HTML = buildArticleHtml(30, 'The lamp went dark in October.');
 
-let server: TestServer;
-
-beforeAll(async () => {
-  const pages = { [PAYWALLED_URL]: { body: TEASER_HTML }, [REFUSED_URL]: { statusCode: 403, body: '' } };
-  server = await startTestServer({ pageFetcher: createFakePageFetcher(pages) });
-});
-afterAll(() => server.stop());
+const pages = { [PAYWALLED_URL]: { body: TEASER_HTML }, [REFUSED_URL]: { statusCode: 403, body: '' } };
+const server = await startTestServer({ pageFetcher: createFakePageFetcher(pages) });
+afterAll(server.stop);
 
 async function createDesktopUser(columns = {}) {
   const user = await server.createUser(columns);

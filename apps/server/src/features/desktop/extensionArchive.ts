@@ -3,8 +3,10 @@ import { createRequire } from 'node:module';
 import { dirname, join, relative } from 'node:path';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { ZipFile } from 'yazl';
+import { sendDownload } from '../../http/sendDownload.ts';
 
-export const EXTENSION_ARCHIVE_PATH = '/desktop/save-search-extension.zip';
+const ARCHIVE_FILE_NAME = 'save-search-extension.zip';
+export const EXTENSION_ARCHIVE_PATH = `/desktop/${ARCHIVE_FILE_NAME}`;
 
 /** Sends the output of the extension's `build` script as a ZIP file. */
 export async function sendExtensionArchive(_request: FastifyRequest, reply: FastifyReply): Promise<FastifyReply> {
@@ -18,5 +20,9 @@ export async function sendExtensionArchive(_request: FastifyRequest, reply: Fast
     archive.addBuffer(await readFile(path), relative(outputDirectory, path));
   }
   archive.end();
-  return reply.type('application/zip').send(archive.outputStream);
+  return sendDownload(reply, {
+    fileName: ARCHIVE_FILE_NAME,
+    mimeType: 'application/zip',
+    content: archive.outputStream,
+  });
 }

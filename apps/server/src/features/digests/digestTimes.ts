@@ -1,23 +1,15 @@
 import { DateTime } from 'luxon';
+import { addMilliseconds, DAY_MS } from '../../clock.ts';
 import type { User } from '../../database/tables/accounts.ts';
+import { getLocalDate } from '../../localDates.ts';
 
 export interface DigestSettings extends Pick<User, 'digestTime' | 'timezone'> {
   /** A local date, as `YYYY-MM-DD`. */
   lastSentDate: string | null;
 }
 
-const DATE_FORMAT = 'yyyy-MM-dd';
-
-export function getLocalDate(time: Date, timezone: string): string {
-  return DateTime.fromJSDate(time, { zone: timezone }).toFormat(DATE_FORMAT);
-}
-
-export function getStartOfLocalDay(time: Date, timezone: string): Date {
-  return DateTime.fromJSDate(time, { zone: timezone }).startOf('day').toJSDate();
-}
-
 function getNextDate(date: string): string {
-  return DateTime.fromISO(date, { zone: 'utc' }).plus({ days: 1 }).toFormat(DATE_FORMAT);
+  return getLocalDate(addMilliseconds(new Date(date), DAY_MS), 'UTC');
 }
 
 /**

@@ -1,16 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { createLinkedUser } from '../../../test/testChat.ts';
-import { startTestServer, type TestServer } from '../../../test/testServer.ts';
+import { startTestServer } from '../../../test/testServer.ts';
 import type { NewItemRow } from '../../database/tables/items.ts';
 import { getNextDigestTime } from './digestTimes.ts';
 import { sendDueDigests } from './sendDueDigests.ts';
 
-let server: TestServer;
-let user: Awaited<ReturnType<typeof createLinkedUser>>;
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.stop());
+const server = await startTestServer();
+afterAll(server.stop);
+
+let user;
 
 const updateAccount = (changes: object) => server.callApi(user, 'PATCH', '/api/v1/account', changes);
 

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { addMilliseconds } from '../../clock.ts';
 import type { Transaction } from '../../database/database.ts';
 import { processBatches } from '../../jobs/processBatches.ts';
+import { getLocalDate, getStartOfLocalDay } from '../../localDates.ts';
 import type { Services } from '../../services.ts';
 import type { TitledItem } from '../notifications/itemTitles.ts';
 import { MAX_DIGEST_ITEMS } from '../notifications/renderNotice.ts';
@@ -13,7 +14,6 @@ import {
   saveSchedules,
   type DigestSchedule,
 } from './digestSchedules.ts';
-import { getLocalDate, getStartOfLocalDay } from './digestTimes.ts';
 
 interface Digest extends Pick<DigestSchedule, 'ownerId' | 'locale'> {
   itemCount: number;

@@ -1,30 +1,24 @@
 import { Readable } from 'node:stream';
-import { EXPORT_MIME_TYPES, exportLibraryRoute, type ExportFormat } from '@save-search/contract';
-import contentDisposition from 'content-disposition';
-import { DateTime } from 'luxon';
-import type { User } from '../../database/tables/accounts.ts';
+import { EXPORT_MIME_TYPES, exportLibraryRoute } from '@save-search/contract';
 import type { Feature } from '../../feature.ts';
-import type { Services } from '../../services.ts';
+import { sendDownload } from '../../http/sendDownload.ts';
+import { getLocalDate } from '../../localDates.ts';
 import { generateCsv } from './csvExport.ts';
 import { generateJson } from './jsonExport.ts';
 import { generateZip } from './zipExport.ts';
 
 const GENERATORS = { json: generateJson, csv: generateCsv, zip: generateZip };
 
-function getExportFileName({ clock }: Services, user: User, format: ExportFormat): string {
-  return `save-search-${DateTime.fromJSDate(clock.getNow(), { zone: user.timezone }).toISODate()}.${format}`;
-}
-
 export const exportsFeature: Feature = {
   registerRoutes(app, services) {
     app.route({
       ...exportLibraryRoute,
       handler: ({ user, query: { format } }, reply) =>
-        reply
-          .type(EXPORT_MIME_TYPES[format])
-          .header('content-disposition', contentDisposition(getExportFileName(services, user, format)))
-          .header('cache-control', 'no-store')
-          .send(Readable.from(GENERATORS[format](services, user.id), { objectMode: false })),
+        sendDownload(reply, {
+          fileName: `save-search-${getLocalDate(services.clock.getNow(), user.timezone)}.${format}`,
+          mimeType: EXPORT_MIME_TYPES[format],
+          content: Readable.from(GENERATORS[format](services, user.id), { objectMode: false }),
+        }),
     });
   },
 };

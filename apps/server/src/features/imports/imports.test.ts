@@ -151,7 +151,7 @@ describe('items', () => {
     await importFile(html);
     const [{ id }] = await server.listItems(user);
     await server.editItem(user, id, { note: 'New note', removedTags: ['old'] });
-    server.clock.setTime(new Date(server.clock.getNow().getTime() + 60_000));
+    server.clock.advanceTime(60_000);
 
     await importFile(html);
 
@@ -219,7 +219,7 @@ describe('the free plan', () => {
 
   it('adds the other records after an upgrade', async () => {
     await importFile(buildBookmarks(5));
-    await server.services.database.updateTable('users').set({ plan: 'premium' }).where('id', '=', user.id).execute();
+    await server.updateUser(user, { plan: 'premium' });
 
     expect(await importFile(buildBookmarks(5))).toMatchObject({ imported: 3, skipped: 2, overLimit: 0 });
   });
@@ -285,8 +285,7 @@ describe('the uploaded file', () => {
 
   it('is deleted when the account is deleted first', async () => {
     const { id } = await uploadFile(buildBookmarks(1));
-    const deletion = { deletionRequestedAt: server.clock.getNow() };
-    await server.services.database.updateTable('users').set(deletion).where('id', '=', user.id).execute();
+    await server.updateUser(user, { deletionRequestedAt: server.clock.getNow() });
 
     await runStep(id);
 

@@ -3,7 +3,7 @@ import { revokeSessionEndpoint } from '@save-search/contract';
 import { buildFailureBody, postWebhook } from '../../../dev/fakes/webhookRequests.ts';
 import { createLinkedUser } from '../../../test/testChat.ts';
 import type { TestUser } from '../../../test/testClient.ts';
-import { startTestServer, type TestServer } from '../../../test/testServer.ts';
+import { startTestServer } from '../../../test/testServer.ts';
 import { readWebhookFixture } from '../../../test/webhookFixtures.ts';
 import { addMilliseconds, DAY_MS, HOUR_MS } from '../../clock.ts';
 import { runAsUser } from '../../database/database.ts';
@@ -17,19 +17,18 @@ const UNDELIVERABLE_CODE = 131026;
 const WINDOW_CLOSED_CODE = 131047;
 const REMINDER: Notice = { kind: 'reminder', text: 'Renew the passport', itemId: null };
 
-let server: TestServer;
-let user: Awaited<ReturnType<typeof createLinkedUser>>;
+const server = await startTestServer();
+afterAll(server.stop);
+
+let user;
 let token: string;
-beforeAll(async () => {
-  server = await startTestServer();
-});
+
 beforeEach(async () => {
   server.services.messenger = server.messenger;
   user = await createLinkedUser(server);
   token = randomBytes(32).toString('hex');
   await registerDevice(user);
 });
-afterAll(() => server.stop());
 
 const registerDevice = (owner: TestUser) =>
   server.callApi(owner, 'PUT', '/api/v1/push-device', { provider: 'fcm', token });

@@ -6,13 +6,15 @@ import { buildMediaMessage } from '../../../dev/fakes/webhookMessages.ts';
 import { createFakeAiService } from '../../../test/fakeAiService.ts';
 import { buildTextPdf, createImage } from '../../../test/sampleFiles.ts';
 import { createLinkedUser } from '../../../test/testChat.ts';
-import { startTestServer, type TestServer } from '../../../test/testServer.ts';
+import { startTestServer } from '../../../test/testServer.ts';
 import { sendDueSummaries } from './monthlySummaries.ts';
 import { enqueueTableUpdates } from './updateTable.ts';
 
 const START_TIME = '2026-06-20T12:00:00Z';
 
-let server: TestServer;
+const server = await startTestServer({ ai: { ...createFakeAiService(), recognizeText } });
+afterAll(server.stop);
+
 let user;
 /** The result of OCR for every photo. Null makes OCR fail. */
 let photoText: string | null;
@@ -23,11 +25,6 @@ async function recognizeText() {
   }
   return { text: photoText, alternateTexts: [], wordBoxes: [] };
 }
-
-beforeAll(async () => {
-  server = await startTestServer({ ai: { ...createFakeAiService(), recognizeText } });
-});
-afterAll(() => server.stop());
 
 beforeEach(async () => {
   server.clock.setTime(START_TIME);
@@ -88,12 +85,8 @@ async function createTableWithRow(fields = {}) {
   return { automation, item, row };
 }
 
-function updateUser(columns) {
-  return server.services.database.updateTable('users').set(columns).where('id', '=', user.id).execute();
-}
-
-const lapsePlan = () => updateUser({ planExpiresAt: new Date(START_TIME) });
-const renewPlan = () => updateUser({ plan: 'premium', planExpiresAt: null });
+const lapsePlan = () => server.updateUser(user, { planExpiresAt: new Date(START_TIME) });
+const renewPlan = () => server.updateUser(user, { plan: 'premium', planExpiresAt: null });
 
 describe('automations', () => {
   it('creates one for a tag ID', async () => {
@@ -525,7 +518,7 @@ describe('plans', () => {
   ])('refuses every premium action for a %s user', async (_plan, columns) => {
     const { automation, row } = await createTableWithRow();
     const path = `/api/v1/automations/${automation.id}`;
-    await updateUser(columns);
+    await server.updateUser(user, columns);
 
     const responses = await Promise.all([
       server.sendRequest(user, 'POST', '/api/v1/automations', { kind: 'receipt', triggerTagName: 'work' }),

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { buildTextMessage } from '../../../dev/fakes/webhookMessages.ts';
 import { createLinkedUser } from '../../../test/testChat.ts';
-import { startTestServer, type TestServer } from '../../../test/testServer.ts';
+import { startTestServer } from '../../../test/testServer.ts';
 import { sendDueReminders } from './sendDueReminders.ts';
 
 const FRIDAY_NOON = '2027-03-26T12:00:00.000Z';
@@ -10,16 +10,15 @@ const DUE_AT = '2027-03-27T09:00:00.000Z';
 const LATER_DUE_AT = '2027-03-30T09:00:00.000Z';
 const UNDELIVERABLE_CODE = 131026;
 
-let server: TestServer;
-let user: Awaited<ReturnType<typeof createLinkedUser>>;
-beforeAll(async () => {
-  server = await startTestServer();
-});
+const server = await startTestServer();
+afterAll(server.stop);
+
+let user;
+
 beforeEach(async () => {
   server.clock.setTime(FRIDAY_NOON);
   user = await createLinkedUser(server, { plan: 'premium', timezone: 'Europe/Lisbon' });
 });
-afterAll(() => server.stop());
 
 const listReminders = async () => (await server.callApi(user, 'GET', '/api/v1/reminders')).reminders;
 const listSentContents = () => server.listSentMessages(user).map((message) => message.content);
@@ -30,8 +29,6 @@ const postReminder = (fields = {}) =>
     dueAt: DUE_AT,
     ...fields,
   });
-const updateUser = (columns: object) =>
-  server.services.database.updateTable('users').set(columns).where('id', '=', user.id).execute();
 
 /** Returns the reminder's path. */
 async function createReminder(fields = {}) {
@@ -121,14 +118,14 @@ describe.each([
   ['lapsed', { planExpiresAt: new Date('2027-03-26T11:00:00Z') }],
 ])('a %s user', (_description, columns) => {
   it('cannot create a reminder', async () => {
-    await updateUser(columns);
+    await server.updateUser(user, columns);
 
     expect((await postReminder()).body.error.code).toBe('premium_required');
   });
 
   it('cannot reschedule a reminder', async () => {
     const path = await createReminder();
-    await updateUser(columns);
+    await server.updateUser(user, columns);
 
     const response = await server.sendRequest(user, 'PATCH', path, { dueAt: LATER_DUE_AT });
 
@@ -136,7 +133,7 @@ describe.each([
   });
 
   it('gets a note and the Upgrade link for the chat command', async () => {
-    await updateUser(columns);
+    await server.updateUser(user, columns);
 
     await server.deliverText(user, 'remind me Saturday to call Anna');
 
@@ -177,7 +174,7 @@ describe('delivery', () => {
     'skips a user with %j',
     async (columns) => {
       await createReminder();
-      await updateUser(columns);
+      await server.updateUser(user, columns);
       server.clock.setTime(DUE_AT);
 
       await sendDueReminders(server.services);
@@ -296,7 +293,7 @@ describe('chat command', () => {
   });
 
   it('does not report a saved note when the library is full', async () => {
-    await updateUser({ plan: 'free' });
+    await server.updateUser(user, { plan: 'free' });
     await server.fillLibrary(user, 500);
 
     await server.deliverText(user, 'remind me Saturday to call Anna');

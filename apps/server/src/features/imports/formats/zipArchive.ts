@@ -13,7 +13,7 @@ function throwZipError(cause: unknown): never {
   if (cause instanceof ImportFileError) {
     throw cause;
   }
-  // A failed system call is a fault of the disk, which a retry can outlast.
+  // A failed system call is a fault of the disk, so the job is retried.
   if (typeof cause === 'object' && cause !== null && 'syscall' in cause) {
     throw cause;
   }
