@@ -16,7 +16,7 @@ test('acceptance 6: "remind me Saturday" on a card arrives next Saturday at 09:0
   await getCard(page, 'Buy stamps').click();
   await page.getByRole('button', { name: 'Remind', exact: true }).click();
   await page.getByRole('textbox', { name: 'When' }).fill('remind me Saturday');
-  await expect(page.getByRole('dialog').getByRole('status')).toContainText(/Saturday at 9:00\sAM\s*June 12, 2027/);
+  await expect(page.getByRole('dialog').getByRole('status')).toContainText(/Saturday at 0?9:00\s*12 June 2027/);
   await page.getByRole('button', { name: 'Set reminder' }).click();
   await expect(page.getByText(/^Reminder set: Saturday/)).toBeVisible();
   server.clock.setTime('2027-06-12T08:59:58+01:00');
@@ -82,9 +82,9 @@ test('a subscription that is cancelled in the portal shows its end date', async 
   await phone.signIn(await createLinkedUser(server));
   await openUpgrade(page);
   await completePaymentPage(page, 'Continue to checkout', 'Pay');
-  await expect(page.getByText('Renews on June 9, 2028')).toBeVisible();
+  await expect(page.getByText('Renews on 9 June 2028')).toBeVisible();
 
   await completePaymentPage(page, 'Manage subscription', 'Cancel at the end of the period');
 
-  await expect(page.getByText('Ends on June 9, 2028')).toBeVisible();
+  await expect(page.getByText('Ends on 9 June 2028')).toBeVisible();
 });

@@ -32,8 +32,8 @@ test('check 5: a receipt photo becomes a row, and the month total is the sum of 
     );
   }
 
-  await expect(getButton(page, /Jun 14 Casa Verde 37\.75 EUR/i)).toBeVisible(PROCESSING_TIMEOUT);
-  await expect(getButton(page, /Jun 21 Mercado Sul 32\.15 EUR/i)).toBeVisible(PROCESSING_TIMEOUT);
+  await expect(getButton(page, /14 Jun Casa Verde 37\.75 EUR/i)).toBeVisible(PROCESSING_TIMEOUT);
+  await expect(getButton(page, /21 Jun Mercado Sul 32\.15 EUR/i)).toBeVisible(PROCESSING_TIMEOUT);
   await expect(page.getByText('June 2026 · 2 receipts')).toBeVisible();
   await expect(page.getByRole('heading', { name: '€69.90' })).toBeVisible();
 });
@@ -64,7 +64,7 @@ test.describe('a table with a receipt that has no date', () => {
     await getButton(page, 'Date: Add date').click();
     await page.getByRole('dialog', { name: 'Date' }).getByRole('button', { name: 'Done' }).click();
     await getButton(page, 'Save').click();
-    await expect(getButton(page, 'Jun 1 Harbour Bakery 20.50 EUR')).toBeVisible();
+    await expect(getButton(page, '1 Jun Harbour Bakery 20.50 EUR')).toBeVisible();
     await expect(page.getByRole('heading', { name: '€20.50' })).toBeVisible();
 
     const download = page.waitForEvent('download');

@@ -4,7 +4,10 @@ import { de } from './de/index.ts';
 import { en } from './en/index.ts';
 import { es } from './es/index.ts';
 import { fr } from './fr/index.ts';
+import { hi } from './hi/index.ts';
+import { id } from './id/index.ts';
 import { it } from './it/index.ts';
+import { nl } from './nl/index.ts';
 import { pt } from './pt/index.ts';
 
 export interface Catalog {
@@ -19,9 +22,9 @@ const CATALOG_LOADERS: Record<Locale, () => Catalog> = {
   fr: () => fr,
   de: () => de,
   it: () => it,
-  nl: () => en,
-  id: () => en,
-  hi: () => en,
+  nl: () => nl,
+  id: () => id,
+  hi: () => hi,
   ar: () => ar,
 };
 

@@ -1,5 +1,5 @@
 import type { Locale } from '@save-search/contract';
-import { createI18n, selectLocale } from '@save-search/locales';
+import { createI18n, selectLanguageTag, selectLocale } from '@save-search/locales';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { StatusBar, useColorScheme, View } from 'react-native';
@@ -23,8 +23,9 @@ export function PresentationProvider({
 }: PresentationProviderProps): ReactElement {
   const { localization } = useDevice();
   const systemThemeName = useColorScheme() === 'dark' ? 'dark' : 'light';
-  const activeLocale = locale ?? selectLocale(localization.getLanguageTags());
-  const i18n = useMemo(() => createI18n(activeLocale), [activeLocale]);
+  const deviceLanguageTags = localization.getLanguageTags();
+  const languageTag = selectLanguageTag(locale ?? selectLocale(deviceLanguageTags), deviceLanguageTags);
+  const i18n = useMemo(() => createI18n(languageTag), [languageTag]);
 
   return (
     <I18nextProvider i18n={i18n}>

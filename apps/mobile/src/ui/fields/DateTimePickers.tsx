@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import type { DatePickerProps, TimePickerProps } from '../../device/dateTimePickers';
 import { useDevice } from '../../device/DeviceProvider';
-import { useLocale } from '../format/useLocale';
+import { useLanguageTag } from '../format/useLocale';
 import { useTheme } from '../theme/ThemeProvider';
 
 type PickerAppearance = Pick<TimePickerProps, 'locale' | 'colorScheme'>;
 
 function usePickerAppearance(): PickerAppearance {
-  return { locale: useLocale(), colorScheme: useTheme().name === 'dark' ? 'dark' : 'light' };
+  return { locale: useLanguageTag(), colorScheme: useTheme().name === 'dark' ? 'dark' : 'light' };
 }
 
 /** The platform's date picker in the app's language and theme. */

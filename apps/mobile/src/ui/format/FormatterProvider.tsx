@@ -1,17 +1,17 @@
 import { createContext, useContext, useMemo, type ReactElement, type ReactNode } from 'react';
 import { createDateFormatter, type DateFormatter } from './dateFormatter';
 import { createNumberFormatter, type NumberFormatter } from './numberFormatter';
-import { useLocale } from './useLocale';
+import { useLanguageTag } from './useLocale';
 
 export type Formatter = DateFormatter & NumberFormatter;
 
 const FormatterContext = createContext<Formatter | null>(null);
 
 export function FormatterProvider({ timezone, children }: { timezone: string; children: ReactNode }): ReactElement {
-  const locale = useLocale();
+  const languageTag = useLanguageTag();
   const formatter = useMemo(
-    () => ({ ...createDateFormatter(locale, timezone), ...createNumberFormatter(locale) }),
-    [locale, timezone],
+    () => ({ ...createDateFormatter(languageTag, timezone), ...createNumberFormatter(languageTag) }),
+    [languageTag, timezone],
   );
   return <FormatterContext value={formatter}>{children}</FormatterContext>;
 }

@@ -1,5 +1,4 @@
-import type { Locale } from '@save-search/contract';
-import { getTranslator } from '@save-search/locales';
+import { getTranslator, selectLocale } from '@save-search/locales';
 import { DateTime, IANAZone } from 'luxon';
 
 /** A `Date`, epoch milliseconds or ISO 8601 text. Text without an offset ("2026-06-14", "18:00") is local time. */
@@ -26,10 +25,11 @@ export interface DateFormatter {
 
 const DAYS_PER_WEEK = 7;
 
-export function createDateFormatter(locale: Locale, userTimezone: string): DateFormatter {
+export function createDateFormatter(languageTag: string, userTimezone: string): DateFormatter {
   const timezone = IANAZone.isValidZone(userTimezone) ? userTimezone : 'system';
-  const t = getTranslator(locale);
-  const options = { locale, zone: timezone };
+  const t = getTranslator(selectLocale([languageTag]));
+  // `ar-SA` can default to the Hijri calendar, whose months are not those of filters and receipt totals.
+  const options = { locale: languageTag, zone: timezone, outputCalendar: 'gregory' };
   const dayNamesByOffset = new Map<number, string>([
     [-1, t('common.format.yesterday')],
     [0, t('common.format.today')],

@@ -31,6 +31,18 @@ describe('dates', () => {
   it('follows the locale', () => {
     expect(createDateFormatter('de', 'UTC').formatDate('2026-06-14')).toBe('14. Juni 2026');
   });
+
+  it("uses the region's date order", () => {
+    expect(createDateFormatter('en-GB', 'UTC').formatShortDate('2025-06-16')).toBe('16 Jun 2025');
+  });
+
+  it("uses the region's hour cycle", () => {
+    expect(createDateFormatter('en-GB', 'UTC').formatTime('19:02')).toBe('19:02');
+  });
+
+  it('uses the Gregorian calendar in a region that defaults to another', () => {
+    expect(createDateFormatter('th-TH', 'UTC').formatMonth('2026-06-14')).toContain('2026');
+  });
 });
 
 describe('numbers', () => {
@@ -57,7 +69,11 @@ describe('numbers', () => {
     expect(formatter.formatMoney('9999999999.99', 'EUR')).toBe('€9,999,999,999.99');
   });
 
-  it('groups a phone number inside a left-to-right isolate', () => {
-    expect(formatPhoneNumber('351912345678')).toBe('\u2066+351\u00a0912\u00a0345\u00a0678\u2069');
+  it("uses the region's digit grouping", () => {
+    expect(createNumberFormatter('en-IN').formatMoney('1234567.5', 'INR')).toBe('₹12,34,567.50');
+  });
+
+  it('groups a phone number inside a directional isolate', () => {
+    expect(formatPhoneNumber('351912345678')).toBe('\u2068+351\u00a0912\u00a0345\u00a0678\u2069');
   });
 });

@@ -1,5 +1,4 @@
-import type { Locale } from '@save-search/contract';
-import { getTranslator } from '@save-search/locales';
+import { getTranslator, selectLocale } from '@save-search/locales';
 import { Duration } from 'luxon';
 
 export interface NumberFormatter {
@@ -22,16 +21,16 @@ const KILOBYTE = 1024;
 const MEGABYTE = KILOBYTE * 1024;
 const GIGABYTE = MEGABYTE * 1024;
 
-export function createNumberFormatter(locale: Locale): NumberFormatter {
-  const t = getTranslator(locale);
-  const numberFormat = new Intl.NumberFormat(locale);
-  const sizeFormat = new Intl.NumberFormat(locale, { maximumFractionDigits: 1 });
-  const percentFormat = new Intl.NumberFormat(locale, { style: 'percent' });
-  const amountFormat = new Intl.NumberFormat(locale, { minimumFractionDigits: 2, maximumFractionDigits: 2 });
+export function createNumberFormatter(languageTag: string): NumberFormatter {
+  const t = getTranslator(selectLocale([languageTag]));
+  const numberFormat = new Intl.NumberFormat(languageTag);
+  const sizeFormat = new Intl.NumberFormat(languageTag, { maximumFractionDigits: 1 });
+  const percentFormat = new Intl.NumberFormat(languageTag, { style: 'percent' });
+  const amountFormat = new Intl.NumberFormat(languageTag, { minimumFractionDigits: 2, maximumFractionDigits: 2 });
 
   function formatDuration(seconds: number): string {
     const pattern = seconds >= SECONDS_PER_HOUR ? 'h:mm:ss' : 'm:ss';
-    return Duration.fromObject({ seconds: Math.floor(seconds) }, { locale }).toFormat(pattern);
+    return Duration.fromObject({ seconds: Math.floor(seconds) }, { locale: languageTag }).toFormat(pattern);
   }
 
   function formatFileSize(byteCount: number): string {
@@ -49,7 +48,7 @@ export function createNumberFormatter(locale: Locale): NumberFormatter {
     formatFileSize,
     formatNumber: (value) => numberFormat.format(value),
     formatPercent: (fraction) => percentFormat.format(fraction),
-    formatMoney: (amount, currency) => Number(amount).toLocaleString(locale, { style: 'currency', currency }),
+    formatMoney: (amount, currency) => Number(amount).toLocaleString(languageTag, { style: 'currency', currency }),
     formatAmount: (amount) => amountFormat.format(Number(amount)),
   };
 }

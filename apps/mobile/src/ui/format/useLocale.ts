@@ -2,7 +2,11 @@ import type { Locale } from '@save-search/contract';
 import { selectLocale } from '@save-search/locales';
 import { useTranslation } from 'react-i18next';
 
+/** The app's language with the device's region (`en-GB`), for formatting. */
+export function useLanguageTag(): string {
+  return useTranslation().i18n.language;
+}
+
 export function useLocale(): Locale {
-  const { i18n } = useTranslation();
-  return selectLocale([i18n.language]);
+  return selectLocale([useLanguageTag()]);
 }

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import type { Locale } from '@save-search/contract';
 import { getTranslator } from '@save-search/locales';
 import { shortenText } from '@save-search/text';
 import type { Transaction } from '../../database/database.ts';
@@ -7,6 +6,7 @@ import type { User } from '../../database/tables/accounts.ts';
 import type { Services } from '../../services.ts';
 import { enqueueOutboundMessages, type OutboundDraft } from './outboundMessages.ts';
 import { renderNotice, type Notice } from './renderNotice.ts';
+import { getTemplateLanguageCode } from './templateDefinitions.ts';
 
 /** Keeps an INSERT below PostgreSQL's limit of 65,535 parameters. */
 const BATCH_SIZE = 500;
@@ -16,11 +16,6 @@ const MAX_PUSH_BODY_LENGTH = 500;
 interface NotificationRequest {
   user: Pick<User, 'id' | 'locale'>;
   notice: Notice;
-}
-
-/** WhatsApp has no language code for Portuguese without a country. */
-function getTemplateLanguageCode(locale: Locale): string {
-  return locale === 'pt' ? 'pt_BR' : locale;
 }
 
 function buildDraft(id: string, { user, notice }: NotificationRequest, publicUrl: string): OutboundDraft {

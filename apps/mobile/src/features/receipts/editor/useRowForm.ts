@@ -11,7 +11,7 @@ import { useState } from 'react';
 import { hasErrorCode } from '../../../data/api/errors';
 import { useEndpointMutation } from '../../../data/hooks/useEndpoint';
 import { useDevice } from '../../../device/DeviceProvider';
-import { useLocale } from '../../../ui';
+import { useLanguageTag } from '../../../ui/format/useLocale';
 import { parseCellTexts, toCellTexts, type CellName, type CellTexts } from './cellTexts';
 
 const EMPTY_CELLS: ReceiptCells = { date: null, merchant: null, amount: null, currency: '' };
@@ -36,7 +36,7 @@ export function useRowForm(row: ReceiptRow | null, onClose: () => void): RowForm
   const [typedTexts, setTypedTexts] = useState<Partial<CellTexts>>({});
   const [invalidNames, setInvalidNames] = useState<CellName[]>([]);
 
-  const savedTexts = toCellTexts(row ?? EMPTY_CELLS, useLocale());
+  const savedTexts = toCellTexts(row ?? EMPTY_CELLS, useLanguageTag());
   const texts = { ...savedTexts, ...typedTexts };
   const changedNames = RECEIPT_CELL_NAMES.filter((name) => texts[name] !== savedTexts[name]);
   // The list of currency codes is the only rule that the server has and the contract lacks.

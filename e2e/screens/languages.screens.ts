@@ -1,0 +1,165 @@
+import { getTextDirection, getTranslator } from '@save-search/locales';
+import { getDemoItemId } from '../../apps/server/dev/demo/demoDrafts.ts';
+import { seedDemoLibrary } from '../../apps/server/dev/demo/seedDemoLibrary.ts';
+import { seedDemoReminders } from '../../apps/server/dev/demo/seedDemoReminders.ts';
+import { seedDemoSharing } from '../../apps/server/dev/demo/seedDemoSharing.ts';
+import { createMagicLink } from '../../apps/server/src/features/auth/magicLinks.ts';
+import { createAutomation } from '../../apps/server/src/features/receipts/automations.ts';
+import { updateTable } from '../../apps/server/src/features/receipts/updateTable.ts';
+import { createLinkedUser } from '../../apps/server/test/testChat.ts';
+import { captureScreen } from '../support/captureScreen.ts';
+import { expect, test } from '../support/fixtures.ts';
+import { pressButton } from '../support/sharing.ts';
+
+const PHONES = [
+  { locale: 'de', languageTag: 'de-DE', viewport: { width: 320, height: 640 }, capturesAllScreens: true },
+  { locale: 'ar', languageTag: 'ar-EG', viewport: { width: 390, height: 844 }, capturesAllScreens: true },
+  { locale: 'hi', languageTag: 'hi-IN', viewport: { width: 390, height: 844 }, capturesAllScreens: false },
+] as const;
+
+const DEMO_ITEMS_BY_TYPE = { photo: 'cafeReceipt', voice: 'landlord', location: 'viewpoint', link: 'beaches' };
+const SWIPE_DISTANCE = 150;
+
+async function seedUser(server, locale) {
+  const email = `ana@${locale}.example`;
+  const user = await createLinkedUser(server, { email, locale, plan: 'premium', timezone: 'Europe/Lisbon' });
+  await seedDemoLibrary(server.services, user);
+  await seedDemoReminders(server.services, user);
+  await seedDemoSharing(server.services, user);
+  const { tableId } = await createAutomation(server.services, user, { triggerTagName: 'receipt' });
+  await updateTable(server.services, { ownerId: user.id, tableId });
+  return user;
+}
+
+async function swipeTowardStart(card, direction) {
+  const { mouse } = card.page();
+  const { x, y, width, height } = await card.boundingBox();
+  const offset = direction === 'rtl' ? SWIPE_DISTANCE : -SWIPE_DISTANCE;
+  await card.hover();
+  await mouse.down();
+  await mouse.move(x + width / 2 + offset, y + height / 2, { steps: 10 });
+  await mouse.up();
+}
+
+for (const { locale, languageTag, viewport, capturesAllScreens } of PHONES) {
+  test.describe(`in ${locale}`, () => {
+    const t = getTranslator(locale);
+    const direction = getTextDirection(locale);
+    let user;
+
+    function captureLocalizedScreen(page, screenName) {
+      return captureScreen(page, `language-${locale}-${screenName}`);
+    }
+
+    async function signIn(page, phone, server) {
+      await phone.openLink((await createMagicLink(server.services, user.email)).url);
+      await expect(page.getByText(t('common.format.yesterday'), { exact: true })).toBeVisible();
+    }
+
+    async function openDrawerScreen(page, name) {
+      await pressButton(page, t('common.openMenu'));
+      await page.getByRole('navigation').getByRole('button', { name }).click();
+    }
+
+    test.use({ locale: languageTag, viewport, contextOptions: { reducedMotion: 'reduce' } });
+
+    test.beforeAll(async ({ server }) => {
+      user = await seedUser(server, locale);
+    });
+
+    // A phone starts in the direction of its language.
+    test.beforeEach(({ page }) =>
+      page.addInitScript((value) => localStorage.setItem('device.layoutDirection', value), direction),
+    );
+
+    test('Library and Settings', async ({ page, phone, server }) => {
+      await signIn(page, phone, server);
+      await captureLocalizedScreen(page, 'library-list');
+
+      await swipeTowardStart(page.getByRole('button', { name: /beaches/i }), direction);
+      await captureLocalizedScreen(page, 'library-swipe');
+
+      await pressButton(page, t('library.showGrid'));
+      await captureLocalizedScreen(page, 'library-grid');
+
+      await pressButton(page, t('common.openMenu'));
+      await captureLocalizedScreen(page, 'drawer');
+
+      await pressButton(page, t('drawer.settings'));
+      await captureLocalizedScreen(page, 'settings');
+
+      await page.getByText(t('settings.deletion.label')).scrollIntoViewIfNeeded();
+      await captureLocalizedScreen(page, 'settings-end');
+    });
+
+    if (!capturesAllScreens) {
+      return;
+    }
+
+    test('Search, Card detail and Reader', async ({ page, phone, server }) => {
+      await signIn(page, phone, server);
+      await pressButton(page, t('search.placeholder'));
+      await captureLocalizedScreen(page, 'search-start');
+
+      await page.getByPlaceholder(t('search.placeholder')).fill('lisbon');
+      await expect(page.getByText(t('search.searching'))).toBeHidden();
+      await captureLocalizedScreen(page, 'search-results');
+
+      for (const [type, itemName] of Object.entries(DEMO_ITEMS_BY_TYPE)) {
+        await phone.openItem(getDemoItemId(user, itemName));
+        await expect(page.getByRole('button', { name: t('detail.export.action') })).toBeVisible();
+        await captureLocalizedScreen(page, `detail-${type}`);
+      }
+
+      await pressButton(page, t('detail.link.read'));
+      await captureLocalizedScreen(page, 'reader');
+
+      await pressButton(page, t('reader.appearance'));
+      await captureLocalizedScreen(page, 'reader-appearance');
+    });
+
+    test('Tags, Reminders, Import, Team and the receipt table', async ({ page, phone, server }) => {
+      await signIn(page, phone, server);
+      await openDrawerScreen(page, t('drawer.tags'));
+      await expect(page.getByText(t('tags.shared'))).toBeVisible();
+      await captureLocalizedScreen(page, 'tags');
+
+      await openDrawerScreen(page, t('drawer.reminders'));
+      await expect(page.getByText('Renew the passport')).toBeVisible();
+      await captureLocalizedScreen(page, 'reminders');
+
+      await pressButton(page, t('reminders.add'));
+      await page.getByRole('textbox').fill(t('reminders.form.textAndTimeExample'));
+      await captureLocalizedScreen(page, 'reminders-sheet');
+      await pressButton(page, t('reminders.form.submit'));
+
+      await openDrawerScreen(page, t('drawer.import'));
+      await captureLocalizedScreen(page, 'import');
+
+      await openDrawerScreen(page, t('drawer.team'));
+      await expect(page.getByText(`tom@${locale}.example`)).toBeVisible();
+      await captureLocalizedScreen(page, 'team');
+
+      await openDrawerScreen(page, t('drawer.automations'));
+      await page.getByRole('button', { name: t('receipts.rules.table') }).click();
+      await expect(page.getByText(t('receipts.columns.merchant'))).toBeVisible();
+      await captureLocalizedScreen(page, 'receipts-table');
+    });
+
+    test('Welcome, Upgrade and a public page', async ({ page, phone, server }) => {
+      await phone.openApp();
+      await expect(page.getByText(t('onboarding.welcome.footnote'))).toBeVisible();
+      await captureLocalizedScreen(page, 'welcome');
+
+      const freeUser = await createLinkedUser(server, { locale });
+      await phone.openLink((await createMagicLink(server.services, freeUser.email)).url);
+      await openDrawerScreen(page, t('drawer.settings'));
+      await page.getByRole('button', { name: t('settings.plan.upgrade') }).click();
+      await expect(page.getByRole('radio').first()).toBeVisible();
+      await captureLocalizedScreen(page, 'upgrade');
+
+      await page.goto(server.url + (await server.publishItem(user, getDemoItemId(user, 'beaches'))));
+      await captureLocalizedScreen(page, 'public-link');
+    });
+  });
+}

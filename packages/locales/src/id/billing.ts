@@ -1,0 +1,38 @@
+export const billing = {
+  offerTitle: 'Simpan semua,\nselamanya',
+  premiumTitle: 'Kamu pakai Premium',
+  welcomeTitle: 'Selamat datang di Premium',
+  inactiveTitle: 'Premium tidak aktif',
+  benefits: {
+    saves: { title: 'Simpan tanpa batas', description: 'Tanpa batas {{limit, number}} item' },
+    articles: { title: 'Salinan artikel permanen', description: 'Tetap ada meski halamannya hilang' },
+    reminders: { title: 'Pengingat', description: 'Pakai kata-katamu, dikirim ke WhatsApp' },
+    receipts: { title: 'Tabel struk', description: 'Total bulanan, siap diekspor' },
+  },
+  periods: {
+    yearly: { name: 'Tahunan', price: '{{price}} per tahun', plan: 'Premium, ditagih tahunan' },
+    monthly: { name: 'Bulanan', price: '{{price}} per bulan', plan: 'Premium, ditagih bulanan' },
+  },
+  saving: 'Hemat {{percent}}',
+  checkout: 'Lanjut ke pembayaran',
+  footnote: 'Batalkan kapan saja. Simpananmu tetap milikmu.',
+  unavailable: 'Upgrade tidak tersedia di server ini. Semua fitur paket gratis tetap berfungsi.',
+  pricesFailed: 'Harga gagal dimuat.',
+  confirming: 'Memeriksa pembayaranmu…',
+  unconfirmed: 'Pembayaranmu tidak bisa diperiksa. Kalau sudah bayar, paketmu akan diperbarui sendiri.',
+  notCompleted: 'Pembayaran belum selesai, jadi kamu tidak ditagih.',
+  lapsed: 'Paket Premium-mu berakhir pada {{date}}. Semua simpananmu tetap milikmu.',
+  paymentStatuses: {
+    pending: 'Pembayaranmu sedang diproses. Paketmu diperbarui begitu berhasil.',
+    declined: 'Pembayaranmu gagal, jadi paketmu tidak berubah. Coba lagi atau pakai kartu lain.',
+    overdue: 'Paketmu tidak bisa diperpanjang. Perbarui detail pembayaran di Kelola langganan.',
+    suspended: 'Langgananmu ditangguhkan. Aktifkan lagi di Kelola langganan.',
+  },
+  plan: { renews: 'Diperpanjang pada {{date}}', ends: 'Berakhir pada {{date}}', unlimited: 'Tanpa tanggal berakhir' },
+  manage: 'Kelola langganan',
+  manageFootnote: 'Ganti paket atau kartu, lihat tagihan, atau batalkan.',
+  returnPage: {
+    title: 'Kembali ke Save Search',
+    message: 'Buka aplikasi untuk melihat paketmu. Halaman ini boleh ditutup.',
+  },
+};

@@ -1,0 +1,18 @@
+export const sync = {
+  offline: 'Kamu offline. Simpananmu masih di sini.',
+  offlineWithChanges_other: 'Kamu offline. {{count, number}} perubahan disinkronkan nanti.',
+  rejected: {
+    summary_other: '{{count, number}} perubahan gagal disinkronkan.',
+    review: 'Tinjau',
+    title: 'Belum sinkron',
+    explanation: 'Perubahan ini tetap di ponsel sampai kamu mencoba lagi atau membuangnya.',
+    missingItem: 'Kartu yang dihapus',
+    discard: 'Buang',
+    kinds: {
+      create: 'Simpanan baru',
+      upload: 'Unggahan baru',
+      edit: 'Perubahan',
+      retry: 'Coba baca ulang',
+    },
+  },
+};

@@ -1,0 +1,47 @@
+export const search = {
+  placeholder: 'Zoek of vraag iets',
+  resultCount_one: '{{count, number}} resultaat',
+  resultCount_other: '{{count, number}} resultaten',
+  noExactMatches: 'Niets bevat precies deze woorden',
+  searching: 'Zoeken…',
+  related: 'Gerelateerd',
+  offline: 'Je bent offline. We zoeken alleen op deze telefoon.',
+  failed: 'We konden je oudere items niet doorzoeken.',
+  chips: {
+    tag: 'tag: {{name}}',
+    types: {
+      link: 'type: link',
+      photo: 'type: foto',
+      voice: 'type: spraakbericht',
+      document: 'type: document',
+      location: 'type: plek',
+      text: 'type: notitie',
+    },
+  },
+  fields: {
+    note: 'In notitie',
+    ocrText: 'In foto',
+    transcript: 'In transcriptie',
+    articleText: 'In artikel',
+    documentText: 'In document',
+    place: 'In plek',
+    fileName: 'In bestandsnaam',
+    tags: 'In tags',
+    url: 'In link',
+  },
+  noResults: {
+    title: 'Geen resultaten',
+    message:
+      'Probeer minder of andere woorden. We zoeken in titels, notities, foto’s, opnamen, artikelen en bestanden.',
+    filteredMessage: 'Niets past bij deze filters. Wis ze om in alles te zoeken.',
+  },
+  recent: { title: 'Recent' },
+  topTags: 'Je tags',
+  examples: {
+    title: 'Vraag het in je eigen woorden',
+    footnote: 'Zoeken leest ook de tekst in je foto’s, spraakberichten, artikelen en bestanden.',
+    photo: 'bonnen van vorige maand',
+    voice: 'spraakberichten deze week',
+    link: 'links van gisteren',
+  },
+};

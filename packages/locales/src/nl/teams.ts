@@ -1,0 +1,77 @@
+export const teams = {
+  empty: {
+    title: 'Bewaar dingen samen',
+    message: 'Nodig mensen uit met één link en deel tags waar iedereen aan kan bijdragen.',
+  },
+  offline: 'Je bent offline. Om een team te wijzigen is internet nodig.',
+  create: 'Een team maken',
+  createSubmit: 'Team maken',
+  rename: 'Teamnaam wijzigen',
+  name: 'Teamnaam',
+  namePlaceholder: 'Familie, studio, leesclub…',
+  invalidName: 'Gebruik 1 tot {{maxLength, number}} tekens.',
+  memberCount_one: '{{count, number}} lid',
+  memberCount_other: '{{count, number}} leden',
+  tagCount_one: '{{count, number}} gedeelde tag',
+  tagCount_other: '{{count, number}} gedeelde tags',
+  invite: {
+    copy: 'Uitnodigingslink kopiëren',
+    share: 'Uitnodigen',
+    regenerate: 'Nieuwe link',
+    regenerateTitle: 'Nieuwe uitnodigingslink maken?',
+    regenerateMessage: 'De huidige link werkt dan niet meer. Wie al lid is, blijft in het team.',
+    regenerateConfirm: 'Nieuwe link maken',
+    regenerated: 'Je nieuwe uitnodigingslink staat klaar',
+  },
+  members: {
+    title: 'Leden',
+    you: 'Jij',
+    owner: 'Eigenaar',
+    since: 'Lid sinds {{date}}',
+    removeTitle: 'Dit lid verwijderen?',
+    removeMessage:
+      '{{email}} verliest toegang tot de tags van het team, en de eigen kaarten en tags verdwijnen eruit. Je krijgt een nieuwe uitnodigingslink, zodat terugkomen met de oude niet kan.',
+    removeConfirm: 'Lid verwijderen',
+    removed: 'Lid verwijderd',
+  },
+  tags: { title: 'Gedeelde tags', share: 'Een tag delen' },
+  leave: {
+    action: 'Team verlaten',
+    title: '{{name}} verlaten?',
+    message:
+      'Je verliest toegang tot de tags. Je eigen kaarten en tags verdwijnen uit het team en blijven in je bibliotheek.',
+    done: 'Je hebt {{name}} verlaten',
+  },
+  delete: {
+    action: 'Team verwijderen',
+    title: '{{name}} verwijderen?',
+    message:
+      'De tags worden niet meer gedeeld en de uitnodigingslink werkt niet meer. Er worden geen kaarten verwijderd.',
+    done: 'Team verwijderd',
+  },
+  join: {
+    title: 'Word lid van {{name}}',
+    message: 'Uitgenodigd door {{email}}',
+    view: 'Bekijk de tags van het team',
+    viewDetail: 'Links, foto’s en notities op één plek',
+    add: 'Voeg je eigen kaarten toe',
+    addDetail: 'Ze blijven van jou, ook als je vertrekt',
+    privacy: 'Je bibliotheek blijft privé',
+    privacyDetail: 'Leden zien je e-mailadres en wat je toevoegt',
+    submit: 'Lid worden',
+    decline: 'Niet nu',
+    done: 'Je bent nu lid van {{name}}',
+    memberTitle: 'Je zit al in {{name}}',
+    open: 'Team openen',
+    expiredTitle: 'Deze uitnodiging werkt niet meer',
+    expiredMessage: 'Vraag de eigenaar van het team om een nieuwe link.',
+  },
+  page: {
+    message_one:
+      'Je bent uitgenodigd voor een team op Save Search. Bekijk wat het heeft bewaard en voeg je eigen vondsten toe.',
+    message_other:
+      'Je bent uitgenodigd voor een team van {{count, number}} mensen op Save Search. Bekijk wat het heeft bewaard en voeg je eigen vondsten toe.',
+    button: 'Lid worden in de app',
+    hint: 'Op een computer? Open deze link op de telefoon met Save Search.',
+  },
+};

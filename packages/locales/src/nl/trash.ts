@@ -1,0 +1,16 @@
+export const trash = {
+  retention: 'Verwijderde kaarten blijven hier {{days, number}} dagen en zijn daarna definitief weg.',
+  daysLeft_one: 'Nog {{count, number}} dag',
+  daysLeft_other: 'Nog {{count, number}} dagen',
+  restore: 'Terugzetten',
+  restoreNamed: '{{title}} terugzetten',
+  restored: 'Terug in je bibliotheek',
+  emptyTitle: 'De prullenbak is leeg',
+  emptyTrash: 'Prullenbak legen',
+  confirmation: {
+    title: 'Prullenbak legen?',
+    message:
+      'Alle kaarten in de prullenbak worden definitief verwijderd, met foto’s en bestanden. Dit kun je niet ongedaan maken.',
+    confirm: 'Definitief verwijderen',
+  },
+};
