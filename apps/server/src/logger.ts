@@ -1,8 +1,9 @@
 import { pino, type DestinationStream, type LevelWithSilent, type Logger } from 'pino';
+import { LoggableError } from './loggableError.ts';
 
 interface LoggedError {
   kind: string;
-  code?: unknown;
+  message?: string;
   stack?: string;
   cause?: LoggedError;
 }
@@ -10,14 +11,19 @@ interface LoggedError {
 /** Matches "    at saveItem (file:///srv/main.js:10:5)". */
 const STACK_FRAME = /^ {4}at .+:\d+:\d+\)?$/gm;
 
-/** Omits `error.message`, in which database, HTTP and SMTP libraries quote user content. */
+/** The properties in which Node, PostgreSQL, SMTP and HTTP libraries name a cause without quoting user content. */
+const LOGGED_PROPERTIES = ['code', 'syscall', 'signal', 'table', 'constraint', 'responseCode', 'statusCode'];
+
+/** Omits the message of a library's error, which can quote user content. */
 function serializeError(error: unknown): LoggedError {
-  if (!(error instanceof Error)) {
+  if (!(error instanceof Error || error instanceof DOMException)) {
     return { kind: typeof error };
   }
   return {
-    kind: error.constructor.name,
-    code: 'code' in error ? error.code : undefined,
+    // The class of a `TimeoutError` is `DOMException`.
+    kind: error instanceof DOMException ? error.name : error.constructor.name,
+    message: error instanceof LoggableError ? error.message : undefined,
+    ...Object.fromEntries(Object.entries(error).filter(([name]) => LOGGED_PROPERTIES.includes(name))),
     stack: error.stack?.replace(error.message, '').match(STACK_FRAME)?.join('\n'),
     cause: error.cause === undefined ? undefined : serializeError(error.cause),
   };

@@ -56,3 +56,9 @@ it('throws when the server resets the connection', async () => {
 
   await expect(transcribeAudio(wav)).rejects.toMatchObject({ message: 'fetch failed' });
 });
+
+it('throws after the timeout when the server hangs', async () => {
+  stub.state.behavior = 'hang';
+
+  await expect(createWhisperTranscriber(stub.url, () => 50)(wav)).rejects.toMatchObject({ name: 'TimeoutError' });
+});

@@ -1,7 +1,7 @@
 import { startGraphApiStub } from '../../../test/graphApiStub.ts';
 import { startLoopbackServer } from '../../../test/loopbackServer.ts';
 import { createCloudApiGateway, isAllowedMediaUrl } from './cloudApiGateway.ts';
-import { classifyError, MediaTooLargeError } from './messengerErrors.ts';
+import { classifyError, MediaTooLargeError, MessengerError, MessengerOutageError } from './messengerErrors.ts';
 import type { OutboundContent, OutboundMessage } from './messengerGateway.ts';
 
 const TEXT: OutboundContent = { kind: 'text', text: 'Hello' };
@@ -130,6 +130,16 @@ describe('fetchMedia', () => {
     const mediaId = stub.addMedia(FILE_CONTENT, { file_size: 1 });
 
     await expect(gateway.fetchMedia(mediaId, 9)).rejects.toThrow(MediaTooLargeError);
+  });
+
+  it.each([131000, 190, 'reset', 'bad_gateway'] as const)('reports an outage for %s', async (fault) => {
+    stub.failNextRequests(fault);
+
+    await expect(gateway.fetchMedia(stub.addMedia(FILE_CONTENT), 10)).rejects.toThrow(MessengerOutageError);
+  });
+
+  it('reports no outage for an expired media ID', async () => {
+    await expect(gateway.fetchMedia('expired', 10)).rejects.toThrow(MessengerError);
   });
 
   it('sends no request to an origin outside the allowlist', async () => {

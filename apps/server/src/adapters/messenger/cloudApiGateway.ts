@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { SECOND_MS } from '../../clock.ts';
+import { LoggableError } from '../../loggableError.ts';
 import { buildContentPayload, buildEnvelope, buildFilePayload } from './messagePayloads.ts';
-import { MediaTooLargeError, MessengerError } from './messengerErrors.ts';
+import { classifyError, MediaTooLargeError, MessengerError, MessengerOutageError } from './messengerErrors.ts';
 import type { MessengerGateway, OutboundFile, OutboundMessage } from './messengerGateway.ts';
 import { createWebhookReceiver, type WebhookOptions } from './webhookReceiver.ts';
 
@@ -70,16 +71,25 @@ async function readLimitedBody(response: Response, maxBytes: number): Promise<Bu
   return Buffer.concat(chunks);
 }
 
+async function lookUpMedia(options: CloudApiOptions, mediaId: string): Promise<z.infer<typeof mediaResponseSchema>> {
+  try {
+    const response = await sendRequest(options, { url: buildApiUrl(options, mediaId), timeoutMs: REQUEST_TIMEOUT_MS });
+    return mediaResponseSchema.parse(await response.json());
+  } catch (error) {
+    const { kind } = classifyError(error);
+    throw kind === 'transient' || kind === 'configuration' ? new MessengerOutageError(error) : error;
+  }
+}
+
 async function fetchMedia(options: CloudApiOptions, mediaId: string, maxBytes: number): Promise<Buffer> {
   // A media URL lasts five minutes, so each attempt requests a new one.
-  const response = await sendRequest(options, { url: buildApiUrl(options, mediaId), timeoutMs: REQUEST_TIMEOUT_MS });
-  const media = mediaResponseSchema.parse(await response.json());
+  const media = await lookUpMedia(options, mediaId);
   if (media.file_size > maxBytes) {
     throw new MediaTooLargeError(media.file_size, maxBytes);
   }
   const url = new URL(media.url);
   if (!isAllowedMediaUrl(url, options.apiUrl)) {
-    throw new Error(`Media origin ${url.origin} is not in the allowlist`);
+    throw new LoggableError(`Media origin ${url.origin} is not in the allowlist`);
   }
   return readLimitedBody(await sendRequest(options, { url, timeoutMs: TRANSFER_TIMEOUT_MS }), maxBytes);
 }

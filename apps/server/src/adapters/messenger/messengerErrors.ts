@@ -1,3 +1,4 @@
+import { LoggableError } from '../../loggableError.ts';
 import type { FailureKind, MessengerFailure } from './messengerGateway.ts';
 
 const SERVER_ERROR_CODES = [1, 2, 131000, 131016, 131057, 133004];
@@ -29,7 +30,7 @@ export function classifyErrorCode(code: number | null): FailureKind {
   return 'invalid_request';
 }
 
-export class MessengerError extends Error {
+export class MessengerError extends LoggableError {
   readonly code: number | null;
 
   constructor(code: number | null, httpStatus: number) {
@@ -42,6 +43,13 @@ export class MessengerError extends Error {
 export function classifyError(error: unknown): MessengerFailure {
   const code = error instanceof MessengerError ? error.code : null;
   return { kind: classifyErrorCode(code), code };
+}
+
+/** The Cloud API is down, throttled or misconfigured. The request is not the cause. */
+export class MessengerOutageError extends LoggableError {
+  constructor(cause: unknown) {
+    super('The Cloud API is unavailable', { cause });
+  }
 }
 
 export class InvalidSignatureError extends Error {

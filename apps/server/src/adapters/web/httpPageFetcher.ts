@@ -4,6 +4,7 @@ import { MAX_MEDIA_BYTES, MAX_PAGE_BYTES } from '@save-search/contract';
 import type { PlainResponse } from 'got';
 import { RequestFilteringHttpAgent, RequestFilteringHttpsAgent } from 'request-filtering-agent';
 import { z } from 'zod';
+import { LoggableError } from '../../loggableError.ts';
 import { PageFetchError, type PageFetcher } from './pageFetcher.ts';
 
 const MAX_REDIRECT_COUNT = 10;
@@ -67,7 +68,10 @@ export function createHttpPageFetcher({
         throwHttpErrors: false,
       });
       // got's own timeouts restart at each redirect.
-      const timer = setTimeout(() => request.destroy(new Error(`The request exceeded ${timeoutMs} ms`)), timeoutMs);
+      const timer = setTimeout(
+        () => request.destroy(new LoggableError(`The request exceeded ${timeoutMs} ms`)),
+        timeoutMs,
+      );
       try {
         const response: PlainResponse = (await once(request, 'response'))[0];
         const contentType = response.headers['content-type'] ?? '';

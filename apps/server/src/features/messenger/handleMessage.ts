@@ -1,12 +1,16 @@
 import { getTranslator } from '@save-search/locales';
+import { MessengerOutageError } from '../../adapters/messenger/messengerErrors.ts';
+import { DAY_MS } from '../../clock.ts';
 import type { Services } from '../../services.ts';
 import { findActiveUser, lockUser } from '../accounts/users.ts';
-import { blockIfOutOfOrder, completeMessage, type MessageJobPayload } from './inboundMessages.ts';
+import { blockIfOutOfOrder, completeMessage, postponeDownload, type MessageJobPayload } from './inboundMessages.ts';
 import { planRefusal, type MessageContext, type MessagePlan } from './messagePlan.ts';
 import { planMessage } from './planMessage.ts';
 
 /** With the queue's backoff, the last attempt starts about 85 seconds after the first. */
 const MAX_ATTEMPTS = 5;
+/** Covers an access token that expires on a weekend. */
+const MAX_OUTAGE_MS = 3 * DAY_MS;
 
 async function commitPlan(context: MessageContext, plan: MessagePlan): Promise<void> {
   const { services, user, message } = context;
@@ -47,6 +51,12 @@ export async function handleMessage(services: Services, payload: MessageJobPaylo
   try {
     await commitPlan(context, await planMessage(context, message.content));
   } catch (error) {
+    const ageMs = services.clock.getNow().getTime() - message.receivedAt.getTime();
+    if (error instanceof MessengerOutageError && ageMs < MAX_OUTAGE_MS) {
+      // A refusal could not be delivered either, so the sender would never learn that the file is lost.
+      logger.warn({ error, inbound: payload }, 'Download postponed');
+      return postponeDownload(database, payload, ageMs);
+    }
     if (attempt < MAX_ATTEMPTS) {
       throw error;
     }

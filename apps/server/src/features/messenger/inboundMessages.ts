@@ -1,7 +1,7 @@
 import { sql, type Expression, type SqlBool } from 'kysely';
 import { z } from 'zod';
 import { addMilliseconds, DAY_MS, SECOND_MS } from '../../clock.ts';
-import { toJson, type Transaction } from '../../database/database.ts';
+import { toJson, type Database, type Transaction } from '../../database/database.ts';
 import type { InboundMessageRow } from '../../database/tables/messenger.ts';
 import { enqueueJobs, type JobRequest, type JobType } from '../../jobs/jobs.ts';
 import type { Services } from '../../services.ts';
@@ -12,6 +12,7 @@ const RETENTION_MS = 10 * DAY_MS;
 /** The messages of one album arrive within this time of each other. */
 export const ALBUM_INTERVAL_MS = 3 * SECOND_MS;
 const LOWEST_PRIORITY = 20;
+const MAX_POSTPONEMENT_MS = 30 * SECOND_MS;
 
 const payloadSchema = z.object({ sequenceNumber: z.string() });
 export type MessageJobPayload = z.infer<typeof payloadSchema>;
@@ -70,6 +71,12 @@ export async function enqueueMessages(transaction: Transaction, messages: Insert
   const otherMessages = messages.filter(({ content }) => content.kind !== 'media');
   await enqueueJobs(transaction, handleMediaMessageJob, mediaMessages.map(buildJobRequest));
   await enqueueJobs(transaction, handleMessageJob, otherMessages.map(buildJobRequest));
+}
+
+/** Queues another attempt. The delay is the message's age, so it doubles until it reaches `MAX_POSTPONEMENT_MS`. */
+export async function postponeDownload(database: Database, payload: MessageJobPayload, ageMs: number): Promise<void> {
+  const delayMs = Math.min(Math.max(ageMs, SECOND_MS), MAX_POSTPONEMENT_MS);
+  await enqueueJobs(database, handleMediaMessageJob, [{ payload, priority: LOWEST_PRIORITY, delayMs }]);
 }
 
 /** Holds for the messages that the same user sent before `message`. Webhooks can arrive out of order. */

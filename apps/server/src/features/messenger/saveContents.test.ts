@@ -1,3 +1,4 @@
+import { jest } from '@jest/globals';
 import { MAX_MEDIA_BYTES } from '@save-search/contract';
 import sharp from 'sharp';
 import {
@@ -9,6 +10,8 @@ import {
 import { createLinkedUser } from '../../../test/testChat.ts';
 import type { TestUser } from '../../../test/testClient.ts';
 import { startTestServer, type TestServer } from '../../../test/testServer.ts';
+import { MessengerOutageError } from '../../adapters/messenger/messengerErrors.ts';
+import { DAY_MS } from '../../clock.ts';
 
 const SERVER_ERROR_CODE = 131000;
 
@@ -125,6 +128,37 @@ describe('media', () => {
     await server.deliverText(user, 'Buy stamps');
 
     expect(await server.listItems(user)).toMatchObject([{ note: 'Buy stamps' }]);
+  });
+});
+
+describe('media during an outage of the Cloud API', () => {
+  beforeEach(async () => {
+    jest.spyOn(server.messenger, 'fetchMedia').mockRejectedValue(new MessengerOutageError(null));
+    await server.deliverMessage(buildPhotoMessage({}));
+  });
+  afterEach(() => jest.restoreAllMocks());
+
+  async function runRetries(retryCount: number) {
+    for (let retryIndex = 0; retryIndex < retryCount; retryIndex += 1) {
+      await server.runDelayedJobs();
+    }
+  }
+
+  it('is saved after more than five attempts', async () => {
+    await runRetries(6);
+
+    jest.restoreAllMocks();
+    await runRetries(1);
+
+    expect(await server.listItems(user)).toMatchObject([{ type: 'photo' }]);
+  });
+
+  it('gets a reply after three days', async () => {
+    server.clock.advanceTime(3 * DAY_MS);
+
+    await runRetries(5);
+
+    expect(server.listSentTexts(user)).toEqual([expect.stringContaining('couldn’t be downloaded')]);
   });
 });
 

@@ -1,5 +1,6 @@
 import type { Locale } from '@save-search/contract';
 import type { Word, Worker } from 'tesseract.js';
+import { LoggableError } from '../../../loggableError.ts';
 import type { GreyscaleImage } from './greyscaleImage.ts';
 import type { Rectangle } from './rectangle.ts';
 import { createSerialQueue } from './serialQueue.ts';
@@ -49,7 +50,7 @@ export function createOcrEngine(timeoutMs: number): OcrEngine {
 
   async function runRequest(request: OcrRequest): Promise<RecognizedLine[]> {
     if (isClosed) {
-      throw new Error('The OCR engine is closed');
+      throw new LoggableError('The OCR engine is closed');
     }
     clearTimeout(idleTimer);
     try {
@@ -112,7 +113,7 @@ function convertWord({ text, confidence, bbox }: Word): RecognizedWord {
 
 function rejectOnTimeout<Result>(promise: Promise<Result>, timeoutMs: number): Promise<Result> {
   return new Promise((resolve, reject) => {
-    const timer = setTimeout(() => reject(new Error(`timeoutMs ${timeoutMs} elapsed`)), timeoutMs);
+    const timer = setTimeout(() => reject(new LoggableError(`timeoutMs ${timeoutMs} elapsed`)), timeoutMs);
     promise.finally(() => clearTimeout(timer)).then(resolve, reject);
   });
 }

@@ -1,4 +1,5 @@
 import type { FetchedPage } from '../../../adapters/web/pageFetcher.ts';
+import { LoggableError } from '../../../loggableError.ts';
 import { findPendingFile } from '../itemFiles.ts';
 import { ProcessingError } from '../processingError.ts';
 import type { StepContext } from '../step.ts';
@@ -14,7 +15,8 @@ const REFUSAL_STATUS_CODES = [400, 401, 403, 429];
 function assertSuccess({ statusCode }: FetchedPage): void {
   if (statusCode >= 300) {
     const isPermanent = statusCode < 500 && !RETRYABLE_CLIENT_STATUS_CODES.includes(statusCode);
-    throw new ProcessingError('page_unavailable', { isPermanent });
+    const cause = new LoggableError(`The page returned status ${statusCode}`);
+    throw new ProcessingError('page_unavailable', { isPermanent, cause });
   }
 }
 

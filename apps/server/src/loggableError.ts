@@ -1,0 +1,2 @@
+/** An error whose message is logged, so it must hold no user content, URL, address or phone number. */
+export class LoggableError extends Error {}
