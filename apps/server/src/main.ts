@@ -1,4 +1,3 @@
-import { once } from 'node:events';
 import { createLocalAiService } from './adapters/ai/localAiService.ts';
 import { createWhisperTranscriber } from './adapters/ai/whisperTranscriber.ts';
 import { createSmtpEmailSender } from './adapters/email/smtpEmailSender.ts';
@@ -13,11 +12,15 @@ import { systemClock } from './clock.ts';
 import { ConfigError, readConfig, type Config } from './config.ts';
 import { connectDatabase } from './database/database.ts';
 import { createLogger } from './logger.ts';
+import { runProcess } from './processLifecycle.ts';
 import { startServer } from './server.ts';
 import type { Services } from './services.ts';
 
+const SHUTDOWN_TIMEOUT_MS = 20_000;
+
+const logger = createLogger('info');
+
 async function createServices(config: Config): Promise<Services> {
-  const logger = createLogger('info');
   return {
     settings: {
       databaseUrl: config.DATABASE_URL,
@@ -49,23 +52,28 @@ async function createServices(config: Config): Promise<Services> {
   };
 }
 
-try {
-  const config = readConfig(process.env);
-  if (!isFfmpegInstalled()) {
-    throw new ConfigError('ffmpeg and ffprobe must be on PATH. Install the ffmpeg package.');
+/** The problems are written as plain text, because a person reads them while setting the server up. */
+function loadConfig(): Config {
+  try {
+    const config = readConfig(process.env);
+    if (!isFfmpegInstalled()) {
+      throw new ConfigError('ffmpeg and ffprobe must be on PATH. Install the ffmpeg package.');
+    }
+    return config;
+  } catch (error) {
+    if (!(error instanceof ConfigError)) {
+      throw error;
+    }
+    process.stderr.write(`${error.message}\n`);
+    process.exit(1);
   }
-  const server = await startServer(await createServices(config), {
-    role: config.SERVER_ROLE,
-    host: '0.0.0.0',
-    port: config.PORT,
-  });
-  await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
-  await server.stop();
-  process.exit(0);
-} catch (error) {
-  if (!(error instanceof ConfigError)) {
-    throw error;
-  }
-  process.stderr.write(`${error.message}\n`);
-  process.exit(1);
 }
+
+await runProcess({
+  logger,
+  shutdownTimeoutMs: SHUTDOWN_TIMEOUT_MS,
+  async startServer() {
+    const config = loadConfig();
+    return startServer(await createServices(config), { role: config.SERVER_ROLE, host: '0.0.0.0', port: config.PORT });
+  },
+});

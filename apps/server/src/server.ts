@@ -1,6 +1,7 @@
 import { migrateDatabase } from './database/migrateDatabase.ts';
 import { features } from './features/index.ts';
 import { buildApp } from './http/app.ts';
+import { exhaustedJobsSchedule } from './jobs/exhaustedJobs.ts';
 import { runSchedules } from './jobs/schedules.ts';
 import { runWorkers } from './jobs/workers.ts';
 import type { Services } from './services.ts';
@@ -16,13 +17,22 @@ interface Stoppable {
   stop(): Promise<void>;
 }
 
+const IDLE_CHECK_INTERVAL_MS = 100;
+
 export async function startApi(
   services: Services,
   address: Pick<ServerOptions, 'host' | 'port'>,
 ): Promise<Stoppable & { url: string }> {
   const app = await buildApp(services);
   const url = await app.listen({ host: address.host, port: address.port });
-  return { url, stop: () => app.close() };
+  return {
+    url,
+    async stop() {
+      // `close` ends only the connections that are idle now. A busy one would stay open for the keep-alive timeout.
+      const timer = setInterval(() => app.server.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);
+      await app.close().finally(() => clearInterval(timer));
+    },
+  };
 }
 
 export function startWorkers(services: Services): Stoppable {
@@ -35,7 +45,7 @@ export function startWorkers(services: Services): Stoppable {
     ),
     runSchedules(
       services,
-      features.flatMap((feature) => feature.schedules ?? []),
+      [exhaustedJobsSchedule, ...features.flatMap((feature) => feature.schedules ?? [])],
       controller.signal,
     ),
   ]);

@@ -6,6 +6,7 @@ import { z } from 'zod';
 import { createTemporaryStorage } from '../../test/temporaryStorage.ts';
 import { connectDatabase } from '../database/database.ts';
 import { migrateDatabase } from '../database/migrateDatabase.ts';
+import { exhaustedJobsSchedule } from './exhaustedJobs.ts';
 import { createJobHandler, enqueueJobs } from './jobs.ts';
 import { runWorkers } from './workers.ts';
 
@@ -70,6 +71,22 @@ async function terminateConnections() {
                       WHERE datname = current_database() AND usename = current_user AND pid <> pg_backend_pid()`);
   await client.end();
 }
+
+it.each([
+  [24, 1],
+  [25, 0],
+])('after %i failed attempts keeps %i rows of a job', async (attemptCount, expectedRowCount) => {
+  const name = `failed_${attemptCount}_times`;
+  const fromJobs = sql`FROM graphile_worker.jobs WHERE task_identifier = ${name}`;
+  await enqueueJobs(database, { ...testJob, name }, [{ payload: { name } }]);
+  await sql`SELECT graphile_worker.reschedule_jobs(array_agg(id), attempts => ${attemptCount}) ${fromJobs}`.execute(
+    database,
+  );
+
+  await exhaustedJobsSchedule.runSchedule(services);
+
+  expect((await sql`SELECT id ${fromJobs}`.execute(database)).rows).toHaveLength(expectedRowCount);
+});
 
 it('runs a job that a dead worker pool had locked, as its second attempt', async () => {
   await insertAbandonedJob('abandoned');
