@@ -3,6 +3,7 @@ import { jest } from '@jest/globals';
 import { sql } from 'kysely';
 import { buildVoiceNote, createImage } from '../../../test/sampleFiles.ts';
 import { startTestServer } from '../../../test/testServer.ts';
+import { processItem } from './processItem.ts';
 
 const server = await startTestServer();
 const { ai, database, extractor, mediaStore } = server.services;
@@ -75,6 +76,18 @@ describe('states', () => {
 
     expect(await server.getItem(user, id)).toMatchObject({ status: 'failed', processingError: 'processing_failed' });
     expect(recognizeText).not.toHaveBeenCalled();
+  });
+
+  it('keeps an item ready when a slower worker fails at the same job', async () => {
+    const { id } = await server.saveFile(user, photo, 'photo.png');
+    jest.spyOn(mediaStore, 'writeFile').mockImplementationOnce(async () => {
+      await server.runJobs();
+      jest.spyOn(ai, 'recognizeText').mockRejectedValue(new Error('OCR failed'));
+    });
+
+    await Promise.allSettled([processItem(server.services, { ownerId: user.id, itemId: id }, 1)]);
+
+    expect(await server.getItem(user, id)).toMatchObject({ status: 'ready' });
   });
 
   it('fails an item whose tagging fails', async () => {

@@ -19,7 +19,10 @@ const UNSEARCHABLE_COLUMNS: string[] = [
   'waveform',
 ] satisfies (keyof ItemRow)[];
 
-/** Stores and indexes `result`, records `completedStep`, and returns the updated item. Throws if the item is purged. */
+/**
+ * Stores and indexes `result`, records `completedStep`, and returns the updated item. Throws if the item is purged, or
+ * if `result` has a status and the item is already ready or failed.
+ */
 export function storeResult(
   { services, item }: StepContext,
   result: StepResult,
@@ -39,6 +42,8 @@ export function storeResult(
         updatedAt: services.clock.getNow(),
       })
       .where('id', '=', item.id)
+      // After a lost database connection two workers can run one job, and the slower must not reopen the item.
+      .$if(result.status !== undefined, (query) => query.where('status', 'in', ['received', 'processing']))
       .returningAll()
       .executeTakeFirstOrThrow();
 
