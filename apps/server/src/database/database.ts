@@ -12,6 +12,7 @@ import {
 } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
+import { toStorableText } from '../storableText.ts';
 import type { Tables } from './tables/index.ts';
 
 export type Database = Kysely<Tables>;
@@ -19,10 +20,10 @@ export type Transaction = KyselyTransaction<Tables>;
 
 const POOL_SIZE = 16;
 
-/** PostgreSQL stores neither NUL characters nor lone surrogates. */
+/** Covers the text that no request has validated, such as that of a page or a PDF. */
 function toStorableValue(value: unknown): unknown {
   if (typeof value === 'string') {
-    return value.replaceAll('\0', '').toWellFormed();
+    return toStorableText(value);
   }
   return Array.isArray(value) ? value.map(toStorableValue) : value;
 }

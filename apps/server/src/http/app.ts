@@ -13,6 +13,7 @@ import { sql } from 'kysely';
 import { authenticateRequest } from '../features/auth/sessions.ts';
 import { features } from '../features/index.ts';
 import type { Services } from '../services.ts';
+import { toStorableJson } from '../storableText.ts';
 import { ApiError } from './apiError.ts';
 import { handleError } from './errorHandler.ts';
 import { registerFontRoutes } from './pages/fonts.ts';
@@ -25,6 +26,14 @@ async function logRequest(request: FastifyRequest, reply: FastifyReply): Promise
   // The route pattern is logged because the URL holds queries, tokens and signatures.
   const http = { method: request.method, route: request.routeOptions.url, status_code: reply.statusCode };
   request.log.info({ http, durationMs: Math.round(reply.elapsedTime) }, 'Request completed');
+}
+
+/** Schemas then validate the text that is stored, so a name that is only a NUL character counts as empty. */
+async function normalizeRequestText(request: FastifyRequest): Promise<void> {
+  request.query = toStorableJson(request.query);
+  if (request.mediaType === 'application/json' && !Buffer.isBuffer(request.body)) {
+    request.body = toStorableJson(request.body);
+  }
 }
 
 /** A handler that returns nothing answers 204. */
@@ -77,6 +86,7 @@ export async function buildApp(services: Services): Promise<App> {
       await authenticateRequest(services, request);
     }
   });
+  app.addHook('preValidation', normalizeRequestText);
   app.addHook('onSend', setNoContentStatus);
   app.addHook('onResponse', logRequest);
 

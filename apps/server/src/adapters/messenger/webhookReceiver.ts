@@ -1,5 +1,6 @@
 import { createHmac } from 'node:crypto';
 import { z } from 'zod';
+import { toStorableJson } from '../../storableText.ts';
 import { SECOND_MS } from '../../clock.ts';
 import { isValidSignature } from '../../signatures.ts';
 import { classifyErrorCode, InvalidSignatureError } from './messengerErrors.ts';
@@ -69,7 +70,7 @@ const bodySchema = z.object({ entry: createFilterSchema(z.object({ changes: crea
 
 function parseBody(rawBody: Buffer, phoneNumberId: string): WebhookEvents {
   const values = bodySchema
-    .parse(JSON.parse(rawBody.toString()))
+    .parse(toStorableJson(JSON.parse(rawBody.toString())))
     .entry.flatMap((entry) => entry.changes.map((change) => change.value))
     .filter((value) => value.metadata.phone_number_id === phoneNumberId);
   return {

@@ -12,6 +12,9 @@ import { acknowledgeMessage, refuseMessage, sendText, sendThrottledText } from '
 
 export type CapturedContent = ItemContent & Pick<ItemDraft, 'tagNames'>;
 
+/** Bounds one message's transaction, in which each link stores and indexes its own copy of the note. */
+const MAX_LINK_COUNT = 100;
+
 /** `receivedAt` orders the messages of one second, and `sentAt` dates a message whose webhook was delayed. */
 function getSaveTime({ sentAt, receivedAt }: InboundMessageRow): Date {
   return receivedAt.getTime() - sentAt.getTime() > MINUTE_MS ? sentAt : receivedAt;
@@ -95,9 +98,12 @@ export async function saveContents(context: PlanContext, contents: CapturedConte
   await warnAboutQuota(context);
 }
 
-/** Saves one link for each URL of `text`, or else `text` as a note. */
+/** Saves one link for each URL of `text`. Without a URL, or with more than `MAX_LINK_COUNT`, it saves a note. */
 export function saveText(context: PlanContext, text: string): Promise<void> {
   const { urls, note, tagNames } = splitCapturedText(text, context.message);
+  if (urls.length > MAX_LINK_COUNT) {
+    return saveContents(context, [{ ...buildTextContent(text), tagNames }]);
+  }
   const links = urls.map((url) => ({ ...buildLinkContent(url), note, tagNames }));
   return saveContents(context, links.length > 0 ? links : [{ ...buildTextContent(note), tagNames }]);
 }

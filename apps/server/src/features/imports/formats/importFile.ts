@@ -2,6 +2,7 @@ import { createReadStream } from 'node:fs';
 import { stat } from 'node:fs/promises';
 import { basename } from 'node:path';
 import { getEncoding } from 'encoding-sniffer/sniffer';
+import { toStorableText } from '../../../storableText.ts';
 import { ImportFileError } from './importRecord.ts';
 
 /** An uploaded file, or an entry of an uploaded ZIP file. It can be read repeatedly. */
@@ -49,7 +50,7 @@ export async function* readText(file: ImportFile): AsyncGenerator<string> {
   const decoder = new TextDecoder(sniffEncoding(await readHeadBytes(file)), { fatal: true });
   for await (const chunk of file.readChunks()) {
     try {
-      yield decoder.decode(chunk, { stream: true });
+      yield toStorableText(decoder.decode(chunk, { stream: true }));
     } catch (cause) {
       throw new ImportFileError('unsupported_encoding', `The file is not valid ${decoder.encoding}`, { cause });
     }
