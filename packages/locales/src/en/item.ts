@@ -35,10 +35,10 @@ export const item = {
   },
   processingErrors: {
     page_unavailable: "We couldn't open this page",
-    page_too_large: 'This page is too large to read',
+    page_too_large: 'Page too large to read (max {{megabytes}} MB)',
     file_encrypted: 'This file needs a password',
     file_corrupt: "We couldn't open this file",
-    image_too_large: 'This photo is too large to read',
+    image_too_large: 'Photo too large to read (max {{megapixels}} megapixels)',
     transcription_failed: "We couldn't transcribe this",
     storage_failed: "We couldn't store this file",
     processing_failed: "We couldn't read this",

@@ -8,6 +8,7 @@ import { useIsOffline } from '../../data/hooks/useIsOffline';
 import { useItemActions } from '../../data/hooks/useItemActions';
 import { useRejectedChanges } from '../../data/hooks/useSync';
 import { Banner, useErrorToast } from '../../ui';
+import { describeProcessingError } from '../items/itemTexts';
 
 export function StatusBanners({ item }: { item: ItemSummary }): ReactElement {
   const { t } = useTranslation();
@@ -44,7 +45,7 @@ export function StatusBanners({ item }: { item: ItemSummary }): ReactElement {
         <Banner
           tone="danger"
           icon={CircleAlert}
-          message={t(`item.processingErrors.${item.processingError ?? 'processing_failed'}`)}
+          message={describeProcessingError(item, t)}
           action={{ label: t('common.retry'), onPress: () => retryItems([item]).catch(showError) }}
         />
       )}

@@ -1,4 +1,4 @@
-import type { ItemSummary, SharedContent } from '@save-search/contract';
+import { MAX_IMAGE_MEGAPIXELS, MAX_PAGE_MEGABYTES, type ItemSummary, type SharedContent } from '@save-search/contract';
 import type { TFunction } from 'i18next';
 import type { Formatter } from '../../ui';
 
@@ -41,10 +41,15 @@ export function describeFile(item: DescribedItem, t: TFunction, formatter: Forma
   ]);
 }
 
+export function describeProcessingError({ processingError }: ItemSummary, t: TFunction): string {
+  const limits = { megabytes: MAX_PAGE_MEGABYTES, megapixels: MAX_IMAGE_MEGAPIXELS };
+  return t(`item.processingErrors.${processingError ?? 'processing_failed'}`, limits);
+}
+
 /** The meta line of a card. It ends with `savedAt`, a formatted time or day, unless the item has better facts. */
 export function describeItem(item: DescribedItem, savedAt: string, t: TFunction, formatter: Formatter): string {
   if ('status' in item && item.status === 'failed') {
-    return t(`item.processingErrors.${item.processingError ?? 'processing_failed'}`);
+    return describeProcessingError(item, t);
   }
 
   switch (item.type) {
