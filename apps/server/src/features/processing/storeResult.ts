@@ -21,7 +21,7 @@ const UNSEARCHABLE_COLUMNS: string[] = [
 
 /**
  * Stores and indexes `result`, records `completedStep`, and returns the updated item. Throws if the item is purged, or
- * if `result` has a status and the item is already ready or failed.
+ * if `result.status` is `processing` and the item is already ready or failed.
  */
 export function storeResult(
   { services, item }: StepContext,
@@ -43,7 +43,7 @@ export function storeResult(
       })
       .where('id', '=', item.id)
       // After a lost database connection two workers can run one job, and the slower must not reopen the item.
-      .$if(result.status !== undefined, (query) => query.where('status', 'in', ['received', 'processing']))
+      .$if(result.status === 'processing', (query) => query.where('status', 'in', ['received', 'processing']))
       .returningAll()
       .executeTakeFirstOrThrow();
 
