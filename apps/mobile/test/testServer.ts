@@ -1,10 +1,9 @@
-import { fork } from 'node:child_process';
-import { EventEmitter, once } from 'node:events';
-import { join } from 'node:path';
+import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { request } from 'node:http';
+import { buffer } from 'node:stream/consumers';
+import { deserialize, serialize } from 'node:v8';
 import type { RemoteMembers } from '../../server/test/testServerProcess';
-
-const REPOSITORY_DIRECTORY = join(__dirname, '../../..');
-const START_TIMEOUT_MS = 120_000;
 
 export type TestServer = { url: string } & {
   [
@@ -14,40 +13,16 @@ export type TestServer = { url: string } & {
     : never;
 };
 
-async function startServerProcess() {
-  const child = fork('apps/server/test/testServerProcess.ts', {
-    cwd: REPOSITORY_DIRECTORY,
-    execArgv: ['--import', 'tsx'],
-    serialization: 'advanced',
-  });
-  const exit = once(child, 'exit');
-  const [{ url, methodNames }] = await Promise.race([once(child, 'message'), exit]);
-  if (!url) {
-    throw new Error(`The test server exited with code ${child.exitCode}`);
+/** Uses `node:http`, because tests replace `fetch` to simulate network failures. */
+async function callMethod(serverId: string, methodName: string, ...parameters: unknown[]) {
+  const hostRequest = request(process.env.TEST_SERVER_HOST_URL, { method: 'POST', agent: false });
+  hostRequest.end(serialize({ serverId, methodName, parameters }));
+  const [response] = await once(hostRequest, 'response');
+  const { result, errorMessage } = deserialize(await buffer(response));
+  if (errorMessage) {
+    throw new Error(errorMessage);
   }
-
-  const responses = new EventEmitter();
-  child.on('message', (response) => responses.emit(response.callId, response));
-  let callCount = 0;
-
-  async function callMethod(methodName: string, ...parameters: unknown[]) {
-    const callId = String(callCount++);
-    child.send({ callId, methodName, parameters });
-    const [{ result, errorMessage }] = await once(responses, callId);
-    if (errorMessage) {
-      throw new Error(errorMessage);
-    }
-    return result;
-  }
-
-  return {
-    ...Object.fromEntries(methodNames.map((name) => [name, callMethod.bind(null, name)])),
-    url,
-    async stop() {
-      child.disconnect();
-      await exit;
-    },
-  };
+  return result;
 }
 
 /**
@@ -55,10 +30,16 @@ async function startServerProcess() {
  * methods of the server's `startTestServer` and `testServerProcess.ts`, once the `beforeAll` hooks run.
  */
 export function setUpTestServer(): TestServer {
+  const serverId = randomUUID();
   const server = {} as TestServer;
+
   beforeAll(async () => {
-    Object.assign(server, await startServerProcess());
-  }, START_TIMEOUT_MS);
+    const { url, methodNames } = await callMethod(serverId, 'start');
+    server.url = url;
+    for (const methodName of methodNames) {
+      server[methodName] = (...parameters) => callMethod(serverId, methodName, ...parameters);
+    }
+  });
   afterAll(() => server.stop());
   return server;
 }

@@ -1,40 +1,66 @@
-// Runs a test server for the phone's tests, whose Jest environment cannot load the server's ES modules.
+// Hosts one test server for each of the phone's test files, whose Jest environment cannot load the server's ES modules.
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import { buffer } from 'node:stream/consumers';
+import { deserialize, serialize } from 'node:v8';
 import { CompiledQuery } from 'kysely';
 import { lockUser } from '../src/features/accounts/users.ts';
 import { createMagicLink } from '../src/features/auth/magicLinks.ts';
 import { startTestServer } from './testServer.ts';
 
-const server = await startTestServer();
-const { database, mediaStore } = server.services;
+export type RemoteMembers = Awaited<ReturnType<typeof startRemoteServer>>;
 
-const members = {
-  ...server,
-  advanceTime: server.clock.advanceTime,
-  setTime: server.clock.setTime,
-  listEmails: () => server.emails,
-  createMagicLink: (email: string) => createMagicLink(server.services, email),
-  runSql: async (statement: string, parameters: unknown[] = []) =>
-    (await database.executeQuery(CompiledQuery.raw(statement, parameters))).rows,
-  /** Sets camelCase `columns` directly, as processing does. */
-  updateItem: async (itemId: string, columns: object) => {
-    await database.transaction().execute(async (transaction) => {
-      const item = transaction.selectFrom('items').select('ownerId').where('id', '=', itemId);
-      await lockUser(transaction, (await item.executeTakeFirstOrThrow()).ownerId);
-      await transaction.updateTable('items').set(columns).where('id', '=', itemId).execute();
-    });
-  },
-  writeMediaFile: (key: string, content: string | Buffer) => mediaStore.writeFile(key, content),
-};
-export type RemoteMembers = typeof members;
+const serversById = new Map<string, RemoteMembers>();
 
-process.on('message', async ({ callId, methodName, parameters }) => {
+async function startRemoteServer(serverId: string) {
+  const server = await startTestServer();
+  const { database, mediaStore } = server.services;
+
+  return {
+    ...server,
+    advanceTime: server.clock.advanceTime,
+    setTime: server.clock.setTime,
+    listEmails: () => server.emails,
+    createMagicLink: (email: string) => createMagicLink(server.services, email),
+    runSql: async (statement: string, parameters: unknown[] = []) =>
+      (await database.executeQuery(CompiledQuery.raw(statement, parameters))).rows,
+    /** Sets camelCase `columns` directly, as processing does. */
+    updateItem: async (itemId: string, columns: object) => {
+      await database.transaction().execute(async (transaction) => {
+        const item = transaction.selectFrom('items').select('ownerId').where('id', '=', itemId);
+        await lockUser(transaction, (await item.executeTakeFirstOrThrow()).ownerId);
+        await transaction.updateTable('items').set(columns).where('id', '=', itemId).execute();
+      });
+    },
+    writeMediaFile: (key: string, content: string | Buffer) => mediaStore.writeFile(key, content),
+    stop: async (): Promise<void> => {
+      serversById.delete(serverId);
+      await server.stop();
+    },
+  };
+}
+
+/** The method `start` creates the server `serverId`. Every other method is one of that server's. */
+async function callMethod({ serverId, methodName, parameters }) {
+  if (methodName !== 'start') {
+    return serversById.get(serverId)[methodName](...parameters);
+  }
+  const server = await startRemoteServer(serverId);
+  serversById.set(serverId, server);
+  return { url: server.url, methodNames: Object.keys(server).filter((name) => typeof server[name] === 'function') };
+}
+
+const host = createServer(async (request, response) => {
   try {
-    process.send({ callId, result: await members[methodName](...parameters) });
+    response.end(serialize({ result: await callMethod(deserialize(await buffer(request))) }));
   } catch (error) {
-    process.send({ callId, errorMessage: String(error) });
+    response.end(serialize({ errorMessage: String(error) }));
   }
 });
-process.on('disconnect', server.stop);
+await once(host.listen(0, '127.0.0.1'), 'listening');
 
-const methodNames = Object.keys(members).filter((name) => typeof members[name] === 'function');
-process.send({ url: server.url, methodNames });
+process.on('disconnect', async () => {
+  host.close();
+  await Promise.all([...serversById.values()].map((server) => server.stop()));
+});
+process.send({ hostUrl: `http://127.0.0.1:${host.address().port}` });

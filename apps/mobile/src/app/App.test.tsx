@@ -6,6 +6,7 @@ import { createPersistentStorage } from '../../test/fakeDeviceStorage';
 import { renderApp, renderComponent, waitForView } from '../../test/renderApp';
 import { createSignedInDevice } from '../../test/signedInDevice';
 import { setUpTestServer } from '../../test/testServer';
+import { listInaccessibleControls, listStringsOutsideText } from '../../test/viewTree';
 import { Text } from '../ui';
 
 // An animated prop, which Jest does not apply, exposes the drawer to screen readers.
@@ -130,6 +131,25 @@ describe('the drawer', () => {
     fireEvent.press(screen.getByText('Trash', IN_DRAWER));
 
     await waitForView(device, 'Trash');
+  });
+});
+
+describe('the screens of the drawer', () => {
+  beforeEach(async () => {
+    const { device } = await launchSignedIn({ plan: 'premium' });
+    // A visited screen stays mounted.
+    for (const name of ['Tags', 'Reminders', 'Automations', 'Team', 'Import', 'Trash', 'Settings']) {
+      fireEvent.press(screen.getByText(name, IN_DRAWER));
+      await waitForView(device, name);
+    }
+  });
+
+  it('render strings only inside Text', () => {
+    expect(listStringsOutsideText()).toEqual([]);
+  });
+
+  it('give every control a role and a name', () => {
+    expect(listInaccessibleControls()).toEqual([]);
   });
 });
 

@@ -1,6 +1,6 @@
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { useState } from 'react';
-import { DeviceEventEmitter, Platform } from 'react-native';
+import { describeOnAndroid, pressBackButton } from '../../test/android';
 import { renderComponent } from '../../test/renderApp';
 import { ApiError, OfflineError } from '../data/api/errors';
 import {
@@ -16,8 +16,6 @@ import {
   ThemeProvider,
   useToast,
 } from '.';
-
-const describeOnAndroid = Platform.OS === 'android' ? describe : describe.skip;
 
 function RenameSheet() {
   const [isVisible, setIsVisible] = useState(true);
@@ -95,10 +93,6 @@ describe('sheets', () => {
 });
 
 describeOnAndroid('the Android back button', () => {
-  function pressBackButton() {
-    act(() => DeviceEventEmitter.emit('hardwareBackPress'));
-  }
-
   it('closes a sheet', async () => {
     await renderComponent(<RenameSheet />);
     await screen.findByText('Rename');

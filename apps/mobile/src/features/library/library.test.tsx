@@ -1,7 +1,7 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { DeviceEventEmitter, Platform } from 'react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { describeOnAndroid, pressBackButton } from '../../../test/android';
 import { renderApp, renderComponent } from '../../../test/renderApp';
-import { createSignedInDevice } from '../../../test/signedInDevice';
+import { createSignedInDevice, openDataLayer } from '../../../test/signedInDevice';
 import { setUpTestServer } from '../../../test/testServer';
 import { toSyncedItem } from '../../data/cache/libraryItem';
 import { TagRow } from '../items/TagRow';
@@ -10,7 +10,6 @@ import { LibraryList } from './LibraryList';
 import { useItemSelection } from './useItemSelection';
 
 const server = setUpTestServer();
-const itOnAndroid = Platform.OS === 'android' ? it : it.skip;
 
 let user;
 let device;
@@ -50,6 +49,17 @@ describe('the list', () => {
 
     await screen.findByText('Card 8');
     expect(screen.getAllByText(/^Card \d+$/).length).toBeLessThan(25);
+  });
+
+  it('continues past the cache with items from the server', async () => {
+    await server.saveNote(user, 'Old', { createdAt: '2020-01-01T00:00:00.000Z' });
+    await server.saveNote(user, 'New');
+    const { preferences } = await openDataLayer(device);
+    await preferences.saveState({ cacheSize: 1 });
+
+    await renderApp(device);
+
+    expect(await screen.findByText('Old')).toBeOnTheScreen();
   });
 
   it('counts the tags that do not fit', async () => {
@@ -112,11 +122,13 @@ describe('multi-select', () => {
     await waitForServerItems([{ title: 'Post the letter' }]);
   });
 
-  itOnAndroid('ends with the Android back button', () => {
-    act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+  describeOnAndroid('on Android', () => {
+    it('ends with the back button', () => {
+      pressBackButton();
 
-    expect(screen.queryByText('1 selected')).toBeNull();
-    expect(screen.getByLabelText('Add to library')).toBeOnTheScreen();
+      expect(screen.queryByText('1 selected')).toBeNull();
+      expect(screen.getByLabelText('Add to library')).toBeOnTheScreen();
+    });
   });
 });
 
@@ -143,6 +155,16 @@ describe('the Add sheet', () => {
     await pressText('File');
 
     await waitForServerItems([{ fileName: 'lease.txt', note: 'Signed copy', tags: [{ name: 'home' }] }]);
+  });
+
+  it('shows the progress of an upload on its card', async () => {
+    device.filePickers.takePhoto.mockResolvedValue(device.controls.createPickedFile());
+    device.files.uploadFile.mockImplementation(({ onProgress }) => new Promise(() => onProgress(0.4)));
+    await openAddSheet();
+
+    await pressText('Camera');
+
+    expect(await screen.findByText(/40%/)).toBeOnTheScreen();
   });
 
   it('names a file above the size limit and saves the others', async () => {
