@@ -59,6 +59,7 @@ export { ErrorBanner } from './states/ErrorBanner';
 export { ErrorState } from './states/ErrorState';
 export { PermissionDeniedState } from './states/PermissionDeniedState';
 export { PremiumState } from './states/PremiumState';
+export { RetryBanner } from './states/RetryBanner';
 export { Skeleton, SkeletonBlock, CardListSkeleton, RowListSkeleton } from './states/Skeleton';
 export { getErrorReason, useErrorMessage, useErrorToast } from './states/useErrorMessage';
 export { createStyles } from './theme/createStyles';

@@ -1,4 +1,5 @@
 import { SIGN_IN_CODE_LENGTH } from '@save-search/contract';
+import { foldCaseAndAccents } from '@save-search/text';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -10,16 +11,9 @@ interface CodeInputProps {
   isInvalid: boolean;
 }
 
-/** Latin, Arabic-Indic and Devanagari digits. A digit's value is its index modulo 10. */
-const KEYPAD_DIGITS = '0123456789٠١٢٣٤٥٦٧٨٩०१२३४५६७८९';
-
-/** "Code: 123 456" gives "123456". */
+/** "Code: 123 456" and an Arabic keypad's "١٢٣٤٥٦" both give "123456". */
 function extractCode(text: string): string {
-  const digits = [...text].filter((character) => KEYPAD_DIGITS.includes(character));
-  return digits
-    .map((digit) => KEYPAD_DIGITS.indexOf(digit) % 10)
-    .join('')
-    .slice(0, SIGN_IN_CODE_LENGTH);
+  return foldCaseAndAccents(text).replace(/\D/g, '').slice(0, SIGN_IN_CODE_LENGTH);
 }
 
 /** One transparent input covers the cells, so that paste, autofill and screen readers treat the code as a whole. */

@@ -1,12 +1,22 @@
 import { createCheckoutSessionEndpoint, listPricesEndpoint, type BillingPeriod } from '@save-search/contract';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NOT_LIVE } from '../../data/api/queryClient';
 import { useEndpointQuery } from '../../data/hooks/useEndpoint';
-import { Banner, Button, ErrorBanner, getErrorReason, Header, Hero, Screen, Text, useIsShortWindow } from '../../ui';
+import {
+  Banner,
+  Button,
+  ErrorBanner,
+  getErrorReason,
+  Header,
+  Hero,
+  RetryBanner,
+  Screen,
+  Text,
+  useIsShortWindow,
+} from '../../ui';
 import { Benefits } from './Benefits';
 import { PriceOptions, PriceOptionsSkeleton } from './PriceOptions';
 import { useBillingPage } from './useBillingPage';
@@ -36,10 +46,9 @@ export function PremiumOffer({ notice, isVerifyingCheckout }: PremiumOfferProps)
       return <PriceOptions prices={prices} selectedPeriod={billingPeriod} onSelect={setBillingPeriod} />;
     }
     if (priceQuery.isError) {
-      const action = { label: t('common.retry'), onPress: priceQuery.refetch };
       const isOffline = getErrorReason(priceQuery.error) === 'offline';
       const message = isOffline ? t('common.errors.offline') : t('billing.pricesFailed');
-      return <Banner tone="danger" icon={CircleAlert} message={message} action={action} />;
+      return <RetryBanner message={message} onRetry={priceQuery.refetch} />;
     }
     return <PriceOptionsSkeleton />;
   }

@@ -3,10 +3,19 @@ import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Column, ListCell, RowListSkeleton, SectionHeading, sizes, spacing, Text, useFormatter } from '../../ui';
+import {
+  Column,
+  ListCell,
+  RetryBanner,
+  RowListSkeleton,
+  SectionHeading,
+  sizes,
+  spacing,
+  Text,
+  useFormatter,
+} from '../../ui';
 import { ImportCard } from './ImportCard';
 import { OverLimitCard } from './OverLimitCard';
-import { RetryBanner } from './RetryBanner';
 import { SkipReasonPicker } from './SkipReasonPicker';
 import { SourceInstructions } from './SourceInstructions';
 import { isImportActive, useSkippedRecords } from './useImports';

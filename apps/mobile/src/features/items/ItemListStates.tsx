@@ -1,9 +1,8 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ItemList } from '../../data/hooks/useItemList';
-import { Banner, CardListSkeleton, ErrorState, getErrorReason } from '../../ui';
+import { Banner, CardListSkeleton, ErrorState, getErrorReason, RetryBanner } from '../../ui';
 
 interface ItemListPlaceholderProps {
   list: ItemList;
@@ -40,12 +39,5 @@ export function ItemListFooter({
   if (getErrorReason(list.error) === 'offline') {
     return <Banner icon={CloudOff} message={t('library.olderItems.offline')} />;
   }
-  return (
-    <Banner
-      tone="danger"
-      icon={CircleAlert}
-      message={t('library.olderItems.failed')}
-      action={{ label: t('common.retry'), onPress: list.loadMore }}
-    />
-  );
+  return <RetryBanner message={t('library.olderItems.failed')} onRetry={list.loadMore} />;
 }

@@ -7,7 +7,8 @@ import { StyleSheet, View } from 'react-native';
 import { useTagCounts } from '../../data/hooks/useTagCounts';
 import { useDevice } from '../../device/DeviceProvider';
 import { Button, Chip, FormSheet, RemovableChip, Row, SectionHeading, spacing, TextField } from '../../ui';
-import { parseTypedTagName } from '../../ui/format/parseTypedTagName';
+import { filterTags } from './filterTags';
+import { parseTypedTagName } from './parseTypedTagName';
 
 interface TagPickerSheetProps {
   isVisible: boolean;
@@ -31,7 +32,8 @@ export function TagPickerSheet({
 }: TagPickerSheetProps): ReactElement {
   const { t } = useTranslation();
   const { haptics } = useDevice();
-  const existingNames = useTagCounts().map(({ name }) => name);
+  const tags = useTagCounts();
+  const existingNames = tags.map(({ name }) => name);
   const [text, setText] = useState('');
 
   const typedName = parseTypedTagName(text);
@@ -40,8 +42,9 @@ export function TagPickerSheet({
   const existingName = [...selectedNames, ...existingNames].find((name) => getTagKey(name) === typedKey);
   const canCreate = typedName !== '' && !isTooLong && existingName === undefined;
   const selectedKeys = new Set(selectedNames.map(getTagKey));
-  const suggestedNames = existingNames
-    .filter((name) => !selectedKeys.has(getTagKey(name)) && getTagKey(name).includes(typedKey))
+  const suggestedNames = filterTags(tags, text)
+    .map(({ name }) => name)
+    .filter((name) => !selectedKeys.has(getTagKey(name)))
     .slice(0, MAX_SUGGESTION_COUNT);
 
   function addTag(name: string): void {

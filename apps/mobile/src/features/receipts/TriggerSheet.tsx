@@ -8,7 +8,7 @@ import { StyleSheet } from 'react-native';
 import { useTagCounts } from '../../data/hooks/useTagCounts';
 import { useDevice } from '../../device/DeviceProvider';
 import { Button, Chip, ErrorBanner, FormSheet, ListRow, ListSection, Row, spacing, TextField } from '../../ui';
-import { parseTypedTagName } from '../../ui/format/parseTypedTagName';
+import { parseTypedTagName } from '../items/parseTypedTagName';
 import { useAutomations } from './useAutomations';
 
 const MAX_CHIP_COUNT = 5;

@@ -1,10 +1,9 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useIsOffline } from '../../data/hooks/useIsOffline';
-import { Banner, sizes, spacing } from '../../ui';
+import { Banner, RetryBanner, sizes, spacing } from '../../ui';
 import { hasMatches, type SearchState } from './useSearchResults';
 
 /** Says why the results can lack older saves. */
@@ -20,10 +19,7 @@ export function SearchBanner({
     return <Banner icon={CloudOff} message={t('search.offline')} style={styles.banner} />;
   }
   if (error && results && hasMatches(results)) {
-    const action = { label: t('common.retry'), onPress: retrySearch };
-    return (
-      <Banner tone="danger" icon={CircleAlert} message={t('search.failed')} action={action} style={styles.banner} />
-    );
+    return <RetryBanner message={t('search.failed')} onRetry={retrySearch} style={styles.banner} />;
   }
   return null;
 }

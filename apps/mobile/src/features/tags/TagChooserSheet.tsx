@@ -3,7 +3,7 @@ import Hash from 'lucide-react-native/icons/hash';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow, ListSection, SearchField, selectTone, Sheet, Text, useFormatter } from '../../ui';
-import { filterTags } from './filterTags';
+import { filterTags } from '../items/filterTags';
 import { ShareBadge } from './ShareBadge';
 
 interface TagChooserSheetProps {

@@ -6,11 +6,11 @@ import { useIsOffline } from '../../data/hooks/useIsOffline';
 import { useRefreshLibrary } from '../../data/hooks/useSync';
 import { useTagCounts } from '../../data/hooks/useTagCounts';
 import { ErrorState, RefreshControl, RowListSkeleton, Screen } from '../../ui';
-import { filterTags } from './filterTags';
+import { filterTags } from '../items/filterTags';
 import { TagList } from './TagList';
 import { TagsBanner } from './TagsBanner';
-import { TagSheets, type TagSheetName } from './TagSheets';
 import { TagsHeader, type TagSortKey } from './TagsHeader';
+import { TagSheets, type TagSheetName } from './TagSheets';
 import { TagsPlaceholder } from './TagsPlaceholder';
 
 export function TagsScreen(): ReactElement {

@@ -5,6 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useTagCounts } from '../../../data/hooks/useTagCounts';
 import { ListSection, OptionRow, SearchField, selectTone, Sheet, useFormatter } from '../../../ui';
+import { filterTags } from '../../items/filterTags';
 import { FilterButton } from './FilterButton';
 import type { FilterProps } from './filterProps';
 
@@ -40,7 +41,7 @@ function TagOptions({ selectedName, onSelect }: TagOptionsProps): ReactElement {
   const { formatNumber } = useFormatter();
   const [query, setQuery] = useState('');
   const tags = useTagCounts().filter((tag) => tag.itemCount > 0);
-  const matchingTags = tags.filter(({ name }) => getTagKey(name).includes(getTagKey(query.trim())));
+  const matchingTags = filterTags(tags, query);
 
   function getFootnote(): string | undefined {
     if (matchingTags.length === 0) {

@@ -1,18 +1,16 @@
 import { RECEIPT_CELL_NAMES, receiptCellsSchema, type ReceiptCells } from '@save-search/contract';
+import { foldCaseAndAccents } from '@save-search/text';
 
 export type CellName = keyof ReceiptCells;
 /** The contents of the editor's fields. An empty text is an empty cell. */
 export type CellTexts = Record<CellName, string>;
 
-/** The keypads of Arabic and Hindi can type these. A digit's index modulo 10 is its value. */
-const NATIVE_DIGITS = '٠١٢٣٤٥٦٧٨٩०१२३४५६७८९';
-const NATIVE_DIGIT = new RegExp(`[${NATIVE_DIGITS}]`, 'g');
-/** Example: the comma of `18,40`. */
-const DECIMAL_COMMA = /[,٫]/;
-
-/** Thousands separators are not removed, so an ambiguous amount such as `1,234` is refused and not misread. */
+/**
+ * "18,40" and an Arabic keypad's "١٨٫٤٠" both give "18.40".
+ * Thousands separators are not removed, so an ambiguous amount such as `1,234` is refused and not misread.
+ */
 function normalizeAmount(text: string): string {
-  return text.replace(NATIVE_DIGIT, (digit) => String(NATIVE_DIGITS.indexOf(digit) % 10)).replace(DECIMAL_COMMA, '.');
+  return foldCaseAndAccents(text).replace(',', '.');
 }
 
 export function toCellTexts({ date, merchant, amount, currency }: ReceiptCells, locale: string): CellTexts {

@@ -1,17 +1,16 @@
 import type { Automation } from '@save-search/contract';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDrawerNavigation } from '../../../app/useDrawerNavigation';
 import { useAccount } from '../../../data/hooks/useAccount';
 import {
-  Banner,
   Button,
   Card,
   EmptyState,
   Illustration,
   radii,
+  RetryBanner,
   RowListSkeleton,
   Skeleton,
   SkeletonBlock,
@@ -67,8 +66,7 @@ export function RowsStatus({ result, month }: { result: ReceiptRowsResult; month
   }
   if (result.isLoadingError || result.isFetchNextPageError) {
     const retryRequest = result.isFetchNextPageError ? result.fetchNextPage : result.refetch;
-    const action = { label: t('common.retry'), onPress: () => void retryRequest() };
-    return <Banner tone="danger" icon={CircleAlert} message={getErrorMessage(result.error)} action={action} />;
+    return <RetryBanner message={getErrorMessage(result.error)} onRetry={retryRequest} />;
   }
   // The list does not request a page if it reaches its end during a refetch.
   if (result.hasNextPage) {

@@ -1,5 +1,5 @@
 import { foldCaseAndAccents } from '@save-search/text';
-import { parseTypedTagName } from '../../ui/format/parseTypedTagName';
+import { parseTypedTagName } from './parseTypedTagName';
 
 /** The tags whose name contains `query`, ignoring letter case and accents. */
 export function filterTags<NamedTag extends { name: string }>(tags: NamedTag[], query: string): NamedTag[] {
