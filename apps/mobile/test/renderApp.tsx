@@ -1,22 +1,11 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { configure, render, waitFor } from '@testing-library/react-native';
+import { render, waitFor } from '@testing-library/react-native';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { App } from '../src/app/App';
 import { AppProviders } from '../src/app/AppProviders';
 import { createFakeDevice, type FakeDevice } from './fakeDevice';
-
-// Queries wait for SQLite and HTTP, which can exceed the default second on a busy machine.
-configure({ asyncUtilTimeout: 15_000 });
-
-// The test renderer has no native view handles, so the bottom sheet library logs this for every sheet.
-const MISSING_HANDLE_WARNING = "Couldn't find the scrollable node handle id!";
-const logWarning = console.warn;
-console.warn = (...values) => {
-  if (values[0] !== MISSING_HANDLE_WARNING) {
-    logWarning(...values);
-  }
-};
+import './reactSetup';
 
 const PHONE_METRICS = {
   frame: { x: 0, y: 0, width: 390, height: 844 },

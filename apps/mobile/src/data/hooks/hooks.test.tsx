@@ -1,4 +1,5 @@
-import { act, configure, renderHook, waitFor } from '@testing-library/react-native';
+import { act, renderHook, waitFor } from '@testing-library/react-native';
+import '../../../test/reactSetup';
 import { createSignedInDevice } from '../../../test/signedInDevice';
 import { openPhone } from '../../../test/testPhone';
 import { setUpTestServer } from '../../../test/testServer';
@@ -15,7 +16,6 @@ import { useReaderContent } from './useReaderContent';
 import { usePendingChangeCount, useRejectedChanges } from './useSync';
 import { useTagCounts } from './useTagCounts';
 
-configure({ asyncUtilTimeout: 15_000 });
 const server = setUpTestServer();
 
 let user;

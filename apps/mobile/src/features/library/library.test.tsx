@@ -45,7 +45,7 @@ describe('the list', () => {
       status: 'ready',
     }));
 
-    await renderComponent(<StaticList items={items} />);
+    await renderComponent(<StaticList items={items} />, device);
 
     await screen.findByText('Card 8');
     expect(screen.getAllByText(/^Card \d+$/).length).toBeLessThan(25);
