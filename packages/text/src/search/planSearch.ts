@@ -31,7 +31,9 @@ const MIN_QUESTION_WORD_COUNT = 4;
 const FINAL_QUESTION_MARK = /[?؟]\s*$/;
 /** The shares of the keywords that a partial match needs. */
 const QUESTION_MATCH_SHARE = 0.25;
-const KEYWORD_MATCH_SHARE = 0.6;
+const KEYWORD_MATCH_SHARE = 0.5;
+/** A fallback has filter words among its keywords, and "photos" alone must not answer "boiler photos". */
+const FALLBACK_MATCH_SHARE = 0.6;
 const MIN_PARTIAL_RELATIVE_SCORE = 0.4;
 
 function detectQuestion(query: string, locale: Locale): boolean {
@@ -101,8 +103,13 @@ export function planSearch(criteria: SearchCriteria, parserResult: ParsedQuery, 
 
   const keywordCount = strictPlans[0]?.keywords.length ?? 0;
   const isQuestion = keywordCount >= MIN_QUESTION_KEYWORD_COUNT && detectQuestion(criteria.q, locale);
-  const plans = isQuestion
-    ? strictPlans.map((plan) => allowPartialMatches(plan, QUESTION_MATCH_SHARE))
-    : [...new Set([...strictPlans, ...strictPlans.map((plan) => allowPartialMatches(plan, KEYWORD_MATCH_SHARE))])];
-  return { plans, parsedQuery, isQuestion };
+  if (isQuestion) {
+    const plans = strictPlans.map((plan) => allowPartialMatches(plan, QUESTION_MATCH_SHARE));
+    return { plans, parsedQuery, isQuestion };
+  }
+
+  const partialPlans = strictPlans.map((plan) =>
+    allowPartialMatches(plan, plan.parsedQuery === parsedQuery ? KEYWORD_MATCH_SHARE : FALLBACK_MATCH_SHARE),
+  );
+  return { plans: [...new Set([...strictPlans, ...partialPlans])], parsedQuery, isQuestion };
 }
