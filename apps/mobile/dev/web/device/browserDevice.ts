@@ -16,6 +16,9 @@ declare global {
   }
 }
 
+/** Unlike the phone's SQLite, LokiJS stores a write only at its next autosave, and a reload before that loses it. */
+const AUTOSAVE_INTERVAL_MS = 50;
+
 /** Returns the preview's stand-ins for the phone, and sets `window.deviceControls`. */
 export async function createBrowserDevice({ serverUrl }: { serverUrl: string }): Promise<DeviceServices> {
   const files = await createBrowserFiles();
@@ -34,7 +37,13 @@ export async function createBrowserDevice({ serverUrl }: { serverUrl: string }):
     ...system.services,
     serverUrl,
     createDatabaseAdapter: (options) =>
-      new LokiJSAdapter({ ...options, dbName: 'library', useWebWorker: false, useIncrementalIndexedDB: true }),
+      new LokiJSAdapter({
+        ...options,
+        dbName: 'library',
+        useWebWorker: false,
+        useIncrementalIndexedDB: true,
+        extraLokiOptions: { autosaveInterval: AUTOSAVE_INTERVAL_MS },
+      }),
     createUuid: () => crypto.randomUUID(),
     setAppearance: (appearance) => console.debug('Appearance', appearance),
     audio: { createPlayer: createBrowserAudioPlayer },

@@ -47,10 +47,12 @@ export function createSessionStore(
       }
     },
     saveSessionToken(sessionToken) {
-      setState({ sessionToken });
-      return sessionToken === null
-        ? secureStorage.deleteValue(SESSION_TOKEN_KEY)
-        : secureStorage.setValue(SESSION_TOKEN_KEY, sessionToken);
+      if (sessionToken === null) {
+        setState({ sessionToken });
+        return secureStorage.deleteValue(SESSION_TOKEN_KEY);
+      }
+      // Screens show the session only after the write, so an app that is killed right after sign-in keeps it.
+      return secureStorage.setValue(SESSION_TOKEN_KEY, sessionToken).finally(() => setState({ sessionToken }));
     },
     saveAccount(account) {
       setState({ account });

@@ -297,6 +297,18 @@ describe('session', () => {
     await signIn(phone, { email, code, locale: 'en', timezone: 'UTC' });
   }
 
+  it('is not shown before its token is in the keychain', async () => {
+    let tokenDuringWrite;
+    device.secureStorage.setValue.mockImplementation(async () => {
+      tokenDuringWrite = phone.session.getState().sessionToken;
+    });
+
+    await signInAs('new@example.com');
+
+    expect(tokenDuringWrite).toBeNull();
+    expect(phone.session.getState().sessionToken).toEqual(expect.any(String));
+  });
+
   async function expireSessionWithQueuedNote() {
     await phone.saveNote({ note: 'Buy stamps' });
     await server.callApi(user, 'DELETE', '/api/v1/auth/sessions/current');
