@@ -1,12 +1,26 @@
+import { useNavigation } from '@react-navigation/native';
 import { createPortalSessionEndpoint, type Subscription } from '@save-search/contract';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CreditCard from 'lucide-react-native/icons/credit-card';
+import Info from 'lucide-react-native/icons/info';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useAccount } from '../../data/hooks/useAccount';
-import { Banner, Button, Card, ErrorBanner, Header, Hero, ListRow, Screen, spacing, Text } from '../../ui';
+import {
+  Banner,
+  Button,
+  Card,
+  ErrorBanner,
+  Header,
+  Hero,
+  ListRow,
+  Screen,
+  spacing,
+  Text,
+  useFormatter,
+} from '../../ui';
 import { Benefits } from './Benefits';
 import { useBillingPage } from './useBillingPage';
 import { usePlanDescription } from './usePlanDescription';
@@ -20,19 +34,34 @@ interface PlanDetailsProps {
 
 export function PlanDetails({ subscription, subscriptionError, isNewPlan }: PlanDetailsProps): ReactElement {
   const { t } = useTranslation();
-  const isPremium = useAccount().plan === 'premium';
+  const { formatDate } = useFormatter();
+  const navigation = useNavigation();
+  const { plan, planExpiresAt } = useAccount();
+  const isPremium = plan === 'premium';
   const planDescription = usePlanDescription();
   const portal = useBillingPage((api) => api.callEndpoint(createPortalSessionEndpoint, {}));
   const status = subscription?.status;
   // Every renewal is pending for a short time, during which the plan continues.
   const needsAttention = status === 'overdue' || status === 'suspended' || (status === 'pending' && !isPremium);
+  const isActiveAndPaid = isPremium && !needsAttention;
   const premiumTitle = isNewPlan ? t('billing.welcomeTitle') : t('billing.premiumTitle');
+
+  function renderNotice(): ReactElement | null {
+    if (needsAttention) {
+      return <Banner icon={CreditCard} message={t(`billing.paymentStatuses.${status}`)} />;
+    }
+    if (!isPremium && planExpiresAt) {
+      return <Banner icon={Info} message={t('billing.lapsed', { date: formatDate(planExpiresAt) })} />;
+    }
+    return null;
+  }
 
   const footer = (
     <>
       <ErrorBanner error={portal.error} />
+      {isNewPlan && isActiveAndPaid && <Button label={t('common.done')} onPress={() => navigation.goBack()} />}
       <Button
-        variant={needsAttention ? 'primary' : 'secondary'}
+        variant={isActiveAndPaid ? 'secondary' : 'primary'}
         label={t('billing.manage')}
         isLoading={portal.isPending}
         onPress={portal.mutate}
@@ -49,7 +78,7 @@ export function PlanDetails({ subscription, subscriptionError, isNewPlan }: Plan
       footer={subscription ? footer : <ErrorBanner error={subscriptionError} />}
     >
       <Hero icon={Sparkles} title={isPremium ? premiumTitle : t('billing.inactiveTitle')} />
-      {needsAttention && <Banner icon={CreditCard} message={t(`billing.paymentStatuses.${status}`)} />}
+      {renderNotice()}
       <Card padding="none" style={styles.plan}>
         <ListRow
           variant="strong"

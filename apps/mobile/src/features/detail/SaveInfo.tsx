@@ -7,7 +7,9 @@ import { ITEM_TYPE_ICONS } from '../items/itemIcons';
 import { joinMetaParts } from '../items/itemTexts';
 import { SourceBadge } from '../items/SourceBadge';
 
-/** Where and when the item was saved. Unlike a card's meta line, it wraps. */
+const NO_BREAK_SPACE = '\u00A0';
+
+/** Where and when the item was saved. Unlike a card's meta line, it wraps, but not inside the date. */
 export function SaveInfo({ item }: { item: ItemSummary }): ReactElement {
   const { t } = useTranslation();
   const { toDateTime, formatRelativeDay, formatRelativeDayAndTime } = useFormatter();
@@ -18,7 +20,7 @@ export function SaveInfo({ item }: { item: ItemSummary }): ReactElement {
     <Row style={styles.row}>
       <Icon icon={ITEM_TYPE_ICONS[item.type]} size={14} color={item.type} />
       <Text variant="caption" color="secondary" style={styles.text}>
-        {joinMetaParts([t(`detail.savedFrom.${item.source}`), savedAt])}
+        {joinMetaParts([t(`detail.savedFrom.${item.source}`), savedAt.replaceAll(' ', NO_BREAK_SPACE)])}
       </Text>
       <SourceBadge source={item.source} />
     </Row>
