@@ -6,6 +6,8 @@ import { emptyResponse, timestampSchema } from './primitives.ts';
 /** The page that sets up a computer. `#token=<token>` fills in its token field. */
 export const DESKTOP_PAGE_PATH = '/desktop';
 
+const DESKTOP_TOKEN_SECURITY = [{ desktopToken: [] }];
+
 const desktopTokenSchema = z.object({ token: z.string(), pageUrl: z.string() });
 export type DesktopToken = z.infer<typeof desktopTokenSchema>;
 
@@ -40,7 +42,7 @@ export const verifyDesktopTokenEndpoint = {
   method: 'GET',
   url: '/api/v1/desktop/connection',
   config: { isPublic: true },
-  schema: { summary: 'Verify the bearer token, which is a desktop token', response: emptyResponse },
+  schema: { summary: 'Verify a desktop token', security: DESKTOP_TOKEN_SECURITY, response: emptyResponse },
 } as const satisfies Endpoint;
 
 export const saveFromDesktopEndpoint = {
@@ -48,7 +50,8 @@ export const saveFromDesktopEndpoint = {
   url: '/api/v1/desktop/items',
   config: { isPublic: true },
   schema: {
-    summary: 'Save a page. The bearer token is a desktop token',
+    summary: 'Save a page',
+    security: DESKTOP_TOKEN_SECURITY,
     querystring: z.object({ source: z.enum(['extension', 'bookmarklet']).default('extension') }),
     body: desktopSaveSchema,
     response: { 200: desktopSaveResultSchema },

@@ -8,6 +8,8 @@ export interface Endpoint {
   config?: { isPublic: true };
   schema: {
     summary: string;
+    /** For the OpenAPI document, if the route takes another token than the session's. */
+    security?: Record<string, string[]>[];
     params?: z.ZodType;
     querystring?: z.ZodType;
     body?: z.ZodType;

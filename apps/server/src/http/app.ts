@@ -1,14 +1,8 @@
 import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
-import swagger from '@fastify/swagger';
 import websocket from '@fastify/websocket';
 import { fastify, LogController, type FastifyBaseLogger, type FastifyReply, type FastifyRequest } from 'fastify';
-import {
-  jsonSchemaTransform,
-  serializerCompiler,
-  validatorCompiler,
-  type ZodTypeProvider,
-} from 'fastify-type-provider-zod';
+import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import { sql } from 'kysely';
 import { authenticateRequest } from '../features/auth/sessions.ts';
 import { features } from '../features/index.ts';
@@ -16,6 +10,7 @@ import type { Services } from '../services.ts';
 import { toStorableJson } from '../storableText.ts';
 import { ApiError } from './apiError.ts';
 import { handleError } from './errorHandler.ts';
+import { registerOpenApi } from './openApi.ts';
 import { registerFontRoutes } from './pages/fonts.ts';
 import { sendNotFoundPage } from './pages/notFoundPage.tsx';
 import type { App } from './types.ts';
@@ -33,6 +28,14 @@ async function normalizeRequestText(request: FastifyRequest): Promise<void> {
   request.query = toStorableJson(request.query);
   if (request.mediaType === 'application/json' && !Buffer.isBuffer(request.body)) {
     request.body = toStorableJson(request.body);
+  }
+}
+
+/** Scripts often send `Content-Type: application/json` with every request, and Fastify refuses empty JSON. */
+async function ignoreEmptyJsonBody({ headers, mediaType }: FastifyRequest): Promise<void> {
+  const hasBody = headers['transfer-encoding'] !== undefined || Number(headers['content-length']) > 0;
+  if (mediaType === 'application/json' && !hasBody) {
+    delete headers['content-type'];
   }
 }
 
@@ -56,14 +59,7 @@ async function registerPlugins(app: App): Promise<void> {
   await app.register(cors, { origin: '*', methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'], maxAge: 7200 });
   await app.register(helmet, { crossOriginResourcePolicy: { policy: 'cross-origin' } });
   await app.register(websocket, { options: { maxPayload: MAX_WEBSOCKET_MESSAGE_BYTES } });
-  await app.register(swagger, {
-    openapi: {
-      info: { title: 'Save Search', version: '1' },
-      components: { securitySchemes: { sessionToken: { type: 'http', scheme: 'bearer' } } },
-      security: [{ sessionToken: [] }],
-    },
-    transform: jsonSchemaTransform,
-  });
+  await registerOpenApi(app);
 }
 
 export async function buildApp(services: Services): Promise<App> {
@@ -86,6 +82,7 @@ export async function buildApp(services: Services): Promise<App> {
       await authenticateRequest(services, request);
     }
   });
+  app.addHook('onRequest', ignoreEmptyJsonBody);
   app.addHook('preValidation', normalizeRequestText);
   app.addHook('onSend', setNoContentStatus);
   app.addHook('onResponse', logRequest);
@@ -94,7 +91,6 @@ export async function buildApp(services: Services): Promise<App> {
     await sql`SELECT 1`.execute(services.database);
     return { status: 'ready' };
   });
-  app.get('/api/v1/openapi.json', { config: { isPublic: true } }, async () => app.swagger());
   registerFontRoutes(app);
   for (const feature of features) {
     // A feature's hooks and body parsers apply to its own routes only.

@@ -293,16 +293,25 @@ describe('editing', () => {
     expect(await listRows(automation)).toMatchObject([{ id: row.id, amount: '20.00', edited: true }]);
   });
 
-  it('fills only the unedited cells when a retry reads the text', async () => {
+  it.each([
+    [
+      { amount: '7.50', merchant: null },
+      { date: '2026-06-14', currency: 'EUR' },
+    ],
+    [
+      { date: '2026-06-01', currency: 'GBP' },
+      { amount: '18.40', merchant: 'Harbour Bakery' },
+    ],
+  ])('keeps the edit %j and fills the other cells when a retry reads the text', async (editedCells, extractedCells) => {
     const automation = await createAutomation();
     const item = await saveFailedPhoto();
-    await editRow((await listRows(automation))[0], { amount: '7.50', merchant: null });
+    await editRow((await listRows(automation))[0], editedCells);
 
     photoText = buildReceiptLines().join('\n');
     await server.callApi(user, 'POST', `/api/v1/items/${item.id}/retry`);
     await server.runJobs();
 
-    expect(await listRows(automation)).toMatchObject([{ date: '2026-06-14', merchant: null, amount: '7.50' }]);
+    expect(await listRows(automation)).toMatchObject([{ ...editedCells, ...extractedCells }]);
   });
 
   it('refuses invalid cells and keeps the row', async () => {
