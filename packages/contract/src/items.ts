@@ -57,6 +57,7 @@ const itemEditSchema = z
     editId: idSchema,
     /** When the user made the edit. The latest edit of each field and of each tag wins. */
     updatedAt: timestampSchema,
+    /** An empty title restores the one that is derived from the content. */
     title: z.string().trim().max(MAX_TITLE_LENGTH),
     note: noteSchema,
     /** Text to add after the current note. */

@@ -1,6 +1,6 @@
 export { createMatchDescriber, type MatchDescription } from './describeMatch.ts';
 export { findWordRanges } from './highlights.ts';
-export { joinBodyText, joinTagNames, type SearchableItem } from './itemFields.ts';
+export { formatUrls, joinBodyText, joinTagNames, type SearchableItem } from './itemFields.ts';
 export { prepareItemWords } from './itemWords.ts';
 export type { Keyword } from './keywords.ts';
 export { matchesFilters } from './matchesFilters.ts';

@@ -12,9 +12,12 @@ const createItemTables = sql`
     completed_steps text[] NOT NULL DEFAULT '{}',
     deduplication_key text,
     title text NOT NULL,
+    derived_title text NOT NULL DEFAULT '',
     is_title_provisional boolean NOT NULL DEFAULT true,
     note text NOT NULL DEFAULT '',
     url text,
+    destination_url text,
+    destination_key text,
     site_name text,
     reading_minutes integer,
     file_name text,
@@ -47,6 +50,7 @@ const createItemTables = sql`
     deleted_at timestamptz
   );
   CREATE UNIQUE INDEX ON items (owner_id, deduplication_key);
+  CREATE INDEX ON items (owner_id, destination_key) WHERE destination_key IS NOT NULL;
   CREATE UNIQUE INDEX ON items (public_slug) WHERE public_slug IS NOT NULL;
   CREATE INDEX items_library_index ON items (owner_id, created_at DESC, id DESC) WHERE deleted_at IS NULL;
   CREATE INDEX items_trash_index ON items (owner_id, deleted_at) WHERE deleted_at IS NOT NULL;

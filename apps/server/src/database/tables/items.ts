@@ -12,10 +12,15 @@ interface ItemTable {
   completedSteps: Generated<string[]>;
   deduplicationKey: string | null;
   title: string;
+  /** The title without the user's edits. Clearing the title restores it. */
+  derivedTitle: Generated<string>;
   /** Whether processing may replace the title. It is false for a title that the user chose. */
   isTitleProvisional: Generated<boolean>;
   note: Generated<string>;
   url: string | null;
+  /** Where a short link or redirector leads, and that URL's deduplication key. */
+  destinationUrl: string | null;
+  destinationKey: string | null;
   siteName: string | null;
   readingMinutes: number | null;
   fileName: string | null;

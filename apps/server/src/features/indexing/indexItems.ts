@@ -27,7 +27,7 @@ async function deleteEntries(transaction: Transaction, itemIds: string[]): Promi
 async function insertEntries(transaction: Transaction, itemIds: string[]): Promise<EntryWords[]> {
   const items = await transaction
     .selectFrom('items')
-    .select(['id', 'ownerId', 'createdAt', 'title', 'note', 'ocrAlternateTexts'])
+    .select(['id', 'ownerId', 'createdAt', 'title', 'note', 'ocrAlternateTexts', 'destinationUrl'])
     .select(['url', 'siteName', 'fileName', 'placeName', 'placeAddress', itemTagList.as('tags')])
     .select(indexedTextColumns)
     .where(isAnyOf('id', itemIds))

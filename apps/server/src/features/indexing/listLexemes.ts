@@ -1,5 +1,6 @@
 import {
   countWords,
+  formatUrls,
   joinBodyText,
   joinTagNames,
   listSearchableWords,
@@ -9,7 +10,7 @@ import {
 import type { ItemRow } from '../../database/tables/items.ts';
 import { getLexemePrefix } from './lexemes.ts';
 
-type IndexedItem = SearchableItem & Pick<ItemRow, 'ownerId' | 'ocrAlternateTexts'>;
+type IndexedItem = SearchableItem & Pick<ItemRow, 'ownerId' | 'ocrAlternateTexts' | 'destinationUrl'>;
 
 const MIN_REPEATED_COUNT = 2;
 const MIN_FREQUENT_COUNT = 4;
@@ -32,7 +33,9 @@ export function listLexemes(item: IndexedItem): string[] {
   }
 
   const titleWords = listSearchableWords(item.title);
-  const alternateWords = listSearchableWords(item.ocrAlternateTexts.join(' '));
+  const alternateWords = listSearchableWords(
+    [...item.ocrAlternateTexts, formatUrls(item.destinationUrl ?? '')].join(' '),
+  );
   const bodyCounts = [...countWords(listSearchableWords(joinBodyText(item)))];
   const selectBodyWords = (minCount: number): string[] =>
     bodyCounts.filter(([, count]) => count >= minCount).map(([word]) => word);

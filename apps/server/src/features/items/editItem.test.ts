@@ -71,6 +71,10 @@ describe('edits', () => {
     expect((await applyEdits({ note: 'Buy envelopes' })).title).toBe('Buy envelopes');
   });
 
+  it("derives a cleared title from the note's current text", async () => {
+    expect((await applyEdits({ title: 'Errand' }, { note: 'Buy milk' }, { title: '' })).title).toBe('Buy milk');
+  });
+
   it('refuses an appended note that exceeds the length limit', async () => {
     await expect(applyEdits({ appendedNote: 'a'.repeat(100_000) })).rejects.toThrow('note_too_long');
   });

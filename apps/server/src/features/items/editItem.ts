@@ -17,6 +17,7 @@ import { addItemTags, removeItemTags, type TagAddition } from './itemTags.ts';
 const EDITED_COLUMNS = [
   'type',
   'note',
+  'derivedTitle',
   'isTitleProvisional',
   'titleEditedAt',
   'noteEditedAt',
@@ -38,10 +39,12 @@ function getNoteChanges(item: EditedItem, edit: ItemEdit, editedAt: Date): ItemR
   if (note.length > MAX_NOTE_LENGTH) {
     throw new ApiError('note_too_long', `The note's length ${note.length} exceeds the limit of ${MAX_NOTE_LENGTH}`);
   }
+  const derivedTitle = item.type === 'text' ? deriveTitle(note) : undefined;
   return {
     note,
     noteEditedAt: isLatestEdit(editedAt, item.noteEditedAt) ? editedAt : undefined,
-    title: item.type === 'text' && item.isTitleProvisional ? deriveTitle(note) : undefined,
+    derivedTitle,
+    title: item.isTitleProvisional ? derivedTitle : undefined,
   };
 }
 
@@ -49,7 +52,7 @@ function getTitleChanges(item: EditedItem, { title }: ItemEdit, editedAt: Date):
   if (title === undefined || !isLatestEdit(editedAt, item.titleEditedAt)) {
     return {};
   }
-  return { title, titleEditedAt: editedAt, isTitleProvisional: false };
+  return { title: title || item.derivedTitle, titleEditedAt: editedAt, isTitleProvisional: title === '' };
 }
 
 function getDeletionChanges(item: EditedItem, { isDeleted }: ItemEdit, editedAt: Date, now: Date): ItemRowChanges {
@@ -96,9 +99,11 @@ export async function applyItemEdit(
   }
 
   const editedAt = clampClientTime(edit.updatedAt, now);
+  const noteChanges = getNoteChanges(item, edit, editedAt);
+  const derivedTitle = noteChanges.derivedTitle ?? item.derivedTitle;
   const changes = {
-    ...getNoteChanges(item, edit, editedAt),
-    ...getTitleChanges(item, edit, editedAt),
+    ...noteChanges,
+    ...getTitleChanges({ ...item, derivedTitle }, edit, editedAt),
     ...getDeletionChanges(item, edit, editedAt, now),
     updatedAt: now,
   };

@@ -8,7 +8,7 @@ import { addItemTags, type TagAddition } from './itemTags.ts';
 
 function toItemRow(draft: ItemDraft, ownerId: string, now: Date): NewItemRow {
   const { pendingFile, tagNames, ...columns } = draft;
-  return { ...columns, ownerId, updatedAt: now };
+  return { ...columns, derivedTitle: draft.title, ownerId, updatedAt: now };
 }
 
 function toTagAdditions({ id, source, tagNames = [], createdAt }: ItemDraft): TagAddition[] {

@@ -18,36 +18,28 @@ export type SaveResult = SavedItem | { outcome: 'over_limit' };
 
 type KnownItem = Pick<ItemRow, 'id' | 'createdAt'>;
 
-/** Returns the user's items that share an ID or a deduplication key with `drafts`, under both of those. */
+/** Returns the user's items that have the ID or deduplication key of one of `drafts`, under that ID or key. */
 async function findKnownItems(
   transaction: Transaction,
   user: User,
   drafts: ItemDraft[],
-): Promise<Map<string, KnownItem>> {
+): Promise<Map<string | null, KnownItem>> {
+  const ids = drafts.map((draft) => draft.id);
+  const keys = drafts.flatMap((draft) => draft.deduplicationKey ?? []);
   const userItems = transaction
     .selectFrom('items')
-    .select(['id', 'deduplicationKey', 'createdAt'])
+    .select(['id', 'deduplicationKey', 'destinationKey', 'createdAt'])
     .where('ownerId', '=', user.id);
   const rows = await userItems
-    .where(
-      isAnyOf(
-        'id',
-        drafts.map((draft) => draft.id),
-      ),
-    )
-    .unionAll(
-      userItems.where(
-        isAnyOf(
-          'deduplicationKey',
-          drafts.flatMap((draft) => draft.deduplicationKey ?? []),
-        ),
-      ),
-    )
+    .where(isAnyOf('id', ids))
+    .unionAll(userItems.where(isAnyOf('deduplicationKey', keys)))
+    .unionAll(userItems.where(isAnyOf('destinationKey', keys)))
     .execute();
 
-  const knownItems = new Map<string, KnownItem>();
+  // An item with the URL itself replaces a short link to that URL.
+  const knownItems = new Map(rows.map((row) => [row.destinationKey, row]));
   for (const row of rows) {
-    knownItems.set(row.id, row).set(row.deduplicationKey ?? row.id, row);
+    knownItems.set(row.id, row).set(row.deduplicationKey, row);
   }
   return knownItems;
 }

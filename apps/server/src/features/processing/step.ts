@@ -9,7 +9,7 @@ export interface StepContext {
   item: ItemRow;
 }
 
-/** `title` is ignored if it is empty or the user has chosen one. */
+/** `title` is ignored if it is empty, and never replaces one that the user has chosen. */
 export type StepResult = ItemRowChanges;
 
 export interface Step {

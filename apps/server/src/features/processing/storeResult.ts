@@ -37,6 +37,7 @@ export function storeResult(
         ...result,
         // The user can edit the title while a step runs, so the flag is read here and not from `item`.
         title: title ? sql`CASE WHEN is_title_provisional THEN ${title} ELSE title END` : undefined,
+        derivedTitle: title || undefined,
         wordBoxes: result.wordBoxes && toJson(result.wordBoxes),
         completedSteps: completedStep && sql`array_append(completed_steps, ${completedStep.name})`,
         updatedAt: services.clock.getNow(),

@@ -24,6 +24,7 @@ function getInformativeTitle({ type, title, isTitleProvisional, fileName, mimeTy
 /** `text` has the words that say what `item` is about, the user's own first. */
 export function describeItem(item: ItemRow): ItemDescription {
   const texts = [item.note, item.placeName, item.transcript, item.articleText, item.documentText, item.ocrText];
-  const { type, url, mimeType, aspectRatio } = item;
+  const { type, mimeType, aspectRatio } = item;
+  const url = item.destinationUrl ?? item.url;
   return { type, url, mimeType, aspectRatio, title: getInformativeTitle(item), text: texts.filter(Boolean).join('\n') };
 }

@@ -16,7 +16,7 @@ const TEXT_FILE_NAME = /\.(txt|md|csv|tsv|json|log|srt)$/i;
 
 function toStepResult({ item }: StepContext, text: string): StepResult {
   const documentText = limitExtractedText(text);
-  return { documentText, title: item.title || deriveTitle(documentText) };
+  return { documentText, title: item.derivedTitle || deriveTitle(documentText) };
 }
 
 async function extractDocxText(context: StepContext): Promise<StepResult> {

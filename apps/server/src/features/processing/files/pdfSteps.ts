@@ -24,7 +24,7 @@ function toStepResult(context: StepContext, pdf: PdfContent, alternateTexts: str
   const linkTitle = item.url && pdf.title?.trim();
   return {
     ...columns,
-    title: findReceiptTitle(context, columns) || linkTitle || item.title || deriveTitle(columns.documentText),
+    title: findReceiptTitle(context, columns) || linkTitle || item.derivedTitle || deriveTitle(columns.documentText),
     pageCount: pdf.pageTexts.length,
   };
 }

@@ -33,7 +33,7 @@ async function transcribeRecording(context: StepContext): Promise<StepResult> {
     segmentTexts.push(await ai.transcribeAudio(wav).catch(throwTranscriptionError));
   }
   const transcript = segmentTexts.filter(Boolean).join(' ');
-  return { transcript, title: context.item.title || deriveTitle(transcript) };
+  return { transcript, title: context.item.derivedTitle || deriveTitle(transcript) };
 }
 
 async function transcribeVideo(context: StepContext): Promise<StepResult> {

@@ -26,6 +26,6 @@ export async function storeLinkedFile(context: StepContext, page: FetchedPage): 
   const mediaKey = await writeItemFile(context, ORIGINAL_FILE_NAME, page.body);
 
   const { item } = context;
-  const title = item.url && item.title === deriveUrlTitle(item.url) ? fileName : item.title;
+  const title = item.url && item.derivedTitle === deriveUrlTitle(item.url) ? fileName : item.derivedTitle;
   return { type, title, fileName, mimeType, sizeBytes, mediaKey };
 }

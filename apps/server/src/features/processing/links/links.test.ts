@@ -97,6 +97,14 @@ describe('articles', () => {
     expect(await processLink('/s')).toMatchObject({ title: 'Lemon pasta', url: `${site.url}/s` });
   });
 
+  it("gets the page's title when the user clears a title chosen before processing", async () => {
+    const itemId = await saveLink('/pasta');
+    await server.editItem(user, itemId, { title: 'Dinner' });
+    await runNextAttempts(1);
+
+    expect(await server.editItem(user, itemId, { title: '' })).toMatchObject({ title: 'Lemon pasta' });
+  });
+
   it('reads captured HTML without a request', async () => {
     const item = await processLink('/paywalled', { pendingFile: Buffer.from(buildArticleHtml()) });
 

@@ -3,6 +3,7 @@ import { LoggableError } from '../../../loggableError.ts';
 import { findPendingFile } from '../itemFiles.ts';
 import { ProcessingError } from '../processingError.ts';
 import type { StepContext } from '../step.ts';
+import { describeDestination } from './destinations.ts';
 import type { LinkContent } from './linkContent.ts';
 import { storeLinkedFile } from './linkedFiles.ts';
 import { readCapturedPage, readPage } from './readPage.ts';
@@ -23,7 +24,7 @@ function assertSuccess({ statusCode }: FetchedPage): void {
 /** Returns undefined unless `url` belongs to a site with its own reader, and that reader knows `url`. */
 async function readKnownSite(context: StepContext, url: URL): Promise<LinkContent | undefined> {
   const content = await findSite(url)?.readUrl?.(url, context);
-  return content && { siteName: getSiteName(url), ...content };
+  return content && { ...describeDestination(context, url), ...content };
 }
 
 async function readPendingHtml(context: StepContext, url: URL): Promise<LinkContent | undefined> {
@@ -48,11 +49,8 @@ async function fetchLink(context: StepContext, savedUrl: URL): Promise<LinkConte
   }
 
   assertSuccess(page);
-  const file = await storeLinkedFile(context, page);
-  if (file) {
-    return { siteName: getSiteName(finalUrl), ...file };
-  }
-  return (await readPage(context, page)) ?? { siteName: getSiteName(savedUrl) };
+  const content = (await storeLinkedFile(context, page)) ?? (await readPage(context, page));
+  return content ? { ...describeDestination(context, finalUrl), ...content } : { siteName: getSiteName(savedUrl) };
 }
 
 export async function readLink(context: StepContext): Promise<LinkContent> {

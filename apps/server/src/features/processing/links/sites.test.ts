@@ -8,10 +8,14 @@ afterAll(server.stop);
 const thumbnailUrl = 'https://images.example/frame.jpg';
 const thumbnail = await createImage(160, 90).jpeg().toBuffer();
 
+let user;
+beforeEach(async () => {
+  user = await server.createUser();
+});
+
 /** `pages` are the only responses: no host is contacted. */
 async function processLink(url, pages = {}) {
   server.services.pageFetcher = createFakePageFetcher({ ...pages, [thumbnailUrl]: { body: thumbnail } });
-  const user = await server.createUser();
   const { id } = await server.saveLink(user, url);
   await server.runJobs();
   return server.getItem(user, id);
@@ -132,5 +136,31 @@ it("reads the destination of Facebook's redirector", async () => {
 
   expect(await processLink('https://l.facebook.com/l.php?u=https%3A%2F%2Fnews.example%2Fpasta', pages)).toMatchObject({
     title: 'Lemon pasta',
+  });
+});
+
+describe('a short link', () => {
+  const shortUrl = 'https://short.example/a1';
+  const destinationUrl = 'https://news.example/spaghetti';
+  const processShortLink = (url) => processLink(shortUrl, { [shortUrl]: { url, body: buildArticleHtml() } });
+
+  it("is found by the words of its destination's URL", async () => {
+    const { id } = await processShortLink(destinationUrl);
+
+    expect(await server.callApi(user, 'GET', '/api/v1/search?q=spaghetti')).toMatchObject({
+      results: [{ item: { id } }],
+    });
+  });
+
+  it('makes a later save of its destination a duplicate', async () => {
+    const { id } = await processShortLink(destinationUrl);
+
+    expect(await server.saveLink(user, destinationUrl)).toMatchObject({ id, url: shortUrl });
+  });
+
+  it.each(['https://news.example/login', 'https://news.example/'])('is no duplicate of %s', async (url) => {
+    await processShortLink(url);
+
+    expect(await server.saveLink(user, url)).toMatchObject({ url });
   });
 });
