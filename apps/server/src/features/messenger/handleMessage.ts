@@ -1,6 +1,8 @@
+import { MAX_NOTE_LENGTH } from '@save-search/contract';
 import { getTranslator } from '@save-search/locales';
 import { MessengerOutageError } from '../../adapters/messenger/messengerErrors.ts';
 import { DAY_MS } from '../../clock.ts';
+import { ApiError } from '../../http/apiError.ts';
 import type { Services } from '../../services.ts';
 import { findActiveUser, lockUser } from '../accounts/users.ts';
 import { blockIfOutOfOrder, completeMessage, postponeDownload, type MessageJobPayload } from './inboundMessages.ts';
@@ -51,6 +53,9 @@ export async function handleMessage(services: Services, payload: MessageJobPaylo
   try {
     await commitPlan(context, await planMessage(context, message.content));
   } catch (error) {
+    if (error instanceof ApiError && error.code === 'note_too_long') {
+      return commitPlan(context, planRefusal(t('chat.problems.noteTooLong', { limit: MAX_NOTE_LENGTH })));
+    }
     const ageMs = services.clock.getNow().getTime() - message.receivedAt.getTime();
     if (error instanceof MessengerOutageError && ageMs < MAX_OUTAGE_MS) {
       // A refusal could not be delivered either, so the sender would never learn that the file is lost.

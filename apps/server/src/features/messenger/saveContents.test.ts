@@ -211,6 +211,14 @@ describe('duplicates', () => {
     expect(await server.listItems(user)).toMatchObject([{ note: 'Lunch\n\nWith Sam' }]);
   });
 
+  it('are refused if the combined note would exceed its limit', async () => {
+    await server.deliverText(user, `${server.url}/dal ${'first '.repeat(10_000)}`);
+
+    await server.deliverText(user, `${server.url}/dal ${'second '.repeat(8000)}`);
+
+    expect(server.listSentTexts(user)).toEqual(['Not saved: a note can have up to 100,000 characters.']);
+  });
+
   it("get the date of the first save, in the user's time zone", async () => {
     const tokyoUser = await createLinkedUser(server, { timezone: 'Asia/Tokyo' });
     await server.saveLink(tokyoUser, `${server.url}/dal`, { createdAt: '2025-06-01T20:00:00Z' });
