@@ -56,6 +56,25 @@ Type,Mine,Theirs,https://example.com/a,Design / Type,"a, b",2024-08-16T09:51:12.
   ])('marks only the row with %s as malformed', async (_fault, row) => {
     expect(await parseRecords(POCKET_CSV + row)).toMatchObject([POCKET_RECORD, { reason: 'malformed_record' }]);
   });
+
+  it.each(['Last', '"Last"', '"Last, too"'])(
+    'keeps the rows between an unclosed quote and the title %s',
+    async (title) => {
+      const rows = ['"Cut off', 'Next', title].map((cell, index) => `${cell},https://example.com/${index},,,unread`);
+
+      expect(await parseRecords([POCKET_HEADER, ...rows].join('\r\n'))).toMatchObject([
+        { reason: 'malformed_record', title: rows[0] },
+        { title: 'Next', url: 'https://example.com/1' },
+        { title: title.replaceAll('"', ''), url: 'https://example.com/2' },
+      ]);
+    },
+  );
+
+  it('keeps a valid cell that starts with a quote and has a line break', async () => {
+    const csv = POCKET_CSV.replace('Crème', '"""Hello""\nshe said"');
+
+    expect(await parseRecords(csv)).toMatchObject([{ title: '"Hello"\nshe said' }]);
+  });
 });
 
 describe('ZIP files', () => {
