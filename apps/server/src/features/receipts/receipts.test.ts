@@ -7,6 +7,8 @@ import { createFakeAiService } from '../../../test/fakeAiService.ts';
 import { buildTextPdf, createImage } from '../../../test/sampleFiles.ts';
 import { createLinkedUser } from '../../../test/testChat.ts';
 import { startTestServer } from '../../../test/testServer.ts';
+import { runAsUser } from '../../database/database.ts';
+import { addItemTags } from '../items/itemTags.ts';
 import { sendDueSummaries } from './monthlySummaries.ts';
 import { enqueueTableUpdates } from './updateTable.ts';
 
@@ -198,6 +200,20 @@ describe('row extraction', () => {
       server.services.database,
     );
     expect(jobs).not.toContainEqual({ taskIdentifier: 'update_receipt_table' });
+  });
+
+  it('adds an item whose tag commits after an update of the table', async () => {
+    const item = await saveReceipt({}, ['food']);
+    const automation = await createAutomation();
+    const addition = { itemId: item.id, name: 'receipt', origin: 'user', addedAt: server.clock.getNow() } as const;
+
+    await runAsUser(server.services.database, user.id, async (transaction) => {
+      await addItemTags(transaction, user.id, [addition]);
+      await enqueueTableUpdates(server.services);
+      await server.runJobs();
+    });
+
+    expect(await listItemIds(automation)).toEqual([item.id]);
   });
 
   it('ignores a tagged note', async () => {
