@@ -30,10 +30,11 @@ async function findKnownItems(
     .selectFrom('items')
     .select(['id', 'deduplicationKey', 'destinationKey', 'createdAt'])
     .where('ownerId', '=', user.id);
+  // With no keys, the planner can choose any partial index and scan all of the user's rows in it.
+  const keyColumns = keys.length > 0 ? ['deduplicationKey', 'destinationKey'] : [];
   const rows = await userItems
     .where(isAnyOf('id', ids))
-    .unionAll(userItems.where(isAnyOf('deduplicationKey', keys)))
-    .unionAll(userItems.where(isAnyOf('destinationKey', keys)))
+    .unionAll(keyColumns.map((column) => userItems.where(isAnyOf(column, keys))))
     .execute();
 
   // An item with the URL itself replaces a short link to that URL.
