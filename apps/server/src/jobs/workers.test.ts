@@ -127,3 +127,21 @@ it('resumes after a termination although a long job is still in progress', async
 
   expect(await once(jobEvents, 'abandoned')).toEqual([2]);
 });
+
+it('runs a job again if the connection closes while its completion is recorded', async () => {
+  // A sequence is not rolled back, so only the first deletion closes its connection.
+  await sql`
+    CREATE SEQUENCE deletion_count;
+    CREATE FUNCTION close_first_connection() RETURNS trigger LANGUAGE plpgsql AS $$ BEGIN
+      IF nextval('deletion_count') = 1 THEN PERFORM pg_terminate_backend(pg_backend_pid()); END IF;
+      RETURN OLD;
+    END $$;
+    CREATE TRIGGER close_connection BEFORE DELETE ON graphile_worker._private_jobs
+    FOR EACH ROW WHEN (OLD.payload ->> 'name' = 'unrecorded') EXECUTE FUNCTION close_first_connection();
+  `.execute(database);
+  startWorkers();
+
+  await startJob({ name: 'unrecorded' });
+
+  expect(await once(jobEvents, 'unrecorded')).toEqual([2]);
+});

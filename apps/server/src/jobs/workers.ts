@@ -10,6 +10,11 @@ const RECOVERY_INTERVAL_MS = 5000;
 const RESTART_DELAY_MS = 1000;
 /** One connection listens for each queue and one holds the liveness locks. The others fetch and complete jobs. */
 const CONNECTION_COUNT = Object.keys(QUEUE_CONCURRENCY).length + 1 + 4;
+/**
+ * With batching, a failure to record a job's outcome stops the pool, and `runWorkers` restarts it. Without batching,
+ * that failure is an unhandled rejection, which ends the process.
+ */
+const QUEUE_PRESET = { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } };
 
 export function createTaskList(services: Services, handlers: JobHandler[]): TaskList {
   function createTask(handler: JobHandler): Task {
@@ -33,7 +38,7 @@ function startWorkerPools(services: Services, handlers: JobHandler[], connection
       services,
       handlers.filter((handler) => handler.queue === queue),
     );
-    return runTaskList({ concurrency, logger, noHandleSignals: true }, taskList, connections);
+    return runTaskList({ concurrency, logger, noHandleSignals: true, preset: QUEUE_PRESET }, taskList, connections);
   });
 }
 
