@@ -3,7 +3,7 @@ import { matchesFilters } from '@save-search/text';
 import { useInfiniteQuery, type InfiniteData, type UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
-import { NOT_LIVE } from '../api/queryClient';
+import { NOT_LIVE, URL_RENEWAL_INTERVAL_MS } from '../api/queryClient';
 import { compareLastDeletedFirst, compareNewestFirst, isInWindow } from '../cache/itemOrder';
 import type { LibraryItem } from '../cache/libraryItem';
 import { fetchOlderPage, OLDER_PAGES_KEY, type ListSelection, type OlderPage } from '../cache/uncachedItems';
@@ -11,8 +11,6 @@ import { useDataLayer } from '../DataProvider';
 
 /** With fewer cached matches than this, older items are read without waiting for a scroll. */
 const MIN_INITIAL_ITEM_COUNT = 30;
-/** The thumbnail URLs of uncached items are valid for at least 15 minutes. */
-const URL_RENEWAL_INTERVAL_MS = 14 * 60_000;
 const TRASH_SELECTION: ListSelection = { collection: 'trash' };
 
 export interface ItemList {

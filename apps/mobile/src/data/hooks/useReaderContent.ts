@@ -1,7 +1,7 @@
 import type { Archive } from '@save-search/contract';
 import { useQuery } from '@tanstack/react-query';
 import { useCallback, useEffect, useMemo } from 'react';
-import { NOT_LIVE } from '../api/queryClient';
+import { NOT_LIVE, URL_RENEWAL_INTERVAL_MS } from '../api/queryClient';
 import { loadArchive } from '../cache/archives';
 import type { LibraryItemWithText } from '../cache/libraryItem';
 import { pinItem, saveReadingPosition } from '../cache/pinning';
@@ -37,6 +37,8 @@ export function useReaderContent(requestedId: string): ReaderResult {
     queryFn: () => loadArchive(api, device.files, itemId),
     enabled: item?.hasArchive === true,
     gcTime: 0,
+    // At the first reading the images have signed URLs, which would expire during a long article.
+    refetchInterval: URL_RENEWAL_INTERVAL_MS,
     meta: NOT_LIVE,
   });
   const archive = archiveQuery.data ?? null;

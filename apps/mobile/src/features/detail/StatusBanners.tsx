@@ -1,5 +1,4 @@
 import type { ItemSummary } from '@save-search/contract';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
@@ -7,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useIsOffline } from '../../data/hooks/useIsOffline';
 import { useItemActions } from '../../data/hooks/useItemActions';
 import { useRejectedChanges } from '../../data/hooks/useSync';
-import { Banner, useErrorToast } from '../../ui';
+import { Banner, RetryBanner, useErrorToast } from '../../ui';
 import { describeProcessingError } from '../items/itemTexts';
 
 export function StatusBanners({ item }: { item: ItemSummary }): ReactElement {
@@ -34,20 +33,10 @@ export function StatusBanners({ item }: { item: ItemSummary }): ReactElement {
     <>
       {isOffline && <Banner icon={CloudOff} message={t('detail.status.offline')} />}
       {rejectedChanges.length > 0 && (
-        <Banner
-          tone="danger"
-          icon={CircleAlert}
-          message={t('sync.rejected.summary', { count: rejectedChanges.length })}
-          action={{ label: t('common.retry'), onPress: retryChanges }}
-        />
+        <RetryBanner message={t('sync.rejected.summary', { count: rejectedChanges.length })} onRetry={retryChanges} />
       )}
       {item.status === 'failed' && (
-        <Banner
-          tone="danger"
-          icon={CircleAlert}
-          message={describeProcessingError(item, t)}
-          action={{ label: t('common.retry'), onPress: () => retryItems([item]).catch(showError) }}
-        />
+        <RetryBanner message={describeProcessingError(item, t)} onRetry={() => retryItems([item]).catch(showError)} />
       )}
     </>
   );
