@@ -1,0 +1,54 @@
+import { randomUUID } from 'node:crypto';
+import { captureScreen } from '../support/captureScreen.ts';
+import { expect, test } from '../support/fixtures.ts';
+
+const SCREENS = [
+  { name: 'automations', path: 'automations', drawerLabel: 'Automations' },
+  { name: 'team', path: 'teams', drawerLabel: 'Team' },
+  { name: 'tags', path: 'tags', drawerLabel: 'Tags' },
+  { name: 'import', path: 'imports', drawerLabel: 'Import' },
+  { name: 'join-team', path: 'team-invites', link: 'savesearch://join/token' },
+  { name: 'shared-tag', path: 'shared-tags', link: `savesearch://shared/${randomUUID()}` },
+];
+
+test.use({ contextOptions: { reducedMotion: 'reduce' } });
+
+/** Leaves the requests to `path` pending. The returned function answers them, and later ones, with status 500. */
+async function suspendRequests(page, path) {
+  let failRequests;
+  const failure = new Promise((resolve) => (failRequests = resolve));
+  await page.route(new RegExp(`/api/v1/${path}`), async (route) => {
+    await failure;
+    await route.fulfill({ status: 500, json: { error: { code: 'internal_error', message: 'Failed' } } });
+  });
+  return failRequests;
+}
+
+for (const { name, path, drawerLabel, link } of SCREENS) {
+  test(`${name}: loading and error`, async ({ page, phone, server }) => {
+    const failRequests = await suspendRequests(page, path);
+    await phone.signIn(await server.createUser());
+    if (link) {
+      await page.evaluate((url) => window.deviceControls.deliverUrl(url), link);
+    } else {
+      await phone.openDrawerScreen(drawerLabel);
+    }
+    await captureScreen(page, `${name}-loading`);
+
+    failRequests();
+    await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+    await captureScreen(page, `${name}-error`);
+  });
+}
+
+test('welcome: in progress and error', async ({ page, phone }) => {
+  const failRequests = await suspendRequests(page, 'auth/magic-links');
+  await phone.openApp();
+  await page.getByLabel('Email address').fill('ana@example.com');
+  await page.getByRole('button', { name: 'Email me a sign-in link' }).click();
+  await captureScreen(page, 'welcome-sending');
+
+  failRequests();
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen(page, 'welcome-error');
+});
