@@ -94,8 +94,8 @@ function SkippedRecordRow({ record }: { record: SkippedRecord }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: sizes.screenMargin },
-  header: { paddingTop: spacing.xs, paddingBottom: spacing.md },
+  content: { paddingHorizontal: sizes.screenMargin, paddingBottom: spacing.md },
+  header: { paddingBottom: spacing.md },
   footnote: { paddingHorizontal: spacing.xs, marginTop: -spacing.xs },
   footer: { paddingVertical: spacing.sm },
   row: { paddingHorizontal: spacing.lg, paddingVertical: 10 },

@@ -42,4 +42,4 @@ export function SyncBanners(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ banner: { marginHorizontal: sizes.screenMargin, marginVertical: spacing.xs } });
+const styles = StyleSheet.create({ banner: { marginHorizontal: sizes.screenMargin, marginBottom: spacing.xs } });

@@ -111,6 +111,6 @@ export function RemindersScreen({ route: { params } }: ScreenProps<'Reminders'>)
 }
 
 const styles = StyleSheet.create({
-  controls: { paddingHorizontal: sizes.screenMargin, paddingTop: spacing.xs },
+  controls: { paddingHorizontal: sizes.screenMargin },
   placeholder: { paddingTop: spacing.lg },
 });

@@ -70,7 +70,7 @@ export function SharedTagScreen({ route }: ScreenProps<'SharedTag'>): ReactEleme
           }
           contentContainerStyle={{
             paddingHorizontal: sizes.screenMargin,
-            paddingBottom: canAddItems ? 0 : bottomInset,
+            paddingBottom: canAddItems ? spacing.md : bottomInset,
           }}
         />
       ) : (

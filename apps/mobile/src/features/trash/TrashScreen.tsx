@@ -96,6 +96,6 @@ function EmptyTrashButton(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: sizes.screenMargin },
+  content: { paddingHorizontal: sizes.screenMargin, paddingBottom: spacing.md },
   explanation: { paddingHorizontal: spacing.xs, paddingTop: spacing.xs, paddingBottom: spacing.md },
 });

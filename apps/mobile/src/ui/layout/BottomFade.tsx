@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { useTheme } from '../theme/ThemeProvider';
 
-/** Fades the content into the background behind the floating bar and the home bar. */
+/** Fades the content into the background where it scrolls under a footer, a floating bar or the home bar. */
 export function BottomFade({ height }: { height: number }): ReactElement {
   const { background } = useTheme().colors;
   const gradientId = useId();

@@ -50,23 +50,25 @@ export function Screen({
       {isFocused && <StatusBar barStyle={theme.name === 'dark' ? 'light-content' : 'dark-content'} />}
       <View style={[styles.fill, { marginTop: insets.top, marginHorizontal: Math.max(insets.left, insets.right) }]}>
         {header}
-        {layout === 'scroll' ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            refreshControl={refreshControl}
-            contentContainerStyle={[styles.content, { paddingBottom: contentEndPadding }, contentStyle]}
-          >
-            {children}
-          </ScrollView>
-        ) : (
-          <View style={[styles.fill, contentStyle]}>{children}</View>
-        )}
+        <View style={styles.fill}>
+          {layout === 'scroll' ? (
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              refreshControl={refreshControl}
+              contentContainerStyle={[styles.content, { paddingBottom: contentEndPadding }, contentStyle]}
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            <View style={[styles.fill, contentStyle]}>{children}</View>
+          )}
+          <BottomFade height={contentEndPadding} />
+        </View>
         {footer ? (
           <View onLayout={measureBar} style={[styles.footer, { marginBottom: bottomInset }]}>
             {footer}
           </View>
         ) : null}
-        {floatingBar ? <BottomFade height={bottomInset + FLOATING_BAR_CLEARANCE} /> : null}
         {floatingBar ? (
           <View onLayout={measureBar} style={[styles.floatingBar, { bottom: bottomInset }]}>
             {floatingBar}
@@ -80,7 +82,7 @@ export function Screen({
 const useStyles = createStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   fill: { flex: 1 },
-  content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: sizes.screenMargin, paddingTop: spacing.xs },
+  content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: sizes.screenMargin },
   footer: { gap: spacing.sm, paddingHorizontal: sizes.screenMargin, paddingTop: spacing.sm },
   floatingBar: { position: 'absolute', start: sizes.screenMargin, end: sizes.screenMargin, pointerEvents: 'box-none' },
 }));
