@@ -5,11 +5,7 @@ import { runAsUser } from '../../apps/server/src/database/database.ts';
 import { buildEncryptedPdf, buildVideo } from '../../apps/server/test/sampleFiles.ts';
 import { captureScreen } from '../support/captureScreen.ts';
 import { expect, test } from '../support/fixtures.ts';
-
-const PHONES = [
-  { suffix: '', viewport: { width: 390, height: 844 } },
-  { suffix: '-320', viewport: { width: 320, height: 640 } },
-];
+import { PHONE_SIZES } from '../support/phoneSizes.ts';
 
 const DEMO_ITEMS_BY_SCREEN = {
   link: 'beaches',
@@ -20,7 +16,7 @@ const DEMO_ITEMS_BY_SCREEN = {
   text: 'packingList',
 };
 
-for (const { suffix, viewport } of PHONES) {
+for (const { suffix, viewport } of PHONE_SIZES) {
   test.describe(`at ${viewport.width} px`, () => {
     test.use({ viewport, contextOptions: { reducedMotion: 'reduce' } });
     let user;

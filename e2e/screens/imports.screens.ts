@@ -3,11 +3,7 @@ import { buildBookmarks, buildZip, wrapBookmarks } from '../../apps/server/test/
 import { captureScreen } from '../support/captureScreen.ts';
 import { chooseImportFile } from '../support/chooseImportFile.ts';
 import { expect, test } from '../support/fixtures.ts';
-
-const PHONES = [
-  { suffix: '', viewport: { width: 390, height: 844 } },
-  { suffix: '-320', viewport: { width: 320, height: 640 } },
-];
+import { PHONE_SIZES } from '../support/phoneSizes.ts';
 
 const REPEATED_LINKS = `
   <DT><A HREF="https://kitchen.example/weeknight-shakshuka">Weeknight shakshuka</A>
@@ -22,7 +18,7 @@ function insertImport(server, user, columns) {
   return server.services.database.insertInto('importJobs').values(row).execute();
 }
 
-for (const { suffix, viewport } of PHONES) {
+for (const { suffix, viewport } of PHONE_SIZES) {
   test.describe(`at ${viewport.width} px`, () => {
     test.use({ viewport, contextOptions: { reducedMotion: 'reduce' } });
     let user;

@@ -4,14 +4,12 @@ import { createLinkedUser } from '../../apps/server/test/testChat.ts';
 import { captureScreen } from '../support/captureScreen.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { addText, getCard, longPressCard, selectFilter, swipeCard } from '../support/library.ts';
+import { PHONE_SIZES } from '../support/phoneSizes.ts';
 
 const VOICE_TITLE = 'Call the landlord on Monday';
 const RECIPE_TITLE = 'Weeknight shakshuka';
 
-for (const [suffix, viewport] of Object.entries({
-  '': { width: 390, height: 844 },
-  '.small': { width: 320, height: 568 },
-})) {
+for (const { suffix, viewport } of PHONE_SIZES) {
   test.describe(`at ${viewport.width} px`, () => {
     test.use({ viewport });
 

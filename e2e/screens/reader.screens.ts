@@ -4,13 +4,9 @@ import { buildArticleHtml } from '../../apps/server/test/sampleFiles.ts';
 import { captureScreen } from '../support/captureScreen.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { saveArticle } from '../support/saveArticle.ts';
+import { PHONE_SIZES } from '../support/phoneSizes.ts';
 
-const PHONES = [
-  { suffix: '', viewport: { width: 390, height: 844 } },
-  { suffix: '-320', viewport: { width: 320, height: 640 } },
-];
-
-for (const { suffix, viewport } of PHONES) {
+for (const { suffix, viewport } of PHONE_SIZES) {
   test.describe(`at ${viewport.width} px`, () => {
     test.use({ viewport, contextOptions: { reducedMotion: 'reduce' } });
 

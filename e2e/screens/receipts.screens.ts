@@ -6,6 +6,7 @@ import { createLinkedUser } from '../../apps/server/test/testChat.ts';
 import type { TestServer } from '../../apps/server/test/testServer.ts';
 import { captureScreen } from '../support/captureScreen.ts';
 import { expect, test } from '../support/fixtures.ts';
+import { PHONE_SIZES } from '../support/phoneSizes.ts';
 
 const getButton = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 
@@ -26,10 +27,7 @@ async function seedTable(server: TestServer) {
   return { user, automation };
 }
 
-for (const [suffix, viewport] of Object.entries({
-  '': { width: 390, height: 844 },
-  '.small': { width: 320, height: 568 },
-})) {
+for (const { suffix, viewport } of PHONE_SIZES) {
   test.describe(`at ${viewport.width} px`, () => {
     test.use({ viewport });
 

@@ -18,7 +18,7 @@ test.beforeEach(async ({ page, phone, server }) => {
 test('results and suggestions', async ({ page, server }) => {
   // The seeded items have no embeddings.
   const relatedItem = await server.getItem(user, getDemoItemId(user, 'brunch'));
-  await page.route('**/search/related?*', (route) => route.fulfill({ json: { items: [relatedItem] } }), { times: 1 });
+  await page.route('**/search/related?*coffee*', (route) => route.fulfill({ json: { items: [relatedItem] } }));
   await page.getByRole('searchbox').fill('coffee photos from last June');
   await expect(page.getByRole('heading', { name: 'Related' })).toBeVisible();
   await captureScreen(page, 'search-results');
@@ -31,9 +31,9 @@ test('results and suggestions', async ({ page, server }) => {
   await page.getByRole('button', { name: 'Clear search' }).click();
   await captureScreen(page, 'search-suggestions');
 
-  await page.setViewportSize({ width: 320, height: 568 });
+  await page.setViewportSize({ width: 320, height: 640 });
   await page.getByRole('searchbox').fill('coffee photos from last June');
-  await captureScreen(page, 'search-results.small');
+  await captureScreen(page, 'search-results-320');
 });
 
 test('no results and offline', async ({ context, page }) => {

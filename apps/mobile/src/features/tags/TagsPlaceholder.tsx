@@ -15,7 +15,7 @@ export function TagsPlaceholder({ query, onClearQuery }: { query: string; onClea
         illustration={<Illustration icon={SearchX} />}
         title={t('tags.noMatch.title')}
         message={t('tags.noMatch.message', { query })}
-        action={{ variant: 'secondary', label: t('common.clearSearch'), onPress: onClearQuery }}
+        action={{ label: t('common.clearSearch'), onPress: onClearQuery }}
       />
     );
   }
