@@ -13,9 +13,9 @@ import { SettingsScreen } from '../features/settings/SettingsScreen';
 import { TagsScreen } from '../features/tags/TagsScreen';
 import { TeamScreen } from '../features/teams/TeamScreen';
 import { TrashScreen } from '../features/trash/TrashScreen';
+import type { DrawerParams } from '../navigation/routes';
 import { radii, sizes, useTheme } from '../ui';
 import { usePendingLink } from './links/usePendingLink';
-import type { DrawerParams } from './routes';
 
 const MAX_DRAWER_WIDTH = 308;
 

@@ -20,10 +20,10 @@ import { TimezoneScreen } from '../features/settings/timezone/TimezoneScreen';
 import { SharedItemScreen } from '../features/sharing/SharedItemScreen';
 import { SharedTagScreen } from '../features/sharing/SharedTagScreen';
 import { JoinTeamScreen } from '../features/teams/JoinTeamScreen';
+import type { RootStackParams } from '../navigation/routes';
 import { durations } from '../ui';
 import { useIncomingLinks } from './links/useIncomingLinks';
 import { MainNavigator } from './MainNavigator';
-import type { RootStackParams } from './routes';
 
 const FADE_OPTIONS: NativeStackNavigationOptions = { animation: 'fade', animationDuration: durations.short };
 

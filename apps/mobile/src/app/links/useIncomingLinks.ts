@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { usePreference } from '../../data/hooks/usePreference';
 import { useDevice } from '../../device/DeviceProvider';
-import { parseDeepLink } from './parseDeepLink';
+import { parseDeepLink } from '../../navigation/parseDeepLink';
 
 /**
  * Receives the launch URL and later URLs. A sign-in link opens at once. Every other link needs an account, so it is

@@ -1,7 +1,7 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { usePreference } from '../../data/hooks/usePreference';
-import { parseDeepLink } from './parseDeepLink';
+import { parseDeepLink } from '../../navigation/parseDeepLink';
 
 /** Opens the stored link once. Call it from a component that is mounted only while signed in. */
 export function usePendingLink(): void {

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import type { ScreenProps } from '../../app/routes';
 import { useOptionalAccount } from '../../data/hooks/useAccount';
+import type { ScreenProps } from '../../navigation/routes';
 import { SwitchAccountPrompt } from './SwitchAccountPrompt';
 import { TokenRedemption } from './TokenRedemption';
 

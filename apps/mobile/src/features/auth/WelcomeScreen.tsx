@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { parseDeepLink } from '../../app/links/parseDeepLink';
 import { usePreference } from '../../data/hooks/usePreference';
+import { parseDeepLink } from '../../navigation/parseDeepLink';
 import { Banner, Collage, Column, Screen, sizes, spacing, Text, useIsShortWindow } from '../../ui';
 import { EmailForm } from './EmailForm';
 

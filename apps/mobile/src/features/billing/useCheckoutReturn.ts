@@ -1,10 +1,10 @@
 import { getSubscriptionEndpoint, refreshSubscriptionEndpoint } from '@save-search/contract';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import type { RootStackParams } from '../../app/routes';
 import { useRefreshAccount } from '../../data/hooks/useAccount';
 import { useEndpointMutation } from '../../data/hooks/useEndpoint';
 import { useDevice } from '../../device/DeviceProvider';
+import type { RootStackParams } from '../../navigation/routes';
 
 /** Reads the outcome of the checkout on each return from it. Each return gives a new `params` object. */
 export function useCheckoutReturn(params: RootStackParams['Upgrade']): UseMutationResult<void, Error, void> {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import type { ScreenProps } from '../../app/routes';
 import { useItem } from '../../data/hooks/useItem';
+import type { ScreenProps } from '../../navigation/routes';
 import { Header, Screen } from '../../ui';
 import { DetailSkeleton } from './DetailSkeleton';
 import { ItemDetail } from './ItemDetail';

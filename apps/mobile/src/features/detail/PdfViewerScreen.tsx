@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import type { ScreenProps } from '../../app/routes';
 import { useItem } from '../../data/hooks/useItem';
+import type { ScreenProps } from '../../navigation/routes';
 import { Screen } from '../../ui';
 import { PdfPages } from './document/PdfPages';
 import { ItemErrorState } from './ItemErrorState';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import type { ScreenProps } from '../../app/routes';
 import { useItem } from '../../data/hooks/useItem';
+import type { ScreenProps } from '../../navigation/routes';
 import { Screen, ThemeProvider } from '../../ui';
 import { ItemErrorState } from './ItemErrorState';
 import { ZoomablePhoto } from './photo/ZoomablePhoto';

@@ -1,8 +1,8 @@
 import type { ImportJob } from '@save-search/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ScreenProps } from '../../app/routes';
-import { useDrawerNavigation } from '../../app/useDrawerNavigation';
+import type { ScreenProps } from '../../navigation/routes';
+import { useDrawerNavigation } from '../../navigation/useDrawerNavigation';
 import { Button, ErrorState, Header, radii, RowListSkeleton, Screen, Skeleton, SkeletonBlock } from '../../ui';
 import { SyncBanners } from '../library/SyncBanners';
 import { ImportReport } from './ImportReport';

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { idSchema } from '@save-search/contract';
 import { useEffect, useEffectEvent } from 'react';
-import { useDrawerNavigation } from '../../app/useDrawerNavigation';
 import { useDevice } from '../../device/DeviceProvider';
 import type { NotificationData } from '../../device/push';
+import { useDrawerNavigation } from '../../navigation/useDrawerNavigation';
 
 /** Opens the item or screen that a tapped notification is about, also if the tap launched the app. */
 export function useNotificationTaps(): void {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import type { ScreenProps } from '../../app/routes';
 import { usePreference } from '../../data/hooks/usePreference';
 import { useReaderContent } from '../../data/hooks/useReaderContent';
+import type { ScreenProps } from '../../navigation/routes';
 import { Header, Screen, ThemeProvider, useTheme } from '../../ui';
 import { ItemErrorState } from '../detail/ItemErrorState';
 import { Reader } from './Reader';

@@ -1,9 +1,9 @@
 import { listReceiptMonthsEndpoint } from '@save-search/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ScreenProps } from '../../app/routes';
 import { ApiError } from '../../data/api/errors';
 import { useEndpointQuery } from '../../data/hooks/useEndpoint';
+import type { ScreenProps } from '../../navigation/routes';
 import { ErrorState, Header, Screen } from '../../ui';
 import { ExportButton } from './table/ExportButton';
 import { ReceiptTable } from './table/ReceiptTable';

@@ -6,10 +6,10 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import type { ScreenProps } from '../../app/routes';
 import { useAccount } from '../../data/hooks/useAccount';
 import { useEndpointQuery } from '../../data/hooks/useEndpoint';
 import { useIsOffline } from '../../data/hooks/useIsOffline';
+import type { ScreenProps } from '../../navigation/routes';
 import {
   Banner,
   Column,

@@ -5,7 +5,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import type { RootStackParams } from '../../app/routes';
+import type { RootStackParams } from '../../navigation/routes';
 import { CardListSkeleton, EmptyState, ErrorState, Header, Illustration, Screen, SearchField } from '../../ui';
 import { FilterBar } from '../library/filters/FilterBar';
 import { ParsedFilterChips } from './ParsedFilterChips';

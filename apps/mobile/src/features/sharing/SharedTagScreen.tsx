@@ -4,9 +4,9 @@ import Hash from 'lucide-react-native/icons/hash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import type { ScreenProps } from '../../app/routes';
 import { hasErrorCode } from '../../data/api/errors';
 import { useAccount } from '../../data/hooks/useAccount';
+import type { ScreenProps } from '../../navigation/routes';
 import {
   CardListSkeleton,
   EmptyState,

@@ -4,8 +4,8 @@ import Hash from 'lucide-react-native/icons/hash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useDrawerNavigation } from '../../app/useDrawerNavigation';
 import type { TagCount } from '../../data/cache/tagCounts';
+import { useDrawerNavigation } from '../../navigation/useDrawerNavigation';
 import { IconButton, ListRow, selectTone, spacing, useFormatter } from '../../ui';
 import { ShareBadge } from './ShareBadge';
 

@@ -2,7 +2,7 @@ import Hash from 'lucide-react-native/icons/hash';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDrawerNavigation } from '../../app/useDrawerNavigation';
+import { useDrawerNavigation } from '../../navigation/useDrawerNavigation';
 import { EmptyState, Illustration } from '../../ui';
 
 export function TagsPlaceholder({ query, onClearQuery }: { query: string; onClearQuery: () => void }): ReactElement {

@@ -7,11 +7,11 @@ import Unlink from 'lucide-react-native/icons/unlink';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ScreenProps } from '../../app/routes';
-import { useDrawerNavigation } from '../../app/useDrawerNavigation';
 import { hasErrorCode } from '../../data/api/errors';
 import { useEndpointQuery } from '../../data/hooks/useEndpoint';
 import { useDevice } from '../../device/DeviceProvider';
+import type { ScreenProps } from '../../navigation/routes';
+import { useDrawerNavigation } from '../../navigation/useDrawerNavigation';
 import {
   Button,
   Column,

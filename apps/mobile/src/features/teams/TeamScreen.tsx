@@ -4,11 +4,11 @@ import Plus from 'lucide-react-native/icons/plus';
 import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ScreenProps } from '../../app/routes';
-import { useDrawerNavigation } from '../../app/useDrawerNavigation';
 import { useEndpointQuery } from '../../data/hooks/useEndpoint';
 import { useIsOffline } from '../../data/hooks/useIsOffline';
 import { useRefreshLibrary } from '../../data/hooks/useSync';
+import type { ScreenProps } from '../../navigation/routes';
+import { useDrawerNavigation } from '../../navigation/useDrawerNavigation';
 import {
   Banner,
   Chip,

@@ -2,8 +2,8 @@ import type { Automation } from '@save-search/contract';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDrawerNavigation } from '../../../app/useDrawerNavigation';
 import { useAccount } from '../../../data/hooks/useAccount';
+import { useDrawerNavigation } from '../../../navigation/useDrawerNavigation';
 import {
   Button,
   Card,

@@ -5,9 +5,9 @@ import Users from 'lucide-react-native/icons/users';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDrawerNavigation } from '../../../app/useDrawerNavigation';
 import { useEndpointQuery } from '../../../data/hooks/useEndpoint';
 import { useDevice } from '../../../device/DeviceProvider';
+import { useDrawerNavigation } from '../../../navigation/useDrawerNavigation';
 import {
   Avatar,
   Column,

@@ -1,5 +1,5 @@
 import { idSchema } from '@save-search/contract';
-import type { RootStackParams } from '../routes';
+import type { RootStackParams } from './routes';
 
 type LinkedRouteName = 'SignInLink' | 'JoinTeam' | 'Upgrade' | 'ItemDetail' | 'SharedTag';
 type DeepLink = { [Name in LinkedRouteName]: { name: Name; params: RootStackParams[Name] } }[LinkedRouteName];
