@@ -76,7 +76,7 @@ for (const { locale, languageTag, viewport, capturesAllScreens } of PHONES) {
       await signIn(page, phone, server);
       await captureLocalizedScreen(page, 'library-list');
 
-      await swipeTowardStart(page.getByRole('button', { name: /beaches/i }), direction);
+      await swipeTowardStart(page.getByRole('button', { name: /shakshuka/i }), direction);
       await captureLocalizedScreen(page, 'library-swipe');
 
       await pressButton(page, t('library.showGrid'));
@@ -118,7 +118,7 @@ for (const { locale, languageTag, viewport, capturesAllScreens } of PHONES) {
       await captureLocalizedScreen(page, 'reader-appearance');
     });
 
-    test('Tags, Reminders, Import, Team and the receipt table', async ({ page, phone, server }) => {
+    test('Tags, Reminders and Import', async ({ page, phone, server }) => {
       await signIn(page, phone, server);
       await openDrawerScreen(page, t('drawer.tags'));
       await expect(page.getByText(t('tags.shared'))).toBeVisible();
@@ -135,9 +135,12 @@ for (const { locale, languageTag, viewport, capturesAllScreens } of PHONES) {
 
       await openDrawerScreen(page, t('drawer.import'));
       await captureLocalizedScreen(page, 'import');
+    });
 
+    test('Team and the receipt table', async ({ page, phone, server }) => {
+      await signIn(page, phone, server);
       await openDrawerScreen(page, t('drawer.team'));
-      await expect(page.getByText(`tom@${locale}.example`)).toBeVisible();
+      await expect(page.getByText(t('teams.members.owner'))).toBeVisible();
       await captureLocalizedScreen(page, 'team');
 
       await openDrawerScreen(page, t('drawer.automations'));

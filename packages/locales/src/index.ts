@@ -1,3 +1,9 @@
 export { selectLanguageTag, selectLocale } from './languageTags.ts';
-export { getTextDirection, isolateText } from './textDirection.ts';
+export {
+  detectTextDirection,
+  FIRST_STRONG_ISOLATE,
+  getTextDirection,
+  isolateText,
+  joinMetaParts,
+} from './textDirection.ts';
 export { createI18n, getTranslator, type Translator } from './translators.ts';

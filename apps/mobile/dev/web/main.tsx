@@ -1,3 +1,4 @@
+import './installLayoutDirection';
 import { createRoot } from 'react-dom/client';
 import { View } from 'react-native';
 import { App } from '../../src/app/App';

@@ -21,6 +21,21 @@ textarea {
   field-sizing: content;
 }
 
+/* On a phone, `textAlign: 'left'` is the start of the parent's layout direction. */
+[style*='text-align: left'] {
+  text-align: -webkit-match-parent !important;
+  text-align: match-parent !important;
+}
+
+button {
+  text-align: start;
+}
+
+/* On a phone, the text anchors of a drawing ignore the layout direction. */
+svg text {
+  direction: ltr;
+}
+
 /* Unlike a phone, a browser scrolls a clipped view to its focused child, which would displace an opening sheet. */
 [role='dialog'] [style*='overflow: hidden'] {
   overflow: clip !important;

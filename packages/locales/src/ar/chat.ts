@@ -61,7 +61,7 @@ export const chat = {
       'أفضل {{shownCount}} من أصل {{total, number}} من النتائج عن «{{query, isolate}}». اختر ما تريد ليصلك هنا.',
     relatedResults: 'لا نتيجة مطابقة عن «{{query, isolate}}»، لكن هذه تبدو ذات صلة.',
     button: 'عرض النتائج',
-    rowDescription: '{{date}} · {{detail, isolate}}',
+    rowDescription: '{{date}}، {{detail, isolate}}',
   },
   selection: {
     missing: 'لم يعد هذا العنصر في مكتبتك.',

@@ -71,8 +71,8 @@ export const imports = {
     imported: 'تم استيراده',
     skipped: 'تم تخطيه',
     total: 'في الملف',
-    summary: 'تم استيراد {{imported, number}} · تم تخطي {{skipped, number}}',
-    summaryOverLimit: 'تم استيراد {{imported, number}} · فوق الحد {{overLimit, number}}',
+    summary: 'تم استيراد {{imported, number}}، تم تخطي {{skipped, number}}',
+    summaryOverLimit: 'تم استيراد {{imported, number}}، فوق الحد {{overLimit, number}}',
     searchable: 'يمكنك البحث فيها الآن. تكتمل المعاينات والنصوص تدريجيًا.',
   },
   overLimit: {
@@ -101,7 +101,7 @@ export const imports = {
   },
   skipped: {
     heading: 'لم يُستورد',
-    reasonWithCount: '{{reason}} · {{recordCount, number}}',
+    reasonWithCount: '{{reason}} ({{recordCount, number}})',
     untitled: 'الإدخال {{position, number}} في الملف',
     loadFailed: 'تعذّر تحميل هذه القائمة.',
     reasons: {

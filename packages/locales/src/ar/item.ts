@@ -39,10 +39,10 @@ export const item = {
   },
   processingErrors: {
     page_unavailable: 'تعذّر فتح هذه الصفحة',
-    page_too_large: 'هذه الصفحة أكبر من أن تُقرأ',
+    page_too_large: 'الصفحة أكبر من أن تُقرأ (الحد {{megabytes, number}} ميغابايت)',
     file_encrypted: 'هذا الملف يتطلب كلمة مرور',
     file_corrupt: 'تعذّر فتح هذا الملف',
-    image_too_large: 'هذه الصورة أكبر من أن تُقرأ',
+    image_too_large: 'الصورة أكبر من أن تُقرأ (الحد {{megapixels, number}} ميغابكسل)',
     transcription_failed: 'تعذّر تفريغ هذا التسجيل',
     storage_failed: 'تعذّر تخزين هذا الملف',
     processing_failed: 'تعذّرت قراءة هذا',

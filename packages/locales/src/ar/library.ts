@@ -26,7 +26,7 @@ export const library = {
     tagTitle_other: 'وسم {{count, number}} بطاقة',
   },
   filters: {
-    tag: 'وسم',
+    tag: 'الوسم',
     type: 'النوع',
     source: 'المصدر',
     date: 'التاريخ',

@@ -2,8 +2,8 @@ export const settings = {
   offline: 'أنت غير متصل. معظم الإعدادات تتطلب اتصالًا.',
   sections: { messenger: 'واتساب', app: 'التطبيق', data: 'بياناتك' },
   plan: {
-    free: 'مجاني · {{itemCount, number}} من {{limit, number}} عنصر',
-    premium: 'بريميوم · {{description}}',
+    free: 'مجاني، {{itemCount, number}} من {{limit, number}} عنصر',
+    premium: 'بريميوم، {{description}}',
     upgrade: 'الترقية إلى بريميوم',
   },
   messenger: {
@@ -29,7 +29,7 @@ export const settings = {
     title: 'المنطقة الزمنية',
     search: 'ابحث عن مدينة أو دولة',
     explanation: 'تتبع التذكيرات وملخصك اليومي هذه المنطقة الزمنية.',
-    description: '{{country}} · {{offset, isolate}}',
+    description: '{{country}}، {{offset, isolate}}',
     thisPhone: 'هذا الهاتف',
     unsupported: 'لا يعرف هذا الهاتف تلك المنطقة الزمنية. اختر مدينة قريبة.',
     emptyTitle: 'لم نجد منطقة زمنية',

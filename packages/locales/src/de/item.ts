@@ -35,10 +35,10 @@ export const item = {
   },
   processingErrors: {
     page_unavailable: 'Wir konnten die Seite nicht öffnen',
-    page_too_large: 'Die Seite ist zu groß zum Lesen',
+    page_too_large: 'Seite zu groß zum Lesen (max. {{megabytes}} MB)',
     file_encrypted: 'Die Datei braucht ein Passwort',
     file_corrupt: 'Wir konnten die Datei nicht öffnen',
-    image_too_large: 'Das Foto ist zu groß zum Lesen',
+    image_too_large: 'Foto zu groß zum Lesen (max. {{megapixels}} Megapixel)',
     transcription_failed: 'Wir konnten das nicht transkribieren',
     storage_failed: 'Wir konnten die Datei nicht ablegen',
     processing_failed: 'Wir konnten das nicht lesen',

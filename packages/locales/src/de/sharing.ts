@@ -97,7 +97,7 @@ export const sharing = {
   page: {
     download: 'Datei herunterladen',
     openMap: 'In Karten-App öffnen',
-    openSource: 'Auf {{host}} öffnen',
+    openSource: '{{host}} öffnen',
     olderCards: 'Ältere Karten',
     footer: 'Geteilt mit Save Search. Alles per WhatsApp senden und in Sekunden wiederfinden.',
   },

@@ -36,10 +36,10 @@ export const item = {
   },
   processingErrors: {
     page_unavailable: 'No pudimos abrir esta página',
-    page_too_large: 'Esta página es demasiado grande',
+    page_too_large: 'Página demasiado grande (máx. {{megabytes}} MB)',
     file_encrypted: 'Este archivo necesita contraseña',
     file_corrupt: 'No pudimos abrir este archivo',
-    image_too_large: 'Esta foto es demasiado grande',
+    image_too_large: 'Foto demasiado grande (máx. {{megapixels}} megapíxeles)',
     transcription_failed: 'No pudimos transcribirlo',
     storage_failed: 'No pudimos almacenar este archivo',
     processing_failed: 'No pudimos leerlo',

@@ -36,10 +36,10 @@ export const item = {
   },
   processingErrors: {
     page_unavailable: 'Impossible d’ouvrir cette page',
-    page_too_large: 'Cette page est trop lourde',
+    page_too_large: 'Page trop lourde ({{megabytes}} Mo max.)',
     file_encrypted: 'Ce fichier demande un mot de passe',
     file_corrupt: 'Impossible d’ouvrir ce fichier',
-    image_too_large: 'Cette photo est trop grande',
+    image_too_large: 'Photo trop grande ({{megapixels}} mégapixels max.)',
     transcription_failed: 'Transcription impossible',
     storage_failed: 'Impossible de stocker ce fichier',
     processing_failed: 'Lecture impossible',

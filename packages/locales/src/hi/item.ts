@@ -35,10 +35,10 @@ export const item = {
   },
   processingErrors: {
     page_unavailable: 'यह पेज नहीं खुल पाया',
-    page_too_large: 'यह पेज पढ़ने के लिए बहुत बड़ा है',
+    page_too_large: 'पेज बहुत बड़ा है (अधिकतम {{megabytes}} MB)',
     file_encrypted: 'इस फ़ाइल में पासवर्ड है',
     file_corrupt: 'यह फ़ाइल नहीं खुल पाई',
-    image_too_large: 'यह फ़ोटो पढ़ने के लिए बहुत बड़ी है',
+    image_too_large: 'फ़ोटो बहुत बड़ी है (अधिकतम {{megapixels}} मेगापिक्सल)',
     transcription_failed: 'इसे टेक्स्ट में नहीं बदल पाए',
     storage_failed: 'यह फ़ाइल स्टोर नहीं हो पाई',
     processing_failed: 'इसे पढ़ नहीं पाए',

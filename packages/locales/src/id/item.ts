@@ -34,10 +34,10 @@ export const item = {
   },
   processingErrors: {
     page_unavailable: 'Halaman ini tidak bisa dibuka',
-    page_too_large: 'Halaman ini terlalu besar untuk dibaca',
+    page_too_large: 'Halaman terlalu besar (maks. {{megabytes}} MB)',
     file_encrypted: 'File ini butuh kata sandi',
     file_corrupt: 'File ini tidak bisa dibuka',
-    image_too_large: 'Foto ini terlalu besar untuk dibaca',
+    image_too_large: 'Foto terlalu besar (maks. {{megapixels}} megapiksel)',
     transcription_failed: 'Transkrip gagal dibuat',
     storage_failed: 'File ini gagal disimpan',
     processing_failed: 'Ini tidak bisa dibaca',

@@ -36,10 +36,10 @@ export const item = {
   },
   processingErrors: {
     page_unavailable: 'Impossibile aprire questa pagina',
-    page_too_large: 'Questa pagina è troppo grande',
+    page_too_large: 'Pagina troppo grande (max {{megabytes}} MB)',
     file_encrypted: 'Questo file richiede una password',
     file_corrupt: 'Impossibile aprire questo file',
-    image_too_large: 'Questa foto è troppo grande',
+    image_too_large: 'Foto troppo grande (max {{megapixels}} megapixel)',
     transcription_failed: 'Trascrizione non riuscita',
     storage_failed: 'Impossibile archiviare questo file',
     processing_failed: 'Lettura non riuscita',

@@ -35,10 +35,10 @@ export const item = {
   },
   processingErrors: {
     page_unavailable: 'We konden deze pagina niet openen',
-    page_too_large: 'Deze pagina is te groot om te lezen',
+    page_too_large: 'Pagina te groot om te lezen (max. {{megabytes}} MB)',
     file_encrypted: 'Dit bestand heeft een wachtwoord',
     file_corrupt: 'We konden dit bestand niet openen',
-    image_too_large: 'Deze foto is te groot om te lezen',
+    image_too_large: 'Foto te groot om te lezen (max. {{megapixels}} megapixel)',
     transcription_failed: 'We konden dit niet uitschrijven',
     storage_failed: 'We konden dit bestand niet opslaan',
     processing_failed: 'We konden dit niet lezen',

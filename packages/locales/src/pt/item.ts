@@ -36,10 +36,10 @@ export const item = {
   },
   processingErrors: {
     page_unavailable: 'Não conseguimos abrir esta página',
-    page_too_large: 'Esta página é grande demais',
+    page_too_large: 'Página grande demais (máx. {{megabytes}} MB)',
     file_encrypted: 'Este arquivo pede senha',
     file_corrupt: 'Não conseguimos abrir este arquivo',
-    image_too_large: 'Esta foto é grande demais',
+    image_too_large: 'Foto grande demais (máx. {{megapixels}} megapixels)',
     transcription_failed: 'Não conseguimos transcrever',
     storage_failed: 'Não conseguimos guardar este arquivo',
     processing_failed: 'Não conseguimos ler isto',

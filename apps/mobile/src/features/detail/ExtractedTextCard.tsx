@@ -3,7 +3,7 @@ import type { Item } from '@save-search/contract';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, HighlightedText } from '../../ui';
+import { Button, HighlightedText, ProseView } from '../../ui';
 import { CopyableCard } from './CopyableCard';
 import { createExcerpt } from './excerpt';
 
@@ -27,7 +27,9 @@ export function ExtractedTextCard({ item, field, matchedWords }: ExtractedTextCa
 
   return (
     <CopyableCard heading={t(`detail.texts.${field}`)} text={text} copyLabel={t('detail.texts.copy')}>
-      <HighlightedText {...excerpt} variant={field === 'transcript' ? 'transcript' : 'body'} selectable />
+      <ProseView text={excerpt.text}>
+        <HighlightedText {...excerpt} variant={field === 'transcript' ? 'transcript' : 'body'} selectable />
+      </ProseView>
       {text.length > MAX_EXCERPT_LENGTH && (
         <Button
           variant="tinted"

@@ -1,10 +1,10 @@
 import type { ItemSummary } from '@save-search/contract';
+import { joinMetaParts } from '@save-search/locales';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Icon, Row, Text, useFormatter } from '../../ui';
 import { ITEM_TYPE_ICONS } from '../items/itemIcons';
-import { joinMetaParts } from '../items/itemTexts';
 import { SourceBadge } from '../items/SourceBadge';
 
 const NO_BREAK_SPACE = '\u00A0';

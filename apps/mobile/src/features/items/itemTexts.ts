@@ -1,4 +1,5 @@
 import { MAX_IMAGE_MEGAPIXELS, MAX_PAGE_MEGABYTES, type ItemSummary, type SharedContent } from '@save-search/contract';
+import { joinMetaParts } from '@save-search/locales';
 import type { TFunction } from 'i18next';
 import type { Formatter } from '../../ui';
 
@@ -16,11 +17,6 @@ export function getHostName(url: string): string {
 
 export function isVideo({ mimeType }: Pick<ItemSummary, 'mimeType'>): boolean {
   return mimeType?.startsWith('video/') ?? false;
-}
-
-/** Joins the parts that are present, as in "PDF · 6 pages". */
-export function joinMetaParts(parts: (string | null | false)[]): string {
-  return parts.filter(Boolean).join(' · ');
 }
 
 /** Another user's item has no processing status. */

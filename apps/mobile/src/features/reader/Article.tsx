@@ -2,7 +2,7 @@ import { FlashList, type ListRenderItemInfo, type ViewToken } from '@shopify/fla
 import { memo, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ReaderContent } from '../../data/hooks/useReaderContent';
-import { spacing, useBottomInset } from '../../ui';
+import { ProseView, spacing, useBottomInset } from '../../ui';
 import { ArticleHeader } from './ArticleHeader';
 import { ArticleText } from './ArticleText';
 import { isImageBlock, type Block } from './blocks';
@@ -67,8 +67,12 @@ export const Article = memo(function Article({
         {row.format === 'header' && (
           <ArticleHeader item={item} isArchived={archive !== null} imageUri={headerImageUri} />
         )}
-        {row.format === 'markdown' && <MarkdownBlock source={row.source} imageUrls={archive?.imageUrls} />}
-        {row.format === 'plain' && <ArticleText>{row.source}</ArticleText>}
+        {row.format !== 'header' && (
+          <ProseView text={row.source}>
+            {row.format === 'markdown' && <MarkdownBlock source={row.source} imageUrls={archive?.imageUrls} />}
+            {row.format === 'plain' && <ArticleText>{row.source}</ArticleText>}
+          </ProseView>
+        )}
       </View>
     );
   }

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image } from 'react-native';
 import { useIsOffline } from '../../data/hooks/useIsOffline';
-import { Banner, Column, createStyles, radii, Text } from '../../ui';
+import { Banner, Column, createStyles, ProseView, radii, Text } from '../../ui';
 import { ArticleSource } from '../detail/link/ArticleSource';
 import { getDisplayTitle } from '../items/itemTexts';
 
@@ -18,14 +18,17 @@ export function ArticleHeader({ item, isArchived, imageUri }: ArticleHeaderProps
   const { t } = useTranslation();
   const styles = useStyles();
   const isOffline = useIsOffline();
+  const title = getDisplayTitle(item, t);
 
   return (
     <Column gap="md">
       {isOffline && <Banner icon={CloudOff} message={t('reader.offline')} />}
       <ArticleSource item={item} isArchived={isArchived} />
-      <Text role="heading" variant="screenTitle" selectable>
-        {getDisplayTitle(item, t)}
-      </Text>
+      <ProseView text={title}>
+        <Text role="heading" variant="screenTitle" selectable>
+          {title}
+        </Text>
+      </ProseView>
       {imageUri !== null && <Image aria-hidden source={{ uri: imageUri }} style={styles.image} />}
     </Column>
   );

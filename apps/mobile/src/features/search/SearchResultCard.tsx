@@ -1,9 +1,10 @@
+import { FIRST_STRONG_ISOLATE, joinMetaParts } from '@save-search/locales';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Card, Column, HighlightedText, Text, useFormatter } from '../../ui';
+import { Card, Column, HighlightedText, Text, useFormatter, useTheme } from '../../ui';
 import { ItemMeta } from '../items/ItemMeta';
-import { getDisplayTitle, getHostName, joinMetaParts } from '../items/itemTexts';
+import { getDisplayTitle, getHostName } from '../items/itemTexts';
 import { ItemThumbnail } from '../items/ItemThumbnail';
 import { SourceBadge } from '../items/SourceBadge';
 import type { SearchHit } from './mergeResults';
@@ -15,6 +16,7 @@ interface SearchResultCardProps {
 
 export function SearchResultCard({ hit: { item, describeMatch }, onPress }: SearchResultCardProps): ReactElement {
   const { t } = useTranslation();
+  const { direction } = useTheme();
   const { formatDuration, formatShortDate } = useFormatter();
   const { titleRanges, snippet, matchedWords } = useMemo(() => describeMatch(), [describeMatch]);
   const metaText = joinMetaParts([
@@ -33,6 +35,7 @@ export function SearchResultCard({ hit: { item, describeMatch }, onPress }: Sear
             <Text variant="bodySmall" font="semibold" color="secondary">
               {t(`search.fields.${snippet.field}`)}
             </Text>{' '}
+            {direction === 'rtl' && FIRST_STRONG_ISOLATE}
             <HighlightedText variant="bodySmall" color="secondary" text={snippet.text} ranges={snippet.ranges} />
           </Text>
         )}

@@ -1,4 +1,5 @@
 import type { SharedTag } from '@save-search/contract';
+import { joinMetaParts } from '@save-search/locales';
 import { FlashList } from '@shopify/flash-list';
 import Hash from 'lucide-react-native/icons/hash';
 import type { ReactElement } from 'react';
@@ -20,7 +21,6 @@ import {
   useBottomInset,
 } from '../../ui';
 import { ItemListFooter } from '../items/ItemListStates';
-import { joinMetaParts } from '../items/itemTexts';
 import { describeTagOwner } from './describeTagOwner';
 import { AddItemsButton } from './viewer/AddItemsButton';
 import { LeaveTagButton } from './viewer/LeaveTagButton';

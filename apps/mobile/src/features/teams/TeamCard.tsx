@@ -1,4 +1,5 @@
 import { getInvitePath, regenerateInviteEndpoint, type Team } from '@save-search/contract';
+import { joinMetaParts } from '@save-search/locales';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Share from 'lucide-react-native/icons/share';
 import Users from 'lucide-react-native/icons/users';
@@ -7,7 +8,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDevice } from '../../device/DeviceProvider';
 import { Button, Card, Column, CopyField, IconTile, RequestSheet, Row, Text, useErrorToast } from '../../ui';
-import { joinMetaParts } from '../items/itemTexts';
 import { useSharingMutation } from '../sharing/useSharingMutation';
 
 export function TeamCard({ team, tagCount }: { team: Team; tagCount: number }): ReactElement {

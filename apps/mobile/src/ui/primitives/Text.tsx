@@ -17,12 +17,9 @@ export const MAX_FONT_SCALE = 2;
 /** Titles are large already, so they follow the system's text size less far than body text. */
 const MAX_TITLE_FONT_SCALES: Partial<Record<TextVariant, number>> = { hero: 1.15, screenTitle: 1.3, title: 1.5 };
 
-/** Saved prose takes its direction from its own language, not from the interface's. */
-const PROSE_VARIANTS: readonly TextVariant[] = ['reader', 'transcript'];
-
+/** Aligns with the layout, since React Native mirrors `left`, and reads in the direction of its first letter. */
 export function Text({ variant = 'body', color = 'primary', font, align, style, ...props }: TextProps): ReactElement {
   const theme = useTheme();
-  const writingDirection = PROSE_VARIANTS.includes(variant) ? undefined : theme.direction;
 
   return (
     <NativeText
@@ -30,7 +27,7 @@ export function Text({ variant = 'body', color = 'primary', font, align, style, 
       style={[
         theme.textStyles[variant],
         font && theme.fonts[font],
-        { color: getColor(theme, color), textAlign: align, writingDirection },
+        { color: getColor(theme, color), textAlign: align ?? 'left' },
         style,
       ]}
       {...props}

@@ -1,8 +1,9 @@
 import type { Item } from '@save-search/contract';
+import { joinMetaParts } from '@save-search/locales';
 import type { TFunction } from 'i18next';
 import { TEXT_FIELDS } from '../../../data/cache/libraryItem';
 import type { Formatter } from '../../../ui';
-import { getDisplayTitle, joinMetaParts } from '../../items/itemTexts';
+import { getDisplayTitle } from '../../items/itemTexts';
 import { formatCoordinates } from '../location/coordinates';
 
 /** Returns everything that a card holds besides its file, as plain text. */

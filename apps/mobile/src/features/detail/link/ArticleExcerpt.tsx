@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Item } from '@save-search/contract';
 import { useMemo, type ReactElement } from 'react';
-import { Card, HighlightedText } from '../../../ui';
+import { Card, HighlightedText, ProseView } from '../../../ui';
 import { createExcerpt } from '../excerpt';
 import { ArticleSource } from './ArticleSource';
 
@@ -22,7 +22,9 @@ export function ArticleExcerpt({ item, matchedWords }: { item: Item; matchedWord
   return (
     <Card gap="sm" onPress={() => navigation.navigate('Reader', { itemId: item.id })}>
       <ArticleSource item={item} isArchived={item.hasArchive} />
-      <HighlightedText {...excerpt} variant="transcript" />
+      <ProseView text={excerpt.text}>
+        <HighlightedText {...excerpt} variant="transcript" />
+      </ProseView>
     </Card>
   );
 }

@@ -5,9 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import { Card, Column, CopyButton, PlacePicture, Row, spacing, Text } from '../../../ui';
 import { formatCoordinates } from './coordinates';
 
-/** Keeps the latitude before the longitude in right-to-left text. */
-const LEFT_TO_RIGHT_MARK = '\u200E';
-
 export function LocationPreview({ item }: { item: Pick<ItemSummary, 'lat' | 'lng' | 'placeAddress'> }): ReactElement {
   const { t } = useTranslation();
   const coordinates = formatCoordinates(item);
@@ -24,7 +21,7 @@ export function LocationPreview({ item }: { item: Pick<ItemSummary, 'lat' | 'lng
               {item.placeAddress || t('detail.location.coordinates')}
             </Text>
             <Text variant="bodySmall" color="secondary">
-              {LEFT_TO_RIGHT_MARK + coordinates}
+              {coordinates}
             </Text>
           </Column>
           <CopyButton text={coordinates} label={t('detail.location.copy')} color="secondary" />

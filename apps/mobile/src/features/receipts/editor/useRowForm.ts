@@ -11,7 +11,7 @@ import { useState } from 'react';
 import { hasErrorCode } from '../../../data/api/errors';
 import { useEndpointMutation } from '../../../data/hooks/useEndpoint';
 import { useDevice } from '../../../device/DeviceProvider';
-import { useLanguageTag } from '../../../ui/format/useLocale';
+import { useLanguageTag } from '../../../ui';
 import { parseCellTexts, toCellTexts, type CellName, type CellTexts } from './cellTexts';
 
 const EMPTY_CELLS: ReceiptCells = { date: null, merchant: null, amount: null, currency: '' };

@@ -32,7 +32,7 @@ export function MessengerLinkRow(): ReactElement {
         <ListRow
           icon={MessageCircle}
           title={t('settings.messenger.number')}
-          value={phoneText}
+          subtitle={phoneText}
           onPress={() => setOpenSheet('actions')}
         />
       ) : (

@@ -4,7 +4,7 @@ import Quote from 'lucide-react-native/icons/quote';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
-import { Column, createStyles, Icon, radii, Text } from '../../../ui';
+import { Column, createStyles, Icon, ProseView, radii, Text } from '../../../ui';
 import { CopyableCard } from '../../detail/CopyableCard';
 import { LocationPreview } from '../../detail/location/LocationPreview';
 import { usePreviewWidth } from '../../detail/usePreviewWidth';
@@ -42,9 +42,11 @@ export function SharedPreview({ item }: { item: SharedItem }): ReactElement {
       return (
         <Column gap="md" style={[styles.frame, styles.note]}>
           <Icon icon={Quote} size={24} color="text" />
-          <Text variant="reader" selectable>
-            {item.text}
-          </Text>
+          <ProseView text={item.text}>
+            <Text variant="reader" selectable>
+              {item.text}
+            </Text>
+          </ProseView>
         </Column>
       );
   }
@@ -74,9 +76,11 @@ export function SharedText({ item: { type, text } }: { item: SharedItem }): Reac
   }
   return (
     <CopyableCard heading={t(`sharing.textHeadings.${type}`)} text={text} copyLabel={t('detail.texts.copy')}>
-      <Text variant={type === 'link' || type === 'voice' ? 'transcript' : 'body'} selectable>
-        {text}
-      </Text>
+      <ProseView text={text}>
+        <Text variant={type === 'link' || type === 'voice' ? 'transcript' : 'body'} selectable>
+          {text}
+        </Text>
+      </ProseView>
     </CopyableCard>
   );
 }

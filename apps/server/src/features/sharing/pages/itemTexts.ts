@@ -1,6 +1,6 @@
 import { extname } from 'node:path';
 import type { Locale, SharedContent } from '@save-search/contract';
-import { getTranslator } from '@save-search/locales';
+import { getTranslator, joinMetaParts } from '@save-search/locales';
 import { Duration } from 'luxon';
 
 const KILOBYTE = 1024;
@@ -41,5 +41,5 @@ export function describeItem(item: SharedContent, locale: Locale): string {
     isDocument && item.sizeBytes && formatFileSize(item.sizeBytes, locale),
     item.placeAddress,
   ];
-  return parts.filter(Boolean).join(' · ');
+  return joinMetaParts(parts);
 }
