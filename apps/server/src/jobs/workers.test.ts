@@ -21,6 +21,12 @@ afterAll(async () => {
 });
 
 const jobEvents = new EventEmitter();
+// A blocking job's second attempt can start after the event.
+let unblockEvent;
+beforeEach(() => {
+  unblockEvent = once(jobEvents, 'unblock');
+});
+
 const testJob = {
   name: 'test_job',
   queue: 'processing',
@@ -29,7 +35,7 @@ const testJob = {
 const handler = createJobHandler(testJob, async (_services, { name, isBlocking }, attempt) => {
   jobEvents.emit(name, attempt);
   if (isBlocking) {
-    await once(jobEvents, 'unblock');
+    await unblockEvent;
   }
 });
 
@@ -94,6 +100,17 @@ it('runs a job that a dead worker pool had locked, as its second attempt', async
   startWorkers();
 
   expect(await once(jobEvents, 'abandoned')).toEqual([2]);
+});
+
+it('skips the backoff of a failed job when the workers start', async () => {
+  await enqueueJobs(database, testJob, [{ payload: { name: 'failed' }, delayMs: 3_600_000 }]);
+  await sql`UPDATE graphile_worker._private_jobs SET attempts = 8 WHERE payload ->> 'name' = 'failed'`.execute(
+    database,
+  );
+
+  startWorkers();
+
+  expect(await once(jobEvents, 'failed')).toEqual([9]);
 });
 
 it('leaves the job of a live worker pool locked', async () => {

@@ -53,6 +53,14 @@ async function unlockAbandonedJobs(connection: pg.PoolClient, livePoolIds: strin
   );
 }
 
+/** The outage that stopped the workers also failed their jobs, whose backoff can outlast it by minutes. */
+async function skipJobBackoffs(connection: pg.PoolClient): Promise<void> {
+  await connection.query(
+    `SELECT graphile_worker.reschedule_jobs(array_agg(id), run_at => now())
+     FROM graphile_worker.jobs WHERE attempts > 0 AND run_at > now()`,
+  );
+}
+
 /** Holds the pools' liveness locks until `signal` aborts or a pool exits. Throws if `lockConnection` closes. */
 async function superviseWorkerPools(
   pools: WorkerPool[],
@@ -69,6 +77,7 @@ async function superviseWorkerPools(
   await lockConnection.query('SELECT pg_advisory_lock(hashtextextended(id, 0)) FROM unnest($1::text[]) AS id', [
     poolIds,
   ]);
+  await skipJobBackoffs(lockConnection);
   while (!signal.aborted && !hasPoolExited) {
     await unlockAbandonedJobs(lockConnection, poolIds);
     await waitUnlessAborted(RECOVERY_INTERVAL_MS, signal);

@@ -3,6 +3,7 @@ import { getTranslator } from '@save-search/locales';
 import { MessengerOutageError } from '../../adapters/messenger/messengerErrors.ts';
 import { DAY_MS } from '../../clock.ts';
 import { ApiError } from '../../http/apiError.ts';
+import { isLostConnectionError } from '../../database/connectionErrors.ts';
 import type { Services } from '../../services.ts';
 import { findActiveUser, lockUser } from '../accounts/users.ts';
 import { blockIfOutOfOrder, completeMessage, postponeDownload, type MessageJobPayload } from './inboundMessages.ts';
@@ -62,7 +63,7 @@ export async function handleMessage(services: Services, payload: MessageJobPaylo
       logger.warn({ error, inbound: payload }, 'Download postponed');
       return postponeDownload(database, payload, ageMs);
     }
-    if (attempt < MAX_ATTEMPTS) {
+    if (attempt < MAX_ATTEMPTS || isLostConnectionError(error)) {
       throw error;
     }
     logger.error({ error, inbound: { ...payload, kind: message.kind } }, 'Inbound message failed on its last attempt');
