@@ -2,13 +2,14 @@ import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
 import websocket from '@fastify/websocket';
 import { fastify, LogController, type FastifyBaseLogger, type FastifyReply, type FastifyRequest } from 'fastify';
-import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import { sql } from 'kysely';
 import { authenticateRequest } from '../features/auth/sessions.ts';
 import { features } from '../features/index.ts';
 import type { Services } from '../services.ts';
 import { toStorableJson } from '../storableText.ts';
 import { ApiError } from './apiError.ts';
+import { compileSerializer } from './compileSerializer.ts';
 import { handleError } from './errorHandler.ts';
 import { registerOpenApi } from './openApi.ts';
 import { registerFontRoutes } from './pages/fonts.ts';
@@ -70,7 +71,7 @@ export async function buildApp(services: Services): Promise<App> {
     trustProxy: services.settings.trustedProxies,
   }).withTypeProvider<ZodTypeProvider>();
   app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
+  app.setSerializerCompiler(compileSerializer);
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(handleNotFound);
   await registerPlugins(app);

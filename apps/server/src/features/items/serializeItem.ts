@@ -39,12 +39,35 @@ export const SUMMARY_COLUMNS = [
 export type ItemSummaryRow = Pick<ItemRow, (typeof SUMMARY_COLUMNS)[number]> & { tags: ItemTag[] };
 export type ItemWithTextRow = ItemSummaryRow & Pick<ItemRow, (typeof TEXT_COLUMNS)[number]>;
 
+/** Lists each field, because a rest pattern takes many times as long on a row of this width. */
 export function serializeItemSummary(services: SigningServices, row: ItemSummaryRow): ItemSummary {
-  const { mediaKey, thumbnailKey, playbackKey, archiveKey, ...fields } = row;
+  const { mediaKey, thumbnailKey, playbackKey } = row;
   const mimeType = row.mimeType ?? 'application/octet-stream';
   return {
-    ...fields,
-    hasArchive: archiveKey !== null,
+    id: row.id,
+    type: row.type,
+    source: row.source,
+    status: row.status,
+    processingError: row.processingError,
+    title: row.title,
+    note: row.note,
+    tags: row.tags,
+    url: row.url,
+    siteName: row.siteName,
+    readingMinutes: row.readingMinutes,
+    fileName: row.fileName,
+    mimeType: row.mimeType,
+    sizeBytes: row.sizeBytes,
+    pageCount: row.pageCount,
+    durationSeconds: row.durationSeconds,
+    waveform: row.waveform,
+    aspectRatio: row.aspectRatio,
+    lat: row.lat,
+    lng: row.lng,
+    placeName: row.placeName,
+    placeAddress: row.placeAddress,
+    publicSlug: row.publicSlug,
+    hasArchive: row.archiveKey !== null,
     mediaUrl: mediaKey && createMediaUrl(services, { key: mediaKey, mimeType, fileName: row.fileName }),
     thumbnailUrl: thumbnailKey && createMediaUrl(services, { key: thumbnailKey, mimeType: THUMBNAIL_MIME_TYPE }),
     playbackUrl: playbackKey && createMediaUrl(services, { key: playbackKey, mimeType: PLAYBACK_MIME_TYPE }),
@@ -55,6 +78,6 @@ export function serializeItemSummary(services: SigningServices, row: ItemSummary
 }
 
 export function serializeItem(services: SigningServices, row: ItemWithTextRow): Item {
-  const { ocrText, transcript, articleText, documentText, ...summaryRow } = row;
-  return { ...serializeItemSummary(services, summaryRow), ocrText, transcript, articleText, documentText };
+  const { ocrText, transcript, articleText, documentText } = row;
+  return { ...serializeItemSummary(services, row), ocrText, transcript, articleText, documentText };
 }
