@@ -58,18 +58,19 @@ function findTokenMatches(token: string, matcher: WordMatcher): WordMatch[] {
 
 /** Returns the matches in `text`, in order and without overlaps. */
 export function findWordMatches(text: string, matcher: WordMatcher): WordMatch[] {
-  if (!matcher.mayMatchText(compactText(text))) {
-    return [];
-  }
+  const tokens = text.split(WHITESPACE);
+  // One call compacts all tokens. It can add spaces, but no line break.
+  const compactedTokens = compactText(tokens.join('\n')).split('\n');
   const matches: WordMatch[] = [];
   let offset = 0;
-  for (const token of text.split(WHITESPACE)) {
-    const tokenMatches = matcher.mayMatchText(compactText(token)) ? findTokenMatches(token, matcher) : [];
-    for (const { start, end, words } of tokenMatches) {
-      matches.push({ start: offset + start, end: offset + end, words });
+  tokens.forEach((token, index) => {
+    if (matcher.mayMatchText(compactedTokens[index] ?? '')) {
+      for (const { start, end, words } of findTokenMatches(token, matcher)) {
+        matches.push({ start: offset + start, end: offset + end, words });
+      }
     }
     offset += token.length + 1;
-  }
+  });
   return matches;
 }
 

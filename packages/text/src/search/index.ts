@@ -12,6 +12,7 @@ export {
   correctKeyword,
   findRarestTerm,
   getMaxTypoCount,
+  listTypoFragments,
   resolveKeyword,
   type SearchTerm,
   type Vocabulary,

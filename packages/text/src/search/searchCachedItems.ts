@@ -6,7 +6,7 @@ import type { Keyword } from './keywords.ts';
 import { matchesFilters } from './matchesFilters.ts';
 import { parseQuery } from './parseQuery.ts';
 import { planSearch, type SearchPlan } from './planSearch.ts';
-import { computeLengthFactor, listScoreRules, type ScoreRule, type WordSetName } from './scoring.ts';
+import { computeLengthFactor, listScoreRules, type ScoreRule } from './scoring.ts';
 import { correctKeyword, getMaxTypoCount, resolveKeyword, type SearchTerm } from './searchTerms.ts';
 import { countWords } from './tokenizer.ts';
 
@@ -19,22 +19,31 @@ export interface CachedSearch<CachedItem> {
 }
 
 /** A typo is corrected to a word with the same first two letters or, in titles and tags, the same first letter. */
-function listCorrectionCandidates(itemWords: ItemWords, { word }: Keyword): string[] {
-  const headingWords = [...itemWords.title, ...itemWords.tags].filter((other) => other.startsWith(word.charAt(0)));
-  return [...new Set([...headingWords, ...findWordsByPrefix(itemWords, [word.slice(0, 2)])])];
+function listCorrectionCandidates(library: ItemWords[], { word }: Keyword): string[] {
+  const firstLetter = word.charAt(0);
+  const firstTwoLetters = word.slice(0, 2);
+  const differsInSecondLetter = (other: string): boolean =>
+    other.startsWith(firstLetter) && !other.startsWith(firstTwoLetters);
+  return library.flatMap((itemWords) =>
+    findWordsByPrefix(itemWords, firstTwoLetters).concat(itemWords.titleAndTags.filter(differsInSecondLetter)),
+  );
 }
 
-function listMatchCandidates(itemWords: ItemWords, { spellings, roots }: Keyword): string[] {
-  const words = findWordsByPrefix(itemWords, roots);
-  return words.concat(spellings.filter((spelling) => !words.includes(spelling) && hasWord(itemWords, spelling)));
+/** Lists a word once for each item that has it. */
+function listMatchCandidates(library: ItemWords[], { spellings, roots }: Keyword): string[] {
+  const rootedWords = roots.flatMap((root) => library.flatMap((itemWords) => findWordsByPrefix(itemWords, root)));
+  const otherSpellings = [...new Set(spellings)]
+    .filter((spelling) => !roots.some((root) => spelling.startsWith(root)))
+    .flatMap((spelling) => library.filter((itemWords) => hasWord(itemWords, spelling)).map(() => spelling));
+  return rootedWords.concat(otherSpellings);
 }
 
 function resolveTerm(keyword: Keyword, library: ItemWords[]): SearchTerm | null {
-  const term = resolveKeyword(keyword, countWords(library.flatMap((words) => listMatchCandidates(words, keyword))));
+  const term = resolveKeyword(keyword, countWords(listMatchCandidates(library, keyword)));
   if (term || getMaxTypoCount(keyword.word) === 0) {
     return term;
   }
-  return correctKeyword(keyword, countWords(library.flatMap((words) => listCorrectionCandidates(words, keyword))));
+  return correctKeyword(keyword, countWords(listCorrectionCandidates(library, keyword)));
 }
 
 function holdsInWords(itemWords: string[], { words, prefix }: ScoreRule): boolean {
@@ -43,41 +52,41 @@ function holdsInWords(itemWords: string[], { words, prefix }: ScoreRule): boolea
 }
 
 function holdsInAllWords(itemWords: ItemWords, { words, prefix }: ScoreRule): boolean {
-  const hasWholeWord = words.some((word) => hasWord(itemWords, word));
-  return prefix === null ? hasWholeWord : !hasWholeWord && hasWordStart(itemWords, prefix);
+  const isInItem = (word: string): boolean => hasWord(itemWords, word);
+  return prefix === null ? words.some(isInItem) : hasWordStart(itemWords, prefix) && !words.some(isInItem);
 }
 
-/** The prepared text has each word once, so the rules for repeated words never hold. */
-const RULE_TESTS: Record<WordSetName, (itemWords: ItemWords, rule: ScoreRule) => boolean> = {
-  all: holdsInAllWords,
-  title: ({ title }, rule) => holdsInWords(title, rule),
-  tags: ({ tags }, rule) => holdsInWords(tags, rule),
-  repeated: () => false,
-  frequent: () => false,
-};
-
-function selectHeldRules(item: Item, rules: ScoreRule[]): ScoreRule[] {
-  const itemWords = prepareItemWords(item);
-  return rules.filter((rule) => RULE_TESTS[rule.wordSet](itemWords, rule));
-}
-
-function scoreItem(item: Item, rules: ScoreRule[]): number {
-  const lengthFactor = computeLengthFactor(prepareItemWords(item).wordCount);
-  return selectHeldRules(item, rules).reduce(
-    (sum, rule) => sum + rule.fixedScore + rule.lengthScaledScore * lengthFactor,
-    0,
-  );
+/**
+ * Returns a function that gives an item's score, or null if it matches fewer than `minMatchCount` terms. The prepared
+ * text has each word once, so the rules for repeated words never hold.
+ */
+function createScorer(rules: ScoreRule[], minMatchCount: number): (itemWords: ItemWords) => number | null {
+  const matchRules = rules.filter((rule) => rule.wordSet === 'all');
+  const titleRules = rules.filter((rule) => rule.wordSet === 'title');
+  const tagRules = rules.filter((rule) => rule.wordSet === 'tags');
+  return (itemWords) => {
+    const heldMatchRules = matchRules.filter((rule) => holdsInAllWords(itemWords, rule));
+    if (heldMatchRules.length < minMatchCount) {
+      return null;
+    }
+    const lengthFactor = computeLengthFactor(itemWords.wordCount);
+    return heldMatchRules
+      .concat(titleRules.filter((rule) => holdsInWords(itemWords.title, rule)))
+      .concat(tagRules.filter((rule) => holdsInWords(itemWords.tags, rule)))
+      .reduce((sum, rule) => sum + rule.fixedScore + rule.lengthScaledScore * lengthFactor, 0);
+  };
 }
 
 function rankItems<CachedItem extends Item>(items: CachedItem[], plan: SearchPlan, terms: SearchTerm[]): CachedItem[] {
-  const rules = listScoreRules(terms, items.length);
-  const matchRules = rules.filter((rule) => rule.wordSet === 'all');
-  const matches = items
-    .filter(
-      (item) => matchesFilters(item, plan.filters) && selectHeldRules(item, matchRules).length >= plan.minMatchCount,
-    )
-    .map((item) => ({ item, score: scoreItem(item, rules) }))
-    .sort((first, second) => second.score - first.score);
+  const computeScore = createScorer(listScoreRules(terms, items.length), plan.minMatchCount);
+  const matches: { item: CachedItem; score: number }[] = [];
+  for (const item of items) {
+    const score = computeScore(prepareItemWords(item));
+    if (score !== null && matchesFilters(item, plan.filters)) {
+      matches.push({ item, score });
+    }
+  }
+  matches.sort((first, second) => second.score - first.score);
   const minScore = (matches[0]?.score ?? 0) * plan.minRelativeScore;
   return matches.filter(({ score }) => score >= minScore).map(({ item }) => item);
 }
@@ -90,7 +99,8 @@ export function searchCachedItems<CachedItem extends Item>(
 ): CachedSearch<CachedItem> {
   const { plans, parsedQuery } = planSearch(criteria, parseQuery(criteria.q, context), context.locale);
   for (const plan of plans) {
-    const terms = plan.keywords.flatMap((keyword) => resolveTerm(keyword, items.map(prepareItemWords)) ?? []);
+    const library = items.map(prepareItemWords);
+    const terms = plan.keywords.flatMap((keyword) => resolveTerm(keyword, library) ?? []);
     const matches = rankItems(items, plan, terms);
     if (matches.length > 0) {
       return { items: matches, parsedQuery: plan.parsedQuery, describeMatch: createMatchDescriber(terms) };

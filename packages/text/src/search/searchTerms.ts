@@ -52,12 +52,31 @@ export function getMaxTypoCount(word: string): number {
   return word.length < MIN_LENGTH_FOR_TWO_TYPOS ? 1 : 2;
 }
 
+/**
+ * Returns parts of `word`, one of which each of its corrections contains: "res", "ur" and "nt" for "resturant". There is
+ * one more part than typos, and a letter is left out between parts, so that a transposition changes only one.
+ */
+export function listTypoFragments(word: string): string[] {
+  const letters = [...word];
+  const fragmentCount = getMaxTypoCount(word) + 1;
+  const getStart = (index: number): number => Math.ceil((index * (letters.length + 1)) / fragmentCount);
+  return Array.from({ length: fragmentCount }, (_, index) =>
+    letters.slice(getStart(index), getStart(index + 1) - 1).join(''),
+  );
+}
+
 /** Resolves a misspelled `keyword` to the nearest words of `vocabulary`. Returns null if none is near enough. */
 export function correctKeyword({ word }: Keyword, vocabulary: Vocabulary): SearchTerm | null {
   const maxTypoCount = getMaxTypoCount(word);
-  const corrections = [...vocabulary]
-    .filter(([candidate]) => Math.abs(candidate.length - word.length) <= maxTypoCount)
-    .map(([candidate, itemCount]) => ({ candidate, itemCount, typoCount: computeEditDistance(word, candidate).steps }))
+  const fragments = listTypoFragments(word);
+  const corrections = [...vocabulary.keys()]
+    .filter((candidate) => Math.abs(candidate.length - word.length) <= maxTypoCount)
+    .filter((candidate) => fragments.some((fragment) => candidate.includes(fragment)))
+    .map((candidate) => ({
+      candidate,
+      itemCount: vocabulary.get(candidate) ?? 0,
+      typoCount: computeEditDistance(word, candidate).steps,
+    }))
     .filter(({ typoCount }) => typoCount <= maxTypoCount)
     .sort((first, second) => first.typoCount - second.typoCount || second.itemCount - first.itemCount);
   const words = corrections.slice(0, MAX_CORRECTION_COUNT).map(({ candidate }) => candidate);

@@ -6,14 +6,18 @@ import { useSearchableItems } from '../../data/hooks/useCachedItems';
 import { useFormatter, useLocale } from '../../ui';
 import type { CachedResults } from './mergeResults';
 
-const PREPARATION_BATCH_SIZE = 10;
+/** Half of a frame at 60 Hz. */
+const PREPARATION_SLICE_MS = 8;
 
 /** Normalizes the text of `items` between frames, so that the first keystroke does not wait for all of it. */
 function useWordPreparation(items: LibraryItemWithText[] | null): void {
   useEffect(() => {
     const remainingItems = [...(items ?? [])];
     const timer = setInterval(() => {
-      remainingItems.splice(0, PREPARATION_BATCH_SIZE).forEach(prepareItemWords);
+      const deadline = Date.now() + PREPARATION_SLICE_MS;
+      while (remainingItems.length > 0 && Date.now() < deadline) {
+        remainingItems.splice(0, 1).forEach(prepareItemWords);
+      }
       if (remainingItems.length === 0) {
         clearInterval(timer);
       }

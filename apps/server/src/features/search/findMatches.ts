@@ -75,10 +75,11 @@ async function scoreEntries(
   const filterCondition = hasFilters(plan.filters)
     ? sql`EXISTS (SELECT FROM items WHERE items.id = entry.item_id AND ${buildFilterCondition(plan.filters)})`
     : sql`true`;
+  const minScore = plan.minRelativeScore > 0 ? sql`max(score) OVER () * ${plan.minRelativeScore}` : sql`0`;
   const { rows } = await sql<MatchRow>`
     SELECT item_id, score, (count(*) OVER ())::integer AS total
     FROM (
-      SELECT *, max(score) OVER () AS best_score
+      SELECT *, ${minScore} AS min_score
       FROM (
         SELECT item_id, max(created_at) AS created_at, sum(fixed_score + length_scaled_score * length_factor) AS score
         FROM unnest(
@@ -91,7 +92,7 @@ async function scoreEntries(
         HAVING sum(match_count) >= ${plan.minMatchCount} AND ${filterCondition}
       ) AS scored_entries
     ) AS matches
-    WHERE score >= best_score * ${plan.minRelativeScore}
+    WHERE score >= min_score
     ORDER BY score DESC, created_at DESC, item_id DESC
     LIMIT ${maxMatchCount}
   `.execute(transaction);

@@ -1,12 +1,13 @@
 import {
   correctKeyword,
   getMaxTypoCount,
+  listTypoFragments,
   resolveKeyword,
   type Keyword,
   type SearchTerm,
   type Vocabulary,
 } from '@save-search/text';
-import { sql, type RawBuilder } from 'kysely';
+import { sql } from 'kysely';
 import type { Transaction } from '../../database/database.ts';
 import { LIBRARY_SIZE_WORD } from '../indexing/lexemes.ts';
 
@@ -14,23 +15,28 @@ import { LIBRARY_SIZE_WORD } from '../indexing/lexemes.ts';
 const LAST_CODE_POINT = '\u{10FFFF}';
 const LATIN_LETTERS = [...'abcdefghijklmnopqrstuvwxyz'];
 
-/** Reads the user's words that are among `words`, or that start with one of `prefixes` and satisfy `condition`. */
-async function readVocabulary(
-  transaction: Transaction,
-  { words, prefixes, condition = sql`true` }: { words: string[]; prefixes: string[]; condition?: RawBuilder<unknown> },
-): Promise<Vocabulary> {
-  const upperBounds = prefixes.map((prefix) => prefix + LAST_CODE_POINT);
+interface TermRow {
+  word: string;
+  itemCount: number;
+}
+
+function toVocabulary(rows: TermRow[]): Vocabulary {
+  return new Map(rows.map(({ word, itemCount }) => [word, itemCount]));
+}
+
+/** Reads the library's size, and the user's words that are a spelling of `keywords` or start with one of their roots. */
+async function readMatchCandidates(transaction: Transaction, keywords: Keyword[]): Promise<Vocabulary> {
+  const words = [LIBRARY_SIZE_WORD, ...keywords.flatMap((keyword) => keyword.spellings)];
+  const roots = keywords.flatMap((keyword) => keyword.roots);
+  const upperBounds = roots.map((root) => root + LAST_CODE_POINT);
   // OFFSET 0 makes each range one index scan, whatever the planner estimates for the user's vocabulary.
-  const { rows } = await sql<{ word: string; itemCount: number }>`
+  const { rows } = await sql<TermRow>`
     SELECT word, item_count FROM search_terms WHERE word = ANY(${words})
     UNION ALL
-    SELECT term.* FROM unnest(${prefixes}::text[], ${upperBounds}::text[]) AS range (lower_bound, upper_bound),
-      LATERAL (
-        SELECT word, item_count FROM search_terms
-        WHERE word >= lower_bound AND word < upper_bound AND ${condition} OFFSET 0
-      ) AS term
+    SELECT term.* FROM unnest(${roots}::text[], ${upperBounds}::text[]) AS range (lower_bound, upper_bound),
+      LATERAL (SELECT word, item_count FROM search_terms WHERE word >= lower_bound AND word < upper_bound OFFSET 0) AS term
   `.execute(transaction);
-  return new Map(rows.map(({ word, itemCount }) => [word, itemCount]));
+  return toVocabulary(rows);
 }
 
 /** Lists the words that one typo in the first letter turns into `word`. */
@@ -41,20 +47,29 @@ function listFirstLetterEdits(word: string): string[] {
   return [second + ending, second + first + ending, ...insertionsAndSubstitutions];
 }
 
+/** Reads the user's words that may be near enough to `word` to correct it. */
+async function readCorrectionCandidates(transaction: Transaction, word: string): Promise<Vocabulary> {
+  const [firstLetter = ''] = word;
+  const patterns = listTypoFragments(word).map((fragment) => `%${fragment}%`);
+  // A transposition is one typo and two Levenshtein edits.
+  const maxDistance = getMaxTypoCount(word) + 1;
+  // The subquery tests thousands of words. Without `item_count`, it reads only the index.
+  const { rows } = await sql<TermRow>`
+    SELECT word, item_count FROM search_terms
+    WHERE word = ANY(${listFirstLetterEdits(word)}::text[] || ARRAY(
+      SELECT word FROM search_terms
+      WHERE word >= ${firstLetter} AND word < ${firstLetter + LAST_CODE_POINT} AND word LIKE ANY(${patterns})
+        AND levenshtein_less_equal(word, ${word}, ${maxDistance}) <= ${maxDistance}
+    ))
+  `.execute(transaction);
+  return toVocabulary(rows);
+}
+
 async function findCorrection(transaction: Transaction, keyword: Keyword): Promise<SearchTerm | null> {
-  const maxTypoCount = getMaxTypoCount(keyword.word);
-  if (maxTypoCount === 0) {
+  if (getMaxTypoCount(keyword.word) === 0) {
     return null;
   }
-  // A transposition is one typo and two Levenshtein edits.
-  const maxDistance = maxTypoCount + 1;
-  const [firstLetter = ''] = keyword.word;
-  const candidates = await readVocabulary(transaction, {
-    words: listFirstLetterEdits(keyword.word),
-    prefixes: [firstLetter],
-    condition: sql`levenshtein_less_equal(word, ${keyword.word}, ${maxDistance}) <= ${maxDistance}`,
-  });
-  return correctKeyword(keyword, candidates);
+  return correctKeyword(keyword, await readCorrectionCandidates(transaction, keyword.word));
 }
 
 /** Resolves `keywords` against the library of the transaction's user. A keyword that matches nothing has no term. */
@@ -62,10 +77,7 @@ export async function resolveTerms(
   transaction: Transaction,
   keywords: Keyword[],
 ): Promise<{ terms: SearchTerm[]; libraryItemCount: number }> {
-  const vocabulary = await readVocabulary(transaction, {
-    words: [LIBRARY_SIZE_WORD, ...keywords.flatMap((keyword) => keyword.spellings)],
-    prefixes: keywords.flatMap((keyword) => keyword.roots),
-  });
+  const vocabulary = await readMatchCandidates(transaction, keywords);
   const terms: SearchTerm[] = [];
   for (const keyword of keywords) {
     const term = resolveKeyword(keyword, vocabulary) ?? (await findCorrection(transaction, keyword));
