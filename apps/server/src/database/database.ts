@@ -81,3 +81,11 @@ export function toJson<Value>(value: Value): RawBuilder<Value> {
 export function isAnyOf(column: string, values: readonly string[]): Expression<SqlBool> {
   return sql<SqlBool>`${sql.ref(column)} = ANY(${values})`;
 }
+
+/**
+ * Checks the owner of an item that is looked up by ID. `IS TRUE` keeps the check from being an index condition: for an
+ * owner who is missing from the statistics, the planner expects one item, and would scan all of that owner's items.
+ */
+export function isItemOwnedBy(userId: string): Expression<SqlBool> {
+  return sql<SqlBool>`(items.owner_id = ${userId}) IS TRUE`;
+}

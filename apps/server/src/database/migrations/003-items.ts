@@ -117,4 +117,6 @@ export async function up(database: Kysely<unknown>): Promise<void> {
   for (const table of tables) {
     await addOwnerPolicy(database, table);
   }
+  // As in `isItemOwnedBy`, a lookup by ID must not use an index on the owner. A list filters on `owner_id` itself.
+  await sql`ALTER POLICY owner_isolation ON items USING ((owner_id = get_user_id()) IS TRUE)`.execute(database);
 }

@@ -27,13 +27,14 @@ async function deleteEntries(transaction: Transaction, itemIds: string[]): Promi
 async function insertEntries(transaction: Transaction, itemIds: string[]): Promise<EntryWords[]> {
   const items = await transaction
     .selectFrom('items')
-    .select(['id', 'ownerId', 'createdAt', 'title', 'note', 'ocrAlternateTexts', 'destinationUrl'])
+    .select(['id', 'ownerId', 'createdAt', 'deletedAt', 'title', 'note', 'ocrAlternateTexts', 'destinationUrl'])
     .select(['url', 'siteName', 'fileName', 'placeName', 'placeAddress', itemTagList.as('tags')])
     .select(indexedTextColumns)
     .where(isAnyOf('id', itemIds))
-    .where('deletedAt', 'is', null)
     .execute();
-  const entries = items.map((item) => {
+  // As a condition of the query, this would let the planner scan the partial index of all items outside Trash.
+  const activeItems = items.filter((item) => item.deletedAt === null);
+  const entries = activeItems.map((item) => {
     const lexemes = listLexemes(item);
     return { item, ownerId: item.ownerId, lexemes, words: listCountedWords(item.ownerId, lexemes) };
   });

@@ -1,6 +1,6 @@
 import { MAX_NOTE_LENGTH, type Item, type ItemEdit } from '@save-search/contract';
 import { appendNote, deriveTitle } from '@save-search/text';
-import { runAsUser, type Transaction } from '../../database/database.ts';
+import { isItemOwnedBy, runAsUser, type Transaction } from '../../database/database.ts';
 import type { User } from '../../database/tables/accounts.ts';
 import type { ItemRow, ItemRowChanges } from '../../database/tables/items.ts';
 import { ApiError } from '../../http/apiError.ts';
@@ -92,7 +92,7 @@ export async function applyItemEdit(
     .selectFrom('items')
     .select(EDITED_COLUMNS)
     .where('id', '=', itemId)
-    .where('ownerId', '=', user.id)
+    .where(isItemOwnedBy(user.id))
     .executeTakeFirstOrThrow(() => new ItemNotFoundError(itemId));
   if (edit.editId && !(await recordEditId(transaction, user.id, itemId, edit.editId))) {
     return;

@@ -1,4 +1,5 @@
-import { isAnyOf, type Transaction } from '../../database/database.ts';
+import { sql } from 'kysely';
+import { isAnyOf, isItemOwnedBy, type Transaction } from '../../database/database.ts';
 import type { User } from '../../database/tables/accounts.ts';
 import type { ItemRow } from '../../database/tables/items.ts';
 import { getRemainingQuota, ItemLimitError } from '../accounts/quota.ts';
@@ -18,6 +19,8 @@ export type SaveResult = SavedItem | { outcome: 'over_limit' };
 
 type KnownItem = Pick<ItemRow, 'id' | 'createdAt'>;
 
+const KEY_COLUMNS = ['deduplicationKey', 'destinationKey'] as const;
+
 /** Returns the user's items that have the ID or deduplication key of one of `drafts`, under that ID or key. */
 async function findKnownItems(
   transaction: Transaction,
@@ -26,16 +29,17 @@ async function findKnownItems(
 ): Promise<Map<string | null, KnownItem>> {
   const ids = drafts.map((draft) => draft.id);
   const keys = drafts.flatMap((draft) => draft.deduplicationKey ?? []);
-  const userItems = transaction
-    .selectFrom('items')
-    .select(['id', 'deduplicationKey', 'destinationKey', 'createdAt'])
-    .where('ownerId', '=', user.id);
-  // With no keys, the planner can choose any partial index and scan all of the user's rows in it.
-  const keyColumns = keys.length > 0 ? ['deduplicationKey', 'destinationKey'] : [];
-  const rows = await userItems
-    .where(isAnyOf('id', ids))
-    .unionAll(keyColumns.map((column) => userItems.where(isAnyOf(column, keys))))
-    .execute();
+  const items = transaction.selectFrom('items').select(['id', 'deduplicationKey', 'destinationKey', 'createdAt']);
+  // The lateral join makes one index lookup for each key. With `= ANY`, the planner can scan all of the user's items.
+  const keyQueries = KEY_COLUMNS.map((column) =>
+    transaction
+      .selectFrom(sql`unnest(${keys}::text[])`.as('draftKey'))
+      .crossJoinLateral(
+        items.where('ownerId', '=', user.id).where(column, '=', sql.ref<string>('draftKey')).offset(0).as('item'),
+      )
+      .selectAll('item'),
+  );
+  const rows = await items.where(isAnyOf('id', ids)).where(isItemOwnedBy(user.id)).unionAll(keyQueries).execute();
 
   // An item with the URL itself replaces a short link to that URL.
   const knownItems = new Map(rows.map((row) => [row.destinationKey, row]));

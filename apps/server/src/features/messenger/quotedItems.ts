@@ -1,4 +1,5 @@
 import { splitAnnotation } from '@save-search/text';
+import { isItemOwnedBy } from '../../database/database.ts';
 import type { ItemRow } from '../../database/tables/items.ts';
 import { applyItemEdit } from '../items/editItem.ts';
 import type { PlanContext } from './messagePlan.ts';
@@ -14,7 +15,7 @@ export function listMessageItems({ transaction, user }: PlanContext, messageId: 
     .innerJoin('items', 'items.id', 'messageItems.itemId')
     .select(['id', 'type', 'title', 'isCreated'])
     .where('messageId', '=', messageId)
-    .where('items.ownerId', '=', user.id)
+    .where(isItemOwnedBy(user.id))
     .where('deletedAt', 'is', null)
     .execute();
 }

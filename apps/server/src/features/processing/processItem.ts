@@ -1,5 +1,5 @@
 import type { ProcessingErrorCode } from '@save-search/contract';
-import { runAsUser } from '../../database/database.ts';
+import { isItemOwnedBy, runAsUser } from '../../database/database.ts';
 import type { ItemRow } from '../../database/tables/items.ts';
 import type { Services } from '../../services.ts';
 import { findActiveUser } from '../accounts/users.ts';
@@ -23,7 +23,7 @@ async function findUnprocessedItem(services: Services, payload: ItemJobPayload):
       .selectFrom('items')
       .selectAll()
       .where('id', '=', payload.itemId)
-      .where('ownerId', '=', payload.ownerId)
+      .where(isItemOwnedBy(payload.ownerId))
       .where('status', 'in', ['received', 'processing'])
       .executeTakeFirst(),
   ]);

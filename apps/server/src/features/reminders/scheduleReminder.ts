@@ -1,6 +1,6 @@
 import type { NewReminder, Reminder, ReminderEdit } from '@save-search/contract';
 import { getTranslator } from '@save-search/locales';
-import { isAnyOf, type Transaction } from '../../database/database.ts';
+import { isAnyOf, isItemOwnedBy, type Transaction } from '../../database/database.ts';
 import type { User } from '../../database/tables/accounts.ts';
 import { ApiError } from '../../http/apiError.ts';
 import { assertPremium } from '../accounts/plans.ts';
@@ -22,7 +22,7 @@ async function getItemTitle(transaction: Transaction, user: User, itemId: string
     .selectFrom('items')
     .select(['type', 'title'])
     .where('id', '=', itemId)
-    .where('ownerId', '=', user.id)
+    .where(isItemOwnedBy(user.id))
     .where('deletedAt', 'is', null)
     .executeTakeFirstOrThrow(() => new ApiError('not_found', `Item ${itemId} does not exist`));
   return getDisplayTitle(getTranslator(user.locale), item);

@@ -1,4 +1,5 @@
 import { idSchema } from '@save-search/contract';
+import { isItemOwnedBy } from '../../../database/database.ts';
 import type { ItemRow } from '../../../database/tables/items.ts';
 import type { StoredContent } from '../../../database/tables/notifications.ts';
 import { getDisplayTitle } from '../../notifications/itemTitles.ts';
@@ -17,7 +18,7 @@ function findSelectedItem({ transaction, user }: PlanContext, selectionId: strin
     .selectFrom('items')
     .selectAll()
     .where('id', '=', itemId ?? null)
-    .where('ownerId', '=', user.id)
+    .where(isItemOwnedBy(user.id))
     .where('deletedAt', 'is', null)
     .executeTakeFirst();
 }
