@@ -94,7 +94,6 @@ describe('matching', () => {
     ['"boiler" & !(night):*', ['Landlord']],
     ["'; DROP TABLE items; --", []],
     ['& | ! <-> \\ % _ ""', []],
-    ['\0', []],
     ['', []],
     ['xqzvw', []],
   ];
@@ -111,6 +110,10 @@ describe('matching', () => {
 
     expect(offline.parsedQuery).toEqual(parsedQuery);
     expect(offline.items.map((item) => ({ item, ...offline.describeMatch(item) }))).toMatchObject(results);
+  });
+
+  it('ignores a NUL character', async () => {
+    expect(await client.searchTitles(user, 'aurora\0')).toEqual(['Café Aurora']);
   });
 
   it('corrects a typo in the first letter', async () => {
