@@ -35,7 +35,7 @@ test.describe('with the demo reminders', () => {
 
     await page.getByRole('button', { name: 'Cancel reminder' }).click();
     await page.getByRole('tab', { name: 'Past' }).click();
-    await expect(page.getByText('WhatsApp couldn’t deliver it')).toBeVisible();
+    await expect(page.getByText("WhatsApp couldn't deliver it")).toBeVisible();
     await captureScreen(page, 'reminders-past');
 
     await page.setViewportSize(SMALL_VIEWPORT);

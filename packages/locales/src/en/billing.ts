@@ -1,8 +1,8 @@
 export const billing = {
   offerTitle: 'Keep everything,\nfor good',
-  premiumTitle: 'You’re on Premium',
+  premiumTitle: "You're on Premium",
   welcomeTitle: 'Welcome to Premium',
-  inactiveTitle: 'Premium isn’t active',
+  inactiveTitle: "Premium isn't active",
   benefits: {
     saves: { title: 'Unlimited saves', description: 'No {{limit, number}}-item limit' },
     articles: { title: 'Permanent article copies', description: 'Still there when the page is gone' },
@@ -16,16 +16,16 @@ export const billing = {
   saving: 'Save {{percent}}',
   checkout: 'Continue to checkout',
   footnote: 'Cancel anytime. Your saves stay yours.',
-  unavailable: 'Upgrading isn’t available on this server. Everything in the free plan keeps working.',
-  pricesFailed: 'We couldn’t load the prices.',
+  unavailable: "Upgrading isn't available on this server. Everything in the free plan keeps working.",
+  pricesFailed: "We couldn't load the prices.",
   confirming: 'Checking your payment…',
-  unconfirmed: 'We couldn’t check your payment. If you paid, your plan will update by itself.',
-  notCompleted: 'Checkout wasn’t finished, so you haven’t been charged.',
+  unconfirmed: "We couldn't check your payment. If you paid, your plan will update by itself.",
+  notCompleted: "Checkout wasn't finished, so you haven't been charged.",
   lapsed: 'Your Premium plan ended on {{date}}. Everything you saved is still yours.',
   paymentStatuses: {
     pending: 'Your payment is being processed. Your plan updates as soon as it goes through.',
-    declined: 'Your payment didn’t go through, so your plan is unchanged. Try again or use another card.',
-    overdue: 'We couldn’t renew your plan. Update your payment details in Manage subscription.',
+    declined: "Your payment didn't go through, so your plan is unchanged. Try again or use another card.",
+    overdue: "We couldn't renew your plan. Update your payment details in Manage subscription.",
     suspended: 'Your subscription is on hold. You can restart it in Manage subscription.',
   },
   plan: {

@@ -55,7 +55,7 @@ describe('the reminder sheet', () => {
 
     await typeNewReminder('Call Anna every Monday');
 
-    expect(await screen.findByText('Reminders don’t repeat')).toBeOnTheScreen();
+    expect(await screen.findByText("Reminders don't repeat")).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Set reminder' })).toBeDisabled();
   });
 

@@ -22,7 +22,14 @@ export function AccountSection(): ReactElement {
     const subtitle = description ? t('settings.plan.premium', { description }) : t('common.premium');
     return (
       <ListSection>
-        <ListRow variant="strong" leading={avatar} title={email} subtitle={subtitle} onPress={openPlan} />
+        <ListRow
+          variant="strong"
+          leading={avatar}
+          title={email}
+          maxTitleLineCount={1}
+          subtitle={subtitle}
+          onPress={openPlan}
+        />
       </ListSection>
     );
   }
@@ -32,6 +39,7 @@ export function AccountSection(): ReactElement {
         variant="strong"
         leading={avatar}
         title={email}
+        maxTitleLineCount={1}
         subtitle={t('settings.plan.free', { itemCount, limit: FREE_ITEM_LIMIT })}
       />
       <ListRow icon={Sparkles} title={t('settings.plan.upgrade')} onPress={openPlan} />

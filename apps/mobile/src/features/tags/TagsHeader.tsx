@@ -8,16 +8,27 @@ const SORT_KEYS = ['itemCount', 'name'] as const;
 export type TagSortKey = (typeof SORT_KEYS)[number];
 
 interface TagsHeaderProps {
+  /** False while there is nothing to search or sort. */
+  hasControls: boolean;
   query: string;
   onChangeQuery: (query: string) => void;
   sortKey: TagSortKey;
   onChangeSortKey: (sortKey: TagSortKey) => void;
 }
 
-export function TagsHeader({ query, onChangeQuery, sortKey, onChangeSortKey }: TagsHeaderProps): ReactElement {
+export function TagsHeader({
+  hasControls,
+  query,
+  onChangeQuery,
+  sortKey,
+  onChangeSortKey,
+}: TagsHeaderProps): ReactElement {
   const { t } = useTranslation();
   const [isSorting, setIsSorting] = useState(false);
 
+  if (!hasControls) {
+    return <Header leading="menu" title={t('drawer.tags')} />;
+  }
   return (
     <>
       <Header

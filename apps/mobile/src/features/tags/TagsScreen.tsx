@@ -25,6 +25,7 @@ export function TagsScreen(): ReactElement {
   const [selectedTag, setSelectedTag] = useState<Tag | null>(null);
   const [visibleSheet, setVisibleSheet] = useState<TagSheetName | null>(null);
 
+  const isLoading = !isOffline && tagsQuery.isPending;
   const tags = tagsQuery.data?.tags ?? [];
   const sharedTags = filterTags(sharedTagsQuery.data?.sharedTags ?? [], query).filter(
     (tag) => tag.ownerEmail !== email,
@@ -42,7 +43,7 @@ export function TagsScreen(): ReactElement {
   }
 
   function renderPlaceholder(): ReactElement | null {
-    if (!isOffline && tagsQuery.isPending) {
+    if (isLoading) {
       return <RowListSkeleton count={7} />;
     }
     if (!isOffline && tagsQuery.isLoadingError) {
@@ -53,12 +54,21 @@ export function TagsScreen(): ReactElement {
   }
 
   const placeholder = renderPlaceholder();
+  const hasControls = isLoading || query !== '' || placeholder === null;
   return (
     <>
       <Screen
         layout={placeholder ? 'scroll' : 'fill'}
         refreshControl={refreshControl}
-        header={<TagsHeader query={query} onChangeQuery={setQuery} sortKey={sortKey} onChangeSortKey={setSortKey} />}
+        header={
+          <TagsHeader
+            hasControls={hasControls}
+            query={query}
+            onChangeQuery={setQuery}
+            sortKey={sortKey}
+            onChangeSortKey={setSortKey}
+          />
+        }
       >
         {placeholder ?? (
           <TagList

@@ -40,5 +40,5 @@ export function EmptyState({ illustration, title, message, action, secondaryActi
 const styles = StyleSheet.create({
   container: { flexGrow: 1, paddingHorizontal: spacing.md, paddingTop: spacing.lg, paddingBottom: spacing.xxl },
   texts: { width: '100%', maxWidth: 320 },
-  actions: { maxWidth: '100%', paddingTop: spacing.xs },
+  actions: { minWidth: 160, maxWidth: '100%', paddingTop: spacing.xs },
 });
