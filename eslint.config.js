@@ -153,6 +153,16 @@ export default defineConfig(
     },
   },
   {
+    files: ['apps/mobile/src/*/**'],
+    ignores: [...TEST_FILES, 'apps/mobile/src/app/**'],
+    rules: {
+      '@typescript-eslint/no-restricted-imports': [
+        'error',
+        { patterns: [{ regex: '\\./app/', message: 'app/ composes the other directories, so none imports it.' }] },
+      ],
+    },
+  },
+  {
     files: ['apps/mobile/src/device/native/**'],
     ignores: TEST_FILES,
     rules: restrictImports(DEV_AND_TEST_IMPORTS, NODE_IMPORTS),
