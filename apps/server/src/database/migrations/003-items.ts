@@ -52,7 +52,8 @@ const createItemTables = sql`
   CREATE UNIQUE INDEX ON items (owner_id, deduplication_key);
   CREATE INDEX ON items (owner_id, destination_key) WHERE destination_key IS NOT NULL;
   CREATE UNIQUE INDEX ON items (public_slug) WHERE public_slug IS NOT NULL;
-  CREATE INDEX items_library_index ON items (owner_id, created_at DESC, id DESC) WHERE deleted_at IS NULL;
+  -- The last two columns let a filter skip items without reading their rows.
+  CREATE INDEX items_library_index ON items (owner_id, created_at DESC, id DESC, type, source) WHERE deleted_at IS NULL;
   CREATE INDEX items_trash_index ON items (owner_id, deleted_at) WHERE deleted_at IS NOT NULL;
   CREATE INDEX items_backlog_index ON items (owner_id) WHERE status = 'received' AND source <> 'import';
 
@@ -118,5 +119,9 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     await addOwnerPolicy(database, table);
   }
   // As in `isItemOwnedBy`, a lookup by ID must not use an index on the owner. A list filters on `owner_id` itself.
-  await sql`ALTER POLICY owner_isolation ON items USING ((owner_id = get_user_id()) IS TRUE)`.execute(database);
+  // With `IS TRUE`, the planner would apply the owner's selectivity to a list twice, and sort all of their items.
+  // The subquery reads the user ID once for a statement instead of once for each row.
+  await sql`
+    ALTER POLICY owner_isolation ON items USING (coalesce(owner_id = (SELECT get_user_id()), false))
+  `.execute(database);
 }

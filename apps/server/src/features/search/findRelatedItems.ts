@@ -38,12 +38,14 @@ async function embedMeaning(services: Services, text: string): Promise<QueryMean
 async function listSimilarItemIds(
   transaction: Transaction,
   { embedding, minSimilarity }: QueryMeaning,
-  { filters, excludedIds }: { filters: ItemFilters; excludedIds: string[] },
+  { ownerId, filters, excludedIds }: { ownerId: string; filters: ItemFilters; excludedIds: string[] },
 ): Promise<string[]> {
   const rows = await transaction
     .selectFrom('itemEmbeddings')
     .innerJoin('items', 'items.id', 'itemEmbeddings.itemId')
     .select(['itemId', 'embedding'])
+    .where('items.ownerId', '=', ownerId)
+    .where('itemEmbeddings.ownerId', '=', ownerId)
     .where('deletedAt', 'is', null)
     .where(buildFilterCondition(filters))
     .where(({ not }) => not(isAnyOf('itemId', excludedIds)))
@@ -77,6 +79,7 @@ export async function findRelatedItems(
     const maxMatchCount = isQuestion ? MAX_ANSWER_COUNT : Number.MAX_SAFE_INTEGER;
     const ranking = await findMatches(transaction, plans, { ownerId: user.id, maxMatchCount });
     const similarIds = await listSimilarItemIds(transaction, meaning, {
+      ownerId: user.id,
       filters: (ranking?.plan ?? preferredPlan).filters,
       excludedIds: ranking?.matches.map((match) => match.itemId) ?? [],
     });

@@ -14,27 +14,30 @@ const shareList = sql<TagShare[]>`(
   FROM tag_shares WHERE tag_id = tags.id
 )`;
 
+/** Excluding the few items in Trash is less work than joining all the others. */
+const itemCounts = sql<{ itemCount: number; unapprovedCount: number }>`(
+  SELECT count(*)::integer AS item_count, count(*) FILTER (WHERE NOT is_approved)::integer AS unapproved_count
+  FROM item_tags
+  WHERE tag_id = tags.id AND owner_id = tags.owner_id
+    AND item_id NOT IN (SELECT id FROM items WHERE owner_id = get_user_id() AND deleted_at IS NOT NULL)
+)`;
+
 const pendingItemCount = sql<number>`
-  CASE WHEN EXISTS (SELECT FROM tag_shares WHERE tag_id = tags.id)
-    THEN count(items.id) FILTER (WHERE NOT item_tags.is_approved)::integer
-    ELSE 0
-  END`;
+  CASE WHEN EXISTS (SELECT FROM tag_shares WHERE tag_id = tags.id) THEN unapproved_count ELSE 0 END`;
 
 function selectTags(transaction: Transaction): SelectQueryBuilder<Tables, 'tags', Tag> {
   return transaction
     .selectFrom('tags')
-    .leftJoin('itemTags', 'itemTags.tagId', 'tags.id')
-    .leftJoin('items', (join) => join.onRef('items.id', '=', 'itemTags.itemId').on('items.deletedAt', 'is', null))
+    .crossJoinLateral(itemCounts.as('itemCounts'))
     .select([
       'tags.id',
       'tags.name',
       'tags.auto',
-      sql<number>`count(items.id)::integer`.as('itemCount'),
+      'itemCount',
       pendingItemCount.as('pendingItemCount'),
       shareList.as('shares'),
       sql<boolean>`EXISTS (SELECT FROM automations WHERE trigger_tag_id = tags.id)`.as('hasAutomation'),
-    ])
-    .groupBy('tags.id');
+    ]);
 }
 
 export function listTags({ database }: Services, user: User): Promise<Tag[]> {
