@@ -14,7 +14,9 @@ const CONNECTION_COUNT = Object.keys(QUEUE_CONCURRENCY).length + 1 + 4;
  * With batching, a failure to record a job's outcome stops the pool, and `runWorkers` restarts it. Without batching,
  * that failure is an unhandled rejection, which ends the process.
  */
-const QUEUE_PRESET = { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } };
+const OUTCOME_BATCHING = { completeJobBatchDelay: 0, failJobBatchDelay: 0 };
+/** Every new job wakes every pool, and an idle pool's fetch scans the due jobs of all queues. This limits its rate. */
+const REFETCH_DELAY = { durationMs: 20, maxAbortThreshold: Infinity };
 
 export function createTaskList(services: Services, handlers: JobHandler[]): TaskList {
   function createTask(handler: JobHandler): Task {
@@ -38,7 +40,10 @@ function startWorkerPools(services: Services, handlers: JobHandler[], connection
       services,
       handlers.filter((handler) => handler.queue === queue),
     );
-    return runTaskList({ concurrency, logger, noHandleSignals: true, preset: QUEUE_PRESET }, taskList, connections);
+    // A local queue fetches jobs in advance. Media jobs take seconds each, so they would delay a more urgent one.
+    const localQueue = queue === 'media' ? undefined : { size: concurrency, refetchDelay: REFETCH_DELAY };
+    const preset = { worker: { ...OUTCOME_BATCHING, localQueue } };
+    return runTaskList({ concurrency, logger, noHandleSignals: true, preset }, taskList, connections);
   });
 }
 
