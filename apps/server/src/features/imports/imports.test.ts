@@ -25,6 +25,10 @@ function uploadFile(content) {
   return server.callApi(user, 'POST', '/api/v1/imports?source=bookmarks&fileName=export', Buffer.from(content));
 }
 
+function buildChat(messageCount) {
+  return Array.from({ length: messageCount }, (_, index) => `3/14/25, 9:06 PM - Alex: Note ${index}`).join('\n');
+}
+
 function getImport(id) {
   return server.callApi(user, 'GET', `/api/v1/imports/${id}`);
 }
@@ -67,11 +71,27 @@ describe('with the job queue', () => {
   });
 
   it('processes every item of a batch that waits as one job', async () => {
-    await uploadFile(Array.from({ length: 21 }, (_, index) => `3/14/25, 9:06 PM - Alex: Note ${index}`).join('\n'));
+    await uploadFile(buildChat(21));
 
     await server.runJobs();
 
     expect((await server.listItems(user)).map((item) => item.status)).toEqual(Array(21).fill('ready'));
+  });
+
+  it('postpones the processing of a batch until the imports of its owner end', async () => {
+    const { id } = await uploadFile(buildBookmarks(1));
+    await server.runJobs();
+    const updateImport = server.services.database.updateTable('importJobs').where('id', '=', id);
+    await updateImport.set({ status: 'running' }).execute();
+    await uploadFile(buildChat(21));
+    const findNote = async () => (await server.listItems(user)).find((item) => item.type === 'text');
+
+    await server.runJobs();
+    expect(await findNote()).toMatchObject({ status: 'received' });
+
+    await updateImport.set({ status: 'done' }).execute();
+    await server.runDelayedJobs();
+    expect(await findNote()).toMatchObject({ status: 'ready' });
   });
 
   it.each([

@@ -13,6 +13,7 @@ import { getImportDirectoryKey } from './storageKeys.ts';
 
 /** With the queue's backoff, the attempts at one step span about four minutes. */
 const MAX_ATTEMPT_COUNT = 5;
+const BATCHES_PER_STEP = 4;
 
 const payloadSchema = z.object({ id: idSchema, ownerId: idSchema });
 type Payload = z.infer<typeof payloadSchema>;
@@ -43,17 +44,19 @@ async function advanceImport(services: Services, user: User, job: ImportJobRow):
     const { stageRecords } = await import('./stageRecords.ts');
     await stageRecords(services, user, job);
   } else {
-    const records = await readPendingBatch(services, job);
-    if (records.length === 0) {
-      return finishImport(services, job, { status: 'done', errorCode: null });
+    for (let batchIndex = 0; batchIndex < BATCHES_PER_STEP; batchIndex += 1) {
+      const records = await readPendingBatch(services, job);
+      if (records.length === 0) {
+        return finishImport(services, job, { status: 'done', errorCode: null });
+      }
+      await saveBatch(services, user, job.id, records);
     }
-    await saveBatch(services, user, job.id, records);
   }
   await enqueueJobs(services.database, importStepJob, [{ payload: { id: job.id, ownerId: job.ownerId } }]);
 }
 
 /**
- * Parses the file or saves one batch, and then queues the next step. Concurrent imports therefore take turns, and a
+ * Parses the file or saves a few batches, and then queues the next step. Concurrent imports therefore take turns, and a
  * shutdown waits for one step. `attempt` starts at 1.
  */
 export async function runImportStep(services: Services, payload: Payload, attempt: number): Promise<void> {

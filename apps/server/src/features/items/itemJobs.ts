@@ -27,6 +27,7 @@ const LOWEST_PRIORITY = 1000;
 /** After every job for a single item, also one that its host's rate limit has deferred. */
 const BATCH_PRIORITY = 1002;
 const MAX_EXPANDED_BATCH_SIZE = 20;
+const BATCH_POSTPONEMENT_MS = 10_000;
 
 /** Counts the user's saves that wait for processing, up to `LOWEST_PRIORITY`. */
 async function countBacklog(transaction: Transaction, ownerId: string): Promise<number> {
@@ -69,4 +70,26 @@ export async function enqueueImportedBatch(transaction: Transaction, batch: Item
     return enqueueImportedItems(transaction, batch);
   }
   await enqueueJobs(transaction, expandImportedBatchJob, [{ payload: batch, priority: BATCH_PRIORITY }]);
+}
+
+/** The import of a deleted account keeps its status until the purge. */
+async function isImportRunning(database: Database, ownerId: string): Promise<boolean> {
+  const runningImport = await database
+    .selectFrom('importJobs')
+    .innerJoin('users', 'users.id', 'importJobs.ownerId')
+    .select('importJobs.id')
+    .where('ownerId', '=', ownerId)
+    .where('status', '=', 'running')
+    .where('deletionRequestedAt', 'is', null)
+    .executeTakeFirst();
+  return runningImport !== undefined;
+}
+
+/** Postpones `batch` until its owner's imports end, because processing would compete with them for the user's lock. */
+export async function expandImportedBatch(database: Database, batch: ItemBatch): Promise<void> {
+  if (await isImportRunning(database, batch.ownerId)) {
+    const request = { payload: batch, priority: BATCH_PRIORITY, delayMs: BATCH_POSTPONEMENT_MS };
+    return enqueueJobs(database, expandImportedBatchJob, [request]);
+  }
+  await enqueueImportedItems(database, batch);
 }

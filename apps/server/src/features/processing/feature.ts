@@ -3,7 +3,7 @@ import { HOUR_MS } from '../../clock.ts';
 import type { Feature } from '../../feature.ts';
 import { createJobHandler } from '../../jobs/jobs.ts';
 import {
-  enqueueImportedItems,
+  expandImportedBatch,
   expandImportedBatchJob,
   processImportedJob,
   processMediaJob,
@@ -21,7 +21,7 @@ export const processingFeature: Feature = {
   jobHandlers: [
     createJobHandler(processTextJob, processItem),
     createJobHandler(processMediaJob, processItem),
-    createJobHandler(expandImportedBatchJob, ({ database }, batch) => enqueueImportedItems(database, batch)),
+    createJobHandler(expandImportedBatchJob, ({ database }, batch) => expandImportedBatch(database, batch)),
     createJobHandler(processImportedJob, processImportedItem),
     createJobHandler(processDeferredJob, processImportedItem),
   ],
