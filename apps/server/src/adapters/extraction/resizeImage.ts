@@ -1,4 +1,5 @@
 import { MAX_IMAGE_PIXELS } from '@save-search/contract';
+import { sharp } from '../sharp.ts';
 import { UnreadableFileError, type ResizedImage } from './contentExtractor.ts';
 
 const JPEG_QUALITY = 78;
@@ -11,7 +12,6 @@ function throwCorruptFile(cause: unknown): never {
 }
 
 export async function resizeImage(image: Buffer, maxWidth: number): Promise<ResizedImage> {
-  const { default: sharp } = await import('sharp');
   if (image.length === 0) {
     throw new UnreadableFileError('file_corrupt');
   }

@@ -3,6 +3,8 @@ import { Piscina } from 'piscina';
 
 /** An idle thread exits after this time, which releases the memory of its model or parser. */
 const IDLE_TIMEOUT_MS = 60_000;
+/** The default is 48, and a busy thread fills it. */
+const YOUNG_GENERATION_MEGABYTES = 12;
 
 interface WorkerPoolOptions {
   /** The file name of a `*.worker.ts` module without `.ts`. The build emits each such module beside `main.js`. */
@@ -22,6 +24,6 @@ export function createWorkerPool({ moduleName, baseUrl, threadCount, maxHeapMega
     minThreads: 0,
     maxThreads: threadCount,
     idleTimeout: IDLE_TIMEOUT_MS,
-    resourceLimits: { maxOldGenerationSizeMb: maxHeapMegabytes },
+    resourceLimits: { maxOldGenerationSizeMb: maxHeapMegabytes, maxYoungGenerationSizeMb: YOUNG_GENERATION_MEGABYTES },
   });
 }

@@ -1,5 +1,6 @@
 import { MAX_IMAGE_PIXELS, type WordBox } from '@save-search/contract';
-import sharp, { type Sharp } from 'sharp';
+import type { Sharp } from 'sharp';
+import { sharp } from '../../sharp.ts';
 import type { GreyscaleImage } from './greyscaleImage.ts';
 import type { RecognizedWord } from './ocrEngine.ts';
 import { getCenter, padRectangle, type Rectangle, type Size } from './rectangle.ts';

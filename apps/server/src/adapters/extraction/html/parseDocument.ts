@@ -1,6 +1,7 @@
 import { isUtf8 } from 'node:buffer';
 import { decodeBuffer } from 'encoding-sniffer';
-import { parseHTML } from 'linkedom';
+// This export is one file, which a new thread loads in a quarter of the time.
+import { parseHTML } from 'linkedom/worker';
 import { parse, serialize, type DefaultTreeAdapterTypes } from 'parse5';
 import type { HtmlSource } from '../contentExtractor.ts';
 
