@@ -29,7 +29,7 @@ const LEADING_PARTIAL_WORD = /^[^\s/._-]*[\s/._-]+|^[\uDC00-\uDFFF]/;
 /** Returns the first of the passages that match the most terms. */
 function findBestPassage(fields: FieldText[], { anyTerm, eachTerm }: QueryMatchers): Passage | undefined {
   let bestPassage: Passage | undefined;
-  for (const field of fields) {
+  for (const field of fields.filter(({ text }) => text !== '')) {
     for (const { 0: text, index } of field.text.matchAll(PASSAGE)) {
       const bestTermCount = bestPassage?.termCount ?? 0;
       const compactedText = compactText(text);

@@ -60,7 +60,11 @@ function findTokenMatches(token: string, matcher: WordMatcher): WordMatch[] {
 export function findWordMatches(text: string, matcher: WordMatcher): WordMatch[] {
   const tokens = text.split(WHITESPACE);
   // One call compacts all tokens. It can add spaces, but no line break.
-  const compactedTokens = compactText(tokens.join('\n')).split('\n');
+  const compactedText = compactText(tokens.join('\n'));
+  if (!matcher.mayMatchText(compactedText)) {
+    return [];
+  }
+  const compactedTokens = compactedText.split('\n');
   const matches: WordMatch[] = [];
   let offset = 0;
   tokens.forEach((token, index) => {

@@ -80,17 +80,14 @@ async function scoreEntries(
     SELECT item_id, score, (count(*) OVER ())::integer AS total
     FROM (
       SELECT *, ${minScore} AS min_score
-      FROM (
-        SELECT item_id, max(created_at) AS created_at, sum(fixed_score + length_scaled_score * length_factor) AS score
-        FROM unnest(
-          ${formatQueries(ownerId, plan, scoring)}::tsquery[],
-          ${rules.map((rule) => rule.fixedScore)}::double precision[],
-          ${rules.map((rule) => rule.lengthScaledScore)}::double precision[],
-          ${rules.map((rule) => Number(rule.wordSet === 'all'))}::integer[]
-        ) AS rule (query, fixed_score, length_scaled_score, match_count), match_search_entries(rule.query) AS entry
-        GROUP BY item_id
-        HAVING sum(match_count) >= ${plan.minMatchCount} AND ${filterCondition}
-      ) AS scored_entries
+      FROM score_search_entries(
+        ${formatQueries(ownerId, plan, scoring)},
+        ${rules.map((rule) => rule.fixedScore)},
+        ${rules.map((rule) => rule.lengthScaledScore)},
+        ${rules.map((rule) => Number(rule.wordSet === 'all'))},
+        ${plan.minMatchCount}
+      ) AS entry
+      WHERE ${filterCondition}
     ) AS matches
     WHERE score >= min_score
     ORDER BY score DESC, created_at DESC, item_id DESC

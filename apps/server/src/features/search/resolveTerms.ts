@@ -28,13 +28,12 @@ function toVocabulary(rows: TermRow[]): Vocabulary {
 async function readMatchCandidates(transaction: Transaction, keywords: Keyword[]): Promise<Vocabulary> {
   const words = [LIBRARY_SIZE_WORD, ...keywords.flatMap((keyword) => keyword.spellings)];
   const roots = keywords.flatMap((keyword) => keyword.roots);
-  const upperBounds = roots.map((root) => root + LAST_CODE_POINT);
+  const lowerBounds = [...words, ...roots];
+  const upperBounds = [...words, ...roots.map((root) => root + LAST_CODE_POINT)];
   // OFFSET 0 makes each range one index scan, whatever the planner estimates for the user's vocabulary.
   const { rows } = await sql<TermRow>`
-    SELECT word, item_count FROM search_terms WHERE word = ANY(${words})
-    UNION ALL
-    SELECT term.* FROM unnest(${roots}::text[], ${upperBounds}::text[]) AS range (lower_bound, upper_bound),
-      LATERAL (SELECT word, item_count FROM search_terms WHERE word >= lower_bound AND word < upper_bound OFFSET 0) AS term
+    SELECT term.* FROM unnest(${lowerBounds}::text[], ${upperBounds}::text[]) AS range (lower_bound, upper_bound),
+      LATERAL (SELECT word, item_count FROM search_terms WHERE word BETWEEN lower_bound AND upper_bound OFFSET 0) AS term
   `.execute(transaction);
   return toVocabulary(rows);
 }
