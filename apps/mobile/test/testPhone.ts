@@ -2,8 +2,6 @@ import { createItemActions } from '../src/data/outbox/itemActions';
 import type { FakeDevice } from './fakeDevice';
 import { openDataLayer } from './signedInDevice';
 
-export type TestPhone = Awaited<ReturnType<typeof openPhone>>;
-
 /** The data layer of `device` with its actions. It syncs only when the test says so. */
 export async function openPhone(device: FakeDevice, getTime?: () => number) {
   const data = await openDataLayer(device, getTime);

@@ -1,4 +1,4 @@
-export type HapticFeedback = 'selection' | 'success' | 'warning' | 'error';
+type HapticFeedback = 'selection' | 'success' | 'warning' | 'error';
 
 export interface Haptics {
   triggerFeedback(feedback: HapticFeedback): void;

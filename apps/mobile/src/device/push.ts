@@ -1,6 +1,6 @@
 import type { Unsubscribe } from './unsubscribe';
 
-export type PushRegistration =
+type PushRegistration =
   { provider: 'apns'; token: string; apnsEnvironment: 'sandbox' | 'production' } | { provider: 'fcm'; token: string };
 
 /** The custom keys that the server sent with a notification. Example: `{ itemId }`. */

@@ -66,7 +66,6 @@ export { getErrorReason, useErrorMessage, useErrorToast } from './states/useErro
 export { createStyles } from './theme/createStyles';
 export { selectTone } from './theme/selectTone';
 export { ThemeProvider, useTheme } from './theme/ThemeProvider';
-export { getColor, type ThemeName, type Theme, type ColorName } from './theme/themes';
+export { type ThemeName, type Theme } from './theme/themes';
 export { spacing, radii, sizes, durations } from './theme/tokens';
-export { type TextVariant } from './theme/typography';
 export { ToastProvider, useToast } from './toast/ToastProvider';

@@ -13,7 +13,7 @@ export const QUEUE_CONCURRENCY = {
   imports: 2,
   background: 3,
 };
-export type QueueName = keyof typeof QUEUE_CONCURRENCY;
+type QueueName = keyof typeof QUEUE_CONCURRENCY;
 
 /** Declared apart from its handler, so that a feature can enqueue a job that another feature handles. */
 export interface JobType<Payload> {

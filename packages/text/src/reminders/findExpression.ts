@@ -12,7 +12,7 @@ import {
 } from './findMatches.ts';
 import type { Token } from './tokens.ts';
 
-export interface DayPart {
+interface DayPart {
   defaultHour: number;
   /** An hour of the 12-hour clock is its first occurrence from this hour on. */
   earliestHour: number;

@@ -2,7 +2,7 @@ import { getTranslator, selectLocale } from '@save-search/locales';
 import { DateTime, IANAZone } from 'luxon';
 
 /** A `Date`, epoch milliseconds or ISO 8601 text. Text without an offset ("2026-06-14", "18:00") is local time. */
-export type DateInput = Date | number | string;
+type DateInput = Date | number | string;
 
 export interface DateFormatter {
   /** The user's time zone, or Luxon's `system` if the phone's time zone database is too old to have it. */

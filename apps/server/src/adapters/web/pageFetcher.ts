@@ -10,7 +10,7 @@ export interface FetchedPage {
   body: Buffer;
 }
 
-export interface FetchOptions {
+interface FetchOptions {
   /** The preferred language of the page. */
   locale: Locale;
   signal?: AbortSignal;

@@ -7,7 +7,7 @@ function listNameKeys(name: string, taxonomy: Taxonomy): string[] {
 }
 
 /** Finds the candidate that differs from `name` at most in case, accents, punctuation, emoji or number. */
-export function findSimilarName(name: string, candidates: string[], taxonomy: Taxonomy): string | undefined {
+function findSimilarName(name: string, candidates: string[], taxonomy: Taxonomy): string | undefined {
   const keys = listNameKeys(name, taxonomy);
   const exactMatch = candidates.find((candidate) => candidate.toLowerCase() === name.toLowerCase());
   return (
