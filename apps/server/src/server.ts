@@ -1,3 +1,4 @@
+import { connectDatabase } from './database/database.ts';
 import { migrateDatabase } from './database/migrateDatabase.ts';
 import { features } from './features/index.ts';
 import { buildApp } from './http/app.ts';
@@ -18,6 +19,8 @@ interface Stoppable {
 }
 
 const IDLE_CHECK_INTERVAL_MS = 100;
+/** Each further connection lengthens a busy turn of the event loop, and Node accepts one HTTP connection a turn. */
+const WORKER_POOL_SIZE = 6;
 
 export async function startApi(
   services: Services,
@@ -35,7 +38,10 @@ export async function startApi(
   };
 }
 
-export function startWorkers(services: Services): Stoppable {
+/** The workers have their own database connections, so a request never waits for one behind a backlog of jobs. */
+export function startWorkers(sharedServices: Services): Stoppable {
+  const database = connectDatabase(sharedServices.settings.databaseUrl, sharedServices.logger, WORKER_POOL_SIZE);
+  const services = { ...sharedServices, database };
   const controller = new AbortController();
   const completion = Promise.all([
     runWorkers(
@@ -53,6 +59,7 @@ export function startWorkers(services: Services): Stoppable {
     async stop() {
       controller.abort();
       await completion;
+      await database.destroy();
     },
   };
 }

@@ -18,7 +18,7 @@ import type { Tables } from './tables/index.ts';
 export type Database = Kysely<Tables>;
 export type Transaction = KyselyTransaction<Tables>;
 
-const POOL_SIZE = 16;
+const DEFAULT_POOL_SIZE = 16;
 
 /** Covers the text that no request has validated, such as that of a page or a PDF. */
 function toStorableValue(value: unknown): unknown {
@@ -50,9 +50,9 @@ export function createPool(connectionString: string, size: number, logger: Logge
 }
 
 /** Queries name tables and columns in camelCase. Keys inside JSON values are not converted. */
-export function connectDatabase(connectionString: string, logger: Logger): Database {
+export function connectDatabase(connectionString: string, logger: Logger, poolSize = DEFAULT_POOL_SIZE): Database {
   return new Kysely<Tables>({
-    dialect: new StorableTextDialect({ pool: createPool(connectionString, POOL_SIZE, logger) }),
+    dialect: new StorableTextDialect({ pool: createPool(connectionString, poolSize, logger) }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
 }
