@@ -1,3 +1,4 @@
+import type { Piscina } from 'piscina';
 import { createWorkerPool } from '../workers/workerPool.ts';
 import { decodeAudio, encodeAac, measureAudio } from './audio.ts';
 import { UnreadableFileError, type ContentExtractor } from './contentExtractor.ts';
@@ -13,13 +14,25 @@ const DOCUMENT_TIMEOUT_MS = 120_000;
 /** Pages and documents have separate threads, so a long PDF never delays a link. */
 export function createLocalContentExtractor(): ContentExtractor {
   const baseUrl = import.meta.url;
-  const htmlPool = createWorkerPool({ moduleName: 'html.worker', baseUrl, threadCount: 2, maxHeapMegabytes: 512 });
+  let htmlPool: Piscina | undefined;
   const documentPool = createWorkerPool({
     moduleName: 'document.worker',
     baseUrl,
     threadCount: 2,
     maxHeapMegabytes: 512,
   });
+
+  /** One thread stays after the first page, because loading the parsers takes several times as long as a page. */
+  function getHtmlPool(): Piscina {
+    htmlPool ??= createWorkerPool({
+      moduleName: 'html.worker',
+      baseUrl,
+      threadCount: 2,
+      minThreadCount: 1,
+      maxHeapMegabytes: 512,
+    });
+    return htmlPool;
+  }
 
   async function runDocumentTask<Value>(name: string, input: unknown): Promise<Value> {
     const signal = AbortSignal.timeout(DOCUMENT_TIMEOUT_MS);
@@ -31,7 +44,7 @@ export function createLocalContentExtractor(): ContentExtractor {
   }
 
   return {
-    readHtml: (source) => htmlPool.run(source, { name: 'readHtml', signal: AbortSignal.timeout(HTML_TIMEOUT_MS) }),
+    readHtml: (source) => getHtmlPool().run(source, { name: 'readHtml', signal: AbortSignal.timeout(HTML_TIMEOUT_MS) }),
     readPdf: (path) => runDocumentTask('readPdf', path),
     renderPdfPage: async (page) => Buffer.from(await runDocumentTask<ArrayBuffer>('renderPdfPage', page)),
     readDocx: (path) => runDocumentTask('readDocx', path),
@@ -44,7 +57,7 @@ export function createLocalContentExtractor(): ContentExtractor {
     captureFrame,
     removeVideoMetadata,
     async close() {
-      await Promise.all([htmlPool.destroy(), documentPool.destroy()]);
+      await Promise.all([htmlPool?.destroy(), documentPool.destroy()]);
     },
   };
 }

@@ -12,18 +12,23 @@ interface WorkerPoolOptions {
   /** `import.meta.url` of a module in the same directory. */
   baseUrl: string;
   threadCount: number;
+  /** This many threads start with the pool and never exit. The default is 0. */
+  minThreadCount?: number;
   maxHeapMegabytes: number;
 }
 
-/** Threads start at the first task, so an unused pool costs nothing. */
-export function createWorkerPool({ moduleName, baseUrl, threadCount, maxHeapMegabytes }: WorkerPoolOptions): Piscina {
+/** The threads above `minThreadCount` start when a task needs them. */
+export function createWorkerPool(options: WorkerPoolOptions): Piscina {
+  const { moduleName, baseUrl, threadCount, minThreadCount = 0, maxHeapMegabytes } = options;
   const extension = extname(baseUrl);
   return new Piscina({
     filename: new URL(`./${moduleName}${extension}`, baseUrl).href,
     execArgv: extension === '.ts' ? ['--import', new URL('./registerTsx.js', import.meta.url).href] : [],
-    minThreads: 0,
+    minThreads: minThreadCount,
     maxThreads: threadCount,
     idleTimeout: IDLE_TIMEOUT_MS,
+    // A thread that blocks in `Atomics.wait` never collects the garbage of its last task.
+    atomics: 'disabled',
     resourceLimits: { maxOldGenerationSizeMb: maxHeapMegabytes, maxYoungGenerationSizeMb: YOUNG_GENERATION_MEGABYTES },
   });
 }
