@@ -1,6 +1,7 @@
 import { DateTime } from 'luxon';
 import type { ParseContext } from '../parseContext.ts';
 import { normalizeClockTimes } from './clockTimes.ts';
+import { joinDurations } from './durations.ts';
 import { findExpression, type TimeExpression } from './findExpression.ts';
 import type { DateOrder } from './findMatches.ts';
 import { extractReminderText, findCommandTokens, isInSpans } from './reminderText.ts';
@@ -48,10 +49,10 @@ function hasRecurrence(translatedTokens: Token[]): boolean {
 }
 
 function interpretTokens(tokens: Token[], vocabulary: Vocabulary, now: DateTime, dateOrder: DateOrder): Interpretation {
-  const translatedTokens = normalizeClockTimes(translateTokens(tokens, vocabulary));
+  const translatedTokens = normalizeClockTimes(joinDurations(translateTokens(tokens, vocabulary)));
   const expression = findExpression(translatedTokens, now, dateOrder);
   const wordCount = tokens.filter((token) => isInSpans(token, expression.tokens)).length;
-  const isComplete = wordCount > 0 && !hasUnreadWords(translatedTokens, expression.tokens);
+  const isComplete = wordCount > 0 && !hasUnreadWords(translatedTokens, expression);
   return { vocabulary, expression, isRecurring: hasRecurrence(translatedTokens), isComplete, wordCount };
 }
 

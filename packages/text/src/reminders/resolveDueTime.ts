@@ -113,7 +113,8 @@ export function resolveDueTime(
   const { time } = expression;
   const durationMs = time ? getDurationMs(time) : null;
   if (durationMs !== null) {
-    return now.plus(durationMs);
+    // "in 1 month and 3 hours" has no fixed length.
+    return expression.period ? undefined : now.plus(durationMs);
   }
 
   const offsetMinutes = time?.start.isCertain('timezoneOffset') ? time.start.get('timezoneOffset') : null;

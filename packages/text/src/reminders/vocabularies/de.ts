@@ -55,6 +55,10 @@ export const de: Vocabulary = {
     every: 'jeden, jede, jedes, alle',
     'every day':
       'jeden Morgen, täglich, stündlich, wöchentlich, monatlich, jährlich, montags, dienstags, mittwochs, donnerstags, freitags, samstags, sonntags',
+    '<modifier> {n}': 'vor #, nach #',
+    '<vagueTime>':
+      'vor dem Mittagessen, nach dem Mittagessen, nach dem Essen, vor dem Abendessen, nach dem Abendessen, nach der Arbeit, nach Feierabend, vor dem Schlafengehen',
+    '<and>': 'und',
     '<prefix>': 'am, um, den, diesen, dieses, bis',
     '<subject>': 'für, vom',
     'monday <morning>': 'Montagmorgen, Montag Morgen, Montagvormittag',

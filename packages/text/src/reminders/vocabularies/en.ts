@@ -92,7 +92,10 @@ export const en: Vocabulary = {
       'everyday, every weekday, weekdays, weekends, mondays, tuesdays, wednesdays, thursdays, fridays, saturdays, sundays',
     '<frequency>': 'hourly, daily, nightly, weekly, monthly, yearly, annually',
     '<modifier>':
-      'start of, beginning of, middle of, end of, an hour before, half an hour before, hour before, hours before, minutes before',
+      'before, start of, beginning of, middle of, end of, an hour before, half an hour before, hour before, hours before, minutes before',
+    '<vagueTime>':
+      'before breakfast, at breakfast, after breakfast, before lunch, at lunch, after lunch, before dinner, at dinner, after dinner, dinnertime, before work, after work, before school, after school, before bed, at bedtime, at sunrise, at sunset, end of day, end of the day, eod',
+    '<and>': 'and, plus',
     '<prefix>': 'the, coming, by, around',
     '<datePrefix>': 'on, this',
     '<subject>': 'for, about, from',

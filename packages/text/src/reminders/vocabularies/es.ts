@@ -57,6 +57,10 @@ export const es: Vocabulary = {
     every: 'cada, todos los, todas las',
     'every day':
       'a diario, diariamente, cada mañana, cada noche, todas las mañanas, todas las noches, los lunes, los martes, los miércoles, los jueves, los viernes, sábados, domingos',
+    '<modifier> {n}': 'antes de las #, antes de la #, después de las #, después de la #',
+    '<vagueTime>':
+      'antes de comer, después de comer, antes del almuerzo, después del almuerzo, antes de cenar, después de cenar, después del trabajo, antes de dormir',
+    '<and>': 'y',
     '<prefix>': 'el, la, al, a, este',
     '<next>': 'próximo, que viene',
     '<subject>': 'para, para el, del',

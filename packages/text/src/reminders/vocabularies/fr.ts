@@ -59,6 +59,11 @@ export const fr: Vocabulary = {
     every: 'chaque, tous les, toutes les',
     'every day':
       'quotidiennement, tous les matins, tous les soirs, toutes les heures, toutes les # heures, lundis, mardis, mercredis, jeudis, vendredis, samedis, dimanches',
+    '<modifier> {n}': 'avant # h, après # h, avant # heures, après # heures',
+    '<vagueTime>':
+      'avant le déjeuner, après le déjeuner, avant le dîner, après le dîner, après le travail, avant de dormir',
+    'day {n} hours': 'jour et # heure, jour et # heures, jours et # heure, jours et # heures',
+    '<and>': 'et',
     '<prefix>': 'à, le, la, ce, vers',
     '<next>': 'prochain',
     '<subject>': 'pour, de, du, pendant',

@@ -57,6 +57,10 @@ export const id: Vocabulary = {
     'on {n}': 'tanggal #, tgl #',
     every: 'setiap, tiap',
     'every day': 'setiap hari, tiap hari, setiap tanggal, setiap jam',
+    '<modifier> {n}': 'sebelum jam #, setelah jam #, sebelum pukul #, setelah pukul #',
+    '<vagueTime>':
+      'sebelum makan siang, setelah makan siang, sebelum makan malam, setelah makan malam, pulang kerja, sebelum tidur',
+    '<and>': 'dan',
     '<prefix>': 'pada, hari, nanti',
     '<next>': 'depan',
     '<suffix>': 'ini',

@@ -57,6 +57,10 @@ export const pt: Vocabulary = {
     every: 'cada, todo, toda, todos os, todas as',
     'every day':
       'diariamente, todo dia, toda manhã, toda noite, todas as manhãs, todas as noites, segundas, terças, quartas, quintas, sextas, sábados, domingos',
+    '<modifier> {n}': 'antes das #, depois das #',
+    '<vagueTime>':
+      'antes do almoço, depois do almoço, antes do jantar, depois do jantar, depois do trabalho, antes de dormir',
+    '<and>': 'e',
     '<prefix>': 'no, na, ao, à, neste, nesta, este, esta',
     '<next>': 'próximo, próxima, que vem',
     '<subject>': 'para, pra',

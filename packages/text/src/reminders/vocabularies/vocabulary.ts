@@ -21,6 +21,8 @@ export interface Vocabulary {
    * - `<datePrefix>` belongs to a named day only: "this Friday", but not "read this tomorrow".
    * - `<next>`, on either side of a weekday, rules out today.
    * - `<modifier>` changes the time after it in a way that is not resolved, so the text is refused: "end of June".
+   * - `<vagueTime>` has no known hour, so a day that only it qualifies is refused: "Thursday after lunch".
+   * - `<and>` joins the parts of a duration: "2 days and 3 hours".
    * - `<subject>` precedes a time that is the reminder's subject: "book a table for Friday".
    */
   phrases: Record<string, string>;
