@@ -1,0 +1,40 @@
+import type { Locator } from '@playwright/test';
+import { expect, test } from './support/fixtures.ts';
+
+const VIEWPORT = { width: 320, height: 568 };
+const HOME_BAR_TOP = VIEWPORT.height - 34;
+
+test.use({ viewport: VIEWPORT, contextOptions: { reducedMotion: 'reduce' } });
+
+/** Scrolls the scroll view around `content` to its end, and returns the bottom edge of `content`. */
+function measureScrolledBottom(content: Locator) {
+  return content.evaluate((element) => {
+    for (let ancestor = element.parentElement; ancestor; ancestor = ancestor.parentElement) {
+      if (getComputedStyle(ancestor).overflowY === 'auto') {
+        ancestor.scrollTop = ancestor.scrollHeight;
+      }
+    }
+    return Math.floor(element.getBoundingClientRect().bottom);
+  });
+}
+
+test.beforeEach(async ({ phone, server }) => {
+  await phone.signIn(await server.createUser());
+});
+
+test('the end of the drawer clears the home bar', async ({ page }) => {
+  await page.getByRole('button', { name: 'Open menu' }).click();
+
+  const lastButton = page.getByRole('navigation').getByRole('button').last();
+
+  await expect.poll(() => measureScrolledBottom(lastButton)).toBeLessThanOrEqual(HOME_BAR_TOP);
+});
+
+test('the end of a tall sheet clears the home bar', async ({ page, phone }) => {
+  await phone.openDrawerScreen('Settings');
+  await page.getByRole('button', { name: 'Language' }).click();
+
+  const footnote = page.getByRole('dialog').getByText('Also used for WhatsApp replies');
+
+  await expect.poll(() => measureScrolledBottom(footnote)).toBeLessThanOrEqual(HOME_BAR_TOP);
+});
