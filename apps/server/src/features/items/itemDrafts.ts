@@ -50,6 +50,8 @@ interface ReceivedLocation {
 }
 
 const PHOTO_MIME_TYPES = ['image/jpeg', 'image/png', 'image/webp', 'image/gif', 'image/avif'];
+/** Camera formats, which can hold a GPS position and whose signatures no text starts with: "image/heic". */
+const CAMERA_MIME_TYPE = /^(image\/(jpeg|png|webp|avif|hei[cf]|tiff|x-(?!icon))|video\/(mp4|quicktime))/;
 const COORDINATE_DIGITS = 4;
 
 export function buildTextContent(note: string): ItemContent {
@@ -86,15 +88,22 @@ function getFileItemType(mimeType: string): ItemType {
   return mimeType.startsWith('audio/') ? 'voice' : 'document';
 }
 
+async function detectMimeType(content: Buffer, declaredType = ''): Promise<string> {
+  const detectedType = (await fileTypeFromBuffer(content))?.mime ?? '';
+  // Text can start with another format's signature: a UTF-16 byte order mark reads as MP3.
+  if (declaredType.startsWith('text/') && !CAMERA_MIME_TYPE.test(detectedType)) {
+    return declaredType;
+  }
+  return detectedType || declaredType || 'application/octet-stream';
+}
+
 export async function buildFileContent({
   content,
   fileName,
   mimeType: declaredType,
 }: ReceivedFile): Promise<ItemContent> {
   assertFileSize(content.length);
-  // Text can start with another format's signature: a UTF-16 byte order mark reads as MP3.
-  const detectedType = declaredType?.startsWith('text/') ? undefined : await fileTypeFromBuffer(content);
-  const mimeType = (detectedType?.mime || declaredType || 'application/octet-stream').replace(/;.*/, '').toLowerCase();
+  const mimeType = (await detectMimeType(content, declaredType)).replace(/;.*/, '').toLowerCase();
   const type = getFileItemType(mimeType);
   return {
     type,

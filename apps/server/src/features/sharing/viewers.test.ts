@@ -148,6 +148,36 @@ describe('a public link', () => {
   });
 });
 
+describe('a shared image that has no copy without EXIF data', () => {
+  const createTiff = () => createImage(40, 30).tiff().toBuffer();
+  const createHeicHeader = () => Buffer.from('\0\0\0\x18ftypheic\0\0\0\0mif1heic', 'latin1');
+
+  /** Only the frame header states the size, so the file stays small. */
+  async function createOversizedJpeg() {
+    const jpeg = await createImage(40, 30).jpeg().toBuffer();
+    const frameOffset = jpeg.indexOf(Buffer.from([0xff, 0xc0]));
+    jpeg.writeUInt16BE(11_000, frameOffset + 5);
+    jpeg.writeUInt16BE(11_000, frameOffset + 7);
+    return jpeg;
+  }
+
+  it.each([
+    ['HEIC', 'application/octet-stream', createHeicHeader],
+    ['HEIC', 'text/plain', createHeicHeader],
+    ['TIFF', 'application/pdf', createTiff],
+    ['TIFF', 'text/plain', createTiff],
+    ['a JPEG of 121 megapixels', 'image/jpeg', createOversizedJpeg],
+  ])('is withheld as %s, declared as %s', async (_format, declaredType, createContent) => {
+    const owner = await server.createUser();
+    const { id } = await server.saveFile(owner, await createContent(), 'scan', declaredType);
+    await server.runJobs();
+
+    const path = await server.publishItem(owner, id);
+
+    expect(await getStatus(`${path}/${id}/content`)).toBe(404);
+  });
+});
+
 describe('a shared recording', () => {
   const LOCATION_OPTIONS = '-metadata location=+38.7139-009.1394/ -metadata:s:0 title=+38.7139-009.1394/';
   /** ffmpeg writes only a fragmented MP4 or QuickTime file to a pipe. */
