@@ -67,6 +67,14 @@ describe('checkout', () => {
     expect(listCheckoutStatuses()).toEqual(['expired', 'open']);
   });
 
+  it('leaves one payable page after concurrent requests', async () => {
+    stripe.checkoutSessions.length = 0;
+
+    await Promise.all([startCheckout(), startCheckout(), startCheckout()]);
+
+    expect(listCheckoutStatuses()).toEqual(['expired', 'expired', 'open']);
+  });
+
   it('refuses a second subscription, also before the webhook of the first', async () => {
     stripe.setSubscription(user.id, PAID);
 

@@ -5,7 +5,7 @@ import { ApiError } from '../../http/apiError.ts';
 import type { Services } from '../../services.ts';
 import { findCustomerId, findOrCreateCustomerId, getPaymentGateway } from './customers.ts';
 import { findCurrentSubscription } from './subscriptions.ts';
-import { synchronizePlan } from './synchronizePlan.ts';
+import { lockCustomer, synchronizeLockedPlan, synchronizePlan } from './synchronizePlan.ts';
 
 export const CHECKOUT_RETURN_PATH = '/checkout/return';
 
@@ -19,17 +19,24 @@ export async function refreshSubscription(services: Services, user: User): Promi
   return findCurrentSubscription(database, user.id);
 }
 
-/** Throws `conflict` if the user would pay twice. */
+/** Leaves one payable page, also after concurrent calls. Throws `conflict` if the user would pay twice. */
 export async function createCheckoutUrl(services: Services, user: User, billingPeriod: BillingPeriod): Promise<string> {
   const gateway = getPaymentGateway(services);
   const customerId = await findOrCreateCustomerId(services, user);
-  await gateway.expireCheckoutSessions(customerId);
-  const subscription = await refreshSubscription(services, user);
-  if (subscription && isOpenSubscription(subscription)) {
-    throw new ApiError('conflict', `The user already has a subscription in status ${subscription.status}`);
-  }
   const returnUrl = services.settings.publicUrl + CHECKOUT_RETURN_PATH;
-  return gateway.createCheckoutSession({ customerId, billingPeriod, locale: user.locale, returnUrl });
+  const checkoutUrl = await services.database.transaction().execute(async (transaction) => {
+    await lockCustomer(transaction, customerId);
+    await gateway.expireCheckoutSessions(customerId);
+    const subscriptions = await synchronizeLockedPlan(services, transaction, { customerId, ownerId: user.id });
+    return subscriptions.some(isOpenSubscription)
+      ? null
+      : gateway.createCheckoutSession({ customerId, billingPeriod, locale: user.locale, returnUrl });
+  });
+  // An error inside the transaction would roll back the synchronized plan.
+  if (checkoutUrl === null) {
+    throw new ApiError('conflict', 'The user already has an open subscription');
+  }
+  return checkoutUrl;
 }
 
 export async function createPortalUrl(services: Services, user: User): Promise<string> {
