@@ -6,6 +6,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     CREATE TABLE link_codes (
       owner_id uuid PRIMARY KEY REFERENCES users ON DELETE CASCADE,
       code_hash text NOT NULL UNIQUE,
+      is_redeemed boolean NOT NULL DEFAULT false,
       expires_at timestamptz NOT NULL
     );
 

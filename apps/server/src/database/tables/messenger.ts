@@ -21,7 +21,7 @@ interface InboundMessageTable {
 export type InboundMessageRow = Selectable<InboundMessageTable>;
 
 export interface MessengerTables {
-  linkCodes: { ownerId: string; codeHash: string; expiresAt: Date };
+  linkCodes: { ownerId: string; codeHash: string; isRedeemed: Generated<boolean>; expiresAt: Date };
   inboundMessages: InboundMessageTable;
   /** The items that an inbound or outbound message is about, for replies that quote it. */
   messageItems: { messageId: string; itemId: string; ownerId: string; isCreated: Generated<boolean> };

@@ -1,5 +1,4 @@
 import { LINK_CODE_LIFETIME_MS, type LinkCode } from '@save-search/contract';
-import type { InboundMessage } from '../../adapters/messenger/messengerGateway.ts';
 import { addMilliseconds, MINUTE_MS } from '../../clock.ts';
 import { runAsUser, type Transaction } from '../../database/database.ts';
 import { consumeRateLimit, refundRateLimit, type RateLimit } from '../../database/rateLimits.ts';
@@ -8,6 +7,7 @@ import { generateRandomString } from '../../randomString.ts';
 import type { Services } from '../../services.ts';
 import { computeSignature } from '../../signatures.ts';
 import { findActiveUser } from '../accounts/users.ts';
+import type { ResolvedMessage } from './identities.ts';
 
 /** Omits 0, 1, I, L and O. */
 const ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
@@ -33,7 +33,7 @@ export async function createLinkCode({ database, clock, settings }: Services, us
     transaction
       .insertInto('linkCodes')
       .values({ ownerId: user.id, codeHash, expiresAt })
-      .onConflict((conflict) => conflict.column('ownerId').doUpdateSet({ codeHash, expiresAt }))
+      .onConflict((conflict) => conflict.column('ownerId').doUpdateSet({ codeHash, expiresAt, isRedeemed: false }))
       .execute(),
   );
   return {
@@ -43,24 +43,51 @@ export async function createLinkCode({ database, clock, settings }: Services, us
   };
 }
 
-/** Consumes the code that is the whole text of `message`, and returns the account that requested it. */
+/** Returns the account `ownerId` if `codeHash` is the code that linked it. */
+async function findRedeemedCodeOwner(
+  transaction: Transaction,
+  ownerId: string,
+  codeHash: string,
+): Promise<User | undefined> {
+  const linkCode = await transaction
+    .selectFrom('linkCodes')
+    .select('ownerId')
+    .where('ownerId', '=', ownerId)
+    .where('codeHash', '=', codeHash)
+    .where('isRedeemed', '=', true)
+    .executeTakeFirst();
+  return linkCode && findActiveUser(transaction, ownerId);
+}
+
+/**
+ * Consumes the code that is the whole text of `message`, and returns the account that requested it. A redeemed code
+ * stays valid only for a sender who is linked to that account.
+ */
 export async function redeemLinkCode(
   { clock, settings }: Services,
   transaction: Transaction,
-  { content, sender, isForwarded }: InboundMessage,
+  { content, sender, isForwarded, ownerId }: ResolvedMessage,
 ): Promise<Redemption> {
   const code = content.kind === 'text' && !isForwarded ? content.text.trim().toUpperCase() : '';
   if (!CODE_FORMAT.test(code)) {
     return { outcome: 'not_a_code' };
   }
+  const codeHash = computeSignature(settings, 'link-code', code);
+  const linkedUser = ownerId && (await findRedeemedCodeOwner(transaction, ownerId, codeHash));
+  if (linkedUser) {
+    return { outcome: 'valid', user: linkedUser };
+  }
+
   const now = clock.getNow();
   const senderKey = String(sender.userId ?? sender.phone);
   if (!(await consumeRateLimit(transaction, CODE_ATTEMPT_LIMIT, senderKey, now))) {
     return { outcome: 'rate_limited' };
   }
   const linkCode = await transaction
-    .deleteFrom('linkCodes')
-    .where('codeHash', '=', computeSignature(settings, 'link-code', code))
+    .updateTable('linkCodes')
+    .set({ isRedeemed: true })
+    .where('codeHash', '=', codeHash)
+    .where('isRedeemed', '=', false)
     .where('expiresAt', '>', now)
     .returning('ownerId')
     .executeTakeFirst();
@@ -73,5 +100,9 @@ export async function redeemLinkCode(
 }
 
 export async function deleteExpiredLinkCodes({ database, clock }: Services): Promise<void> {
-  await database.deleteFrom('linkCodes').where('expiresAt', '<=', clock.getNow()).execute();
+  await database
+    .deleteFrom('linkCodes')
+    .where('isRedeemed', '=', false)
+    .where('expiresAt', '<=', clock.getNow())
+    .execute();
 }

@@ -171,6 +171,40 @@ describe('link codes', () => {
     expect(server.listSentTexts(secondSender)).toEqual([expect.stringContaining('wrong or has expired')]);
   });
 
+  it('are confirmed again, and not saved, when their sender repeats them', async () => {
+    const user = await server.createUser();
+    const sender = createSender();
+    const linkCode = await createLinkCode(user);
+
+    await server.deliverText(sender, linkCode);
+    await server.deliverText(sender, linkCode);
+
+    expect(await server.listItems(user)).toEqual([]);
+    expect(server.listSentTexts(sender)).toEqual(Array(2).fill(expect.stringContaining('now linked')));
+  });
+
+  it('do not link their sender again after an unlinking', async () => {
+    const user = await server.createUser();
+    const sender = createSender();
+    const linkCode = await createLinkCode(user);
+    await server.deliverText(sender, linkCode);
+    await server.callApi(user, 'DELETE', '/api/v1/messenger/link');
+
+    await server.deliverText(sender, linkCode);
+
+    expect((await getAccount(user)).isMessengerLinked).toBe(false);
+  });
+
+  it('state the waiting time at the sixth wrong attempt', async () => {
+    const sender = createSender();
+
+    for (let attempt = 0; attempt < 6; attempt += 1) {
+      await server.deliverText(sender, 'AAAAA0');
+    }
+
+    expect(server.listSentTexts(sender)).toContainEqual(expect.stringContaining('Wait 10 minutes'));
+  });
+
   it('expire after 10 minutes', async () => {
     const user = await server.createUser();
     const linkCode = await createLinkCode(user);
