@@ -18,5 +18,12 @@ const errorCodeSchema = z.enum([
 ]);
 export type ErrorCode = z.infer<typeof errorCodeSchema>;
 
-export const errorResponseSchema = z.object({ error: z.object({ code: errorCodeSchema, message: z.string() }) });
+export const errorResponseSchema = z.object({
+  error: z.object({
+    code: errorCodeSchema,
+    message: z.string(),
+    /** Set for `rate_limited`. */
+    retryAfterSeconds: z.number().optional(),
+  }),
+});
 export type ErrorResponse = z.infer<typeof errorResponseSchema>;

@@ -36,7 +36,22 @@ export async function consumeRateLimit(
   return useCount <= limit.maxCount;
 }
 
-/** Reverts one call of `consumeRateLimit`, for a limit that counts only failures. */
+/** Returns the time at which the window of `subject` ends. */
+export async function findRateLimitExpiry(
+  database: Database,
+  limit: RateLimit,
+  subject: string,
+): Promise<Date | undefined> {
+  const row = await database
+    .selectFrom('rateLimits')
+    .select('expiresAt')
+    .where('name', '=', limit.name)
+    .where('subjectHash', '=', hashSubject(subject))
+    .executeTakeFirst();
+  return row?.expiresAt;
+}
+
+/** Reverts one call of `consumeRateLimit`, for a use whose outcome does not count. */
 export async function refundRateLimit(database: Database, limit: RateLimit, subject: string): Promise<void> {
   await database
     .updateTable('rateLimits')

@@ -21,10 +21,12 @@ const STATUS_CODES: Record<ErrorCode, number> = {
 export class ApiError extends Error {
   readonly code: ErrorCode;
   readonly statusCode: number;
+  readonly retryAfterSeconds: number | undefined;
 
-  constructor(code: ErrorCode, message: string, options?: ErrorOptions) {
+  constructor(code: ErrorCode, message: string, options?: ErrorOptions & { retryAfterSeconds?: number }) {
     super(message, options);
     this.code = code;
     this.statusCode = STATUS_CODES[code];
+    this.retryAfterSeconds = options?.retryAfterSeconds;
   }
 }

@@ -16,12 +16,15 @@ function toApiError(error: FastifyError, request: FastifyRequest): ApiError {
 }
 
 export function handleError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): FastifyReply {
-  const { code, message, statusCode } = toApiError(error, request);
+  const { code, message, statusCode, retryAfterSeconds } = toApiError(error, request);
   if (statusCode >= 500) {
     request.log.error({ error, route: request.routeOptions.url }, 'Request failed');
+  }
+  if (retryAfterSeconds !== undefined) {
+    reply.header('retry-after', retryAfterSeconds);
   }
   return reply
     .status(statusCode)
     .type('application/json')
-    .send({ error: { code, message } } satisfies ErrorResponse);
+    .send({ error: { code, message, retryAfterSeconds } } satisfies ErrorResponse);
 }

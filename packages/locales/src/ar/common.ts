@@ -57,6 +57,20 @@ export const common = {
     internal_error: 'حدث خطأ من جهتنا. حاول مجددًا من فضلك.',
     service_unavailable: 'هذا غير متاح الآن. حاول بعد قليل.',
   },
+  retryAfter: {
+    minutes_zero: 'محاولات كثيرة. حاول مجددًا بعد {{count, number}} دقيقة.',
+    minutes_one: 'محاولات كثيرة. حاول مجددًا بعد دقيقة.',
+    minutes_two: 'محاولات كثيرة. حاول مجددًا بعد دقيقتين.',
+    minutes_few: 'محاولات كثيرة. حاول مجددًا بعد {{count, number}} دقائق.',
+    minutes_many: 'محاولات كثيرة. حاول مجددًا بعد {{count, number}} دقيقة.',
+    minutes_other: 'محاولات كثيرة. حاول مجددًا بعد {{count, number}} دقيقة.',
+    hours_zero: 'محاولات كثيرة. حاول مجددًا بعد {{count, number}} ساعة.',
+    hours_one: 'محاولات كثيرة. حاول مجددًا بعد ساعة.',
+    hours_two: 'محاولات كثيرة. حاول مجددًا بعد ساعتين.',
+    hours_few: 'محاولات كثيرة. حاول مجددًا بعد {{count, number}} ساعات.',
+    hours_many: 'محاولات كثيرة. حاول مجددًا بعد {{count, number}} ساعة.',
+    hours_other: 'محاولات كثيرة. حاول مجددًا بعد {{count, number}} ساعة.',
+  },
   permissions: {
     notifications: {
       title: 'الإشعارات متوقفة',

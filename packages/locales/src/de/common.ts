@@ -58,6 +58,12 @@ export const common = {
     internal_error: 'Bei uns ist etwas schiefgelaufen. Bitte versuch es noch mal.',
     service_unavailable: 'Das ist gerade nicht verfügbar. Bitte versuch es gleich noch mal.',
   },
+  retryAfter: {
+    minutes_one: 'Zu viele Versuche. Versuch es in {{count, number}} Minute noch mal.',
+    minutes_other: 'Zu viele Versuche. Versuch es in {{count, number}} Minuten noch mal.',
+    hours_one: 'Zu viele Versuche. Versuch es in {{count, number}} Stunde noch mal.',
+    hours_other: 'Zu viele Versuche. Versuch es in {{count, number}} Stunden noch mal.',
+  },
   permissions: {
     notifications: {
       title: 'Mitteilungen sind aus',

@@ -60,6 +60,12 @@ export const common = {
     internal_error: 'Something went wrong on our side. Please try again.',
     service_unavailable: "This isn't available right now. Please try again soon.",
   },
+  retryAfter: {
+    minutes_one: 'Too many tries. Try again in {{count, number}} minute.',
+    minutes_other: 'Too many tries. Try again in {{count, number}} minutes.',
+    hours_one: 'Too many tries. Try again in {{count, number}} hour.',
+    hours_other: 'Too many tries. Try again in {{count, number}} hours.',
+  },
   permissions: {
     notifications: {
       title: 'Notifications are off',

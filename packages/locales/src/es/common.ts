@@ -58,6 +58,14 @@ export const common = {
     internal_error: 'Algo falló por nuestra parte. Inténtalo de nuevo.',
     service_unavailable: 'Esto no está disponible ahora. Inténtalo en un momento.',
   },
+  retryAfter: {
+    minutes_one: 'Demasiados intentos. Inténtalo de nuevo en {{count, number}} minuto.',
+    minutes_many: 'Demasiados intentos. Inténtalo de nuevo en {{count, number}} minutos.',
+    minutes_other: 'Demasiados intentos. Inténtalo de nuevo en {{count, number}} minutos.',
+    hours_one: 'Demasiados intentos. Inténtalo de nuevo en {{count, number}} hora.',
+    hours_many: 'Demasiados intentos. Inténtalo de nuevo en {{count, number}} horas.',
+    hours_other: 'Demasiados intentos. Inténtalo de nuevo en {{count, number}} horas.',
+  },
   permissions: {
     notifications: {
       title: 'Notificaciones desactivadas',

@@ -58,6 +58,14 @@ export const common = {
     internal_error: 'Un problème est survenu de notre côté. Réessaie.',
     service_unavailable: 'Indisponible pour le moment. Réessaie bientôt.',
   },
+  retryAfter: {
+    minutes_one: 'Trop de tentatives. Réessaie dans {{count, number}} minute.',
+    minutes_many: 'Trop de tentatives. Réessaie dans {{count, number}} minutes.',
+    minutes_other: 'Trop de tentatives. Réessaie dans {{count, number}} minutes.',
+    hours_one: 'Trop de tentatives. Réessaie dans {{count, number}} heure.',
+    hours_many: 'Trop de tentatives. Réessaie dans {{count, number}} heures.',
+    hours_other: 'Trop de tentatives. Réessaie dans {{count, number}} heures.',
+  },
   permissions: {
     notifications: {
       title: 'Notifications désactivées',

@@ -57,6 +57,12 @@ export const common = {
     internal_error: 'हमारी तरफ़ कुछ गड़बड़ हुई। फिर कोशिश करें।',
     service_unavailable: 'यह अभी उपलब्ध नहीं है। थोड़ी देर में कोशिश करें।',
   },
+  retryAfter: {
+    minutes_one: 'बहुत ज़्यादा कोशिशें हुईं। {{count, number}} मिनट बाद फिर कोशिश करें।',
+    minutes_other: 'बहुत ज़्यादा कोशिशें हुईं। {{count, number}} मिनट बाद फिर कोशिश करें।',
+    hours_one: 'बहुत ज़्यादा कोशिशें हुईं। {{count, number}} घंटे बाद फिर कोशिश करें।',
+    hours_other: 'बहुत ज़्यादा कोशिशें हुईं। {{count, number}} घंटे बाद फिर कोशिश करें।',
+  },
   permissions: {
     notifications: {
       title: 'नोटिफ़िकेशन बंद हैं',

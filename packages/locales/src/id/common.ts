@@ -58,6 +58,10 @@ export const common = {
     internal_error: 'Ada masalah di pihak kami. Coba lagi, ya.',
     service_unavailable: 'Ini sedang tidak tersedia. Coba sebentar lagi.',
   },
+  retryAfter: {
+    minutes_other: 'Terlalu banyak percobaan. Coba lagi dalam {{count, number}} menit.',
+    hours_other: 'Terlalu banyak percobaan. Coba lagi dalam {{count, number}} jam.',
+  },
   permissions: {
     notifications: {
       title: 'Notifikasi mati',

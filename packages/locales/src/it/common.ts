@@ -58,6 +58,14 @@ export const common = {
     internal_error: 'C’è stato un problema da parte nostra. Riprova.',
     service_unavailable: 'Al momento non è disponibile. Riprova tra poco.',
   },
+  retryAfter: {
+    minutes_one: 'Troppi tentativi. Riprova tra {{count, number}} minuto.',
+    minutes_many: 'Troppi tentativi. Riprova tra {{count, number}} minuti.',
+    minutes_other: 'Troppi tentativi. Riprova tra {{count, number}} minuti.',
+    hours_one: 'Troppi tentativi. Riprova tra {{count, number}} ora.',
+    hours_many: 'Troppi tentativi. Riprova tra {{count, number}} ore.',
+    hours_other: 'Troppi tentativi. Riprova tra {{count, number}} ore.',
+  },
   permissions: {
     notifications: {
       title: 'Notifiche disattivate',

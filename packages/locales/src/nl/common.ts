@@ -57,6 +57,12 @@ export const common = {
     internal_error: 'Er ging iets mis aan onze kant. Probeer het opnieuw.',
     service_unavailable: 'Dit is nu niet beschikbaar. Probeer het zo opnieuw.',
   },
+  retryAfter: {
+    minutes_one: 'Te veel pogingen. Probeer het over {{count, number}} minuut opnieuw.',
+    minutes_other: 'Te veel pogingen. Probeer het over {{count, number}} minuten opnieuw.',
+    hours_one: 'Te veel pogingen. Probeer het over {{count, number}} uur opnieuw.',
+    hours_other: 'Te veel pogingen. Probeer het over {{count, number}} uur opnieuw.',
+  },
   permissions: {
     notifications: {
       title: 'Meldingen staan uit',

@@ -58,6 +58,14 @@ export const common = {
     internal_error: 'Algo deu errado do nosso lado. Tente de novo.',
     service_unavailable: 'Isto não está disponível agora. Tente de novo em instantes.',
   },
+  retryAfter: {
+    minutes_one: 'Muitas tentativas. Tente de novo em {{count, number}} minuto.',
+    minutes_many: 'Muitas tentativas. Tente de novo em {{count, number}} minutos.',
+    minutes_other: 'Muitas tentativas. Tente de novo em {{count, number}} minutos.',
+    hours_one: 'Muitas tentativas. Tente de novo em {{count, number}} hora.',
+    hours_many: 'Muitas tentativas. Tente de novo em {{count, number}} horas.',
+    hours_other: 'Muitas tentativas. Tente de novo em {{count, number}} horas.',
+  },
   permissions: {
     notifications: {
       title: 'Notificações desativadas',

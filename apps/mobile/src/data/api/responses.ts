@@ -22,7 +22,8 @@ export function getResponseError({ status, body }: HttpResponse): ApiError | Off
   }
   const errorResponse = errorResponseSchema.safeParse(parseJson(body));
   if (errorResponse.success) {
-    return new ApiError(errorResponse.data.error.code, errorResponse.data.error.message);
+    const { error } = errorResponse.data;
+    return new ApiError(error.code, error.message, error.retryAfterSeconds);
   }
 
   const message = `Received status ${status} without an API error body`;

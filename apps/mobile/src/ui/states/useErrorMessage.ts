@@ -1,9 +1,12 @@
 import { FREE_ITEM_LIMIT, MAX_MEDIA_MEGABYTES, MAX_NOTE_LENGTH, type ErrorCode } from '@save-search/contract';
+import type { Translator } from '@save-search/locales';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ApiError, OfflineError } from '../../data/api/errors';
 import { useToast } from '../toast/ToastProvider';
 
+const MINUTE_SECONDS = 60;
+const HOUR_SECONDS = 3600;
 const LIMITS = { itemLimit: FREE_ITEM_LIMIT, megabytes: MAX_MEDIA_MEGABYTES, noteLength: MAX_NOTE_LENGTH };
 
 export function getErrorReason(error: unknown): ErrorCode | 'offline' | 'unknown' {
@@ -13,10 +16,20 @@ export function getErrorReason(error: unknown): ErrorCode | 'offline' | 'unknown
   return error instanceof OfflineError ? 'offline' : 'unknown';
 }
 
+function translateError(t: Translator, error: unknown): string {
+  const seconds = error instanceof ApiError ? error.retryAfterSeconds : undefined;
+  if (!seconds) {
+    return t(`common.errors.${getErrorReason(error)}`, LIMITS);
+  }
+  return seconds > HOUR_SECONDS
+    ? t('common.retryAfter.hours', { count: Math.ceil(seconds / HOUR_SECONDS) })
+    : t('common.retryAfter.minutes', { count: Math.ceil(seconds / MINUTE_SECONDS) });
+}
+
 /** Returns `getErrorMessage`, which translates any thrown value into a sentence for the user. */
 export function useErrorMessage(): (error: unknown) => string {
   const { t } = useTranslation();
-  return useCallback((error) => t(`common.errors.${getErrorReason(error)}`, LIMITS), [t]);
+  return useCallback((error) => translateError(t, error), [t]);
 }
 
 /** Returns `showError`, which suits a mutation's `onError` and a promise's `catch`. */

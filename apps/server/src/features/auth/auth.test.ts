@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { jest } from '@jest/globals';
 import { startTestServer } from '../../../test/testServer.ts';
 import { MINUTE_MS } from '../../clock.ts';
 
@@ -75,6 +76,45 @@ it('refuses a sixth email to one address within an hour', async () => {
   const response = await server.sendRequest(null, 'POST', '/api/v1/auth/magic-links', { email });
 
   expect(response.status).toBe(429);
+});
+
+it('states the rest of the hour when it refuses an email', async () => {
+  const email = 'limited@example.com';
+  await Promise.all(Array.from({ length: 5 }, () => requestMagicLink(email)));
+  server.clock.advanceTime(20 * MINUTE_MS);
+
+  const { body } = await server.sendRequest(null, 'POST', '/api/v1/auth/magic-links', { email });
+
+  expect(Math.ceil(body.error.retryAfterSeconds / 60)).toBe(40);
+});
+
+describe('an email that SMTP refuses', () => {
+  async function requestRefusedEmail(email) {
+    const sendEmail = jest.spyOn(server.services.email, 'sendEmail').mockRejectedValue(new Error('451 Try later'));
+    await server.sendRequest(null, 'POST', '/api/v1/auth/magic-links', { email });
+    const [refusedEmail] = sendEmail.mock.lastCall;
+    sendEmail.mockRestore();
+    return refusedEmail;
+  }
+
+  it('does not count toward the limit of its address', async () => {
+    const email = 'outage@example.com';
+    await Promise.all(Array.from({ length: 4 }, () => requestMagicLink(email)));
+    await requestRefusedEmail(email);
+
+    await requestMagicLink(email);
+
+    expect(server.emails.filter(({ to }) => to === email)).toHaveLength(5);
+  });
+
+  it('leaves no valid code', async () => {
+    const email = 'unsent@example.com';
+    const { text } = await requestRefusedEmail(email);
+
+    const response = await createSession({ email, code: text.match(/^\d{6}$/m)[0] });
+
+    expect(response.status).toBe(401);
+  });
 });
 
 it('stores neither the token nor the code', async () => {

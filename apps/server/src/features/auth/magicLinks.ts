@@ -5,24 +5,24 @@ import { sql } from 'kysely';
 import type { Email } from '../../adapters/email/emailSender.ts';
 import { renderEmail } from '../../adapters/email/renderEmail.tsx';
 import { addMilliseconds, HOUR_MS, MINUTE_MS } from '../../clock.ts';
-import { consumeRateLimit, type RateLimit } from '../../database/rateLimits.ts';
+import { refundRateLimit } from '../../database/rateLimits.ts';
 import { ApiError } from '../../http/apiError.ts';
+import { assertRateLimit, type RequestRateLimit } from '../../http/assertRateLimit.ts';
 import type { Services, Settings } from '../../services.ts';
 import { computeSignature } from '../../signatures.ts';
 
-const EMAILS_PER_ADDRESS: RateLimit = { name: 'sign_in_email_address', maxCount: 5, windowMs: HOUR_MS };
-const EMAILS_PER_IP_ADDRESS: RateLimit = { name: 'sign_in_ip_address', maxCount: 60, windowMs: HOUR_MS };
+const EMAILS_PER_ADDRESS: RequestRateLimit = {
+  name: 'sign_in_email_address',
+  maxCount: 5,
+  windowMs: HOUR_MS,
+  unit: 'sign-in emails an hour',
+};
+const EMAILS_PER_IP_ADDRESS: RequestRateLimit = { ...EMAILS_PER_ADDRESS, name: 'sign_in_ip_address', maxCount: 60 };
 const MAX_CODE_ATTEMPTS = 5;
 
 /** The hash is keyed, because an unkeyed hash of a 6-digit code is trivial to reverse. */
 function hashCredential(settings: Settings, credential: string): string {
   return computeSignature(settings, 'sign-in', credential);
-}
-
-async function assertRateLimit({ database, clock }: Services, limit: RateLimit, subject: string): Promise<void> {
-  if (!(await consumeRateLimit(database, limit, subject, clock.getNow()))) {
-    throw new ApiError('rate_limited', `${subject} reached the limit of ${limit.maxCount} sign-in emails an hour`);
-  }
 }
 
 function renderSignInEmail({ email, locale }: MagicLinkRequest, url: string, code: string): Email {
@@ -56,6 +56,16 @@ export async function createMagicLink(
   return { url: `${settings.publicUrl}/sign-in#token=${token}`, code };
 }
 
+/** An unsent email does not count for its address. Its code is deleted, or each refund would allow more guesses. */
+async function revertMagicLink({ database, settings }: Services, email: string, code: string): Promise<void> {
+  await database
+    .deleteFrom('magicLinks')
+    .where('email', '=', email)
+    .where('codeHash', '=', hashCredential(settings, code))
+    .execute();
+  await refundRateLimit(database, EMAILS_PER_ADDRESS, email);
+}
+
 export async function sendMagicLink(services: Services, request: MagicLinkRequest, ipAddress: string): Promise<void> {
   await assertRateLimit(services, EMAILS_PER_IP_ADDRESS, ipAddress);
   await assertRateLimit(services, EMAILS_PER_ADDRESS, request.email);
@@ -64,6 +74,7 @@ export async function sendMagicLink(services: Services, request: MagicLinkReques
   try {
     await services.email.sendEmail(renderSignInEmail(request, url, code));
   } catch (error) {
+    await revertMagicLink(services, request.email, code);
     throw new ApiError('service_unavailable', 'The SMTP server did not accept the sign-in email', { cause: error });
   }
 }

@@ -4,13 +4,17 @@ import { z } from 'zod';
 import { renderEmail } from '../../adapters/email/renderEmail.tsx';
 import { DAY_MS } from '../../clock.ts';
 import type { Transaction } from '../../database/database.ts';
-import { consumeRateLimit, type RateLimit } from '../../database/rateLimits.ts';
 import type { User } from '../../database/tables/accounts.ts';
-import { ApiError } from '../../http/apiError.ts';
+import { assertRateLimit, type RequestRateLimit } from '../../http/assertRateLimit.ts';
 import { createJobHandler, enqueueJobs, type JobType } from '../../jobs/jobs.ts';
 import type { Services } from '../../services.ts';
 
-const INVITATION_LIMIT: RateLimit = { name: 'tag_invitation', maxCount: 50, windowMs: DAY_MS };
+const INVITATION_LIMIT: RequestRateLimit = {
+  name: 'tag_invitation',
+  maxCount: 50,
+  windowMs: DAY_MS,
+  unit: 'invitations a day',
+};
 
 const sendInvitationJob: JobType<{ shareId: string }> = {
   name: 'send_tag_invitation',
@@ -22,10 +26,8 @@ export function getSharedTagPath(tagId: string): string {
   return `/shared/${tagId}`;
 }
 
-export async function assertInvitationLimit({ database, clock }: Services, user: User): Promise<void> {
-  if (!(await consumeRateLimit(database, INVITATION_LIMIT, user.id, clock.getNow()))) {
-    throw new ApiError('rate_limited', `The user reached the limit of ${INVITATION_LIMIT.maxCount} invitations a day`);
-  }
+export function assertInvitationLimit(services: Services, user: User): Promise<void> {
+  return assertRateLimit(services, INVITATION_LIMIT, user.id);
 }
 
 export function enqueueInvitation(transaction: Transaction, shareId: string): Promise<void> {
