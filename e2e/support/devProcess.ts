@@ -25,7 +25,7 @@ export async function startDevProcess(variables: { DATABASE_URL: string; DATA_DI
   const exit = once(child, 'exit');
 
   /** Sends Ctrl-C's signal, and returns the exit code. */
-  async function stop() {
+  async function stopProcess() {
     child.kill('SIGINT');
     const [exitCode] = await exit;
     return exitCode;
@@ -34,7 +34,7 @@ export async function startDevProcess(variables: { DATABASE_URL: string; DATA_DI
   for await (const line of createInterface(child.stdout)) {
     const url = /Open (http\S+)/.exec(line)?.[1];
     if (url) {
-      return { url, stop };
+      return { url, stop: stopProcess };
     }
   }
   throw new Error('The dev entry point exited without printing a URL');

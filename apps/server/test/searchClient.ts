@@ -6,7 +6,7 @@ import type { NewItemRow } from '../src/database/tables/items.ts';
 import { encodeEmbedding } from '../src/features/indexing/embeddings.ts';
 import { indexItems } from '../src/features/indexing/indexItems.ts';
 import { addItemTags } from '../src/features/items/itemTags.ts';
-import type { TestUser } from './testClient.ts';
+import { buildReadyNoteColumns, type TestUser } from './testClient.ts';
 import type { TestServer } from './testServer.ts';
 
 type LibraryItem = Partial<NewItemRow> & { title: string; tags?: string[]; embedding?: number[] };
@@ -16,14 +16,7 @@ export function createSearchClient(server: TestServer) {
   async function createLibrary(items: LibraryItem[], userColumns: Partial<User> = {}) {
     const user = await server.createUser(userColumns);
     const now = server.clock.getNow();
-    const defaults = {
-      ownerId: user.id,
-      type: 'text',
-      source: 'app',
-      status: 'ready',
-      createdAt: now,
-      updatedAt: now,
-    } as const;
+    const defaults = buildReadyNoteColumns(user, now);
     await runAsUser(server.services.database, user.id, async (transaction) => {
       for (const { tags = [], embedding, ...columns } of items) {
         const itemId = columns.id ?? randomUUID();

@@ -7,6 +7,10 @@ import type { Services } from '../src/services.ts';
 
 export type TestUser = User & { sessionToken: string };
 
+export function buildReadyNoteColumns(owner: User, now: Date) {
+  return { ownerId: owner.id, type: 'text', source: 'app', status: 'ready', createdAt: now, updatedAt: now } as const;
+}
+
 /** Calls the API as a client does. */
 export function createTestClient(services: Pick<Services, 'database' | 'clock' | 'settings'>) {
   const { database, clock, settings } = services;
@@ -65,15 +69,7 @@ export function createTestClient(services: Pick<Services, 'database' | 'clock' |
 
   /** Inserts `itemCount` ready notes directly, without indexing them, to fill a quota. */
   async function fillLibrary(user: TestUser, itemCount: number) {
-    const now = clock.getNow();
-    const note = {
-      ownerId: user.id,
-      type: 'text',
-      source: 'app',
-      status: 'ready',
-      createdAt: now,
-      updatedAt: now,
-    } as const;
+    const note = buildReadyNoteColumns(user, clock.getNow());
     const rows = Array.from({ length: itemCount }, (_, index) => ({
       ...note,
       id: randomUUID(),

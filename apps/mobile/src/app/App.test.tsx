@@ -94,6 +94,16 @@ describe('a link that needs an account', () => {
     await waitForView(device, 'Upgrade');
   });
 
+  it('returns to Library from another screen', async () => {
+    const { device } = await launchSignedIn();
+    act(() => device.controls.deliverUrl('savesearch://upgrade'));
+    await waitForView(device, 'Upgrade');
+
+    act(() => device.controls.deliverUrl('savesearch://library'));
+
+    await waitForView(device, 'Library');
+  });
+
   it('survives a restart and sign-in', async () => {
     const { url } = await server.createMagicLink((await server.createUser()).email);
     const deviceOptions = { serverUrl: server.url, storage: createPersistentStorage() };

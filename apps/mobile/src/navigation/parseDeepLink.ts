@@ -1,7 +1,7 @@
 import { idSchema } from '@save-search/contract';
 import type { RootStackParams } from './routes';
 
-type LinkedRouteName = 'SignInLink' | 'JoinTeam' | 'Upgrade' | 'ItemDetail' | 'SharedTag';
+type LinkedRouteName = 'SignInLink' | 'JoinTeam' | 'Main' | 'Upgrade' | 'ItemDetail' | 'SharedTag';
 type DeepLink = { [Name in LinkedRouteName]: { name: Name; params: RootStackParams[Name] } }[LinkedRouteName];
 
 /** Captures the path and the fragment. Examples: `https://save.example/sign-in#token=x`, `savesearch://join/x?a=b`. */
@@ -19,6 +19,8 @@ export function parseDeepLink(url: string): DeepLink | null {
     }
     case 'join':
       return argument ? { name: 'JoinTeam', params: { inviteToken: argument } } : null;
+    case 'library':
+      return { name: 'Main', params: { screen: 'Library' } };
     case 'items': {
       const { data: itemId } = idSchema.safeParse(argument);
       return itemId ? { name: 'ItemDetail', params: { itemId } } : null;

@@ -67,12 +67,4 @@ export const chat = {
     missing: 'لم يعد هذا العنصر في مكتبتك.',
     openInApp: 'لا يستطيع واتساب إرسال «{{title, isolate}}» هنا. افتحه في التطبيق: {{url}}',
   },
-  types: {
-    link: 'رابط',
-    photo: 'صورة',
-    voice: 'رسالة صوتية',
-    document: 'مستند',
-    location: 'مكان',
-    text: 'ملاحظة',
-  },
 };

@@ -62,12 +62,4 @@ erinnere mich Freitag um 17 Uhr an den Einkauf – Erinnerung stellen, auch als 
     missing: 'Dieser Eintrag ist nicht mehr in deiner Bibliothek.',
     openInApp: 'WhatsApp kann „{{title}}“ hier nicht senden. Öffne es in der App: {{url}}',
   },
-  types: {
-    link: 'Link',
-    photo: 'Foto',
-    voice: 'Sprachnotiz',
-    document: 'Dokument',
-    location: 'Ort',
-    text: 'Notiz',
-  },
 };

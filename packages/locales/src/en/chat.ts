@@ -61,13 +61,4 @@ remind me Friday at 5 to call Anna – set a reminder, also as a reply to a save
     missing: 'That item is no longer in your library.',
     openInApp: 'WhatsApp can’t send “{{title}}” here. Open it in the app: {{url}}',
   },
-  /** The names of items without a title. */
-  types: {
-    link: 'Link',
-    photo: 'Photo',
-    voice: 'Voice note',
-    document: 'Document',
-    location: 'Place',
-    text: 'Note',
-  },
 };

@@ -5,7 +5,7 @@ export const templates = {
       '⏰ Here is the reminder that you set: {{text}}. You can manage your reminders in the Save Search app.',
     item_reminder_due: '⏰ Here is the reminder that you set: {{text}}. Open {{url}} to see what you saved.',
     daily_digest:
-      'Your daily digest is ready. Items that you saved in the last 24 hours: {{savedCount}}. Open Save Search to see them.',
+      'Your daily digest is ready. Items that you saved in the last 24 hours: {{savedCount}}. Open {{url}} to see them.',
     monthly_summary:
       'Here is your receipt summary for {{month}}. Number of receipts: {{receiptCount}}. Total amount: {{amounts}}. The full table is in the Save Search app.',
     premium_ended:

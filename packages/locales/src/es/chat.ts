@@ -64,12 +64,4 @@ recuérdame el viernes a las 5 llamar a Ana – crea un recordatorio, también c
     missing: 'Ese elemento ya no está en tu biblioteca.',
     openInApp: 'WhatsApp no puede enviar «{{title}}» aquí. Ábrelo en la app: {{url}}',
   },
-  types: {
-    link: 'Enlace',
-    photo: 'Foto',
-    voice: 'Nota de voz',
-    document: 'Documento',
-    location: 'Lugar',
-    text: 'Nota',
-  },
 };

@@ -64,12 +64,4 @@ rappelle-moi vendredi à 17h d’appeler Anna – créer un rappel, aussi en ré
     missing: 'Cet élément n’est plus dans ta bibliothèque.',
     openInApp: 'WhatsApp ne peut pas envoyer « {{title}} » ici. Ouvre-le dans l’app : {{url}}',
   },
-  types: {
-    link: 'Lien',
-    photo: 'Photo',
-    voice: 'Note vocale',
-    document: 'Document',
-    location: 'Lieu',
-    text: 'Note',
-  },
 };

@@ -58,12 +58,4 @@ export const chat = {
     missing: 'वह आइटम अब आपकी लाइब्रेरी में नहीं है।',
     openInApp: 'WhatsApp यहाँ “{{title}}” नहीं भेज सकता। इसे ऐप में खोलें: {{url}}',
   },
-  types: {
-    link: 'लिंक',
-    photo: 'फ़ोटो',
-    voice: 'वॉइस नोट',
-    document: 'दस्तावेज़',
-    location: 'जगह',
-    text: 'नोट',
-  },
 };

@@ -59,12 +59,4 @@ ingatkan saya Jumat jam 5 sore untuk telepon Ani – buat pengingat, bisa juga s
     missing: 'Item itu sudah tidak ada di pustakamu.',
     openInApp: 'WhatsApp tidak bisa mengirim “{{title}}” di sini. Buka di aplikasi: {{url}}',
   },
-  types: {
-    link: 'Tautan',
-    photo: 'Foto',
-    voice: 'Pesan suara',
-    document: 'Dokumen',
-    location: 'Tempat',
-    text: 'Catatan',
-  },
 };

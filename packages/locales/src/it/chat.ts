@@ -64,12 +64,4 @@ ricordami venerdì alle 17 di chiamare Anna – crea un promemoria, anche in ris
     missing: 'Quell’elemento non è più nella tua libreria.',
     openInApp: 'WhatsApp non può inviare “{{title}}” qui. Aprilo nell’app: {{url}}',
   },
-  types: {
-    link: 'Link',
-    photo: 'Foto',
-    voice: 'Nota vocale',
-    document: 'Documento',
-    location: 'Luogo',
-    text: 'Nota',
-  },
 };

@@ -61,12 +61,4 @@ herinner me vrijdag om 17:00 aan de boodschappen – stel een herinnering in, oo
     missing: 'Dat item staat niet meer in je bibliotheek.',
     openInApp: 'WhatsApp kan “{{title}}” hier niet sturen. Open het in de app: {{url}}',
   },
-  types: {
-    link: 'Link',
-    photo: 'Foto',
-    voice: 'Spraakbericht',
-    document: 'Document',
-    location: 'Plek',
-    text: 'Notitie',
-  },
 };

@@ -5,7 +5,7 @@ export const templates = {
     item_reminder_due:
       '⏰ Hier is de herinnering die je hebt ingesteld: {{text}}. Open {{url}} om te zien wat je hebt bewaard.',
     daily_digest:
-      'Je dagoverzicht staat klaar. Items die je de afgelopen 24 uur hebt bewaard: {{savedCount}}. Open Save Search om ze te bekijken.',
+      'Je dagoverzicht staat klaar. Items die je de afgelopen 24 uur hebt bewaard: {{savedCount}}. Open {{url}} om ze te bekijken.',
     monthly_summary:
       'Hier is je bonnenoverzicht van {{month}}. Aantal bonnen: {{receiptCount}}. Totaalbedrag: {{amounts}}. De hele tabel staat in de Save Search-app.',
     premium_ended:

@@ -64,12 +64,4 @@ me lembre sexta às 17h de ligar para a Ana – cria um lembrete, também em res
     missing: 'Esse item não está mais na sua biblioteca.',
     openInApp: 'O WhatsApp não consegue enviar “{{title}}” aqui. Abra no app: {{url}}',
   },
-  types: {
-    link: 'Link',
-    photo: 'Foto',
-    voice: 'Áudio',
-    document: 'Documento',
-    location: 'Lugar',
-    text: 'Nota',
-  },
 };

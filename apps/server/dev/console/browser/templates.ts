@@ -7,7 +7,7 @@ const TEMPLATES: Record<string, { body: string; buttonLabel?: string }> = {
   },
   item_reminder_due: { body: '⏰ Here is the reminder that you set: {{1}}. Open {{2}} to see what you saved.' },
   daily_digest: {
-    body: 'Your daily digest is ready. Items that you saved in the last 24 hours: {{1}}. Open Save Search to see them.',
+    body: 'Your daily digest is ready. Items that you saved in the last 24 hours: {{1}}. Open {{2}} to see them.',
     buttonLabel: 'Stop digests',
   },
   monthly_summary: {

@@ -2,7 +2,7 @@ import type { App } from '../../http/types.ts';
 import type { Settings } from '../../services.ts';
 
 /** The paths that open the app. Public pages stay in the browser. */
-export const APP_PATHS = ['/sign-in', '/join/*', '/checkout/return', '/items/*', '/shared/*', '/upgrade'];
+export const APP_PATHS = ['/sign-in', '/join/*', '/checkout/return', '/library', '/items/*', '/shared/*', '/upgrade'];
 
 /** Serves the files with which iOS and Android verify that this origin's links may open the app. */
 export function registerAppLinkRoutes(app: App, settings: Settings): void {

@@ -6,10 +6,10 @@ import { pageRoute } from '../../http/pages/pageRoute.ts';
 import type { Services } from '../../services.ts';
 import { registerAppLinkRoutes } from './appLinks.ts';
 import { sendMagicLink } from './magicLinks.ts';
-import { sendOpenAppPage } from './openAppPage.tsx';
+import { sendOpenAppPage } from './openAppPage.ts';
 import { revokeSession } from './sessions.ts';
 import { signIn } from './signIn.ts';
-import { sendSignInPage } from './signInPage.tsx';
+import { sendSignInPage } from './signInPage.ts';
 
 async function deleteExpiredCredentials({ database, clock }: Services): Promise<void> {
   await database.deleteFrom('magicLinks').where('expiresAt', '<=', clock.getNow()).execute();
@@ -24,6 +24,7 @@ export const authFeature: Feature = {
 
     app.route({ ...pageRoute, url: '/sign-in', handler: sendSignInPage });
     app.route({ ...pageRoute, url: '/upgrade', handler: sendOpenAppPage });
+    app.route({ ...pageRoute, url: '/library', handler: sendOpenAppPage });
     app.route({ ...pageRoute, url: '/items/:id', handler: sendOpenAppPage });
     registerAppLinkRoutes(app, services.settings);
   },

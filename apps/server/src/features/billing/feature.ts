@@ -14,7 +14,7 @@ import type { App } from '../../http/types.ts';
 import { createJobHandler } from '../../jobs/jobs.ts';
 import { cancelSubscriptions, cancelSubscriptionsJob } from './cancelSubscriptions.ts';
 import { CHECKOUT_RETURN_PATH, createCheckoutUrl, createPortalUrl, refreshSubscription } from './checkout.ts';
-import { sendCheckoutReturnPage } from './checkoutReturnPage.tsx';
+import { sendCheckoutReturnPage } from './checkoutReturnPage.ts';
 import { endLapsedPlans } from './endLapsedPlans.ts';
 import { findCurrentSubscription } from './subscriptions.ts';
 import { registerWebhookRoute } from './webhook.ts';

@@ -1,5 +1,8 @@
 import type { User } from '../../database/tables/accounts.ts';
+import { getRegionalLocale } from '../../regionalLocale.ts';
 
-export function formatDate(date: Date, user: User, dateStyle: 'medium' | 'long'): string {
-  return date.toLocaleDateString(user.locale, { dateStyle, timeZone: user.timezone });
+type DateStyles = Pick<Intl.DateTimeFormatOptions, 'dateStyle' | 'timeStyle'>;
+
+export function formatDate(date: Date, user: Pick<User, 'locale' | 'timezone'>, styles: DateStyles): string {
+  return date.toLocaleString(getRegionalLocale(user), { ...styles, calendar: 'gregory', timeZone: user.timezone });
 }

@@ -164,9 +164,9 @@ describe('media during an outage of the Cloud API', () => {
 
 describe('other kinds', () => {
   it('saves a location under its name', async () => {
-    const place = { latitude: 38.7107, longitude: -9.1421, name: 'Example Bakery' };
+    const location = { latitude: 38.7107, longitude: -9.1421, name: 'Example Bakery' };
 
-    await server.deliverMessage(buildLocationMessage({ from: user.messengerPhone, ...place }));
+    await server.deliverMessage(buildLocationMessage({ from: user.messengerPhone, ...location }));
 
     expect(await server.listItems(user)).toMatchObject([{ title: 'Example Bakery', lat: 38.7107, lng: -9.1421 }]);
   });
@@ -220,12 +220,12 @@ describe('duplicates', () => {
   });
 
   it("get the date of the first save, in the user's time zone", async () => {
-    const tokyoUser = await createLinkedUser(server, { timezone: 'Asia/Tokyo' });
-    await server.saveLink(tokyoUser, `${server.url}/dal`, { createdAt: '2025-06-01T20:00:00Z' });
+    const sydneyUser = await createLinkedUser(server, { timezone: 'Australia/Sydney' });
+    await server.saveLink(sydneyUser, `${server.url}/dal`, { createdAt: '2025-06-01T20:00:00Z' });
 
-    await server.deliverText(tokyoUser, `${server.url}/dal?utm_source=chat`);
+    await server.deliverText(sydneyUser, `${server.url}/dal?utm_source=chat`);
 
-    expect(server.listSentTexts(tokyoUser)).toEqual(['You first saved this on June 2, 2025.']);
+    expect(server.listSentTexts(sydneyUser)).toEqual(['You first saved this on 2 June 2025.']);
   });
 });
 

@@ -57,7 +57,7 @@ async function reportDuplicates(context: PlanContext, savedItems: SavedItem[]): 
   const { user, t } = context;
   const saveTimes = savedItems.filter((item) => item.outcome === 'duplicate').map((item) => item.createdAt.getTime());
   if (saveTimes.length > 0) {
-    const date = formatDate(new Date(Math.min(...saveTimes)), user, 'long');
+    const date = formatDate(new Date(Math.min(...saveTimes)), user, { dateStyle: 'long' });
     const text = savedItems.length === 1 ? t('chat.alreadySaved', { date }) : t('chat.someAlreadySaved', { date });
     await sendThrottledText(context, text);
   }

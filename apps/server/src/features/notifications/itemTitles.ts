@@ -5,5 +5,5 @@ export type TitledItem = Pick<ItemRow, 'type' | 'title'>;
 
 /** An item without a title is named after its type. */
 export function getDisplayTitle(t: Translator, item: TitledItem): string {
-  return item.title || t(`chat.types.${item.type}`);
+  return item.title || t(`item.types.${item.type}`);
 }

@@ -56,7 +56,8 @@ function renderReminder(t: Translator, { text, itemId }: ReminderNotice, publicU
   };
 }
 
-function renderDigest(t: Translator, { itemCount, items }: DigestNotice): RenderedNotice {
+function renderDigest(t: Translator, { itemCount, items }: DigestNotice, publicUrl: string): RenderedNotice {
+  const libraryUrl = `${publicUrl}/library`;
   const title = t('notifications.digest.title');
   const summary = t('notifications.digest.summary', { count: itemCount });
   const lines = items
@@ -67,8 +68,12 @@ function renderDigest(t: Translator, { itemCount, items }: DigestNotice): Render
   }
   const stopHint = t('notifications.digest.stopHint', { stop: t('chat.commands.stop') });
   return {
-    paragraphs: [`*${title}*\n${summary}`, lines.join('\n'), stopHint],
-    template: { name: 'daily_digest', parameters: [String(itemCount)], buttonSelectionId: STOP_DIGEST_SELECTION_ID },
+    paragraphs: [`*${title}*\n${summary}`, lines.join('\n'), libraryUrl, stopHint],
+    template: {
+      name: 'daily_digest',
+      parameters: [String(itemCount), libraryUrl],
+      buttonSelectionId: STOP_DIGEST_SELECTION_ID,
+    },
     push: { title, body: summary },
   };
 }
@@ -101,7 +106,7 @@ export function renderNotice(t: Translator, notice: Notice, publicUrl: string): 
     case 'reminder':
       return renderReminder(t, notice, publicUrl);
     case 'digest':
-      return renderDigest(t, notice);
+      return renderDigest(t, notice, publicUrl);
     case 'monthly_summary':
       return renderMonthlySummary(t, notice);
     case 'lapse':

@@ -5,7 +5,7 @@ import { getTranslator } from '@save-search/locales';
 const TEMPLATES = [
   { name: 'reminder_due', examples: { text: 'Call Anna' } },
   { name: 'item_reminder_due', examples: { text: 'Call Anna', url: 'https://save.example/items/1' } },
-  { name: 'daily_digest', examples: { savedCount: '5' } },
+  { name: 'daily_digest', examples: { savedCount: '5', url: 'https://save.example/library' } },
   { name: 'monthly_summary', examples: { month: 'June 2026', receiptCount: '12', amounts: '€120.50' } },
   { name: 'premium_ended', examples: { reminderCount: '2' } },
 ] as const;

@@ -255,7 +255,7 @@ describe('chat command', () => {
 
     expect(await listReminders()).toMatchObject([{ text: 'call Anna', dueAt: '2027-03-29T08:00:00.000Z' }]);
     expect(server.listSentTexts(user)).toEqual([
-      expect.stringMatching(/^⏰ Reminder set for \*Monday, March 29, 2027 at 9:00\sAM\*\ncall Anna$/),
+      expect.stringMatching(/^⏰ Reminder set for \*Monday,? 29 March 2027 at 09:00\*\ncall Anna$/),
     ]);
     expect(await server.listItems(user)).toEqual([]);
   });

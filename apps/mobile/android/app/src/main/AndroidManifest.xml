@@ -49,6 +49,7 @@
                 <data android:path="/sign-in" />
                 <data android:path="/checkout/return" />
                 <data android:path="/upgrade" />
+                <data android:path="/library" />
                 <data android:pathPrefix="/join/" />
                 <data android:pathPrefix="/items/" />
                 <data android:pathPrefix="/shared/" />

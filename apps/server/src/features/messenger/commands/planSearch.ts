@@ -15,8 +15,8 @@ const MAX_ROW_COUNT = 10;
 /** The description repeats a title that the row cuts short. Otherwise it shows the matching text. */
 function buildRow({ user, t }: MessageContext, item: ItemSummary, snippetText?: string): ListRow {
   const title = getDisplayTitle(t, item);
-  const detail = title.length > MAX_ROW_TITLE_LENGTH ? title : (snippetText ?? t(`chat.types.${item.type}`));
-  const date = formatDate(new Date(item.createdAt), user, 'medium');
+  const detail = title.length > MAX_ROW_TITLE_LENGTH ? title : (snippetText ?? t(`item.types.${item.type}`));
+  const date = formatDate(new Date(item.createdAt), user, { dateStyle: 'medium' });
   return {
     selectionId: buildSelectionId(item.id),
     title,

@@ -33,8 +33,8 @@ function buildOriginalContent(item: ItemRow): StoredContent | null {
     return { kind: 'text', text: `${title}\n${url}`, hasLinkPreview: true };
   }
   if (lat !== null && lng !== null) {
-    const place = { placeName: item.placeName ?? undefined, placeAddress: item.placeAddress ?? undefined };
-    return { kind: 'location', location: { lat, lng, ...place } };
+    const labels = { placeName: item.placeName ?? undefined, placeAddress: item.placeAddress ?? undefined };
+    return { kind: 'location', location: { lat, lng, ...labels } };
   }
   if (mediaKey && mimeType) {
     return { kind: 'file', mediaKey, mimeType, fileName: item.fileName ?? type, caption: note };

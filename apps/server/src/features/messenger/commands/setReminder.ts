@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { MAX_REMINDER_TEXT_LENGTH, type NewReminder } from '@save-search/contract';
 import { hasPremium } from '../../accounts/plans.ts';
 import { createReminder } from '../../reminders/scheduleReminder.ts';
+import { formatDate } from '../formatDate.ts';
 import type { PlanContext } from '../messagePlan.ts';
 import { annotateQuotedItems, listMessageItems } from '../quotedItems.ts';
 import { sendReply, sendThrottledText } from '../replies.ts';
@@ -21,11 +22,7 @@ async function confirmReminder(context: PlanContext, draft: Omit<NewReminder, 'i
     { id: randomUUID(), ...draft },
     message.sentAt,
   );
-  const date = new Date(dueAt).toLocaleString(user.locale, {
-    dateStyle: 'full',
-    timeStyle: 'short',
-    timeZone: user.timezone,
-  });
+  const date = formatDate(new Date(dueAt), user, { dateStyle: 'full', timeStyle: 'short' });
   await sendReply(context, {
     itemId,
     content: { kind: 'text', text: t('reminders.chat.confirmation', { date, text }) },

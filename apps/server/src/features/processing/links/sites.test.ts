@@ -111,11 +111,11 @@ describe('Instagram', () => {
 
 describe('maps', () => {
   const placeUrl = 'https://www.google.com/maps/place/Caf%C3%A9+Lisboa/@38.1,-9.1,17z/data=!3d38.7069!4d-9.1459';
-  const place = { title: 'Café Lisboa', placeName: 'Café Lisboa', lat: 38.7069, lng: -9.1459 };
+  const location = { title: 'Café Lisboa', placeName: 'Café Lisboa', lat: 38.7069, lng: -9.1459 };
 
   it.each([
-    [placeUrl, place],
-    ['https://maps.apple.com/?q=Caf%C3%A9+Lisboa&ll=38.7069,-9.1459', place],
+    [placeUrl, location],
+    ['https://maps.apple.com/?q=Caf%C3%A9+Lisboa&ll=38.7069,-9.1459', location],
     ['https://maps.google.com/?q=-6.2,106.8', { title: '-6.2, 106.8', lat: -6.2, lng: 106.8 }],
     ['https://maps.google.com/?q=Central+Station', { title: 'Central Station', lat: null }],
   ])('reads the place in %s', async (url, expected) => {
@@ -127,7 +127,7 @@ describe('maps', () => {
 
     expect(
       await processLink('https://maps.app.goo.gl/a1', { 'https://maps.app.goo.gl/a1': consentPage }),
-    ).toMatchObject(place);
+    ).toMatchObject(location);
   });
 });
 

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { pageRoute } from '../../../http/pages/pageRoute.ts';
 import type { App } from '../../../http/types.ts';
 import type { Services } from '../../../services.ts';
-import { sendOpenAppPage } from '../../auth/openAppPage.tsx';
+import { sendOpenAppPage } from '../../auth/openAppPage.ts';
 import { getSharedTagPath } from '../invitations.ts';
 import { getSharedItem, listSharedItems } from '../sharedItems.ts';
 import { getPublicTag } from '../sharedTags.ts';

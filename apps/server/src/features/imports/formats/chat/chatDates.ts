@@ -1,6 +1,6 @@
-import { getCountryForTimezone } from 'countries-and-timezones';
 import { DateTime } from 'luxon';
 import type { User } from '../../../../database/tables/accounts.ts';
+import { getRegionalLocale } from '../../../../regionalLocale.ts';
 import type { MessageHeader } from './messageHeader.ts';
 
 /** A transcript states neither its date order nor its time zone. */
@@ -22,10 +22,8 @@ export function getWallTime({ dateParts, time }: MessageHeader, order: DateOrder
   return DateTime.fromObject({ ...date, ...time }, { zone: 'utc' });
 }
 
-/** The locale has no region, so the time zone's country supplies one: English in London puts the day first. */
-function listLikelyOrders({ locale, timezone }: ChatSettings): DateOrder[] {
-  const regionalLocale = new Intl.Locale(locale, { region: getCountryForTimezone(timezone)?.id });
-  const [firstPart] = new Intl.DateTimeFormat(regionalLocale).formatToParts(0);
+function listLikelyOrders(settings: ChatSettings): DateOrder[] {
+  const [firstPart] = new Intl.DateTimeFormat(getRegionalLocale(settings)).formatToParts(0);
   return firstPart?.type === 'month' ? ['MDY', 'DMY'] : ['DMY', 'MDY'];
 }
 

@@ -1,0 +1,11 @@
+import type { FastifyReply, FastifyRequest } from 'fastify';
+import { sendAppLinkPage } from '../../http/pages/appLinkPage.tsx';
+
+/** The page that a link to one of the app's screens opens in a browser. */
+export function sendOpenAppPage(request: FastifyRequest, reply: FastifyReply): FastifyReply {
+  return sendAppLinkPage(reply, (t) => ({
+    title: t('web.continueInApp.title'),
+    message: t('web.continueInApp.body'),
+    appPath: request.url,
+  }));
+}
