@@ -56,6 +56,19 @@ export async function createDatabaseIfMissing(databaseUrl: string): Promise<void
   }
 }
 
+/** Commits in later connections do not wait for the disk, so a crash of PostgreSQL can lose them. */
+export async function disableSynchronousCommit(databaseUrl: string): Promise<void> {
+  const name = getDatabaseName(databaseUrl);
+  await queryServer(databaseUrl, `ALTER DATABASE ${pg.escapeIdentifier(name)} SET synchronous_commit = off`);
+}
+
 export async function dropDatabase(databaseUrl: string): Promise<void> {
-  await queryServer(databaseUrl, `DROP DATABASE ${pg.escapeIdentifier(getDatabaseName(databaseUrl))}`);
+  const name = getDatabaseName(databaseUrl);
+  // `WITH (FORCE)` would also terminate an autovacuum worker, which only a superuser may do.
+  await queryServer(
+    databaseUrl,
+    `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+     WHERE datname = ${pg.escapeLiteral(name)} AND usename = current_user`,
+  );
+  await queryServer(databaseUrl, `DROP DATABASE ${pg.escapeIdentifier(name)}`);
 }

@@ -1,6 +1,7 @@
 import { runTaskListOnce } from 'graphile-worker';
 import pg from 'pg';
 import { pino } from 'pino';
+import { disableSynchronousCommit } from '../dev/databases.ts';
 import { createFakeMessengerGateway } from '../dev/fakes/fakeMessengerGateway.ts';
 import { createFakePushSender } from '../dev/fakes/fakePushSender.ts';
 import { startFakePaymentGateway } from '../dev/fakes/payments/fakePaymentGateway.ts';
@@ -59,9 +60,7 @@ async function connectJobRunner(services: Services) {
   return { runJobs, runDelayedJobs, runSchedules, disconnect: () => connection.end() };
 }
 
-/** Starts the API on loopback with its own database. `LOG_LEVEL=warn` shows why a job failed. */
-export async function startTestServer(overrides: Partial<Services> = {}) {
-  const { databaseUrl, mediaDirectory, deleteStorage } = await createTemporaryStorage();
+async function startServerOnStorage(databaseUrl: string, mediaDirectory: string, overrides: Partial<Services>) {
   const smtpSink = await startSmtpSink();
   const clock = createTestClock();
   const messenger = createFakeMessengerGateway(clock);
@@ -102,7 +101,19 @@ export async function startTestServer(overrides: Partial<Services> = {}) {
     async stop() {
       await Promise.all([api.stop(), smtpSink.stop(), payments.stop(), disconnect()]);
       await closeServices(services);
-      await deleteStorage();
     },
   };
+}
+
+/** Starts the API on loopback with its own database. `LOG_LEVEL=warn` shows why a job failed. */
+export async function startTestServer(overrides: Partial<Services> = {}) {
+  const { databaseUrl, mediaDirectory, deleteStorage } = await createTemporaryStorage();
+  try {
+    await disableSynchronousCommit(databaseUrl);
+    const server = await startServerOnStorage(databaseUrl, mediaDirectory, overrides);
+    return { ...server, stop: () => server.stop().finally(deleteStorage) };
+  } catch (error) {
+    await deleteStorage();
+    throw error;
+  }
 }

@@ -276,7 +276,7 @@ describe('faults', () => {
   it.each([
     ['unknown_format', 'Dear diary'],
     ['no_records', buildBookmarks(0)],
-    ['too_many_records', `url,time_added\n${'x\n'.repeat(100_001)}`],
+    ['too_many_records', `url,time_added\n${'x,1\n'.repeat(100_001)}`],
   ])('fails with %s', async (errorCode, content) => {
     expect(await importFile(content)).toMatchObject({ status: 'failed', errorCode, total: 0 });
   });
