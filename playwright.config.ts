@@ -18,7 +18,7 @@ export default defineConfig({
     launchOptions: { executablePath: findChromium(), args: CHROMIUM_ARGUMENTS },
   },
   projects: [
-    { name: 'acceptance', testMatch: '*.spec.ts' },
+    { name: 'acceptance', testMatch: '*.spec.ts', use: { contextOptions: { reducedMotion: 'reduce' } } },
     { name: 'screenshots', testMatch: '*.screens.ts', use: { deviceScaleFactor: 2 } },
   ],
 });

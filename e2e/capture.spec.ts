@@ -48,7 +48,7 @@ test('check 1: a new user sends a receipt, reads its text and finds it by mercha
 
   await page.getByRole('button', { name: /Harbour Bakery · £12\.90/i }).click({ timeout: PROCESSING_TIMEOUT_MS });
   await expect(page.getByText(/Quay Street[^]*Croissant/)).toBeVisible();
-  await expect(page.getByText('Reading the text…')).toHaveCount(0);
+  await expect(page.getByText('Reading the text…')).toHaveCount(0, { timeout: PROCESSING_TIMEOUT_MS });
 
   await page.getByRole('button', { name: 'Back' }).click();
   await page.getByRole('button', { name: 'Search or ask anything' }).click();

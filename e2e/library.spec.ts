@@ -1,12 +1,22 @@
 import { expect, test } from './support/fixtures.ts';
 import { addText, getCard, selectFilter, swipeCard } from './support/library.ts';
 
+const NOON = new Date('2027-01-06T12:00Z');
+
+// The other files run with Reduce Motion, which is faster, so this one covers the animations.
+test.use({ contextOptions: { reducedMotion: 'no-preference' } });
+
+// At midnight, the heading "Today" would change during a test.
+test.beforeEach(async ({ page, server }) => {
+  server.clock.setTime(NOON);
+  await page.clock.setSystemTime(NOON);
+});
+
 test('a new save appears at the top of an open Library', async ({ page, phone, server }) => {
   const user = await server.createUser();
   await server.fillLibrary(user, 20);
   await phone.signIn(user);
   await expect(page.getByRole('heading', { name: 'Today' })).toBeVisible();
-  server.clock.setTime(new Date());
 
   await server.saveNote(user, 'Buy stamps');
 
@@ -19,9 +29,7 @@ test('the newest of many saves is visible after a reconnection', async ({ contex
   await phone.signIn(user);
   await expect(page.getByRole('heading', { name: 'Today' })).toBeVisible();
   await context.setOffline(true);
-  server.clock.setTime(new Date());
   await server.fillLibrary(user, 30);
-  server.clock.setTime(new Date());
   await server.saveNote(user, 'Buy stamps');
 
   await context.setOffline(false);

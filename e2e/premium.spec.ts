@@ -79,6 +79,7 @@ for (const [actionName, expectedMessage] of [
 
 test('a subscription that is cancelled in the portal shows its end date', async ({ page, phone, server }) => {
   server.clock.setTime(WEDNESDAY);
+  await page.clock.setSystemTime(WEDNESDAY);
   await phone.signIn(await createLinkedUser(server));
   await openUpgrade(page);
   await completePaymentPage(page, 'Continue to checkout', 'Pay');

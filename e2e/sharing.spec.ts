@@ -2,7 +2,7 @@ import { createPhone, expect, test } from './support/fixtures.ts';
 import { getCard } from './support/library.ts';
 import { chooseTagAction, pressButton } from './support/sharing.ts';
 
-test.use({ permissions: ['clipboard-read', 'clipboard-write'], contextOptions: { reducedMotion: 'reduce' } });
+test.use({ permissions: ['clipboard-read', 'clipboard-write'] });
 
 async function copyLink(page, buttonName) {
   await pressButton(page, buttonName);
@@ -53,6 +53,7 @@ test("check 8: an invited account joins after sign-in and sees the team's tag", 
   await guestPage.getByLabel('Email address').fill('guest@example.com');
   await pressButton(guestPage, 'Email me a sign-in link');
   await expect(guestPage.getByLabel('Sign-in code')).toBeAttached();
+  await expect.poll(() => server.emails.map(({ to }) => to)).toContain('guest@example.com');
   const [code] = server.emails.find(({ to }) => to === 'guest@example.com').text.match(/^\d{6}$/m);
   await guestPage.getByLabel('Sign-in code').fill(code);
   await pressButton(guestPage, "I'll do this later");

@@ -1,8 +1,29 @@
 import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 
-/** Chromium resolves no host but loopback, so a test cannot reach the network. */
-export const CHROMIUM_ARGUMENTS = ['--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost'];
+const DISABLED_FEATURES = [
+  // These start renderer processes that no test uses, which doubles the CPU time of opening a page.
+  'InitialWebUI',
+  'PreloadTopChromeWebUI',
+  'SpareRendererForSitePerProcess',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxFullPopup',
+  'WebUIOmniboxPopup',
+  // `--disable-features` replaces Playwright's own list, so these repeat its entries that affect pages.
+  'AvoidCorsURLLoaderRestartOnRedirect',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsUpgrades',
+  'PaintHolding',
+  'ThirdPartyStoragePartitioning',
+];
+
+export const CHROMIUM_ARGUMENTS = [
+  // Chromium resolves no host but loopback, so a test cannot reach the network.
+  '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
+  '--disable-gpu',
+  `--disable-features=${DISABLED_FEATURES.join(',')}`,
+];
 
 export function findChromium(): string {
   const candidates = (process.env.PATH ?? '')
