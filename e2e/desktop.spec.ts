@@ -1,6 +1,6 @@
 import { readdir, readFile } from 'node:fs/promises';
 import { FREE_ITEM_LIMIT } from '@save-search/contract';
-import { ARTICLE_TITLE, runBookmarklet, test } from './support/desktopFixtures.ts';
+import { ARTICLE_TITLE, EXTENSION_DIRECTORY, runBookmarklet, test } from './support/desktopFixtures.ts';
 import { expect } from './support/fixtures.ts';
 
 const SELECTION = 'The lamp went dark in October.';
@@ -92,7 +92,7 @@ test.describe('the connected extension', () => {
   });
 });
 
-test('the desktop page offers the built extension', async ({ page, user, extensionDirectory }) => {
+test('the desktop page offers the built extension', async ({ page, user }) => {
   await page.goto(user.pageUrl);
 
   const [download] = await Promise.all([
@@ -101,7 +101,7 @@ test('the desktop page offers the built extension', async ({ page, user, extensi
   ]);
 
   const archive = await readFile(await download.path());
-  const missingNames = (await readdir(extensionDirectory)).filter((name) => !archive.includes(name));
+  const missingNames = (await readdir(EXTENSION_DIRECTORY)).filter((name) => !archive.includes(name));
   expect(missingNames).toEqual([]);
 });
 

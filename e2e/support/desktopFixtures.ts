@@ -1,4 +1,3 @@
-import { execFileSync } from 'node:child_process';
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
@@ -7,7 +6,7 @@ import { startLoopbackServer } from '../../apps/server/test/loopbackServer.ts';
 import { CHROMIUM_ARGUMENTS, findChromium } from './chromium.ts';
 import { test as base, expect } from './fixtures.ts';
 
-const PACKAGE_DIRECTORY = fileURLToPath(new URL('../../apps/extension', import.meta.url));
+export const EXTENSION_DIRECTORY = fileURLToPath(new URL('../../apps/extension/dist', import.meta.url));
 const STRICT_POLICY = "default-src 'none'; form-action 'none'";
 
 export const ARTICLE_TITLE = 'The last lighthouse keepers of the Atlantic coast';
@@ -86,14 +85,6 @@ export async function runBookmarklet(page: Page, bookmarkletUrl: string) {
 }
 
 export const test = base.extend({
-  extensionDirectory: [
-    async ({}, use) => {
-      execFileSync('npm', ['run', 'build'], { cwd: PACKAGE_DIRECTORY });
-      await use(join(PACKAGE_DIRECTORY, 'dist'));
-    },
-    { scope: 'worker' },
-  ],
-
   /** A page with a strict CSP. The test server cannot fetch it. */
   articleUrl: async ({}, use) => {
     const site = await startLoopbackServer((_request, response) => {
@@ -110,15 +101,15 @@ export const test = base.extend({
     await use({ ...user, ...(await server.callApi(user, 'GET', '/api/v1/desktop/token')) });
   },
 
-  extension: async ({ extensionDirectory }, use, testInfo) => {
+  extension: async ({}, use, testInfo) => {
     const profileDirectory = testInfo.outputPath('profile');
     const context = await chromium.launchPersistentContext(profileDirectory, {
       executablePath: findChromium(),
       viewport: { width: 1100, height: 760 },
       args: [
         ...CHROMIUM_ARGUMENTS,
-        `--disable-extensions-except=${extensionDirectory}`,
-        `--load-extension=${extensionDirectory}`,
+        `--disable-extensions-except=${EXTENSION_DIRECTORY}`,
+        `--load-extension=${EXTENSION_DIRECTORY}`,
         '--enable-unsafe-extension-debugging',
         '--remote-debugging-port=0',
       ],

@@ -1,8 +1,11 @@
+import { execFileSync } from 'node:child_process';
 import { fileURLToPath } from 'node:url';
 import { build, preview } from 'vite';
 
-/** Builds the phone app's browser preview and serves it on loopback until the tests end. */
-export default async function servePreview() {
+/** Builds the extension and the phone app's browser preview, and serves the preview on loopback until the tests end. */
+export default async function setUpClients() {
+  execFileSync('npm', ['run', 'build'], { cwd: new URL('../../apps/extension', import.meta.url) });
+
   const configFile = fileURLToPath(new URL('../../apps/mobile/vite.config.mts', import.meta.url));
   await build({ configFile, logLevel: 'warn' });
   const previewServer = await preview({ configFile, preview: { host: '127.0.0.1', port: 0 } });

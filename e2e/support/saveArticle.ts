@@ -7,11 +7,10 @@ import { expect } from './fixtures.ts';
 /** Saves a link whose page is `html`, and resolves with the item when it is ready. */
 export async function saveArticle(server: TestServer, user: TestUser, html: string) {
   const url = `https://kitchen.example/${randomUUID()}`;
-  const { pageFetcher } = server.services;
-  server.services.pageFetcher = createFakePageFetcher({ [url]: { body: html } });
+  // The job workers have a copy of `services`, so they see a change to the fetcher but not its replacement.
+  server.services.pageFetcher.fetchPage = createFakePageFetcher({ [url]: { body: html } }).fetchPage;
 
   const { id } = await server.saveLink(user, url);
   await expect.poll(async () => (await server.getItem(user, id)).status, { timeout: 60_000 }).toBe('ready');
-  server.services.pageFetcher = pageFetcher;
   return server.getItem(user, id);
 }
