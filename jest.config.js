@@ -6,5 +6,6 @@ export default {
   // The default on two cores is one worker, which idles whenever it waits for PostgreSQL.
   maxWorkers: 3,
   testTimeout: 60_000,
-  workerIdleMemoryLimit: '1500MB',
+  // A worker retains memory from each test file, and Jest kills one that takes over 500 ms to free it at exit.
+  workerIdleMemoryLimit: '500MB',
 };
