@@ -15,8 +15,6 @@ const CONNECTION_COUNT = Object.keys(QUEUE_CONCURRENCY).length + 1 + 4;
  * that failure is an unhandled rejection, which ends the process.
  */
 const OUTCOME_BATCHING = { completeJobBatchDelay: 0, failJobBatchDelay: 0 };
-/** Every new job wakes every pool, and an idle pool's fetch scans the due jobs of all queues. This limits its rate. */
-const REFETCH_DELAY = { durationMs: 20, maxAbortThreshold: Infinity };
 
 export function createTaskList(services: Services, handlers: JobHandler[]): TaskList {
   function createTask(handler: JobHandler): Task {
@@ -41,7 +39,8 @@ function startWorkerPools(services: Services, handlers: JobHandler[], connection
       handlers.filter((handler) => handler.queue === queue),
     );
     // A local queue fetches jobs in advance. Media jobs take seconds each, so they would delay a more urgent one.
-    const localQueue = queue === 'media' ? undefined : { size: concurrency, refetchDelay: REFETCH_DELAY };
+    // It has no `refetchDelay`, during which a new job's notification is dropped and the job waits for the next poll.
+    const localQueue = queue === 'media' ? undefined : { size: concurrency };
     const preset = { worker: { ...OUTCOME_BATCHING, localQueue } };
     return runTaskList({ concurrency, logger, noHandleSignals: true, preset }, taskList, connections);
   });
