@@ -97,7 +97,7 @@ export async function stageRecords(services: Services, user: User, job: ImportJo
     throw new ImportFileError('no_records', 'The file has no records');
   }
   // For an import that is missing from the statistics, each batch would scan all of its records.
-  await sql`ANALYZE import_records (import_id, skip_reason)`.execute(services.database);
+  await sql`ANALYZE import_records (import_id, owner_id, skip_reason)`.execute(services.database);
   await runAsUser(services.database, user.id, (transaction) =>
     transaction
       .updateTable('importJobs')
