@@ -40,6 +40,7 @@ export { FLOATING_BAR_CLEARANCE, Screen } from './layout/Screen';
 export { SectionHeading } from './layout/SectionHeading';
 export { useBackButton } from './layout/useBackButton';
 export { useBottomInset } from './layout/useBottomInset';
+export { VirtualList } from './layout/VirtualList';
 export { useIsKeyboardVisible } from './layout/useIsKeyboardVisible';
 export { useIsShortWindow } from './layout/useIsShortWindow';
 export { Icon } from './primitives/Icon';

@@ -1,5 +1,4 @@
 import type { ImportDetail, SkippedRecord, SkipReason } from '@save-search/contract';
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -13,6 +12,7 @@ import {
   spacing,
   Text,
   useFormatter,
+  VirtualList,
 } from '../../ui';
 import { ImportCard } from './ImportCard';
 import { OverLimitCard } from './OverLimitCard';
@@ -34,7 +34,7 @@ export function ImportReport({ job }: { job: ImportDetail }): ReactElement {
   }
 
   return (
-    <FlashList
+    <VirtualList
       data={records}
       keyExtractor={(record) => String(record.recordIndex)}
       renderItem={({ item, index }) => (

@@ -1,11 +1,11 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useWindowDimensions, type ScrollViewProps } from 'react-native';
 import type { SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import type { LibraryItem } from '../../data/cache/libraryItem';
 import type { ItemList } from '../../data/hooks/useItemList';
 import type { Preferences } from '../../data/storage/preferences';
-import { FLOATING_BAR_CLEARANCE, useBottomInset, useFormatter } from '../../ui';
+import { FLOATING_BAR_CLEARANCE, useBottomInset, useFormatter, VirtualList } from '../../ui';
 import { ItemListFooter } from '../items/ItemListStates';
 import { ReminderSheet } from '../reminders/ReminderSheet';
 import { CELL_PADDING, LibraryCell, LIST_PADDING } from './LibraryCell';
@@ -50,7 +50,7 @@ export function LibraryList({ list, layout, selection, refreshControl }: Library
 
   return (
     <>
-      <FlashList
+      <VirtualList
         ref={listRef}
         data={list.items}
         masonry={layout === 'grid'}

@@ -1,8 +1,8 @@
-import { FlashList, type ListRenderItemInfo, type ViewToken } from '@shopify/flash-list';
+import type { ListRenderItemInfo, ViewToken } from '@shopify/flash-list';
 import { memo, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ReaderContent } from '../../data/hooks/useReaderContent';
-import { ProseView, spacing, useBottomInset } from '../../ui';
+import { ProseView, spacing, useBottomInset, VirtualList } from '../../ui';
 import { ArticleHeader } from './ArticleHeader';
 import { ArticleText } from './ArticleText';
 import { isImageBlock, type Block } from './blocks';
@@ -78,7 +78,7 @@ export const Article = memo(function Article({
   }
 
   return (
-    <FlashList
+    <VirtualList
       {...listProps}
       data={rows}
       renderItem={renderRow}

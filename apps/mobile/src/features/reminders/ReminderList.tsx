@@ -1,5 +1,4 @@
 import type { Reminder } from '@save-search/contract';
-import { FlashList } from '@shopify/flash-list';
 import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import CheckCheck from 'lucide-react-native/icons/check-check';
@@ -7,7 +6,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type ScrollViewProps } from 'react-native';
-import { ListCell, ListRow, SectionHeading, sizes, spacing, useBottomInset, useFormatter } from '../../ui';
+import { ListCell, ListRow, SectionHeading, sizes, spacing, useBottomInset, useFormatter, VirtualList } from '../../ui';
 import { groupReminders } from './groupReminders';
 
 const STATUS_ICONS = { scheduled: Bell, sent: CheckCheck, failed: TriangleAlert, cancelled: BellOff };
@@ -24,7 +23,7 @@ export function ReminderList({ reminders, onSelect, refreshControl }: ReminderLi
   const bottomInset = useBottomInset();
 
   return (
-    <FlashList
+    <VirtualList
       data={groupReminders(reminders, toDateTime(new Date()))}
       keyExtractor={(row) => row.reminder.id}
       renderItem={({ item: { reminder, section, isFirst, isLast } }) => (

@@ -1,10 +1,19 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import type { LibraryItem } from '../../data/cache/libraryItem';
 import type { RootStackParams } from '../../navigation/routes';
-import { CardListSkeleton, Column, SectionHeading, sizes, spacing, useBottomInset, useFormatter } from '../../ui';
+import {
+  CardListSkeleton,
+  Column,
+  SectionHeading,
+  sizes,
+  spacing,
+  useBottomInset,
+  useFormatter,
+  VirtualList,
+} from '../../ui';
 import { ItemCard } from '../items/ItemCard';
 import type { SearchHit } from './mergeResults';
 import { SearchResultCard } from './SearchResultCard';
@@ -30,7 +39,7 @@ export function SearchResultList({ search, results, onOpenItem }: SearchResultLi
   }, [criteria]);
 
   return (
-    <FlashList
+    <VirtualList
       ref={listRef}
       data={hits}
       keyExtractor={(hit) => hit.item.id}

@@ -1,6 +1,5 @@
 import type { SharedTag } from '@save-search/contract';
 import { joinMetaParts } from '@save-search/locales';
-import { FlashList } from '@shopify/flash-list';
 import Hash from 'lucide-react-native/icons/hash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,6 +18,7 @@ import {
   spacing,
   Text,
   useBottomInset,
+  VirtualList,
 } from '../../ui';
 import { ItemListFooter } from '../items/ItemListStates';
 import { describeTagOwner } from './describeTagOwner';
@@ -57,7 +57,7 @@ export function SharedTagScreen({ route }: ScreenProps<'SharedTag'>): ReactEleme
       footer={canAddItems && <AddItemsButton tagId={tagId} team={team} sharedItemIds={items.map(({ id }) => id)} />}
     >
       {items.length > 0 ? (
-        <FlashList
+        <VirtualList
           data={items}
           keyExtractor={(item) => item.id}
           renderItem={({ item }) => <SharedItemCard tagId={tagId} tagOwnerEmail={tag?.ownerEmail} item={item} />}

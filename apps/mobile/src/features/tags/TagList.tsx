@@ -1,10 +1,9 @@
 import type { SharedTag, Tag } from '@save-search/contract';
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type RefreshControlProps } from 'react-native';
 import type { TagCount } from '../../data/cache/tagCounts';
-import { Button, ListCell, SectionHeading, sizes, spacing, useBottomInset } from '../../ui';
+import { Button, ListCell, SectionHeading, sizes, spacing, useBottomInset, VirtualList } from '../../ui';
 import { SharedTagRow } from '../sharing/SharedTagRow';
 import { TagRow } from './TagRow';
 
@@ -71,7 +70,7 @@ export function TagList({ ownTags, sharedTags, banner, refreshControl, onOpenOpt
   }
 
   return (
-    <FlashList
+    <VirtualList
       data={entries}
       keyExtractor={(entry) => entry.key}
       getItemType={(entry) => entry.kind}

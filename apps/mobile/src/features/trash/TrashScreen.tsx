@@ -1,5 +1,4 @@
 import { TRASH_RETENTION_DAYS } from '@save-search/contract';
-import { FlashList } from '@shopify/flash-list';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,6 +17,7 @@ import {
   sizes,
   spacing,
   Text,
+  VirtualList,
 } from '../../ui';
 import { ItemListFooter, ItemListPlaceholder } from '../items/ItemListStates';
 import { SyncBanners } from '../library/SyncBanners';
@@ -44,7 +44,7 @@ export function TrashScreen(): ReactElement {
       footer={hasItems && <EmptyTrashButton />}
     >
       {hasItems ? (
-        <FlashList
+        <VirtualList
           data={list.items}
           keyExtractor={(item) => item.id}
           renderItem={({ item }) => <TrashCard item={item} />}

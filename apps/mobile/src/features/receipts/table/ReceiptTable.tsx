@@ -1,8 +1,16 @@
 import type { Automation, ReceiptMonth, ReceiptRow } from '@save-search/contract';
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { useAccount } from '../../../data/hooks/useAccount';
-import { Column, ListCell, RefreshControl, sizes, spacing, useBottomInset, useFormatter } from '../../../ui';
+import {
+  Column,
+  ListCell,
+  RefreshControl,
+  sizes,
+  spacing,
+  useBottomInset,
+  useFormatter,
+  VirtualList,
+} from '../../../ui';
 import { RowEditorSheet } from '../editor/RowEditorSheet';
 import { MonthCard } from './MonthCard';
 import { selectInitialMonth, toMonthKey } from './months';
@@ -55,7 +63,7 @@ export function ReceiptTable({ automation, months, onRefresh }: ReceiptTableProp
 
   return (
     <>
-      <FlashList
+      <VirtualList
         data={rows}
         keyExtractor={(row) => row.id}
         renderItem={({ item: row, index }) => (

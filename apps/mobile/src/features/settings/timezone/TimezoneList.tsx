@@ -1,13 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
 import type { TimezoneOption } from '@save-search/contract';
-import { FlashList } from '@shopify/flash-list';
 import { FixedOffsetZone, IANAZone } from 'luxon';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useAccount, useUpdateAccount } from '../../../data/hooks/useAccount';
 import { useDevice } from '../../../device/DeviceProvider';
-import { ListCell, OptionRow, sizes, spacing, Text, useBottomInset, useErrorToast, useToast } from '../../../ui';
+import {
+  ListCell,
+  OptionRow,
+  sizes,
+  spacing,
+  Text,
+  useBottomInset,
+  useErrorToast,
+  useToast,
+  VirtualList,
+} from '../../../ui';
 import { getCityName } from './timezoneOptions';
 
 export function TimezoneList({ timezones }: { timezones: TimezoneOption[] }): ReactElement {
@@ -30,7 +39,7 @@ export function TimezoneList({ timezones }: { timezones: TimezoneOption[] }): Re
   }
 
   return (
-    <FlashList
+    <VirtualList
       data={timezones}
       keyExtractor={(timezone) => timezone.name}
       renderItem={({ item, index }) => (

@@ -1,0 +1,22 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useLayoutEffect, useRef, type ReactElement, type Ref } from 'react';
+import { View, type ViewProps } from 'react-native';
+
+/**
+ * A layout event can arrive after its cell was recycled or removed, and FlashList throws if the old handler's index
+ * no longer exists (Shopify/flash-list#2291). This cell passes an event to its current handler only.
+ */
+function VirtualListCell({ onLayout, ...viewProps }: ViewProps & { ref?: Ref<View> }): ReactElement {
+  const layoutHandlerRef = useRef(onLayout);
+  useLayoutEffect(() => {
+    layoutHandlerRef.current = onLayout;
+    return () => {
+      layoutHandlerRef.current = undefined;
+    };
+  }, [onLayout]);
+  return <View {...viewProps} onLayout={(event) => layoutHandlerRef.current?.(event)} />;
+}
+
+export function VirtualList<Row>(props: FlashListProps<Row> & { ref?: Ref<FlashListRef<Row>> }): ReactElement {
+  return <FlashList {...props} CellRendererComponent={VirtualListCell} />;
+}
