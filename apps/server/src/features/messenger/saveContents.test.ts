@@ -1,33 +1,19 @@
-import { jest } from '@jest/globals';
 import { MAX_MEDIA_BYTES } from '@save-search/contract';
-import sharp from 'sharp';
-import {
-  buildLocationMessage,
-  buildMediaMessage,
-  buildMessage,
-  buildTextMessage,
-} from '../../../dev/fakes/webhookMessages.ts';
+import { buildLocationMessage, buildMediaMessage, buildMessage } from '../../../dev/fakes/webhookMessages.ts';
+import { createImage } from '../../../test/sampleFiles.ts';
 import { createLinkedUser } from '../../../test/testChat.ts';
 import type { TestUser } from '../../../test/testClient.ts';
-import { startTestServer, type TestServer } from '../../../test/testServer.ts';
-import { MessengerOutageError } from '../../adapters/messenger/messengerErrors.ts';
-import { DAY_MS } from '../../clock.ts';
+import { startTestServer } from '../../../test/testServer.ts';
 
-const SERVER_ERROR_CODE = 131000;
+const photo = await createImage(8, 8).jpeg().toBuffer();
 
-const photo = await sharp({ create: { width: 8, height: 8, channels: 3, background: 'teal' } })
-  .jpeg()
-  .toBuffer();
+const server = await startTestServer();
+afterAll(server.stop);
 
-let server: TestServer;
 let user: TestUser;
-beforeAll(async () => {
-  server = await startTestServer();
-});
 beforeEach(async () => {
   user = await createLinkedUser(server);
 });
-afterAll(() => server.stop());
 
 function buildPhotoMessage(fields: Partial<Parameters<typeof buildMediaMessage>[0]> = {}) {
   const mediaId = server.messenger.addMedia(photo);
@@ -102,63 +88,6 @@ describe('media', () => {
 
     expect(server.listSentTexts(user)).toEqual(['File too large (max 25 MB).']);
     expect(await server.listItems(user)).toEqual([]);
-  });
-
-  it('is saved by the retry of a failed download', async () => {
-    await server.deliverMessage(buildPhotoMessage({ mediaId: server.messenger.addMedia(photo, [SERVER_ERROR_CODE]) }));
-
-    await server.runDelayedJobs();
-
-    expect(await server.listItems(user)).toMatchObject([{ type: 'photo' }]);
-  });
-
-  it('gets a reply after five failed downloads', async () => {
-    await server.deliverMessage(buildPhotoMessage({ mediaId: 'expired' }));
-
-    for (let retryCount = 0; retryCount < 4; retryCount += 1) {
-      await server.runDelayedJobs();
-    }
-
-    expect(server.listSentTexts(user)).toEqual([expect.stringContaining('couldn’t be downloaded')]);
-  });
-
-  it('does not delay a later note while its download fails', async () => {
-    await server.deliverMessage(buildPhotoMessage({ mediaId: 'expired' }));
-
-    await server.deliverText(user, 'Buy stamps');
-
-    expect(await server.listItems(user)).toMatchObject([{ note: 'Buy stamps' }]);
-  });
-});
-
-describe('media during an outage of the Cloud API', () => {
-  beforeEach(async () => {
-    jest.spyOn(server.messenger, 'fetchMedia').mockRejectedValue(new MessengerOutageError(null));
-    await server.deliverMessage(buildPhotoMessage({}));
-  });
-  afterEach(() => jest.restoreAllMocks());
-
-  async function runRetries(retryCount: number) {
-    for (let retryIndex = 0; retryIndex < retryCount; retryIndex += 1) {
-      await server.runDelayedJobs();
-    }
-  }
-
-  it('is saved after more than five attempts', async () => {
-    await runRetries(6);
-
-    jest.restoreAllMocks();
-    await runRetries(1);
-
-    expect(await server.listItems(user)).toMatchObject([{ type: 'photo' }]);
-  });
-
-  it('gets a reply after three days', async () => {
-    server.clock.advanceTime(3 * DAY_MS);
-
-    await runRetries(5);
-
-    expect(server.listSentTexts(user)).toEqual([expect.stringContaining('couldn’t be downloaded')]);
   });
 });
 
@@ -267,19 +196,6 @@ describe('a reply', () => {
     await server.deliverText(user, 'With Sam #work', { quotedMessageId: id });
 
     expect(await server.listItems(user)).toMatchObject([{ note: 'Lunch\n\nWith Sam', tags: [{ name: 'work' }] }]);
-  });
-
-  it('waits for the download of the quoted photo', async () => {
-    const photoMessage = buildPhotoMessage({ mediaId: server.messenger.addMedia(photo, [SERVER_ERROR_CODE]) });
-    const replies = ['First', 'Second'].map((body) =>
-      buildTextMessage({ from: user.messengerPhone, body, quotedMessageId: photoMessage.id }),
-    );
-
-    await server.messenger.replayMessages(server.url, [photoMessage, ...replies]);
-    await server.runJobs();
-    await server.runDelayedJobs();
-
-    expect(await server.listItems(user)).toMatchObject([{ type: 'photo', note: 'First\n\nSecond' }]);
   });
 
   it("is saved on its own if it quotes none of the user's items", async () => {

@@ -4,20 +4,19 @@ import {
   buildTextMessage,
 } from '../../../../dev/fakes/webhookMessages.ts';
 import { createLinkedUser } from '../../../../test/testChat.ts';
-import { startTestServer, type TestServer } from '../../../../test/testServer.ts';
+import type { TestUser } from '../../../../test/testClient.ts';
+import { startTestServer } from '../../../../test/testServer.ts';
 import { addMilliseconds, SECOND_MS } from '../../../clock.ts';
 
 const MEDIA_UPLOAD_ERROR_CODE = 131053;
 
-let server: TestServer;
-let user: Awaited<ReturnType<typeof createLinkedUser>>;
-beforeAll(async () => {
-  server = await startTestServer();
-});
+const server = await startTestServer();
+afterAll(server.stop);
+
+let user: TestUser;
 beforeEach(async () => {
   user = await createLinkedUser(server, { digestEnabled: true });
 });
-afterAll(() => server.stop());
 
 const getLastContent = () => server.listSentMessages(user).at(-1)?.content;
 

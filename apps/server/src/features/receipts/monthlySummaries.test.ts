@@ -1,0 +1,86 @@
+import type { Automation } from '@save-search/contract';
+import { RECEIPT_SAVE_TIME, startReceiptServer } from '../../../test/receiptServer.ts';
+import { createLinkedUser } from '../../../test/testChat.ts';
+import type { TestUser } from '../../../test/testClient.ts';
+import { sendDueSummaries } from './monthlySummaries.ts';
+
+const server = await startReceiptServer();
+afterAll(server.stop);
+
+let user: TestUser;
+beforeEach(async () => {
+  server.clock.setTime(RECEIPT_SAVE_TIME);
+  user = await createLinkedUser(server, { plan: 'premium', timezone: 'Europe/Lisbon' });
+});
+// Otherwise a test that advances the clock would also send the summaries of all earlier tests.
+afterEach(() => server.services.database.deleteFrom('automations').execute());
+
+describe('monthly summary', () => {
+  /** 09:00 in Lisbon, on summer time. */
+  const SUMMARY_TIME = '2026-07-01T08:00:00Z';
+
+  async function listSummariesAt(time: string) {
+    server.clock.setTime(time);
+    await server.runSchedules();
+    const templates = server
+      .listSentMessages(user)
+      .flatMap(({ content }) => (content.kind === 'template' ? content : []));
+    return templates.filter(({ name }) => name === 'monthly_summary').map(({ parameters }) => parameters);
+  }
+
+  function updateAutomation(automation: Automation, changes: Pick<Automation, 'monthlySummary'>) {
+    return server.callApi(user, 'PATCH', `/api/v1/automations/${automation.id}`, changes);
+  }
+
+  it('goes out on the 1st at 09:00 local time, with the totals of the previous month', async () => {
+    await server.createTableWithRow(user);
+    await server.saveReceipt(user, { total: '24.00 GBP' });
+    await server.saveReceipt(user, { date: '2026-05-31' });
+
+    expect(await listSummariesAt('2026-07-01T07:59:00Z')).toEqual([]);
+    expect(await listSummariesAt(SUMMARY_TIME)).toEqual([['June 2026', '2', '€18.40 and £24.00']]);
+  });
+
+  it('goes out once with several workers, after downtime', async () => {
+    await server.createTableWithRow(user);
+    server.clock.setTime('2026-07-03T12:00:00Z');
+
+    await Promise.all([sendDueSummaries(server.services), sendDueSummaries(server.services)]);
+
+    expect(await listSummariesAt('2026-07-04T12:00:00Z')).toHaveLength(1);
+  });
+
+  it('is skipped for a month without receipts', async () => {
+    await server.createTableWithRow(user, { date: '2026-05-31' });
+
+    expect(await listSummariesAt(SUMMARY_TIME)).toEqual([]);
+  });
+
+  it('is never sent if it was off on the 1st', async () => {
+    const { automation } = await server.createTableWithRow(user);
+    await updateAutomation(automation, { monthlySummary: false });
+    expect(await listSummariesAt(SUMMARY_TIME)).toEqual([]);
+
+    await updateAutomation(automation, { monthlySummary: true });
+
+    expect(await listSummariesAt('2026-07-10T12:00:00Z')).toEqual([]);
+  });
+
+  it('names the tag if the user has several tables', async () => {
+    await server.createTableWithRow(user);
+    await server.createAutomation(user, 'work');
+
+    expect(await listSummariesAt(SUMMARY_TIME)).toEqual([['June 2026 (#receipt)', '1', '€18.40']]);
+  });
+
+  it('waits during a lapse, and then includes the receipts of the lapse', async () => {
+    await server.createTableWithRow(user);
+    await server.updateUser(user, { planExpiresAt: server.clock.getNow() });
+    await server.saveReceipt(user);
+    expect(await listSummariesAt(SUMMARY_TIME)).toEqual([]);
+
+    await server.updateUser(user, { plan: 'premium', planExpiresAt: null });
+
+    expect(await listSummariesAt('2026-07-02T12:00:00Z')).toEqual([['June 2026', '2', '€36.80']]);
+  });
+});

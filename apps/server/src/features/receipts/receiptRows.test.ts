@@ -1,0 +1,167 @@
+import { randomUUID } from 'node:crypto';
+import type { ReceiptRow } from '@save-search/contract';
+import { buildReceiptLines, RECEIPT_SAVE_TIME, startReceiptServer } from '../../../test/receiptServer.ts';
+import { createLinkedUser } from '../../../test/testChat.ts';
+import type { TestUser } from '../../../test/testClient.ts';
+
+const server = await startReceiptServer();
+afterAll(server.stop);
+
+let user: TestUser;
+beforeEach(async () => {
+  server.clock.setTime(RECEIPT_SAVE_TIME);
+  user = await createLinkedUser(server, { plan: 'premium', timezone: 'Europe/Lisbon' });
+});
+
+async function saveFailedPhoto() {
+  server.setPhotoText(null);
+  const item = await server.savePhoto(user);
+  while ((await server.getItem(user, item.id)).status !== 'failed') {
+    await server.runDelayedJobs();
+  }
+  return item;
+}
+
+describe('editing', () => {
+  it.each([
+    ['loses the tag', { removedTags: ['receipt'] }, { addedTags: ['receipt'] }],
+    ['is in Trash', { isDeleted: true }, { isDeleted: false }],
+  ])(
+    'leaves out an item that %s, and restores its edited cells with it',
+    async (_description, removal, restoration) => {
+      const { automation, item, row } = await server.createTableWithRow(user);
+      await server.editRow(user, row, { amount: '20' });
+
+      await server.editItem(user, item.id, removal);
+      expect(await server.listMonths(user, automation)).toEqual([]);
+
+      await server.editItem(user, item.id, restoration);
+      expect(await server.listRows(user, automation)).toMatchObject([{ id: row.id, amount: '20.00', edited: true }]);
+    },
+  );
+
+  it.each([
+    [
+      { amount: '7.50', merchant: null },
+      { date: '2026-06-14', currency: 'EUR' },
+    ],
+    [
+      { date: '2026-06-01', currency: 'GBP' },
+      { amount: '18.40', merchant: 'Harbour Bakery' },
+    ],
+  ])('keeps the edit %j and fills the other cells when a retry reads the text', async (editedCells, extractedCells) => {
+    const automation = await server.createAutomation(user);
+    const item = await saveFailedPhoto();
+    await server.editRow(user, (await server.listRows(user, automation))[0], editedCells);
+
+    server.setPhotoText(buildReceiptLines().join('\n'));
+    await server.callApi(user, 'POST', `/api/v1/items/${item.id}/retry`);
+    await server.runJobs();
+
+    expect(await server.listRows(user, automation)).toMatchObject([{ ...editedCells, ...extractedCells }]);
+  });
+
+  it('refuses invalid cells and keeps the row', async () => {
+    const { automation, row } = await server.createTableWithRow(user);
+    const invalidEdits = [
+      {},
+      ...['0.00', '-5', '1.234', '12345678901', 18.4].map((amount) => ({ amount })),
+      ...['2026-02-30', '0000-01-01'].map((date) => ({ date })),
+      ...['EURO', 'ABC', null].map((currency) => ({ currency })),
+    ];
+
+    for (const cells of invalidEdits) {
+      expect({ cells, status: (await server.editRow(user, row, cells)).status }).toEqual({ cells, status: 400 });
+    }
+    expect(await server.listRows(user, automation)).toEqual([row]);
+  });
+});
+
+describe('flags', () => {
+  function setConfidence(row: ReceiptRow, confidence: number) {
+    return server.services.database.updateTable('receiptRows').set({ confidence }).where('id', '=', row.id).execute();
+  }
+
+  it.each([
+    [0.59, 1],
+    [0.6, 0],
+  ])('at confidence %d flags %d rows', async (confidence, expectedCount) => {
+    const { automation, row } = await server.createTableWithRow(user);
+
+    await setConfidence(row, confidence);
+
+    expect(await server.listRows(user, automation, 'filter=flagged')).toHaveLength(expectedCount);
+    expect(await server.listAutomations(user)).toMatchObject([{ rowCount: 1, flaggedRowCount: expectedCount }]);
+  });
+
+  it('clears the flag of low confidence when the user confirms a cell', async () => {
+    const { row } = await server.createTableWithRow(user);
+    await setConfidence(row, 0.3);
+
+    expect((await server.editRow(user, row, { amount: '18.40' })).body.isFlagged).toBe(false);
+  });
+
+  it.each(['date', 'amount'])('flags an edited row without its %s', async (cellName) => {
+    const { row } = await server.createTableWithRow(user);
+
+    expect((await server.editRow(user, row, { [cellName]: null })).body.isFlagged).toBe(true);
+  });
+
+  it('counts a photo without text in the local month of its save', async () => {
+    server.clock.setTime('2026-06-30T23:30:00Z');
+    const automation = await server.createAutomation(user);
+    server.setPhotoText('');
+
+    await server.savePhoto(user);
+    await server.runJobs();
+
+    expect(await server.listRows(user, automation)).toMatchObject([
+      { date: null, amount: null, currency: 'EUR', isFlagged: true },
+    ]);
+    expect(await server.listMonths(user, automation)).toEqual([{ month: '2026-07', rowCount: 1, totals: [] }]);
+  });
+});
+
+describe('reading a table', () => {
+  it('sums exact decimals by month and currency', async () => {
+    await server.saveReceipt(user, { total: '10.10 GBP' });
+    await server.saveReceipt(user, { total: '20.20 GBP' });
+    await server.saveReceipt(user, { total: '24.00 EUR' });
+    await server.saveReceipt(user, { total: '5.00 EUR', date: '2026-05-31' });
+
+    expect(await server.listMonths(user, await server.createAutomation(user))).toEqual([
+      {
+        month: '2026-06',
+        rowCount: 3,
+        totals: [
+          { currency: 'GBP', amount: '30.30' },
+          { currency: 'EUR', amount: '24.00' },
+        ],
+      },
+      { month: '2026-05', rowCount: 1, totals: [{ currency: 'EUR', amount: '5.00' }] },
+    ]);
+  });
+
+  it('pages through the rows of a month whose dates are equal', async () => {
+    const items = [await server.saveReceipt(user), await server.saveReceipt(user), await server.saveReceipt(user)];
+    await server.saveReceipt(user, { date: '2026-05-31' });
+    const automation = await server.createAutomation(user);
+
+    const firstPage = await server.readTable(user, automation, 'rows?month=2026-06&limit=2');
+    const lastPage = await server.readTable(
+      user,
+      automation,
+      `rows?month=2026-06&limit=2&cursor=${firstPage.nextCursor}`,
+    );
+
+    const itemIds = [...firstPage.rows, ...lastPage.rows].map((row) => row.itemId);
+    expect(itemIds.sort()).toEqual(items.map((item) => item.id).sort());
+    expect(lastPage.nextCursor).toBeNull();
+  });
+
+  it.each(['next', `0000-01-01_${randomUUID()}`])('refuses an invalid cursor (%#)', async (cursor) => {
+    const { id } = await server.createAutomation(user);
+
+    expect((await server.sendRequest(user, 'GET', `/api/v1/automations/${id}/rows?cursor=${cursor}`)).status).toBe(400);
+  });
+});

@@ -1,0 +1,134 @@
+import { parseHTML } from 'linkedom';
+import { buildTextPdf, buildVideo, buildVoiceNote, createImage } from '../../../../test/sampleFiles.ts';
+import { startTestServer } from '../../../../test/testServer.ts';
+import type { ItemRowChanges } from '../../../database/tables/items.ts';
+
+const server = await startTestServer();
+afterAll(server.stop);
+
+async function readPage(path: string) {
+  return parseHTML(await server.callApi(null, 'GET', path)).document;
+}
+
+function getOpenGraphValue(document: Document, name: string) {
+  return document.querySelector(`meta[property="og:${name}"]`).getAttribute('content');
+}
+
+function updateItem(itemId: string, columns: ItemRowChanges) {
+  return server.services.database.updateTable('items').set(columns).where('id', '=', itemId).execute();
+}
+
+async function publishFile(content: Buffer, fileName: string, mimeType: string) {
+  const owner = await server.createUser();
+  const item = await server.saveFile(owner, content, fileName, mimeType);
+  await server.runJobs();
+  return readPage(await server.publishItem(owner, item.id));
+}
+
+describe('a public page', () => {
+  it('has Open Graph tags with an image that loads', async () => {
+    const owner = await server.createUser();
+    const photo = await server.saveFile(owner, await createImage(40, 30).jpeg().toBuffer(), 'coast.jpg');
+    await server.runJobs();
+    await server.editItem(owner, photo.id, { title: 'The coast' });
+
+    const document = await readPage(await server.publishItem(owner, photo.id));
+
+    expect(getOpenGraphValue(document, 'title')).toBe('The coast');
+    expect((await fetch(getOpenGraphValue(document, 'image'))).headers.get('content-type')).toBe('image/jpeg');
+  });
+
+  it("shows an article's excerpt and source link, and not its end", async () => {
+    const owner = await server.createUser();
+    const { id } = await server.saveLink(owner, 'https://news.example/story');
+    await updateItem(id, { articleText: `Opening. ${'Middle. '.repeat(100)}Conclusion.` });
+
+    const article = (await readPage(await server.publishItem(owner, id))).querySelector('article');
+
+    expect(article.textContent).toContain('Opening.');
+    expect(article.textContent).not.toContain('Conclusion.');
+    expect(article.querySelector('a').href).toBe('https://news.example/story');
+  });
+
+  it('omits the user name and password of a source URL', async () => {
+    const owner = await server.createUser();
+    const { id } = await server.saveLink(owner, 'https://ana:secret@news.example/story');
+
+    const page = await server.callApi(null, 'GET', await server.publishItem(owner, id));
+
+    expect(page).toContain('href="https://news.example/story"');
+    expect(page).not.toContain('secret');
+  });
+
+  it('plays a voice note as AAC', async () => {
+    const document = await publishFile(buildVoiceNote(1), 'memo.ogg', 'audio/ogg');
+
+    const response = await fetch(document.querySelector('audio').getAttribute('src'));
+
+    expect(response.headers.get('content-type')).toBe('audio/mp4');
+  });
+
+  it('plays a video', async () => {
+    const document = await publishFile(buildVideo({ hasAudio: false }), 'coast.mkv', '');
+
+    const response = await fetch(document.querySelector('video').getAttribute('src'));
+
+    expect(response.status).toBe(200);
+  });
+
+  it('offers a document as a download', async () => {
+    const document = await publishFile(buildTextPdf(['Rental agreement']), 'lease.pdf', 'application/pdf');
+
+    const response = await fetch(document.querySelector('a[download]').getAttribute('href'));
+
+    expect(response.headers.get('content-disposition')).toBe('attachment; filename="lease.pdf"');
+  });
+
+  it('withholds an image whose metadata cannot be removed', async () => {
+    const truncatedJpeg = (await createImage(40, 30).jpeg().toBuffer()).subarray(0, 40);
+
+    const document = await publishFile(truncatedJpeg, 'coast.jpg', 'image/jpeg');
+
+    expect(document.querySelector('article a')).toBeNull();
+  });
+
+  it('lists a large tag in pages', async () => {
+    const owner = await server.createUser();
+    await server.fillLibrary(owner, 50);
+    await Promise.all((await server.listItems(owner)).map((item) => server.addAutomaticTag(owner, item.id, 'ideas')));
+    const { slug } = await server.shareTag(owner, 'ideas', { mode: 'link' });
+
+    const firstPage = await readPage(`/t/${slug}`);
+    const secondPage = await readPage(firstPage.querySelector('a[rel=next]').getAttribute('href'));
+
+    expect(firstPage.querySelectorAll('h2')).toHaveLength(48);
+    expect(secondPage.querySelectorAll('h2')).toHaveLength(2);
+  });
+
+  it('shows markup in a title, note, article, tag and team name as text', async () => {
+    const markup = '"></title><script>a()</script>';
+    const owner = await server.createUser();
+    const note = await server.saveNote(owner, markup, { tags: [markup] });
+    const link = await server.saveLink(owner, `https://news.example/?q=${markup}`, { tags: [markup] });
+    await updateItem(link.id, { title: markup, articleText: markup });
+    const { slug } = await server.shareTag(owner, markup, { mode: 'link' });
+    const { inviteToken } = await server.createTeam(owner, [], markup);
+    const notePath = await server.publishItem(owner, note.id);
+
+    for (const path of [notePath, `/t/${slug}`, `/t/${slug}/${link.id}`, `/join/${inviteToken}`]) {
+      const document = await readPage(path);
+
+      expect(document.querySelector('script')).toBeNull();
+      expect(document.querySelector('h1').textContent).toContain(markup);
+    }
+  });
+
+  it.each(['/p/unknown', '/t/unknown', '/t/unknown/not-a-uuid', '/join/unknown', '/p/%00'])(
+    'answers %s with the "not found" page',
+    async (path) => {
+      const response = await server.sendRequest(null, 'GET', path);
+
+      expect(response).toMatchObject({ status: 404, body: expect.stringContaining('Page not found') });
+    },
+  );
+});
