@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { Endpoint } from './endpoint.ts';
-import { emptyResponse, idSchema, timestampSchema } from './primitives.ts';
+import { emptyResponse, hasProperties, idSchema, timestampSchema } from './primitives.ts';
 
 export const LOCALES = ['en', 'es', 'pt', 'fr', 'de', 'it', 'nl', 'id', 'hi', 'ar'] as const;
 export const localeSchema = z.enum(LOCALES);
@@ -46,7 +46,7 @@ const accountChangesSchema = z
     digestTime: z.iso.time({ precision: z.TimePrecision.Minute }),
   })
   .partial()
-  .refine((changes) => Object.keys(changes).length > 0, 'Expected at least one setting');
+  .refine(hasProperties, 'Expected at least one setting');
 export type AccountChanges = z.infer<typeof accountChangesSchema>;
 
 export const getAccountEndpoint = {

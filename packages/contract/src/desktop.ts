@@ -3,9 +3,6 @@ import type { Endpoint } from './endpoint.ts';
 import { tagNamesSchema, webUrlSchema } from './items.ts';
 import { emptyResponse, timestampSchema } from './primitives.ts';
 
-/** The page that sets up a computer. `#token=<token>` fills in its token field. */
-export const DESKTOP_PAGE_PATH = '/desktop';
-
 const DESKTOP_TOKEN_SECURITY = [{ desktopToken: [] }];
 
 const desktopTokenSchema = z.object({ token: z.string(), pageUrl: z.string() });

@@ -12,6 +12,7 @@ export * from './items.ts';
 export * from './limits.ts';
 export * from './messenger.ts';
 export * from './notifications.ts';
+export * from './pagePaths.ts';
 export * from './primitives.ts';
 export * from './receipts.ts';
 export * from './reminders.ts';

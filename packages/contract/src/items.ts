@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { Endpoint } from './endpoint.ts';
 import { itemSchema, itemSourceSchema, itemTypeSchema, tagNameSchema } from './item.ts';
 import { MAX_NOTE_LENGTH, MAX_TAGS_PER_REQUEST, MAX_TITLE_LENGTH } from './limits.ts';
-import { emptyResponse, idParamsSchema, idSchema, timestampSchema } from './primitives.ts';
+import { emptyResponse, idParamsSchema, idSchema, pageQuerySchema, timestampSchema } from './primitives.ts';
 
 export const webUrlSchema = z.url({ protocol: /^https?$/, error: 'Expected an http or https URL' });
 export const noteSchema = z.string().max(MAX_NOTE_LENGTH);
@@ -22,8 +22,7 @@ export type ItemFilters = z.infer<typeof itemFiltersSchema>;
 
 const itemListQuerySchema = itemFiltersSchema.extend({
   collection: z.enum(['library', 'trash']).default('library'),
-  cursor: z.string().optional(),
-  limit: z.coerce.number<number>().int().min(1).max(200).default(50),
+  ...pageQuerySchema.shape,
 });
 export type ItemListQuery = z.infer<typeof itemListQuerySchema>;
 

@@ -1,11 +1,10 @@
 import { z } from 'zod';
 import type { Endpoint } from './endpoint.ts';
 import { tagNameSchema } from './item.ts';
-import { emptyResponse, idParamsSchema, idSchema } from './primitives.ts';
+import { emptyResponse, hasProperties, idParamsSchema, idSchema, pageQuerySchema } from './primitives.ts';
 
 export const MAX_MERCHANT_LENGTH = 200;
 export const MONTHLY_SUMMARY_TIME = '09:00';
-const MAX_PAGE_SIZE = 200;
 
 /** A value of `numeric(12, 2)`, such as `18.4` or `18.40`. */
 const DECIMAL_AMOUNT = /^\d{1,10}(\.\d{1,2})?$/;
@@ -17,13 +16,12 @@ const MONTH = /^\d{4}-(0[1-9]|1[0-2])$/;
 export const MIN_RECEIPT_DATE = '1900-01-01';
 
 const monthSchema = z.string().regex(MONTH, 'Expected YYYY-MM');
-const hasProperties = (changes: object): boolean => Object.keys(changes).length > 0;
+export const receiptDateSchema = z.iso
+  .date()
+  .refine((date) => date >= MIN_RECEIPT_DATE, `Expected a date from ${MIN_RECEIPT_DATE}`);
 
 export const receiptCellsSchema = z.object({
-  date: z.iso
-    .date()
-    .refine((date) => date >= MIN_RECEIPT_DATE, `Expected a date from ${MIN_RECEIPT_DATE}`)
-    .nullable(),
+  date: receiptDateSchema.nullable(),
   merchant: z.string().trim().min(1).max(MAX_MERCHANT_LENGTH).nullable(),
   amount: z
     .string()
@@ -47,11 +45,9 @@ const receiptRowSchema = receiptCellsSchema.extend({
 });
 export type ReceiptRow = z.infer<typeof receiptRowSchema>;
 
-const receiptRowQuerySchema = z.object({
+const receiptRowQuerySchema = pageQuerySchema.extend({
   month: monthSchema.optional(),
   filter: z.literal('flagged').optional(),
-  cursor: z.string().optional(),
-  limit: z.coerce.number<number>().int().min(1).max(MAX_PAGE_SIZE).default(50),
 });
 export type ReceiptRowQuery = z.infer<typeof receiptRowQuerySchema>;
 

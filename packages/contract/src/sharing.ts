@@ -6,14 +6,6 @@ import { emailSchema, emptyResponse, idParamsSchema, idSchema } from './primitiv
 export const PUBLIC_SLUG_LENGTH = 10;
 export const MAX_ITEMS_PER_SHARE_REQUEST = 50;
 
-export function getPublicItemPath(slug: string): string {
-  return `/p/${slug}`;
-}
-
-export function getPublicTagPath(slug: string): string {
-  return `/t/${slug}`;
-}
-
 export const itemSelectionSchema = z.object({ itemIds: z.array(idSchema).min(1).max(MAX_ITEMS_PER_SHARE_REQUEST) });
 
 const linkAudienceSchema = z.object({ mode: z.literal('link') });

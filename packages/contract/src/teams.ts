@@ -5,10 +5,6 @@ import { emptyResponse, idParamsSchema, idSchema, timestampSchema } from './prim
 export const MAX_TEAM_NAME_LENGTH = 60;
 export const teamNameSchema = z.string().trim().min(1).max(MAX_TEAM_NAME_LENGTH);
 
-export function getInvitePath(inviteToken: string): string {
-  return `/join/${inviteToken}`;
-}
-
 const teamRoleSchema = z.enum(['owner', 'member']);
 
 const teamMemberSchema = z.object({

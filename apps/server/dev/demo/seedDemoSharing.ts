@@ -16,7 +16,7 @@ import { saveItems } from '../../src/features/items/saveItem.ts';
 import { createTagShare } from '../../src/features/sharing/tagShares.ts';
 import { addTeamItems } from '../../src/features/sharing/teamItems.ts';
 import { listTags } from '../../src/features/tags/tagQueries.ts';
-import { createTeam } from '../../src/features/teams/editTeam.ts';
+import { createTeam } from '../../src/features/teams/teams.ts';
 import { joinTeam } from '../../src/features/teams/invites.ts';
 import type { Services } from '../../src/services.ts';
 import { PAGES } from './data/pages.ts';

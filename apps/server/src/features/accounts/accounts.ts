@@ -4,12 +4,13 @@ import type { User } from '../../database/tables/accounts.ts';
 import type { Services } from '../../services.ts';
 import { hasPremium } from './plans.ts';
 import { countActiveItems } from './quota.ts';
+import { isMessengerLinked } from './users.ts';
 
 export async function getAccount({ database, clock, settings }: Services, user: User): Promise<Account> {
   return {
     id: user.id,
     email: user.email,
-    isMessengerLinked: user.messengerUserId !== null || user.messengerPhone !== null,
+    isMessengerLinked: isMessengerLinked(user),
     messengerPhone: user.messengerPhone,
     contactPhone: settings.contactPhone,
     locale: user.locale,

@@ -1,6 +1,10 @@
 import type { Database, Transaction } from '../../database/database.ts';
 import type { User } from '../../database/tables/accounts.ts';
 
+export function isMessengerLinked(user: User): boolean {
+  return user.messengerUserId !== null || user.messengerPhone !== null;
+}
+
 /** Returns undefined once the account is deleted, which ends the jobs that were queued for it. */
 export function findActiveUser(database: Database, userId: string): Promise<User | undefined> {
   return database

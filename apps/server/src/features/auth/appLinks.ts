@@ -1,8 +1,25 @@
+import {
+  CHECKOUT_RETURN_PATH,
+  getInvitePath,
+  getItemPath,
+  getSharedTagPath,
+  LIBRARY_PATH,
+  SIGN_IN_PATH,
+  UPGRADE_PATH,
+} from '@save-search/contract';
 import type { App } from '../../http/types.ts';
 import type { Settings } from '../../services.ts';
 
 /** The paths that open the app. Public pages stay in the browser. */
-export const APP_PATHS = ['/sign-in', '/join/*', '/checkout/return', '/library', '/items/*', '/shared/*', '/upgrade'];
+export const APP_PATHS = [
+  SIGN_IN_PATH,
+  getInvitePath('*'),
+  CHECKOUT_RETURN_PATH,
+  LIBRARY_PATH,
+  getItemPath('*'),
+  getSharedTagPath('*'),
+  UPGRADE_PATH,
+];
 
 /** Serves the files with which iOS and Android verify that this origin's links may open the app. */
 export function registerAppLinkRoutes(app: App, settings: Settings): void {

@@ -1,12 +1,20 @@
-import { createSessionEndpoint, requestMagicLinkEndpoint, revokeSessionEndpoint } from '@save-search/contract';
+import {
+  createSessionEndpoint,
+  getItemPath,
+  LIBRARY_PATH,
+  requestMagicLinkEndpoint,
+  revokeSessionEndpoint,
+  SIGN_IN_PATH,
+  UPGRADE_PATH,
+} from '@save-search/contract';
 import { HOUR_MS } from '../../clock.ts';
 import { deleteExpiredRateLimits } from '../../database/rateLimits.ts';
 import type { Feature } from '../../feature.ts';
+import { sendOpenAppPage } from '../../http/pages/openAppPage.ts';
 import { pageRoute } from '../../http/pages/pageRoute.ts';
 import type { Services } from '../../services.ts';
 import { registerAppLinkRoutes } from './appLinks.ts';
 import { sendMagicLink } from './magicLinks.ts';
-import { sendOpenAppPage } from './openAppPage.ts';
 import { revokeSession } from './sessions.ts';
 import { signIn } from './signIn.ts';
 import { sendSignInPage } from './signInPage.ts';
@@ -22,10 +30,10 @@ export const authFeature: Feature = {
     app.route({ ...createSessionEndpoint, handler: ({ body }) => signIn(services, body) });
     app.route({ ...revokeSessionEndpoint, handler: ({ user, sessionId }) => revokeSession(services, user, sessionId) });
 
-    app.route({ ...pageRoute, url: '/sign-in', handler: sendSignInPage });
-    app.route({ ...pageRoute, url: '/upgrade', handler: sendOpenAppPage });
-    app.route({ ...pageRoute, url: '/library', handler: sendOpenAppPage });
-    app.route({ ...pageRoute, url: '/items/:id', handler: sendOpenAppPage });
+    app.route({ ...pageRoute, url: SIGN_IN_PATH, handler: sendSignInPage });
+    app.route({ ...pageRoute, url: UPGRADE_PATH, handler: sendOpenAppPage });
+    app.route({ ...pageRoute, url: LIBRARY_PATH, handler: sendOpenAppPage });
+    app.route({ ...pageRoute, url: getItemPath(':id'), handler: sendOpenAppPage });
     registerAppLinkRoutes(app, services.settings);
   },
   schedules: [{ name: 'delete_expired_credentials', intervalMs: HOUR_MS, runSchedule: deleteExpiredCredentials }],

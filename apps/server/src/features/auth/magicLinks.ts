@@ -1,5 +1,10 @@
 import { randomBytes, randomInt } from 'node:crypto';
-import { SIGN_IN_CODE_LENGTH, SIGN_IN_LIFETIME_MINUTES, type MagicLinkRequest } from '@save-search/contract';
+import {
+  SIGN_IN_CODE_LENGTH,
+  SIGN_IN_LIFETIME_MINUTES,
+  SIGN_IN_PATH,
+  type MagicLinkRequest,
+} from '@save-search/contract';
 import { getTranslator } from '@save-search/locales';
 import { sql } from 'kysely';
 import type { Email } from '../../adapters/email/emailSender.ts';
@@ -53,7 +58,7 @@ export async function createMagicLink(
       expiresAt: addMilliseconds(clock.getNow(), SIGN_IN_LIFETIME_MINUTES * MINUTE_MS),
     })
     .execute();
-  return { url: `${settings.publicUrl}/sign-in#token=${token}`, code };
+  return { url: `${settings.publicUrl}${SIGN_IN_PATH}#token=${token}`, code };
 }
 
 /** An unsent email does not count for its address. Its code is deleted, or each refund would allow more guesses. */

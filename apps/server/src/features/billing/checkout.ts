@@ -1,4 +1,10 @@
-import { isOpenSubscription, type BillingPeriod, type Subscription } from '@save-search/contract';
+import {
+  CHECKOUT_RETURN_PATH,
+  isOpenSubscription,
+  UPGRADE_PATH,
+  type BillingPeriod,
+  type Subscription,
+} from '@save-search/contract';
 import { runAsUser } from '../../database/database.ts';
 import type { User } from '../../database/tables/accounts.ts';
 import { ApiError } from '../../http/apiError.ts';
@@ -6,8 +12,6 @@ import type { Services } from '../../services.ts';
 import { findCustomerId, findOrCreateCustomerId, getPaymentGateway } from './customers.ts';
 import { findCurrentSubscription } from './subscriptions.ts';
 import { lockCustomer, synchronizeLockedPlan, synchronizePlan } from './synchronizePlan.ts';
-
-export const CHECKOUT_RETURN_PATH = '/checkout/return';
 
 /** The user can return from the gateway's page before its webhook arrives. */
 export async function refreshSubscription(services: Services, user: User): Promise<Subscription | null> {
@@ -45,6 +49,6 @@ export async function createPortalUrl(services: Services, user: User): Promise<s
   if (!customerId) {
     throw new ApiError('not_found', 'The user has never started a checkout');
   }
-  const returnUrl = `${settings.publicUrl}/upgrade`;
+  const returnUrl = settings.publicUrl + UPGRADE_PATH;
   return getPaymentGateway(services).createPortalSession({ customerId, locale: user.locale, returnUrl });
 }

@@ -1,6 +1,6 @@
+import { CHECKOUT_RETURN_PATH } from '@save-search/contract';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { sendAppLinkPage } from '../../http/pages/appLinkPage.tsx';
-import { CHECKOUT_RETURN_PATH } from './checkout.ts';
 
 /** Anyone can open this page, so it neither grants a plan nor reports an outcome. */
 export function sendCheckoutReturnPage(_request: FastifyRequest, reply: FastifyReply): FastifyReply {

@@ -2,7 +2,7 @@ import { isAnyOf, type Transaction } from '../../database/database.ts';
 import { BATCH_SIZE, processBatches } from '../../jobs/processBatches.ts';
 import type { Services } from '../../services.ts';
 import { sendNotifications } from '../notifications/sendNotifications.ts';
-import { cancelScheduledReminders } from '../reminders/scheduleReminder.ts';
+import { cancelScheduledReminders } from '../reminders/reminders.ts';
 
 async function endLapsedPlanBatch(services: Services, transaction: Transaction): Promise<number> {
   const users = await transaction

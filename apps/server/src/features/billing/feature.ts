@@ -1,4 +1,5 @@
 import {
+  CHECKOUT_RETURN_PATH,
   createCheckoutSessionEndpoint,
   createPortalSessionEndpoint,
   getSubscriptionEndpoint,
@@ -13,7 +14,7 @@ import { pageRoute } from '../../http/pages/pageRoute.ts';
 import type { App } from '../../http/types.ts';
 import { createJobHandler } from '../../jobs/jobs.ts';
 import { cancelSubscriptions, cancelSubscriptionsJob } from './cancelSubscriptions.ts';
-import { CHECKOUT_RETURN_PATH, createCheckoutUrl, createPortalUrl, refreshSubscription } from './checkout.ts';
+import { createCheckoutUrl, createPortalUrl, refreshSubscription } from './checkout.ts';
 import { sendCheckoutReturnPage } from './checkoutReturnPage.ts';
 import { endLapsedPlans } from './endLapsedPlans.ts';
 import { findCurrentSubscription } from './subscriptions.ts';

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { registerRawBodyParser } from '../../http/rawBody.ts';
 import type { App } from '../../http/types.ts';
 import type { Services } from '../../services.ts';
 import { getPaymentGateway } from './customers.ts';
@@ -17,12 +18,12 @@ async function receiveEvent(services: Services, rawBody: Buffer, signature: stri
 /** `scope` must hold no other route, because this replaces its JSON parser. */
 export function registerWebhookRoute(scope: App, services: Services): void {
   // The signature covers the bytes as received.
-  scope.addContentTypeParser('application/json', { parseAs: 'buffer' }, (_request, body, done) => done(null, body));
+  const bodySchema = registerRawBodyParser(scope, 'application/json');
   scope.route({
     method: 'POST',
     url: PAYMENT_WEBHOOK_PATH,
     config: { isPublic: true },
-    schema: { hide: true, body: z.custom<Buffer>(Buffer.isBuffer, 'Expected an application/json body') },
+    schema: { hide: true, body: bodySchema },
     handler: ({ body, headers }) => receiveEvent(services, body, String(headers['stripe-signature'] ?? '')),
   });
 }

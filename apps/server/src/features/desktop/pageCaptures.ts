@@ -11,7 +11,7 @@ import { readCapturedPage } from '../processing/links/readPage.ts';
 import type { StepContext } from '../processing/step.ts';
 import { storeResult } from '../processing/storeResult.ts';
 
-const MAX_ATTEMPT_COUNT = 4;
+const MAX_ATTEMPTS = 4;
 const PROCESSING_POLL_INTERVAL_MS = 3 * SECOND_MS;
 
 const payloadSchema = z.object({ ownerId: idSchema, captureId: idSchema });
@@ -66,7 +66,7 @@ export async function applyPageCapture(services: Services, payload: CapturePaylo
     await enqueueJobs(database, applyPageCaptureJob, [{ payload, delayMs: PROCESSING_POLL_INTERVAL_MS }]);
     return;
   }
-  if (item.type === 'link' && attempt <= MAX_ATTEMPT_COUNT) {
+  if (item.type === 'link' && attempt <= MAX_ATTEMPTS) {
     await replaceArticle({ services, user, item }, html);
   }
   await database.deleteFrom('pageCaptures').where('id', '=', payload.captureId).execute();

@@ -4,7 +4,7 @@ import type { Transaction } from '../../database/database.ts';
 import { processBatches } from '../../jobs/processBatches.ts';
 import { getLocalDate, getStartOfLocalDay } from '../../localDates.ts';
 import type { Services } from '../../services.ts';
-import type { TitledItem } from '../notifications/itemTitles.ts';
+import type { TitledItem } from '../items/displayTitle.ts';
 import { MAX_DIGEST_ITEMS } from '../notifications/renderNotice.ts';
 import { sendNotifications } from '../notifications/sendNotifications.ts';
 import {

@@ -3,7 +3,7 @@ import type { Item } from '@save-search/contract';
 import { truncateText } from '@save-search/text';
 import type { Database } from '../../database/database.ts';
 import { selectItems } from '../items/itemQueries.ts';
-import { buildCursorCondition, formatItemCursor } from '../items/listItems.ts';
+import { buildCursorCondition, formatItemCursor } from '../items/itemCursors.ts';
 import type { ItemWithTextRow } from '../items/serializeItem.ts';
 import { readPages } from './readPages.ts';
 
@@ -80,7 +80,7 @@ export async function* readItemPages(database: Database, ownerId: string): Async
     selectItems(transaction)
       .where('ownerId', '=', ownerId)
       .where('deletedAt', 'is', null)
-      .where(buildCursorCondition(lastRow && formatItemCursor(toExportedItem(lastRow))))
+      .where(buildCursorCondition(lastRow && formatItemCursor(lastRow)))
       .orderBy('createdAt', 'desc')
       .orderBy('id', 'desc'),
   );

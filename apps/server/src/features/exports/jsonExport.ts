@@ -1,7 +1,7 @@
 import type { ReceiptRow, Reminder } from '@save-search/contract';
 import type { Database } from '../../database/database.ts';
 import type { Services } from '../../services.ts';
-import { queryTableRows, ROW_COLUMNS } from '../receipts/tableRows.ts';
+import { selectTableRows, ROW_COLUMNS } from '../receipts/tableRows.ts';
 import { selectReminders } from '../reminders/reminderQueries.ts';
 import { EXPORTED_ITEM_FIELDS, readItemPages } from './exportedItems.ts';
 import { readPages } from './readPages.ts';
@@ -17,7 +17,7 @@ const NIL_UUID = '00000000-0000-0000-0000-000000000000';
 function readReceiptPages(database: Database, ownerId: string): AsyncGenerator<ReceiptRow[]> {
   return readPages<ReceiptRow>(database, ownerId, (transaction, lastRow) =>
     transaction
-      .selectFrom(queryTableRows(ownerId))
+      .selectFrom(selectTableRows(ownerId))
       .select(ROW_COLUMNS)
       .where('id', '>', lastRow?.id ?? NIL_UUID)
       .orderBy('id'),

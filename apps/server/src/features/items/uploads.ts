@@ -2,6 +2,7 @@ import { createUploadEndpoint, itemSchema, MAX_MEDIA_BYTES, type Item, type NewU
 import { z } from 'zod';
 import type { User } from '../../database/tables/accounts.ts';
 import { ApiError } from '../../http/apiError.ts';
+import { registerRawBodyParser } from '../../http/rawBody.ts';
 import { createSignedUrl, verifySignedUrl } from '../../http/signedUrls.ts';
 import type { App } from '../../http/types.ts';
 import type { Services } from '../../services.ts';
@@ -44,9 +45,7 @@ export function registerUploadRoutes(app: App, services: Services): void {
     handler: async ({ user, body }) => ({ uploadUrl: createUploadUrl(services, user, body) }),
   });
 
-  app.addContentTypeParser('application/octet-stream', { parseAs: 'buffer' }, (_request, body, done) =>
-    done(null, body),
-  );
+  const bodySchema = registerRawBodyParser(app, 'application/octet-stream');
   app.route({
     method: 'PUT',
     url: UPLOAD_PATH,
@@ -55,7 +54,7 @@ export function registerUploadRoutes(app: App, services: Services): void {
     schema: {
       hide: true,
       querystring: uploadQuerySchema,
-      body: z.custom<Buffer>(Buffer.isBuffer, 'Expected the file as application/octet-stream'),
+      body: bodySchema,
       response: { 200: itemSchema },
     },
     onRequest: async (request) => verifySignedUrl(services, request.url),

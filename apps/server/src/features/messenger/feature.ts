@@ -4,8 +4,9 @@ import type { Feature } from '../../feature.ts';
 import { createJobHandler } from '../../jobs/jobs.ts';
 import { handleMessage } from './handleMessage.ts';
 import { unlinkIdentity } from './identities.ts';
-import { deleteExpiredInboundMessages, handleMediaMessageJob, handleMessageJob } from './inboundMessages.ts';
+import { deleteExpiredInboundMessages } from './inboundMessages.ts';
 import { createLinkCode, deleteExpiredLinkCodes } from './linkCodes.ts';
+import { handleMediaMessageJob, handleMessageJob } from './messageJobs.ts';
 import { registerWebhookRoutes } from './webhook.ts';
 
 export const messengerFeature: Feature = {

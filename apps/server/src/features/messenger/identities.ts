@@ -38,10 +38,13 @@ export async function unlinkIdentity(database: Database, user: User): Promise<vo
 
 /** Carriers reassign numbers, so a number matches only if the two user IDs do not contradict each other. */
 function findLinkedUser(users: LinkedUser[], { userId, phone }: MessengerIdentity): LinkedUser | undefined {
-  return (
-    users.find((user) => userId && user.messengerUserId === userId) ??
-    users.find((user) => phone && user.messengerPhone === phone && !(userId && user.messengerUserId))
-  );
+  const userIdMatch = users.find((user) => userId && user.messengerUserId === userId);
+  if (userIdMatch) {
+    return userIdMatch;
+  }
+  const phoneMatch = users.find((user) => phone && user.messengerPhone === phone);
+  const hasOtherUserId = Boolean(userId && phoneMatch?.messengerUserId);
+  return hasOtherUserId ? undefined : phoneMatch;
 }
 
 async function storeNewKeys(transaction: Transaction, user: LinkedUser, sender: MessengerIdentity): Promise<void> {

@@ -1,31 +1,16 @@
 import { sql, type Expression, type SqlBool } from 'kysely';
-import { z } from 'zod';
-import { addMilliseconds, DAY_MS, SECOND_MS } from '../../clock.ts';
-import { toJson, type Database, type Transaction } from '../../database/database.ts';
+import { addMilliseconds, DAY_MS } from '../../clock.ts';
+import { toJson, type Transaction } from '../../database/database.ts';
 import type { InboundMessageRow } from '../../database/tables/messenger.ts';
-import { enqueueJobs, type JobRequest, type JobType } from '../../jobs/jobs.ts';
+import { enqueueJobs } from '../../jobs/jobs.ts';
 import type { Services } from '../../services.ts';
 import type { ResolvedMessage } from './identities.ts';
+import { handleMessageJob, LOWEST_PRIORITY, type PendingMessage } from './messageJobs.ts';
 
 /** WhatsApp repeats a webhook for up to 7 days. */
 const RETENTION_MS = 10 * DAY_MS;
-/** The messages of one album arrive within this time of each other. */
-export const ALBUM_INTERVAL_MS = 3 * SECOND_MS;
-const LOWEST_PRIORITY = 20;
-const MAX_POSTPONEMENT_MS = 30 * SECOND_MS;
 
-const payloadSchema = z.object({ sequenceNumber: z.string() });
-export type MessageJobPayload = z.infer<typeof payloadSchema>;
-type MessageJobType = JobType<MessageJobPayload>;
-
-export const handleMessageJob: MessageJobType = { name: 'handle_message', queue: 'inbound', payloadSchema };
-export const handleMediaMessageJob: MessageJobType = { name: 'handle_media_message', queue: 'download', payloadSchema };
-
-export interface InsertedMessage extends ResolvedMessage {
-  sequenceNumber: string;
-  /** The owner's other pending messages, up to `LOWEST_PRIORITY`. */
-  backlogCount: number;
-}
+export type InsertedMessage = ResolvedMessage & PendingMessage;
 
 const ownerBacklogCount = sql<number>`(
   SELECT count(*)::integer FROM (
@@ -58,25 +43,6 @@ export async function insertMessages(
     const message = messages.find(({ id }) => id === row.id);
     return message ? { ...message, ...row } : [];
   });
-}
-
-/** The priority is the sender's backlog, so one sender's album runs after another sender's single photo. */
-function buildJobRequest({ sequenceNumber, backlogCount, content }: InsertedMessage): JobRequest<MessageJobPayload> {
-  const delayMs = content.kind === 'unsupported' && content.mayBelongToAlbum ? ALBUM_INTERVAL_MS : 0;
-  return { payload: { sequenceNumber }, priority: backlogCount, delayMs };
-}
-
-export async function enqueueMessages(transaction: Transaction, messages: InsertedMessage[]): Promise<void> {
-  const mediaMessages = messages.filter(({ content }) => content.kind === 'media');
-  const otherMessages = messages.filter(({ content }) => content.kind !== 'media');
-  await enqueueJobs(transaction, handleMediaMessageJob, mediaMessages.map(buildJobRequest));
-  await enqueueJobs(transaction, handleMessageJob, otherMessages.map(buildJobRequest));
-}
-
-/** Queues another attempt. The delay is the message's age, so it doubles until it reaches `MAX_POSTPONEMENT_MS`. */
-export async function postponeDownload(database: Database, payload: MessageJobPayload, ageMs: number): Promise<void> {
-  const delayMs = Math.min(Math.max(ageMs, SECOND_MS), MAX_POSTPONEMENT_MS);
-  await enqueueJobs(database, handleMediaMessageJob, [{ payload, priority: LOWEST_PRIORITY, delayMs }]);
 }
 
 /** Holds for the messages that the same user sent before `message`. Webhooks can arrive out of order. */

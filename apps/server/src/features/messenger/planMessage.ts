@@ -5,7 +5,7 @@ import type { InboundContent } from '../../adapters/messenger/messengerGateway.t
 import { addMilliseconds } from '../../clock.ts';
 import { buildFileContent, buildLocationContent, buildTextContent } from '../items/itemDrafts.ts';
 import { planCommand, planSelection } from './commands/planCommand.ts';
-import { ALBUM_INTERVAL_MS } from './inboundMessages.ts';
+import { ALBUM_INTERVAL_MS } from './messageJobs.ts';
 import { planRefusal, type MessageContext, type MessagePlan } from './messagePlan.ts';
 import { annotateQuotedItems } from './quotedItems.ts';
 import { saveContents, saveText, type CapturedContent } from './saveContents.ts';
@@ -51,7 +51,7 @@ async function planMedia(
   }
 }
 
-async function isBesideMedia({ services, user, message }: MessageContext): Promise<boolean> {
+async function hasAdjacentMedia({ services, user, message }: MessageContext): Promise<boolean> {
   const mediaMessage = await services.database
     .selectFrom('inboundMessages')
     .select('id')
@@ -79,7 +79,7 @@ export async function planMessage(context: MessageContext, content: InboundConte
     case 'selection':
       return planSelection(content.selectionId);
     case 'unsupported': {
-      const isAlbumPart = content.mayBelongToAlbum && (await isBesideMedia(context));
+      const isAlbumPart = content.mayBelongToAlbum && (await hasAdjacentMedia(context));
       return isAlbumPart ? EMPTY_PLAN : planRefusal(context.t('chat.problems.unsupported'));
     }
     case 'identity_change':

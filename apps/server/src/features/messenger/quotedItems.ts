@@ -1,24 +1,9 @@
 import { splitAnnotation } from '@save-search/text';
-import { isItemOwnedBy } from '../../database/database.ts';
-import type { ItemRow } from '../../database/tables/items.ts';
 import { applyItemEdit } from '../items/editItem.ts';
+import { listMessageItems, recordMessageItems } from './messageItems.ts';
 import type { PlanContext } from './messagePlan.ts';
 import { acknowledgeMessage } from './replies.ts';
-import { recordMessageItems, saveText } from './saveContents.ts';
-
-type MessageItem = Pick<ItemRow, 'id' | 'type' | 'title'> & { isCreated: boolean };
-
-/** Returns the user's items, outside Trash, that the WhatsApp message `messageId` is about. */
-export function listMessageItems({ transaction, user }: PlanContext, messageId: string | null): Promise<MessageItem[]> {
-  return transaction
-    .selectFrom('messageItems')
-    .innerJoin('items', 'items.id', 'messageItems.itemId')
-    .select(['id', 'type', 'title', 'isCreated'])
-    .where('messageId', '=', messageId)
-    .where(isItemOwnedBy(user.id))
-    .where('deletedAt', 'is', null)
-    .execute();
-}
+import { saveText } from './saveContents.ts';
 
 /** Adds `text` to the notes and tags of the quoted message's items. Without such items, it saves `text`. */
 export async function annotateQuotedItems(context: PlanContext, text: string): Promise<void> {

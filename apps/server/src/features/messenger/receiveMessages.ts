@@ -6,8 +6,9 @@ import type { Transaction } from '../../database/database.ts';
 import type { User } from '../../database/tables/accounts.ts';
 import type { Services } from '../../services.ts';
 import { assignIdentity, resolveOwners } from './identities.ts';
-import { completeMessage, enqueueMessages, insertMessages, type InsertedMessage } from './inboundMessages.ts';
+import { completeMessage, insertMessages, type InsertedMessage } from './inboundMessages.ts';
 import { CODE_ATTEMPT_LIMIT, redeemLinkCode, type Redemption } from './linkCodes.ts';
+import { enqueueMessages } from './messageJobs.ts';
 import { refuseMessage, sendText } from './replies.ts';
 
 /** Matches "BR" in the user ID "BR.1349120865530274". */

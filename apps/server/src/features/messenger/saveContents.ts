@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { FREE_ITEM_LIMIT, FREE_ITEM_WARNING_COUNT } from '@save-search/contract';
+import { FREE_ITEM_LIMIT, FREE_ITEM_WARNING_COUNT, UPGRADE_PATH } from '@save-search/contract';
 import { splitCapturedText } from '@save-search/text';
 import { MINUTE_MS } from '../../clock.ts';
 import type { InboundMessageRow } from '../../database/tables/messenger.ts';
@@ -7,6 +7,7 @@ import { getRemainingQuota, ItemLimitError } from '../accounts/quota.ts';
 import { buildLinkContent, buildTextContent, type ItemContent, type ItemDraft } from '../items/itemDrafts.ts';
 import { saveItem, type SavedItem } from '../items/saveItem.ts';
 import { formatDate } from './formatDate.ts';
+import { recordMessageItems } from './messageItems.ts';
 import type { PlanContext } from './messagePlan.ts';
 import { acknowledgeMessage, refuseMessage, sendText, sendThrottledText } from './replies.ts';
 
@@ -21,7 +22,7 @@ function getSaveTime({ sentAt, receivedAt }: InboundMessageRow): Date {
 }
 
 function getQuotaValues({ services }: PlanContext): { limit: number; url: string } {
-  return { limit: FREE_ITEM_LIMIT, url: `${services.settings.publicUrl}/upgrade` };
+  return { limit: FREE_ITEM_LIMIT, url: services.settings.publicUrl + UPGRADE_PATH };
 }
 
 /** Skips the contents that exceed the quota. */
@@ -39,18 +40,6 @@ async function saveWithinQuota(context: PlanContext, contents: CapturedContent[]
     }
   }
   return savedItems;
-}
-
-/** Lets a later reply or `/undo` find the items of the message. `items` is not empty. */
-export async function recordMessageItems(
-  { transaction, user, message }: PlanContext,
-  items: { itemId: string; isCreated?: boolean }[],
-): Promise<void> {
-  await transaction
-    .insertInto('messageItems')
-    .values(items.map((item) => ({ ...item, messageId: message.id, ownerId: user.id })))
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
 }
 
 async function reportDuplicates(context: PlanContext, savedItems: SavedItem[]): Promise<void> {
@@ -101,9 +90,9 @@ export async function saveContents(context: PlanContext, contents: CapturedConte
 /** Saves one link for each URL of `text`. Without a URL, or with more than `MAX_LINK_COUNT`, it saves a note. */
 export function saveText(context: PlanContext, text: string): Promise<void> {
   const { urls, note, tagNames } = splitCapturedText(text, context.message);
-  if (urls.length > MAX_LINK_COUNT) {
-    return saveContents(context, [{ ...buildTextContent(text), tagNames }]);
+  if (urls.length === 0 || urls.length > MAX_LINK_COUNT) {
+    return saveContents(context, [{ ...buildTextContent(text.trim()), tagNames }]);
   }
   const links = urls.map((url) => ({ ...buildLinkContent(url), note, tagNames }));
-  return saveContents(context, links.length > 0 ? links : [{ ...buildTextContent(note), tagNames }]);
+  return saveContents(context, links);
 }

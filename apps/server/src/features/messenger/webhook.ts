@@ -2,6 +2,7 @@ import { z, ZodError } from 'zod';
 import { InvalidSignatureError } from '../../adapters/messenger/messengerErrors.ts';
 import type { InboundMessage, WebhookEvents } from '../../adapters/messenger/messengerGateway.ts';
 import { ApiError } from '../../http/apiError.ts';
+import { registerRawBodyParser } from '../../http/rawBody.ts';
 import type { App } from '../../http/types.ts';
 import type { Services } from '../../services.ts';
 import { recordDeliveryFailure } from '../notifications/sendOutcomes.ts';
@@ -63,13 +64,13 @@ export function registerWebhookRoutes(app: App, services: Services): void {
 
   const receiveEvents = createEventReceiver(services);
   // The signature covers the bytes as received.
-  app.addContentTypeParser('application/json', { parseAs: 'buffer' }, (_request, body, done) => done(null, body));
+  const bodySchema = registerRawBodyParser(app, 'application/json');
   app.route({
     method: 'POST',
     url: WEBHOOK_PATH,
     config: { isPublic: true },
     bodyLimit: MAX_BODY_BYTES,
-    schema: { hide: true, body: z.custom<Buffer>(Buffer.isBuffer, 'Expected an application/json body') },
+    schema: { hide: true, body: bodySchema },
     handler: ({ body, headers }) =>
       receiveEvents(parseEvents(services, body, String(headers['x-hub-signature-256'] ?? ''))),
   });

@@ -1,7 +1,8 @@
+import { getItemPath, LIBRARY_PATH, UPGRADE_PATH } from '@save-search/contract';
 import type { Translator } from '@save-search/locales';
 import { shortenText } from '@save-search/text';
 import type { OutboundTemplate } from '../../adapters/messenger/messengerGateway.ts';
-import { getDisplayTitle, type TitledItem } from './itemTitles.ts';
+import { getDisplayTitle, type TitledItem } from '../items/displayTitle.ts';
 
 export const MAX_DIGEST_ITEMS = 10;
 const MAX_DIGEST_TITLE_LENGTH = 100;
@@ -46,7 +47,7 @@ interface RenderedNotice {
 }
 
 function renderReminder(t: Translator, { text, itemId }: ReminderNotice, publicUrl: string): RenderedNotice {
-  const itemUrl = itemId ? `${publicUrl}/items/${itemId}` : '';
+  const itemUrl = itemId ? publicUrl + getItemPath(itemId) : '';
   return {
     paragraphs: [t('notifications.reminder.message', { text }), itemUrl],
     template: itemUrl
@@ -57,7 +58,7 @@ function renderReminder(t: Translator, { text, itemId }: ReminderNotice, publicU
 }
 
 function renderDigest(t: Translator, { itemCount, items }: DigestNotice, publicUrl: string): RenderedNotice {
-  const libraryUrl = `${publicUrl}/library`;
+  const libraryUrl = publicUrl + LIBRARY_PATH;
   const title = t('notifications.digest.title');
   const summary = t('notifications.digest.summary', { count: itemCount });
   const lines = items
@@ -92,7 +93,7 @@ function renderLapse(t: Translator, { cancelledReminderCount: count }: LapseNoti
   const title = t('notifications.lapse.title');
   const summary = t('notifications.lapse.summary');
   const cancellation = count > 0 ? t('notifications.lapse.cancelled', { count }) : '';
-  const renewal = t('notifications.lapse.renew', { url: `${publicUrl}/upgrade` });
+  const renewal = t('notifications.lapse.renew', { url: publicUrl + UPGRADE_PATH });
   return {
     paragraphs: [`*${title}*\n${summary}`, cancellation, renewal],
     // A renewal prompt would make this a marketing template, which WhatsApp does not deliver to US numbers.

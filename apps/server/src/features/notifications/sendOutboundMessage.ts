@@ -6,7 +6,7 @@ import type { Database } from '../../database/database.ts';
 import type { OutboundMessageRow } from '../../database/tables/notifications.ts';
 import { enqueueJobs } from '../../jobs/jobs.ts';
 import type { Services } from '../../services.ts';
-import { findActiveUser } from '../accounts/users.ts';
+import { findActiveUser, isMessengerLinked } from '../accounts/users.ts';
 import { getSendPriority, sendMessageJob, type SendPayload } from './outboundMessages.ts';
 import { reserveRecipientTokens, reserveThroughputToken } from './sendLimits.ts';
 import { formatReference, recordAcceptance, recordFailure } from './sendOutcomes.ts';
@@ -19,9 +19,7 @@ async function findRecipient(database: Database, message: OutboundMessageRow): P
     return message.unlinkedRecipient;
   }
   const user = await findActiveUser(database, message.ownerId);
-  return user?.messengerUserId || user?.messengerPhone
-    ? { userId: user.messengerUserId, phone: user.messengerPhone }
-    : null;
+  return user && isMessengerLinked(user) ? { userId: user.messengerUserId, phone: user.messengerPhone } : null;
 }
 
 async function isWindowOpen({ database, clock }: Services, ownerId: string | null): Promise<boolean> {

@@ -6,7 +6,7 @@ import type { User } from '../../database/tables/accounts.ts';
 import type { Tables } from '../../database/tables/index.ts';
 import { ApiError } from '../../http/apiError.ts';
 import type { Services } from '../../services.ts';
-import { queryTableRows } from './tableRows.ts';
+import { selectTableRows } from './tableRows.ts';
 
 export const isPhotoOrPdf = sql<boolean>`
   (items.type = 'photo' OR (items.type = 'document' AND items.mime_type = 'application/pdf'))
@@ -24,7 +24,7 @@ function selectAutomations(
 ): SelectQueryBuilder<Tables, 'automations', Automation> {
   return transaction
     .selectFrom('automations')
-    .leftJoin(queryTableRows(ownerId), 'tableRows.automationId', 'automations.id')
+    .leftJoin(selectTableRows(ownerId), 'tableRows.automationId', 'automations.id')
     .select([
       'automations.id',
       'automations.tableId',
@@ -40,8 +40,10 @@ function selectAutomations(
     .groupBy('automations.id');
 }
 
-function createNotFoundError(automationId: string): ApiError {
-  return new ApiError('not_found', `Automation ${automationId} does not exist`);
+class AutomationNotFoundError extends ApiError {
+  constructor(automationId: string) {
+    super('not_found', `Automation ${automationId} does not exist`);
+  }
 }
 
 /** Returns the name that automatic tagging gives the user's receipts. */
@@ -63,7 +65,7 @@ export function listAutomations({ database }: Services, user: User): Promise<Aut
 export function readAutomation(transaction: Transaction, user: User, automationId: string): Promise<Automation> {
   return selectAutomations(transaction, user.id)
     .where('automations.id', '=', automationId)
-    .executeTakeFirstOrThrow(() => createNotFoundError(automationId));
+    .executeTakeFirstOrThrow(() => new AutomationNotFoundError(automationId));
 }
 
 export async function assertAutomationOwner(transaction: Transaction, user: User, automationId: string): Promise<void> {
@@ -72,5 +74,5 @@ export async function assertAutomationOwner(transaction: Transaction, user: User
     .select('id')
     .where('id', '=', automationId)
     .where('ownerId', '=', user.id)
-    .executeTakeFirstOrThrow(() => createNotFoundError(automationId));
+    .executeTakeFirstOrThrow(() => new AutomationNotFoundError(automationId));
 }

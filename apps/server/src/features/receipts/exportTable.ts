@@ -9,7 +9,7 @@ import type { Services } from '../../services.ts';
 import { assertAutomationOwner } from './automationQueries.ts';
 import { readMonths } from './monthTotals.ts';
 import type { TableFileRequest } from './tableFile.worker.ts';
-import { queryTableRows, ROW_COLUMNS } from './tableRows.ts';
+import { selectTableRows, ROW_COLUMNS } from './tableRows.ts';
 
 /** Includes the time in the pool's queue. */
 const TIMEOUT_MS = MINUTE_MS;
@@ -22,7 +22,7 @@ function readTable(
   return runAsUser(database, user.id, async (transaction) => {
     await assertAutomationOwner(transaction, user, automationId);
     const rows = await transaction
-      .selectFrom(queryTableRows(user.id))
+      .selectFrom(selectTableRows(user.id))
       .select(ROW_COLUMNS)
       .where('automationId', '=', automationId)
       .orderBy('effectiveDate', 'desc')

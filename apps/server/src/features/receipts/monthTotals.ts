@@ -4,7 +4,7 @@ import { runAsUser, type Transaction } from '../../database/database.ts';
 import type { User } from '../../database/tables/accounts.ts';
 import type { Services } from '../../services.ts';
 import { assertAutomationOwner } from './automationQueries.ts';
-import { queryTableRows } from './tableRows.ts';
+import { selectTableRows } from './tableRows.ts';
 
 /** PostgreSQL adds the amounts as decimals, and returns each sum as text. */
 export async function readMonths(transaction: Transaction, user: User, automationId: string): Promise<ReceiptMonth[]> {
@@ -16,7 +16,7 @@ export async function readMonths(transaction: Transaction, user: User, automatio
     ) AS totals
     FROM (
       SELECT month, currency, count(*) AS row_count, sum(amount) AS total
-      FROM ${queryTableRows(user.id)}
+      FROM ${selectTableRows(user.id)}
       WHERE automation_id = ${automationId}
       GROUP BY month, currency
     ) AS currency_totals

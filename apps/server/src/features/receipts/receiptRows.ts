@@ -1,33 +1,26 @@
 import {
-  idSchema,
   RECEIPT_CELL_NAMES,
-  receiptCellsSchema,
+  receiptDateSchema,
   type ReceiptCells,
   type ReceiptRow,
   type ReceiptRowPage,
   type ReceiptRowQuery,
 } from '@save-search/contract';
 import { sql, type Expression, type SqlBool } from 'kysely';
-import { z } from 'zod';
 import { runAsUser } from '../../database/database.ts';
 import type { User } from '../../database/tables/accounts.ts';
 import { ApiError } from '../../http/apiError.ts';
+import { buildPage, formatCursor, parseCursor } from '../../http/cursors.ts';
 import type { Services } from '../../services.ts';
 import { assertPremium } from '../accounts/plans.ts';
 import { assertAutomationOwner } from './automationQueries.ts';
-import { queryTableRows, ROW_COLUMNS } from './tableRows.ts';
-
-const cursorSchema = z.tuple([receiptCellsSchema.shape.date.unwrap(), idSchema]);
+import { selectTableRows, ROW_COLUMNS } from './tableRows.ts';
 
 function buildCursorCondition(cursor: string | undefined): Expression<SqlBool> {
   if (!cursor) {
     return sql.lit(true);
   }
-  const { data: position } = cursorSchema.safeParse(cursor.split('_'));
-  if (!position) {
-    throw new ApiError('invalid_request', `cursor "${cursor}" is not the nextCursor of a page`);
-  }
-  const [effectiveDate, id] = position;
+  const [effectiveDate, id] = parseCursor(cursor, receiptDateSchema);
   return sql`(effective_date, id) < (${effectiveDate}, ${id})`;
 }
 
@@ -38,10 +31,10 @@ export async function listReceiptRows(
   { month, filter, cursor, limit }: ReceiptRowQuery,
 ): Promise<ReceiptRowPage> {
   const isFlagged = filter === 'flagged' ? true : undefined;
-  const matchingRows = await runAsUser(database, user.id, async (transaction) => {
+  const selectedRows = await runAsUser(database, user.id, async (transaction) => {
     await assertAutomationOwner(transaction, user, automationId);
     return transaction
-      .selectFrom(queryTableRows(user.id))
+      .selectFrom(selectTableRows(user.id))
       .selectAll()
       .where(({ and }) => and({ automationId, month, isFlagged }))
       .where(buildCursorCondition(cursor))
@@ -50,9 +43,7 @@ export async function listReceiptRows(
       .limit(limit + 1)
       .execute();
   });
-  const rows = matchingRows.slice(0, limit);
-  const lastRow = rows.at(-1);
-  return { rows, nextCursor: lastRow && matchingRows.length > limit ? `${lastRow.effectiveDate}_${lastRow.id}` : null };
+  return buildPage(selectedRows, limit, (row) => formatCursor(row.effectiveDate, row.id));
 }
 
 export function editReceiptRow(
@@ -75,7 +66,7 @@ export function editReceiptRow(
       .where('id', '=', rowId)
       .execute();
     return transaction
-      .selectFrom(queryTableRows(user.id))
+      .selectFrom(selectTableRows(user.id))
       .select(ROW_COLUMNS)
       .where('id', '=', rowId)
       .executeTakeFirstOrThrow(() => new ApiError('not_found', `Receipt row ${rowId} does not exist`));

@@ -27,7 +27,7 @@ export const ROW_COLUMNS = [
  * A subquery of the rows that the user's tables show. The row of an item that is in Trash or has lost the trigger tag
  * is stored but left out, so its edited cells return with the item.
  */
-export function queryTableRows(ownerId: string): AliasedRawBuilder<TableRow, 'tableRows'> {
+export function selectTableRows(ownerId: string): AliasedRawBuilder<TableRow, 'tableRows'> {
   return sql<TableRow>`(
     SELECT receipt_rows.id, automations.id AS automation_id, table_id, item_id, merchant, amount, currency, confidence,
       to_char(date, 'YYYY-MM-DD') AS date,

@@ -8,7 +8,7 @@ import { SECOND_MS } from '../../clock.ts';
 import { runAsUser } from '../../database/database.ts';
 import type { Feature } from '../../feature.ts';
 import { listReminders } from './reminderQueries.ts';
-import { cancelReminder, createReminder, editReminder } from './scheduleReminder.ts';
+import { cancelReminder, createReminder, editReminder } from './reminders.ts';
 import { sendDueReminders } from './sendDueReminders.ts';
 
 export const remindersFeature: Feature = {

@@ -2,6 +2,7 @@ import { MAX_LISTED_PAST_REMINDERS, type Reminder, type ReminderStatus } from '@
 import { sql, type Nullable, type SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../database/database.ts';
 import type { Tables } from '../../database/tables/index.ts';
+import { ApiError } from '../../http/apiError.ts';
 
 type ReminderView = Omit<Reminder, 'dueAt'> & { dueAt: Date };
 type JoinedTable = 'items' | 'notifications';
@@ -36,12 +37,12 @@ function serializeReminder(reminder: ReminderView): Reminder {
   return { ...reminder, dueAt: reminder.dueAt.toISOString() };
 }
 
-export async function findReminder(database: Database, ownerId: string, id: string): Promise<Reminder | undefined> {
+export async function readReminder(database: Database, ownerId: string, id: string): Promise<Reminder> {
   const reminder = await selectReminders(database)
     .where('reminders.ownerId', '=', ownerId)
     .where('reminders.id', '=', id)
-    .executeTakeFirst();
-  return reminder && serializeReminder(reminder);
+    .executeTakeFirstOrThrow(() => new ApiError('not_found', `Reminder ${id} does not exist`));
+  return serializeReminder(reminder);
 }
 
 export async function listReminders(database: Database, ownerId: string): Promise<Reminder[]> {

@@ -13,8 +13,9 @@ import {
 } from '@save-search/contract';
 import type { Feature } from '../../feature.ts';
 import type { App } from '../../http/types.ts';
+import { createJobHandler } from '../../jobs/jobs.ts';
 import type { Services } from '../../services.ts';
-import { sendInvitationHandler } from './invitations.ts';
+import { sendInvitation, sendInvitationJob } from './invitations.ts';
 import { registerPageRoutes } from './pages/pageRoutes.ts';
 import { approveItems, listPendingItems } from './pendingItems.ts';
 import { setPublicLink } from './publicLinks.ts';
@@ -79,5 +80,5 @@ export const sharingFeature: Feature = {
     registerPageRoutes(app, services);
     registerSharedMediaRoutes(app, services);
   },
-  jobHandlers: [sendInvitationHandler],
+  jobHandlers: [createJobHandler(sendInvitationJob, sendInvitation)],
 };

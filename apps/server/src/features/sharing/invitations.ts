@@ -1,43 +1,32 @@
-import { idSchema } from '@save-search/contract';
+import { getSharedTagPath, idSchema } from '@save-search/contract';
 import { getTranslator } from '@save-search/locales';
 import { z } from 'zod';
 import { renderEmail } from '../../adapters/email/renderEmail.tsx';
 import { DAY_MS } from '../../clock.ts';
-import type { Transaction } from '../../database/database.ts';
-import type { User } from '../../database/tables/accounts.ts';
-import { assertRateLimit, type RequestRateLimit } from '../../http/assertRateLimit.ts';
-import { createJobHandler, enqueueJobs, type JobType } from '../../jobs/jobs.ts';
+import type { RequestRateLimit } from '../../http/assertRateLimit.ts';
+import type { JobType } from '../../jobs/jobs.ts';
 import type { Services } from '../../services.ts';
 
-const INVITATION_LIMIT: RequestRateLimit = {
+export const INVITATION_LIMIT: RequestRateLimit = {
   name: 'tag_invitation',
   maxCount: 50,
   windowMs: DAY_MS,
   unit: 'invitations a day',
 };
 
-const sendInvitationJob: JobType<{ shareId: string }> = {
+const payloadSchema = z.object({ shareId: idSchema });
+type InvitationPayload = z.infer<typeof payloadSchema>;
+
+export const sendInvitationJob: JobType<InvitationPayload> = {
   name: 'send_tag_invitation',
   queue: 'outbound',
-  payloadSchema: z.object({ shareId: idSchema }),
+  payloadSchema,
 };
 
-export function getSharedTagPath(tagId: string): string {
-  return `/shared/${tagId}`;
-}
-
-export function assertInvitationLimit(services: Services, user: User): Promise<void> {
-  return assertRateLimit(services, INVITATION_LIMIT, user.id);
-}
-
-export function enqueueInvitation(transaction: Transaction, shareId: string): Promise<void> {
-  return enqueueJobs(transaction, sendInvitationJob, [{ payload: { shareId } }]);
-}
-
 /** An address without an account gets the sender's language. A share that was revoked in the meantime sends nothing. */
-async function sendInvitation(
+export async function sendInvitation(
   { database, email, settings }: Services,
-  { shareId }: { shareId: string },
+  { shareId }: InvitationPayload,
 ): Promise<void> {
   const invitation = await database
     .selectFrom('tagShares')
@@ -65,5 +54,3 @@ async function sendInvitation(
     }),
   );
 }
-
-export const sendInvitationHandler = createJobHandler(sendInvitationJob, sendInvitation);

@@ -5,8 +5,9 @@ import type { Database } from '../../database/database.ts';
 import type { Tables } from '../../database/tables/index.ts';
 import type { ItemRow } from '../../database/tables/items.ts';
 import { ApiError } from '../../http/apiError.ts';
+import { buildPage } from '../../http/cursors.ts';
 import type { Services } from '../../services.ts';
-import { buildCursorCondition, formatItemCursor } from '../items/listItems.ts';
+import { buildCursorCondition, formatItemCursor } from '../items/itemCursors.ts';
 import { buildVisibilityCondition, type Viewer } from './access.ts';
 import { MEDIA_COLUMNS } from './sharedFiles.ts';
 import { createSharedMediaUrls } from './sharedMedia.ts';
@@ -71,18 +72,16 @@ function serializeSharedItem(services: Services, viewer: Viewer, row: SharedRow,
 }
 
 export async function listSharedItems(services: Services, viewer: Viewer, cursor?: string): Promise<SharedItemPage> {
-  const rows = await selectVisibleItems(services.database, viewer)
+  const selectedRows = await selectVisibleItems(services.database, viewer)
     .select(sql<string>`substr(${contentText}, 1, ${MAX_EXCERPT_LENGTH + 1})`.as('text'))
     .where(buildCursorCondition(cursor))
     .orderBy('createdAt', 'desc')
     .orderBy('id', 'desc')
     .limit(PAGE_SIZE + 1)
     .execute();
-  const items = rows
-    .slice(0, PAGE_SIZE)
-    .map((row) => serializeSharedItem(services, viewer, row, createExcerpt(row.text)));
-  const lastItem = items.at(-1);
-  return { items, nextCursor: lastItem && rows.length > PAGE_SIZE ? formatItemCursor(lastItem) : null };
+  const { rows, nextCursor } = buildPage(selectedRows, PAGE_SIZE, formatItemCursor);
+  const items = rows.map((row) => serializeSharedItem(services, viewer, row, createExcerpt(row.text)));
+  return { items, nextCursor };
 }
 
 /** An `itemLink` viewer sees one item, and so needs no `itemId`. */

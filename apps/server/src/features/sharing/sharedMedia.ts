@@ -13,7 +13,7 @@ import { ensureSharedFile, findContentFile, findThumbnailFile, MEDIA_COLUMNS, ty
 const mediaParamsSchema = z.object({ itemId: idSchema, variant: z.enum(['thumbnail', 'content']) });
 type MediaParams = z.infer<typeof mediaParamsSchema>;
 
-function createMediaUrl(services: Services, viewer: Viewer, { itemId, variant }: MediaParams): string {
+function createVariantUrl(services: Services, viewer: Viewer, { itemId, variant }: MediaParams): string {
   const { publicUrl } = services.settings;
   switch (viewer.kind) {
     case 'itemLink':
@@ -36,8 +36,8 @@ export function createSharedMediaUrls(
 ): Pick<SharedItem, 'thumbnailUrl' | 'mediaUrl'> {
   const itemId = item.id;
   return {
-    thumbnailUrl: findThumbnailFile(item) && createMediaUrl(services, viewer, { itemId, variant: 'thumbnail' }),
-    mediaUrl: findContentFile(item) && createMediaUrl(services, viewer, { itemId, variant: 'content' }),
+    thumbnailUrl: findThumbnailFile(item) && createVariantUrl(services, viewer, { itemId, variant: 'thumbnail' }),
+    mediaUrl: findContentFile(item) && createVariantUrl(services, viewer, { itemId, variant: 'content' }),
   };
 }
 

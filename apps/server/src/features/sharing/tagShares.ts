@@ -3,12 +3,14 @@ import { countShareableItems, type Audience, type NewTagShare, type TagShare } f
 import { runAsUser } from '../../database/database.ts';
 import type { User } from '../../database/tables/accounts.ts';
 import { ApiError } from '../../http/apiError.ts';
+import { assertRateLimit } from '../../http/assertRateLimit.ts';
+import { enqueueJobs } from '../../jobs/jobs.ts';
 import type { Services } from '../../services.ts';
 import { lockUser } from '../accounts/users.ts';
 import { approveConfirmedItems, assertItemCountConfirmed } from '../tags/confirmedItems.ts';
 import { readTag } from '../tags/tagQueries.ts';
 import { assertMembership } from '../teams/members.ts';
-import { assertInvitationLimit, enqueueInvitation } from './invitations.ts';
+import { INVITATION_LIMIT, sendInvitationJob } from './invitations.ts';
 import { generateSlug } from './slugs.ts';
 
 function hasAudience(share: TagShare, audience: Audience): boolean {
@@ -38,7 +40,7 @@ export async function createTagShare(
     if (audience.email === user.email) {
       throw new ApiError('invalid_request', "audience.email is the address of the tag's owner");
     }
-    await assertInvitationLimit(services, user);
+    await assertRateLimit(services, INVITATION_LIMIT, user.id);
   }
 
   return runAsUser(database, user.id, async (transaction) => {
@@ -60,7 +62,7 @@ export async function createTagShare(
       .values({ ...share, tagId, ownerId: user.id, createdAt: clock.getNow() })
       .execute();
     if (share.mode === 'people') {
-      await enqueueInvitation(transaction, share.id);
+      await enqueueJobs(transaction, sendInvitationJob, [{ payload: { shareId: share.id } }]);
     }
     return share;
   });

@@ -6,9 +6,10 @@ import {
   renameTagEndpoint,
 } from '@save-search/contract';
 import type { Feature } from '../../feature.ts';
+import { createJobHandler } from '../../jobs/jobs.ts';
 import { deleteTag, renameTag } from './editTag.ts';
 import { mergeTag, previewTagMerge } from './mergeTag.ts';
-import { reindexItemsHandler } from './reindexItems.ts';
+import { reindexBatch, reindexItemsJob } from './reindexItems.ts';
 import { listTags } from './tagQueries.ts';
 
 export const tagsFeature: Feature = {
@@ -25,5 +26,5 @@ export const tagsFeature: Feature = {
     app.route({ ...mergeTagEndpoint, handler: ({ user, params, body }) => mergeTag(services, user, params.id, body) });
     app.route({ ...deleteTagEndpoint, handler: ({ user, params }) => deleteTag(services, user, params.id) });
   },
-  jobHandlers: [reindexItemsHandler],
+  jobHandlers: [createJobHandler(reindexItemsJob, reindexBatch)],
 };

@@ -29,13 +29,14 @@ function listSharedTagIds({ source, target }: TagPair): string[] {
 /** Counts the items that the merged tag would show and that at least one of the two tags' shares does not show now. */
 async function countExposedItems(transaction: Transaction, pair: TagPair): Promise<number> {
   const sharedTagIds = listSharedTagIds(pair);
+  const isVisibleAfterMerge = sql`bool_or(is_approved OR tag_id <> ALL(${sharedTagIds}))`;
+  const showingTagCount = sql`count(*) FILTER (WHERE is_approved AND tag_id = ANY(${sharedTagIds}))`;
   const { rows } = await sql<{ itemCount: number }>`
     SELECT count(*)::integer AS item_count FROM (
       SELECT FROM item_tags JOIN items ON items.id = item_id
       WHERE tag_id IN (${pair.source.id}, ${pair.target.id}) AND deleted_at IS NULL
       GROUP BY item_id
-      HAVING bool_or(is_approved OR tag_id <> ALL(${sharedTagIds}))
-        AND count(*) FILTER (WHERE is_approved AND tag_id = ANY(${sharedTagIds})) < ${sharedTagIds.length}
+      HAVING ${isVisibleAfterMerge} AND ${showingTagCount} < ${sharedTagIds.length}
     ) AS exposed_items
   `.execute(transaction);
   return rows[0]?.itemCount ?? 0;

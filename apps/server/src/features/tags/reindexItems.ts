@@ -1,34 +1,33 @@
 import { idSchema } from '@save-search/contract';
 import { z } from 'zod';
 import { runAsUser, type Transaction } from '../../database/database.ts';
-import { createJobHandler, enqueueJobs, type JobType } from '../../jobs/jobs.ts';
+import { enqueueJobs, type JobType } from '../../jobs/jobs.ts';
+import type { Services } from '../../services.ts';
 import { lockUser } from '../accounts/users.ts';
 import { indexItems } from '../indexing/indexItems.ts';
 
 const BATCH_SIZE = 200;
 
 const payloadSchema = z.object({ ownerId: idSchema, itemIds: z.array(idSchema) });
-const reindexItemsJob: JobType<z.infer<typeof payloadSchema>> = {
-  name: 'reindex_items',
-  queue: 'background',
-  payloadSchema,
-};
+type ReindexPayload = z.infer<typeof payloadSchema>;
+
+export const reindexItemsJob: JobType<ReindexPayload> = { name: 'reindex_items', queue: 'background', payloadSchema };
 
 /** Indexes the first batch now and each further batch in a job, so that a large tag does not block its owner's saves. */
 export async function reindexItems(transaction: Transaction, ownerId: string, itemIds: string[]): Promise<void> {
   await indexItems(transaction, itemIds.slice(0, BATCH_SIZE));
 
   const requests = [];
-  for (let start = BATCH_SIZE; start < itemIds.length; start += BATCH_SIZE) {
-    const payload = { ownerId, itemIds: itemIds.slice(start, start + BATCH_SIZE) };
+  for (let startIndex = BATCH_SIZE; startIndex < itemIds.length; startIndex += BATCH_SIZE) {
+    const payload = { ownerId, itemIds: itemIds.slice(startIndex, startIndex + BATCH_SIZE) };
     requests.push({ payload, serializationKey: `reindex:${ownerId}` });
   }
   await enqueueJobs(transaction, reindexItemsJob, requests);
 }
 
-export const reindexItemsHandler = createJobHandler(reindexItemsJob, ({ database }, { ownerId, itemIds }) =>
-  runAsUser(database, ownerId, async (transaction) => {
+export function reindexBatch({ database }: Services, { ownerId, itemIds }: ReindexPayload): Promise<void> {
+  return runAsUser(database, ownerId, async (transaction) => {
     await lockUser(transaction, ownerId);
     await indexItems(transaction, itemIds);
-  }),
-);
+  });
+}

@@ -13,11 +13,11 @@ import {
 } from '@save-search/contract';
 import type { Feature } from '../../feature.ts';
 import { pageRoute } from '../../http/pages/pageRoute.ts';
-import { createTeam, deleteTeam, regenerateInviteToken, renameTeam } from './editTeam.ts';
-import { sendInvitePage } from './invitePage.tsx';
+import { sendInvitePage } from './invitePage.ts';
 import { getTeamInvite, joinTeam } from './invites.ts';
 import { listTeams } from './listTeams.ts';
 import { leaveTeam, removeMember } from './members.ts';
+import { createTeam, deleteTeam, regenerateInviteToken, renameTeam } from './teams.ts';
 
 export const teamsFeature: Feature = {
   registerRoutes(app, services) {

@@ -2,8 +2,8 @@ import { runAsUser, type Transaction } from '../../database/database.ts';
 import type { User } from '../../database/tables/accounts.ts';
 import { ApiError } from '../../http/apiError.ts';
 import type { Services } from '../../services.ts';
-import { updateTeam } from './editTeam.ts';
 import { generateInviteToken } from './invites.ts';
+import { updateTeam } from './teams.ts';
 
 class MemberNotFoundError extends ApiError {
   constructor(teamId: string, userId: string) {

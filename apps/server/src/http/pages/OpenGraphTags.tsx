@@ -1,15 +1,17 @@
 import type { VNode } from 'preact';
 
-interface OpenGraphTagsProps {
-  siteName: string;
-  title: string;
+/** What a messenger shows below the title, for a link to a page. `url` and `imageUrl` are absolute. */
+export interface LinkPreview {
   description: string;
-  /** `url` and `imageUrl` are absolute. */
   url: string;
   imageUrl?: string | null;
 }
 
-/** The preview that a messenger shows for a link to the page. */
+interface OpenGraphTagsProps extends LinkPreview {
+  siteName: string;
+  title: string;
+}
+
 export function OpenGraphTags({ siteName, title, description, url, imageUrl }: OpenGraphTagsProps): VNode {
   return (
     <>

@@ -1,6 +1,7 @@
 import { getTranslator, type Translator } from '@save-search/locales';
 import type { FastifyReply } from 'fastify';
 import { MessageLayout, messageStylesheet } from './MessageLayout.tsx';
+import type { LinkPreview } from './OpenGraphTags.tsx';
 import { getRequestLocale, sendPage } from './sendPage.tsx';
 
 interface AppLinkPage {
@@ -8,7 +9,9 @@ interface AppLinkPage {
   message: string;
   /** The path that the button opens in the app: "/upgrade". */
   appPath: string;
+  buttonLabel?: string;
   hint?: string;
+  linkPreview?: LinkPreview;
   script?: string;
 }
 
@@ -16,16 +19,17 @@ interface AppLinkPage {
 export function sendAppLinkPage(reply: FastifyReply, buildPage: (t: Translator) => AppLinkPage): FastifyReply {
   const locale = getRequestLocale(reply.request);
   const t = getTranslator(locale);
-  const { title, message, appPath, hint, script } = buildPage(t);
+  const { title, message, appPath, buttonLabel = t('web.openApp'), hint, linkPreview, script } = buildPage(t);
   return sendPage(reply, {
     locale,
     title,
+    linkPreview,
     stylesheet: messageStylesheet,
     script,
     body: (
       <MessageLayout title={title} message={message}>
         <a class="button" href={`savesearch:/${appPath}`}>
-          {t('web.openApp')}
+          {buttonLabel}
         </a>
         {hint && <p class="caption">{hint}</p>}
       </MessageLayout>

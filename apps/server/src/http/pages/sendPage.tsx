@@ -1,16 +1,17 @@
 import { createHash } from 'node:crypto';
 import type { Locale } from '@save-search/contract';
 import { baseStylesheet } from '@save-search/design';
-import { getTextDirection, selectLocale } from '@save-search/locales';
+import { getTextDirection, getTranslator, selectLocale } from '@save-search/locales';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { ComponentChildren } from 'preact';
 import { render } from 'preact-render-to-string';
 import { fontStylesheet } from './fonts.ts';
+import { OpenGraphTags, type LinkPreview } from './OpenGraphTags.tsx';
 
 interface Page {
   locale: Locale;
   title: string;
-  head?: ComponentChildren;
+  linkPreview?: LinkPreview;
   body: ComponentChildren;
   /** `stylesheet` and `script` are inlined without escaping, so they must be constants. */
   stylesheet: string;
@@ -38,6 +39,7 @@ export function getRequestLocale(request: FastifyRequest): Locale {
 
 /** Sends a server-rendered page that is never cached or indexed, and on which only `page.script` can run. */
 export function sendPage(reply: FastifyReply, page: Page): FastifyReply {
+  const t = getTranslator(page.locale);
   const stylesheet = fontStylesheet + baseStylesheet + page.stylesheet;
   const html = render(
     <html lang={page.locale} dir={getTextDirection(page.locale)}>
@@ -46,7 +48,7 @@ export function sendPage(reply: FastifyReply, page: Page): FastifyReply {
         <meta name="viewport" content="width=device-width, initial-scale=1" />
         <meta name="robots" content="noindex" />
         <title>{page.title}</title>
-        {page.head}
+        {page.linkPreview && <OpenGraphTags siteName={t('common.appName')} title={page.title} {...page.linkPreview} />}
         <style dangerouslySetInnerHTML={{ __html: stylesheet }} />
       </head>
       <body>

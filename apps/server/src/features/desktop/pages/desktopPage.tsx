@@ -1,7 +1,7 @@
 import { getTranslator, type Translator } from '@save-search/locales';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { VNode } from 'preact';
-import { Logo } from '../../../http/pages/MessageLayout.tsx';
+import { Logo } from '../../../http/pages/Logo.tsx';
 import { getRequestLocale, sendPage } from '../../../http/pages/sendPage.tsx';
 import type { Settings } from '../../../services.ts';
 import { EXTENSION_ARCHIVE_PATH } from '../extensionArchive.ts';

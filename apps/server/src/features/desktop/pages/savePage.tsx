@@ -3,7 +3,7 @@ import { saveFormStylesheet } from '@save-search/design';
 import { getTranslator, type Translator } from '@save-search/locales';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { VNode } from 'preact';
-import { Logo } from '../../../http/pages/MessageLayout.tsx';
+import { Logo } from '../../../http/pages/Logo.tsx';
 import { getRequestLocale, sendPage } from '../../../http/pages/sendPage.tsx';
 import { SAVE_PAGE_SCRIPT } from './savePageScript.ts';
 import { ErrorBanners, TokenForm } from './TokenForm.tsx';

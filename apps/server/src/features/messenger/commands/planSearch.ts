@@ -1,7 +1,7 @@
 import { MAX_QUERY_LENGTH, type ItemSummary } from '@save-search/contract';
 import { MAX_ROW_TITLE_LENGTH } from '../../../adapters/messenger/messagePayloads.ts';
 import type { ListRow } from '../../../adapters/messenger/messengerGateway.ts';
-import { getDisplayTitle } from '../../notifications/itemTitles.ts';
+import { getDisplayTitle } from '../../items/displayTitle.ts';
 import { searchItems } from '../../search/searchItems.ts';
 import { findRelatedItems } from '../../search/findRelatedItems.ts';
 import { formatDate } from '../formatDate.ts';

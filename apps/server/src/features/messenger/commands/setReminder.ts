@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { MAX_REMINDER_TEXT_LENGTH, type NewReminder } from '@save-search/contract';
+import { MAX_REMINDER_TEXT_LENGTH, UPGRADE_PATH, type NewReminder } from '@save-search/contract';
 import { hasPremium } from '../../accounts/plans.ts';
-import { createReminder } from '../../reminders/scheduleReminder.ts';
+import { createReminder } from '../../reminders/reminders.ts';
 import { formatDate } from '../formatDate.ts';
+import { listMessageItems } from '../messageItems.ts';
 import type { PlanContext } from '../messagePlan.ts';
-import { annotateQuotedItems, listMessageItems } from '../quotedItems.ts';
+import { annotateQuotedItems } from '../quotedItems.ts';
 import { sendReply, sendThrottledText } from '../replies.ts';
 
 /** The text is kept as it would be without the command: as a note, or in the quoted item's note. */
@@ -33,7 +34,7 @@ async function confirmReminder(context: PlanContext, draft: Omit<NewReminder, 'i
 export async function setReminder(context: PlanContext, commandText: string): Promise<void> {
   const { services, user, message, now, t } = context;
   if (!hasPremium(user, now)) {
-    const url = `${services.settings.publicUrl}/upgrade`;
+    const url = services.settings.publicUrl + UPGRADE_PATH;
     return saveWithoutReminder(context, commandText, t('reminders.chat.premiumRequired', { url }));
   }
 

@@ -1,8 +1,8 @@
 import { applyItemEdit } from '../../items/editItem.ts';
-import { getDisplayTitle } from '../../notifications/itemTitles.ts';
+import { getDisplayTitle } from '../../items/displayTitle.ts';
 import { isSentBefore } from '../inboundMessages.ts';
+import { listMessageItems } from '../messageItems.ts';
 import type { PlanContext } from '../messagePlan.ts';
-import { listMessageItems } from '../quotedItems.ts';
 import { sendText } from '../replies.ts';
 
 async function findPreviousMessageId({ transaction, message }: PlanContext): Promise<string | null> {

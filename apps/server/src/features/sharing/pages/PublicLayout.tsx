@@ -1,6 +1,6 @@
 import type { Translator } from '@save-search/locales';
 import type { ComponentChildren, VNode } from 'preact';
-import { Logo } from '../../../http/pages/MessageLayout.tsx';
+import { Logo } from '../../../http/pages/Logo.tsx';
 
 interface PublicLayoutProps {
   t: Translator;

@@ -3,9 +3,8 @@ import { getTranslator } from '@save-search/locales';
 import { deriveTitle, shortenText } from '@save-search/text';
 import type { FastifyReply } from 'fastify';
 import type { VNode } from 'preact';
-import { OpenGraphTags } from '../../../http/pages/OpenGraphTags.tsx';
 import { getRequestLocale, sendPage } from '../../../http/pages/sendPage.tsx';
-import { getDisplayTitle } from '../../notifications/itemTitles.ts';
+import { getDisplayTitle } from '../../items/displayTitle.ts';
 import { Icon } from './Icon.tsx';
 import { ItemMeta } from './ItemMeta.tsx';
 import { ItemActions, ItemMedia, ItemText } from './ItemParts.tsx';
@@ -60,15 +59,11 @@ export function sendItemPage(reply: FastifyReply, { item, url, tag }: ItemPage):
   return sendPage(reply, {
     locale,
     title,
-    head: (
-      <OpenGraphTags
-        siteName={t('common.appName')}
-        title={title}
-        description={shortenText(item.text, MAX_DESCRIPTION_LENGTH) || describeItem(item, locale)}
-        url={url}
-        imageUrl={item.thumbnailUrl}
-      />
-    ),
+    linkPreview: {
+      description: shortenText(item.text, MAX_DESCRIPTION_LENGTH) || describeItem(item, locale),
+      url,
+      imageUrl: item.thumbnailUrl,
+    },
     stylesheet: itemStylesheet,
     body: (
       <PublicLayout t={t} width="narrow">

@@ -1,6 +1,6 @@
 import { extname } from 'node:path';
 import type { Locale, SharedContent } from '@save-search/contract';
-import { getTranslator, joinMetaParts } from '@save-search/locales';
+import { getTranslator, joinMetaParts, type Translator } from '@save-search/locales';
 import { Duration } from 'luxon';
 
 const KILOBYTE = 1024;
@@ -24,21 +24,24 @@ function formatFileSize(byteCount: number, locale: Locale): string {
   return t('common.format.megabytes', { size });
 }
 
+/** Returns a link's host, a document's file extension, or the name of the item's type. */
+function describeKind({ type, url, fileName }: SharedContent, t: Translator): string {
+  if (type === 'link' && url) {
+    return getHostName(url);
+  }
+  const extension = extname(fileName ?? '').slice(1);
+  return type === 'document' && extension ? extension.toUpperCase() : t(`item.types.${type}`);
+}
+
 /** Examples: "news.example · 4 min read", "PDF · 6 pages · 420 KB". */
 export function describeItem(item: SharedContent, locale: Locale): string {
   const t = getTranslator(locale);
-  const isDocument = item.type === 'document';
-  const fileKind =
-    isDocument &&
-    extname(item.fileName ?? '')
-      .slice(1)
-      .toUpperCase();
   const parts = [
-    item.type === 'link' && item.url ? getHostName(item.url) : fileKind || t(`item.types.${item.type}`),
+    describeKind(item, t),
     item.readingMinutes && t('item.readingTime', { minutes: item.readingMinutes }),
     item.durationSeconds && Duration.fromObject({ seconds: item.durationSeconds }, { locale }).toFormat('m:ss'),
     item.pageCount && t('item.pageCount', { count: item.pageCount }),
-    isDocument && item.sizeBytes && formatFileSize(item.sizeBytes, locale),
+    item.type === 'document' && item.sizeBytes && formatFileSize(item.sizeBytes, locale),
     item.placeAddress,
   ];
   return joinMetaParts(parts);

@@ -1,10 +1,9 @@
-import { getPublicItemPath, getPublicTagPath, idParamsSchema, idSchema } from '@save-search/contract';
+import { getPublicItemPath, getPublicTagPath, getSharedTagPath, idParamsSchema, idSchema } from '@save-search/contract';
 import { z } from 'zod';
+import { sendOpenAppPage } from '../../../http/pages/openAppPage.ts';
 import { pageRoute } from '../../../http/pages/pageRoute.ts';
 import type { App } from '../../../http/types.ts';
 import type { Services } from '../../../services.ts';
-import { sendOpenAppPage } from '../../auth/openAppPage.ts';
-import { getSharedTagPath } from '../invitations.ts';
 import { getSharedItem, listSharedItems } from '../sharedItems.ts';
 import { getPublicTag } from '../sharedTags.ts';
 import { sendItemPage } from './itemPage.tsx';

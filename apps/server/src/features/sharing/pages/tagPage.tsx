@@ -2,9 +2,8 @@ import type { Locale, SharedContent } from '@save-search/contract';
 import { getTranslator } from '@save-search/locales';
 import type { FastifyReply } from 'fastify';
 import type { VNode } from 'preact';
-import { OpenGraphTags } from '../../../http/pages/OpenGraphTags.tsx';
 import { getRequestLocale, sendPage } from '../../../http/pages/sendPage.tsx';
-import { getDisplayTitle } from '../../notifications/itemTitles.ts';
+import { getDisplayTitle } from '../../items/displayTitle.ts';
 import type { PublicTag } from '../sharedTags.ts';
 import { Icon } from './Icon.tsx';
 import { ItemMeta } from './ItemMeta.tsx';
@@ -58,15 +57,11 @@ export function sendTagPage(reply: FastifyReply, page: TagPage): FastifyReply {
   return sendPage(reply, {
     locale,
     title: page.tag.name,
-    head: (
-      <OpenGraphTags
-        siteName={t('common.appName')}
-        title={page.tag.name}
-        description={t('sharing.cardCount', { count: page.tag.itemCount })}
-        url={page.url}
-        imageUrl={page.items.find((item) => item.thumbnailUrl)?.thumbnailUrl}
-      />
-    ),
+    linkPreview: {
+      description: t('sharing.cardCount', { count: page.tag.itemCount }),
+      url: page.url,
+      imageUrl: page.items.find((item) => item.thumbnailUrl)?.thumbnailUrl,
+    },
     stylesheet: tagStylesheet,
     body: <TagContent {...page} locale={locale} />,
   });

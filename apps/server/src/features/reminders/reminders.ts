@@ -4,8 +4,9 @@ import { isAnyOf, isItemOwnedBy, type Transaction } from '../../database/databas
 import type { User } from '../../database/tables/accounts.ts';
 import { ApiError } from '../../http/apiError.ts';
 import { assertPremium } from '../accounts/plans.ts';
-import { getDisplayTitle } from '../notifications/itemTitles.ts';
-import { findReminder } from './reminderQueries.ts';
+import { getDisplayTitle } from '../items/displayTitle.ts';
+import { ItemNotFoundError } from '../items/itemQueries.ts';
+import { readReminder } from './reminderQueries.ts';
 
 const UNSENT_COLUMNS = { status: 'scheduled', notificationId: null } as const;
 
@@ -24,16 +25,8 @@ async function getItemTitle(transaction: Transaction, user: User, itemId: string
     .where('id', '=', itemId)
     .where(isItemOwnedBy(user.id))
     .where('deletedAt', 'is', null)
-    .executeTakeFirstOrThrow(() => new ApiError('not_found', `Item ${itemId} does not exist`));
+    .executeTakeFirstOrThrow(() => new ItemNotFoundError(itemId));
   return getDisplayTitle(getTranslator(user.locale), item);
-}
-
-async function getReminder(transaction: Transaction, user: User, id: string): Promise<Reminder> {
-  const reminder = await findReminder(transaction, user.id, id);
-  if (!reminder) {
-    throw new ApiError('not_found', `Reminder ${id} does not exist`);
-  }
-  return reminder;
 }
 
 /** A repeated `id` replaces the text and time, which the user can change before a retry. */
@@ -60,7 +53,7 @@ export async function createReminder(
         .where('reminders.ownerId', '=', user.id),
     )
     .execute();
-  return getReminder(transaction, user, id);
+  return readReminder(transaction, user.id, id);
 }
 
 export async function editReminder(
@@ -77,7 +70,7 @@ export async function editReminder(
     .where('id', '=', id)
     .where('ownerId', '=', user.id)
     .execute();
-  return getReminder(transaction, user, id);
+  return readReminder(transaction, user.id, id);
 }
 
 /** Throws `conflict` if the reminder is already sent. */
@@ -89,7 +82,7 @@ export async function cancelReminder(transaction: Transaction, user: User, id: s
     .where('ownerId', '=', user.id)
     .where('status', '=', 'scheduled')
     .execute();
-  const { status } = await getReminder(transaction, user, id);
+  const { status } = await readReminder(transaction, user.id, id);
   if (status !== 'cancelled') {
     throw new ApiError('conflict', `Reminder ${id} cannot be cancelled in status ${status}`);
   }

@@ -1,5 +1,5 @@
 import type { FastifyReply, FastifyRequest } from 'fastify';
-import { sendAppLinkPage } from '../../http/pages/appLinkPage.tsx';
+import { sendAppLinkPage } from './appLinkPage.tsx';
 
 /** The page that a link to one of the app's screens opens in a browser. */
 export function sendOpenAppPage(request: FastifyRequest, reply: FastifyReply): FastifyReply {

@@ -1,0 +1,67 @@
+import { MAX_NOTE_LENGTH, type ItemEdit } from '@save-search/contract';
+import { appendNote, deriveTitle } from '@save-search/text';
+import type { ItemRow, ItemRowChanges } from '../../database/tables/items.ts';
+import { ApiError } from '../../http/apiError.ts';
+
+export const EDITED_COLUMNS = [
+  'type',
+  'note',
+  'derivedTitle',
+  'isTitleProvisional',
+  'titleEditedAt',
+  'noteEditedAt',
+  'deletionEditedAt',
+  'deletedAt',
+] as const;
+type EditedItem = Pick<ItemRow, (typeof EDITED_COLUMNS)[number]>;
+
+function isLatestEdit(editedAt: Date, previousEditedAt: Date | null): boolean {
+  return previousEditedAt === null || editedAt >= previousEditedAt;
+}
+
+function getNoteChanges(item: EditedItem, edit: ItemEdit, editedAt: Date): ItemRowChanges {
+  const replacement = isLatestEdit(editedAt, item.noteEditedAt) ? edit.note : undefined;
+  if (replacement === undefined && !edit.appendedNote) {
+    return {};
+  }
+  const note = appendNote(replacement ?? item.note, edit.appendedNote ?? '');
+  if (note.length > MAX_NOTE_LENGTH) {
+    throw new ApiError('note_too_long', `The note's length ${note.length} exceeds the limit of ${MAX_NOTE_LENGTH}`);
+  }
+  const derivedTitle = item.type === 'text' ? deriveTitle(note) : undefined;
+  return {
+    note,
+    noteEditedAt: isLatestEdit(editedAt, item.noteEditedAt) ? editedAt : undefined,
+    derivedTitle,
+    title: item.isTitleProvisional ? derivedTitle : undefined,
+  };
+}
+
+function getTitleChanges(item: EditedItem, { title }: ItemEdit, editedAt: Date): ItemRowChanges {
+  if (title === undefined || !isLatestEdit(editedAt, item.titleEditedAt)) {
+    return {};
+  }
+  return { title: title || item.derivedTitle, titleEditedAt: editedAt, isTitleProvisional: title === '' };
+}
+
+function getDeletionChanges(item: EditedItem, { isDeleted }: ItemEdit, editedAt: Date, now: Date): ItemRowChanges {
+  if (isDeleted === undefined || !isLatestEdit(editedAt, item.deletionEditedAt)) {
+    return {};
+  }
+  if (isDeleted) {
+    return { deletionEditedAt: editedAt, deletedAt: item.deletedAt ?? now, publicSlug: null };
+  }
+  return { deletionEditedAt: editedAt, deletedAt: null };
+}
+
+/** Returns the columns that `edit` changes. A field with an edit after `editedAt` keeps its value. */
+export function mergeEdit(item: EditedItem, edit: ItemEdit, editedAt: Date, now: Date): ItemRowChanges {
+  const noteChanges = getNoteChanges(item, edit, editedAt);
+  const derivedTitle = noteChanges.derivedTitle ?? item.derivedTitle;
+  return {
+    ...noteChanges,
+    ...getTitleChanges({ ...item, derivedTitle }, edit, editedAt),
+    ...getDeletionChanges(item, edit, editedAt, now),
+    updatedAt: now,
+  };
+}
