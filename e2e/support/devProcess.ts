@@ -2,24 +2,16 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
-import { startLoopbackServer } from '../../apps/server/test/loopbackServer.ts';
+import { findFreePort } from '../../apps/server/test/loopbackServer.ts';
 
 const DEV_ENTRY_POINT = fileURLToPath(new URL('../../apps/server/dev/main.ts', import.meta.url));
 
-async function findFreePorts(portCount: number) {
-  const servers = await Promise.all(
-    Array.from({ length: portCount }, () => startLoopbackServer((_request, response) => response.end())),
-  );
-  await Promise.all(servers.map((server) => server.stop()));
-  return servers.map((server) => new URL(server.url).port);
-}
-
 /** Runs the entry point of `npm run dev` on free ports, and resolves with the URL that it prints. */
 export async function startDevProcess(variables: { DATABASE_URL: string; DATA_DIRECTORY: string }) {
-  const [PORT, CONSOLE_PORT] = await findFreePorts(2);
+  const ports = { PORT: String(await findFreePort()), CONSOLE_PORT: String(await findFreePort()) };
   const child = spawn(process.execPath, ['--import', 'tsx', DEV_ENTRY_POINT], {
     // An empty variable overrides the one in `.env`.
-    env: { ...process.env, ...variables, PORT, CONSOLE_PORT, LAN_HOST: '', TRANSCRIPTION_URL: '' },
+    env: { ...process.env, ...variables, ...ports, LAN_HOST: '', TRANSCRIPTION_URL: '' },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   const exit = once(child, 'exit');

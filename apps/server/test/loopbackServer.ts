@@ -14,3 +14,10 @@ export async function startLoopbackServer(handleRequest: RequestListener, host =
     },
   };
 }
+
+/** Returns a port for a child process that cannot listen on port 0. */
+export async function findFreePort() {
+  const server = await startLoopbackServer((_request, response) => response.end());
+  await server.stop();
+  return Number(new URL(server.url).port);
+}

@@ -4,6 +4,7 @@ import { runAsUser } from '../src/database/database.ts';
 import type { User } from '../src/database/tables/accounts.ts';
 import { createSession } from '../src/features/auth/sessions.ts';
 import type { Services } from '../src/services.ts';
+import { buildRequest } from './buildRequest.ts';
 
 export type TestUser = User & { sessionToken: string };
 
@@ -38,15 +39,8 @@ export function createTestClient(services: Pick<Services, 'database' | 'clock' |
 
   /** A null `user` is anonymous. A Buffer is sent as it is, and any other body as JSON. */
   async function sendRequest(user: { sessionToken: string } | null, method: string, path: string, body?: object) {
-    const headers = new Headers(user ? { authorization: `Bearer ${user.sessionToken}` } : {});
-    if (body) {
-      headers.set('content-type', Buffer.isBuffer(body) ? 'application/octet-stream' : 'application/json');
-    }
-    const response = await fetch(new URL(path, settings.publicUrl), {
-      method,
-      headers,
-      body: Buffer.isBuffer(body) ? new Uint8Array(body) : JSON.stringify(body),
-    });
+    const headers: Record<string, string> = user ? { authorization: `Bearer ${user.sessionToken}` } : {};
+    const response = await fetch(new URL(path, settings.publicUrl), buildRequest(method, headers, body));
     const text = await response.text();
     const isJson = response.headers.get('content-type')?.startsWith('application/json');
     return { status: response.status, headers: response.headers, body: isJson ? JSON.parse(text) : text };
