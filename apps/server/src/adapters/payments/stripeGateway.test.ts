@@ -52,6 +52,15 @@ describe('sessions', () => {
     });
   });
 
+  it('ignores a checkout session that a concurrent request has expired', async () => {
+    const gateway = createGateway();
+    await gateway.createCheckoutSession({ ...SESSION, customerId: 'cus_3', billingPeriod: 'yearly' });
+
+    const expirations = [gateway.expireCheckoutSessions('cus_3'), gateway.expireCheckoutSessions('cus_3')];
+
+    expect(await Promise.allSettled(expirations)).toMatchObject([{ status: 'fulfilled' }, { status: 'fulfilled' }]);
+  });
+
   it("opens the portal in the browser's language if Stripe lacks the user's", async () => {
     const url = await createGateway().createPortalSession({ ...SESSION, locale: 'hi' });
 

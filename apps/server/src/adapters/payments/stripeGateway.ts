@@ -26,6 +26,14 @@ function rethrowAsGatewayError(error: unknown): never {
   throw new PaymentGatewayError('The Stripe request failed', { cause: error });
 }
 
+/** Stripe refuses to expire a session that was paid or expired since it was listed. */
+function ignoreClosedSession(error: unknown): void {
+  const isSessionClosed = error instanceof Stripe.errors.StripeInvalidRequestError && error.statusCode === 400;
+  if (!isSessionClosed) {
+    rethrowAsGatewayError(error);
+  }
+}
+
 export function createStripeGateway(options: StripeOptions): PaymentGateway {
   const stripe = new Stripe(options.secretKey, { timeout: TIMEOUT_MS, telemetry: false, ...options.clientOptions });
 
@@ -65,7 +73,7 @@ export function createStripeGateway(options: StripeOptions): PaymentGateway {
         .list({ customer: customerId, status: 'open', limit: PAGE_SIZE })
         .catch(rethrowAsGatewayError);
       for (const session of sessions.data) {
-        await stripe.checkout.sessions.expire(session.id).catch(rethrowAsGatewayError);
+        await stripe.checkout.sessions.expire(session.id).catch(ignoreClosedSession);
       }
     },
     async createPortalSession({ customerId, locale, returnUrl }) {
