@@ -2,22 +2,34 @@ import { DateTime } from 'luxon';
 import { z } from 'zod';
 import { buildDirectory, type LinkSource } from './directories.ts';
 import { parseEpochTime } from './epochTime.ts';
-import { ImportFileError, type LinkRecord } from './importRecord.ts';
+import type { LinkRecord } from './importRecord.ts';
 import { parseJson } from './parseJson.ts';
 
 /** Captures the whole part of "1700000000", "1,700,000,000" and "1.700.000.000,00". */
 const FORMATTED_INTEGER = /^(\d+|\d{1,3}(?:[,.'’\s]\d{2,3})*[,.'’\s]\d{3})(?:[.,]\d{1,2})?$/;
-/** Matches "1.7E+09", which has lost its digits, and "9/3/2024 20:06", which has two readings. */
-const AMBIGUOUS_DATE = /^\d([.,]\d+)?e\+?\d+$|^\d{1,2}[./-]\d{1,2}[./-]\d{2,4}\b/i;
+/** Matches "1.7E+09", which has lost its digits. */
+const SCIENTIFIC_NOTATION = /^\d([.,]\d+)?e\+?\d+$/i;
+/** Matches "9/3/2024 20:06", whose day and month can be in either order. */
+const REGIONAL_DATE = /^\d{1,2}[./-]\d{1,2}[./-]\d{2,4}\b/;
+/** Matches the start of each of Raindrop's highlights: "Highlight:The moon". */
 const HIGHLIGHT_PREFIX = /^Highlight:/m;
 
 const tagListSchema = z.array(z.string());
 
-/** Throws `ambiguous_date` for a value that a spreadsheet has made unreadable. */
+/** A row's cells under the names of `CsvLayout.columnNames`. */
+export type NamedCells = Record<string, string | undefined>;
+
+function getDateCell(row: NamedCells): string {
+  return row.timeadded ?? row.timestamp ?? row.created ?? '';
+}
+
+/** Whether a spreadsheet has rewritten the date so that its value is unknown. */
+export function hasAmbiguousDate(row: NamedCells): boolean {
+  const cell = getDateCell(row);
+  return SCIENTIFIC_NOTATION.test(cell) || REGIONAL_DATE.test(cell);
+}
+
 function parseDateCell(cell: string): Date | undefined {
-  if (AMBIGUOUS_DATE.test(cell)) {
-    throw new ImportFileError('ambiguous_date', 'A date is in scientific notation or has no unique day and month');
-  }
   const digits = FORMATTED_INTEGER.exec(cell)?.[1]?.replace(/\D/g, '');
   if (digits) {
     return parseEpochTime(digits);
@@ -32,8 +44,7 @@ function parseTagsCell(source: LinkSource, cell: string): string[] {
   return names.map((name) => name.trim()).filter(Boolean);
 }
 
-/** `row` has the keys of `CsvLayout.columnNames`. */
-export function toLinkRecord(source: LinkSource, row: Record<string, string | undefined>): LinkRecord {
+export function toLinkRecord(source: LinkSource, row: NamedCells): LinkRecord {
   const { url = '', title = '', tags = '', folder = '', highlights = '' } = row;
   const directoryNames = source === 'raindrop' ? folder.split(' / ') : [folder];
   return {

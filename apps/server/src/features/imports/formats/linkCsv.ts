@@ -1,7 +1,7 @@
-import { toLinkRecord } from './csvRows.ts';
+import { hasAmbiguousDate, toLinkRecord, type NamedCells } from './csvRows.ts';
 import type { LinkSource } from './directories.ts';
 import type { ImportFile } from './importFile.ts';
-import type { ImportRecord } from './importRecord.ts';
+import { ImportFileError, type ImportRecord } from './importRecord.ts';
 import { readCsvCells, type CsvRow } from './readCsvCells.ts';
 
 export interface CsvLayout {
@@ -42,16 +42,32 @@ export function detectCsvLayout(head: string): CsvLayout | undefined {
   return undefined;
 }
 
-function toRecord({ record: cells, raw }: CsvRow, { source, columnNames }: CsvLayout): ImportRecord {
-  // A value without a column means that an unquoted delimiter has shifted the row.
+/** Returns undefined for a row that cannot be parsed, or that an unquoted delimiter has shifted past the last column. */
+function nameCells({ record: cells }: CsvRow, { columnNames }: CsvLayout): NamedCells | undefined {
   if (!cells || cells.slice(columnNames.length).some((cell) => cell.trim() !== '')) {
-    return { kind: 'invalid', reason: 'malformed_record', title: raw };
+    return undefined;
   }
-  return toLinkRecord(source, Object.fromEntries(columnNames.map((name, index) => [name, cells[index]?.trim()])));
+  return Object.fromEntries(columnNames.map((name, index) => [name, cells[index]?.trim()]));
 }
 
+/** A row with an ambiguous date is an invalid record. Throws `ambiguous_date` if that leaves no link to import. */
 export async function* readLinkCsv(file: ImportFile, layout: CsvLayout): AsyncGenerator<ImportRecord> {
+  let linkCount = 0;
+  let ambiguousDateCount = 0;
   for await (const row of readCsvCells(file, layout.delimiter, layout.headerLineNumber + 1)) {
-    yield toRecord(row, layout);
+    const cells = nameCells(row, layout);
+    const invalidRecord: ImportRecord = { kind: 'invalid', reason: 'malformed_record', title: row.raw };
+    if (!cells) {
+      yield invalidRecord;
+    } else if (hasAmbiguousDate(cells)) {
+      ambiguousDateCount += 1;
+      yield invalidRecord;
+    } else {
+      linkCount += 1;
+      yield toLinkRecord(layout.source, cells);
+    }
+  }
+  if (linkCount === 0 && ambiguousDateCount > 0) {
+    throw new ImportFileError('ambiguous_date', `All ${ambiguousDateCount} dates are rounded or in a regional format`);
   }
 }

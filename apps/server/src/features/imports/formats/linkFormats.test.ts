@@ -53,6 +53,8 @@ Type,Mine,Theirs,https://example.com/a,Design / Type,"a, b",2024-08-16T09:51:12.
   it.each([
     ['an unclosed quote', '"Cut off,https://exam'],
     ['an unquoted comma', 'Bread,https://example.com/b,c,1700000000,,unread'],
+    ['a rounded timestamp', 'Bread,https://example.com/b,1.7E+09,,unread'],
+    ['a regional date', 'Bread,https://example.com/b,03/04/2024 10:00,,unread'],
   ])('marks only the row with %s as malformed', async (_fault, row) => {
     expect(await parseRecords(POCKET_CSV + row)).toMatchObject([POCKET_RECORD, { reason: 'malformed_record' }]);
   });
@@ -193,8 +195,8 @@ describe('unusable files', () => {
     ['unknown_format', 'a web page', '<!doctype html><title>News</title><a href="https://example.com">Home</a>'],
     ['unknown_format', 'a password export', PASSWORDS_CSV],
     ['unsupported_encoding', 'CSV in Windows-1252', Buffer.from(POCKET_CSV, 'latin1')],
-    ['ambiguous_date', 'a rounded timestamp', POCKET_CSV.replace('1700000000', '1.7E+09')],
-    ['ambiguous_date', 'a regional date', POCKET_CSV.replace('1700000000', '03/04/2024 10:00')],
+    ['ambiguous_date', 'only rounded timestamps', POCKET_CSV.replace('1700000000', '1.7E+09')],
+    ['ambiguous_date', 'only regional dates', POCKET_CSV.replace('1700000000', '03/04/2024 10:00')],
     ['file_corrupt', 'a row of 6 MB', POCKET_CSV + 'x'.repeat(6_000_000)],
     ['file_corrupt', 'an attribute of 6 MB', wrapBookmarks(`<DT><A HREF="${'x'.repeat(6_000_000)}`)],
     ['file_corrupt', '30,000 nested lists', wrapBookmarks('<DL>'.repeat(30_000))],
