@@ -19,8 +19,8 @@ export function createI18n(languageTag: string): i18n {
   const instance = createInstance();
   void instance.init({
     lng: languageTag,
-    fallbackLng: 'en',
-    resources: { en: { translation: loadCatalog('en') }, [locale]: { translation: loadCatalog(locale) } },
+    fallbackLng: locale,
+    resources: { [locale]: { translation: loadCatalog(locale) } },
     initAsync: false,
     // React and Preact escape at render time, and chat messages are plain text.
     interpolation: { escapeValue: false },
