@@ -1,6 +1,8 @@
+import { once } from 'node:events';
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { startLoopbackServer } from '../../../test/loopbackServer.ts';
 import { buildVoiceNote } from '../../../test/sampleFiles.ts';
 import { startWhisperStub } from '../../../test/whisperStub.ts';
 import { decodeAudio } from '../extraction/audio.ts';
@@ -54,11 +56,47 @@ it('throws for an error status', async () => {
 it('throws when the server resets the connection', async () => {
   stub.state.behavior = 'reset';
 
-  await expect(transcribeAudio(wav)).rejects.toMatchObject({ message: 'fetch failed' });
+  await expect(transcribeAudio(wav)).rejects.toMatchObject({ code: expect.stringMatching(/^(ECONNRESET|EPIPE)$/) });
 });
 
-it('throws after the timeout when the server hangs', async () => {
+it('throws after the timeout when the server never returns the transcript', async () => {
   stub.state.behavior = 'hang';
+  const timeouts = { baseTimeoutMs: 50, timeoutMsPerAudioSecond: 0 };
 
-  await expect(createWhisperTranscriber(stub.url, () => 50)(wav)).rejects.toMatchObject({ name: 'TimeoutError' });
+  await expect(createWhisperTranscriber(stub.url, timeouts)(wav)).rejects.toMatchObject({ name: 'TimeoutError' });
+});
+
+describe('health checks', () => {
+  let server;
+  afterEach(() => server.stop());
+
+  it('abort a request long before its timeout when the server responds to nothing', async () => {
+    const disconnections = [];
+    server = await startLoopbackServer((request, response) => {
+      request.resume();
+      disconnections.push(once(response, 'close'));
+    });
+    const timeouts = { baseTimeoutMs: 3_600_000, healthCheckIntervalMs: 10, healthCheckTimeoutMs: 200 };
+
+    await expect(createWhisperTranscriber(server.url, timeouts)(wav)).rejects.toMatchObject({ name: 'TimeoutError' });
+    await Promise.all(disconnections);
+  });
+
+  it.each([200, 404])('let a slow request finish while they get status %i', async (status) => {
+    let inferenceResponse;
+    let healthCheckCount = 0;
+    server = await startLoopbackServer((request, response) => {
+      if (request.url === '/inference') {
+        inferenceResponse = response;
+        return;
+      }
+      response.writeHead(status).end();
+      healthCheckCount += inferenceResponse ? 1 : 0;
+      if (healthCheckCount === 3) {
+        inferenceResponse.end(JSON.stringify({ text: 'Buy stamps' }));
+      }
+    });
+
+    expect(await createWhisperTranscriber(server.url, { healthCheckIntervalMs: 10 })(wav)).toBe('Buy stamps');
+  });
 });
