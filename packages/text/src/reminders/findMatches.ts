@@ -1,5 +1,4 @@
-import type { Chrono, ParsedResult, Parser } from 'chrono-node';
-import { casual, GB, parseDate } from 'chrono-node/en';
+import { en, type Chrono, type ParsedResult, type Parser } from 'chrono-node';
 import type { DateTime } from 'luxon';
 import type { Token } from './tokens.ts';
 import { OTHER_WORD } from './translateTokens.ts';
@@ -41,8 +40,8 @@ function addDayOfMonthParser(baseChrono: Chrono): Chrono {
 }
 
 const CHRONOS: Record<DateOrder, Chrono> = {
-  dayFirst: addDayOfMonthParser(GB),
-  monthFirst: addDayOfMonthParser(casual),
+  dayFirst: addDayOfMonthParser(en.GB),
+  monthFirst: addDayOfMonthParser(en.casual),
 };
 
 function countWords(text: string): number {
@@ -93,6 +92,6 @@ export function getDurationMs(result: ParsedResult): number | null {
   }
   // No DST change is near this date, whatever the system's time zone.
   const referenceDate = new Date(2025, 4, 15);
-  const endDate = parseDate(result.text, referenceDate);
+  const endDate = en.parseDate(result.text, referenceDate);
   return endDate && endDate.getTime() - referenceDate.getTime();
 }
