@@ -87,6 +87,17 @@ describe('approval', () => {
 
     expect(await listTitles()).toEqual([]);
   });
+
+  it('hides a restored item that was in Trash when the tag got another share', async () => {
+    const { owner, soup } = await createOwner();
+    await inviteViewer(owner);
+    await server.editItem(owner, soup.id, { isDeleted: true });
+    const { listTitles } = await inviteViewer(owner);
+
+    await server.editItem(owner, soup.id, { isDeleted: false });
+
+    expect(await listTitles()).toEqual([]);
+  });
 });
 
 describe('invitations', () => {

@@ -14,16 +14,15 @@ export function assertItemCountConfirmed(itemCount: number, confirmedItemCount: 
 }
 
 /**
- * Call this before a private tag gets viewers. It approves exactly the items that the user confirmed, which are those
- * outside Trash. A tag that is already shared keeps its pending items.
+ * Call this before `tag` gets new viewers. The user confirmed no item in Trash, so those lose their approval. A private
+ * tag's other items are approved, and a shared tag keeps its pending items.
  */
 export async function approveConfirmedItems(transaction: Transaction, tag: Tag): Promise<void> {
-  if (tag.shares.length > 0) {
-    return;
-  }
+  const isPrivate = tag.shares.length === 0;
+  const isConfirmed = sql`(items.deleted_at IS NULL AND (is_approved OR ${isPrivate}))`;
   await sql`
-    UPDATE item_tags SET is_approved = items.deleted_at IS NULL
+    UPDATE item_tags SET is_approved = ${isConfirmed}
     FROM items
-    WHERE items.id = item_id AND tag_id = ${tag.id} AND is_approved <> (items.deleted_at IS NULL)
+    WHERE items.id = item_id AND tag_id = ${tag.id} AND is_approved <> ${isConfirmed}
   `.execute(transaction);
 }

@@ -166,6 +166,19 @@ describe('merging', () => {
     expect(await server.listTags(user)).toMatchObject([{ itemCount: 3, pendingItemCount: 1 }]);
   });
 
+  it('hides a restored item that was in Trash when two shared tags were merged', async () => {
+    const { user, bread } = await createCook();
+    await server.shareTag(user, 'baking', { mode: 'people', email: 'rui@example.com' });
+    const { slug } = await server.shareTag(user, 'cooking', { mode: 'link' });
+    await server.editItem(user, bread.id, { isDeleted: true });
+    await mergeTag(user, 'baking', 'cooking', 1);
+
+    await server.editItem(user, bread.id, { isDeleted: false });
+
+    expect(await listTagNames(user, bread.id)).toEqual(['cooking']);
+    expect(await server.callApi(null, 'GET', `/t/${slug}`)).not.toContain('Bread');
+  });
+
   it("keeps members' items when both tags are shared with one team", async () => {
     const { user } = await createCook();
     const member = await server.createUser();
