@@ -1,1 +1,2 @@
+export { removeTrailingTags } from './hashtags.ts';
 export * from './splitCapturedText.ts';

@@ -1,7 +1,8 @@
-import type { SharedItem, SharedItemPage } from '@save-search/contract';
-import { truncateText } from '@save-search/text';
-import { sql, type SelectQueryBuilder } from 'kysely';
+import type { ItemTag, SharedItem, SharedItemPage } from '@save-search/contract';
+import { removeTrailingTags, truncateText } from '@save-search/text';
+import { sql, type Expression, type SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../database/database.ts';
+import { itemTagList } from '../../database/itemColumns.ts';
 import type { Tables } from '../../database/tables/index.ts';
 import type { ItemRow } from '../../database/tables/items.ts';
 import { ApiError } from '../../http/apiError.ts';
@@ -33,18 +34,33 @@ const SHARED_COLUMNS = [
   'createdAt',
 ] as const;
 
-type SharedRow = Pick<ItemRow, (typeof SHARED_COLUMNS)[number]> & { ownerEmail: string };
+interface SharedRow extends Pick<ItemRow, (typeof SHARED_COLUMNS)[number]> {
+  ownerEmail: string;
+  text: string;
+  tags: ItemTag[];
+}
 
-/** A note is private, except where it is the item's content. */
-const contentText = sql<string>`
-  CASE type WHEN 'text' THEN note ELSE coalesce(transcript, article_text, document_text, ocr_text, '') END`;
+const extractedText = sql<string>`coalesce(transcript, article_text, document_text, ocr_text, '')`;
 
-function selectVisibleItems(database: Database, viewer: Viewer): SelectQueryBuilder<Tables, 'items', SharedRow> {
+/** A note is private, except that of a text item, which takes the place of `text`. */
+function selectVisibleItems(
+  database: Database,
+  viewer: Viewer,
+  text: Expression<string>,
+): SelectQueryBuilder<Tables, 'items', SharedRow> {
   return database
     .selectFrom('items')
     .select(SHARED_COLUMNS)
     .select(sql<string>`(SELECT email FROM users WHERE users.id = items.owner_id)`.as('ownerEmail'))
+    .select(sql<string>`CASE type WHEN 'text' THEN note ELSE ${text} END`.as('text'))
+    .select(itemTagList.as('tags'))
     .where(buildVisibilityCondition(viewer));
+}
+
+/** A note from the chat can end with its tags, which viewers do not see: "Soup #recipe #diet" gives "Soup". */
+function getVisibleText({ type, text, tags }: SharedRow): string {
+  const tagNames = tags.map((tag) => tag.name);
+  return type === 'text' ? removeTrailingTags(text, tagNames) || text : text;
 }
 
 /** Unlike `shortenText`, it keeps line breaks. */
@@ -61,7 +77,7 @@ function removeCredentials(url: string): string {
 }
 
 function serializeSharedItem(services: Services, viewer: Viewer, row: SharedRow, text: string): SharedItem {
-  const { ownerId, mediaKey, thumbnailKey, playbackKey, ...fields } = row;
+  const { ownerId, mediaKey, thumbnailKey, playbackKey, tags, ...fields } = row;
   return {
     ...fields,
     ...createSharedMediaUrls(services, viewer, row),
@@ -72,24 +88,24 @@ function serializeSharedItem(services: Services, viewer: Viewer, row: SharedRow,
 }
 
 export async function listSharedItems(services: Services, viewer: Viewer, cursor?: string): Promise<SharedItemPage> {
-  const selectedRows = await selectVisibleItems(services.database, viewer)
-    .select(sql<string>`substr(${contentText}, 1, ${MAX_EXCERPT_LENGTH + 1})`.as('text'))
+  const textPrefix = sql<string>`substr(${extractedText}, 1, ${MAX_EXCERPT_LENGTH + 1})`;
+  const selectedRows = await selectVisibleItems(services.database, viewer, textPrefix)
     .where(buildCursorCondition(cursor))
     .orderBy('createdAt', 'desc')
     .orderBy('id', 'desc')
     .limit(PAGE_SIZE + 1)
     .execute();
   const { rows, nextCursor } = buildPage(selectedRows, PAGE_SIZE, formatItemCursor);
-  const items = rows.map((row) => serializeSharedItem(services, viewer, row, createExcerpt(row.text)));
+  const items = rows.map((row) => serializeSharedItem(services, viewer, row, createExcerpt(getVisibleText(row))));
   return { items, nextCursor };
 }
 
 /** An `itemLink` viewer sees one item, and so needs no `itemId`. */
 export async function getSharedItem(services: Services, viewer: Viewer, itemId?: string): Promise<SharedItem> {
-  const row = await selectVisibleItems(services.database, viewer)
-    .select(contentText.as('text'))
+  const row = await selectVisibleItems(services.database, viewer, extractedText)
     .where(itemId ? sql<boolean>`items.id = ${itemId}` : sql.lit(true))
     .executeTakeFirstOrThrow(() => new ApiError('not_found', 'The item is not shared with the viewer'));
+  const text = getVisibleText(row);
   const isExcerpt = row.type === 'link' || row.type === 'document';
-  return serializeSharedItem(services, viewer, row, isExcerpt ? createExcerpt(row.text) : row.text);
+  return serializeSharedItem(services, viewer, row, isExcerpt ? createExcerpt(text) : text);
 }

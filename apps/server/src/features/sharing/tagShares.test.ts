@@ -100,6 +100,16 @@ describe('approval', () => {
   });
 });
 
+it('lists a shared note without its trailing tags', async () => {
+  const owner = await server.createUser();
+  await server.saveNote(owner, 'Soup #recipe #diet', { tags: ['recipe', 'diet'] });
+  const viewer = await server.createUser();
+
+  const { tagId } = await server.shareTag(owner, 'recipe', { mode: 'people', email: viewer.email });
+
+  expect(await server.listSharedItems(viewer, tagId)).toMatchObject([{ title: 'Soup', text: 'Soup' }]);
+});
+
 describe('invitations', () => {
   async function listEmails(address) {
     await server.runJobs();

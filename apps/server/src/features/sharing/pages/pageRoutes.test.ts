@@ -60,6 +60,19 @@ describe('a public page', () => {
     expect(page).not.toContain('secret');
   });
 
+  it.each([
+    ['Lentil soup #recipe #diet', 'Lentil soup'],
+    ['Lentil soup for table #b4', 'Lentil soup for table #b4'],
+  ])('shows the note %j without its trailing tags', async (note, expectedText) => {
+    const owner = await server.createUser();
+    const { id } = await server.saveNote(owner, note, { tags: ['recipe', 'diet'] });
+
+    const document = await readPage(await server.publishItem(owner, id));
+
+    expect(document.querySelector('.note p').textContent).toBe(expectedText);
+    expect(document.toString()).not.toContain('diet');
+  });
+
   it('plays a voice note as AAC', async () => {
     const document = await publishFile(buildVoiceNote(1), 'memo.ogg', 'audio/ogg');
 
