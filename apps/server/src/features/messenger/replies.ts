@@ -27,6 +27,11 @@ export function sendText(target: ReplyTarget, text: string): Promise<void> {
   return sendReply(target, { content: { kind: 'text', text } });
 }
 
+/** Quotes the inbound message. A reply to the text applies to the item `itemId`. */
+export function sendQuotingText(target: ReplyTarget, text: string, itemId?: string): Promise<void> {
+  return sendReply(target, { content: { kind: 'text', text }, quotedMessageId: target.message.id, itemId });
+}
+
 function sendReaction(target: ReplyTarget, emoji: '✅' | '❌'): Promise<void> {
   return sendReply(target, { content: { kind: 'reaction', messageId: target.message.id, emoji } });
 }
@@ -35,12 +40,12 @@ export function acknowledgeMessage(target: ReplyTarget): Promise<void> {
   return sendReaction(target, '✅');
 }
 
-/** Quotes the message with `text`. Returns false, and sends nothing, if the sender got that text in the last minute. */
-export async function sendThrottledText(target: ReplyTarget, text: string): Promise<boolean> {
-  const { transaction, recipient, message, now } = target;
+/** Like `sendQuotingText`, but returns false and sends nothing if the sender got that text in the last minute. */
+export async function sendThrottledText(target: ReplyTarget, text: string, itemId?: string): Promise<boolean> {
+  const { transaction, recipient, now } = target;
   const isAllowed = await consumeRateLimit(transaction, REPEATED_TEXT_LIMIT, JSON.stringify([recipient, text]), now);
   if (isAllowed) {
-    await sendReply(target, { content: { kind: 'text', text }, quotedMessageId: message.id });
+    await sendQuotingText(target, text, itemId);
   }
   return isAllowed;
 }

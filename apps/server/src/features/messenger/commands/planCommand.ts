@@ -27,8 +27,9 @@ function findCommandName(t: Translator, word: string): CommandName | undefined {
   );
 }
 
-function planReminder(text: string): MessagePlan {
-  return { isOrdered: true, applyPlan: (context) => setReminder(context, text) };
+/** Only a reply depends on an earlier message. */
+function planReminder({ message }: MessageContext, text: string): MessagePlan {
+  return { isOrdered: message.quotedMessageId !== null, applyPlan: (context) => setReminder(context, text) };
 }
 
 /** Returns null if the trimmed `text` is not a command, and so is content to save. */
@@ -50,7 +51,7 @@ export async function planCommand(context: MessageContext, text: string): Promis
     case 'stop':
       return { isReadOnly: true, applyPlan: stopDigest };
     default:
-      return isReminderCommand(text, user.locale) ? planReminder(text) : null;
+      return isReminderCommand(text, user.locale) ? planReminder(context, text) : null;
   }
 }
 

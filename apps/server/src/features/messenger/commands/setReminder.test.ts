@@ -1,4 +1,4 @@
-import { buildTextMessage } from '../../../../dev/fakes/webhookMessages.ts';
+import { buildMediaMessage, buildTextMessage } from '../../../../dev/fakes/webhookMessages.ts';
 import { createLinkedUser } from '../../../../test/testChat.ts';
 import type { TestUser } from '../../../../test/testClient.ts';
 import { startTestServer } from '../../../../test/testServer.ts';
@@ -91,4 +91,21 @@ it.each([
   expect(await listReminders()).toEqual([]);
   expect(await server.listItems(user)).toMatchObject([{ note: 'remind me Saturday to call Anna' }]);
   expect(server.listSentTexts(user)).toEqual([expect.stringContaining(`${server.url}/upgrade`)]);
+});
+
+it('replies why to a second failed command within a minute', async () => {
+  await server.deliverText(user, 'remind me to call Anna');
+
+  await server.deliverText(user, 'remind me later to call Anna');
+
+  expect(server.listSentTexts(user)).toEqual(Array(2).fill(expect.stringContaining('No reminder set')));
+});
+
+it('does not wait for the download of an earlier photo', async () => {
+  const from = user.messengerPhone;
+  await server.deliverMessage(buildMediaMessage({ from, type: 'image', mediaId: 'expired', mimeType: 'image/jpeg' }));
+
+  await server.deliverText(user, 'remind me in 1 minute to stir the soup');
+
+  expect(await listReminders()).toMatchObject([{ text: 'stir the soup' }]);
 });

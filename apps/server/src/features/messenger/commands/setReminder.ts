@@ -6,13 +6,14 @@ import { formatDate } from '../formatDate.ts';
 import { listMessageItems } from '../messageItems.ts';
 import type { PlanContext } from '../messagePlan.ts';
 import { annotateQuotedItems } from '../quotedItems.ts';
-import { sendReply, sendThrottledText } from '../replies.ts';
+import { sendQuotingText, sendReply } from '../replies.ts';
 
 /** The text is kept as it would be without the command: as a note, or in the quoted item's note. */
 async function saveWithoutReminder(context: PlanContext, text: string, reason: string): Promise<void> {
   await annotateQuotedItems(context, text);
   const isSaved = (await listMessageItems(context, context.message.id)).length > 0;
-  await sendThrottledText(context, isSaved ? context.t('reminders.chat.savedAsNote', { reason }) : reason);
+  // Never throttled: with only its ✅, the message would seem to have set a reminder.
+  await sendQuotingText(context, isSaved ? context.t('reminders.chat.savedAsNote', { reason }) : reason);
 }
 
 async function confirmReminder(context: PlanContext, draft: Omit<NewReminder, 'id'>): Promise<void> {
