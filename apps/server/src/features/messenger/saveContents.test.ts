@@ -4,6 +4,7 @@ import { createImage } from '../../../test/sampleFiles.ts';
 import { createLinkedUser } from '../../../test/testChat.ts';
 import type { TestUser } from '../../../test/testClient.ts';
 import { startTestServer } from '../../../test/testServer.ts';
+import { addMilliseconds, SECOND_MS } from '../../clock.ts';
 
 const photo = await createImage(8, 8).jpeg().toBuffer();
 
@@ -156,6 +157,22 @@ describe('duplicates', () => {
 
     expect(server.listSentTexts(sydneyUser)).toEqual(['You first saved this on 2 June 2025.']);
   });
+
+  it('take the tags of a reply to that date', async () => {
+    await server.saveLink(user, `${server.url}/dal`);
+    await server.deliverText(user, `${server.url}/dal`);
+    const dateMessage = server.listSentMessages(user).find(({ content }) => content.kind === 'text');
+
+    await server.deliverText(user, '#dinner', { quotedMessageId: dateMessage?.id });
+
+    expect(await server.listItems(user)).toMatchObject([{ type: 'link', tags: [{ name: 'dinner' }] }]);
+  });
+
+  it('are not reported within one message', async () => {
+    await server.deliverText(user, `${server.url}/dal ${server.url}/dal?utm_source=chat`);
+
+    expect(server.listSentMessages(user)).toMatchObject([{ content: { emoji: '✅' } }]);
+  });
 });
 
 describe('the free plan', () => {
@@ -196,6 +213,24 @@ describe('a reply', () => {
     await server.deliverText(user, 'With Sam #work', { quotedMessageId: id });
 
     expect(await server.listItems(user)).toMatchObject([{ note: 'Lunch\n\nWith Sam', tags: [{ name: 'work' }] }]);
+  });
+
+  it('applies to a quoted message whose webhook arrives second', async () => {
+    const photoMessage = buildPhotoMessage({ sentAt: addMilliseconds(server.clock.getNow(), -2 * SECOND_MS) });
+    await server.deliverText(user, '#work', { quotedMessageId: photoMessage.id });
+
+    await server.deliverMessage(photoMessage);
+    await server.runDelayedJobs();
+
+    expect(await server.listItems(user)).toMatchObject([{ type: 'photo', tags: [{ name: 'work' }] }]);
+  });
+
+  it('is saved on its own if the quoted message never arrives', async () => {
+    await server.deliverText(user, 'And envelopes', { quotedMessageId: 'wamid.UNKNOWN' });
+
+    await server.runDelayedJobs();
+
+    expect(await server.listItems(user)).toMatchObject([{ note: 'And envelopes' }]);
   });
 
   it("is saved on its own if it quotes none of the user's items", async () => {

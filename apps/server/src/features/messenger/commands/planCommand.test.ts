@@ -178,6 +178,15 @@ describe('/undo', () => {
     expect(server.listSentTexts(user).at(-1)).toContain('Nothing to undo');
   });
 
+  it('applies to the quoted message in a reply', async () => {
+    const { id } = await server.deliverText(user, 'First');
+    await server.deliverText(user, 'Second');
+
+    await server.deliverText(user, '/undo', { quotedMessageId: id });
+
+    expect(await server.listItems(user, { collection: 'trash' })).toMatchObject([{ note: 'First' }]);
+  });
+
   it('waits for an earlier message whose webhook arrives second', async () => {
     const from = user.messengerPhone;
     const sentAt = addMilliseconds(server.clock.getNow(), -2 * SECOND_MS);

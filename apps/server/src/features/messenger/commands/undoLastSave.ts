@@ -18,10 +18,11 @@ async function findPreviousMessageId({ transaction, message }: PlanContext): Pro
   return previousMessage?.id ?? null;
 }
 
-/** Moves the items that the previous message created to Trash. An item that it only repeated or annotated stays. */
+/** Moves the items that the quoted or else the previous message created to Trash. One that it only repeated stays. */
 export async function undoLastSave(context: PlanContext): Promise<void> {
-  const { transaction, user, now, t } = context;
-  const messageItems = await listMessageItems(context, await findPreviousMessageId(context));
+  const { transaction, user, message, now, t } = context;
+  const messageId = message.quotedMessageId ?? (await findPreviousMessageId(context));
+  const messageItems = await listMessageItems(context, messageId);
   const items = messageItems.filter((item) => item.isCreated);
   const [firstItem] = items;
   if (!firstItem) {
