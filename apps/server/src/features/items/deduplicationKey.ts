@@ -11,11 +11,17 @@ const SITE_TRACKING_PARAMETERS = [
   { hostname: /(^|\.)reddit\.com$/, parameters: ['share_id'] },
 ];
 
-/** A fragment that selects a view of a single-page app, such as `#/inbox`, `#!inbox`, `#inbox/12` or `#gid=12`. */
-const ROUTE_FRAGMENT = /^#!|[/=]/;
+/** A fragment that selects a view of a single-page app, such as `#!inbox`, `#@ana`, `#-1001`, `#/inbox` or `#gid=12`. */
+const ROUTE_FRAGMENT = /^#(!|@|-\d)|[/=]/;
+/** A generated ID, which unlike a heading's anchor is long and mixes digits and letter cases: `#G1x7KpQ2mZr9TbWc4YhN`. */
+const ID_FRAGMENT = /^#(?=.*[a-z][A-Z])(?=.*\d)[\w-]{20,}$/;
 
 export function hashContent(content: Buffer | string): string {
   return createHash('sha256').update(content).digest('base64url');
+}
+
+function selectsContent(fragment: string): boolean {
+  return ROUTE_FRAGMENT.test(fragment) || ID_FRAGMENT.test(fragment);
 }
 
 /** Two URLs with the same key are one page. */
@@ -24,7 +30,7 @@ export function getUrlKey(url: string): string {
   const siteParameters = SITE_TRACKING_PARAMETERS.find((site) => site.hostname.test(hostname))?.parameters ?? [];
   const normalizedUrl = normalizeUrl(href, {
     stripProtocol: true,
-    stripHash: !ROUTE_FRAGMENT.test(hash),
+    stripHash: !selectsContent(hash),
     removeQueryParameters: [...TRACKING_PARAMETERS, ...siteParameters],
   });
   return `url:${hashContent(normalizedUrl)}`;

@@ -51,6 +51,7 @@ describe('saving', () => {
 describe('duplicates', () => {
   it.each([
     ['https://news.example/story', 'http://www.news.example/story/?utm_source=chat&fbclid=1#comments'],
+    ['https://wiki.example/Rome', 'https://wiki.example/Rome#History_from_1870_to_today'],
     ['https://youtu.be/abc', 'https://youtu.be/abc?si=sharer'],
   ])('treats %s and %s as one page', async (firstUrl, secondUrl) => {
     const first = await server.saveLink(user, firstUrl);
@@ -60,6 +61,9 @@ describe('duplicates', () => {
 
   it.each([
     ['https://app.example/#/inbox', 'https://app.example/#/sent'],
+    ['https://chat.example/#@ana', 'https://chat.example/#@rui'],
+    ['https://chat.example/#-1001', 'https://chat.example/#-1002'],
+    ['https://draw.example/#G1x7KpQ2mZr9TbWc4YhN', 'https://draw.example/#G1b3VsD8nLf5JqXe6RaM'],
     ['https://blog.example/?s=pasta', 'https://blog.example/?s=rice'],
   ])('treats %s and %s as two pages', async (firstUrl, secondUrl) => {
     await server.saveLink(user, firstUrl);
