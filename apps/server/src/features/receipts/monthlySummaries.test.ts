@@ -73,6 +73,19 @@ describe('monthly summary', () => {
     expect(await listSummariesAt(SUMMARY_TIME)).toEqual([['June 2026 (#receipt)', '1', '€18.40']]);
   });
 
+  it.each([
+    [{ locale: 'es', timezone: 'America/Mexico_City' }, 'junio de 2026', '$12,345.50'],
+    [{ locale: 'ar', timezone: 'Asia/Riyadh' }, 'يونيو ٢٠٢٦', '١٢٬٣٤٥٫٥٠'],
+  ] as const)('uses the regional formats of a user with %j', async (columns, expectedMonth, expectedTotal) => {
+    await server.createTableWithRow(user, { total: '12,345.50 MXN' });
+
+    await server.updateUser(user, columns);
+
+    expect(await listSummariesAt('2026-07-02T12:00:00Z')).toEqual([
+      [expectedMonth, '1', expect.stringContaining(expectedTotal)],
+    ]);
+  });
+
   it('waits during a lapse, and then includes the receipts of the lapse', async () => {
     await server.createTableWithRow(user);
     await server.updateUser(user, { planExpiresAt: server.clock.getNow() });

@@ -4,6 +4,7 @@ import { DateTime } from 'luxon';
 import type { Transaction } from '../../database/database.ts';
 import type { User } from '../../database/tables/accounts.ts';
 import type { AutomationRow } from '../../database/tables/receipts.ts';
+import { getRegionalLocale } from '../../regionalLocale.ts';
 import type { Services } from '../../services.ts';
 import { buildPremiumCondition } from '../accounts/plans.ts';
 import { findActiveUser } from '../accounts/users.ts';
@@ -14,6 +15,7 @@ import { updateTable } from './updateTable.ts';
 
 /** A month starts here before it starts in any other time zone. */
 const EARLIEST_TIMEZONE = 'UTC+14';
+const MONTH_FORMAT = { month: 'long', year: 'numeric', calendar: 'gregory' } as const;
 
 /** Returns the latest month, as `YYYY-MM`, whose summary is due at `now`. */
 export function getDueSummaryMonth(now: Date, timezone: string): string {
@@ -33,9 +35,10 @@ async function findDistinguishingTagName(transaction: Transaction, automation: A
   return automations.length > 1 ? (automations.find(({ id }) => id === automation.id)?.name ?? null) : null;
 }
 
-function buildNotice({ locale }: User, { month, rowCount, totals }: ReceiptMonth, tagName: string | null): Notice {
-  const t = getTranslator(locale);
-  const monthName = DateTime.fromISO(month, { locale }).toLocaleString({ month: 'long', year: 'numeric' });
+function buildNotice(user: User, { month, rowCount, totals }: ReceiptMonth, tagName: string | null): Notice {
+  const t = getTranslator(user.locale);
+  const locale = getRegionalLocale(user);
+  const monthName = DateTime.fromISO(month, { locale }).toLocaleString(MONTH_FORMAT);
   const amounts = totals.map(({ amount, currency }) =>
     Number(amount).toLocaleString(locale, { style: 'currency', currency }),
   );
