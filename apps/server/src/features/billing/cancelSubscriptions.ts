@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { Transaction } from '../../database/database.ts';
 import { enqueueJobs, type JobType } from '../../jobs/jobs.ts';
 import type { Services } from '../../services.ts';
-import { findCustomerId, getPaymentGateway } from './customers.ts';
+import { findCustomer, getPaymentGateway } from './customers.ts';
 
 const payloadSchema = z.object({ customerId: z.string() });
 type CancellationPayload = z.infer<typeof payloadSchema>;
@@ -15,9 +15,9 @@ export const cancelSubscriptionsJob: JobType<CancellationPayload> = {
 
 /** Stops all charges to the user after `transaction` commits. The job is retried, also after the user is purged. */
 export async function enqueueSubscriptionCancellation(transaction: Transaction, userId: string): Promise<void> {
-  const customerId = await findCustomerId(transaction, userId);
-  if (customerId) {
-    await enqueueJobs(transaction, cancelSubscriptionsJob, [{ payload: { customerId } }]);
+  const customer = await findCustomer(transaction, { ownerId: userId });
+  if (customer) {
+    await enqueueJobs(transaction, cancelSubscriptionsJob, [{ payload: { customerId: customer.customerId } }]);
   }
 }
 

@@ -1,8 +1,19 @@
+import { sql } from 'kysely';
 import type { PaymentGateway } from '../../adapters/payments/paymentGateway.ts';
 import { runAsUser, type Database } from '../../database/database.ts';
 import type { User } from '../../database/tables/accounts.ts';
 import { ApiError } from '../../http/apiError.ts';
 import type { Services } from '../../services.ts';
+
+interface Customer {
+  customerId: string;
+  ownerId: string;
+  version: string;
+}
+
+/** PostgreSQL changes this system column at every update of a row. */
+const rowVersion = sql<string>`xmin::text`;
+const CUSTOMER_COLUMNS = ['customerId', 'ownerId', rowVersion.as('version')] as const;
 
 export function getPaymentGateway({ payments }: Services): PaymentGateway {
   if (!payments) {
@@ -11,31 +22,50 @@ export function getPaymentGateway({ payments }: Services): PaymentGateway {
   return payments;
 }
 
-export async function findCustomerId(database: Database, userId: string): Promise<string | undefined> {
-  const customer = await database
+export function findCustomer(
+  database: Database,
+  key: { ownerId: string } | { customerId: string },
+): Promise<Customer | undefined> {
+  return database
     .selectFrom('billingCustomers')
-    .select('customerId')
-    .where('ownerId', '=', userId)
+    .select(CUSTOMER_COLUMNS)
+    .where(({ and }) => and(key))
     .executeTakeFirst();
-  return customer?.customerId;
 }
 
-export async function findOrCreateCustomerId(services: Services, user: User): Promise<string> {
+export function findOwnCustomer(database: Database, user: User): Promise<Customer | undefined> {
+  return runAsUser(database, user.id, (transaction) => findCustomer(transaction, { ownerId: user.id }));
+}
+
+export async function findOrCreateCustomer(services: Services, user: User): Promise<Customer> {
   const { database } = services;
-  const storedCustomerId = await runAsUser(database, user.id, (transaction) => findCustomerId(transaction, user.id));
-  if (storedCustomerId) {
-    return storedCustomerId;
+  const storedCustomer = await findOwnCustomer(database, user);
+  if (storedCustomer) {
+    return storedCustomer;
   }
 
-  const newCustomerId = await getPaymentGateway(services).createCustomer(user);
-  const { customerId } = await runAsUser(database, user.id, (transaction) =>
+  const customerId = await getPaymentGateway(services).createCustomer(user);
+  return runAsUser(database, user.id, (transaction) =>
     transaction
       .insertInto('billingCustomers')
-      .values({ ownerId: user.id, customerId: newCustomerId })
-      // The update changes nothing. It makes the statement return the row of a concurrent request.
+      .values({ ownerId: user.id, customerId })
+      // The update makes the statement return the row of a concurrent request.
       .onConflict((conflict) => conflict.column('ownerId').doUpdateSet({ ownerId: user.id }))
-      .returning('customerId')
+      .returning(CUSTOMER_COLUMNS)
       .executeTakeFirstOrThrow(),
   );
-  return customerId;
+}
+
+/**
+ * An optimistic lock, so that no database connection waits for the gateway. Returns false if another request has
+ * advanced the version since `customer` was read. The caller then repeats its gateway requests.
+ */
+export async function advanceVersion(database: Database, { customerId, version }: Customer): Promise<boolean> {
+  const { numUpdatedRows } = await database
+    .updateTable('billingCustomers')
+    .set({ customerId })
+    .where('customerId', '=', customerId)
+    .where(rowVersion, '=', version)
+    .executeTakeFirstOrThrow();
+  return numUpdatedRows === 1n;
 }

@@ -3,13 +3,8 @@ import { addMilliseconds, DAY_MS } from '../../clock.ts';
 import type { Transaction } from '../../database/database.ts';
 import type { SubscriptionRow } from '../../database/tables/billing.ts';
 import type { Services } from '../../services.ts';
-import { getPaymentGateway } from './customers.ts';
+import { advanceVersion, findCustomer, getPaymentGateway } from './customers.ts';
 import { listStoredSubscriptions } from './subscriptions.ts';
-
-interface Customer {
-  customerId: string;
-  ownerId: string;
-}
 
 /** A renewal is paid after its period ends, and a lapse in between would cancel the user's reminders. */
 const GRACE_PERIOD_MS = 3 * DAY_MS;
@@ -53,36 +48,26 @@ async function applySubscriptions(
   }
 }
 
-/** Serializes the gateway requests for a customer until `transaction` ends. Returns undefined for an unknown customer. */
-export function lockCustomer(transaction: Transaction, customerId: string): Promise<Customer | undefined> {
-  return transaction
-    .selectFrom('billingCustomers')
-    .select(['customerId', 'ownerId'])
-    .where('customerId', '=', customerId)
-    .forUpdate()
-    .executeTakeFirst();
-}
-
-/** The caller holds `lockCustomer`, so an older response of the gateway never overwrites a newer one. */
-export async function synchronizeLockedPlan(
-  services: Services,
-  transaction: Transaction,
-  { customerId, ownerId }: Customer,
-): Promise<GatewaySubscription[]> {
-  const subscriptions = await getPaymentGateway(services).listSubscriptions(customerId);
-  await applySubscriptions(transaction, ownerId, subscriptions, services.clock.getNow());
-  return subscriptions;
-}
-
 /**
  * Derives the plan from the gateway's current records, never from an event's content, so events can repeat and arrive
  * in any order. It ignores an unknown customer, such as that of a purged account.
  */
 export async function synchronizePlan(services: Services, customerId: string): Promise<void> {
-  await services.database.transaction().execute(async (transaction) => {
-    const customer = await lockCustomer(transaction, customerId);
-    if (customer) {
-      await synchronizeLockedPlan(services, transaction, customer);
+  const { database, clock } = services;
+  const customer = await findCustomer(database, { customerId });
+  if (!customer) {
+    return;
+  }
+  const subscriptions = await getPaymentGateway(services).listSubscriptions(customerId);
+  const isApplied = await database.transaction().execute(async (transaction) => {
+    // A concurrent request may have stored a newer response.
+    if (!(await advanceVersion(transaction, customer))) {
+      return false;
     }
+    await applySubscriptions(transaction, customer.ownerId, subscriptions, clock.getNow());
+    return true;
   });
+  if (!isApplied) {
+    await synchronizePlan(services, customerId);
+  }
 }
