@@ -58,7 +58,10 @@ function rankMatches(matches: Match[], tokens: Token[]): Match[] {
 function isPrefixAt(tokens: Token[], index: number): boolean {
   const word = tokens[index]?.value ?? '';
   const nextWord = tokens[index + 1]?.value ?? '';
-  return PREFIXES.includes(word) || (word === '<datePrefix>' && !RELATIVE_TIME_WORDS.includes(nextWord));
+  const isDatePrefix = word === '<datePrefix>' && !RELATIVE_TIME_WORDS.includes(nextWord);
+  // "after" is translated as "<vagueSuffix> in", and is not vague in "after 2 weeks".
+  const isDurationPrefix = word === '<vagueSuffix>' && nextWord === 'in';
+  return PREFIXES.includes(word) || isDatePrefix || isDurationPrefix;
 }
 
 /** Extends `match` over the adjacent prepositions and parts of the day. */
@@ -102,9 +105,29 @@ function selectDueMatches(matches: Match[], tokens: Token[]): Match[] {
   return complement ? [bestMatch, complement] : [bestMatch];
 }
 
-/** A part of the day counts alone only at either end of the text: "call in the evening", not "buy night cream". */
-function findLoneDayPartTokens(tokens: Token[]): Token[] {
-  return tokens.filter(({ value }, index) => DAY_PARTS.has(value) && (index === 0 || index === tokens.length - 1));
+/** A part of the day counts apart from a date only at either end: "call in the evening", not "buy night cream". */
+function findEdgeDayPartTokens(tokens: Token[]): Token[] {
+  return tokens.filter((token, index) => isDayPart(token) && (index === 0 || index === tokens.length - 1));
+}
+
+/** A date takes a distant part of the day only with its preposition: "tomorrow call at night", not "… plan quiz night". */
+function listDueTokens(dueMatches: Match[], tokens: Token[]): Token[] {
+  const matchedTokens = dueMatches.flatMap(({ startIndex, endIndex }) => tokens.slice(startIndex, endIndex));
+  const dayPartTokens = findEdgeDayPartTokens(tokens);
+  if (matchedTokens.length === 0) {
+    return dayPartTokens;
+  }
+  const hasOwnHour = matchedTokens.some(isDayPart) || dueMatches.some((match) => match.results.some(hasTime));
+  return hasOwnHour ? matchedTokens : [...matchedTokens, ...dayPartTokens.filter((token) => token.isPhrase)];
+}
+
+export function isDayPart({ value }: Token): boolean {
+  return DAY_PARTS.has(value);
+}
+
+/** Whether `expression` states a time or a part of the day, so that the default hour does not apply. */
+export function hasHour({ time, dayPart }: TimeExpression): boolean {
+  return time !== undefined || dayPart !== undefined;
 }
 
 /** `tokens` are translated. The expression has no tokens if they state no time. */
@@ -112,8 +135,7 @@ export function findExpression(tokens: Token[], now: DateTime, dateOrder: DateOr
   const matches = findMatches(tokens, now, dateOrder).map((match) => extendMatch(match, tokens));
   const dueMatches = selectDueMatches(matches, tokens);
   const results = dueMatches.flatMap((match) => match.results);
-  const matchedTokens = dueMatches.flatMap(({ startIndex, endIndex }) => tokens.slice(startIndex, endIndex));
-  const dueTokens = matchedTokens.length > 0 ? matchedTokens : findLoneDayPartTokens(tokens);
+  const dueTokens = listDueTokens(dueMatches, tokens);
   return {
     date: results.find((result) => hasCalendarDay(result) && !isRelativeMonthOrYear(result)),
     period: results.find(isRelativeMonthOrYear),

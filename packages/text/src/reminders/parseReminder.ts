@@ -2,11 +2,11 @@ import { DateTime } from 'luxon';
 import type { ParseContext } from '../parseContext.ts';
 import { normalizeClockTimes } from './clockTimes.ts';
 import { joinDurations } from './durations.ts';
-import { findExpression, type TimeExpression } from './findExpression.ts';
+import { findExpression, hasHour, type TimeExpression } from './findExpression.ts';
 import type { DateOrder } from './findMatches.ts';
-import { extractReminderText, findCommandTokens, isInSpans } from './reminderText.ts';
+import { extractReminderText, findCommandTokens } from './reminderText.ts';
 import { resolveDueTime } from './resolveDueTime.ts';
-import { splitTokens, type Token } from './tokens.ts';
+import { isInSpans, splitTokens, type Token } from './tokens.ts';
 import { OTHER_WORD, translateTokens } from './translateTokens.ts';
 import { hasUnreadWords } from './unreadWords.ts';
 import { listVocabularies } from './vocabularies/index.ts';
@@ -78,7 +78,8 @@ export function parseReminder(text: string, context: ParseContext): ParsedRemind
     return { status: 'noTime' };
   }
   if (dueTime <= now) {
-    return { status: 'inPast' };
+    // "today" has not passed. It lacks an hour once the default one has.
+    return { status: !hasHour(expression) && dueTime.hasSame(now, 'day') ? 'noTime' : 'inPast' };
   }
   return {
     status: 'parsed',

@@ -1,6 +1,6 @@
 import type { Locale } from '@save-search/contract';
 import { findPhraseAt, parsePhrases } from './phrases.ts';
-import { splitTokens, type Span, type Token } from './tokens.ts';
+import { isInSpans, splitTokens, type Span, type Token } from './tokens.ts';
 import { listVocabularies } from './vocabularies/index.ts';
 
 /** What removing a span leaves at either end: ", call Anna -". */
@@ -8,6 +8,8 @@ const LEADING_PUNCTUATION_PATTERN = /^[\s,،:;.!?।–—-]+/;
 const TRAILING_PUNCTUATION_PATTERN = /[\s,،:;–—-]{1,10}$/;
 /** The space that removing a span leaves before punctuation: "call Anna ." */
 const DETACHED_PUNCTUATION_PATTERN = / (?=[,.](\s|$))/g;
+/** The apostrophe that remains of the Dutch "'s avonds". */
+const DETACHED_APOSTROPHE_PATTERN = /(^| )['’](?= |$)/g;
 
 /** Returns the tokens of "remind me" in `locale` or English, or none. */
 export function findCommandTokens(tokens: Token[], locale: Locale): Token[] {
@@ -26,10 +28,6 @@ export function findCommandTokens(tokens: Token[], locale: Locale): Token[] {
 /** Whether `message` starts with "remind me" in `locale` or English. In Hindi, the command can come anywhere. */
 export function isReminderCommand(message: string, locale: Locale): boolean {
   return findCommandTokens(splitTokens(message), locale).length > 0;
-}
-
-export function isInSpans(token: Token, spans: Span[]): boolean {
-  return spans.some(({ start, end }) => start <= token.start && token.end <= end);
 }
 
 function removeSpans(text: string, spans: Span[]): string {
@@ -54,6 +52,7 @@ export function extractReminderText(text: string, spans: Span[], locale: Locale)
   const leadingConnectors = textIndex === -1 ? remainingTokens : remainingTokens.slice(0, textIndex);
 
   return removeSpans(text, [...spans, ...leadingConnectors])
+    .replace(DETACHED_APOSTROPHE_PATTERN, '')
     .replace(DETACHED_PUNCTUATION_PATTERN, '')
     .replace(LEADING_PUNCTUATION_PATTERN, '')
     .replace(TRAILING_PUNCTUATION_PATTERN, '');

@@ -1,6 +1,6 @@
 import type { ParsedResult } from 'chrono-node';
 import { DateTime, FixedOffsetZone } from 'luxon';
-import type { TimeExpression } from './findExpression.ts';
+import { hasHour, type TimeExpression } from './findExpression.ts';
 import { getDurationMs } from './findMatches.ts';
 import type { Vocabulary } from './vocabularies/vocabulary.ts';
 
@@ -75,7 +75,7 @@ function findWeekdayFrom(firstDay: DateTime, weekday: ParsedResult): DateTime {
 
 /** Lists the calendar days that the expression can mean, earliest first, each as its midnight in UTC. */
 function listDays(expression: TimeExpression, today: DateTime): DateTime[] {
-  const { date, period, weekday, time, dayPart, tokens } = expression;
+  const { date, period, weekday, time, tokens } = expression;
   if (period) {
     return listDaysInPeriod(period, expression);
   }
@@ -97,7 +97,7 @@ function listDays(expression: TimeExpression, today: DateTime): DateTime[] {
   if (EXPLICIT_WEEK_PATTERN.test(weekday.text)) {
     return [getParsedDay(weekday)];
   }
-  const canBeToday = (time ?? dayPart) !== undefined && !tokens.some(({ value }) => NEXT_WORDS.includes(value));
+  const canBeToday = hasHour(expression) && !tokens.some(({ value }) => NEXT_WORDS.includes(value));
   return (canBeToday ? [today, tomorrow] : [tomorrow]).map((firstDay) => findWeekdayFrom(firstDay, weekday));
 }
 

@@ -8,6 +8,8 @@ export interface Span {
 
 export interface Token extends Span {
   value: string;
+  /** Whether the token is translated from several words. */
+  isPhrase?: boolean;
 }
 
 /** A URL, a hashtag, a number ("18:30", "3/4"), a word ("demain", "d'") or "@". */
@@ -19,4 +21,8 @@ export function splitTokens(text: string): Token[] {
     start: match.index,
     end: match.index + match[0].length,
   }));
+}
+
+export function isInSpans(token: Token, spans: Span[]): boolean {
+  return spans.some(({ start, end }) => start <= token.start && token.end <= end);
 }

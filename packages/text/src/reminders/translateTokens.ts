@@ -45,6 +45,8 @@ function fillTemplate({ template, words }: Rule, matchedTokens: Token[]): string
         return number.padStart(2, '0');
       case '{n-1}':
         return number === '1' ? '12' : String(Number(number) - 1);
+      case '{60-n}':
+        return String(60 - Number(number)).padStart(2, '0');
       default:
         return number;
     }
@@ -63,7 +65,8 @@ function applyRules(tokens: Token[], rules: Rule[], getFallbackValue: (token: To
     const matchedTokens = tokens.slice(index, nextIndex);
     const translation = rule ? fillTemplate(rule, matchedTokens) : getFallbackValue(token);
     const end = Math.max(...matchedTokens.map((matchedToken) => matchedToken.end));
-    translatedTokens.push(...translation.split(' ').map((value) => ({ value, start: token.start, end })));
+    const source = { start: token.start, end, isPhrase: matchedTokens.length > 1 };
+    translatedTokens.push(...translation.split(' ').map((value) => ({ ...source, value })));
   }
   return translatedTokens;
 }

@@ -1,4 +1,4 @@
-import type { TimeExpression } from './findExpression.ts';
+import { hasHour, isDayPart, type TimeExpression } from './findExpression.ts';
 import { isNumber } from './phrases.ts';
 import type { Token } from './tokens.ts';
 import { OTHER_WORD } from './translateTokens.ts';
@@ -31,23 +31,42 @@ function isDateOrTimePart(token: Token, previousWord = '', nextWord = ''): boole
   return (isNumber(token) || isMonthName(token.value)) && !isText;
 }
 
-/**
- * Whether `expression` is only part of the stated time, and so would give a wrong one: "tomorrow" in "tomorrow at 25",
- * or "next month" in "end of next month". `tokens` are translated.
- */
-export function hasUnreadWords(tokens: Token[], expression: TimeExpression): boolean {
-  const hasHour = (expression.time ?? expression.dayPart) !== undefined;
-  const readTokens = new Set<Token | undefined>(expression.tokens);
-  const dueRuns = splitRuns(tokens).filter((run) => run.some((token) => readTokens.has(token)));
-  const unreadTokens = new Set(dueRuns.flat().filter((token) => !readTokens.has(token)));
+function isRead(token: Token | undefined, expression: TimeExpression): boolean {
+  return token !== undefined && expression.tokens.includes(token);
+}
 
+/** Returns the time words that adjoin `expression` and are not part of it. */
+function findAdjacentTokens(tokens: Token[], expression: TimeExpression): Set<Token> {
+  const dueRuns = splitRuns(tokens).filter((run) => run.some((token) => isRead(token, expression)));
+  return new Set(dueRuns.flat().filter((token) => !isRead(token, expression)));
+}
+
+/** "tomorrow at 25", "end of next month", "the Friday after next" */
+function hasUnreadQualifier(tokens: Token[], expression: TimeExpression): boolean {
+  const adjacentTokens = findAdjacentTokens(tokens, expression);
   return tokens.some((token, index) => {
     const nextToken = tokens[index + 1];
-    const isModifier = token.value === '<modifier>' && readTokens.has(nextToken);
-    const isVagueTime = token.value === '<vagueTime>' && !hasHour;
-    return (
-      unreadTokens.has(token) &&
-      (isModifier || isVagueTime || isDateOrTimePart(token, tokens[index - 1]?.value, nextToken?.value))
-    );
+    const isModifier = token.value === '<modifier>' && isRead(nextToken, expression);
+    const isPart = isDateOrTimePart(token, tokens[index - 1]?.value, nextToken?.value);
+    return adjacentTokens.has(token) && (isModifier || isPart || token.value === '<unresolved>');
   });
+}
+
+/** "Thursday after yoga", "tomorrow call Anna after lunch" */
+function hasVagueTime(tokens: Token[], expression: TimeExpression): boolean {
+  return tokens.some((token, index) => {
+    const followsExpression = isRead(tokens[index - 1], expression) && !isRead(token, expression);
+    return token.value === '<vagueTime>' || (token.value === '<vagueSuffix>' && followsExpression);
+  });
+}
+
+/** In "tomorrow call Anna in the evening about the trip", the evening can be the due time or part of the text. */
+function hasDistantDayPart(tokens: Token[]): boolean {
+  return tokens.some((token) => isDayPart(token) && token.isPhrase);
+}
+
+/** Whether `expression` is only part of the stated time, and so would give a wrong one. `tokens` are translated. */
+export function hasUnreadWords(tokens: Token[], expression: TimeExpression): boolean {
+  const hasUnreadHour = !hasHour(expression) && (hasVagueTime(tokens, expression) || hasDistantDayPart(tokens));
+  return hasUnreadHour || hasUnreadQualifier(tokens, expression);
 }

@@ -12,7 +12,8 @@ export interface Vocabulary {
   numbers: Record<string, string>;
   /**
    * Maps the English that chrono-node reads to the phrases that mean it. `#` in a phrase matches a number, which
-   * fills the next placeholder: `{n}` as written, `{nn}` with two digits, `{n-1}` as the previous hour.
+   * fills the next placeholder: `{n}` as written, `{nn}` with two digits, `{n-1}` as the previous hour,
+   * `{60-n}` as the minutes past that hour.
    *
    * chrono-node does not see these markers:
    * - `<morning>`, `<afternoon>`, `<evening>` and `<night>` are parts of the day.
@@ -22,6 +23,8 @@ export interface Vocabulary {
    * - `<next>`, on either side of a weekday, rules out today.
    * - `<modifier>` changes the time after it in a way that is not resolved, so the text is refused: "end of June".
    * - `<vagueTime>` has no known hour, so a day that only it qualifies is refused: "Thursday after lunch".
+   * - `<vagueSuffix>` starts a vague time if it directly follows the day: "Thursday after yoga".
+   * - `<unresolved>` changes an adjacent time, on either side, so the text is refused: "the Friday after next".
    * - `<and>` joins the parts of a duration: "2 days and 3 hours".
    * - `<subject>` precedes a time that is the reminder's subject: "book a table for Friday".
    */

@@ -1,2 +1,0 @@
-export { parseReminder, type ParsedReminder } from './parseReminder.ts';
-export { isReminderCommand } from './reminderText.ts';

@@ -1,0 +1,93 @@
+import { parseAt } from '../../test/parseAt.ts';
+
+describe('due time', () => {
+  it.each([
+    ['Saturday', '2027-01-09 09:00'],
+    ['Wednesday', '2027-01-13 09:00'],
+    ['Wednesday at 5pm', '2027-01-06 17:00'],
+    ['Wednesday at 8', '2027-01-13 08:00'],
+    ['next Wednesday at 5pm', '2027-01-13 17:00'],
+    ['next Friday', '2027-01-08 09:00'],
+    ['Friday next week', '2027-01-15 09:00'],
+    ['next week on Friday', '2027-01-15 09:00'],
+    ['sat 5pm', '2027-01-09 17:00'],
+    ['this weekend', '2027-01-09 09:00'],
+    ['tomorrow', '2027-01-07 09:00'],
+    ['tomorrow at 3', '2027-01-07 15:00'],
+    ['tomorrow at 05:30', '2027-01-07 05:30'],
+    ['tomorrow at 1730', '2027-01-07 17:30'],
+    ['at 0530 tomorrow', '2027-01-07 05:30'],
+    ['March 3 at 2030', '2027-03-03 20:30'],
+    ['tomorrow at 17h30', '2027-01-07 17:30'],
+    ['tomorrow at five thirty', '2027-01-07 17:30'],
+    ['tomorrow at ten past five', '2027-01-07 17:10'],
+    ['tomorrow at twenty to six', '2027-01-07 17:40'],
+    ['tomorrow at half 5', '2027-01-07 17:30'],
+    ['tomorrow at about 5', '2027-01-07 17:00'],
+    ['tomorrow at 5 a.m.', '2027-01-07 05:00'],
+    ['tomorrow morning at 6', '2027-01-07 06:00'],
+    ['tomorrow evening', '2027-01-07 19:00'],
+    ['the day after tomorrow at noon', '2027-01-08 12:00'],
+    ['tonight', '2027-01-06 22:00'],
+    ['tonight at 8', '2027-01-06 20:00'],
+    ['tonight at 1am', '2027-01-07 01:00'],
+    ['at midnight', '2027-01-07 00:00'],
+    ['in the evening', '2027-01-06 19:00'],
+    ['at 8', '2027-01-06 20:00'],
+    ['at 8am', '2027-01-07 08:00'],
+    ['at half past four', '2027-01-06 16:30'],
+    ['at 9am EST', '2027-01-06 15:00'],
+    ['in 20 min', '2027-01-06 10:20'],
+    ['in forty-five minutes', '2027-01-06 10:45'],
+    ['in an hour and a half', '2027-01-06 11:30'],
+    ['in 1h15', '2027-01-06 11:15'],
+    ['in 2 days and 3 hours', '2027-01-08 13:00'],
+    ['in a week and two days', '2027-01-15 09:00'],
+    ['in an hour and 10 minutes', '2027-01-06 11:10'],
+    ['after 2 days', '2027-01-08 09:00'],
+    ['in three days', '2027-01-09 09:00'],
+    ['in 2 weeks at 6pm', '2027-01-20 18:00'],
+    ['a week from now', '2027-01-13 09:00'],
+    ['a week from tomorrow', '2027-01-14 09:00'],
+    ['2 days before March 3', '2027-03-01 09:00'],
+    ['next week', '2027-01-13 09:00'],
+    ['next month', '2027-02-06 09:00'],
+    ['at the end of the month', '2027-01-31 09:00'],
+    ['on the 5th', '2027-02-05 09:00'],
+    ['on the 3rd of March', '2027-03-03 09:00'],
+    ['March 3rd at 2:15pm', '2027-03-03 14:15'],
+    ['Friday, March 5', '2027-03-05 09:00'],
+    ['Friday the 15th', '2027-01-15 09:00'],
+    ['next year on March 3', '2028-03-03 09:00'],
+    ['March 3rd of next year', '2028-03-03 09:00'],
+    ['on the 20th of next month', '2027-02-20 09:00'],
+    ['in 2 months on the 5th', '2027-03-05 09:00'],
+    ['Jan 2', '2028-01-02 09:00'],
+    ['2027-05-04', '2027-05-04 09:00'],
+  ])('resolves "%s" to %s', (phrase, localDueAt) => {
+    expect(parseAt(`remind me ${phrase}`)).toMatchObject({ localDueAt, text: '' });
+  });
+
+  it.each([
+    ['America/Chicago', '2027-03-04 09:00'],
+    ['Europe/London', '2027-04-03 09:00'],
+  ])('reads 3/4 in %s as %s', (timezone, localDueAt) => {
+    expect(parseAt('on 3/4', { timezone })).toMatchObject({ localDueAt });
+  });
+
+  it('skips a month that lacks the day', () => {
+    expect(parseAt('on the 31st', { localNow: '2027-02-10T10:00' })).toMatchObject({ localDueAt: '2027-03-31 09:00' });
+  });
+});
+
+describe('DST', () => {
+  const eveOfDst = { timezone: 'America/New_York', localNow: '2027-03-13T22:00' };
+
+  it.each([
+    ['keeps the wall time of a date', 'tomorrow at 9am', '2027-03-14T13:00:00.000Z'],
+    ['keeps the length of a duration', 'in 6 hours', '2027-03-14T09:00:00.000Z'],
+    ['moves a skipped time forward', 'tomorrow at 2:30am', '2027-03-14T07:30:00.000Z'],
+  ])('%s', (_name, message, expectedInstant) => {
+    expect(parseAt(message, eveOfDst).dueAt.toISOString()).toBe(expectedInstant);
+  });
+});
