@@ -14,6 +14,8 @@ const HERMES_COMPILER_PATH = join(
   ROOT_DIRECTORY,
   `node_modules/hermes-compiler/hermesc/${process.platform === 'darwin' ? 'osx' : 'linux64'}-bin/hermesc`,
 );
+/** Those of the Gradle and Xcode builds. The second moves the debug information from the bytecode to a source map. */
+const RELEASE_HERMES_FLAGS = ['-O', '-output-source-map'];
 
 /** Example: `apps/mobile/dev/web/main.tsx`. */
 const DEVELOPMENT_SOURCE_PATTERN = /^(apps|packages)\/.*(\/dev\/|\/test\/|\.test\.tsx?$)/;
@@ -89,7 +91,7 @@ function checkBundle(platform: Platform, autolinking: Autolinking): void {
     `--sourcemap-output=${sourceMapPath}`,
   );
   checkBundleSources(platform, sourceMapPath, autolinking);
-  execFileSync(HERMES_COMPILER_PATH, ['-O', '-w', '-emit-binary', '-out', bytecodePath, bundlePath]);
+  execFileSync(HERMES_COMPILER_PATH, [...RELEASE_HERMES_FLAGS, '-w', '-emit-binary', '-out', bytecodePath, bundlePath]);
 
   console.log(`${platform}: ${formatFileSize(bundlePath)} of JavaScript, ${formatFileSize(bytecodePath)} of bytecode`);
 }
