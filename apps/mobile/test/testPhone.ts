@@ -1,4 +1,4 @@
-import { createItemActions } from '../src/data/outbox/itemActions';
+import { createItemActions } from '../src/data/actions/itemActions';
 import type { FakeDevice } from './fakeDevice';
 import { openDataLayer } from './signedInDevice';
 
@@ -24,6 +24,12 @@ export async function openPhone(device: FakeDevice, getTime?: () => number) {
     listTitles: () => data.cache.getState().items.map((item) => item.title),
     listOutbox: () => data.cache.getState().outbox,
   };
+}
+
+export async function syncWithCacheSize(device: FakeDevice, cacheSize: number) {
+  const phone = await openPhone(device);
+  await phone.preferences.saveState({ cacheSize });
+  await phone.syncAll();
 }
 
 /** Runs `action` on a network that delivers requests but loses the responses after the first `deliveredCount`. */

@@ -1,19 +1,13 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { createContext, useContext, useEffect, useState, type ReactNode } from 'react';
+import { createContext, useContext, useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { useDevice } from '../device/DeviceProvider';
+import { startAutomaticSync } from './automaticSync';
 import { createDataLayer, loadStoredData, type DataLayer } from './dataLayer';
-import { startAutomaticSync } from './sync/automaticSync';
 
 const DataContext = createContext<DataLayer | null>(null);
 
-interface DataProviderProps {
-  /** Shown while the session, the preferences and the cache are read from disk. */
-  fallback?: ReactNode;
-  children: ReactNode;
-}
-
-/** Throws to the nearest error boundary if the database cannot be opened. */
-export function DataProvider({ fallback = null, children }: DataProviderProps): ReactNode {
+/** Renders nothing until the stored data is read. Throws to the nearest error boundary if the database cannot be opened. */
+export function DataProvider({ children }: PropsWithChildren): ReactElement | null {
   const device = useDevice();
   const [loadError, setLoadError] = useState<unknown>(null);
   const [isLoaded, setIsLoaded] = useState(false);
@@ -32,7 +26,7 @@ export function DataProvider({ fallback = null, children }: DataProviderProps): 
     throw loadError;
   }
   if (!isLoaded) {
-    return fallback;
+    return null;
   }
   return (
     <DataContext value={data}>

@@ -30,7 +30,7 @@ export interface TransferRequest {
   onBytesReceived?: (byteCount: number) => void;
 }
 
-export interface TransferResponse {
+export interface HttpResponse {
   status: number;
   /** The response text. Empty after a successful download. */
   body: string;
@@ -53,7 +53,7 @@ export interface Files {
   /** Returns a URI for `Image`, `PdfPreview` or an audio player. It is valid until the app exits: do not store it. */
   getUri(path: string): string;
   /** Writes `path` only for a complete 2xx response. Rejects on a network error or timeout, not on an HTTP status. */
-  downloadFile(request: TransferRequest): Promise<TransferResponse>;
+  downloadFile(request: TransferRequest): Promise<HttpResponse>;
   /** Sends `path` as an `application/octet-stream` body. Rejects as `downloadFile` does. */
-  uploadFile(request: TransferRequest & { method: 'POST' | 'PUT' }): Promise<TransferResponse>;
+  uploadFile(request: TransferRequest & { method: 'POST' | 'PUT' }): Promise<HttpResponse>;
 }

@@ -1,10 +1,10 @@
 import type { Endpoint } from '@save-search/contract';
 import type { DeviceServices } from '../../device/deviceServices';
-import type { TransferRequest } from '../../device/files';
+import type { HttpResponse, TransferRequest } from '../../device/files';
 import { buildEndpointPath } from './endpointPath';
 import type { EndpointRequest, EndpointResponse } from './endpointTypes';
 import { ApiError, hasErrorCode, OfflineError } from './errors';
-import { getResponseError, type HttpResponse } from './responses';
+import { getResponseError } from './responses';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 const TRANSFER_IDLE_TIMEOUT_MS = 60_000;

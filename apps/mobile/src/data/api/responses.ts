@@ -1,10 +1,6 @@
 import { errorResponseSchema } from '@save-search/contract';
+import type { HttpResponse } from '../../device/files';
 import { ApiError, OfflineError } from './errors';
-
-export interface HttpResponse {
-  status: number;
-  body: string;
-}
 
 /** Returns undefined if `text` is not JSON, such as the error page of a proxy. */
 function parseJson(text: string): unknown {

@@ -1,10 +1,10 @@
 import type { Model } from '@nozbe/watermelondb';
 import type { Item, ItemSummary } from '@save-search/contract';
 import { TEMPORARY_DIRECTORY } from '../../device/files';
+import { toItemSummary } from '../libraryItem';
 import { getItemDirectory, ITEMS_DIRECTORY, UPLOADS_DIRECTORY } from '../storage/filePaths';
 import { ItemRecord } from '../storage/records';
 import type { ItemCache } from './itemCache';
-import { toItemSummary } from './libraryItem';
 import type { CacheSnapshot } from './snapshot';
 import { prepareTextReplacement, queryTextChunks } from './textChunks';
 

@@ -1,12 +1,12 @@
 import { Q, type Database } from '@nozbe/watermelondb';
 import type { Files } from '../../device/files';
+import type { LibraryItem } from '../libraryItem';
 import { applyChanges } from '../outbox/applyChanges';
 import { isSaveChange, toOutboxEntry, type OutboxEntry } from '../outbox/change';
 import { buildUnsentItem } from '../outbox/unsentItem';
 import { getThumbnailPath } from '../storage/filePaths';
 import { ItemRecord, OutboxRecord } from '../storage/records';
 import { compareNewestFirst } from './itemOrder';
-import type { LibraryItem } from './libraryItem';
 
 /** The cached items, without their text, and the outbox. An unchanged item keeps its object identity. */
 export interface CacheSnapshot {

@@ -2,8 +2,15 @@ import { getTagKey, type ItemSummary, type Tag } from '@save-search/contract';
 
 export type TagCount = Pick<Tag, 'name' | 'itemCount'>;
 
+function compareMostUsedFirst(first: TagCount, second: TagCount): number {
+  if (first.itemCount !== second.itemCount) {
+    return second.itemCount - first.itemCount;
+  }
+  return first.name < second.name ? -1 : 1;
+}
+
 /** Counts the tags of the `items` outside Trash, most used first. `minimumCounts` adds tags and raises counts. */
-export function countTags(items: ItemSummary[], minimumCounts: TagCount[]): TagCount[] {
+export function countTags(items: ItemSummary[], minimumCounts: TagCount[] = []): TagCount[] {
   const counts = new Map<string, TagCount>();
   const getItemCount = (name: string): number => counts.get(getTagKey(name))?.itemCount ?? 0;
   const activeItems = items.filter((item) => item.deletedAt === null);
@@ -14,5 +21,5 @@ export function countTags(items: ItemSummary[], minimumCounts: TagCount[]): TagC
   for (const { name, itemCount } of minimumCounts) {
     counts.set(getTagKey(name), { name, itemCount: Math.max(itemCount, getItemCount(name)) });
   }
-  return [...counts.values()].sort((a, b) => b.itemCount - a.itemCount || (a.name < b.name ? -1 : 1));
+  return [...counts.values()].sort(compareMostUsedFirst);
 }

@@ -1,7 +1,7 @@
 import { Q, type Database, type Model, type Query } from '@nozbe/watermelondb';
 import { MAX_INDEXED_TEXT_LENGTH, type Item } from '@save-search/contract';
+import { EMPTY_ITEM_TEXT, TEXT_FIELDS, type ItemText } from '../libraryItem';
 import { TextChunkRecord } from '../storage/records';
-import { EMPTY_ITEM_TEXT, TEXT_FIELDS, type ItemText } from './libraryItem';
 
 /** Android cannot read a row above 2 MB. A chunk has at most 600 kB, and the first is the part that search covers. */
 const CHUNK_LENGTH = MAX_INDEXED_TEXT_LENGTH;
@@ -30,7 +30,9 @@ export function queryFirstTextChunks(database: Database): Query<TextChunkRecord>
 /** Returns the text by item ID. An item without text has no entry. */
 export function joinTextChunks(chunks: TextChunkRecord[]): Map<string, ItemText> {
   const texts = new Map<string, ItemText>();
-  const sortedChunks = [...chunks].sort((a, b) => a.getColumn('chunk_index') - b.getColumn('chunk_index'));
+  const sortedChunks = [...chunks].sort(
+    (first, second) => first.getColumn('chunk_index') - second.getColumn('chunk_index'),
+  );
   for (const chunk of sortedChunks) {
     const text = texts.get(chunk.getColumn('item_id')) ?? EMPTY_ITEM_TEXT;
     const field = chunk.getColumn('field');

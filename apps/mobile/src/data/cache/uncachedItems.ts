@@ -10,8 +10,8 @@ import {
 import type { InfiniteData, QueryClient } from '@tanstack/react-query';
 import type { ApiClient } from '../api/apiClient';
 import { getEndpointQueryKey } from '../api/queryClient';
+import { EMPTY_ITEM_TEXT, toSyncedItem, type LibraryItem } from '../libraryItem';
 import { isInWindow } from './itemOrder';
-import { EMPTY_ITEM_TEXT, toSyncedItem, type LibraryItem } from './libraryItem';
 
 /** Items outside the window are kept in memory by TanStack Query, in pages under this key. */
 export const OLDER_PAGES_KEY = 'olderItemPages';

@@ -2,9 +2,9 @@ import { getItemEndpoint } from '@save-search/contract';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { hasErrorCode } from '../api/errors';
-import { EMPTY_ITEM_TEXT, type LibraryItemWithText } from '../cache/libraryItem';
 import { queryTextChunks } from '../cache/textChunks';
 import { useDataLayer } from '../DataProvider';
+import { EMPTY_ITEM_TEXT, type LibraryItemWithText } from '../libraryItem';
 import { useEndpointQuery } from './useEndpoint';
 import { useStoredTexts } from './useStoredTexts';
 

@@ -1,8 +1,8 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
+import { emptyTrash } from '../actions/emptyTrash';
+import { createItemActions, type ItemActions } from '../actions/itemActions';
 import { useDataLayer } from '../DataProvider';
-import { emptyTrash } from '../outbox/emptyTrash';
-import { createItemActions, type ItemActions } from '../outbox/itemActions';
 
 /** The result and its functions keep their identity across renders. */
 export function useItemActions(): ItemActions {

@@ -1,13 +1,15 @@
-import type { ItemFilters } from '@save-search/contract';
+import type { ItemFilters, ItemKey } from '@save-search/contract';
 import { matchesFilters } from '@save-search/text';
 import { useInfiniteQuery, type InfiniteData, type UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { NOT_LIVE, URL_RENEWAL_INTERVAL_MS } from '../api/queryClient';
 import { compareLastDeletedFirst, compareNewestFirst, isInWindow } from '../cache/itemOrder';
-import type { LibraryItem } from '../cache/libraryItem';
+import type { CacheSnapshot } from '../cache/snapshot';
 import { fetchOlderPage, OLDER_PAGES_KEY, type ListSelection, type OlderPage } from '../cache/uncachedItems';
 import { useDataLayer } from '../DataProvider';
+import type { LibraryItem } from '../libraryItem';
+import { useIsOffline } from './useIsOffline';
 
 /** With fewer cached matches than this, older items are read without waiting for a scroll. */
 const MIN_INITIAL_ITEM_COUNT = 30;
@@ -26,6 +28,25 @@ export interface ItemList {
 
 function matchesSelection(item: LibraryItem, selection: ListSelection): boolean {
   return (item.deletedAt !== null) === (selection.collection === 'trash') && matchesFilters(item, selection);
+}
+
+interface CacheWindow {
+  /** Null if the window holds the whole library, and before the first pull. */
+  windowStart: ItemKey | null;
+  isWindowComplete: boolean;
+  /** Why the window is incomplete. */
+  syncError: Error | null;
+}
+
+function useCacheWindow({ itemsById }: CacheSnapshot): CacheWindow {
+  const { activity, syncState } = useDataLayer();
+  const windowStart = useStore(syncState, ({ cursor }) => cursor?.windowStart ?? null);
+  const isWindowComplete = useStore(
+    syncState,
+    ({ cursor, downloadQueue }) => cursor !== null && downloadQueue.every(({ id }) => itemsById.has(id)),
+  );
+  const syncError = useStore(activity, (state) => (isWindowComplete ? null : state.syncError));
+  return { windowStart, isWindowComplete, syncError };
 }
 
 function useOlderPages(
@@ -50,15 +71,10 @@ function useOlderPages(
 }
 
 function useSelectedItems(selection: ListSelection): ItemList {
-  const { activity, cache, sync, syncState } = useDataLayer();
+  const { cache, sync } = useDataLayer();
   const snapshot = useStore(cache);
-  const windowStart = useStore(syncState, ({ cursor }) => cursor?.windowStart ?? null);
-  const isWindowComplete = useStore(
-    syncState,
-    ({ cursor, downloadQueue }) => cursor !== null && downloadQueue.every(({ id }) => snapshot.itemsById.has(id)),
-  );
-  const isOffline = useStore(activity, (state) => state.isOffline);
-  const syncError = useStore(activity, (state) => (isWindowComplete ? null : state.syncError));
+  const isOffline = useIsOffline();
+  const { windowStart, isWindowComplete, syncError } = useCacheWindow(snapshot);
 
   const cachedItems = useMemo(
     () => snapshot.items.filter((item) => matchesSelection(item, selection)),

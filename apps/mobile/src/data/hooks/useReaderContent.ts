@@ -1,11 +1,11 @@
 import type { Archive } from '@save-search/contract';
 import { useQuery } from '@tanstack/react-query';
 import { useCallback, useEffect, useMemo } from 'react';
+import { pinItem, saveReadingPosition } from '../actions/readerActions';
 import { NOT_LIVE, URL_RENEWAL_INTERVAL_MS } from '../api/queryClient';
 import { loadArchive } from '../cache/archives';
-import type { LibraryItemWithText } from '../cache/libraryItem';
-import { pinItem, saveReadingPosition } from '../cache/pinning';
 import { useDataLayer } from '../DataProvider';
+import type { LibraryItemWithText } from '../libraryItem';
 import { useItem } from './useItem';
 
 export interface ReaderContent {

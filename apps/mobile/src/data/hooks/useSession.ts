@@ -1,7 +1,7 @@
 import type { Session, SessionRequest } from '@save-search/contract';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { signIn, signOut } from '../actions/sessionActions';
 import { useDataLayer } from '../DataProvider';
-import { signIn, signOut } from '../session/sessionActions';
 
 /** Redeems a magic link's token or an emailed code. For a new user, the `isOnboardingDone` preference is false. */
 export function useSignIn(): UseMutationResult<Session, Error, SessionRequest> {

@@ -1,7 +1,7 @@
 import type { Query } from '@nozbe/watermelondb';
 import { useEffect, useState } from 'react';
-import type { ItemText } from '../cache/libraryItem';
 import { joinTextChunks } from '../cache/textChunks';
+import type { ItemText } from '../libraryItem';
 import type { TextChunkRecord } from '../storage/records';
 
 /** Observes a memoized `query`. Returns the text by item ID, or null until it has been read. */

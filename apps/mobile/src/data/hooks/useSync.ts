@@ -2,11 +2,11 @@ import type { ErrorCode } from '@save-search/contract';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
-import type { LibraryItem } from '../cache/libraryItem';
+import { discardEntry, updateEntry } from '../cache/outboxWrites';
 import { OLDER_PAGES_KEY } from '../cache/uncachedItems';
 import { useDataLayer } from '../DataProvider';
+import type { LibraryItem } from '../libraryItem';
 import { getUserText, type Change } from '../outbox/change';
-import { discardEntry, updateEntry } from '../outbox/outboxWrites';
 
 export interface RejectedChange {
   id: string;
@@ -65,8 +65,7 @@ export function useRefreshLibrary(): UseMutationResult<void, Error, void> {
   const { queryClient, sync } = useDataLayer();
   return useMutation({
     mutationFn: async () => {
-      sync.markQueriesStale();
-      sync.requestSync();
+      sync.requestRefresh();
       await sync.syncItems();
       await queryClient.invalidateQueries({ queryKey: [OLDER_PAGES_KEY] });
     },

@@ -1,6 +1,6 @@
 import { getTagKey, type ItemSummary, type ItemTag } from '@save-search/contract';
 import { appendNote } from '@save-search/text';
-import type { LibraryItem } from '../cache/libraryItem';
+import type { LibraryItem } from '../libraryItem';
 import type { Change, OutboxEntry, TimestampedEdit } from './change';
 
 function applyTagChanges(tags: ItemTag[], { addedTags = [], removedTags = [] }: TimestampedEdit): ItemTag[] {

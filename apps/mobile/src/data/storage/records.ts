@@ -1,6 +1,6 @@
 import { Model } from '@nozbe/watermelondb';
 import type { ErrorCode, ItemSummary } from '@save-search/contract';
-import type { TextField } from '../cache/libraryItem';
+import type { TextField } from '../libraryItem';
 
 /** A model with typed columns, which needs no decorator support in Metro, Vite or Jest. */
 class TypedRecord<Columns extends Record<keyof Columns, string | number | boolean | null>> extends Model {

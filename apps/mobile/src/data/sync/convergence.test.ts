@@ -3,7 +3,7 @@ import { createSignedInDevice } from '../../../test/signedInDevice';
 import { openPhone, runWithLostResponses } from '../../../test/testPhone';
 import { setUpTestServer } from '../../../test/testServer';
 import { isInWindow } from '../cache/itemOrder';
-import { toSyncedItem } from '../cache/libraryItem';
+import { toSyncedItem } from '../libraryItem';
 
 const SEED = 20_270_108;
 const RUN_COUNT = 10;

@@ -1,8 +1,8 @@
 import type { ErrorCode, Item } from '@save-search/contract';
 import { ApiError } from '../api/errors';
 import { prepareItemUpserts } from '../cache/itemWrites';
+import { discardEntry, prepareEntryRemap, updateEntry } from '../cache/outboxWrites';
 import { getUserText, isSaveChange, type OutboxEntry } from '../outbox/change';
-import { discardEntry, prepareEntryRemap, updateEntry } from '../outbox/outboxWrites';
 import { getUploadPath } from '../storage/filePaths';
 import { sendChange } from './sendChange';
 import type { SyncContext } from './syncContext';
@@ -60,7 +60,10 @@ function recordFailure({ cache }: SyncContext, entry: OutboxEntry, errorCode: Er
   return updateEntry(cache, entry.id, { failure_count: failureCount, error_code: isRejected ? errorCode : null });
 }
 
-/** Sends the selected entries, in order for each item. A failed entry delays only the later entries of its item. */
+/**
+ * Sends the selected entries, in order for each item, and returns how many the server accepted. A failed entry delays
+ * only the later entries of its item.
+ */
 async function pushEntries(context: SyncContext, isSelected: (entry: OutboxEntry) => boolean): Promise<number> {
   const attemptedIds = new Set<string>();
   const findNextEntry = (): OutboxEntry | undefined =>
@@ -84,9 +87,9 @@ async function pushEntries(context: SyncContext, isSelected: (entry: OutboxEntry
   return sentCount;
 }
 
-/** Sends the queued changes other than uploads. Returns how many the server accepted. */
-export function pushChanges(context: SyncContext): Promise<number> {
-  return pushEntries(context, (entry) => entry.change.kind !== 'upload');
+/** Sends the queued changes other than uploads. */
+export async function pushChanges(context: SyncContext): Promise<void> {
+  await pushEntries(context, (entry) => entry.change.kind !== 'upload');
 }
 
 /** Returns how many uploads the server accepted. */

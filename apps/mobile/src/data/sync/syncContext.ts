@@ -3,9 +3,9 @@ import type { StoreApi } from 'zustand/vanilla';
 import type { DeviceServices } from '../../device/deviceServices';
 import type { ApiClient } from '../api/apiClient';
 import type { ItemCache } from '../cache/itemCache';
-import type { SessionStore } from '../session/sessionStore';
 import type { PersistedStore } from '../storage/persistedStore';
 import type { Preferences } from '../storage/preferences';
+import type { SessionStore } from '../storage/sessionStore';
 import type { SyncState } from './syncState';
 
 /** State that lasts until the app exits. */

@@ -14,10 +14,10 @@ export interface SyncEngine {
   syncItems(): Promise<void>;
   syncUploads(): Promise<void>;
   syncThumbnails(): Promise<void>;
-  /** Makes the next successful cycle invalidate the queries, even if no item has changed. */
-  markQueriesStale(): void;
   /** Announces that there is work to do. `startAutomaticSync` subscribes and runs the tasks. */
   requestSync(): void;
+  /** Like `requestSync`, and the next successful cycle invalidates the queries even if no item has changed. */
+  requestRefresh(): void;
   subscribeToRequests(listener: () => void): Unsubscribe;
 }
 
@@ -65,10 +65,11 @@ export function createSyncEngine(context: SyncContext): SyncEngine {
       }
     }),
     syncThumbnails: createSerialTask(() => downloadThumbnails(context, refusedThumbnailIds)),
-    markQueriesStale() {
-      queryVersion = null;
-    },
     requestSync,
+    requestRefresh() {
+      queryVersion = null;
+      requestSync();
+    },
     subscribeToRequests: requests.subscribe,
   };
 }

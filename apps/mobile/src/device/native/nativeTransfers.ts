@@ -1,5 +1,5 @@
 import BlobUtil, { type FetchBlobResponse, type StatefulPromise } from 'react-native-blob-util';
-import type { TransferRequest, TransferResponse } from '../files';
+import type { TransferRequest, HttpResponse } from '../files';
 import { startIdleTimer } from '../idleTimer';
 
 const FILE_SIZE_POLL_INTERVAL_MS = 500;
@@ -49,7 +49,7 @@ export async function downloadToFile(request: TransferRequest, absolutePath: str
 export async function uploadFromFile(
   request: TransferRequest & { method: 'POST' | 'PUT' },
   absolutePath: string,
-): Promise<TransferResponse> {
+): Promise<HttpResponse> {
   const client = BlobUtil.config({ timeout: request.timeoutMs });
   const headers = { ...request.headers, 'Content-Type': 'application/octet-stream' };
   const task = client.fetch(request.method, request.url, headers, BlobUtil.wrap(absolutePath));

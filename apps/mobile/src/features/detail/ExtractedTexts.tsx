@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { LibraryItemWithText } from '../../data/cache/libraryItem';
+import type { LibraryItemWithText } from '../../data/libraryItem';
 import { Card, Skeleton, SkeletonBlock, Text } from '../../ui';
 import { ItemStatusBadge } from '../items/ItemStatusBadge';
 import { CopyableCard } from './CopyableCard';

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import type { LibraryItemWithText } from '../../data/cache/libraryItem';
+import type { LibraryItemWithText } from '../../data/libraryItem';
 import { Button, Column, Header, Screen } from '../../ui';
 import { DetailActionBar } from './DetailActionBar';
 import { NoteField } from './editing/NoteField';

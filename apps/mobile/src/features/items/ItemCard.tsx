@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View, type AccessibilityProps } from 'react-native';
-import type { LibraryItem } from '../../data/cache/libraryItem';
+import type { LibraryItem } from '../../data/libraryItem';
 import { Card, sizes, spacing, Text, useFormatter } from '../../ui';
 import { ItemMeta } from './ItemMeta';
 import { hasStatusBadge, ItemStatusBadge } from './ItemStatusBadge';

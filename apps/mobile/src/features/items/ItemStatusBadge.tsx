@@ -5,9 +5,9 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import type { LibraryItem } from '../../data/cache/libraryItem';
 import { useItemActions } from '../../data/hooks/useItemActions';
 import { useUploadProgress } from '../../data/hooks/useSync';
+import type { LibraryItem } from '../../data/libraryItem';
 import { Badge, Pressable, useErrorToast, useFormatter } from '../../ui';
 
 /** Extends the 22-point badge to a 44-point target. */

@@ -5,7 +5,7 @@ import { memo, type ReactElement, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
-import type { LibraryItem } from '../../data/cache/libraryItem';
+import type { LibraryItem } from '../../data/libraryItem';
 import { SectionHeading, sizes, spacing, type Action } from '../../ui';
 import type { ItemCardProps } from '../items/ItemCard';
 import { ItemGridCard } from '../items/ItemGridCard';

@@ -19,7 +19,7 @@ export function SelectionBar({
   const deleteWithUndo = useDeleteWithUndo();
   const showError = useErrorToast();
   const [isTagging, setIsTagging] = useState(false);
-  const commonTags = countTags(selectedItems, []).filter((tag) => tag.itemCount === selectedItems.length);
+  const commonTags = countTags(selectedItems).filter((tag) => tag.itemCount === selectedItems.length);
 
   function deleteSelectedItems(): void {
     deleteWithUndo(selectedItems);

@@ -3,7 +3,7 @@ import { describeOnAndroid, pressBackButton } from '../../../test/android';
 import { renderApp, renderComponent } from '../../../test/renderApp';
 import { createSignedInDevice, openDataLayer } from '../../../test/signedInDevice';
 import { setUpTestServer } from '../../../test/testServer';
-import { toSyncedItem } from '../../data/cache/libraryItem';
+import { toSyncedItem } from '../../data/libraryItem';
 import { TagRow } from '../items/TagRow';
 import { TrashScreen } from '../trash/TrashScreen';
 import { LibraryList } from './LibraryList';

@@ -1,5 +1,5 @@
 import { useCallback, useMemo, useState } from 'react';
-import type { LibraryItem } from '../../data/cache/libraryItem';
+import type { LibraryItem } from '../../data/libraryItem';
 import { useDevice } from '../../device/DeviceProvider';
 import { useBackButton } from '../../ui';
 

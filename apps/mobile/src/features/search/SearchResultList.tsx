@@ -2,7 +2,7 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import type { LibraryItem } from '../../data/cache/libraryItem';
+import type { LibraryItem } from '../../data/libraryItem';
 import type { RootStackParams } from '../../navigation/routes';
 import {
   CardListSkeleton,

@@ -1,8 +1,8 @@
 import type { SearchCriteria } from '@save-search/contract';
 import { prepareItemWords, searchCachedItems } from '@save-search/text';
 import { useEffect, useMemo } from 'react';
-import type { LibraryItemWithText } from '../../data/cache/libraryItem';
-import { useSearchableItems } from '../../data/hooks/useCachedItems';
+import { useSearchableItems } from '../../data/hooks/useSearchableItems';
+import type { LibraryItemWithText } from '../../data/libraryItem';
 import { useFormatter, useLocale } from '../../ui';
 import type { CachedResults } from './mergeResults';
 

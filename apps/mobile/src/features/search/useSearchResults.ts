@@ -1,9 +1,9 @@
 import type { SearchCriteria } from '@save-search/contract';
 import { hasFilters } from '@save-search/text';
 import { useMemo, useState } from 'react';
-import type { LibraryItem } from '../../data/cache/libraryItem';
-import { useLocalItemResolver } from '../../data/hooks/useCachedItems';
 import { useIsOffline } from '../../data/hooks/useIsOffline';
+import { useLocalItemResolver } from '../../data/hooks/useLocalItemResolver';
+import type { LibraryItem } from '../../data/libraryItem';
 import { mergeResults, type MergedResults } from './mergeResults';
 import { useCachedSearch } from './useCachedSearch';
 import { useServerSearch } from './useServerSearch';

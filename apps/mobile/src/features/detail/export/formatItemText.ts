@@ -1,7 +1,7 @@
 import type { Item } from '@save-search/contract';
 import { joinMetaParts } from '@save-search/locales';
 import type { TFunction } from 'i18next';
-import { TEXT_FIELDS } from '../../../data/cache/libraryItem';
+import { TEXT_FIELDS } from '../../../data/libraryItem';
 import type { Formatter } from '../../../ui';
 import { getDisplayTitle } from '../../items/itemTexts';
 import { formatCoordinates } from '../location/coordinates';

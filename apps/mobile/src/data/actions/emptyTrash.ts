@@ -1,8 +1,8 @@
 import { emptyTrashEndpoint } from '@save-search/contract';
 import { ApiError } from '../api/errors';
+import { discardEntry } from '../cache/outboxWrites';
 import type { DataLayer } from '../dataLayer';
-import { isSaveChange, type OutboxEntry } from './change';
-import { discardEntry } from './outboxWrites';
+import { isSaveChange, type OutboxEntry } from '../outbox/change';
 
 function isPendingRestore({ change, errorCode }: OutboxEntry): boolean {
   return errorCode === null && change.kind === 'edit' && change.edit.isDeleted === false;

@@ -2,10 +2,10 @@ import { createItemEndpoint, createUploadEndpoint, MAX_MEDIA_BYTES, type ItemSum
 import type { PickedFile } from '../../device/filePickers';
 import { ApiError } from '../api/errors';
 import { prepareSummaryUpsert } from '../cache/itemWrites';
+import { prepareEntryCreation } from '../cache/outboxWrites';
 import type { DataLayer } from '../dataLayer';
+import type { Change, ItemChanges } from '../outbox/change';
 import { getUploadPath } from '../storage/filePaths';
-import type { Change, ItemChanges } from './change';
-import { prepareEntryCreation } from './outboxWrites';
 
 interface Annotations {
   note?: string;

@@ -1,9 +1,9 @@
 import type { Item } from '@save-search/contract';
+import type { ItemCache } from '../cache/itemCache';
+import { prepareItemUpserts } from '../cache/itemWrites';
+import type { CacheSnapshot } from '../cache/snapshot';
 import type { SyncContext } from '../sync/syncContext';
 import { enqueueDownloads } from '../sync/syncState';
-import type { ItemCache } from './itemCache';
-import { prepareItemUpserts } from './itemWrites';
-import type { CacheSnapshot } from './snapshot';
 
 /** False for a pinned item, and for a save that the server has not received. */
 function canBePinned({ itemRecords, itemsById }: CacheSnapshot, itemId: string): boolean {

@@ -1,11 +1,11 @@
-import { subscribeToForeground } from '../../device/foreground';
-import type { Unsubscribe } from '../../device/unsubscribe';
-import { ApiError, OfflineError } from '../api/errors';
-import { OLDER_PAGES_KEY } from '../cache/uncachedItems';
-import type { DataLayer } from '../dataLayer';
-import { getRetryDelayMs } from './backoff';
-import { subscribeToChanges } from './changeSocket';
-import { hasSendableEntries } from './pushChanges';
+import { subscribeToForeground } from '../device/foreground';
+import type { Unsubscribe } from '../device/unsubscribe';
+import { ApiError, OfflineError } from './api/errors';
+import { OLDER_PAGES_KEY } from './cache/uncachedItems';
+import type { DataLayer } from './dataLayer';
+import { getRetryDelayMs } from './sync/backoff';
+import { subscribeToChanges } from './sync/changeSocket';
+import { hasSendableEntries } from './sync/pushChanges';
 
 /** Returns false if a task failed, or if a change is still waiting after a server error. */
 async function runSyncTasks({ cache, device, sync }: DataLayer): Promise<boolean> {
@@ -28,8 +28,7 @@ function serveSyncRequests(data: DataLayer): Unsubscribe {
 
   function retrySync(): void {
     retryCount += 1;
-    data.sync.markQueriesStale();
-    data.sync.requestSync();
+    data.sync.requestRefresh();
   }
 
   async function handleRequest(): Promise<void> {
@@ -62,14 +61,9 @@ function serveSyncRequests(data: DataLayer): Unsubscribe {
 function startSessionSync(data: DataLayer, sessionToken: string): Unsubscribe {
   const { device, preferences, queryClient, sync } = data;
 
-  function handleServerChange(): void {
-    sync.markQueriesStale();
-    sync.requestSync();
-  }
-
   const subscriptions = [
     serveSyncRequests(data),
-    subscribeToChanges(device.serverUrl, sessionToken, handleServerChange),
+    subscribeToChanges(device.serverUrl, sessionToken, sync.requestRefresh),
     preferences.subscribe(({ cacheSize }, previousPreferences) => {
       if (cacheSize !== previousPreferences.cacheSize) {
         void queryClient.resetQueries({ queryKey: [OLDER_PAGES_KEY] });
@@ -77,7 +71,7 @@ function startSessionSync(data: DataLayer, sessionToken: string): Unsubscribe {
       }
     }),
   ];
-  handleServerChange();
+  sync.requestRefresh();
   return () => subscriptions.forEach((unsubscribe) => unsubscribe());
 }
 

@@ -24,6 +24,7 @@ export function createSessionStore(
   { secureStorage, monitoring }: Pick<DeviceServices, 'secureStorage' | 'monitoring'>,
 ): SessionStore {
   const { setState, ...store } = createStore<SessionState>(() => ({ sessionToken: null, account: null }));
+
   /** Android can invalidate a Keystore key. The user then signs in again, which keeps the local data. */
   async function readSessionToken(): Promise<string | null> {
     try {

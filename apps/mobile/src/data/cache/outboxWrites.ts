@@ -1,8 +1,8 @@
 import type { Model } from '@nozbe/watermelondb';
-import type { ItemCache } from '../cache/itemCache';
+import { isSaveChange, type Change, type OutboxEntry } from '../outbox/change';
 import { getUploadPath } from '../storage/filePaths';
 import { OutboxRecord } from '../storage/records';
-import { isSaveChange, type Change, type OutboxEntry } from './change';
+import type { ItemCache } from './itemCache';
 
 export type NewEntry = Pick<OutboxEntry, 'itemId' | 'change'>;
 

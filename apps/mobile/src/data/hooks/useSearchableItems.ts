@@ -1,16 +1,14 @@
-import type { ItemSummary } from '@save-search/contract';
-import { useCallback, useMemo } from 'react';
+import { useMemo } from 'react';
 import { useStore } from 'zustand';
+import { queryFirstTextChunks } from '../cache/textChunks';
+import { useDataLayer } from '../DataProvider';
 import {
   EMPTY_ITEM_TEXT,
   TEXT_FIELDS,
-  toSyncedItem,
   type ItemText,
   type LibraryItem,
   type LibraryItemWithText,
-} from '../cache/libraryItem';
-import { queryFirstTextChunks } from '../cache/textChunks';
-import { useDataLayer } from '../DataProvider';
+} from '../libraryItem';
 import { useStoredTexts } from './useStoredTexts';
 
 const itemsWithText = new WeakMap<LibraryItem, LibraryItemWithText>();
@@ -38,10 +36,4 @@ export function useSearchableItems(): LibraryItemWithText[] | null {
     const activeItems = items.filter((item) => item.deletedAt === null);
     return texts && activeItems.map((item) => attachText(item, texts.get(item.id) ?? EMPTY_ITEM_TEXT));
   }, [items, texts]);
-}
-
-/** Returns a function that gives an item of a server response its unsynced changes and its local thumbnail. */
-export function useLocalItemResolver(): (item: ItemSummary) => LibraryItem {
-  const itemsById = useStore(useDataLayer().cache, (snapshot) => snapshot.itemsById);
-  return useCallback((item) => itemsById.get(item.id) ?? toSyncedItem(item), [itemsById]);
 }

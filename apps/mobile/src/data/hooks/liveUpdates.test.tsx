@@ -1,0 +1,77 @@
+import { act, waitFor } from '@testing-library/react-native';
+import { renderDataHook } from '../../../test/renderDataHook';
+import { createSignedInDevice } from '../../../test/signedInDevice';
+import { syncWithCacheSize } from '../../../test/testPhone';
+import { setUpTestServer } from '../../../test/testServer';
+import { useAccount, useOptionalAccount } from './useAccount';
+import { useItemActions } from './useItemActions';
+import { useLibraryItems } from './useItemList';
+import { usePendingChangeCount, useRejectedChanges } from './useSync';
+
+const server = setUpTestServer();
+
+let user;
+let device;
+beforeEach(async () => {
+  user = await server.createUser();
+  device = await createSignedInDevice(server, user);
+});
+
+function getTitles(items) {
+  return items.map((item) => item.title);
+}
+
+it('shows a save from another source in an open list', async () => {
+  const { result } = await renderDataHook(device, () => useLibraryItems());
+  await waitFor(() => expect(result.current.isPending).toBe(false));
+
+  await server.saveNote(user, 'Buy stamps');
+
+  await waitFor(() => expect(getTitles(result.current.items)).toEqual(['Buy stamps']));
+});
+
+it('follows a change of the account', async () => {
+  const { result } = await renderDataHook(device, useAccount);
+
+  await server.runSql(`UPDATE users SET plan = 'premium' WHERE id = $1`, [user.id]);
+
+  await waitFor(() => expect(result.current.plan).toBe('premium'));
+});
+
+it('signs out when the session is revoked', async () => {
+  const { result } = await renderDataHook(device, useOptionalAccount);
+
+  await server.callApi(user, 'DELETE', '/api/v1/auth/sessions/current');
+
+  await waitFor(() => expect(result.current).toBeNull());
+});
+
+it('sends a save when the network returns', async () => {
+  device.controls.setNetworkStatus('offline');
+  const { result } = await renderDataHook(device, () => ({
+    ...useItemActions(),
+    pendingCount: usePendingChangeCount(),
+  }));
+  await act(() => result.current.saveNote({ note: 'Buy stamps' }));
+  expect(result.current.pendingCount).toBe(1);
+
+  act(() => device.controls.setNetworkStatus('online'));
+
+  await waitFor(() => expect(result.current.pendingCount).toBe(0));
+  expect(getTitles(await server.listItems(user))).toEqual(['Buy stamps']);
+});
+
+it('sends a rejected save again when the user retries it', async () => {
+  await server.fillLibrary(user, 500);
+  await syncWithCacheSize(device, 1);
+  const { result } = await renderDataHook(device, () => ({ ...useItemActions(), rejected: useRejectedChanges() }));
+  const itemId = await act(() => result.current.saveNote({ note: 'One too many' }));
+  await waitFor(() =>
+    expect(result.current.rejected).toMatchObject([{ errorCode: 'item_limit_reached', userText: 'One too many' }]),
+  );
+  await server.runSql(`UPDATE users SET plan = 'premium' WHERE id = $1`, [user.id]);
+
+  await act(result.current.rejected[0].retryChange);
+
+  await waitFor(async () => expect((await server.getItem(user, itemId)).note).toBe('One too many'));
+});
