@@ -6,11 +6,16 @@ import { App } from '../src/app/App';
 import { AppProviders } from '../src/app/AppProviders';
 import { createFakeDevice, type FakeDevice } from './fakeDevice';
 import './reactSetup';
+import { createSignedInDevice } from './signedInDevice';
+import type { TestServer } from './testServer';
 
 const PHONE_METRICS = {
   frame: { x: 0, y: 0, width: 390, height: 844 },
   insets: { top: 47, right: 0, bottom: 34, left: 0 },
 };
+
+/** Query options. An animated prop, which Jest does not apply, exposes the drawer to screen readers. */
+export const IN_DRAWER = { includeHiddenElements: true };
 
 const Stack = createNativeStackNavigator();
 
@@ -27,6 +32,12 @@ export async function renderApp(device = createFakeDevice()) {
   render(<App services={device} SafeAreaProvider={PhoneSafeAreaProvider} />);
   await waitForFirstView(device);
   return device;
+}
+
+/** Launches the app as a new user that has `columns`. */
+export async function launchSignedIn(server: TestServer, columns = {}) {
+  const user = await server.createUser(columns);
+  return { user, device: await renderApp(await createSignedInDevice(server, user)) };
 }
 
 /** Renders `element` as the only screen inside the app's providers. */

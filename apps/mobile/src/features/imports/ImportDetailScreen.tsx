@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../navigation/routes';
 import { useDrawerNavigation } from '../../navigation/useDrawerNavigation';
 import { Button, ErrorState, Header, radii, RowListSkeleton, Screen, Skeleton, SkeletonBlock } from '../../ui';
-import { SyncBanners } from '../library/SyncBanners';
+import { SyncBanners } from '../sync/SyncBanners';
 import { ImportReport } from './ImportReport';
 import { isImportActive, useImportDetail } from './useImports';
 

@@ -9,7 +9,7 @@ import { describeItem, getDisplayTitle } from './itemTexts';
 import { ItemThumbnail, LIST_THUMBNAIL_SIZE } from './ItemThumbnail';
 import { SelectionMark } from './SelectionMark';
 import { SourceBadge } from './SourceBadge';
-import { TagRow } from './TagRow';
+import { TagBadges } from './TagBadges';
 
 export interface ItemCardProps extends Pick<AccessibilityProps, 'accessibilityActions' | 'onAccessibilityAction'> {
   item: LibraryItem;
@@ -47,7 +47,7 @@ export function ItemCard({ item, isSelected, metaText, ...cardProps }: ItemCardP
         {hasStatusBadge(item) ? (
           <ItemStatusBadge item={item} />
         ) : (
-          <TagRow tags={item.tags} width={width - RESERVED_WIDTH} />
+          <TagBadges tags={item.tags} width={width - RESERVED_WIDTH} />
         )}
       </View>
     </Card>

@@ -8,15 +8,15 @@ import { usePreference } from '../../data/hooks/usePreference';
 import { useRefreshLibrary } from '../../data/hooks/useSync';
 import type { ScreenProps } from '../../navigation/routes';
 import { EmptyState, Illustration, RefreshControl, Screen } from '../../ui';
+import { FilterBar } from '../filters/FilterBar';
 import { ItemListPlaceholder } from '../items/ItemListStates';
+import { SyncBanners } from '../sync/SyncBanners';
 import { EmptyLibrary } from './EmptyLibrary';
-import { FilterBar } from './filters/FilterBar';
 import { GridSkeleton } from './GridSkeleton';
 import { LibraryHeader } from './LibraryHeader';
 import { LibraryList } from './LibraryList';
 import { SearchAndAddBar } from './SearchAndAddBar';
 import { SelectionBar } from './SelectionBar';
-import { SyncBanners } from './SyncBanners';
 import { useItemSelection } from './useItemSelection';
 
 export function LibraryScreen({ route: { params } }: ScreenProps<'Library'>): ReactElement {

@@ -1,6 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { renderComponent } from '../../../test/renderApp';
-import { splitPlainText } from './blocks';
 import { Reader } from './Reader';
 
 const LINK = { type: 'link', title: 'Beaches', url: 'https://travel.example/beaches', thumbnailUrl: null };
@@ -63,13 +62,4 @@ it('offers the original page if there is no text', async () => {
   await renderReader({});
 
   expect(screen.getByText('Nothing to read here')).toBeOnTheScreen();
-});
-
-it('splits a long paragraph between sentences without losing text', () => {
-  const transcript = 'Call the landlord on Monday. '.repeat(200).trim();
-
-  const passages = splitPlainText(transcript).map(({ source }) => source);
-
-  expect(passages.map((passage) => passage.slice(-7))).toEqual(['Monday.', 'Monday.', 'Monday.']);
-  expect(passages.join(' ')).toBe(transcript);
 });

@@ -4,7 +4,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Icon, RemovableChip, useFormatter } from '../../ui';
-import { formatDateRange } from '../library/filters/dateRanges';
+import { formatDateRange } from '../filters/dateRanges';
 
 interface ParsedFilterChipsProps {
   parsedQuery: ParsedQuery;

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import type { RootStackParams } from '../../navigation/routes';
 import { CardListSkeleton, EmptyState, ErrorState, Header, Illustration, Screen, SearchField } from '../../ui';
-import { FilterBar } from '../library/filters/FilterBar';
+import { FilterBar } from '../filters/FilterBar';
 import { ParsedFilterChips } from './ParsedFilterChips';
 import { SearchBanner } from './SearchBanner';
 import { SearchResultList } from './SearchResultList';

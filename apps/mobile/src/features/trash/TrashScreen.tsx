@@ -20,7 +20,7 @@ import {
   VirtualList,
 } from '../../ui';
 import { ItemListFooter, ItemListPlaceholder } from '../items/ItemListStates';
-import { SyncBanners } from '../library/SyncBanners';
+import { SyncBanners } from '../sync/SyncBanners';
 import { TrashCard } from './TrashCard';
 
 export function TrashScreen(): ReactElement {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FilterChip } from '../../../ui';
+import { FilterChip } from '../../ui';
 
 interface FilterButtonProps {
   name: string;

@@ -2,8 +2,8 @@ import { ITEM_SOURCES, ITEM_TYPES, type ItemSource, type ItemType } from '@save-
 import LibraryBig from 'lucide-react-native/icons/library-big';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ChipBar } from '../../../ui';
-import { ITEM_SOURCE_ICONS, ITEM_TYPE_ICONS } from '../../items/itemIcons';
+import { ChipBar } from '../../ui';
+import { ITEM_SOURCE_ICONS, ITEM_TYPE_ICONS } from '../items/itemIcons';
 import { DateFilter } from './DateFilter';
 import type { FilterProps } from './filterProps';
 import { OptionFilter } from './OptionFilter';

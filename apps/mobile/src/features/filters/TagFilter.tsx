@@ -3,9 +3,9 @@ import Hash from 'lucide-react-native/icons/hash';
 import LibraryBig from 'lucide-react-native/icons/library-big';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useTagCounts } from '../../../data/hooks/useTagCounts';
-import { ListSection, OptionRow, SearchField, selectTone, Sheet, useFormatter } from '../../../ui';
-import { filterTags } from '../../items/filterTags';
+import { useTagCounts } from '../../data/hooks/useTagCounts';
+import { ListSection, OptionRow, SearchField, selectTone, Sheet, useFormatter } from '../../ui';
+import { filterTags } from '../items/filterTags';
 import { FilterButton } from './FilterButton';
 import type { FilterProps } from './filterProps';
 

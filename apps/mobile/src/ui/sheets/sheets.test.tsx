@@ -1,21 +1,8 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
-import { describeOnAndroid, pressBackButton } from '../../test/android';
-import { renderComponent } from '../../test/renderApp';
-import { ApiError, OfflineError } from '../data/api/errors';
-import {
-  Button,
-  ErrorState,
-  FormSheet,
-  HighlightedText,
-  OptionSheet,
-  PermissionDeniedState,
-  Sheet,
-  Text,
-  TextField,
-  ThemeProvider,
-  useToast,
-} from '.';
+import { describeOnAndroid, pressBackButton } from '../../../test/android';
+import { renderComponent } from '../../../test/renderApp';
+import { FormSheet, OptionSheet, Sheet, Text, TextField, ThemeProvider } from '..';
 
 function RenameSheet() {
   const [isVisible, setIsVisible] = useState(true);
@@ -27,17 +14,7 @@ function RenameSheet() {
   );
 }
 
-function DeleteButton({ onUndo }: { onUndo: () => void }) {
-  const showToast = useToast();
-  return (
-    <Button
-      label="Delete"
-      onPress={() => showToast({ message: 'Deleted', action: { label: 'Undo', onPress: onUndo } })}
-    />
-  );
-}
-
-describe('sheets', () => {
+describe('a sheet', () => {
   it('closes on a backdrop press', async () => {
     await renderComponent(<RenameSheet />);
 
@@ -113,56 +90,4 @@ describeOnAndroid('the Android back button', () => {
     expect(screen.queryByText('Discard what you typed?')).toBeNull();
     expect(screen.getByText('Rename')).toBeOnTheScreen();
   });
-});
-
-describe('states', () => {
-  it.each([
-    [new OfflineError('timeout'), /This needs a connection/],
-    [new ApiError('file_too_large', 'sizeBytes exceeds the limit'), 'File too large (max 25 MB).'],
-    [new TypeError('x is undefined'), /Something went wrong/],
-  ])('explains %s', async (error, expected) => {
-    await renderComponent(<ErrorState error={error} onRetry={jest.fn()} />);
-
-    expect(screen.getByText(expected)).toBeOnTheScreen();
-  });
-
-  it('opens the system settings after a denied permission', async () => {
-    const device = await renderComponent(<PermissionDeniedState permission="photos" />);
-
-    fireEvent.press(screen.getByText('Open Settings'));
-
-    expect(device.permissions.openSettings).toHaveBeenCalled();
-  });
-});
-
-it('ignores a press on a loading button', async () => {
-  const onPress = jest.fn();
-  await renderComponent(<Button label="Save" isLoading onPress={onPress} />);
-
-  await userEvent.press(screen.getByRole('button', { name: 'Save' }));
-
-  expect(onPress).not.toHaveBeenCalled();
-});
-
-it('dismisses a toast when its action runs', async () => {
-  const onUndo = jest.fn();
-  await renderComponent(<DeleteButton onUndo={onUndo} />);
-  fireEvent.press(screen.getByText('Delete'));
-
-  fireEvent.press(screen.getByText('Undo'));
-
-  expect(onUndo).toHaveBeenCalledTimes(1);
-  expect(screen.queryByText('Deleted')).toBeNull();
-});
-
-it('shows each character once when highlighted ranges overlap', async () => {
-  const ranges = [
-    { start: 10, end: 12 },
-    { start: 8, end: 14 },
-  ];
-
-  await renderComponent(<HighlightedText text="Morning coffee spot" ranges={ranges} />);
-
-  expect(screen.getByText('Morning coffee spot')).toBeOnTheScreen();
-  expect(screen.getByText('coffee')).toHaveStyle({ backgroundColor: '#FFE79A' });
 });

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, DatePicker, SegmentedControl, useFormatter } from '../../../ui';
+import { Button, Card, DatePicker, SegmentedControl, useFormatter } from '../../ui';
 import { createDateRange, getInclusiveEnd, type DateRange } from './dateRanges';
 
 interface DateRangeFormProps {

@@ -1,5 +1,5 @@
 import { getTranslator } from '@save-search/locales';
-import { createDateFormatter } from '../../../ui/format/dateFormatter';
+import { createDateFormatter } from '../../ui/format/dateFormatter';
 import { createDateRange, formatDateRange, getPresetRange } from './dateRanges';
 
 const formatter = createDateFormatter('en', 'America/New_York');

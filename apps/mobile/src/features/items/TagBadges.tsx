@@ -23,7 +23,7 @@ function countFittingTags(tags: readonly ItemTag[], width: number, fontScale: nu
 }
 
 /** One line of tags. Those that do not fit in `width` become "+2". */
-export function TagRow({ tags, width }: { tags: readonly ItemTag[]; width: number }): ReactElement | null {
+export function TagBadges({ tags, width }: { tags: readonly ItemTag[]; width: number }): ReactElement | null {
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
   if (tags.length === 0) {

@@ -1,7 +1,7 @@
 import type { ItemFilters } from '@save-search/contract';
 import type { TFunction } from 'i18next';
 import type { DateTime, DateTimeUnit } from 'luxon';
-import type { Formatter } from '../../../ui';
+import type { Formatter } from '../../ui';
 
 export type DateRange = Pick<ItemFilters, 'dateFrom' | 'dateTo'>;
 

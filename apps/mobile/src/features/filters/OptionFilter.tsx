@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { OptionSheet, type Option } from '../../../ui';
+import { OptionSheet, type Option } from '../../ui';
 import { FilterButton } from './FilterButton';
 
 interface OptionFilterProps<Value> {

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Sheet, useFormatter } from '../../../ui';
+import { Sheet, useFormatter } from '../../ui';
 import { DateRangeForm } from './DateRangeForm';
 import {
   DATE_PRESETS,

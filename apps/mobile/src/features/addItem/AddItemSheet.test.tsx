@@ -1,0 +1,92 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { pressButton, pressText } from '../../../test/press';
+import { renderApp } from '../../../test/renderApp';
+import { createSignedInDevice } from '../../../test/signedInDevice';
+import { setUpTestServer } from '../../../test/testServer';
+
+const server = setUpTestServer();
+
+let user;
+let device;
+beforeEach(async () => {
+  user = await server.createUser();
+  device = await createSignedInDevice(server, user);
+});
+
+function waitForServerItems(expectedItems) {
+  return waitFor(async () => expect(await server.listItems(user)).toMatchObject(expectedItems));
+}
+
+async function openAddSheet(text = '') {
+  await renderApp(device);
+  await pressButton('Add to library');
+  fireEvent.changeText(await screen.findByLabelText('Link or note'), text);
+}
+
+it('saves a link with its note and tags', async () => {
+  await openAddSheet('For Sunday https://kitchen.example/tart #baking');
+
+  await pressText('Save link');
+
+  await waitForServerItems([{ url: 'https://kitchen.example/tart', note: 'For Sunday', tags: [{ name: 'baking' }] }]);
+});
+
+it('saves the typed text as the caption of a file', async () => {
+  const file = device.controls.createPickedFile({ fileName: 'lease.txt', mimeType: 'text/plain' });
+  device.filePickers.pickDocument.mockResolvedValue(file);
+  await openAddSheet('Signed copy #home');
+
+  await pressText('File');
+
+  await waitForServerItems([{ fileName: 'lease.txt', note: 'Signed copy', tags: [{ name: 'home' }] }]);
+});
+
+it('shows the progress of an upload on its card', async () => {
+  device.filePickers.takePhoto.mockResolvedValue(device.controls.createPickedFile());
+  device.files.uploadFile.mockImplementation(({ onProgress }) => new Promise(() => onProgress(0.4)));
+  await openAddSheet();
+
+  await pressText('Camera');
+
+  expect(await screen.findByText(/40%/)).toBeOnTheScreen();
+});
+
+it('names a file above the size limit and saves the others', async () => {
+  const largeFile = { ...device.controls.createPickedFile({ fileName: 'large.jpg' }), sizeBytes: 26 * 1024 * 1024 };
+  device.filePickers.pickPhotos.mockResolvedValue([
+    largeFile,
+    device.controls.createPickedFile({ fileName: 'small.jpg' }),
+  ]);
+  await openAddSheet();
+
+  await pressText('Photos');
+
+  expect(await screen.findByText('large.jpg is too large (max 25 MB).')).toBeOnTheScreen();
+  await waitForServerItems([{ fileName: 'small.jpg' }]);
+});
+
+it('offers Open Settings instead of the camera after a denial', async () => {
+  device.controls.setPermission('camera', 'denied');
+  await openAddSheet();
+
+  await pressText('Camera');
+  await pressText('Open Settings');
+
+  expect(screen.getByText('No access to your camera')).toBeOnTheScreen();
+  expect(device.permissions.openSettings).toHaveBeenCalled();
+  expect(device.filePickers.takePhoto).not.toHaveBeenCalled();
+});
+
+it('sends a save that the item limit rejected again on Retry', async () => {
+  await openAddSheet('Buy stamps');
+  await server.fillLibrary(user, 500);
+  await pressText('Save note');
+  await pressText('Review');
+  await server.runSql(`UPDATE users SET plan = 'premium' WHERE id = $1`, [user.id]);
+
+  await pressText('Retry');
+
+  await waitFor(async () =>
+    expect(await server.callApi(user, 'GET', '/api/v1/account')).toMatchObject({ itemCount: 501 }),
+  );
+});

@@ -1,0 +1,90 @@
+import { randomUUID } from 'node:crypto';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { pressButton } from '../../../test/press';
+import { renderComponent } from '../../../test/renderApp';
+import { createSignedInDevice } from '../../../test/signedInDevice';
+import { setUpTestServer } from '../../../test/testServer';
+import { RemindersScreen } from './RemindersScreen';
+
+const DUE_AT = '2099-03-12T09:00:00.000Z';
+
+const server = setUpTestServer();
+
+async function openReminders(existingTexts: string[] = []) {
+  const user = await server.createUser({ plan: 'premium', messengerUserId: randomUUID(), timezone: 'Asia/Jakarta' });
+  for (const text of existingTexts) {
+    await server.callApi(user, 'POST', '/api/v1/reminders', { id: randomUUID(), text, dueAt: DUE_AT });
+  }
+  const device = await createSignedInDevice(server, user);
+  await renderComponent(<RemindersScreen route={{ key: 'reminders', name: 'Reminders', params: undefined }} />, device);
+  const listReminders = async () => (await server.callApi(user, 'GET', '/api/v1/reminders')).reminders;
+  return { device, listReminders };
+}
+
+async function typeNewReminder(phrase: string) {
+  await pressButton('New reminder');
+  fireEvent.changeText(await screen.findByLabelText('What and when'), phrase);
+}
+
+it("resolves the time in the account's time zone", async () => {
+  const { listReminders } = await openReminders();
+
+  await typeNewReminder('Call Anna on 12 March 2099 at 4 pm');
+  await pressButton('Set reminder');
+
+  await screen.findByText(/^Reminder set/);
+  expect(await listReminders()).toMatchObject([{ text: 'Call Anna', dueAt: DUE_AT }]);
+});
+
+it('replaces only the time when a suggestion is pressed', async () => {
+  await openReminders();
+  await typeNewReminder('Call Anna on Friday');
+
+  await pressButton('Next week');
+
+  expect(await screen.findByDisplayValue('Call Anna next week')).toBeOnTheScreen();
+});
+
+it('refuses a recurring phrase with the reason', async () => {
+  await openReminders();
+
+  await typeNewReminder('Call Anna every Monday');
+
+  expect(await screen.findByText("Reminders don't repeat")).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Set reminder' })).toBeDisabled();
+});
+
+it('keeps the typed text after a failed save', async () => {
+  await openReminders();
+  await typeNewReminder('Call Anna tomorrow');
+  const fetchMock = jest.spyOn(globalThis, 'fetch').mockRejectedValue(new TypeError('Network request failed'));
+
+  await pressButton('Set reminder');
+
+  expect(await screen.findByText(/This needs a connection/)).toBeOnTheScreen();
+  expect(screen.getByDisplayValue('Call Anna tomorrow')).toBeOnTheScreen();
+  fetchMock.mockRestore();
+});
+
+it('keeps the time when the edited text names a weekday', async () => {
+  const { listReminders } = await openReminders(['Call Anna']);
+  await pressButton(/Call Anna/);
+
+  fireEvent.changeText(await screen.findByLabelText('Reminder'), 'Ask Anna to come on Friday');
+  await pressButton('Save');
+
+  await screen.findByText(/^Reminder set/);
+  expect(await listReminders()).toMatchObject([{ text: 'Ask Anna to come on Friday', dueAt: DUE_AT }]);
+});
+
+it('offers Open Settings after the permission is denied for the first reminder', async () => {
+  const { device } = await openReminders();
+  device.controls.setPermission('notifications', 'denied');
+  await typeNewReminder('Call Anna tomorrow');
+
+  await pressButton('Set reminder');
+  await pressButton('Open Settings');
+
+  expect(await screen.findByText(/^Reminder set/)).toBeOnTheScreen();
+  expect(device.permissions.openSettings).toHaveBeenCalledTimes(1);
+});
