@@ -1,6 +1,6 @@
 import type { SearchCriteria } from '@save-search/contract';
 import { hasFilters } from '@save-search/text';
-import { useMemo, useState } from 'react';
+import { useLayoutEffect, useMemo, useState } from 'react';
 import { useIsOffline } from '../../data/hooks/useIsOffline';
 import { useLocalItemResolver } from '../../data/hooks/useLocalItemResolver';
 import type { LibraryItem } from '../../data/libraryItem';
@@ -65,9 +65,14 @@ export function useSearchResults(criteria: SearchCriteria): SearchState {
   // Keeping the previous results prevents "No results" from flashing before the server's matches.
   const isWaiting = isPending && !(currentResults && hasMatches(currentResults));
   const [settledResults, setSettledResults] = useState(currentResults);
-  if (!isWaiting && settledResults !== currentResults) {
-    setSettledResults(currentResults);
-  }
+
+  // `criteria` changes in a deferred render, which a keystroke can discard. The effect keeps that render's results
+  // from `VirtualList`.
+  useLayoutEffect(() => {
+    if (!isWaiting) {
+      setSettledResults(currentResults);
+    }
+  }, [currentResults, isWaiting]);
 
   return { ...paging, isActive, isWaiting, results: settledResults, error: isOffline ? null : error };
 }

@@ -17,6 +17,10 @@ function VirtualListCell({ onLayout, ...viewProps }: ViewProps & { ref?: Ref<Vie
   return <View {...viewProps} onLayout={(event) => layoutHandlerRef.current?.(event)} />;
 }
 
+/**
+ * `data` must not change in a transition or a deferred render. FlashList records its rows while it renders, so after
+ * React discards such a render, it reads indices that `data` lacks (Shopify/flash-list#2440).
+ */
 export function VirtualList<Row>(props: FlashListProps<Row> & { ref?: Ref<FlashListRef<Row>> }): ReactElement {
   return <FlashList {...props} CellRendererComponent={VirtualListCell} />;
 }
