@@ -5,18 +5,12 @@ import { Keyboard } from 'react-native';
 import { useBackButton } from '../layout/useBackButton';
 import { ThemeProvider, useTheme } from '../theme/ThemeProvider';
 import { durations } from '../theme/tokens';
+import { useHideToast } from '../toast/ToastProvider';
 import { SheetPanel, type SheetProps } from './SheetPanel';
 
-/** A bottom sheet as tall as its content. It hides while another screen covers the one that renders it. */
-export function Sheet(props: SheetProps): ReactElement | null {
-  const isOpen = useIsFocused() && props.isVisible;
-  const theme = useTheme();
-  const navigation = useContext(NavigationContext);
-  const route = useContext(NavigationRouteContext);
-  const portalKey = useId();
+/** True while the sheet is open and during its exit animation. Opening and closing both dismiss the keyboard. */
+function useIsMounted({ isOpen }: { isOpen: boolean }): boolean {
   const [isMounted, setIsMounted] = useState(false);
-
-  useBackButton({ isEnabled: isOpen, onPress: props.onClose });
 
   useEffect(() => {
     if (isOpen === isMounted) {
@@ -30,6 +24,28 @@ export function Sheet(props: SheetProps): ReactElement | null {
     const exitTimer = setTimeout(() => setIsMounted(false), durations.long);
     return () => clearTimeout(exitTimer);
   }, [isOpen, isMounted]);
+
+  return isMounted;
+}
+
+/** A bottom sheet as tall as its content. It hides while another screen covers the one that renders it. */
+export function Sheet(props: SheetProps): ReactElement | null {
+  const isOpen = useIsFocused() && props.isVisible;
+  const theme = useTheme();
+  const navigation = useContext(NavigationContext);
+  const route = useContext(NavigationRouteContext);
+  const portalKey = useId();
+  const hideToast = useHideToast();
+  const isMounted = useIsMounted({ isOpen });
+
+  useBackButton({ isEnabled: isOpen, onPress: props.onClose });
+
+  // An earlier toast would cover the sheet's buttons.
+  useEffect(() => {
+    if (props.isVisible) {
+      hideToast();
+    }
+  }, [props.isVisible, hideToast]);
 
   if (!isMounted) {
     return null;

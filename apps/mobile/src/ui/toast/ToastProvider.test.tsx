@@ -1,5 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { useState } from 'react';
 import { renderComponent } from '../../../test/renderApp';
+import { ActionSheet } from '../sheets/ActionSheet';
 import { Button, useToast } from '..';
 
 function DeleteButton({ onUndo }: { onUndo: () => void }) {
@@ -11,6 +13,31 @@ function DeleteButton({ onUndo }: { onUndo: () => void }) {
     />
   );
 }
+
+function OptionsButton() {
+  const [isVisible, setIsVisible] = useState(false);
+  return (
+    <>
+      <Button label="Options" onPress={() => setIsVisible(true)} />
+      <ActionSheet isVisible={isVisible} title="Choose" actions={[]} onClose={jest.fn()} />
+    </>
+  );
+}
+
+it('dismisses a toast when a sheet opens', async () => {
+  await renderComponent(
+    <>
+      <DeleteButton onUndo={jest.fn()} />
+      <OptionsButton />
+    </>,
+  );
+  fireEvent.press(screen.getByText('Delete'));
+  expect(screen.getByText('Deleted')).toBeOnTheScreen();
+
+  fireEvent.press(screen.getByText('Options'));
+
+  expect(screen.queryByText('Deleted')).toBeNull();
+});
 
 it('dismisses a toast when its action runs', async () => {
   const onUndo = jest.fn();

@@ -4,6 +4,7 @@ import { ToastView, type Toast } from './ToastView';
 
 interface ToastControls {
   showToast: (toast: Toast) => void;
+  hideToast: () => void;
   setClearance: (height: number) => void;
 }
 
@@ -15,7 +16,7 @@ const ToastContext = createContext<ToastControls | null>(null);
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
   const [toast, setToast] = useState<Toast | null>(null);
   const [clearance, setClearance] = useState(0);
-  const controls = useMemo(() => ({ showToast: setToast, setClearance }), []);
+  const controls = useMemo(() => ({ showToast: setToast, hideToast: () => setToast(null), setClearance }), []);
 
   useEffect(() => {
     if (!toast) {
@@ -30,7 +31,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
     <ToastContext value={controls}>
       {children}
       <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.overlay]}>
-        {toast && <ToastView toast={toast} clearance={clearance} onDismiss={() => setToast(null)} />}
+        {toast && <ToastView toast={toast} clearance={clearance} onDismiss={controls.hideToast} />}
       </KeyboardAvoidingView>
     </ToastContext>
   );
@@ -47,6 +48,10 @@ function useToastControls(): ToastControls {
 /** Returns `showToast`. A toast replaces the previous one and outlives the screen that showed it. */
 export function useToast(): (toast: Toast) => void {
   return useToastControls().showToast;
+}
+
+export function useHideToast(): () => void {
+  return useToastControls().hideToast;
 }
 
 /** Returns the `onLayout` handler of a bottom bar that toasts stay above while `isEnabled`. */
