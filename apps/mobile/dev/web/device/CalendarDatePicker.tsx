@@ -84,6 +84,7 @@ const styles = {
     color: 'inherit',
     fontFamily: 'inherit',
     fontSize: 17,
+    textAlign: 'center',
     cursor: 'pointer',
   },
 } satisfies Record<string, CSSProperties>;

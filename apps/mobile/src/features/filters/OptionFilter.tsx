@@ -19,14 +19,14 @@ export function OptionFilter<Value extends string>({
   valueLabel = value && options.find((option) => option.value === value)?.label,
   onChange,
 }: OptionFilterProps<Value>): ReactElement {
-  const [isOpen, setIsOpen] = useState(false);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
 
   return (
     <>
-      <FilterButton name={name} valueLabel={valueLabel} onPress={() => setIsOpen(true)} />
+      <FilterButton name={name} valueLabel={valueLabel} onPress={() => setIsSheetVisible(true)} />
       <OptionSheet
-        isVisible={isOpen}
-        onClose={() => setIsOpen(false)}
+        isVisible={isSheetVisible}
+        onClose={() => setIsSheetVisible(false)}
         title={name}
         options={options}
         value={value}

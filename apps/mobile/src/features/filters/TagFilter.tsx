@@ -14,17 +14,17 @@ const MAX_OPTION_COUNT = 40;
 
 export function TagFilter({ filters, onChange }: FilterProps): ReactElement {
   const { t } = useTranslation();
-  const [isOpen, setIsOpen] = useState(false);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
 
   function selectTag(tag: string | undefined): void {
-    setIsOpen(false);
+    setIsSheetVisible(false);
     onChange({ ...filters, tag });
   }
 
   return (
     <>
-      <FilterButton name={t('library.filters.tag')} valueLabel={filters.tag} onPress={() => setIsOpen(true)} />
-      <Sheet isVisible={isOpen} onClose={() => setIsOpen(false)} title={t('library.filters.tag')}>
+      <FilterButton name={t('library.filters.tag')} valueLabel={filters.tag} onPress={() => setIsSheetVisible(true)} />
+      <Sheet isVisible={isSheetVisible} onClose={() => setIsSheetVisible(false)} title={t('library.filters.tag')}>
         <TagOptions selectedName={filters.tag} onSelect={selectTag} />
       </Sheet>
     </>

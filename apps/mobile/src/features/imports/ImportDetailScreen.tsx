@@ -10,13 +10,13 @@ import { isImportActive, useImportDetail } from './useImports';
 
 export function ImportDetailScreen({ route }: ScreenProps<'ImportDetail'>): ReactElement {
   const { t } = useTranslation();
-  const { data: job, error, refetch, isFetching } = useImportDetail(route.params.importId);
+  const { data: job, error, refetch } = useImportDetail(route.params.importId);
   const header = <Header leading="back" title={t('drawer.import')} />;
 
   if (!job && error) {
     return (
       <Screen header={header}>
-        <ErrorState error={error} onRetry={refetch} isRetrying={isFetching} />
+        <ErrorState error={error} onRetry={refetch} />
       </Screen>
     );
   }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import {
   Column,
+  Footnote,
   ListCell,
   RetryBanner,
   RowListSkeleton,
@@ -42,16 +43,11 @@ export function ImportReport({ job }: { job: ImportDetail }): ReactElement {
           <SkippedRecordRow record={item} />
         </ListCell>
       )}
-      maintainVisibleContentPosition={{ disabled: true }}
       onEndReached={loadNextPage}
       ListHeaderComponent={
         <Column gap="md" style={styles.header}>
           <ImportCard job={job} />
-          {job.imported > 0 && (
-            <Text variant="caption" color="secondary" style={styles.footnote}>
-              {t('imports.progress.searchable')}
-            </Text>
-          )}
+          {job.imported > 0 && <Footnote text={t('imports.progress.searchable')} style={styles.footnote} />}
           <OverLimitCard job={job} />
           {job.status === 'failed' && job.total === 0 && (
             <Column>
@@ -96,7 +92,7 @@ function SkippedRecordRow({ record }: { record: SkippedRecord }): ReactElement {
 const styles = StyleSheet.create({
   content: { paddingHorizontal: sizes.screenMargin, paddingBottom: spacing.md },
   header: { paddingBottom: spacing.md },
-  footnote: { paddingHorizontal: spacing.xs, marginTop: -spacing.xs },
+  footnote: { marginTop: -spacing.xs },
   footer: { paddingVertical: spacing.sm },
   row: { paddingHorizontal: spacing.lg, paddingVertical: 10 },
 });

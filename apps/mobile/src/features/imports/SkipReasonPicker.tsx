@@ -2,7 +2,7 @@ import { MAX_MEDIA_MEGABYTES, MAX_NOTE_LENGTH, type ImportDetail, type SkipReaso
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Chip, Column, Row, SectionHeading, spacing, Text } from '../../ui';
+import { Chip, ChipGroup, Column, SectionHeading, spacing, Text } from '../../ui';
 
 interface SkipReasonPickerProps extends Pick<ImportDetail, 'skipCounts'> {
   selectedReason: SkipReason;
@@ -17,7 +17,7 @@ export function SkipReasonPicker({ skipCounts, selectedReason, onSelect }: SkipR
   return (
     <Column>
       <SectionHeading title={t('imports.skipped.heading')} />
-      <Row wrap style={styles.chips}>
+      <ChipGroup>
         {skipCounts.map(({ reason, recordCount }) => (
           <Chip
             key={reason}
@@ -29,7 +29,7 @@ export function SkipReasonPicker({ skipCounts, selectedReason, onSelect }: SkipR
             onPress={() => onSelect(reason)}
           />
         ))}
-      </Row>
+      </ChipGroup>
       <Text variant="bodySmall" color="secondary" style={styles.explanation}>
         {t(`imports.skipped.explanations.${selectedReason}`, LIMITS)}
       </Text>
@@ -38,6 +38,5 @@ export function SkipReasonPicker({ skipCounts, selectedReason, onSelect }: SkipR
 }
 
 const styles = StyleSheet.create({
-  chips: { columnGap: spacing.sm },
   explanation: { paddingHorizontal: spacing.xs, paddingTop: spacing.xs },
 });

@@ -2,7 +2,7 @@ import type { ImportSource } from '@save-search/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Card, Column, radii, Row, spacing, Text, useFormatter, useTheme } from '../../ui';
+import { Card, Column, Footnote, radii, Row, Text, useFormatter, useTheme } from '../../ui';
 import { SOURCE_ICONS } from './importIcons';
 
 const STEP_KEYS = ['step1', 'step2', 'step3'] as const;
@@ -32,9 +32,7 @@ export function SourceInstructions({ source }: { source: ImportSource }): ReactE
           </Row>
         ))}
       </Card>
-      <Text variant="caption" color="secondary" style={styles.hint}>
-        {t(`imports.sources.${source}.hint`)}
-      </Text>
+      <Footnote text={t(`imports.sources.${source}.hint`)} />
     </Column>
   );
 }
@@ -42,5 +40,4 @@ export function SourceInstructions({ source }: { source: ImportSource }): ReactE
 const styles = StyleSheet.create({
   number: { minWidth: 26, minHeight: 26, borderRadius: radii.pill },
   step: { flex: 1 },
-  hint: { paddingHorizontal: spacing.xs },
 });

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View, type AccessibilityProps } from 'react-native';
 import type { LibraryItem } from '../../data/libraryItem';
-import { Card, sizes, spacing, Text, useFormatter } from '../../ui';
+import { ROW_CARD_PADDING, RowCard, sizes, spacing, Text, useFormatter } from '../../ui';
 import { ItemMeta } from './ItemMeta';
 import { hasStatusBadge, ItemStatusBadge } from './ItemStatusBadge';
 import { describeItem, getDisplayTitle } from './itemTexts';
@@ -21,9 +21,8 @@ export interface ItemCardProps extends Pick<AccessibilityProps, 'accessibilityAc
   metaText?: string;
 }
 
-const CARD_PADDING = 10;
 /** The part of the window's width that is outside the card's text column. */
-const RESERVED_WIDTH = 2 * (sizes.screenMargin + CARD_PADDING) + LIST_THUMBNAIL_SIZE + spacing.md;
+const RESERVED_WIDTH = 2 * (sizes.screenMargin + ROW_CARD_PADDING) + LIST_THUMBNAIL_SIZE + spacing.md;
 
 /** A list's card. Its default meta line names the time of the save but not the day, which a heading gives. */
 export function ItemCard({ item, isSelected, metaText, ...cardProps }: ItemCardProps): ReactElement {
@@ -32,7 +31,7 @@ export function ItemCard({ item, isSelected, metaText, ...cardProps }: ItemCardP
   const { width } = useWindowDimensions();
 
   return (
-    <Card gap="md" isSelected={isSelected} aria-selected={isSelected} style={styles.card} {...cardProps}>
+    <RowCard isSelected={isSelected} aria-selected={isSelected} {...cardProps}>
       <ItemThumbnail item={item} />
       <View style={styles.texts}>
         <Text variant="cardTitle" numberOfLines={2}>
@@ -50,11 +49,10 @@ export function ItemCard({ item, isSelected, metaText, ...cardProps }: ItemCardP
           <TagBadges tags={item.tags} width={width - RESERVED_WIDTH} />
         )}
       </View>
-    </Card>
+    </RowCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', padding: CARD_PADDING },
   texts: { flex: 1, gap: spacing.xs, paddingEnd: 2 },
 });

@@ -3,10 +3,10 @@ import Hash from 'lucide-react-native/icons/hash';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useTagCounts } from '../../data/hooks/useTagCounts';
 import { useDevice } from '../../device/DeviceProvider';
-import { Button, Chip, FormSheet, RemovableChip, Row, SectionHeading, spacing, TextField } from '../../ui';
+import { Button, Chip, ChipGroup, FormSheet, RemovableChip, SectionHeading, TextField } from '../../ui';
 import { filterTags } from './filterTags';
 import { parseTypedTagName } from './parseTypedTagName';
 
@@ -86,19 +86,19 @@ export function TagPickerSheet({
         error={isTooLong ? t('item.tagPicker.tooLong', { maxLength: MAX_TAG_NAME_LENGTH }) : null}
       />
       {(selectedNames.length > 0 || canCreate) && (
-        <Row wrap style={styles.chips}>
+        <ChipGroup>
           {selectedNames.map((name) => (
             <RemovableChip key={name} label={name} onRemove={() => onRemoveTag(name)} />
           ))}
           {canCreate && (
             <Chip icon={Plus} label={t('item.tagPicker.create', { name: typedName })} onPress={addTypedTag} />
           )}
-        </Row>
+        </ChipGroup>
       )}
       {suggestedNames.length > 0 && (
         <View>
           <SectionHeading title={t('item.tagPicker.suggestions')} />
-          <Row wrap style={styles.chips}>
+          <ChipGroup>
             {suggestedNames.map((name) => (
               <Chip
                 key={name}
@@ -107,7 +107,7 @@ export function TagPickerSheet({
                 onPress={() => addTag(name)}
               />
             ))}
-          </Row>
+          </ChipGroup>
         </View>
       )}
       <Button
@@ -121,5 +121,3 @@ export function TagPickerSheet({
     </FormSheet>
   );
 }
-
-const styles = StyleSheet.create({ chips: { columnGap: spacing.sm } });

@@ -52,6 +52,7 @@ export function LibraryList({ list, layout, selection, refreshControl }: Library
     <>
       <VirtualList
         ref={listRef}
+        isAnchored
         data={list.items}
         masonry={layout === 'grid'}
         numColumns={columnCount}

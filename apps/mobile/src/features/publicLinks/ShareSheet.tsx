@@ -5,12 +5,11 @@ import Link from 'lucide-react-native/icons/link';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { hasErrorCode } from '../../data/api/errors';
 import { useApiClient } from '../../data/hooks/useEndpoint';
 import { useRefreshLibrary } from '../../data/hooks/useSync';
 import { useDevice } from '../../device/DeviceProvider';
-import { Banner, Button, CopyField, ErrorBanner, Sheet, spacing, Text, useErrorToast, useToast } from '../../ui';
+import { Banner, Button, CopyField, ErrorBanner, Footnote, Sheet, useErrorToast, useToast } from '../../ui';
 import { PublicLinkRow } from './PublicLinkRow';
 
 interface ShareSheetProps {
@@ -57,9 +56,7 @@ function ShareControls({ item, onClose }: Omit<ShareSheetProps, 'isVisible'>): R
         onChange={(isEnabled) => setLink.mutate({ isEnabled })}
       />
       {url !== null && <CopyField value={url} copyLabel={t('sharing.link.copy')} />}
-      <Text variant="caption" color="secondary" style={styles.caption}>
-        {item.type === 'text' ? t('sharing.card.textPrivacy') : t('sharing.card.privacy')}
-      </Text>
+      <Footnote text={item.type === 'text' ? t('sharing.card.textPrivacy') : t('sharing.card.privacy')} />
       {hasErrorCode(setLink.error, 'not_found') ? (
         <Banner icon={CloudUpload} message={t('sharing.card.unsynced')} />
       ) : (
@@ -77,11 +74,7 @@ function ShareControls({ item, onClose }: Omit<ShareSheetProps, 'isVisible'>): R
         </>
       ) : (
         <>
-          <Button
-            icon={Share}
-            label={t('sharing.link.share')}
-            onPress={() => void share.shareUrl(url).catch(showError)}
-          />
+          <Button icon={Share} label={t('sharing.link.share')} onPress={() => share.shareUrl(url).catch(showError)} />
           <Button
             variant="danger"
             label={t('sharing.link.revoke')}
@@ -111,5 +104,3 @@ function ShareContentButton({ item }: { item: ItemSummary }): ReactElement | nul
   }
   return null;
 }
-
-const styles = StyleSheet.create({ caption: { paddingHorizontal: spacing.xs } });

@@ -83,7 +83,7 @@ export const Article = memo(function Article({
       data={rows}
       renderItem={renderRow}
       getItemType={(row) => row.format}
-      // With keys, the list holds the visible row in position when the rows above it change height.
+      isAnchored
       keyExtractor={(_, index) => String(index)}
       onViewableItemsChanged={handleViewabilityChange}
       onScrollBeginDrag={onDragStart}

@@ -67,7 +67,7 @@ function AutomationList({ onCreate }: { onCreate: () => void }): ReactElement {
     return <RowListSkeleton count={2} />;
   }
   if (!list.data) {
-    return <ErrorState error={list.error} onRetry={() => void list.refetch()} />;
+    return <ErrorState error={list.error} onRetry={list.refetch} />;
   }
   const { automations } = list.data;
   if (automations.length === 0 && !isPremium) {

@@ -22,11 +22,7 @@ export function ReceiptTableScreen({ route }: ScreenProps<'ReceiptTable'>): Reac
     const error = list.error ?? totals.error ?? new ApiError('not_found', `Automation ${automationId} is not listed`);
     return (
       <Screen header={<Header leading="back" title={t('receipts.tableTitle')} />}>
-        {list.isPending || totals.isPending ? (
-          <TableSkeleton />
-        ) : (
-          <ErrorState error={error} onRetry={() => void refetchQueries()} />
-        )}
+        {list.isPending || totals.isPending ? <TableSkeleton /> : <ErrorState error={error} onRetry={refetchQueries} />}
       </Screen>
     );
   }

@@ -4,10 +4,9 @@ import Hash from 'lucide-react-native/icons/hash';
 import Table from 'lucide-react-native/icons/table';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useTagCounts } from '../../data/hooks/useTagCounts';
 import { useDevice } from '../../device/DeviceProvider';
-import { Button, Chip, ErrorBanner, FormSheet, ListRow, ListSection, Row, spacing, TextField } from '../../ui';
+import { Button, Chip, ChipGroup, ErrorBanner, FormSheet, ListRow, ListSection, TextField } from '../../ui';
 import { parseTypedTagName } from '../items/parseTypedTagName';
 import { useAutomations } from './useAutomations';
 
@@ -72,7 +71,7 @@ export function TriggerSheet({ mode, isVisible, onClose, onSubmit }: TriggerShee
         error={tagName === '' ? t('receipts.trigger.missing') : null}
       />
       {existingNames.length > 0 && (
-        <Row wrap style={styles.chips}>
+        <ChipGroup>
           {knownNames.slice(0, MAX_CHIP_COUNT).map((name) => (
             <Chip
               key={name}
@@ -81,7 +80,7 @@ export function TriggerSheet({ mode, isVisible, onClose, onSubmit }: TriggerShee
               onPress={() => setTypedText(name)}
             />
           ))}
-        </Row>
+        </ChipGroup>
       )}
       <ListSection>
         <ListRow
@@ -95,5 +94,3 @@ export function TriggerSheet({ mode, isVisible, onClose, onSubmit }: TriggerShee
     </FormSheet>
   );
 }
-
-const styles = StyleSheet.create({ chips: { columnGap: spacing.sm } });

@@ -34,7 +34,6 @@ export function ReminderList({ reminders, onSelect, refreshControl }: ReminderLi
           </ListCell>
         </>
       )}
-      maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={refreshControl}
       contentContainerStyle={{ paddingHorizontal: sizes.screenMargin, paddingBottom: bottomInset }}
     />

@@ -2,7 +2,7 @@ import { FIRST_STRONG_ISOLATE, joinMetaParts } from '@save-search/locales';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Card, Column, HighlightedText, Text, useFormatter, useTheme } from '../../ui';
+import { Column, HighlightedText, RowCard, Text, useFormatter, useTheme } from '../../ui';
 import { ItemMeta } from '../items/ItemMeta';
 import { getDisplayTitle, getHostName } from '../items/itemTexts';
 import { ItemThumbnail } from '../items/ItemThumbnail';
@@ -26,9 +26,9 @@ export function SearchResultCard({ hit: { item, describeMatch }, onPress }: Sear
   ]);
 
   return (
-    <Card gap="md" onPress={() => onPress(matchedWords)} style={styles.card}>
+    <RowCard onPress={() => onPress(matchedWords)}>
       <ItemThumbnail item={item} />
-      <Column flex={1} gap="xs" justify="center" style={styles.texts}>
+      <Column flex={1} gap="xs" style={styles.texts}>
         <HighlightedText variant="cardTitle" numberOfLines={2} text={getDisplayTitle(item, t)} ranges={titleRanges} />
         {snippet && snippet.text !== item.title && (
           <Text variant="bodySmall" color="secondary" numberOfLines={2}>
@@ -43,8 +43,8 @@ export function SearchResultCard({ hit: { item, describeMatch }, onPress }: Sear
           <SourceBadge source={item.source} />
         </ItemMeta>
       </Column>
-    </Card>
+    </RowCard>
   );
 }
 
-const styles = StyleSheet.create({ card: { flexDirection: 'row', padding: 10 }, texts: { paddingEnd: 2 } });
+const styles = StyleSheet.create({ texts: { paddingEnd: 2 } });

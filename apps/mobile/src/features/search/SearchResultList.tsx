@@ -48,7 +48,6 @@ export function SearchResultList({ search, results, onOpenItem }: SearchResultLi
           <SearchResultCard hit={hit} onPress={(matchedWords) => onOpenItem({ itemId: hit.item.id, matchedWords })} />
         </View>
       )}
-      maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={Keyboard.dismiss}
       onEndReached={search.loadMore}

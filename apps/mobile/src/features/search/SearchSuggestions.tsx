@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTagCounts } from '../../data/hooks/useTagCounts';
-import { Chip, Icon, IconButton, ListRow, ListSection, Row, SectionHeading, spacing } from '../../ui';
+import { Chip, ChipGroup, Icon, IconButton, ListRow, ListSection, SectionHeading, spacing } from '../../ui';
 import { ITEM_TYPE_ICONS } from '../items/itemIcons';
 import { useRecentSearches } from './useRecentSearches';
 
@@ -60,15 +60,15 @@ export function SearchSuggestions({ onSelectQuery, onSelectTag }: SearchSuggesti
       {tags.length > 0 && (
         <View>
           <SectionHeading title={t('search.topTags')} />
-          <Row wrap style={styles.tags}>
+          <ChipGroup>
             {tags.slice(0, MAX_TAG_COUNT).map(({ name }) => (
               <Chip key={name} icon={Hash} label={name} onPress={() => onSelectTag(name)} />
             ))}
-          </Row>
+          </ChipGroup>
         </View>
       )}
     </>
   );
 }
 
-const styles = StyleSheet.create({ removeButton: { marginEnd: -spacing.sm }, tags: { columnGap: spacing.sm } });
+const styles = StyleSheet.create({ removeButton: { marginEnd: -spacing.sm } });

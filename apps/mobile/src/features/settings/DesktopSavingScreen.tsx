@@ -3,13 +3,14 @@ import Monitor from 'lucide-react-native/icons/monitor';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useEndpointQuery } from '../../data/hooks/useEndpoint';
 import { useDevice } from '../../device/DeviceProvider';
 import {
   Button,
   CopyField,
   ErrorState,
+  Footnote,
   Header,
   Hero,
   radii,
@@ -18,21 +19,19 @@ import {
   sizes,
   Skeleton,
   SkeletonBlock,
-  spacing,
-  Text,
   useErrorToast,
 } from '../../ui';
 import { RegenerateTokenButton } from './RegenerateTokenButton';
 
 export function DesktopSavingScreen(): ReactElement {
   const { t } = useTranslation();
-  const { data: desktopToken, error, refetch, isFetching } = useEndpointQuery(getDesktopTokenEndpoint, {});
+  const { data: desktopToken, error, refetch } = useEndpointQuery(getDesktopTokenEndpoint, {});
   const header = <Header leading="back" />;
 
   if (error && !desktopToken) {
     return (
       <Screen header={header}>
-        <ErrorState error={error} onRetry={refetch} isRetrying={isFetching} />
+        <ErrorState error={error} onRetry={refetch} />
       </Screen>
     );
   }
@@ -49,9 +48,7 @@ export function DesktopSavingScreen(): ReactElement {
         value={desktopToken?.token}
         copyLabel={t('settings.desktop.copyToken')}
       />
-      <Text variant="caption" color="secondary" style={styles.footnote}>
-        {t('settings.desktop.tokenFootnote')}
-      </Text>
+      <Footnote text={t('settings.desktop.tokenFootnote')} />
     </Screen>
   );
 }
@@ -87,5 +84,3 @@ function TokenActions({ token, pageUrl }: DesktopToken): ReactElement {
     </>
   );
 }
-
-const styles = StyleSheet.create({ footnote: { paddingHorizontal: spacing.xs } });

@@ -9,10 +9,11 @@ import { Column, Header, Screen, Text } from '../../ui';
 import { DetailSkeleton } from '../detail/DetailSkeleton';
 import { getDisplayTitle } from '../items/itemTexts';
 import { RemoveItemButton } from './viewer/RemoveItemButton';
-import { SharedPreview, SharedText } from './viewer/SharedContent';
 import { SharedErrorState } from './viewer/SharedErrorState';
 import { SharedItemButtons } from './viewer/SharedItemButtons';
 import { SharedItemMeta } from './viewer/SharedItemMeta';
+import { SharedPreview } from './viewer/SharedPreview';
+import { SharedText } from './viewer/SharedText';
 import { SHARED_ITEM_REFETCH_INTERVAL_MS } from './viewer/useSharedItems';
 import { useSharedTag } from './viewer/useSharedTag';
 
@@ -30,11 +31,7 @@ export function SharedItemScreen({ route }: ScreenProps<'SharedItem'>): ReactEle
   if (!item) {
     return (
       <Screen header={<Header leading="back" />}>
-        {query.error ? (
-          <SharedErrorState error={query.error} onRetry={() => void query.refetch()} />
-        ) : (
-          <DetailSkeleton />
-        )}
+        {query.error ? <SharedErrorState error={query.error} onRetry={query.refetch} /> : <DetailSkeleton />}
       </Screen>
     );
   }

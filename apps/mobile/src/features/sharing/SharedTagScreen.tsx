@@ -61,7 +61,6 @@ export function SharedTagScreen({ route }: ScreenProps<'SharedTag'>): ReactEleme
           data={items}
           keyExtractor={(item) => item.id}
           renderItem={({ item }) => <SharedItemCard tagId={tagId} tagOwnerEmail={tag?.ownerEmail} item={item} />}
-          maintainVisibleContentPosition={{ disabled: true }}
           onEndReached={query.isError ? undefined : loadMore}
           refreshControl={refreshControl}
           ListHeaderComponent={tag && <TagSummary tag={tag} />}
@@ -98,7 +97,7 @@ function Placeholder({ query }: { query: ReturnType<typeof useSharedItems> }): R
     return <CardListSkeleton />;
   }
   if (query.error) {
-    return <SharedErrorState error={query.error} onRetry={() => void query.refetch()} />;
+    return <SharedErrorState error={query.error} onRetry={query.refetch} />;
   }
   return (
     <EmptyState

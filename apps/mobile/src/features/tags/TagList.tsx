@@ -75,7 +75,6 @@ export function TagList({ ownTags, sharedTags, banner, refreshControl, onOpenOpt
       keyExtractor={(entry) => entry.key}
       getItemType={(entry) => entry.kind}
       renderItem={renderEntry}
-      maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       refreshControl={refreshControl}

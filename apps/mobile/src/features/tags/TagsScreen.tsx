@@ -47,7 +47,7 @@ export function TagsScreen(): ReactElement {
       return <RowListSkeleton count={7} />;
     }
     if (!isOffline && tagsQuery.isLoadingError) {
-      return <ErrorState error={tagsQuery.error} onRetry={() => void tagsQuery.refetch()} />;
+      return <ErrorState error={tagsQuery.error} onRetry={tagsQuery.refetch} />;
     }
     const isEmpty = ownTags.length === 0 && sharedTags.length === 0;
     return isEmpty ? <TagsPlaceholder query={query} onClearQuery={() => setQuery('')} /> : null;

@@ -25,6 +25,7 @@ import {
   ListSection,
   RowListSkeleton,
   Screen,
+  Skeleton,
   SkeletonBlock,
   useToast,
 } from '../../ui';
@@ -39,7 +40,7 @@ export function JoinTeamScreen({ route: { params } }: ScreenProps<'JoinTeam'>): 
   if (!invite) {
     return (
       <Screen header={<Header leading="close" />}>
-        {error ? <ErrorState error={error} onRetry={() => void refetch()} /> : <InviteSkeleton />}
+        {error ? <ErrorState error={error} onRetry={refetch} /> : <InviteSkeleton />}
       </Screen>
     );
   }
@@ -118,11 +119,13 @@ function InvalidInvite(): ReactElement {
 function InviteSkeleton(): ReactElement {
   return (
     <Column gap="xl">
-      <Column align="center" gap="lg">
-        <SkeletonBlock width={72} height={72} radius={22} />
-        <SkeletonBlock width="50%" height={30} />
-        <SkeletonBlock width="75%" />
-      </Column>
+      <Skeleton>
+        <Column align="center" gap="lg">
+          <SkeletonBlock width={72} height={72} radius={22} />
+          <SkeletonBlock width="50%" height={30} />
+          <SkeletonBlock width="75%" />
+        </Column>
+      </Skeleton>
       <RowListSkeleton count={3} />
     </Column>
   );

@@ -50,7 +50,7 @@ function InviteLink({ teamId, inviteToken }: { teamId: string; inviteToken: stri
           size="medium"
           icon={Share}
           label={t('teams.invite.share')}
-          onPress={() => void share.shareUrl(url).catch(showError)}
+          onPress={() => share.shareUrl(url).catch(showError)}
           style={styles.button}
         />
         <Button

@@ -22,6 +22,7 @@ import {
   RefreshControl,
   RowListSkeleton,
   Screen,
+  Skeleton,
   SkeletonBlock,
 } from '../../ui';
 import { useSharingMutation } from '../sharing/useSharingMutation';
@@ -66,7 +67,7 @@ export function TeamScreen({ route }: ScreenProps<'Team'>): ReactElement {
       }
     >
       {teamsQuery.isPending && <TeamSkeleton />}
-      {teamsQuery.isLoadingError && <ErrorState error={teamsQuery.error} onRetry={() => void teamsQuery.refetch()} />}
+      {teamsQuery.isLoadingError && <ErrorState error={teamsQuery.error} onRetry={teamsQuery.refetch} />}
       {teamsQuery.data && !team && (
         <EmptyState
           illustration={<Illustration icon={Users} tone="link" />}
@@ -90,7 +91,9 @@ export function TeamScreen({ route }: ScreenProps<'Team'>): ReactElement {
 function TeamSkeleton(): ReactElement {
   return (
     <>
-      <SkeletonBlock height={200} radius={radii.card} />
+      <Skeleton>
+        <SkeletonBlock height={200} radius={radii.card} />
+      </Skeleton>
       <RowListSkeleton count={3} />
     </>
   );

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useItemActions } from '../../data/hooks/useItemActions';
 import { useDevice } from '../../device/DeviceProvider';
-import { Card, Chip, Column, spacing, Text, useErrorToast, useFormatter, useToast } from '../../ui';
+import { Chip, Column, RowCard, spacing, Text, useErrorToast, useFormatter, useToast } from '../../ui';
 import { ItemMeta } from '../items/ItemMeta';
 import { getDisplayTitle } from '../items/itemTexts';
 import { ItemThumbnail } from '../items/ItemThumbnail';
@@ -26,7 +26,7 @@ export function TrashCard({ item }: { item: ItemSummary }): ReactElement {
   }
 
   return (
-    <Card gap="md" style={styles.card}>
+    <RowCard style={styles.card}>
       <ItemThumbnail item={item} width={56} />
       <Column flex={1} gap="xs">
         <Text variant="cardTitle" numberOfLines={2}>
@@ -35,10 +35,10 @@ export function TrashCard({ item }: { item: ItemSummary }): ReactElement {
         <ItemMeta type={item.type} text={t('trash.daysLeft', { count: remainingDays })} />
       </Column>
       <Chip label={t('trash.restore')} accessibilityLabel={t('trash.restoreNamed', { title })} onPress={restoreItem} />
-    </Card>
+    </RowCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', padding: 10, marginBottom: spacing.sm },
+  card: { marginBottom: spacing.sm },
 });

@@ -48,7 +48,6 @@ export function TrashScreen(): ReactElement {
           data={list.items}
           keyExtractor={(item) => item.id}
           renderItem={({ item }) => <TrashCard item={item} />}
-          maintainVisibleContentPosition={{ disabled: true }}
           onEndReached={list.loadMore}
           refreshControl={refreshControl}
           ListHeaderComponent={

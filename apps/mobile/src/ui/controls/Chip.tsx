@@ -3,7 +3,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, View, type ViewProps } from 'react-native';
 import { Icon } from '../primitives/Icon';
 import { Pressable } from '../primitives/Pressable';
 import { Text } from '../primitives/Text';
@@ -20,7 +20,7 @@ interface ChipProps {
   accessibilityLabel?: string;
 }
 
-/** The pill is 34 points tall inside a 44-point target, so wrapped rows of chips need no row gap. */
+/** The pill is 34 points tall inside a 44-point target. */
 export function Chip({
   label,
   onPress,
@@ -84,6 +84,12 @@ export function ChipBar({ children }: { children: ReactNode }): ReactElement {
   );
 }
 
+/** Chips that wrap. Their targets are taller than their pills, so the rows need no gap. */
+export function ChipGroup({ style, children }: Pick<ViewProps, 'style' | 'children'>): ReactElement {
+  const styles = useStyles();
+  return <View style={[styles.group, style]}>{children}</View>;
+}
+
 const useStyles = createStyles(({ colors }) => ({
   target: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, maxWidth: '100%', justifyContent: 'center' },
   pill: {
@@ -100,6 +106,7 @@ const useStyles = createStyles(({ colors }) => ({
   },
   activePill: { borderColor: colors.tones.accent.tint, backgroundColor: colors.tones.accent.tint },
   label: { flexShrink: 1 },
+  group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   bar: { flexGrow: 0, flexShrink: 0 },
   barContent: { alignItems: 'center', gap: spacing.sm, paddingHorizontal: sizes.screenMargin },
 }));

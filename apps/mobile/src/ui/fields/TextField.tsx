@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { Footnote } from '../display/Footnote';
 import { Icon } from '../primitives/Icon';
 import { Column } from '../primitives/Stack';
 import { Text } from '../primitives/Text';
@@ -41,7 +42,7 @@ export function TextField({
   return (
     <Column gap="sm" style={style}>
       {!isLabelHidden && (
-        <Text variant="heading" color="secondary" style={styles.caption}>
+        <Text variant="heading" color="secondary" style={styles.label}>
           {label}
         </Text>
       )}
@@ -72,11 +73,7 @@ export function TextField({
         {trailing}
       </View>
       {error ? <FieldError message={error} /> : null}
-      {hint && !error ? (
-        <Text variant="caption" color="secondary" style={styles.caption}>
-          {hint}
-        </Text>
-      ) : null}
+      {hint && !error ? <Footnote text={hint} /> : null}
     </Column>
   );
 }
@@ -100,5 +97,5 @@ const useStyles = createStyles(({ colors, textStyles }) => ({
   scrollableInput: { maxHeight: 220 },
   multilineInput: { paddingVertical: 14, lineHeight: textStyles.body.lineHeight, textAlignVertical: 'top' },
   multilineIcon: { alignSelf: 'flex-start', paddingTop: 15 },
-  caption: { paddingHorizontal: spacing.xs },
+  label: { paddingHorizontal: spacing.xs },
 }));

@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
-import { Platform } from 'react-native';
 import Svg, { Circle, G, Path, Rect, Text } from 'react-native-svg';
-
-const MONOSPACE_FONT = Platform.select({ ios: 'Menlo', default: 'monospace' });
+import { MONOSPACE_FONT_FAMILY } from '../theme/typography';
 
 // The text is part of the picture, so it is not translated.
 const HEADER_LINES = [
@@ -24,7 +22,7 @@ export function ReceiptPicture(): ReactElement {
       <Path d="M0 40h200M0 95h200M0 150h200" stroke="#936844" />
       <Circle cx={12} cy={62} r={30} fill="#f3eee4" />
       <Circle cx={12} cy={62} r={20} fill="#4a2c18" />
-      <G transform="rotate(-4 100 100)" fontFamily={MONOSPACE_FONT} fill="#333">
+      <G transform="rotate(-4 100 100)" fontFamily={MONOSPACE_FONT_FAMILY} fill="#333">
         <Rect x={60} y={36} width={84} height={134} fill="#87603e" />
         <Rect x={58} y={33} width={84} height={134} fill="#fdfcf8" />
         {HEADER_LINES.map(({ text, ...textProps }) => (

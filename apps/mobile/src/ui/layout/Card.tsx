@@ -44,6 +44,14 @@ export function Card({
   return <View style={cardStyle} {...props} />;
 }
 
+export const ROW_CARD_PADDING = 10;
+
+/** A card of a list, with a thumbnail beside its text. */
+export function RowCard({ style, ...props }: Omit<CardProps, 'padding' | 'gap'>): ReactElement {
+  const styles = useStyles();
+  return <Card gap="md" style={[styles.row, style]} {...props} />;
+}
+
 const useStyles = createStyles(({ colors }) => ({
   card: {
     overflow: 'hidden',
@@ -52,5 +60,6 @@ const useStyles = createStyles(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  row: { flexDirection: 'row', alignItems: 'center', padding: ROW_CARD_PADDING },
   selected: { borderColor: colors.tones.accent.color, boxShadow: `0 0 0 1px ${colors.tones.accent.color}` },
 }));

@@ -1,6 +1,6 @@
 import { Children, isValidElement, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { Text } from '../primitives/Text';
+import { Footnote } from '../display/Footnote';
 import { createStyles } from '../theme/createStyles';
 import { radii, spacing } from '../theme/tokens';
 import { SectionHeading } from './SectionHeading';
@@ -24,11 +24,7 @@ export function ListSection({ title, footnote, children }: ListSectionProps): Re
           {row}
         </ListCell>
       ))}
-      {footnote ? (
-        <Text variant="caption" color="secondary" style={styles.footnote}>
-          {footnote}
-        </Text>
-      ) : null}
+      {footnote ? <Footnote text={footnote} style={styles.footnote} /> : null}
     </View>
   );
 }
@@ -55,5 +51,5 @@ const useStyles = createStyles(({ colors }) => ({
   },
   firstCell: { borderTopWidth: 1, borderTopStartRadius: radii.card, borderTopEndRadius: radii.card },
   lastCell: { borderBottomStartRadius: radii.card, borderBottomEndRadius: radii.card },
-  footnote: { paddingHorizontal: spacing.xs, paddingTop: spacing.sm },
+  footnote: { paddingTop: spacing.sm },
 }));

@@ -17,10 +17,22 @@ function VirtualListCell({ onLayout, ...viewProps }: ViewProps & { ref?: Ref<Vie
   return <View {...viewProps} onLayout={(event) => layoutHandlerRef.current?.(event)} />;
 }
 
+interface VirtualListProps<Row> extends Omit<FlashListProps<Row>, 'maintainVisibleContentPosition'> {
+  ref?: Ref<FlashListRef<Row>>;
+  /** Keeps the visible rows in position when the rows above them change. Otherwise the scroll offset is kept. */
+  isAnchored?: boolean;
+}
+
 /**
  * `data` must not change in a transition or a deferred render. FlashList records its rows while it renders, so after
  * React discards such a render, it reads indices that `data` lacks (Shopify/flash-list#2440).
  */
-export function VirtualList<Row>(props: FlashListProps<Row> & { ref?: Ref<FlashListRef<Row>> }): ReactElement {
-  return <FlashList {...props} CellRendererComponent={VirtualListCell} />;
+export function VirtualList<Row>({ isAnchored = false, ...props }: VirtualListProps<Row>): ReactElement {
+  return (
+    <FlashList
+      {...props}
+      maintainVisibleContentPosition={{ disabled: !isAnchored }}
+      CellRendererComponent={VirtualListCell}
+    />
+  );
 }

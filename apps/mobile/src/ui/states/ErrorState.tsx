@@ -10,10 +10,9 @@ import { getErrorReason, useErrorMessage } from './useErrorMessage';
 interface ErrorStateProps {
   error: unknown;
   onRetry: () => void;
-  isRetrying?: boolean;
 }
 
-export function ErrorState({ error, onRetry, isRetrying }: ErrorStateProps): ReactElement {
+export function ErrorState({ error, onRetry }: ErrorStateProps): ReactElement {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   const isOffline = getErrorReason(error) === 'offline';
@@ -25,7 +24,7 @@ export function ErrorState({ error, onRetry, isRetrying }: ErrorStateProps): Rea
       }
       title={isOffline ? t('common.states.offlineTitle') : t('common.states.errorTitle')}
       message={getErrorMessage(error)}
-      action={{ label: t('common.retry'), icon: RefreshCw, isLoading: isRetrying, onPress: onRetry }}
+      action={{ label: t('common.retry'), icon: RefreshCw, onPress: onRetry }}
     />
   );
 }

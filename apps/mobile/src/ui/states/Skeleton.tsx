@@ -2,7 +2,7 @@ import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type DimensionValue, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
-import { Card } from '../layout/Card';
+import { RowCard } from '../layout/Card';
 import { ListSection } from '../layout/ListSection';
 import { Column, Row } from '../primitives/Stack';
 import { useTheme } from '../theme/ThemeProvider';
@@ -52,14 +52,14 @@ export function CardListSkeleton({ count = 6 }: { count?: number }): ReactElemen
   return (
     <Skeleton>
       {Array.from({ length: count }, (_, index) => (
-        <Card key={index} gap="md" style={styles.card}>
+        <RowCard key={index}>
           <SkeletonBlock width={80} height={80} />
           <Column flex={1} gap="md">
             <SkeletonBlock width="85%" height={14} />
             <SkeletonBlock width="55%" />
             <SkeletonBlock width="35%" />
           </Column>
-        </Card>
+        </RowCard>
       ))}
     </Skeleton>
   );
@@ -86,6 +86,5 @@ export function RowListSkeleton({ count = 5 }: { count?: number }): ReactElement
 
 const styles = StyleSheet.create({
   group: { gap: spacing.sm },
-  card: { flexDirection: 'row', alignItems: 'center', padding: 10 },
   row: { paddingHorizontal: 14, paddingVertical: spacing.sm },
 });

@@ -1,5 +1,5 @@
 import type { Locale } from '@save-search/contract';
-import type { TextStyle } from 'react-native';
+import { Platform, type TextStyle } from 'react-native';
 
 type Font = Pick<TextStyle, 'fontFamily' | 'fontWeight' | 'fontStyle'>;
 
@@ -12,6 +12,8 @@ const BUNDLED_FONTS = {
   serifItalic: { fontFamily: 'SourceSerif4-Italic' },
   serifSemibold: { fontFamily: 'SourceSerif4-SemiBold' },
 };
+
+export const MONOSPACE_FONT_FAMILY = Platform.OS === 'ios' ? 'Menlo' : 'monospace';
 
 export type Fonts = Record<keyof typeof BUNDLED_FONTS, Font>;
 

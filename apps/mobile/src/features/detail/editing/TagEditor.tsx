@@ -5,7 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useItemActions } from '../../../data/hooks/useItemActions';
-import { Badge, Chip, Row, spacing, useErrorToast } from '../../../ui';
+import { Badge, Chip, ChipGroup, Row, spacing, useErrorToast } from '../../../ui';
 import { TagPickerSheet } from '../../items/TagPickerSheet';
 
 export function TagEditor({ item }: { item: ItemSummary }): ReactElement {
@@ -25,7 +25,7 @@ export function TagEditor({ item }: { item: ItemSummary }): ReactElement {
     );
   }
   return (
-    <Row wrap style={styles.chips}>
+    <ChipGroup style={styles.chips}>
       {item.tags.map(({ name, source }) => (
         <Chip
           key={name}
@@ -49,12 +49,12 @@ export function TagEditor({ item }: { item: ItemSummary }): ReactElement {
         onAddTag={(name) => editItems([item], { addedTags: [name] }).catch(showError)}
         onRemoveTag={(name) => editItems([item], { removedTags: [name] }).catch(showError)}
       />
-    </Row>
+    </ChipGroup>
   );
 }
 
 const styles = StyleSheet.create({
   badges: { marginTop: spacing.xs },
   // A chip's target extends below its pill.
-  chips: { columnGap: spacing.sm, marginTop: 2, marginBottom: -spacing.xs },
+  chips: { marginTop: 2, marginBottom: -spacing.xs },
 });

@@ -1,9 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
-import { Column, createStyles, Divider, radii, Row, spacing } from '../../../ui';
+import { Column, createStyles, Divider, MONOSPACE_FONT_FAMILY, radii, Row, spacing } from '../../../ui';
 import { ArticleText } from '../ArticleText';
-import { MONOSPACE_FONT_FAMILY } from './InlineElements';
 
 const MAX_MAJOR_HEADING_DEPTH = 2;
 const BULLET = '•';

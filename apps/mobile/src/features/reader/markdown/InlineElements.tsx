@@ -1,12 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Platform, Text } from 'react-native';
+import { Text } from 'react-native';
 import { usePreference } from '../../../data/hooks/usePreference';
-import { createStyles } from '../../../ui';
+import { createStyles, MONOSPACE_FONT_FAMILY } from '../../../ui';
 import { useOpenWebPage } from '../../detail/link/useOpenWebPage';
 
 export type InlineFormat = 'strong' | 'emphasis' | 'strikethrough' | 'code';
-
-export const MONOSPACE_FONT_FAMILY = Platform.OS === 'ios' ? 'Menlo' : 'monospace';
 
 /** Monospace letters look larger than serif ones of the same size. */
 const CODE_FONT_SCALE = 0.82;

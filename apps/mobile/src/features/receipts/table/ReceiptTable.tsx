@@ -71,7 +71,6 @@ export function ReceiptTable({ automation, months, onRefresh }: ReceiptTableProp
             <TableRow row={row} onPress={() => setEditedRow(row)} />
           </ListCell>
         )}
-        maintainVisibleContentPosition={{ disabled: true }}
         onEndReached={
           rowsResult.hasNextPage ? () => void rowsResult.fetchNextPage({ cancelRefetch: false }) : undefined
         }

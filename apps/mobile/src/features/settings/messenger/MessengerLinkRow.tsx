@@ -14,7 +14,7 @@ export function MessengerLinkRow(): ReactElement {
   const { links } = useDevice();
   const showError = useErrorToast();
   const { isMessengerLinked, messengerPhone, contactPhone } = useAccount();
-  const [openSheet, setOpenSheet] = useState<'actions' | 'unlink' | null>(null);
+  const [visibleSheet, setVisibleSheet] = useState<'actions' | 'unlink' | null>(null);
   const phoneText = messengerPhone ? formatPhoneNumber(messengerPhone) : t('settings.messenger.linked');
 
   const actions = [
@@ -23,7 +23,12 @@ export function MessengerLinkRow(): ReactElement {
       icon: MessageCircle,
       onPress: () => links.openUrl(`https://wa.me/${contactPhone}`).catch(showError),
     },
-    { label: t('settings.messenger.unlink'), icon: Unlink, isDestructive: true, onPress: () => setOpenSheet('unlink') },
+    {
+      label: t('settings.messenger.unlink'),
+      icon: Unlink,
+      isDestructive: true,
+      onPress: () => setVisibleSheet('unlink'),
+    },
   ];
 
   return (
@@ -33,7 +38,7 @@ export function MessengerLinkRow(): ReactElement {
           icon={MessageCircle}
           title={t('settings.messenger.number')}
           subtitle={phoneText}
-          onPress={() => setOpenSheet('actions')}
+          onPress={() => setVisibleSheet('actions')}
         />
       ) : (
         <ListRow
@@ -43,12 +48,12 @@ export function MessengerLinkRow(): ReactElement {
         />
       )}
       <ActionSheet
-        isVisible={openSheet === 'actions'}
+        isVisible={visibleSheet === 'actions'}
         title={phoneText}
         actions={actions}
-        onClose={() => setOpenSheet(null)}
+        onClose={() => setVisibleSheet(null)}
       />
-      <UnlinkSheet isVisible={openSheet === 'unlink'} onClose={() => setOpenSheet(null)} />
+      <UnlinkSheet isVisible={visibleSheet === 'unlink'} onClose={() => setVisibleSheet(null)} />
     </>
   );
 }

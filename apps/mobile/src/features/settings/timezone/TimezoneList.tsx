@@ -7,11 +7,11 @@ import { StyleSheet } from 'react-native';
 import { useAccount, useUpdateAccount } from '../../../data/hooks/useAccount';
 import { useDevice } from '../../../device/DeviceProvider';
 import {
+  Footnote,
   ListCell,
   OptionRow,
   sizes,
   spacing,
-  Text,
   useBottomInset,
   useErrorToast,
   useToast,
@@ -51,14 +51,9 @@ export function TimezoneList({ timezones }: { timezones: TimezoneOption[] }): Re
           />
         </ListCell>
       )}
-      ListHeaderComponent={
-        <Text variant="caption" color="secondary" style={styles.explanation}>
-          {t('settings.timezone.explanation')}
-        </Text>
-      }
+      ListHeaderComponent={<Footnote text={t('settings.timezone.explanation')} style={styles.explanation} />}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingHorizontal: sizes.screenMargin, paddingBottom: bottomInset }}
     />
   );
@@ -85,4 +80,4 @@ function TimezoneRow({ timezone: { name, countryName, offsetMinutes }, ...rowPro
   );
 }
 
-const styles = StyleSheet.create({ explanation: { padding: spacing.xs, paddingBottom: spacing.md } });
+const styles = StyleSheet.create({ explanation: { paddingTop: spacing.xs, paddingBottom: spacing.md } });

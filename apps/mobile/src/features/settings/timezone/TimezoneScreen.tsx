@@ -25,7 +25,7 @@ export function TimezoneScreen(): ReactElement {
   const { t } = useTranslation();
   const { localization } = useDevice();
   const { timezone } = useAccount();
-  const { data, error, refetch, isFetching } = useEndpointQuery(listTimezonesEndpoint, {}, { meta: NOT_LIVE });
+  const { data, error, refetch } = useEndpointQuery(listTimezonesEndpoint, {}, { meta: NOT_LIVE });
   const [query, setQuery] = useState('');
   const matches = searchTimezones(data?.timezones ?? [], query, [timezone, localization.getTimeZone()]);
 
@@ -41,7 +41,7 @@ export function TimezoneScreen(): ReactElement {
   if (!data) {
     return (
       <Screen header={header}>
-        {error ? <ErrorState error={error} onRetry={refetch} isRetrying={isFetching} /> : <RowListSkeleton count={8} />}
+        {error ? <ErrorState error={error} onRetry={refetch} /> : <RowListSkeleton count={8} />}
       </Screen>
     );
   }

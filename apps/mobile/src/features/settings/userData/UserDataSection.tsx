@@ -13,10 +13,10 @@ type SheetName = 'export' | 'signOut' | 'deletionSummary' | 'deletionConfirmatio
 
 export function UserDataSection(): ReactElement {
   const { t } = useTranslation();
-  const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
+  const [visibleSheet, setVisibleSheet] = useState<SheetName | null>(null);
 
   function closeSheet(): void {
-    setOpenSheet(null);
+    setVisibleSheet(null);
   }
 
   return (
@@ -26,32 +26,32 @@ export function UserDataSection(): ReactElement {
           icon={Download}
           title={t('dataExport.title')}
           value={t('dataExport.summary')}
-          onPress={() => setOpenSheet('export')}
+          onPress={() => setVisibleSheet('export')}
         />
         <ListRow
           icon={LogOut}
           tone="text"
           title={t('settings.signOut.label')}
           indicator={null}
-          onPress={() => setOpenSheet('signOut')}
+          onPress={() => setVisibleSheet('signOut')}
         />
         <ListRow
           icon={Trash2}
           variant="danger"
           title={t('settings.deletion.label')}
           indicator={null}
-          onPress={() => setOpenSheet('deletionSummary')}
+          onPress={() => setVisibleSheet('deletionSummary')}
         />
       </ListSection>
-      <ExportLibrarySheet isVisible={openSheet === 'export'} onClose={closeSheet} />
-      <SignOutSheet isVisible={openSheet === 'signOut'} onClose={closeSheet} />
+      <ExportLibrarySheet isVisible={visibleSheet === 'export'} onClose={closeSheet} />
+      <SignOutSheet isVisible={visibleSheet === 'signOut'} onClose={closeSheet} />
       <DeletionSummarySheet
-        isVisible={openSheet === 'deletionSummary'}
-        onExport={() => setOpenSheet('export')}
-        onContinue={() => setOpenSheet('deletionConfirmation')}
+        isVisible={visibleSheet === 'deletionSummary'}
+        onExport={() => setVisibleSheet('export')}
+        onContinue={() => setVisibleSheet('deletionConfirmation')}
         onClose={closeSheet}
       />
-      <DeletionConfirmationSheet isVisible={openSheet === 'deletionConfirmation'} onClose={closeSheet} />
+      <DeletionConfirmationSheet isVisible={visibleSheet === 'deletionConfirmation'} onClose={closeSheet} />
     </>
   );
 }

@@ -53,7 +53,7 @@ export function LinkSection({ tag, onStart, onStop }: SectionProps): ReactElemen
             icon={Share}
             color="accent"
             label={t('sharing.link.share')}
-            onPress={() => void device.share.shareUrl(url).catch(showError)}
+            onPress={() => device.share.shareUrl(url).catch(showError)}
           />
         </Row>
       ))}

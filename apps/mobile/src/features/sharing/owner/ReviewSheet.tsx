@@ -50,7 +50,7 @@ function PendingItems({ tag, onClose }: Omit<ReviewSheetProps, 'isVisible'>): Re
   }
 
   if (!data) {
-    return error ? <ErrorState error={error} onRetry={() => void refetch()} /> : <RowListSkeleton count={2} />;
+    return error ? <ErrorState error={error} onRetry={refetch} /> : <RowListSkeleton count={2} />;
   }
   if (data.items.length === 0) {
     return (
@@ -74,7 +74,7 @@ function PendingItems({ tag, onClose }: Omit<ReviewSheetProps, 'isVisible'>): Re
                   variant="plain"
                   icon={X}
                   label={t('sharing.review.reject', { title: getDisplayTitle(item, t) })}
-                  onPress={() => void editItems([item], { removedTags: [tag.name] }).catch(showError)}
+                  onPress={() => editItems([item], { removedTags: [tag.name] }).catch(showError)}
                 />
                 <IconButton
                   icon={Check}

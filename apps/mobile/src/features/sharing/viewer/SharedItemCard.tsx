@@ -3,7 +3,7 @@ import type { SharedItem } from '@save-search/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Card, Column, spacing, Text } from '../../../ui';
+import { Column, RowCard, spacing, Text } from '../../../ui';
 import { getDisplayTitle } from '../../items/itemTexts';
 import { ItemThumbnail } from '../../items/ItemThumbnail';
 import { SharedItemMeta } from './SharedItemMeta';
@@ -19,7 +19,7 @@ export function SharedItemCard({ tagId, tagOwnerEmail, item }: SharedItemCardPro
   const navigation = useNavigation();
 
   return (
-    <Card gap="md" onPress={() => navigation.navigate('SharedItem', { tagId, itemId: item.id })} style={styles.card}>
+    <RowCard onPress={() => navigation.navigate('SharedItem', { tagId, itemId: item.id })} style={styles.card}>
       <ItemThumbnail item={item} />
       <Column flex={1} gap="xs">
         <Text variant="cardTitle" numberOfLines={2}>
@@ -27,10 +27,10 @@ export function SharedItemCard({ tagId, tagOwnerEmail, item }: SharedItemCardPro
         </Text>
         <SharedItemMeta item={item} tagOwnerEmail={tagOwnerEmail} />
       </Column>
-    </Card>
+    </RowCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', padding: 10, marginBottom: spacing.sm },
+  card: { marginBottom: spacing.sm },
 });

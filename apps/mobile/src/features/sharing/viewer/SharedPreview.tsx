@@ -5,7 +5,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 import { Column, createStyles, Icon, ProseView, radii, Text } from '../../../ui';
-import { CopyableCard } from '../../detail/CopyableCard';
 import { LocationPreview } from '../../detail/location/LocationPreview';
 import { usePreviewWidth } from '../../detail/usePreviewWidth';
 import { WaveformPlayer } from '../../detail/voice/WaveformPlayer';
@@ -65,23 +64,6 @@ function SharedPhoto({ item, width }: { item: SharedItem; width: number }): Reac
         {item.mediaUrl !== null && <Image source={{ uri: item.mediaUrl }} style={StyleSheet.absoluteFill} />}
       </Zoomable>
     </View>
-  );
-}
-
-export function SharedText({ item: { type, text } }: { item: SharedItem }): ReactElement | null {
-  const { t } = useTranslation();
-
-  if (type === 'text' || text === '') {
-    return null;
-  }
-  return (
-    <CopyableCard heading={t(`sharing.textHeadings.${type}`)} text={text} copyLabel={t('detail.texts.copy')}>
-      <ProseView text={text}>
-        <Text variant={type === 'link' || type === 'voice' ? 'transcript' : 'body'} selectable>
-          {text}
-        </Text>
-      </ProseView>
-    </CopyableCard>
   );
 }
 
