@@ -1,49 +1,8 @@
-import { createRef, useEffect } from 'react';
-import {
-  Audio,
-  AudioContext,
-  AudioManager,
-  isPlaybackActive,
-  useAudioTagContext,
-  type AudioTagHandle,
-} from 'react-native-audio-api';
+import { createRef } from 'react';
+import { Audio, AudioContext, AudioManager, type AudioTagHandle } from 'react-native-audio-api';
 import type { AudioPlayer, PlaybackState } from '../audio';
 import { mountAudioElement } from './AudioHost';
-
-/** Takes the audio focus, and calls `pause` on a phone call or when headphones are disconnected. */
-function acquireAudioFocus(pause: () => void): () => void {
-  AudioManager.observeAudioInterruptions('gainTransient');
-  const interruptions = AudioManager.addSystemEventListener('interruption', ({ type }) => {
-    if (type === 'began') {
-      pause();
-    }
-  });
-  const routeChanges = AudioManager.addSystemEventListener('routeChange', ({ reason }) => {
-    if (reason === 'OldDeviceUnavailable') {
-      pause();
-    }
-  });
-
-  return () => {
-    interruptions?.remove();
-    routeChanges?.remove();
-    AudioManager.observeAudioInterruptions(false);
-  };
-}
-
-function PlaybackObserver({ onDurationChange }: { onDurationChange: (durationSeconds: number) => void }): null {
-  const { duration, playbackState, pause } = useAudioTagContext();
-  const isPlaying = isPlaybackActive(playbackState);
-
-  useEffect(() => (isPlaying ? acquireAudioFocus(pause) : undefined), [isPlaying, pause]);
-  useEffect(() => {
-    if (duration > 0) {
-      onDurationChange(duration);
-    }
-  }, [duration, onDurationChange]);
-
-  return null;
-}
+import { PlaybackObserver } from './PlaybackObserver';
 
 export function createNativeAudioPlayer(uri: string, onStateChange: (state: PlaybackState) => void): AudioPlayer {
   const context = new AudioContext();

@@ -1,24 +1,11 @@
 import { FREE_ITEM_LIMIT } from '@save-search/contract';
-import { splitCapturedText } from '@save-search/text';
 import LibraryBig from 'lucide-react-native/icons/library-big';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../data/hooks/useAccount';
 import { useDevice } from '../../device/DeviceProvider';
-import {
-  Button,
-  ErrorBanner,
-  FieldError,
-  FormSheet,
-  PermissionDeniedState,
-  PremiumState,
-  Sheet,
-  useToast,
-} from '../../ui';
-import { CaptureField } from './CaptureField';
-import { FileSourceButtons } from './FileSourceButtons';
-import type { FileSource } from './fileSources';
-import { getTextError } from './inputErrors';
+import { FormSheet, PermissionDeniedState, PremiumState, Sheet, useToast } from '../../ui';
+import { AddItemForm } from './AddItemForm';
 import { useAddItems, type AddResult } from './useAddItems';
 
 interface AddItemSheetProps {
@@ -35,10 +22,7 @@ export function AddItemSheet({ isVisible, onClose, onItemsSaved }: AddItemSheetP
   const addItems = useAddItems();
   const [text, setText] = useState('');
 
-  const capturedText = useMemo(() => splitCapturedText(text), [text]);
-  const linkCount = capturedText.urls.length;
   const hasText = text.trim() !== '';
-  const textError = getTextError(text, capturedText.tagNames, t);
   const isLibraryFull = plan === 'free' && itemCount >= FREE_ITEM_LIMIT;
   const deniedSource = addItems.data?.deniedSource;
 
@@ -60,40 +44,13 @@ export function AddItemSheet({ isVisible, onClose, onItemsSaved }: AddItemSheetP
     }
   }
 
-  function submitForm(fileSource?: FileSource): void {
-    if (!addItems.isPending && textError === null) {
-      addItems.mutate({ text, fileSource }, { onSuccess: reportResult });
-    }
-  }
-
   return (
     <>
       <FormSheet isVisible={isVisible} onClose={closeSheet} title={t('addItem.title')} hasUnsavedInput={hasText}>
         {isLibraryFull && !hasText ? (
-          <PremiumState
-            icon={LibraryBig}
-            title={t('addItem.libraryFull')}
-            message={t('common.errors.item_limit_reached', { itemLimit: FREE_ITEM_LIMIT })}
-          />
+          <LibraryFullState />
         ) : (
-          <>
-            <CaptureField text={text} onChangeText={setText} capturedText={capturedText} error={textError} />
-            {hasText && (
-              <Button
-                label={linkCount > 0 ? t('addItem.saveLinks', { count: linkCount }) : t('addItem.saveNote')}
-                isDisabled={textError !== null}
-                onPress={submitForm}
-              />
-            )}
-            <FileSourceButtons
-              busySource={addItems.isPending ? addItems.variables.fileSource : undefined}
-              onSelect={submitForm}
-            />
-            {addItems.data?.fileErrors?.map((message, index) => (
-              <FieldError key={index} message={message} />
-            ))}
-            <ErrorBanner error={addItems.error} />
-          </>
+          <AddItemForm text={text} onChangeText={setText} addItems={addItems} onResult={reportResult} />
         )}
       </FormSheet>
       <Sheet
@@ -104,5 +61,16 @@ export function AddItemSheet({ isVisible, onClose, onItemsSaved }: AddItemSheetP
         {deniedSource && <PermissionDeniedState permission={deniedSource} />}
       </Sheet>
     </>
+  );
+}
+
+function LibraryFullState(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <PremiumState
+      icon={LibraryBig}
+      title={t('addItem.libraryFull')}
+      message={t('common.errors.item_limit_reached', { itemLimit: FREE_ITEM_LIMIT })}
+    />
   );
 }

@@ -19,7 +19,9 @@ export interface AddResult {
   deniedSource?: FileSource;
 }
 
-export function useAddItems(): UseMutationResult<AddResult, Error, AddRequest> {
+export type AddItemsMutation = UseMutationResult<AddResult, Error, AddRequest>;
+
+export function useAddItems(): AddItemsMutation {
   const { t } = useTranslation();
   const { filePickers, permissions } = useDevice();
   const { saveFile, saveLink, saveNote } = useItemActions();

@@ -23,7 +23,8 @@ function computeYearlySaving(prices: Price[]): number {
   if (!yearly || yearly.currency !== monthly?.currency) {
     return 0;
   }
-  return Math.floor(100 - (100 * Number(yearly.amount)) / (MONTHS_PER_YEAR * Number(monthly.amount))) / 100;
+  const pricePercent = (100 * Number(yearly.amount)) / (MONTHS_PER_YEAR * Number(monthly.amount));
+  return Math.floor(100 - pricePercent) / 100;
 }
 
 export function PriceOptions({ prices, selectedPeriod, onSelect }: PriceOptionsProps): ReactElement {

@@ -12,6 +12,10 @@ function skipToMatch(text: string, match: TextRange): string {
   return `…${context.replace(LEADING_PARTIAL_WORD, '')}${text.slice(match.start)}`;
 }
 
+function truncateAtWord(text: string, maxLength: number): string {
+  return text.length > maxLength ? `${truncateText(text, maxLength).replace(TRAILING_PARTIAL_WORD, '')}…` : text;
+}
+
 /**
  * Returns about `maxLength` characters of `text` with its line breaks, and the ranges of `matchedWords` in them.
  * The excerpt is the start of `text`, unless the first match lies beyond that.
@@ -22,13 +26,12 @@ export function createExcerpt(
   matchedWords?: string[],
 ): { text: string; ranges: TextRange[] } {
   const findRanges = (source: string): TextRange[] => (matchedWords ? findWordRanges(source, matchedWords) : []);
+  if (text.length <= maxLength) {
+    return { text, ranges: findRanges(text) };
+  }
 
   const [firstMatch] = findRanges(text);
-  const remainder =
-    firstMatch && firstMatch.end >= maxLength && text.length > maxLength ? skipToMatch(text, firstMatch) : text;
-  const excerpt =
-    remainder.length > maxLength
-      ? `${truncateText(remainder, maxLength).replace(TRAILING_PARTIAL_WORD, '')}…`
-      : remainder;
+  const remainder = firstMatch && firstMatch.end >= maxLength ? skipToMatch(text, firstMatch) : text;
+  const excerpt = truncateAtWord(remainder, maxLength);
   return { text: excerpt, ranges: findRanges(excerpt) };
 }

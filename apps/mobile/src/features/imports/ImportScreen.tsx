@@ -50,17 +50,7 @@ export function ImportScreen(): ReactElement {
         </Fragment>
       ))}
 
-      <ListSection title={t('imports.sourcesHeading')}>
-        {IMPORT_SOURCES.map((source) => (
-          <ListRow
-            key={source}
-            {...SOURCE_ICONS[source]}
-            title={t(`imports.sources.${source}.name`)}
-            subtitle={t(`imports.sources.${source}.formats`)}
-            onPress={() => setSelectedSource(source)}
-          />
-        ))}
-      </ListSection>
+      <SourceList onSelect={setSelectedSource} />
 
       {imports.isPending && <RowListSkeleton count={1} />}
       {imports.isError && !isOffline && <RetryBanner message={t('imports.listFailed')} onRetry={imports.refetch} />}
@@ -79,5 +69,22 @@ export function ImportScreen(): ReactElement {
         onClose={() => setSelectedSource(null)}
       />
     </Screen>
+  );
+}
+
+function SourceList({ onSelect }: { onSelect: (source: ImportSource) => void }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <ListSection title={t('imports.sourcesHeading')}>
+      {IMPORT_SOURCES.map((source) => (
+        <ListRow
+          key={source}
+          {...SOURCE_ICONS[source]}
+          title={t(`imports.sources.${source}.name`)}
+          subtitle={t(`imports.sources.${source}.formats`)}
+          onPress={() => onSelect(source)}
+        />
+      ))}
+    </ListSection>
   );
 }

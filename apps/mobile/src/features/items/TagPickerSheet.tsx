@@ -1,63 +1,31 @@
-import { getTagKey, MAX_TAG_NAME_LENGTH } from '@save-search/contract';
-import Hash from 'lucide-react-native/icons/hash';
+import { MAX_TAG_NAME_LENGTH } from '@save-search/contract';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useTagCounts } from '../../data/hooks/useTagCounts';
 import { useDevice } from '../../device/DeviceProvider';
-import { Button, Chip, ChipGroup, FormSheet, RemovableChip, SectionHeading, TextField } from '../../ui';
-import { filterTags } from './filterTags';
+import { Button, Chip, ChipGroup, FormSheet, RemovableChip, SectionHeading } from '../../ui';
+import { matchTypedTag } from './matchTypedTag';
 import { parseTypedTagName } from './parseTypedTagName';
+import { TagNameField } from './TagNameField';
 
-interface TagPickerSheetProps {
-  isVisible: boolean;
-  onClose: () => void;
-  title?: string;
+interface TagSelection {
   selectedNames: readonly string[];
   /** Each choice is reported at once; Done only closes the sheet. */
   onAddTag: (name: string) => void;
   onRemoveTag: (name: string) => void;
 }
 
-const MAX_SUGGESTION_COUNT = 15;
+interface TagPickerSheetProps extends TagSelection {
+  isVisible: boolean;
+  onClose: () => void;
+  title?: string;
+}
 
-export function TagPickerSheet({
-  isVisible,
-  onClose,
-  title,
-  selectedNames,
-  onAddTag,
-  onRemoveTag,
-}: TagPickerSheetProps): ReactElement {
+export function TagPickerSheet({ isVisible, onClose, title, ...pickerProps }: TagPickerSheetProps): ReactElement {
   const { t } = useTranslation();
-  const { haptics } = useDevice();
-  const tags = useTagCounts();
-  const existingNames = tags.map(({ name }) => name);
   const [text, setText] = useState('');
-
-  const typedName = parseTypedTagName(text);
-  const typedKey = getTagKey(typedName);
-  const isTooLong = typedName.length > MAX_TAG_NAME_LENGTH;
-  const existingName = [...selectedNames, ...existingNames].find((name) => getTagKey(name) === typedKey);
-  const canCreate = typedName !== '' && !isTooLong && existingName === undefined;
-  const selectedKeys = new Set(selectedNames.map(getTagKey));
-  const suggestedNames = filterTags(tags, text)
-    .map(({ name }) => name)
-    .filter((name) => !selectedKeys.has(getTagKey(name)))
-    .slice(0, MAX_SUGGESTION_COUNT);
-
-  function addTag(name: string): void {
-    haptics.triggerFeedback('selection');
-    setText('');
-    onAddTag(name);
-  }
-
-  function addTypedTag(): void {
-    if (typedName !== '' && !isTooLong) {
-      addTag(existingName ?? typedName);
-    }
-  }
 
   function closeSheet(): void {
     setText('');
@@ -69,55 +37,85 @@ export function TagPickerSheet({
       isVisible={isVisible}
       onClose={closeSheet}
       title={title ?? t('item.tagPicker.title')}
-      hasUnsavedInput={typedName !== ''}
+      hasUnsavedInput={parseTypedTagName(text) !== ''}
     >
-      <TextField
+      <TagPicker {...pickerProps} text={text} onChangeText={setText} onDone={closeSheet} />
+    </FormSheet>
+  );
+}
+
+interface TagPickerProps extends TagSelection {
+  text: string;
+  onChangeText: (text: string) => void;
+  onDone: () => void;
+}
+
+function TagPicker({ selectedNames, onAddTag, onRemoveTag, text, onChangeText, onDone }: TagPickerProps): ReactElement {
+  const { t } = useTranslation();
+  const { haptics } = useDevice();
+  const { typedName, isNewName, isTooLong, suggestedNames } = matchTypedTag(text, useTagCounts(), selectedNames);
+
+  function addTag(name: string): void {
+    haptics.triggerFeedback('selection');
+    onChangeText('');
+    onAddTag(name);
+  }
+
+  function addTypedTag(): void {
+    if (typedName !== null) {
+      addTag(typedName);
+    }
+  }
+
+  function finishPicking(): void {
+    addTypedTag();
+    onDone();
+  }
+
+  return (
+    <>
+      <TagNameField
         label={t('item.tagPicker.field')}
         placeholder={t('item.tagPicker.field')}
         isLabelHidden
-        icon={Hash}
         value={text}
-        onChangeText={setText}
+        onChangeText={onChangeText}
         onSubmitEditing={addTypedTag}
         submitBehavior="submit"
-        returnKeyType="done"
-        autoCapitalize="none"
-        autoCorrect={false}
         error={isTooLong ? t('item.tagPicker.tooLong', { maxLength: MAX_TAG_NAME_LENGTH }) : null}
       />
-      {(selectedNames.length > 0 || canCreate) && (
+      {(selectedNames.length > 0 || isNewName) && (
         <ChipGroup>
           {selectedNames.map((name) => (
             <RemovableChip key={name} label={name} onRemove={() => onRemoveTag(name)} />
           ))}
-          {canCreate && (
+          {isNewName && (
             <Chip icon={Plus} label={t('item.tagPicker.create', { name: typedName })} onPress={addTypedTag} />
           )}
         </ChipGroup>
       )}
-      {suggestedNames.length > 0 && (
-        <View>
-          <SectionHeading title={t('item.tagPicker.suggestions')} />
-          <ChipGroup>
-            {suggestedNames.map((name) => (
-              <Chip
-                key={name}
-                label={name}
-                accessibilityLabel={t('item.tagPicker.add', { name })}
-                onPress={() => addTag(name)}
-              />
-            ))}
-          </ChipGroup>
-        </View>
-      )}
-      <Button
-        label={t('common.done')}
-        isDisabled={isTooLong}
-        onPress={() => {
-          addTypedTag();
-          closeSheet();
-        }}
-      />
-    </FormSheet>
+      {suggestedNames.length > 0 && <SuggestedTags names={suggestedNames} onSelect={addTag} />}
+      <Button label={t('common.done')} isDisabled={isTooLong} onPress={finishPicking} />
+    </>
+  );
+}
+
+function SuggestedTags({ names, onSelect }: { names: string[]; onSelect: (name: string) => void }): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <View>
+      <SectionHeading title={t('item.tagPicker.suggestions')} />
+      <ChipGroup>
+        {names.map((name) => (
+          <Chip
+            key={name}
+            label={name}
+            accessibilityLabel={t('item.tagPicker.add', { name })}
+            onPress={() => onSelect(name)}
+          />
+        ))}
+      </ChipGroup>
+    </View>
   );
 }

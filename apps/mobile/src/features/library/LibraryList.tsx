@@ -1,5 +1,4 @@
-import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useWindowDimensions, type ScrollViewProps } from 'react-native';
 import type { SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import type { ItemList } from '../../data/hooks/useItemList';
@@ -10,6 +9,7 @@ import { ItemListFooter } from '../items/ItemListStates';
 import { ReminderSheet } from '../reminders/ReminderSheet';
 import { CELL_PADDING, LibraryCell, LIST_PADDING } from './LibraryCell';
 import type { ItemSelection } from './useItemSelection';
+import { useScrollToNewItem } from './useScrollToNewItem';
 
 interface LibraryListProps {
   list: ItemList;
@@ -20,28 +20,15 @@ interface LibraryListProps {
 
 const MIN_GRID_COLUMN_COUNT = 2;
 const GRID_COLUMN_WIDTH = 190;
-/** Up to this scroll offset, the list counts as being at its top. */
-const MAX_TOP_OFFSET = 40;
 
 export function LibraryList({ list, layout, selection, refreshControl }: LibraryListProps): ReactElement {
   const { formatRelativeDay } = useFormatter();
   const { width } = useWindowDimensions();
   const endPadding = useBottomInset() + FLOATING_BAR_CLEARANCE;
-  const listRef = useRef<FlashListRef<LibraryItem>>(null);
-  const isAtTopRef = useRef(true);
+  const { listRef, trackScrollOffset } = useScrollToNewItem(list.items[0]?.id);
   const openSwipeableRef = useRef<SwipeableMethods>(null);
   const [reminderItemId, setReminderItemId] = useState<string>();
   const columnCount = layout === 'list' ? 1 : Math.max(MIN_GRID_COLUMN_COUNT, Math.floor(width / GRID_COLUMN_WIDTH));
-  const newestItemId = list.items[0]?.id;
-  const previousNewestItemIdRef = useRef(newestItemId);
-
-  // FlashList keeps the visible cards in position, which would leave a new save above the viewport.
-  useEffect(() => {
-    if (isAtTopRef.current && newestItemId !== previousNewestItemIdRef.current) {
-      void listRef.current?.scrollToIndex({ index: 0, animated: false });
-    }
-    previousNewestItemIdRef.current = newestItemId;
-  }, [newestItemId]);
 
   function getDayHeading(item: LibraryItem, previousItem: LibraryItem | undefined): string | undefined {
     const day = formatRelativeDay(item.createdAt);
@@ -68,9 +55,7 @@ export function LibraryList({ list, layout, selection, refreshControl }: Library
             openSwipeableRef={openSwipeableRef}
           />
         )}
-        onScroll={({ nativeEvent }) => {
-          isAtTopRef.current = nativeEvent.contentOffset.y <= MAX_TOP_OFFSET;
-        }}
+        onScroll={trackScrollOffset}
         onScrollBeginDrag={() => openSwipeableRef.current?.close()}
         onEndReached={list.loadMore}
         onEndReachedThreshold={2}

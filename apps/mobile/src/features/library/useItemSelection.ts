@@ -11,6 +11,16 @@ export interface ItemSelection {
   clearSelection: () => void;
 }
 
+function toggleId(ids: ReadonlySet<string>, id: string): Set<string> {
+  const newIds = new Set(ids);
+  if (ids.has(id)) {
+    newIds.delete(id);
+  } else {
+    newIds.add(id);
+  }
+  return newIds;
+}
+
 /** Multi-select lasts while one of `items` is selected. The Android back button ends it. */
 export function useItemSelection(items: LibraryItem[]): ItemSelection {
   const { haptics } = useDevice();
@@ -21,7 +31,7 @@ export function useItemSelection(items: LibraryItem[]): ItemSelection {
   const toggleItem = useCallback(
     ({ id }: LibraryItem) => {
       haptics.triggerFeedback('selection');
-      setSelectedIds((ids) => new Set(ids.has(id) ? [...ids].filter((otherId) => otherId !== id) : [...ids, id]));
+      setSelectedIds((ids) => toggleId(ids, id));
     },
     [haptics],
   );

@@ -1,13 +1,13 @@
 import { getTagKey, MAX_TAG_NAME_LENGTH } from '@save-search/contract';
 import { useMutation } from '@tanstack/react-query';
-import Hash from 'lucide-react-native/icons/hash';
 import Table from 'lucide-react-native/icons/table';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useTagCounts } from '../../data/hooks/useTagCounts';
 import { useDevice } from '../../device/DeviceProvider';
-import { Button, Chip, ChipGroup, ErrorBanner, FormSheet, ListRow, ListSection, TextField } from '../../ui';
+import { Button, Chip, ChipGroup, ErrorBanner, FormSheet, ListRow, ListSection } from '../../ui';
 import { parseTypedTagName } from '../items/parseTypedTagName';
+import { TagNameField } from '../items/TagNameField';
 import { useAutomations } from './useAutomations';
 
 const MAX_CHIP_COUNT = 5;
@@ -27,7 +27,7 @@ export function TriggerSheet({ mode, isVisible, onClose, onSubmit }: TriggerShee
   const suggestedName = useAutomations().data?.suggestedTagName ?? '';
   const existingNames = useTagCounts().map(({ name }) => name);
   const [typedText, setTypedText] = useState<string | null>(null);
-  const submission = useMutation({ mutationFn: onSubmit });
+  const submission = useMutation({ mutationFn: onSubmit, onSuccess: () => haptics.triggerFeedback('success') });
 
   const text = typedText ?? suggestedName;
   const tagName = parseTypedTagName(text);
@@ -39,14 +39,9 @@ export function TriggerSheet({ mode, isVisible, onClose, onSubmit }: TriggerShee
     onClose();
   }
 
-  function completeSubmission(): void {
-    haptics.triggerFeedback('success');
-    closeSheet();
-  }
-
   function submitTag(): void {
     if (tagName !== '' && !submission.isPending) {
-      submission.mutate(tagName, { onSuccess: completeSubmission });
+      submission.mutate(tagName, { onSuccess: closeSheet });
     }
   }
 
@@ -57,31 +52,16 @@ export function TriggerSheet({ mode, isVisible, onClose, onSubmit }: TriggerShee
       title={t(`receipts.trigger.${mode}.title`)}
       hasUnsavedInput={tagName !== '' && !knownNames.includes(tagName)}
     >
-      <TextField
+      <TagNameField
         label={t('receipts.trigger.field')}
-        icon={Hash}
         value={text}
         onChangeText={setTypedText}
         onSubmitEditing={submitTag}
         maxLength={MAX_TAG_NAME_LENGTH}
-        returnKeyType="done"
-        autoCapitalize="none"
-        autoCorrect={false}
         hint={tagName === suggestedName ? t('receipts.trigger.automaticHint') : t('receipts.trigger.manualHint')}
         error={tagName === '' ? t('receipts.trigger.missing') : null}
       />
-      {existingNames.length > 0 && (
-        <ChipGroup>
-          {knownNames.slice(0, MAX_CHIP_COUNT).map((name) => (
-            <Chip
-              key={name}
-              label={name}
-              isActive={getTagKey(name) === getTagKey(tagName)}
-              onPress={() => setTypedText(name)}
-            />
-          ))}
-        </ChipGroup>
-      )}
+      {existingNames.length > 0 && <TagChips names={knownNames} selectedName={tagName} onSelect={setTypedText} />}
       <ListSection>
         <ListRow
           icon={Table}
@@ -92,5 +72,26 @@ export function TriggerSheet({ mode, isVisible, onClose, onSubmit }: TriggerShee
       <ErrorBanner error={submission.error} />
       <Button label={t('receipts.trigger.submit')} isLoading={submission.isPending} onPress={submitTag} />
     </FormSheet>
+  );
+}
+
+interface TagChipsProps {
+  names: string[];
+  selectedName: string;
+  onSelect: (name: string) => void;
+}
+
+function TagChips({ names, selectedName, onSelect }: TagChipsProps): ReactElement {
+  return (
+    <ChipGroup>
+      {names.slice(0, MAX_CHIP_COUNT).map((name) => (
+        <Chip
+          key={name}
+          label={name}
+          isActive={getTagKey(name) === getTagKey(selectedName)}
+          onPress={() => onSelect(name)}
+        />
+      ))}
+    </ChipGroup>
   );
 }

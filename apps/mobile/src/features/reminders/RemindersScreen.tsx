@@ -1,5 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
-import { listRemindersEndpoint, type Reminder } from '@save-search/contract';
+import type { Reminder } from '@save-search/contract';
 import Bell from 'lucide-react-native/icons/bell';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Plus from 'lucide-react-native/icons/plus';
@@ -7,7 +6,6 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useAccount } from '../../data/hooks/useAccount';
-import { useEndpointQuery } from '../../data/hooks/useEndpoint';
 import { useIsOffline } from '../../data/hooks/useIsOffline';
 import type { ScreenProps } from '../../navigation/routes';
 import {
@@ -24,25 +22,25 @@ import {
   SegmentedControl,
   sizes,
   spacing,
+  type Action,
 } from '../../ui';
 import { ReminderList } from './ReminderList';
 import { ReminderSheet } from './ReminderSheet';
 import { RemindersPremiumState } from './RemindersPremiumState';
+import { useReminders, type RemindersQuery } from './useReminders';
 
 const TABS = ['upcoming', 'past'] as const;
-/** A reminder that is sent, or set in the chat, changes no item, so the sync does not report it. */
-const REFETCH_INTERVAL_MS = 10_000;
+type Tab = (typeof TABS)[number];
+
+function getTab({ status }: Reminder): Tab {
+  return status === 'scheduled' ? 'upcoming' : 'past';
+}
 
 export function RemindersScreen({ route: { params } }: ScreenProps<'Reminders'>): ReactElement {
   const { t } = useTranslation();
   const isPremium = useAccount().plan === 'premium';
   const isOffline = useIsOffline();
-  const isFocused = useIsFocused();
-  const query = useEndpointQuery(
-    listRemindersEndpoint,
-    {},
-    { enabled: isFocused, refetchInterval: ({ state }) => state.data !== undefined && REFETCH_INTERVAL_MS },
-  );
+  const query = useReminders();
   const [tab, setTab] = useState(params?.tab ?? 'upcoming');
   const [sheet, setSheet] = useState<{ reminder?: Reminder } | null>(null);
 
@@ -53,31 +51,10 @@ export function RemindersScreen({ route: { params } }: ScreenProps<'Reminders'>)
   }, [params]);
 
   const allReminders = query.data?.reminders ?? [];
-  const reminders = allReminders.filter(({ status }) => (status === 'scheduled' ? 'upcoming' : 'past') === tab);
+  const reminders = allReminders.filter((reminder) => getTab(reminder) === tab);
   const hasReminders = reminders.length > 0;
   const addAction = { label: t('reminders.add'), icon: Plus, onPress: () => setSheet({}) };
   const refreshControl = <RefreshControl onRefresh={() => query.refetch({ throwOnError: true })} />;
-
-  function renderContent(): ReactElement {
-    if (hasReminders) {
-      const editReminder = (reminder: Reminder): void => setSheet({ reminder });
-      return <ReminderList key={tab} reminders={reminders} onSelect={editReminder} refreshControl={refreshControl} />;
-    }
-    if (!isPremium) {
-      return <RemindersPremiumState />;
-    }
-    if (query.data) {
-      return (
-        <EmptyState
-          illustration={<Illustration icon={Bell} tone="voice" />}
-          title={t(`reminders.empty.${tab}.title`)}
-          message={t(`reminders.empty.${tab}.message`)}
-          action={addAction}
-        />
-      );
-    }
-    return query.isError ? <ErrorState error={query.error} onRetry={query.refetch} /> : <RowListSkeleton />;
-  }
 
   const header = (
     <>
@@ -103,10 +80,45 @@ export function RemindersScreen({ route: { params } }: ScreenProps<'Reminders'>)
         refreshControl={refreshControl}
         contentStyle={!hasReminders && styles.placeholder}
       >
-        {renderContent()}
+        {hasReminders ? (
+          <ReminderList
+            key={tab}
+            reminders={reminders}
+            onSelect={(reminder) => setSheet({ reminder })}
+            refreshControl={refreshControl}
+          />
+        ) : (
+          <RemindersPlaceholder query={query} tab={tab} addAction={addAction} />
+        )}
       </Screen>
       <ReminderSheet isVisible={sheet !== null} reminder={sheet?.reminder} onClose={() => setSheet(null)} />
     </>
+  );
+}
+
+interface RemindersPlaceholderProps {
+  query: RemindersQuery;
+  tab: Tab;
+  addAction: Action;
+}
+
+function RemindersPlaceholder({ query, tab, addAction }: RemindersPlaceholderProps): ReactElement {
+  const { t } = useTranslation();
+  const { plan } = useAccount();
+
+  if (plan !== 'premium') {
+    return <RemindersPremiumState />;
+  }
+  if (!query.data) {
+    return query.isError ? <ErrorState error={query.error} onRetry={query.refetch} /> : <RowListSkeleton />;
+  }
+  return (
+    <EmptyState
+      illustration={<Illustration icon={Bell} tone="voice" />}
+      title={t(`reminders.empty.${tab}.title`)}
+      message={t(`reminders.empty.${tab}.message`)}
+      action={addAction}
+    />
   );
 }
 

@@ -39,6 +39,11 @@ export function useReminderDraft(reminder: Reminder | undefined): ReminderDraft 
     allSuggestions.filter((suggestion) => parseReminder(suggestion, context).status === 'parsed'),
   );
 
+  function applySuggestion(suggestion: string): void {
+    const hasTextInPhrase = !reminder && phraseText !== '';
+    setPhrase(hasTextInPhrase ? `${phraseText} ${suggestion.toLocaleLowerCase(locale)}` : suggestion);
+  }
+
   return {
     phrase,
     setPhrase,
@@ -46,8 +51,7 @@ export function useReminderDraft(reminder: Reminder | undefined): ReminderDraft 
     setText,
     time: keepsStoredTime ? { status: 'parsed', dueAt: new Date(reminder.dueAt), text: '' } : parsed,
     suggestions,
-    applySuggestion: (suggestion) =>
-      setPhrase(reminder || phraseText === '' ? suggestion : `${phraseText} ${suggestion.toLocaleLowerCase(locale)}`),
+    applySuggestion,
     refreshTime: () => setPhrase(phrase),
     hasChanges: editedText !== reminder?.text || (phrase.trim() !== '' && !allSuggestions.includes(phrase)),
   };

@@ -15,11 +15,13 @@ function useWordPreparation(items: LibraryItemWithText[] | null): void {
     const remainingItems = [...(items ?? [])];
     const timer = setInterval(() => {
       const deadline = Date.now() + PREPARATION_SLICE_MS;
-      while (remainingItems.length > 0 && Date.now() < deadline) {
-        remainingItems.splice(0, 1).forEach(prepareItemWords);
-      }
-      if (remainingItems.length === 0) {
-        clearInterval(timer);
+      while (Date.now() < deadline) {
+        const item = remainingItems.shift();
+        if (!item) {
+          clearInterval(timer);
+          return;
+        }
+        prepareItemWords(item);
       }
     }, 0);
     return () => clearInterval(timer);

@@ -24,15 +24,18 @@ const ACTIONS = [
 export type TagSheetName = 'options' | (typeof ACTIONS)[number]['sheetName'];
 
 interface TagSheetsProps {
-  tag: Tag;
-  otherTags: Tag[];
+  selectedTag: Tag;
+  tags: Tag[];
   visibleSheet: TagSheetName | null;
   onChangeSheet: (sheetName: TagSheetName | null) => void;
 }
 
 /** A tag's options, and the sheet that each option opens. */
-export function TagSheets({ tag, otherTags, visibleSheet, onChangeSheet }: TagSheetsProps): ReactElement {
+export function TagSheets({ selectedTag, tags, visibleSheet, onChangeSheet }: TagSheetsProps): ReactElement {
   const { t } = useTranslation();
+  // A deleted or merged tag leaves `tags` before its sheet has closed.
+  const tag = tags.find(({ id }) => id === selectedTag.id) ?? selectedTag;
+  const otherTags = tags.filter(({ id }) => id !== selectedTag.id);
   const closeSheet = (): void => onChangeSheet(null);
   const availableActions = ACTIONS.filter(({ sheetName }) => sheetName !== 'review' || tag.pendingItemCount > 0);
 

@@ -24,6 +24,17 @@ const ANIMATION = { duration: durations.long, easing: Easing.out(Easing.cubic) }
 /** Only a vertical drag moves the sheet. Otherwise, on Android, it takes the drags of a horizontal list inside it. */
 const DRAG_THRESHOLDS: [number, number] = [-4, 4];
 
+type SheetContent = Pick<SheetProps, 'title' | 'children'>;
+
+/** Callers often clear a sheet's data as they hide it, so the exit animation shows the last visible content. */
+function useLastVisibleContent({ isVisible, title, children }: SheetContent & { isVisible: boolean }): SheetContent {
+  const [content, setContent] = useState({ title, children });
+  if (isVisible && (content.title !== title || content.children !== children)) {
+    setContent({ title, children });
+  }
+  return content;
+}
+
 export function SheetPanel({ isVisible, onClose, title, isDraggable = true, children }: SheetProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -33,12 +44,7 @@ export function SheetPanel({ isVisible, onClose, title, isDraggable = true, chil
   const sheetRef = useRef<BottomSheet>(null);
   const snapIndex = useSharedValue(-1);
   const backdropStyle = useAnimatedStyle(() => ({ opacity: snapIndex.get() + 1 }));
-
-  // Callers often clear the sheet's data as they hide it, so the exit animation shows the last visible content.
-  const [content, setContent] = useState({ title, children });
-  if (isVisible && (content.title !== title || content.children !== children)) {
-    setContent({ title, children });
-  }
+  const content = useLastVisibleContent({ isVisible, title, children });
 
   useEffect(() => {
     if (isVisible) {

@@ -33,8 +33,10 @@ export function useExportItem(item: Item): UseMutationResult<void, unknown, Item
   }
 
   return useMutation({
-    mutationFn: async (format) =>
-      share.shareFile(await (format === 'original' ? downloadOriginalFile() : writeTextFile())),
+    async mutationFn(format) {
+      const file = format === 'original' ? await downloadOriginalFile() : await writeTextFile();
+      await share.shareFile(file);
+    },
     onError: showError,
   });
 }

@@ -1,9 +1,22 @@
 import type { ReceiptMonth } from '@save-search/contract';
+import type { TFunction } from 'i18next';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Card, Column, IconButton, OptionSheet, Pressable, Row, sizes, spacing, Text, useFormatter } from '../../../ui';
+import {
+  Card,
+  Column,
+  IconButton,
+  OptionSheet,
+  Pressable,
+  Row,
+  sizes,
+  spacing,
+  Text,
+  useFormatter,
+  type Formatter,
+} from '../../../ui';
 import { MonthChart } from './MonthChart';
 import { formatTotals, getMonth, listChartMonths } from './months';
 
@@ -14,12 +27,15 @@ interface MonthCardProps {
   onSelectMonth: (month: string) => void;
 }
 
+function formatMonthAndCount({ month, rowCount }: ReceiptMonth, t: TFunction, { formatMonth }: Formatter): string {
+  return t('receipts.table.monthAndCount', { month: formatMonth(month), count: rowCount });
+}
+
 /** Currencies are never converted, so the chart compares the currency of the large total. */
 export function MonthCard({ months, selectedMonth, currentMonth, onSelectMonth }: MonthCardProps): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const [preferredCurrency, setPreferredCurrency] = useState<string | null>(null);
-  const [isListingMonths, setIsListingMonths] = useState(false);
 
   const summary = getMonth(months, selectedMonth);
   const mainTotal = summary.totals.find(({ currency }) => currency === preferredCurrency) ?? summary.totals[0];
@@ -27,16 +43,12 @@ export function MonthCard({ months, selectedMonth, currentMonth, onSelectMonth }
   const chartMonths = listChartMonths(selectedMonth, currentMonth).map((month) => getMonth(months, month));
   const chartTotal = mainTotal ?? chartMonths.flatMap(({ totals }) => totals)[0];
 
-  function formatMonthAndCount({ month, rowCount }: ReceiptMonth): string {
-    return t('receipts.table.monthAndCount', { month: formatter.formatMonth(month), count: rowCount });
-  }
-
   return (
     <Card gap="xs" style={styles.card}>
       <Row align="flex-start">
         <Column flex={1}>
           <Text variant="caption" color="secondary">
-            {formatMonthAndCount(summary)}
+            {formatMonthAndCount(summary, t, formatter)}
           </Text>
           <Row wrap style={styles.totals}>
             <Text role="heading" variant="screenTitle" color={mainTotal ? 'primary' : 'secondary'}>
@@ -56,20 +68,31 @@ export function MonthCard({ months, selectedMonth, currentMonth, onSelectMonth }
             ))}
           </Row>
         </Column>
-        <IconButton
-          variant="plain"
-          color="secondary"
-          icon={CalendarDays}
-          label={t('receipts.table.allMonths')}
-          onPress={() => setIsListingMonths(true)}
-          style={styles.monthsButton}
-        />
+        <AllMonthsButton months={months} selectedMonth={selectedMonth} onSelectMonth={onSelectMonth} />
       </Row>
       <MonthChart
         months={chartMonths}
         currency={chartTotal?.currency}
         selectedMonth={selectedMonth}
         onSelectMonth={onSelectMonth}
+      />
+    </Card>
+  );
+}
+
+function AllMonthsButton({ months, selectedMonth, onSelectMonth }: Omit<MonthCardProps, 'currentMonth'>): ReactElement {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const [isListingMonths, setIsListingMonths] = useState(false);
+
+  return (
+    <>
+      <IconButton
+        variant="plain"
+        icon={CalendarDays}
+        label={t('receipts.table.allMonths')}
+        onPress={() => setIsListingMonths(true)}
+        style={styles.monthsButton}
       />
       <OptionSheet
         isVisible={isListingMonths}
@@ -78,12 +101,12 @@ export function MonthCard({ months, selectedMonth, currentMonth, onSelectMonth }
         options={months.map((option) => ({
           value: option.month,
           label: formatTotals(option, formatter) || t('receipts.table.noTotal'),
-          description: formatMonthAndCount(option),
+          description: formatMonthAndCount(option, t, formatter),
         }))}
         value={selectedMonth}
         onChange={onSelectMonth}
       />
-    </Card>
+    </>
   );
 }
 

@@ -14,8 +14,10 @@ export function RemoveItemButton({ tag, item }: { tag: SharedTag; item: SharedIt
   const removeItem = useSharingMutation(removeTeamItemEndpoint);
   const [isConfirming, setIsConfirming] = useState(false);
   const params = { id: tag.id, itemId: item.id };
+  const isAddedByMember = item.ownerEmail !== tag.ownerEmail;
+  const canRemove = email === item.ownerEmail || email === tag.ownerEmail;
 
-  if (item.ownerEmail === tag.ownerEmail || ![item.ownerEmail, tag.ownerEmail].includes(email)) {
+  if (!isAddedByMember || !canRemove) {
     return null;
   }
   return (

@@ -1,0 +1,45 @@
+import { listSharedTagsEndpoint, listTagsEndpoint, type SharedTag, type Tag } from '@save-search/contract';
+import type { TagCount } from '../../data/cache/tagCounts';
+import { useAccount } from '../../data/hooks/useAccount';
+import { useEndpointQuery } from '../../data/hooks/useEndpoint';
+import { useIsOffline } from '../../data/hooks/useIsOffline';
+import { useTagCounts } from '../../data/hooks/useTagCounts';
+import { filterTags } from '../items/filterTags';
+import type { TagSortKey } from './TagsHeader';
+
+interface TagLists {
+  /** Every tag of the user, as the server last listed them. */
+  serverTags: Tag[];
+  /** Offline, these are counted from the cache. */
+  ownTags: (Tag | TagCount)[];
+  sharedTags: SharedTag[];
+  isLoading: boolean;
+  /** Set only if there are no tags to show. */
+  error: Error | null;
+  refetch: () => void;
+}
+
+/** `ownTags` and `sharedTags` are those that match `query`. */
+export function useTagLists(query: string, sortKey: TagSortKey): TagLists {
+  const { email, locale } = useAccount();
+  const isOffline = useIsOffline();
+  const cachedTags = useTagCounts();
+  const tagsQuery = useEndpointQuery(listTagsEndpoint, {});
+  const allSharedTags = useEndpointQuery(listSharedTagsEndpoint, {}).data?.sharedTags ?? [];
+
+  const serverTags = tagsQuery.data?.tags ?? [];
+  const ownTags = filterTags(isOffline ? cachedTags : serverTags, query);
+  if (sortKey === 'name') {
+    const collator = new Intl.Collator(locale);
+    ownTags.sort((first, second) => collator.compare(first.name, second.name));
+  }
+
+  return {
+    serverTags,
+    ownTags,
+    sharedTags: filterTags(allSharedTags, query).filter((tag) => tag.ownerEmail !== email),
+    isLoading: !isOffline && tagsQuery.isPending,
+    error: !isOffline && tagsQuery.isLoadingError ? tagsQuery.error : null,
+    refetch: () => void tagsQuery.refetch(),
+  };
+}
