@@ -3,6 +3,7 @@ import { jest } from '@jest/globals';
 import { DELETED_ACCOUNT_RETENTION_DAYS } from '@save-search/contract';
 import { fillTables, findTablesContaining, listTables } from '../../../test/fillTables.ts';
 import { createLinkedUser } from '../../../test/testChat.ts';
+import type { TestUser } from '../../../test/testClient.ts';
 import { startTestServer } from '../../../test/testServer.ts';
 import { DAY_MS, MINUTE_MS } from '../../clock.ts';
 import { createMagicLink } from '../auth/magicLinks.ts';
@@ -20,7 +21,7 @@ const TABLES_WITHOUT_USER_DATA = [
 const server = await startTestServer();
 afterAll(server.stop);
 
-let user;
+let user: TestUser;
 
 beforeEach(async () => {
   user = await createLinkedUser(server, { plan: 'premium', digestEnabled: true });
@@ -106,6 +107,36 @@ describe('deleting an account', () => {
     await deleteAccount();
 
     expect(await server.listTeams(member)).toEqual([]);
+  });
+
+  it("ends memberships in other users' teams", async () => {
+    const teamOwner = await server.createUser();
+    await server.createTeam(teamOwner, [user]);
+
+    await deleteAccount();
+
+    expect(await server.listTeams(teamOwner)).toMatchObject([{ members: [{ email: teamOwner.email }] }]);
+  });
+
+  it('ends the shares with its address', async () => {
+    const sender = await server.createUser();
+    await server.saveNote(sender, 'Lemon pasta', { tags: ['recipe'] });
+    await server.shareTag(sender, 'recipe', { mode: 'people', email: user.email });
+
+    await deleteAccount();
+
+    expect(await server.listTags(sender)).toMatchObject([{ shares: [] }]);
+  });
+
+  it('deletes the slugs of its links', async () => {
+    const item = await server.saveNote(user, 'Lemon pasta', { tags: ['recipe'] });
+    await server.publishItem(user, item.id);
+    const { publicSlug } = await server.getItem(user, item.id);
+    const { slug } = await server.shareTag(user, 'recipe', { mode: 'link' });
+
+    await deleteAccount();
+
+    expect(await findTablesContaining(server, [publicSlug, slug])).toEqual([]);
   });
 });
 

@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { jest } from '@jest/globals';
 import { startTestServer } from '../../../test/testServer.ts';
-import { MINUTE_MS } from '../../clock.ts';
+import { HOUR_MS, MINUTE_MS } from '../../clock.ts';
 
 const server = await startTestServer();
 afterAll(server.stop);
+// Each test starts a new window of the rate limits.
+beforeEach(() => server.clock.advanceTime(HOUR_MS));
 
 async function requestMagicLink(email = `${randomUUID()}@example.com`) {
   await server.callApi(null, 'POST', '/api/v1/auth/magic-links', { email });
@@ -12,7 +14,7 @@ async function requestMagicLink(email = `${randomUUID()}@example.com`) {
   return { email, token: text.match(/\/sign-in#token=(\S+)/)[1], code: text.match(/^\d{6}$/m)[0] };
 }
 
-function createSession(body) {
+function createSession(body: object) {
   return server.sendRequest(null, 'POST', '/api/v1/auth/sessions', body);
 }
 
@@ -62,7 +64,7 @@ it('rejects a token after 15 minutes', async () => {
 
 it('rejects the correct code after five wrong attempts', async () => {
   const { email, code } = await requestMagicLink();
-  for (let attempt = 0; attempt < 5; attempt++) {
+  for (let attempt = 0; attempt < 5; attempt += 1) {
     await createSession({ email, code: 'xxxxxx' });
   }
 
@@ -88,8 +90,14 @@ it('states the rest of the hour when it refuses an email', async () => {
   expect(Math.ceil(body.error.retryAfterSeconds / 60)).toBe(40);
 });
 
+it('refuses the 61st email from one IP address within an hour', async () => {
+  await Promise.all(Array.from({ length: 60 }, () => requestMagicLink()));
+
+  await expect(requestMagicLink()).rejects.toThrow('limit of 60 sign-in emails an hour');
+});
+
 describe('an email that SMTP refuses', () => {
-  async function requestRefusedEmail(email) {
+  async function requestRefusedEmail(email: string) {
     const sendEmail = jest.spyOn(server.services.email, 'sendEmail').mockRejectedValue(new Error('451 Try later'));
     await server.sendRequest(null, 'POST', '/api/v1/auth/magic-links', { email });
     const [refusedEmail] = sendEmail.mock.lastCall;

@@ -3,6 +3,7 @@ import { jest } from '@jest/globals';
 import { sql } from 'kysely';
 import { postStripeEvent, startStripeStub } from '../../../test/stripeStub.ts';
 import { createLinkedUser } from '../../../test/testChat.ts';
+import type { TestUser } from '../../../test/testClient.ts';
 import { startTestServer } from '../../../test/testServer.ts';
 import { createStripeGateway } from '../../adapters/payments/stripeGateway.ts';
 import { runAsUser } from '../../database/database.ts';
@@ -18,7 +19,7 @@ const FIRST_PERIOD_PLAN = { plan: 'premium', planExpiresAt: '2027-02-04T00:00:00
 const [server, stripe] = await Promise.all([startTestServer(), startStripeStub()]);
 afterAll(() => Promise.all([server.stop(), stripe.stop()]));
 
-let user;
+let user: TestUser;
 
 beforeEach(async () => {
   server.services.payments = createStripeGateway(stripe.gatewayOptions);

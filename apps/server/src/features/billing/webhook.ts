@@ -15,7 +15,7 @@ async function receiveEvent(services: Services, rawBody: Buffer, signature: stri
   }
 }
 
-/** `scope` must hold no other route, because this replaces its JSON parser. */
+/** `scope` must hold no other route with a JSON body. */
 export function registerWebhookRoute(scope: App, services: Services): void {
   // The signature covers the bytes as received.
   const bodySchema = registerRawBodyParser(scope, 'application/json');

@@ -1,5 +1,6 @@
 import { FREE_ITEM_LIMIT, MAX_NOTE_LENGTH, MAX_PAGE_BYTES } from '@save-search/contract';
 import { createFakePageFetcher } from '../../../test/fakePageFetcher.ts';
+import type { TestUser } from '../../../test/testClient.ts';
 import { startTestServer } from '../../../test/testServer.ts';
 
 const PAGE_URL = 'https://news.example/story';
@@ -115,7 +116,7 @@ describe('a desktop save', () => {
 });
 
 describe('a link that is saved again with its HTML', () => {
-  async function saveAgain(user, url: string, html: string) {
+  async function saveAgain(user: TestUser & { token: string }, url: string, html: string) {
     await server.runJobs();
     await savePage(user.token, { url, html });
     await server.runJobs();

@@ -23,7 +23,7 @@ export const applyPageCaptureJob: JobType<CapturePayload> = {
   payloadSchema,
 };
 
-/** Offers `html` to a link that is already saved, whose page may have been paywalled or unreachable. */
+/** Queues `html` as the new content of a link that is already saved, whose page may have been paywalled or unreachable. */
 export async function enqueuePageCapture(
   transaction: Transaction,
   capture: { ownerId: string; itemId: string; html: Buffer },

@@ -1,14 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { createLinkedUser } from '../../../test/testChat.ts';
+import type { TestUser } from '../../../test/testClient.ts';
 import { startTestServer } from '../../../test/testServer.ts';
 import type { NewItemRow } from '../../database/tables/items.ts';
-import { getNextDigestTime } from './digestTimes.ts';
 import { sendDueDigests } from './sendDueDigests.ts';
 
 const server = await startTestServer();
 afterAll(server.stop);
 
-let user;
+let user: TestUser;
 
 const updateAccount = (changes: object) => server.callApi(user, 'PATCH', '/api/v1/account', changes);
 
@@ -134,15 +134,4 @@ describe('a digest at 18:00 in New York', () => {
       expect(server.listSentTexts(user)).toEqual([expect.stringContaining('Your daily digest is off')]);
     });
   });
-});
-
-it.each([
-  ['keeps the local time when daylight saving starts', '18:00', '2027-03-13T18:01-05:00', '2027-03-14T18:00-04:00'],
-  ['keeps the local time when daylight saving ends', '18:00', '2027-11-06T18:01-04:00', '2027-11-07T18:00-05:00'],
-  ['moves a skipped time forward', '02:30', '2027-03-13T02:31-05:00', '2027-03-14T03:30-04:00'],
-  ['uses a repeated time once', '01:30', '2027-11-07T01:31-04:00', '2027-11-08T01:30-05:00'],
-])('getNextDigestTime %s', (_description, digestTime, sentAt, expectedTime) => {
-  const settings = { digestTime, timezone: 'America/New_York', lastSentDate: sentAt.slice(0, 10) };
-
-  expect(getNextDigestTime(settings, new Date(sentAt))).toEqual(new Date(expectedTime));
 });

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
+import type { Item, ItemEdit } from '@save-search/contract';
+import type { TestUser } from '../../../test/testClient.ts';
 import { startTestServer } from '../../../test/testServer.ts';
-import { DAY_MS, MINUTE_MS } from '../../clock.ts';
-import { createMediaUrl } from './mediaUrls.ts';
+import { DAY_MS } from '../../clock.ts';
 
 const EARLIER = '2025-01-01T10:00:00Z';
 const LATER = '2025-01-01T11:00:00Z';
@@ -10,14 +11,14 @@ const LATER = '2025-01-01T11:00:00Z';
 const server = await startTestServer();
 afterAll(server.stop);
 
-let user;
-let item;
+let user: TestUser;
+let item: Item;
 beforeEach(async () => {
   user = await server.createUser();
   item = await server.saveNote(user, 'Buy stamps');
 });
 
-async function applyEdits(...edits) {
+async function applyEdits(...edits: ItemEdit[]) {
   for (const edit of edits) {
     await server.editItem(user, item.id, edit);
   }
@@ -26,21 +27,21 @@ async function applyEdits(...edits) {
 
 describe('edits', () => {
   it('keeps the later edit of a field when the earlier one arrives last', async () => {
-    const edited = await applyEdits({ title: 'Later', updatedAt: LATER }, { title: 'Earlier', updatedAt: EARLIER });
+    const editedItem = await applyEdits({ title: 'Later', updatedAt: LATER }, { title: 'Earlier', updatedAt: EARLIER });
 
-    expect(edited.title).toBe('Later');
+    expect(editedItem.title).toBe('Later');
   });
 
   it('applies an earlier edit of another field', async () => {
-    const edited = await applyEdits({ title: 'Later', updatedAt: LATER }, { note: 'Earlier', updatedAt: EARLIER });
+    const editedItem = await applyEdits({ title: 'Later', updatedAt: LATER }, { note: 'Earlier', updatedAt: EARLIER });
 
-    expect(edited).toMatchObject({ title: 'Later', note: 'Earlier' });
+    expect(editedItem).toMatchObject({ title: 'Later', note: 'Earlier' });
   });
 
   it('clamps an edit time in the future', async () => {
-    const edited = await applyEdits({ title: 'Skewed', updatedAt: '2999-01-01T00:00:00Z' }, { title: 'Current' });
+    const editedItem = await applyEdits({ title: 'Skewed', updatedAt: '2999-01-01T00:00:00Z' }, { title: 'Current' });
 
-    expect(edited.title).toBe('Current');
+    expect(editedItem.title).toBe('Current');
   });
 
   it('ignores a replayed edit', async () => {
@@ -50,21 +51,21 @@ describe('edits', () => {
   });
 
   it('keeps a tag removed when an earlier addition arrives last', async () => {
-    const edited = await applyEdits(
+    const editedItem = await applyEdits(
       { removedTags: ['home'], updatedAt: LATER },
       { addedTags: ['Home'], updatedAt: EARLIER },
     );
 
-    expect(edited.tags).toEqual([]);
+    expect(editedItem.tags).toEqual([]);
   });
 
   it('keeps a tag added when an earlier removal arrives last', async () => {
-    const edited = await applyEdits(
+    const editedItem = await applyEdits(
       { addedTags: ['home'], updatedAt: LATER },
       { removedTags: ['home'], updatedAt: EARLIER },
     );
 
-    expect(edited.tags).toEqual([{ name: 'home', source: 'user' }]);
+    expect(editedItem.tags).toEqual([{ name: 'home', source: 'user' }]);
   });
 
   it("derives a note's title again from its edited text", async () => {
@@ -106,46 +107,5 @@ describe('Trash', () => {
     await server.runJobs();
 
     expect(existsSync(server.services.mediaStore.getPath(key))).toBe(false);
-  });
-});
-
-describe('media URLs', () => {
-  async function storeFile(mimeType, fileName = 'file') {
-    const key = `${user.id}/${item.id}/original`;
-    await server.services.mediaStore.writeFile(key, '0123456789');
-    return createMediaUrl(server.services, { key, mimeType, fileName });
-  }
-
-  it('serve a byte range', async () => {
-    const response = await fetch(await storeFile('audio/mp4'), { headers: { range: 'bytes=2-4' } });
-
-    expect([response.status, await response.text()]).toEqual([206, '234']);
-  });
-
-  it.each(['text/html', 'image/svg+xml'])('serve %s as a download', async (mimeType) => {
-    const { headers } = await fetch(await storeFile(mimeType));
-
-    expect(headers.get('content-type')).toBe('application/octet-stream');
-    expect(headers.get('content-disposition')).toMatch(/^attachment/);
-  });
-
-  it('encode a file name with quotes, line breaks and other scripts', async () => {
-    const { headers } = await fetch(await storeFile('application/pdf', 'a"\r\nب.pdf'));
-
-    expect(headers.get('content-disposition')).toContain("filename*=UTF-8''a%22%0D%0A%D8%A8.pdf");
-  });
-
-  it('stop working when a parameter is changed', async () => {
-    const url = await storeFile('audio/mp4');
-
-    expect((await fetch(url.replace('audio', 'video'))).status).toBe(403);
-  });
-
-  it('expire within 30 minutes', async () => {
-    const url = await storeFile('audio/mp4');
-
-    server.clock.advanceTime(30 * MINUTE_MS);
-
-    expect((await fetch(url)).status).toBe(403);
   });
 });

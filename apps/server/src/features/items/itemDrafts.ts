@@ -20,7 +20,7 @@ type ContentColumn =
   | 'placeName'
   | 'placeAddress';
 
-/** What is saved. The `build…Content` functions create it. */
+/** The columns that do not depend on an item's source. The `build…Content` functions create it. */
 export interface ItemContent extends Pick<NewItemRow, ContentColumn> {
   /** A file's bytes, or the HTML that a browser captured for a link. */
   pendingFile?: Buffer;

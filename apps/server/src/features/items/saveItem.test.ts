@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
+import type { TestUser } from '../../../test/testClient.ts';
 import { startTestServer } from '../../../test/testServer.ts';
 
 const server = await startTestServer();
 afterAll(server.stop);
 
-let user;
+let user: TestUser;
 beforeEach(async () => {
   user = await server.createUser();
 });

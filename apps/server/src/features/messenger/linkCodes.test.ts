@@ -79,7 +79,7 @@ describe('link codes', () => {
     expect((await getAccount(user)).isMessengerLinked).toBe(false);
   });
 
-  it('state the waiting time at the sixth wrong attempt', async () => {
+  it('state the retry delay at the sixth wrong attempt', async () => {
     const sender = createSender();
 
     for (let attempt = 0; attempt < 6; attempt += 1) {
@@ -102,7 +102,7 @@ describe('link codes', () => {
   it.each([
     [4, true],
     [5, false],
-  ])('after %i wrong attempts give isMessengerLinked %s', async (attemptCount, expected) => {
+  ])('sent after %i wrong attempts leave isMessengerLinked %s', async (attemptCount, expected) => {
     const user = await server.createUser();
     const sender = createSender();
     for (let attempt = 0; attempt < attemptCount; attempt += 1) {

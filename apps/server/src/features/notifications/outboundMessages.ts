@@ -29,7 +29,7 @@ export const sendMessageJob: JobType<SendPayload> = {
 export type OutboundDraft = Pick<OutboundMessageRow, 'id' | 'content'> &
   Partial<Omit<OutboundMessageRow, 'status' | 'attempt' | 'expiresAt'>>;
 
-/** An answer that someone is waiting for overtakes a batch of notices. */
+/** A reply is sent before a batch of notices, and a reaction after it. Only a notice has a `pushMessage`. */
 export function getSendPriority({ content, pushMessage }: OutboundDraft): number {
   if (content.kind === 'reaction') {
     return PRIORITIES.reaction;

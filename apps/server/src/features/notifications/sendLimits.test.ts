@@ -31,7 +31,7 @@ describe("a recipient's rate limit", () => {
     expect(await listStatuses(user)).toEqual(Array(60).fill('sent'));
   });
 
-  it('lets a reminder overtake a backlog of reactions', async () => {
+  it('sends a reminder before a backlog of reactions', async () => {
     const content = { kind: 'reaction', messageId: 'wamid.ALBUM', emoji: '✅' } as const;
     const reactions = Array.from({ length: 60 }, () => ({ id: randomUUID(), ownerId: user.id, content }));
     await runAsUser(server.services.database, user.id, (transaction) =>

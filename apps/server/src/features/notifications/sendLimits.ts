@@ -55,7 +55,7 @@ export async function reserveRecipientTokens(
   return null;
 }
 
-/** Returns the milliseconds until the next message can go out. Each worker holds at most one token, so they are few. */
+/** Returns the milliseconds until the next message can be sent. Each worker holds at most one token, which bounds it. */
 export function reserveThroughputToken(database: Database): Promise<number> {
   return reserveToken(database, THROUGHPUT_LIMIT, '');
 }

@@ -61,18 +61,24 @@ describe('editing', () => {
     expect(await server.listRows(user, automation)).toMatchObject([{ ...editedCells, ...extractedCells }]);
   });
 
-  it('refuses invalid cells and keeps the row', async () => {
+  it.each([
+    {},
+    { amount: '0.00' },
+    { amount: '-5' },
+    { amount: '1.234' },
+    { amount: '12345678901' },
+    { amount: 18.4 },
+    { date: '2026-02-30' },
+    { date: '0000-01-01' },
+    { currency: 'EURO' },
+    { currency: 'ABC' },
+    { currency: null },
+  ])('refuses the edit %j and keeps the row', async (cells) => {
     const { automation, row } = await server.createTableWithRow(user);
-    const invalidEdits = [
-      {},
-      ...['0.00', '-5', '1.234', '12345678901', 18.4].map((amount) => ({ amount })),
-      ...['2026-02-30', '0000-01-01'].map((date) => ({ date })),
-      ...['EURO', 'ABC', null].map((currency) => ({ currency })),
-    ];
 
-    for (const cells of invalidEdits) {
-      expect({ cells, status: (await server.editRow(user, row, cells)).status }).toEqual({ cells, status: 400 });
-    }
+    const response = await server.editRow(user, row, cells);
+
+    expect(response.status).toBe(400);
     expect(await server.listRows(user, automation)).toEqual([row]);
   });
 });

@@ -93,13 +93,22 @@ describe('API', () => {
     expect((await postReminder({ itemId: item.id })).status).toBe(404);
   });
 
-  it("does not list, edit or cancel another user's reminder", async () => {
+  it("does not list another user's reminder", async () => {
+    await createReminder();
+
+    expect(await server.callApi(await server.createUser(), 'GET', '/api/v1/reminders')).toEqual({ reminders: [] });
+  });
+
+  it.each([
+    ['PATCH', { dueAt: LATER_DUE_AT }],
+    ['DELETE', undefined],
+  ])("refuses %s for another user's reminder", async (method, body) => {
     const path = await createReminder();
     const otherUser = await server.createUser({ plan: 'premium' });
 
-    expect(await server.callApi(otherUser, 'GET', '/api/v1/reminders')).toEqual({ reminders: [] });
-    expect((await server.sendRequest(otherUser, 'PATCH', path, { dueAt: LATER_DUE_AT })).status).toBe(404);
-    expect((await server.sendRequest(otherUser, 'DELETE', path)).status).toBe(404);
+    const response = await server.sendRequest(otherUser, method, path, body);
+
+    expect(response.status).toBe(404);
     expect(await listReminders()).toMatchObject([{ dueAt: DUE_AT, status: 'scheduled' }]);
   });
 
@@ -219,7 +228,7 @@ describe('delivery', () => {
     expect(server.push.sentPushes).toMatchObject([{ body: 'Call Anna', device: { token: user.id } }]);
   });
 
-  it('hands over each reminder of several batches once with two workers', async () => {
+  it('queues each reminder of several batches once with two workers', async () => {
     const { database } = server.services;
     await sql`INSERT INTO reminders (id, owner_id, text, due_at)
       SELECT gen_random_uuid(), ${user.id}, number::text, ${DUE_AT} FROM generate_series(1, 2100) AS number`.execute(

@@ -5,7 +5,7 @@ import type { Services } from '../../services.ts';
 import { sendNotifications } from '../notifications/sendNotifications.ts';
 import { selectReminders } from './reminderQueries.ts';
 
-/** The notices and the status change commit together, so a reminder is handed over exactly once. */
+/** The notices and the status change commit together, so a reminder is queued exactly once. */
 async function sendReminderBatch(services: Services, transaction: Transaction): Promise<number> {
   const now = services.clock.getNow();
   const reminders = await selectReminders(transaction)

@@ -1,12 +1,13 @@
 import sharp from 'sharp';
 import { createImage } from '../../../test/sampleFiles.ts';
+import type { TestUser } from '../../../test/testClient.ts';
 import { startTestServer } from '../../../test/testServer.ts';
 
 const server = await startTestServer();
 const { database } = server.services;
 afterAll(server.stop);
 
-async function getStatus(url, user = null) {
+async function getStatus(url: string, user: TestUser | null = null) {
   return (await server.sendRequest(user, 'GET', url)).status;
 }
 
@@ -36,7 +37,9 @@ async function sharePhoto() {
   return { owner, member, photo, team, linkShare, teamShare, views };
 }
 
-describe.each(['itemLink', 'tagLink', 'team'])('a viewer through %s', (viewName) => {
+type Scenario = Awaited<ReturnType<typeof sharePhoto>>;
+
+describe.each(['itemLink', 'tagLink', 'team'] as const)('a viewer through %s', (viewName) => {
   it('gets neither the note nor the other tags', async () => {
     const { user, pageUrls } = (await sharePhoto()).views[viewName];
 
@@ -56,7 +59,7 @@ describe.each(['itemLink', 'tagLink', 'team'])('a viewer through %s', (viewName)
 });
 
 describe('access ends on the next request', () => {
-  const revocations = {
+  const revocations: Record<string, (scenario: Scenario) => Promise<unknown>> = {
     "revoking the item's link": ({ owner, photo }) =>
       server.callApi(owner, 'PUT', `/api/v1/items/${photo.id}/public-link`, { isEnabled: false }),
     "revoking the tag's link": ({ owner, linkShare }) =>
@@ -100,17 +103,37 @@ describe('access ends on the next request', () => {
 });
 
 describe('a public link', () => {
-  it('keeps its slug of 10 characters until it is revoked', async () => {
+  async function publishNote() {
     const owner = await server.createUser();
     const { id } = await server.saveNote(owner, 'Soup');
-    const firstPath = await server.publishItem(owner, id);
+    return { owner, id, path: await server.publishItem(owner, id) };
+  }
 
-    const repeatedPath = await server.publishItem(owner, id);
+  it('has a slug of 10 letters and digits', async () => {
+    expect((await publishNote()).path).toMatch(/^\/p\/[A-Za-z\d]{10}$/);
+  });
+
+  it('keeps its slug when it is enabled again', async () => {
+    const { owner, id, path } = await publishNote();
+
+    expect(await server.publishItem(owner, id)).toBe(path);
+  });
+
+  it('gets a new slug after a revocation', async () => {
+    const { owner, id, path } = await publishNote();
+
     await server.callApi(owner, 'PUT', `/api/v1/items/${id}/public-link`, { isEnabled: false });
 
-    expect(firstPath).toMatch(/^\/p\/[A-Za-z\d]{10}$/);
-    expect(repeatedPath).toBe(firstPath);
-    expect(await server.publishItem(owner, id)).not.toBe(firstPath);
+    expect(await server.publishItem(owner, id)).not.toBe(path);
+  });
+
+  it('does not return with an item that is restored from Trash', async () => {
+    const { owner, id, path } = await publishNote();
+    await server.editItem(owner, id, { isDeleted: true });
+
+    await server.editItem(owner, id, { isDeleted: false });
+
+    expect(await getStatus(path)).toBe(404);
   });
 
   it("serves no other item's media", async () => {

@@ -1,57 +1,55 @@
+import type { TestUser } from '../../../test/testClient.ts';
 import { startTestServer } from '../../../test/testServer.ts';
 
 const server = await startTestServer();
 afterAll(server.stop);
 
-async function renameTag(user, name, newName) {
+async function renameTag(user: TestUser, name: string, newName: string) {
   const { id } = await server.getTag(user, name);
   return server.sendRequest(user, 'PATCH', `/api/v1/tags/${id}`, { name: newName });
 }
 
-async function mergeTag(user, name, targetName, confirmedItemCount = 0) {
+async function mergeTag(user: TestUser, name: string, targetName: string, confirmedItemCount = 0) {
   const [source, target] = [await server.getTag(user, name), await server.getTag(user, targetName)];
   const body = { targetTagId: target.id, confirmedItemCount };
   return server.sendRequest(user, 'POST', `/api/v1/tags/${source.id}/merge`, body);
 }
 
-async function countExposedItems(user, name, targetName) {
+async function countExposedItems(user: TestUser, name: string, targetName: string) {
   const [source, target] = [await server.getTag(user, name), await server.getTag(user, targetName)];
   const preview = await server.callApi(user, 'GET', `/api/v1/tags/${source.id}/merge?targetTagId=${target.id}`);
   return preview.exposedItemCount;
 }
 
-async function deleteTag(user, name) {
+async function deleteTag(user: TestUser, name: string) {
   await server.callApi(user, 'DELETE', `/api/v1/tags/${(await server.getTag(user, name)).id}`);
 }
 
-async function searchTitles(user, query) {
+async function searchTitles(user: TestUser, query: string) {
   const { results } = await server.callApi(user, 'GET', `/api/v1/search?q=${query}`);
   return results.map(({ item }) => item.title).sort();
 }
 
-async function listTagNames(user, itemId) {
+async function listTagNames(user: TestUser, itemId: string) {
   return (await server.getItem(user, itemId)).tags.map((tag) => tag.name);
 }
 
 /** A user with the note Soup, tagged "cooking", and the note Bread, tagged "baking". */
-async function createCook() {
+async function createTaggedNotes() {
   const user = await server.createUser();
   const soup = await server.saveNote(user, 'Soup', { tags: ['cooking'] });
   const bread = await server.saveNote(user, 'Bread', { tags: ['baking'] });
   return { user, soup, bread };
 }
 
-async function createAutomation(user, tagName) {
-  const triggerTagId = (await server.getTag(user, tagName)).id;
-  await server.services.database
-    .insertInto('automations')
-    .values({ ownerId: user.id, triggerTagId, kind: 'receipt' })
-    .execute();
+async function createAutomation(user: TestUser, triggerTagName: string) {
+  await server.updateUser(user, { plan: 'premium' });
+  await server.callApi(user, 'POST', '/api/v1/automations', { kind: 'receipt', triggerTagName });
 }
 
 describe('renaming', () => {
   it('changes the name on items and in search', async () => {
-    const { user, soup } = await createCook();
+    const { user, soup } = await createTaggedNotes();
 
     await renameTag(user, 'cooking', ' Dinner ');
 
@@ -61,19 +59,19 @@ describe('renaming', () => {
   });
 
   it.each([
-    ['its own name in another letter case', 'Cooking', 204],
-    ['40 characters', 'a'.repeat(40), 204],
-    ['41 characters', 'a'.repeat(41), 400],
-    ['a blank name', '  ', 400],
-    ["another tag's name in another letter case", 'BAKING', 409],
-  ])('answers %s with the expected status', async (_description, newName, expectedStatus) => {
-    const { user } = await createCook();
+    ['its own name in another letter case', 204, 'Cooking'],
+    ['40 characters', 204, 'a'.repeat(40)],
+    ['41 characters', 400, 'a'.repeat(41)],
+    ['a blank name', 400, '  '],
+    ["another tag's name in another letter case", 409, 'BAKING'],
+  ])('answers %s with status %i', async (_description, expectedStatus, newName) => {
+    const { user } = await createTaggedNotes();
 
     expect((await renameTag(user, 'cooking', newName)).status).toBe(expectedStatus);
   });
 
   it('keeps the tag off an item from which the user removed it', async () => {
-    const { user, soup } = await createCook();
+    const { user, soup } = await createTaggedNotes();
     await server.editItem(user, soup.id, { removedTags: ['cooking'] });
 
     await renameTag(user, 'cooking', 'dinner');
@@ -83,7 +81,7 @@ describe('renaming', () => {
   });
 
   it('reindexes the older items of a large tag in jobs', async () => {
-    const { user } = await createCook();
+    const { user } = await createTaggedNotes();
     await server.runJobs();
     server.clock.advanceTime(1000);
     await server.fillLibrary(user, 200);
@@ -101,7 +99,7 @@ describe('renaming', () => {
 
 describe('merging', () => {
   it('moves the items, and counts an item that has both tags once', async () => {
-    const { user } = await createCook();
+    const { user } = await createTaggedNotes();
     await server.saveNote(user, 'Pie', { tags: ['cooking', 'baking'] });
 
     await mergeTag(user, 'baking', 'cooking');
@@ -112,13 +110,13 @@ describe('merging', () => {
   });
 
   it('refuses to merge a tag into itself', async () => {
-    const { user } = await createCook();
+    const { user } = await createTaggedNotes();
 
     expect((await mergeTag(user, 'baking', 'baking')).status).toBe(400);
   });
 
   it('keeps the target off an item from which the user removed the source', async () => {
-    const { user, bread } = await createCook();
+    const { user, bread } = await createTaggedNotes();
     await server.editItem(user, bread.id, { removedTags: ['baking'] });
 
     await mergeTag(user, 'baking', 'cooking');
@@ -128,7 +126,7 @@ describe('merging', () => {
   });
 
   it('moves the automation', async () => {
-    const { user } = await createCook();
+    const { user } = await createTaggedNotes();
     await createAutomation(user, 'baking');
 
     await mergeTag(user, 'baking', 'cooking');
@@ -137,7 +135,7 @@ describe('merging', () => {
   });
 
   it.each(['baking', 'cooking'])('needs a confirmation of the exposed items when %s is shared', async (sharedName) => {
-    const { user } = await createCook();
+    const { user } = await createTaggedNotes();
     await server.shareTag(user, sharedName, { mode: 'link' });
 
     expect(await countExposedItems(user, 'baking', 'cooking')).toBe(1);
@@ -146,7 +144,7 @@ describe('merging', () => {
   });
 
   it('keeps the links of both tags working', async () => {
-    const { user } = await createCook();
+    const { user } = await createTaggedNotes();
     const sourceShare = await server.shareTag(user, 'baking', { mode: 'link' });
     const targetShare = await server.shareTag(user, 'cooking', { mode: 'link' });
 
@@ -157,7 +155,7 @@ describe('merging', () => {
   });
 
   it('leaves the pending items of a shared tag pending', async () => {
-    const { user } = await createCook();
+    const { user } = await createTaggedNotes();
     await server.shareTag(user, 'baking', { mode: 'link' });
     await server.addAutomaticTag(user, (await server.saveNote(user, 'Diet plan')).id, 'baking');
 
@@ -167,7 +165,7 @@ describe('merging', () => {
   });
 
   it('hides a restored item that was in Trash when two shared tags were merged', async () => {
-    const { user, bread } = await createCook();
+    const { user, bread } = await createTaggedNotes();
     await server.shareTag(user, 'baking', { mode: 'people', email: 'rui@example.com' });
     const { slug } = await server.shareTag(user, 'cooking', { mode: 'link' });
     await server.editItem(user, bread.id, { isDeleted: true });
@@ -180,7 +178,7 @@ describe('merging', () => {
   });
 
   it("keeps members' items when both tags are shared with one team", async () => {
-    const { user } = await createCook();
+    const { user } = await createTaggedNotes();
     const member = await server.createUser();
     const audience = { mode: 'team', teamId: (await server.createTeam(user, [member])).id } as const;
     const sourceShare = await server.shareTag(user, 'baking', audience);
@@ -196,7 +194,7 @@ describe('merging', () => {
 
 describe('deleting', () => {
   it('removes the tag from items and from search, and keeps the items', async () => {
-    const { user, soup } = await createCook();
+    const { user, soup } = await createTaggedNotes();
 
     await deleteTag(user, 'cooking');
 
@@ -205,7 +203,7 @@ describe('deleting', () => {
   });
 
   it('keeps AI from adding the tag to its items again', async () => {
-    const { user, soup } = await createCook();
+    const { user, soup } = await createTaggedNotes();
 
     await deleteTag(user, 'cooking');
     await server.addAutomaticTag(user, soup.id, 'cooking');
@@ -214,12 +212,12 @@ describe('deleting', () => {
   });
 
   it('keeps the automation, without a trigger', async () => {
-    const { user } = await createCook();
+    const { user } = await createTaggedNotes();
     await createAutomation(user, 'cooking');
 
     await deleteTag(user, 'cooking');
 
-    const automations = server.services.database.selectFrom('automations').where('ownerId', '=', user.id);
-    expect(await automations.select('triggerTagId').execute()).toEqual([{ triggerTagId: null }]);
+    const { automations } = await server.callApi(user, 'GET', '/api/v1/automations');
+    expect(automations).toMatchObject([{ triggerTagId: null }]);
   });
 });

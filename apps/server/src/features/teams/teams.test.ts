@@ -1,11 +1,12 @@
 import pg from 'pg';
+import type { TestUser } from '../../../test/testClient.ts';
 import { startTestServer } from '../../../test/testServer.ts';
 
 const server = await startTestServer();
 afterAll(server.stop);
 
 /** The owner shares "research" with the note Brief, and the member has added the note Sketch to it. */
-async function createStudio() {
+async function createTeamWithItems() {
   const [owner, member] = [await server.createUser(), await server.createUser()];
   const team = await server.createTeam(owner, [member]);
   const brief = await server.saveNote(owner, 'Brief', { tags: ['research'] });
@@ -15,17 +16,19 @@ async function createStudio() {
   return { owner, member, team, share, brief, sketch };
 }
 
-async function listTitles(user, share) {
+type Scenario = Awaited<ReturnType<typeof createTeamWithItems>>;
+
+async function listTitles(user: TestUser, share: { tagId: string }) {
   return (await server.listSharedItems(user, share.tagId)).map((item) => item.title).sort();
 }
 
-function joinTeam(user, inviteToken) {
+function joinTeam(user: TestUser, inviteToken: string | null) {
   return server.sendRequest(user, 'POST', `/api/v1/team-invites/${inviteToken}/acceptance`);
 }
 
 describe('invitations', () => {
   it('lists a user who joined twice as one member', async () => {
-    const { owner, member, team } = await createStudio();
+    const { owner, member, team } = await createTeamWithItems();
 
     await joinTeam(member, team.inviteToken);
 
@@ -37,13 +40,13 @@ describe('invitations', () => {
   });
 
   it('hides the invite token from a member', async () => {
-    const { member } = await createStudio();
+    const { member } = await createTeamWithItems();
 
     expect(await server.listTeams(member)).toMatchObject([{ role: 'member', inviteToken: null }]);
   });
 
   it('accepts only the new token after a regeneration', async () => {
-    const { owner, team } = await createStudio();
+    const { owner, team } = await createTeamWithItems();
     const newUser = await server.createUser();
 
     await server.callApi(owner, 'POST', `/api/v1/teams/${team.id}/invite-token`);
@@ -55,7 +58,7 @@ describe('invitations', () => {
   });
 
   it('refuses the link with which a removed member joined', async () => {
-    const { owner, member, team } = await createStudio();
+    const { owner, member, team } = await createTeamWithItems();
 
     await server.callApi(owner, 'DELETE', `/api/v1/teams/${team.id}/members/${member.id}`);
 
@@ -65,14 +68,14 @@ describe('invitations', () => {
 
 describe("a member's item", () => {
   it('is visible to the team and stays out of the library of the tag owner', async () => {
-    const { owner, share } = await createStudio();
+    const { owner, share } = await createTeamWithItems();
 
     expect(await listTitles(owner, share)).toEqual(['Brief', 'Sketch']);
     expect(await server.listItems(owner)).toMatchObject([{ title: 'Brief' }]);
   });
 
   it("is hidden from the tag's link, invited people and other teams", async () => {
-    const { owner, share } = await createStudio();
+    const { owner, share } = await createTeamWithItems();
     const [invitedUser, otherMember] = [await server.createUser(), await server.createUser()];
     const otherTeam = await server.createTeam(owner, [otherMember]);
 
@@ -86,14 +89,14 @@ describe("a member's item", () => {
   });
 
   it("cannot be another user's private item", async () => {
-    const { owner, member, share } = await createStudio();
+    const { owner, member, share } = await createTeamWithItems();
     const diary = await server.saveNote(owner, 'Diary');
 
     await expect(server.addTeamItem(member, share, diary.id)).rejects.toThrow('returned 404');
   });
 
   it('is detached when the member leaves, and stays in their library', async () => {
-    const { owner, member, team, share } = await createStudio();
+    const { owner, member, team, share } = await createTeamWithItems();
 
     await server.callApi(member, 'DELETE', `/api/v1/teams/${team.id}/membership`);
 
@@ -103,7 +106,7 @@ describe("a member's item", () => {
 });
 
 it("ends a removed member's shares with the team", async () => {
-  const { owner, member, team } = await createStudio();
+  const { owner, member, team } = await createTeamWithItems();
   await server.shareTag(member, 'drafts', { mode: 'team', teamId: team.id });
 
   await server.callApi(owner, 'DELETE', `/api/v1/teams/${team.id}/members/${member.id}`);
@@ -113,7 +116,7 @@ it("ends a removed member's shares with the team", async () => {
 });
 
 describe("a member's connected app", () => {
-  const changes = {
+  const changes: Record<string, (scenario: Scenario) => Promise<unknown>> = {
     'removes the member': ({ owner, team, member }) =>
       server.callApi(owner, 'DELETE', `/api/v1/teams/${team.id}/members/${member.id}`),
     'renames the team': ({ owner, team }) =>
@@ -127,8 +130,8 @@ describe("a member's connected app", () => {
     'deletes their account': ({ owner }) => server.callApi(owner, 'DELETE', '/api/v1/account'),
   };
 
-  async function listNotifiedUserIds(applyChange) {
-    const userIds = [];
+  async function listNotifiedUserIds(applyChange: () => Promise<unknown>) {
+    const userIds: unknown[] = [];
     const connection = new pg.Client(server.services.settings.databaseUrl);
     connection.on('notification', ({ payload }) => userIds.push(payload));
     await connection.connect();
@@ -141,8 +144,8 @@ describe("a member's connected app", () => {
   }
 
   it.each(Object.entries(changes))('is notified when the owner %s', async (_description, applyChange) => {
-    const studio = await createStudio();
+    const scenario = await createTeamWithItems();
 
-    expect(await listNotifiedUserIds(() => applyChange(studio))).toContain(studio.member.id);
+    expect(await listNotifiedUserIds(() => applyChange(scenario))).toContain(scenario.member.id);
   });
 });

@@ -12,7 +12,7 @@ import { buildSelectionId } from './sendSelectedItem.ts';
 /** WhatsApp's limit for a list. */
 const MAX_ROW_COUNT = 10;
 
-/** The description repeats a title that the row cuts short. Otherwise it shows the matching text. */
+/** The description repeats a title that the row truncates. Otherwise it shows the matching text. */
 function buildRow({ user, t }: MessageContext, item: ItemSummary, snippetText?: string): ListRow {
   const title = getDisplayTitle(t, item);
   const detail = title.length > MAX_ROW_TITLE_LENGTH ? title : (snippetText ?? t(`item.types.${item.type}`));

@@ -1,34 +1,44 @@
 import { randomUUID } from 'node:crypto';
-import { on, once } from 'node:events';
+import type { SyncCursor } from '@save-search/contract';
 import { sql } from 'kysely';
-import WebSocket from 'ws';
+import type { TestUser } from '../../../test/testClient.ts';
 import { startTestServer } from '../../../test/testServer.ts';
-import { startApi } from '../../server.ts';
 
 const server = await startTestServer();
 const { database } = server.services;
 afterAll(server.stop);
 
-let user;
+let user: TestUser;
 beforeEach(async () => {
   user = await server.createUser({ plan: 'premium' });
 });
 
-function pullChanges(cursor = null, options = {}) {
+function pullChanges(cursor: SyncCursor | null = null, options = {}) {
   return server.callApi(user, 'POST', '/api/v1/sync/pull', { cursor, windowSize: 2, retainedIds: [], ...options });
 }
 
-function getIds(items) {
+function getIds(items: { id: string }[]) {
   return items.map((item) => item.id);
 }
 
 /** Returns the notes newest first. */
-function saveNotes(noteCount) {
+function saveNotes(noteCount: number) {
   return Promise.all(
     Array.from({ length: noteCount }, (_, index) =>
       server.saveNote(user, `Note ${index}`, { createdAt: `${2020 - index}-01-01T00:00:00Z`, tags: ['work'] }),
     ),
   );
+}
+
+async function waitUntilSettledOrBlocked(write: Promise<unknown>) {
+  let isDone = false;
+  void write.finally(() => (isDone = true));
+  while (!isDone) {
+    const { rows } = await sql`
+      SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'
+    `.execute(database);
+    isDone ||= rows.length > 0;
+  }
 }
 
 describe('pull', () => {
@@ -65,7 +75,7 @@ describe('pull', () => {
   it.each([
     ['renamed', () => database.updateTable('tags').set({ name: 'Job' }).where('ownerId', '=', user.id).execute()],
     ['deleted', () => database.deleteFrom('tags').where('ownerId', '=', user.id).execute()],
-  ])('lists the items of a %s tag', async (_, changeTag) => {
+  ])('lists the items of a %s tag', async (_description, changeTag) => {
     const items = await saveNotes(2);
     const { cursor } = await pullChanges();
 
@@ -134,7 +144,7 @@ describe('pull', () => {
   it.each([
     ['of another database', (cursor) => ({ ...cursor, generation: cursor.generation + 1 })],
     ['that is ahead of the database', (cursor) => ({ ...cursor, version: cursor.version + 1 })],
-  ])('resets a cursor %s', async (_, alterCursor) => {
+  ])('resets a cursor %s', async (_description, alterCursor) => {
     const items = await saveNotes(2);
     const { cursor } = await pullChanges();
 
@@ -144,17 +154,6 @@ describe('pull', () => {
     expect(getIds(response.changedItems)).toEqual(getIds(items));
   });
 });
-
-async function waitUntilSettledOrBlocked(write) {
-  let isDone = false;
-  void write.finally(() => (isDone = true));
-  while (!isDone) {
-    const { rows } = await sql`
-      SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'
-    `.execute(database);
-    isDone ||= rows.length > 0;
-  }
-}
 
 it("reads a batch without missing items and other users' items", async () => {
   const [item] = await saveNotes(1);
@@ -173,66 +172,4 @@ it('leaves no change row of a deleted user', async () => {
   await database.deleteFrom('users').where('id', '=', user.id).execute();
 
   expect(await database.selectFrom('itemChanges').selectAll().where('ownerId', '=', user.id).execute()).toEqual([]);
-});
-
-describe('socket', () => {
-  async function openSocket(sessionToken, serverUrl = server.url) {
-    const socket = new WebSocket(`${serverUrl}/api/v1/sync/socket`);
-    const messages = on(socket, 'message');
-    const closeCode = once(socket, 'close').then(([code]) => code);
-    await once(socket, 'open');
-    socket.send(sessionToken);
-    return { closeCode, readEvent: async () => String((await messages.next()).value[0]) };
-  }
-
-  async function subscribeToChanges(serverUrl = server.url) {
-    const socket = await openSocket(user.sessionToken, serverUrl);
-    await socket.readEvent();
-    return socket;
-  }
-
-  it('announces a save that another API instance received', async () => {
-    const otherApi = await startApi(server.services, { host: '127.0.0.1', port: 0 });
-    const socket = await subscribeToChanges(otherApi.url);
-
-    await server.saveNote(user, 'Buy stamps');
-
-    expect(await socket.readEvent()).toBe('changed');
-    await otherApi.stop();
-  });
-
-  it('announces a change of the account', async () => {
-    const socket = await subscribeToChanges();
-
-    await server.callApi(user, 'PATCH', '/api/v1/account', { locale: 'pt' });
-
-    expect(await socket.readEvent()).toBe('changed');
-  });
-
-  it('announces a possible change, and later ones, after the database connection is lost', async () => {
-    const socket = await subscribeToChanges();
-
-    await sql`
-      SELECT pg_terminate_backend(pid) FROM pg_stat_activity
-      WHERE datname = current_database() AND query = 'LISTEN user_changes'
-    `.execute(database);
-    const eventAfterReconnection = await socket.readEvent();
-    await server.saveNote(user, 'Buy stamps');
-
-    expect([eventAfterReconnection, await socket.readEvent()]).toEqual(['changed', 'changed']);
-  });
-
-  it('closes for an invalid token', async () => {
-    const socket = await openSocket('invalid');
-
-    expect(await socket.closeCode).toBe(4401);
-  });
-
-  it('closes when its session is revoked', async () => {
-    const socket = await subscribeToChanges();
-
-    await server.callApi(user, 'DELETE', '/api/v1/auth/sessions/current');
-
-    expect(await socket.closeCode).toBe(4401);
-  });
 });

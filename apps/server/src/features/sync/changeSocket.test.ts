@@ -1,0 +1,75 @@
+import { on, once } from 'node:events';
+import { sql } from 'kysely';
+import WebSocket from 'ws';
+import type { TestUser } from '../../../test/testClient.ts';
+import { startTestServer } from '../../../test/testServer.ts';
+import { startApi } from '../../server.ts';
+
+const server = await startTestServer();
+const { database } = server.services;
+afterAll(server.stop);
+
+let user: TestUser;
+beforeEach(async () => {
+  user = await server.createUser();
+});
+
+async function openSocket(sessionToken: string, serverUrl = server.url) {
+  const socket = new WebSocket(`${serverUrl}/api/v1/sync/socket`);
+  const messages = on(socket, 'message');
+  const closeCode = once(socket, 'close').then(([code]) => code);
+  await once(socket, 'open');
+  socket.send(sessionToken);
+  return { closeCode, readEvent: async () => String((await messages.next()).value[0]) };
+}
+
+async function subscribeToChanges(serverUrl = server.url) {
+  const socket = await openSocket(user.sessionToken, serverUrl);
+  await socket.readEvent();
+  return socket;
+}
+
+it('announces a save that another API instance received', async () => {
+  const otherApi = await startApi(server.services, { host: '127.0.0.1', port: 0 });
+  const socket = await subscribeToChanges(otherApi.url);
+
+  await server.saveNote(user, 'Buy stamps');
+
+  expect(await socket.readEvent()).toBe('changed');
+  await otherApi.stop();
+});
+
+it('announces a change of the account', async () => {
+  const socket = await subscribeToChanges();
+
+  await server.callApi(user, 'PATCH', '/api/v1/account', { locale: 'pt' });
+
+  expect(await socket.readEvent()).toBe('changed');
+});
+
+it('announces a possible change, and later ones, after the database connection is lost', async () => {
+  const socket = await subscribeToChanges();
+
+  await sql`
+      SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+      WHERE datname = current_database() AND query = 'LISTEN user_changes'
+    `.execute(database);
+  const eventAfterReconnection = await socket.readEvent();
+  await server.saveNote(user, 'Buy stamps');
+
+  expect([eventAfterReconnection, await socket.readEvent()]).toEqual(['changed', 'changed']);
+});
+
+it('closes for an invalid token', async () => {
+  const socket = await openSocket('invalid');
+
+  expect(await socket.closeCode).toBe(4401);
+});
+
+it('closes when its session is revoked', async () => {
+  const socket = await subscribeToChanges();
+
+  await server.callApi(user, 'DELETE', '/api/v1/auth/sessions/current');
+
+  expect(await socket.closeCode).toBe(4401);
+});
