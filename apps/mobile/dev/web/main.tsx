@@ -3,6 +3,7 @@ import { createRoot } from 'react-dom/client';
 import { View } from 'react-native';
 import { App } from '../../src/app/App';
 import { createBrowserDevice } from './device/browserDevice';
+import { installFontScale } from './installFontScale';
 import { loadFonts } from './loadFonts';
 import { PhoneSafeAreaProvider } from './PhoneSafeAreaProvider';
 
@@ -16,6 +17,11 @@ declare module 'react-native' {
 const rootElement = document.getElementById('root');
 if (!rootElement) {
   throw new Error('index.html has no element with the ID "root"');
+}
+
+const fontScale = localStorage.getItem('device.fontScale');
+if (fontScale !== null) {
+  installFontScale(Number(fontScale));
 }
 
 const serverUrl = new URL(new URLSearchParams(location.search).get('server') ?? location.href).origin;
