@@ -93,6 +93,24 @@ describe('duplicates', () => {
 
     expect(await server.saveLink(user, 'https://news.example/a')).toMatchObject({ id, deletedAt: null });
   });
+
+  it('leaves an item in Trash that was deleted after an offline save of its URL', async () => {
+    const { id } = await server.saveLink(user, 'https://news.example/a');
+    await server.editItem(user, id, { isDeleted: true });
+
+    await server.saveLink(user, 'https://news.example/a', { createdAt: '2025-01-01T10:00:00Z' });
+
+    expect(await server.listItems(user, { collection: 'trash' })).toMatchObject([{ id }]);
+  });
+
+  it("applies an offline removal of an offline duplicate's tag", async () => {
+    const { id } = await server.saveLink(user, 'https://news.example/a');
+    await server.saveLink(user, 'https://news.example/a', { tags: ['work'], createdAt: '2025-01-01T10:00:00Z' });
+
+    const item = await server.editItem(user, id, { removedTags: ['work'], updatedAt: '2025-01-01T10:05:00Z' });
+
+    expect(item.tags).toEqual([]);
+  });
 });
 
 describe('quota', () => {

@@ -91,7 +91,13 @@ export async function saveItem(transaction: Transaction, user: User, draft: Item
     throw new ItemLimitError();
   }
   if (result.outcome === 'duplicate') {
-    const edit = { editId: draft.id, appendedNote: draft.note, addedTags: draft.tagNames, isDeleted: false };
+    const edit = {
+      editId: draft.id,
+      updatedAt: draft.createdAt.toISOString(),
+      appendedNote: draft.note,
+      addedTags: draft.tagNames,
+      isDeleted: false,
+    };
     await applyItemEdit(transaction, user, { itemId: result.itemId, edit }, now);
   }
   return result;

@@ -1,5 +1,5 @@
 import { sql, type Expression, type SqlBool } from 'kysely';
-import { addMilliseconds, DAY_MS } from '../../clock.ts';
+import { addMilliseconds, DAY_MS, MINUTE_MS } from '../../clock.ts';
 import { toJson, type Transaction } from '../../database/database.ts';
 import type { InboundMessageRow } from '../../database/tables/messenger.ts';
 import { enqueueJobs } from '../../jobs/jobs.ts';
@@ -43,6 +43,11 @@ export async function insertMessages(
     const message = messages.find(({ id }) => id === row.id);
     return message ? { ...message, ...row } : [];
   });
+}
+
+/** `receivedAt` orders the messages of one second, and `sentAt` dates a message whose webhook was delayed. */
+export function getMessageTime({ sentAt, receivedAt }: InboundMessageRow): Date {
+  return receivedAt.getTime() - sentAt.getTime() > MINUTE_MS ? sentAt : receivedAt;
 }
 
 /** Holds for the messages that the same user sent before `message`. Webhooks can arrive out of order. */

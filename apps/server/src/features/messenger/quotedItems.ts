@@ -1,5 +1,6 @@
 import { splitAnnotation } from '@save-search/text';
 import { applyItemEdit } from '../items/editItem.ts';
+import { getMessageTime } from './inboundMessages.ts';
 import { listMessageItems, recordMessageItems } from './messageItems.ts';
 import type { PlanContext } from './messagePlan.ts';
 import { acknowledgeMessage } from './replies.ts';
@@ -13,8 +14,9 @@ export async function annotateQuotedItems(context: PlanContext, text: string): P
     return saveText(context, text);
   }
   const { note, tagNames } = splitAnnotation(text, message);
+  const edit = { appendedNote: note, addedTags: tagNames, updatedAt: getMessageTime(message).toISOString() };
   for (const { id: itemId } of items) {
-    await applyItemEdit(transaction, user, { itemId, edit: { appendedNote: note, addedTags: tagNames } }, now);
+    await applyItemEdit(transaction, user, { itemId, edit }, now);
     await recordMessageItems(context, [{ itemId }]);
   }
   await acknowledgeMessage(context);

@@ -204,6 +204,15 @@ describe('the free plan', () => {
 
     expect(server.listSentTexts(user)).toEqual([expect.stringContaining('450 of your 500')]);
   });
+
+  it('does not warn a lapsed user who is above the limit', async () => {
+    await server.saveLink(user, `${server.url}/dal`);
+    await server.fillLibrary(user, 600);
+
+    await server.deliverText(user, `${server.url}/dal`);
+
+    expect(server.listSentTexts(user)).toEqual([expect.stringContaining('You first saved this')]);
+  });
 });
 
 describe('a reply', () => {
@@ -213,6 +222,17 @@ describe('a reply', () => {
     await server.deliverText(user, 'With Sam #work', { quotedMessageId: id });
 
     expect(await server.listItems(user)).toMatchObject([{ note: 'Lunch\n\nWith Sam', tags: [{ name: 'work' }] }]);
+  });
+
+  it('does not return a tag that was removed while its webhook was delayed', async () => {
+    const sentAt = new Date('2025-06-01T10:00:00Z');
+    const { id } = await server.deliverText(user, 'Buy stamps', { sentAt });
+    const [item] = await server.listItems(user);
+    await server.editItem(user, item.id, { removedTags: ['work'] });
+
+    await server.deliverText(user, '#work #home', { quotedMessageId: id, sentAt });
+
+    expect(await server.listItems(user)).toMatchObject([{ tags: [{ name: 'home' }] }]);
   });
 
   it('applies to a quoted message whose webhook arrives second', async () => {

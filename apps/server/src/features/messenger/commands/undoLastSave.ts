@@ -1,6 +1,6 @@
 import { applyItemEdit } from '../../items/editItem.ts';
 import { getDisplayTitle } from '../../items/displayTitle.ts';
-import { isSentBefore } from '../inboundMessages.ts';
+import { getMessageTime, isSentBefore } from '../inboundMessages.ts';
 import { listMessageItems } from '../messageItems.ts';
 import type { PlanContext } from '../messagePlan.ts';
 import { sendText } from '../replies.ts';
@@ -29,8 +29,9 @@ export async function undoLastSave(context: PlanContext): Promise<void> {
     return sendText(context, t('chat.undo.nothing'));
   }
 
+  const edit = { isDeleted: true, updatedAt: getMessageTime(message).toISOString() };
   for (const item of items) {
-    await applyItemEdit(transaction, user, { itemId: item.id, edit: { isDeleted: true } }, now);
+    await applyItemEdit(transaction, user, { itemId: item.id, edit }, now);
   }
   const confirmation =
     items.length === 1
