@@ -1,4 +1,5 @@
 import { LINK_CODE_LIFETIME_MS, type LinkCode } from '@save-search/contract';
+import type { InboundMessage } from '../../adapters/messenger/messengerGateway.ts';
 import { addMilliseconds, MINUTE_MS } from '../../clock.ts';
 import { runAsUser, type Transaction } from '../../database/database.ts';
 import { consumeRateLimit, refundRateLimit, type RateLimit } from '../../database/rateLimits.ts';
@@ -43,6 +44,15 @@ export async function createLinkCode({ database, clock, settings }: Services, us
   };
 }
 
+/** Returns null unless the sender's own text has the format of a code. */
+export function parseLinkCode({ content, isForwarded }: InboundMessage): string | null {
+  if (content.kind !== 'text' || isForwarded) {
+    return null;
+  }
+  const code = content.text.trim().toUpperCase();
+  return CODE_FORMAT.test(code) ? code : null;
+}
+
 /** Returns the account `ownerId` if `codeHash` is the code that linked it. */
 async function findRedeemedCodeOwner(
   transaction: Transaction,
@@ -66,10 +76,11 @@ async function findRedeemedCodeOwner(
 export async function redeemLinkCode(
   { clock, settings }: Services,
   transaction: Transaction,
-  { content, sender, isForwarded, ownerId }: ResolvedMessage,
+  message: ResolvedMessage,
 ): Promise<Redemption> {
-  const code = content.kind === 'text' && !isForwarded ? content.text.trim().toUpperCase() : '';
-  if (!CODE_FORMAT.test(code)) {
+  const { sender, ownerId } = message;
+  const code = parseLinkCode(message);
+  if (!code) {
     return { outcome: 'not_a_code' };
   }
   const codeHash = computeSignature(settings, 'link-code', code);

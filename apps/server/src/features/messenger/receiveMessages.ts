@@ -7,7 +7,7 @@ import type { User } from '../../database/tables/accounts.ts';
 import type { Services } from '../../services.ts';
 import { assignIdentity, resolveOwners } from './identities.ts';
 import { completeMessage, insertMessages, type InsertedMessage } from './inboundMessages.ts';
-import { CODE_ATTEMPT_LIMIT, redeemLinkCode, type Redemption } from './linkCodes.ts';
+import { CODE_ATTEMPT_LIMIT, parseLinkCode, redeemLinkCode, type Redemption } from './linkCodes.ts';
 import { enqueueMessages } from './messageJobs.ts';
 import { refuseMessage, sendText } from './replies.ts';
 
@@ -68,16 +68,36 @@ async function handleLinking(services: Services, transaction: Transaction, messa
   return false;
 }
 
-/** Commits each of `messages` once, and queues its handling. `messages` is not empty. */
+/** Ends a group after each message that can change a link, so that the next group's owners are resolved after it. */
+function splitAfterLinkChanges(messages: InboundMessage[]): InboundMessage[][] {
+  const groups: InboundMessage[][] = [];
+  let startIndex = 0;
+  for (const [index, message] of messages.entries()) {
+    const canChangeLink = message.content.kind === 'identity_change' || parseLinkCode(message) !== null;
+    if (canChangeLink || index === messages.length - 1) {
+      groups.push(messages.slice(startIndex, index + 1));
+      startIndex = index + 1;
+    }
+  }
+  return groups;
+}
+
+async function receiveGroup(services: Services, transaction: Transaction, messages: InboundMessage[]): Promise<void> {
+  const resolvedMessages = await resolveOwners(transaction, messages);
+  const unhandledMessages: InsertedMessage[] = [];
+  for (const message of await insertMessages(transaction, resolvedMessages, services.clock.getNow())) {
+    if (!(await handleLinking(services, transaction, message))) {
+      unhandledMessages.push(message);
+    }
+  }
+  await enqueueMessages(transaction, unhandledMessages);
+}
+
+/** Commits each of `messages` once, and queues its handling. */
 export async function receiveMessages(services: Services, messages: InboundMessage[]): Promise<void> {
   await services.database.transaction().execute(async (transaction) => {
-    const resolvedMessages = await resolveOwners(transaction, messages);
-    const unhandledMessages: InsertedMessage[] = [];
-    for (const message of await insertMessages(transaction, resolvedMessages, services.clock.getNow())) {
-      if (!(await handleLinking(services, transaction, message))) {
-        unhandledMessages.push(message);
-      }
+    for (const group of splitAfterLinkChanges(messages)) {
+      await receiveGroup(services, transaction, group);
     }
-    await enqueueMessages(transaction, unhandledMessages);
   });
 }
