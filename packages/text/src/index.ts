@@ -1,5 +1,7 @@
 export * from './appendNote.ts';
-export * from './capture/index.ts';
+export { removeTrailingTags } from './capture/hashtags.ts';
+export * from './capture/splitCapturedText.ts';
+export * from './deriveTitle.ts';
 export { foldCaseAndAccents } from './foldCaseAndAccents.ts';
 export * from './parseContext.ts';
 export { parseReminder, type ParsedReminder } from './reminders/parseReminder.ts';

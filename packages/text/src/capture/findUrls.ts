@@ -10,11 +10,14 @@ interface UrlMatch {
 /** Matches "www.example.com" and "example.com/dal", but not "notes.md" or "done.it", which end in top-level domains. */
 const URL_WITHOUT_SCHEME = /^www\.|\.(com|org|net)$|\/./i;
 
-/** WhatsApp's bold and italic markers, each with the pattern of an unclosed one, as in "*see ". */
+/** WhatsApp's bold, italic and strikethrough markers, each with the pattern of an unclosed one, as in "*see ". */
 const OPEN_FORMATTING: Record<string, RegExp> = {
   '*': /(^|\s)\*(?!\s)[^*\n]*$/,
   _: /(^|\s)_(?!\s)[^_\n]*$/,
+  '~': /(^|\s)~(?!\s)[^~\n]*$/,
 };
+/** Matches the first "_" of "_https://example.com_", after which linkify-it finds no URL. */
+const OPENING_MARKER = /(?<=^|\s)[_~]/g;
 
 const linkify = new LinkifyIt({ fuzzyLink: true });
 
@@ -26,7 +29,7 @@ function removeClosingMarker(text: string, match: UrlMatch): UrlMatch {
 
 /** Returns the http and https URLs of `text`, in order. A URL without a scheme gets https. */
 export function findUrls(text: string): UrlMatch[] {
-  return (linkify.match(text) ?? [])
+  return (linkify.match(text.replace(OPENING_MARKER, ' ')) ?? [])
     .filter((match) => match.schema !== '' || URL_WITHOUT_SCHEME.test(match.raw))
     .map((match) => ({
       url: match.schema === '' ? `https://${match.raw}` : match.url,

@@ -71,12 +71,16 @@ describe('splitAnnotation', () => {
 });
 
 describe('formatting markers', () => {
-  it.each(['*https://a.example/x*', '_see https://a.example/x_'])(
-    'leaves the closing marker of %s out of the URL',
+  it.each(['*https://a.example/x*', '_https://a.example/x_', '~https://a.example/x~'])(
+    'removes both markers of %s',
     (text) => {
-      expect(splitCapturedText(text).urls).toEqual(['https://a.example/x']);
+      expect(splitCapturedText(text)).toMatchObject({ urls: ['https://a.example/x'], note: '' });
     },
   );
+
+  it('leaves the closing marker of a phrase out of the URL', () => {
+    expect(splitCapturedText('_see https://a.example/x_').urls).toEqual(['https://a.example/x']);
+  });
 
   it('keeps a final underscore that closes no formatting', () => {
     expect(splitCapturedText('_Nice_ https://a.example/x_').urls).toEqual(['https://a.example/x_']);

@@ -17,7 +17,7 @@ export interface CapturedText extends Annotation {
 }
 
 /** Matches the "- , -" that remains of a list of URLs. */
-const ONLY_PUNCTUATION = /^[\s\p{P}]*$/u;
+const ONLY_PUNCTUATION = /^[\s\p{P}~]*$/u;
 
 /** Splits a caption, or a reply to a saved message. Its URLs stay in the note. */
 export function splitAnnotation(text: string, { isForwarded = false }: CaptureOptions = {}): Annotation {

@@ -1,2 +1,0 @@
-export { removeTrailingTags } from './hashtags.ts';
-export * from './splitCapturedText.ts';

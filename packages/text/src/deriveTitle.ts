@@ -1,0 +1,28 @@
+import { findTagNames, removeTrailingTags } from './capture/hashtags.ts';
+import { shortenText } from './shortenText.ts';
+
+const DERIVED_TITLE_LENGTH = 80;
+/** Matches the colon of "Shopping:", but not that of "Oh no D:". */
+const TRAILING_COLON = /(?<=\S{2}) ?:$/;
+
+/** Returns the first words of a note, transcript or photo text, without trailing tags or a trailing colon. */
+export function deriveTitle(text: string): string {
+  const [firstLine = ''] = text.trim().split('\n', 1);
+  const firstWords = shortenText(firstLine, DERIVED_TITLE_LENGTH);
+  return removeTrailingTags(firstWords, findTagNames(firstWords)).replace(TRAILING_COLON, '') || firstWords;
+}
+
+/** "/stra%C3%9Fe" gives "/straße". A path that is not encoded UTF-8 stays as it is. */
+function decodePath(pathname: string): string {
+  try {
+    return decodeURI(pathname);
+  } catch {
+    return pathname;
+  }
+}
+
+/** The title of a link whose page has not been read: "https://www.news.example/long-read/" gives "news.example/long-read". */
+export function deriveUrlTitle(url: string): string {
+  const { hostname, pathname } = new URL(url);
+  return shortenText(hostname.replace(/^www\./, '') + decodePath(pathname).replace(/\/$/, ''), DERIVED_TITLE_LENGTH);
+}
