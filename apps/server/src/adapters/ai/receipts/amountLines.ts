@@ -7,12 +7,16 @@ export type LineRole =
 
 export interface AmountLine extends Amount {
   role: LineRole;
+  /** Whether the line has a minus sign, as a refund does. `cents` is always positive. */
+  isNegative: boolean;
 }
 
 /** A line with more words is a sentence, whatever labels it contains. */
 const MAX_LABEL_WORD_COUNT = 7;
 /** A word longer than a currency code, or a rate: the line has a label of its own. */
 const OWN_LABEL = /\p{L}{4}|%/u;
+/** `total -5.00`, `total -$5.00`, `total 5,00-`, but not `total - 5.00` or `total 5,-`. */
+const NEGATIVE_AMOUNT = /(?:^|[ :\p{Sc}])[-−]\p{Sc}?\d|\d-$/u;
 
 const TOTAL_LABEL = compilePhrases(labels.TOTAL_LABELS);
 const CONVERSATION_WORD = compilePhrases(labels.CONVERSATION_WORDS);
@@ -37,14 +41,15 @@ export function findAmountLines(reading: Reading, currency: string): AmountLine[
     const role = classifyLine(normalized);
     const nextLine = reading[index + 1]?.normalized ?? '';
     const isAmountOnNextLine = role !== 'item' && !/\d/.test(normalized) && !OWN_LABEL.test(nextLine);
-    const amounts = findAmounts(isAmountOnNextLine ? nextLine : normalized, currency);
+    const amountText = isAmountOnNextLine ? nextLine : normalized;
+    const amounts = findAmounts(amountText, currency);
     const amount = amounts.findLast(({ isFormatted }) => isFormatted) ?? amounts.at(-1);
     if (!amount) {
       return [];
     }
     // The sum row of a tax table, `Total 26.00 1.56`, ends with the tax.
     const isTaxTableRow = role === 'total' && amounts.some((other) => other.isFormatted && other.cents > amount.cents);
-    return [{ ...amount, role: isTaxTableRow ? 'tax' : role }];
+    return [{ ...amount, role: isTaxTableRow ? 'tax' : role, isNegative: NEGATIVE_AMOUNT.test(amountText) }];
   });
 }
 

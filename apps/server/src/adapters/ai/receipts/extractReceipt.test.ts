@@ -68,6 +68,10 @@ describe('amount', () => {
     expect(extractFromText('Total 12.500', { timezone: 'Asia/Kuwait' }).amount).toBe('12.50');
   });
 
+  it('has three fraction digits beside the code KWD', () => {
+    expect(extractFromText('Total 12.340 KWD')).toMatchObject({ amount: '12.34', currency: 'KWD' });
+  });
+
   it('follows the majority of the passes', () => {
     expect(extractFromPasses('Total 13.40', 'Total 18.40', 'Total 18.40').amount).toBe('18.40');
   });
@@ -78,13 +82,15 @@ describe('amount', () => {
 });
 
 describe('confidence', () => {
-  it('is high for a labelled total without a rival', () => {
-    expect(extractFromText('Bread 4.00\nTotal 18.40').confidence).toBeGreaterThanOrEqual(REVIEW_CONFIDENCE);
+  it.each(['Total 18.40', 'Total - 18.40', 'Total----18.40'])('is high if the only total is %j', (line) => {
+    expect(extractFromText(`Bread 4.00\n${line}`).confidence).toBeGreaterThanOrEqual(REVIEW_CONFIDENCE);
   });
 
   it.each([
     ['two passes disagree', 'Total 13.40', ['Total 18.40']],
     ['the arithmetic contradicts the total', 'Total 13.40\nCash 20.00\nChange 1.60', []],
+    ['the total has a leading minus sign', 'Total -5.00 EUR', []],
+    ['the total has a trailing minus sign', 'Summe 5,00-', []],
     ['no amount is labelled', 'Bread 4.00\nCheese 9.00', []],
   ])('is low if %s', (_name, text, alternateTexts) => {
     expect(extractFromPasses(text, ...alternateTexts).confidence).toBeLessThan(REVIEW_CONFIDENCE);

@@ -6,9 +6,9 @@ import { formatCents } from './findAmounts.ts';
 import { findCurrency } from './findCurrency.ts';
 import { findDate } from './findDate.ts';
 import { findMerchant } from './findMerchant.ts';
-import { findRegionCurrency, getDateOrder, getHomeCurrency } from './regions.ts';
 import { findTotal } from './findTotal.ts';
 import { parseReading } from './receiptText.ts';
+import { findRegionCurrency, getDateOrder, getHomeCurrency } from './regions.ts';
 
 /** Bounds the time that a long document takes on the main thread. */
 const MAX_TEXT_LENGTH = 20_000;

@@ -14,6 +14,7 @@ const ILLEGIBLE_NUMBER = /§[\d.,]+/g;
 const SPACED_DECIMAL_SEPARATOR = /(?<=\d) ?([.,]) ?(?=\d\d(?![\d.,]))/g;
 /** A space that groups digits, as in French: `1 234,50`. */
 const GROUPING_SPACE = /(?<=(?<![\d.,])\d{1,3}) (?=(?:\d{3} )*\d{3},\d\d(?!\d))/g;
+/** `18`, `1'234.50`. */
 const NUMBER_TOKEN = /\d+(?:[.,']\d+)*/g;
 /** `18`, `18.40`, `1.234,5`, `1,23,456.00`, `45.000`. */
 const AMOUNT = /^(?<whole>0|[1-9]\d*|[1-9]\d{0,2}(?:[.,']\d{2,3})*[.,']\d{3})(?:[.,](?<fraction>\d{1,2}))?$/;
@@ -46,7 +47,8 @@ function parseAmount(token: string, currency: string): Amount | null {
   }
 
   const digits = whole.replace(/\D/g, '');
-  const cents = Number(digits) * 100 + Math.round(Number(fraction.padEnd(3, '0')) / 10);
+  const thousandths = Number(fraction.padEnd(3, '0'));
+  const cents = Number(digits) * 100 + Math.round(thousandths / 10);
   return cents <= MAX_CENTS ? { cents, isFormatted: fraction.length >= 2 || digits !== whole } : null;
 }
 

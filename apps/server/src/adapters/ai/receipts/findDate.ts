@@ -5,6 +5,8 @@ import { compilePhrases, normalizeText, type ReceiptLine } from './receiptText.t
 import { tallyVotes } from './votes.ts';
 
 const MAX_AGE_YEARS = 25;
+/** The votes for a date with a label or time of day, without one, and with a label such as `Due`. */
+const DATE_WEIGHTS = { labelled: 2, plain: 1, otherLabel: 0.25 };
 
 const DAY = String.raw`(?<day>\d{1,2})`;
 const MONTH = String.raw`(?<month>\d{1,2})`;
@@ -27,12 +29,14 @@ const MONTH_NAME_AND_DAY = new RegExp(
 );
 /** `14:05`. */
 const TIME_OF_DAY = /\d:\d\d/;
+/** The end of `janv.` and `जन॰`. */
+const ABBREVIATION_MARK = /[.॰]$/;
 const DATE_LABEL = compilePhrases(DATE_LABELS);
 const OTHER_DATE_LABEL = compilePhrases(OTHER_DATE_LABELS);
 
 const MONTH_BY_NAME = new Map(
   LOCALES.flatMap((locale) => [Info.months('long', { locale }), Info.months('short', { locale })]).flatMap((names) =>
-    names.map((name, index) => [normalizeText(name).replace(/[.॰]$/, ''), index + 1] as const),
+    names.map((name, index) => [normalizeText(name).replace(ABBREVIATION_MARK, ''), index + 1] as const),
   ),
 );
 
@@ -84,7 +88,7 @@ function buildDate({ year = '', month = '', day }: DateFields): DateTime<true> |
 
 function weighDateLine(line: string): number {
   if (OTHER_DATE_LABEL.test(line)) {
-    return 0.25;
+    return DATE_WEIGHTS.otherLabel;
   }
-  return DATE_LABEL.test(line) || TIME_OF_DAY.test(line) ? 2 : 1;
+  return DATE_LABEL.test(line) || TIME_OF_DAY.test(line) ? DATE_WEIGHTS.labelled : DATE_WEIGHTS.plain;
 }

@@ -30,6 +30,7 @@ const MIN_SIMILARITY = 0.7;
 const CUSTOMER_LABEL = compilePhrases(CUSTOMER_LABELS);
 /** `shop.example.com`, `hello@example.de`. */
 const WEB_ADDRESS = /www|@\p{L}|\.com\b/u;
+/** `corner` in `the corner`. */
 const LONG_WORD = /[\p{L}\p{M}]{4,}/u;
 
 /** Returns the name, as printed, that the readings agree on most. */
@@ -37,7 +38,7 @@ export function findMerchant(readings: Reading[]): string | null {
   const votes = readings.flatMap((reading) => [...voteByHeader(reading), ...voteByPrefix(reading)]);
   const names = [...new Set(votes.map(({ value }) => value))];
   const supportingVotes = names.flatMap((name) =>
-    votes.map(({ value, weight }) => ({ value: name, weight: weight * getSupport(name, value) })),
+    votes.map(({ value, weight }) => ({ value: name, weight: weight * computeNameSimilarity(name, value) })),
   );
   return tallyVotes(supportingVotes)[0]?.value ?? null;
 }
@@ -101,7 +102,7 @@ function isMentioned(name: string, reading: Reading): boolean {
 }
 
 /** Returns the edit similarity of two names, or 0 if it is below `MIN_SIMILARITY`. */
-function getSupport(firstName: string, secondName: string): number {
+function computeNameSimilarity(firstName: string, secondName: string): number {
   const [first, second] = [normalizeText(firstName), normalizeText(secondName)];
   const similarity = 1 - distance(first, second) / Math.max(first.length, second.length);
   return similarity >= MIN_SIMILARITY ? similarity : 0;

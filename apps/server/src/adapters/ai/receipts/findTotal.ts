@@ -19,6 +19,8 @@ const IMPLAUSIBLE_FACTOR = 0.25;
 const DECISIVE_MARGIN = 4;
 /** Cash totals are rounded to 5 or 10 cents. */
 const MAX_ROUNDING_CENTS = 5;
+/** A later total below this share of an amount is another sum, such as that of the taxes. */
+const MIN_CORRECTED_TOTAL_SHARE = 0.5;
 
 interface Total {
   cents: number;
@@ -38,9 +40,18 @@ export function findTotal(readings: AmountLine[][]): Total | null {
   if (!best) {
     return null;
   }
+  if (isRefund(best.value, readings)) {
+    return { cents: best.value, confidence: 0 };
+  }
 
   const margin = (best.weight - (second?.weight ?? 0)) / readings.length;
   return { cents: best.value, confidence: Number(Math.min(1, margin / DECISIVE_MARGIN).toFixed(2)) };
+}
+
+/** A refund is no expense, so the user must review it. A minus sign in a minority of the readings is a speck. */
+function isRefund(cents: number, readings: AmountLine[][]): boolean {
+  const totalLines = readings.flat().filter((line) => isTotalLine(line) && line.cents === cents);
+  return totalLines.filter((line) => line.isNegative).length > totalLines.length / 2;
 }
 
 function voteByLabel(lines: AmountLine[]): Vote<number>[] {
@@ -61,16 +72,21 @@ function isSuperseded(line: AmountLine, laterLines: AmountLine[]): boolean {
   return laterLines.filter(isTotalLine).some(({ cents }) => {
     const difference = Math.abs(cents - line.cents);
     const isRounded = difference <= MAX_ROUNDING_CENTS && cents % MAX_ROUNDING_CENTS === 0;
-    return cents > line.cents / 2 && difference > 0 && (isRounded || corrections.includes(difference));
+    return (
+      cents > line.cents * MIN_CORRECTED_TOTAL_SHARE &&
+      difference > 0 &&
+      (isRounded || corrections.includes(difference))
+    );
   });
 }
 
 function voteBySubtotalAndTax(lines: AmountLine[]): Vote<number>[] {
   const [subtotal] = selectCents(lines, ['subtotal']);
-  const charges = selectCents(lines.slice(lines.findIndex(({ role }) => role === 'subtotal')), ['tax', 'surcharge']);
   if (subtotal === undefined) {
     return [];
   }
+  const subtotalIndex = lines.findIndex(({ role }) => role === 'subtotal');
+  const charges = selectCents(lines.slice(subtotalIndex), ['tax', 'surcharge']);
   let sum = subtotal;
   for (const charge of charges) {
     sum += charge;

@@ -28,6 +28,7 @@ const NUMBERED_ADDRESS = /\d+ .+ (?:st|dr|ln|pl|ct|way|pkwy)\b|^\d{4,5} \p{L}/u;
 const FIELD_OR_NUMBER = /\d[.,]\d\d|\d{4}|:/;
 /** A registration or branch number before or after the name: `(123456-X)`, `#204`. */
 const IDENTIFIER = /^# ?\d+|(?:[({]+[^)]*\d{3}|# ?\d).*$/g;
+/** The asterisks and spaces of `*** Corner Market ***`. */
 const EDGE_PUNCTUATION = /^[^\p{L}\p{N}&]+|[^\p{L}\p{M}\p{N}.)&]+$/gu;
 const LETTERS = /[\p{L}\p{M}]/gu;
 
