@@ -4,6 +4,7 @@ import { useState } from 'preact/hooks';
 import { getMessage } from '../getMessage.ts';
 import { ErrorBanner } from '../ui/ErrorBanner.tsx';
 import { StatusHeader } from '../ui/StatusHeader.tsx';
+import { ConnectionField } from './ConnectionField.tsx';
 import { connectServer, type ConnectionStatus } from './connectServer.ts';
 
 interface ConnectionFormProps {
@@ -29,33 +30,21 @@ export function ConnectionForm({ initialAddress, onConnected }: ConnectionFormPr
   return (
     <form class="stack" onSubmit={submitForm}>
       <StatusHeader icon={Bookmark} title={getMessage('connectTitle')} message={getMessage('connectMessage')} />
-      <label>
-        <span>{getMessage('serverAddress')}</span>
-        <input
-          class="field"
-          dir="ltr"
-          inputmode="url"
-          placeholder="https://save.example"
-          spellcheck={false}
-          required
-          value={address}
-          onInput={(event) => setAddress(event.currentTarget.value)}
-        />
-      </label>
+      <ConnectionField
+        label={getMessage('serverAddress')}
+        inputmode="url"
+        placeholder="https://save.example"
+        value={address}
+        onValueChange={setAddress}
+      />
       {(status === 'invalidServerAddress' || status === 'serverNotFound') && <ErrorBanner messageName={status} />}
-      <label>
-        <span>{getMessage('token')}</span>
-        <input
-          class="field"
-          dir="ltr"
-          autocomplete="off"
-          placeholder="XXXX-XXXX-XXXX-XXXX"
-          spellcheck={false}
-          required
-          value={token}
-          onInput={(event) => setToken(event.currentTarget.value)}
-        />
-      </label>
+      <ConnectionField
+        label={getMessage('token')}
+        autocomplete="off"
+        placeholder="XXXX-XXXX-XXXX-XXXX"
+        value={token}
+        onValueChange={setToken}
+      />
       {status === 'invalidToken' && <ErrorBanner messageName={status} />}
       <p class="caption">{getMessage('tokenHint')}</p>
       <button class="button" disabled={status === 'pending'}>

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { SECOND_MS } from '../../clock.ts';
 import { LoggableError } from '../../loggableError.ts';
+import { readLimitedStream } from '../readLimitedStream.ts';
 import { buildContentPayload, buildEnvelope, buildFilePayload } from './messagePayloads.ts';
 import { classifyError, MediaTooLargeError, MessengerError, MessengerOutageError } from './messengerErrors.ts';
 import type { MessengerGateway, OutboundFile, OutboundMessage } from './messengerGateway.ts';
@@ -58,19 +59,6 @@ export function isAllowedMediaUrl(url: URL, apiUrl: string): boolean {
   return (url.protocol === 'https:' && isMetaHost) || url.origin === new URL(apiUrl).origin;
 }
 
-async function readLimitedBody(response: Response, maxBytes: number): Promise<Buffer> {
-  const chunks: Uint8Array[] = [];
-  let sizeBytes = 0;
-  for await (const chunk of response.body ?? []) {
-    sizeBytes += chunk.length;
-    if (sizeBytes > maxBytes) {
-      throw new MediaTooLargeError(sizeBytes, maxBytes);
-    }
-    chunks.push(chunk);
-  }
-  return Buffer.concat(chunks);
-}
-
 async function lookUpMedia(options: CloudApiOptions, mediaId: string): Promise<z.infer<typeof mediaResponseSchema>> {
   try {
     const response = await sendRequest(options, { url: buildApiUrl(options, mediaId), timeoutMs: REQUEST_TIMEOUT_MS });
@@ -91,7 +79,8 @@ async function fetchMedia(options: CloudApiOptions, mediaId: string, maxBytes: n
   if (!isAllowedMediaUrl(url, options.apiUrl)) {
     throw new LoggableError(`Media origin ${url.origin} is not in the allowlist`);
   }
-  return readLimitedBody(await sendRequest(options, { url, timeoutMs: TRANSFER_TIMEOUT_MS }), maxBytes);
+  const { body } = await sendRequest(options, { url, timeoutMs: TRANSFER_TIMEOUT_MS });
+  return readLimitedStream(body ?? [], maxBytes, (sizeBytes) => new MediaTooLargeError(sizeBytes, maxBytes));
 }
 
 async function uploadMedia(options: CloudApiOptions, file: OutboundFile): Promise<string> {

@@ -10,7 +10,7 @@ const MAX_ROW_DESCRIPTION_LENGTH = 72;
 /** Leaves room for a template's own text and a URL in a body of 1,024 characters. */
 const MAX_PARAMETER_LENGTH = 600;
 
-/** Unlike `shortenText`, it keeps line breaks. */
+/** Unlike `ellipsizeText`, it cuts inside a word, because a row's title has room for only a few. */
 function limitLength(text: string, maxLength: number): string {
   return text.length <= maxLength ? text : `${truncateText(text, maxLength - 1)}…`;
 }

@@ -1,8 +1,8 @@
 import { createHmac } from 'node:crypto';
 import { z } from 'zod';
-import { toStorableJson } from '../../storableText.ts';
 import { SECOND_MS } from '../../clock.ts';
 import { isValidSignature } from '../../signatures.ts';
+import { toStorableJson } from '../../storableText.ts';
 import { classifyErrorCode, InvalidSignatureError } from './messengerErrors.ts';
 import type { DeliveryFailure, InboundMessage, WebhookEvents, WebhookReceiver } from './messengerGateway.ts';
 import { parseMessageContent, typedMessageSchema } from './parseMessageContent.ts';
@@ -69,9 +69,9 @@ const changeSchema = z.object({
 const bodySchema = z.object({ entry: createFilterSchema(z.object({ changes: createFilterSchema(changeSchema) })) });
 
 function parseBody(rawBody: Buffer, phoneNumberId: string): WebhookEvents {
-  const values = bodySchema
-    .parse(toStorableJson(JSON.parse(rawBody.toString())))
-    .entry.flatMap((entry) => entry.changes.map((change) => change.value))
+  const body = bodySchema.parse(toStorableJson(JSON.parse(rawBody.toString())));
+  const values = body.entry
+    .flatMap((entry) => entry.changes.map((change) => change.value))
     .filter((value) => value.metadata.phone_number_id === phoneNumberId);
   return {
     messages: values.flatMap((value) => value.messages),

@@ -1,4 +1,5 @@
 import type { BillingPeriod, Locale, Price, Subscription } from '@save-search/contract';
+import { LoggableError } from '../../loggableError.ts';
 
 export interface GatewaySubscription extends Pick<Subscription, 'status' | 'billingPeriod'> {
   id: string;
@@ -20,7 +21,7 @@ export interface CheckoutRequest extends PortalRequest {
 }
 
 /** The gateway is unreachable or refused the request. */
-export class PaymentGatewayError extends Error {}
+export class PaymentGatewayError extends LoggableError {}
 
 export class InvalidWebhookError extends Error {}
 

@@ -1,10 +1,10 @@
 import { once } from 'node:events';
-import type { Readable } from 'node:stream';
 import { MAX_MEDIA_BYTES, MAX_PAGE_BYTES } from '@save-search/contract';
 import type { PlainResponse } from 'got';
 import { RequestFilteringHttpAgent, RequestFilteringHttpsAgent } from 'request-filtering-agent';
 import { z } from 'zod';
 import { LoggableError } from '../../loggableError.ts';
+import { readLimitedStream } from '../readLimitedStream.ts';
 import { PageFetchError, type PageFetcher } from './pageFetcher.ts';
 
 const MAX_REDIRECT_COUNT = 10;
@@ -25,19 +25,6 @@ interface HttpPageFetcherOptions {
   allowedAddresses: string[];
   /** Covers all redirects and the body. */
   timeoutMs?: number;
-}
-
-async function readBody(stream: Readable, maxBytes: number): Promise<Buffer> {
-  const chunks: Buffer[] = [];
-  let byteCount = 0;
-  for await (const chunk of stream) {
-    byteCount += chunk.length;
-    if (byteCount > maxBytes) {
-      throw new PageFetchError('too_large');
-    }
-    chunks.push(chunk);
-  }
-  return Buffer.concat(chunks);
 }
 
 function toPageFetchError(error: unknown): PageFetchError {
@@ -75,7 +62,8 @@ export function createHttpPageFetcher({
       try {
         const response: PlainResponse = (await once(request, 'response'))[0];
         const contentType = response.headers['content-type'] ?? '';
-        const body = await readBody(request, MEDIA_CONTENT_TYPE.test(contentType) ? MAX_MEDIA_BYTES : MAX_PAGE_BYTES);
+        const maxBytes = MEDIA_CONTENT_TYPE.test(contentType) ? MAX_MEDIA_BYTES : MAX_PAGE_BYTES;
+        const body = await readLimitedStream(request, maxBytes, () => new PageFetchError('too_large'));
         return { url: response.url, statusCode: response.statusCode, contentType, body };
       } catch (error) {
         throw toPageFetchError(error);

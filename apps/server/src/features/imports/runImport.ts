@@ -6,7 +6,7 @@ import type { ImportJobRow } from '../../database/tables/imports.ts';
 import { enqueueJobs, type JobType } from '../../jobs/jobs.ts';
 import type { Services } from '../../services.ts';
 import { findActiveUser } from '../accounts/users.ts';
-import { ImportFileError } from './formats/importRecord.ts';
+import { ImportFileError } from './formats/importFileError.ts';
 import { readPendingBatch } from './pendingRecords.ts';
 import { saveBatch } from './saveBatch.ts';
 import { getImportDirectoryKey } from './storageKeys.ts';

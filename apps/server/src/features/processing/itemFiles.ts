@@ -5,7 +5,7 @@ import { throwStorageError } from './processingError.ts';
 import type { StepContext, StepResult } from './step.ts';
 
 export const ORIGINAL_FILE_NAME = 'original';
-const THUMBNAIL_WIDTH = 720;
+const THUMBNAIL_WIDTH_PX = 720;
 
 export function getItemFileKey(item: Pick<ItemRow, 'id' | 'ownerId'>, fileName: string): string {
   return `${item.ownerId}/${item.id}/${fileName}`;
@@ -40,7 +40,7 @@ export async function writeItemFile(
 }
 
 export async function writeThumbnail(context: StepContext, image: Buffer): Promise<StepResult> {
-  const { jpeg, aspectRatio } = await context.services.extractor.resizeImage(image, THUMBNAIL_WIDTH);
+  const { jpeg, aspectRatio } = await context.services.extractor.resizeImage(image, THUMBNAIL_WIDTH_PX);
   return { thumbnailKey: await writeItemFile(context, 'thumbnail.jpg', jpeg), aspectRatio };
 }
 

@@ -68,9 +68,7 @@ function measureInk(source: GreyscaleImage, image: GreyscaleImage): Ink {
 function selectDarkOnLight(runs: TextRun[], source: GreyscaleImage): TextRun[] {
   return runs.filter(({ glyphs, glyphHeight }) => {
     const margin = BACKGROUND_MARGIN * glyphHeight;
-    return (
-      getShareAboveMean(source, padRectangle(getBounds(glyphs), { width: margin, height: margin }, source)) >=
-      MIN_BACKGROUND_SHARE
-    );
+    const surroundings = padRectangle(getBounds(glyphs), { width: margin, height: margin }, source);
+    return getShareAboveMean(source, surroundings) >= MIN_BACKGROUND_SHARE;
   });
 }

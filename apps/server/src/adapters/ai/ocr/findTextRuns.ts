@@ -5,12 +5,15 @@ import { getMedian, getSum } from './statistics.ts';
 const MIN_GLYPH_HEIGHT_PX = 5;
 /** More than any letter has: such a component is a texture. */
 const MAX_STROKES_PER_COLUMN = 4;
+/** Of the taller of two neighboring glyphs to the shorter. */
 const MAX_HEIGHT_RATIO = 2;
+/** As a fraction of the shorter glyph's height. */
 const MIN_VERTICAL_OVERLAP = 0.65;
 /** About three letters. */
 const MIN_STROKE_COUNT = 4;
 /** Strokes per glyph height of length. Barcodes have more, rules and edges have fewer. */
 const STROKE_DENSITY_RANGE = { min: 0.7, max: 5 };
+/** A run's length in glyph heights. */
 const MIN_ASPECT_RATIO = 1.5;
 /** Neighboring letters share their top or bottom edge within this fraction of their height. Textures rarely do. */
 const MAX_EDGE_OFFSET = 0.12;
@@ -91,11 +94,8 @@ function measureChain({ glyphs, first, last }: Chain): TextRun | null {
   const glyphHeight = getMedian(glyphs.map((glyph) => glyph.height));
   const aspectRatio = getBounds(glyphs).width / glyphHeight;
   const strokeDensity = strokeCount / aspectRatio;
-  if (
-    aspectRatio < MIN_ASPECT_RATIO ||
-    strokeDensity < STROKE_DENSITY_RANGE.min ||
-    strokeDensity > STROKE_DENSITY_RANGE.max
-  ) {
+  const hasTextDensity = strokeDensity >= STROKE_DENSITY_RANGE.min && strokeDensity <= STROKE_DENSITY_RANGE.max;
+  if (aspectRatio < MIN_ASPECT_RATIO || !hasTextDensity) {
     return null;
   }
 

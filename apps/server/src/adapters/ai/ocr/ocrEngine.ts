@@ -11,6 +11,9 @@ const IDLE_TIMEOUT_MS = 60_000;
 /** tesseract.js never settles if a language fails to load. */
 const START_TIMEOUT_MS = 60_000;
 
+/** Tesseract puts these around Latin text in Arabic lines. */
+const DIRECTIONAL_MARKS = /[\u200e\u200f]/g;
+
 export interface RecognizedWord {
   text: string;
   /** From 0 to 100. */
@@ -99,9 +102,6 @@ async function runTesseract(worker: Worker, { image, segmentationMode }: OcrRequ
 function encodePgm({ pixels, width, height }: GreyscaleImage): Buffer {
   return Buffer.concat([Buffer.from(`P5\n${width} ${height}\n255\n`), pixels]);
 }
-
-/** Tesseract puts these around Latin text in Arabic lines. */
-const DIRECTIONAL_MARKS = /[\u200e\u200f]/g;
 
 function convertWord({ text, confidence, bbox }: Word): RecognizedWord {
   return {

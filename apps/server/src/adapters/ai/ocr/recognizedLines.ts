@@ -9,6 +9,7 @@ const MIN_SHORT_WORD_CONFIDENCE = 45;
 /** A row is noise unless a long word or a number in it has this confidence, or a shorter word has a high one. */
 const MIN_ROW_CONFIDENCE = 45;
 const LONG_WORD_LENGTH = 3;
+/** As a fraction of the smaller segment. */
 const MIN_ROW_OVERLAP = 0.5;
 
 const WORD_CHARACTERS = /[\p{L}\p{M}\p{N}]/gu;

@@ -4,6 +4,7 @@ import type { GreyscaleImage } from './greyscaleImage.ts';
 const SEARCH_RANGE = 0.15;
 /** A gap this high lies between two lines, not between a letter and its accent. */
 const MIN_GAP_HEIGHT_PX = 6;
+/** A pixel below this brightness is ink. */
 const INK_THRESHOLD = 160;
 /** A blank row may still cross the edges of the paper. */
 const MAX_STROKES_IN_BLANK_ROW = 2;
@@ -17,9 +18,9 @@ interface ImageBand {
 export function splitImage(image: GreyscaleImage): ImageBand[] {
   const middle = Math.floor(image.height / 2);
   for (let distance = 0; distance < image.height * SEARCH_RANGE; distance++) {
-    const cut = [middle - distance, middle + distance].find((y) => isGapCenter(image, y));
-    if (cut !== undefined) {
-      return [extractBand(image, 0, cut), extractBand(image, cut, image.height)];
+    const splitRow = [middle - distance, middle + distance].find((y) => isGapCenter(image, y));
+    if (splitRow !== undefined) {
+      return [extractBand(image, 0, splitRow), extractBand(image, splitRow, image.height)];
     }
   }
   return [{ image, top: 0 }];

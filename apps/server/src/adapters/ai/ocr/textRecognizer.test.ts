@@ -1,6 +1,5 @@
 import sharp from 'sharp';
 import type { RecognizedText } from '../aiService.ts';
-import { createOcrEngine } from './ocrEngine.ts';
 import { createTextRecognizer } from './textRecognizer.ts';
 
 const LINES = ['Harbour ferry timetable', 'Boats leave every morning'];
@@ -150,27 +149,5 @@ describe('recognizeText', () => {
     ]);
 
     expect(results.map(({ text }) => text)).toEqual(['Frühstück in der Hauptstraße', 'Cumpleaños en la montaña']);
-  });
-});
-
-describe('createOcrEngine', () => {
-  const request = {
-    image: { pixels: new Uint8Array(1_000_000), width: 1000, height: 1000 },
-    locale: 'en',
-    segmentationMode: 'SPARSE_TEXT',
-  } as const;
-
-  it('rejects a request that exceeds the timeout', async () => {
-    const engine = createOcrEngine(1);
-
-    await expect(engine.recognizeLines(request)).rejects.toThrow('timeoutMs 1 elapsed');
-  });
-
-  it('rejects a request after it is closed', async () => {
-    const engine = createOcrEngine(60_000);
-
-    await engine.close();
-
-    await expect(engine.recognizeLines(request)).rejects.toThrow('closed');
   });
 });

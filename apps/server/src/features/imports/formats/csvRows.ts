@@ -1,9 +1,9 @@
 import { DateTime } from 'luxon';
 import { z } from 'zod';
+import { parseJson } from '../../../parseJson.ts';
 import { buildDirectory, type LinkSource } from './directories.ts';
 import { parseEpochTime } from './epochTime.ts';
 import type { LinkRecord } from './importRecord.ts';
-import { parseJson } from './parseJson.ts';
 
 /** Captures the whole part of "1700000000", "1,700,000,000" and "1.700.000.000,00". */
 const FORMATTED_INTEGER = /^(\d+|\d{1,3}(?:[,.'’\s]\d{2,3})*[,.'’\s]\d{3})(?:[.,]\d{1,2})?$/;

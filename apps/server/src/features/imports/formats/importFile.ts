@@ -3,7 +3,7 @@ import { stat } from 'node:fs/promises';
 import { basename } from 'node:path';
 import { getEncoding } from 'encoding-sniffer/sniffer';
 import { toStorableText } from '../../../storableText.ts';
-import { ImportFileError } from './importRecord.ts';
+import { ImportFileError } from './importFileError.ts';
 
 /** An uploaded file, or an entry of an uploaded ZIP file. It can be read repeatedly. */
 export interface ImportFile {

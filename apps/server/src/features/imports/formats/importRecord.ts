@@ -1,4 +1,4 @@
-import type { ImportErrorCode, SkipReason } from '@save-search/contract';
+import type { SkipReason } from '@save-search/contract';
 import type { ImportFile } from './importFile.ts';
 
 interface RecordBase {
@@ -52,13 +52,3 @@ interface InvalidRecord {
 
 export type ContentRecord = LinkRecord | TextRecord | LocationRecord | FileRecord;
 export type ImportRecord = ContentRecord | InvalidRecord;
-
-/** The whole file is unusable. The message never quotes the file. */
-export class ImportFileError extends Error {
-  readonly code: ImportErrorCode;
-
-  constructor(code: ImportErrorCode, message: string, options?: ErrorOptions) {
-    super(message, options);
-    this.code = code;
-  }
-}

@@ -1,7 +1,8 @@
 import { hasAmbiguousDate, toLinkRecord, type NamedCells } from './csvRows.ts';
 import type { LinkSource } from './directories.ts';
 import type { ImportFile } from './importFile.ts';
-import { ImportFileError, type ImportRecord } from './importRecord.ts';
+import { ImportFileError } from './importFileError.ts';
+import type { ImportRecord } from './importRecord.ts';
 import { readCsvCells, type CsvRow } from './readCsvCells.ts';
 
 export interface CsvLayout {

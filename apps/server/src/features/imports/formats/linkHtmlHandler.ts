@@ -3,7 +3,8 @@ import { appendNote } from '@save-search/text';
 import type { Handler } from 'htmlparser2';
 import { buildDirectory, type LinkSource } from './directories.ts';
 import { parseEpochTime } from './epochTime.ts';
-import { ImportFileError, type Directory, type LinkRecord } from './importRecord.ts';
+import { ImportFileError } from './importFileError.ts';
+import type { Directory, LinkRecord } from './importRecord.ts';
 
 type Attributes = Record<string, string | undefined>;
 

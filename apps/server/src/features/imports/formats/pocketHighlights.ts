@@ -1,8 +1,8 @@
 import { text } from 'node:stream/consumers';
 import { z } from 'zod';
+import { parseJson } from '../../../parseJson.ts';
 import { readText, type ImportFile } from './importFile.ts';
 import type { ImportRecord } from './importRecord.ts';
-import { parseJson } from './parseJson.ts';
 
 /** Matches "pocket/annotations/part_000000.json". */
 const ANNOTATIONS_PATH = /(^|\/)annotations\/[^/]+\.json$/i;

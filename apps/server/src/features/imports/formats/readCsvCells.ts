@@ -2,7 +2,7 @@ import { pipeline } from 'node:stream/promises';
 import { parse, type CsvError, type Options } from 'csv-parse';
 import { parse as parseText } from 'csv-parse/sync';
 import { MAX_TOKEN_LENGTH, readText, type ImportFile } from './importFile.ts';
-import { ImportFileError } from './importRecord.ts';
+import { ImportFileError } from './importFileError.ts';
 
 /** The property names are those of csv-parse. */
 export interface CsvRow {

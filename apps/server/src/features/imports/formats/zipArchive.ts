@@ -2,7 +2,7 @@ import { isUtf8 } from 'node:buffer';
 import { MAX_ZIP_ENTRY_COUNT, MAX_ZIP_EXPANDED_GIGABYTES } from '@save-search/contract';
 import { openPromise, type Entry, type ZipFile } from 'yauzl';
 import type { ImportFile } from './importFile.ts';
-import { ImportFileError } from './importRecord.ts';
+import { ImportFileError } from './importFileError.ts';
 
 const MAX_EXPANDED_BYTES = MAX_ZIP_EXPANDED_GIGABYTES * 1024 ** 3;
 

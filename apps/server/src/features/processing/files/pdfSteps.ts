@@ -9,9 +9,9 @@ import { findReceiptTitle } from './itemReceipt.ts';
 const MAX_OCR_PAGE_COUNT = 20;
 /** A scanned page can have a short text layer, such as a page number or the name of the scanner app. */
 const MIN_TEXT_LAYER_LENGTH = 40;
-/** In pixels on the longer side. An A4 page is recognized at about 190 dpi. */
-const OCR_PAGE_SIZE = 2200;
-const THUMBNAIL_PAGE_SIZE = 1020;
+/** Of the longer side. An A4 page is recognized at about 190 dpi. */
+const OCR_PAGE_SIZE_PX = 2200;
+const THUMBNAIL_PAGE_SIZE_PX = 1020;
 
 function renderPage(context: StepContext, pageNumber: number, size: number): Promise<Buffer> {
   return context.services.extractor.renderPdfPage({ path: getOriginalPath(context), pageNumber, size });
@@ -38,7 +38,7 @@ async function extractText(context: StepContext): Promise<StepResult> {
   for (const [pageIndex, textLayer] of scannedPages.slice(0, MAX_OCR_PAGE_COUNT)) {
     // A page takes seconds, so the text that is known so far becomes searchable first.
     await storeResult(context, toStepResult(context, pdf, alternateTexts));
-    const image = await renderPage(context, pageIndex + 1, OCR_PAGE_SIZE);
+    const image = await renderPage(context, pageIndex + 1, OCR_PAGE_SIZE_PX);
     const recognizedText = await ai.recognizeText(image, { locale: context.user.locale });
     pdf.pageTexts[pageIndex] = recognizedText.text.length > textLayer.length ? recognizedText.text : textLayer;
     alternateTexts.push(...recognizedText.alternateTexts);
@@ -47,7 +47,7 @@ async function extractText(context: StepContext): Promise<StepResult> {
 }
 
 async function createThumbnail(context: StepContext): Promise<StepResult> {
-  return writeThumbnail(context, await renderPage(context, 1, THUMBNAIL_PAGE_SIZE));
+  return writeThumbnail(context, await renderPage(context, 1, THUMBNAIL_PAGE_SIZE_PX));
 }
 
 export const PDF_STEPS: Step[] = [

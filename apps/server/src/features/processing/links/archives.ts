@@ -4,7 +4,7 @@ import type { StepContext } from '../step.ts';
 import { downloadImage } from './remoteImages.ts';
 
 const MAX_IMAGE_COUNT = 60;
-const IMAGE_WIDTH = 1400;
+const IMAGE_WIDTH_PX = 1400;
 const IMAGE_BATCH_SIZE = 4;
 /** For all images of an article together. */
 const IMAGES_TIMEOUT_MS = 40_000;
@@ -19,14 +19,13 @@ export function findArchiveImageNames(markdown: string): string[] {
 
 /** Returns the names of the images that were stored. */
 async function storeImages(context: StepContext, images: ArticleArchive['images']): Promise<Set<string>> {
+  const { extractor } = context.services;
   const signal = AbortSignal.timeout(IMAGES_TIMEOUT_MS);
   const storedNames = new Set<string>();
   for (let startIndex = 0; startIndex < images.length && !signal.aborted; startIndex += IMAGE_BATCH_SIZE) {
     const downloads = images.slice(startIndex, startIndex + IMAGE_BATCH_SIZE).map(async ({ name, url }) => ({
       name,
-      image: await downloadImage(context, { url, signal }, (image) =>
-        context.services.extractor.resizeImage(image, IMAGE_WIDTH),
-      ),
+      image: await downloadImage(context, { url, signal }, (image) => extractor.resizeImage(image, IMAGE_WIDTH_PX)),
     }));
     for (const { name, image } of await Promise.all(downloads)) {
       if (image) {

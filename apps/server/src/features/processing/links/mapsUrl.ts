@@ -20,9 +20,8 @@ export function parseMapsUrl(url: URL): LinkContent | undefined {
   const placeSegment = unescape(PLACE_SEGMENT.exec(url.pathname)?.[1]?.replaceAll('+', ' ') ?? '');
   const values = [placeSegment, ...PLACE_PARAMETERS.map((name) => url.searchParams.get(name) ?? '')].filter(Boolean);
   const placeName = values.find((value) => !COORDINATE_PAIR.test(value));
-  const coordinates = toCoordinates(
-    MARKER_COORDINATES.exec(url.href) ?? values.map((value) => COORDINATE_PAIR.exec(value)).find(Boolean),
-  );
+  const coordinatePair = values.map((value) => COORDINATE_PAIR.exec(value)).find(Boolean);
+  const coordinates = toCoordinates(MARKER_COORDINATES.exec(url.href) ?? coordinatePair);
   const title = placeName ?? (coordinates && `${coordinates.lat}, ${coordinates.lng}`);
   return title ? { title, placeName, ...coordinates } : undefined;
 }

@@ -1,5 +1,6 @@
 import { deriveTitle } from '@save-search/text';
 import { z } from 'zod';
+import { parseJson } from '../../../parseJson.ts';
 import { limitExtractedText } from '../extractedText.ts';
 import type { StepContext } from '../step.ts';
 import type { LinkContent } from './linkContent.ts';
@@ -32,38 +33,30 @@ async function fetchJson<Value>(
   schema: z.ZodType<Value>,
 ): Promise<Value | undefined> {
   const { body } = await services.pageFetcher.fetchPage(url, { locale: user.locale });
-  try {
-    return schema.parse(JSON.parse(body.toString()));
-  } catch {
-    return undefined;
-  }
+  return parseJson(schema, body.toString());
 }
 
 function buildEmbedUrl(endpoint: string, url: string): string {
   return `${endpoint}?${new URLSearchParams({ url, format: 'json' })}`;
 }
 
+function describeVideo(video: z.infer<typeof videoEmbedSchema>): LinkContent {
+  return {
+    title: video.title,
+    articleText: `${video.title}\n\n${video.author_name}`.trim(),
+    imageUrl: video.thumbnail_url,
+  };
+}
+
 export async function readYouTubeVideo(url: URL, context: StepContext): Promise<LinkContent | undefined> {
   const video = await fetchJson(context, buildEmbedUrl('https://www.youtube.com/oembed', url.href), videoEmbedSchema);
-  return (
-    video && {
-      title: video.title,
-      articleText: `${video.title}\n\n${video.author_name}`.trim(),
-      imageUrl: video.thumbnail_url,
-    }
-  );
+  return video && describeVideo(video);
 }
 
 /** The `title` of a TikTok video is its whole caption, and can be empty. */
 export async function readTikTokVideo(url: URL, context: StepContext): Promise<LinkContent | undefined> {
   const video = await fetchJson(context, buildEmbedUrl('https://www.tiktok.com/oembed', url.href), videoEmbedSchema);
-  return (
-    video && {
-      title: deriveTitle(video.title || video.author_name),
-      articleText: `${video.title}\n\n${video.author_name}`.trim(),
-      imageUrl: video.thumbnail_url,
-    }
-  );
+  return video && { ...describeVideo(video), title: deriveTitle(video.title || video.author_name) };
 }
 
 export async function readXPost(url: URL, context: StepContext): Promise<LinkContent | undefined> {
@@ -73,9 +66,8 @@ export async function readXPost(url: URL, context: StepContext): Promise<LinkCon
     return undefined;
   }
   const { DomUtils, parseDocument } = await import('htmlparser2');
-  const text = DomUtils.textContent(
-    DomUtils.getElementsByTagName('p', parseDocument(post.html.replaceAll('<br>', '\n'))),
-  );
+  const embed = parseDocument(post.html.replaceAll('<br>', '\n'));
+  const text = DomUtils.textContent(DomUtils.getElementsByTagName('p', embed));
   return { title: deriveTitle([post.author_name, text].filter(Boolean).join(': ')), articleText: text || null };
 }
 

@@ -51,6 +51,8 @@ export async function inferDateOrder(
       candidate.lastTime = wallTime.toMillis();
     }
   }
-  const [best] = candidates.sort((a, b) => a.invalidCount - b.invalidCount || a.reversalCount - b.reversalCount);
+  const [best] = candidates.sort(
+    (first, second) => first.invalidCount - second.invalidCount || first.reversalCount - second.reversalCount,
+  );
   return best && !isYearFirst ? best.order : 'YMD';
 }

@@ -1,4 +1,4 @@
-/** The words that WhatsApp writes into an export, in lower case. */
+// The words that WhatsApp writes into an export, in lower case.
 
 /** Day periods without their dots and spaces: "a. m." is "am". */
 export const MORNING_PERIODS = [

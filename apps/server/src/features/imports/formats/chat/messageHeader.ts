@@ -1,3 +1,4 @@
+import { foldCaseAndAccents } from '@save-search/text';
 import { AFTERNOON_PERIODS, MORNING_PERIODS } from './chatWords.ts';
 
 export interface MessageHeader {
@@ -24,18 +25,16 @@ const HEADER_PATTERNS = [
   { platform: 'android', pattern: new RegExp(String.raw`^${TIMESTAMP}\s[-–]\s`, 'u') },
 ] as const;
 
+/** Unicode's bidirectional controls and the byte order mark. */
 const DIRECTION_MARKS = /[\u061C\u200E\u200F\u202A-\u202E\u2066-\u2069\uFEFF]/g;
-/** Arabic-Indic, Persian and Devanagari digits, each from 0 to 9. */
-const NATIVE_DIGITS = '٠١٢٣٤٥٦٧٨٩۰۱۲۳۴۵۶۷۸۹०१२३४५६७८९';
-const NATIVE_DIGIT = new RegExp(`[${NATIVE_DIGITS}]`, 'g');
 
 export function removeDirectionMarks(text: string): string {
   return text.replace(DIRECTION_MARKS, '');
 }
 
+/** "٩:٠٦" gives 9 and 6. */
 function parseNumbers(text: string): number[] {
-  const latinText = text.replace(NATIVE_DIGIT, (digit) => String(NATIVE_DIGITS.indexOf(digit) % 10));
-  return latinText.split(/\D+/).map(Number);
+  return foldCaseAndAccents(text).split(/\D+/).map(Number);
 }
 
 /** `words` stand before and after the time. Without a day period among them, `hour` is on the 24-hour clock. */
