@@ -1,8 +1,13 @@
+import { setTimeout } from 'node:timers/promises';
+
 interface Entry<Input> {
   input: Input;
   resolve(): void;
   reject(error: unknown): void;
 }
+
+/** Under load, a batch waits this long for further inputs, because a batch costs much more than an input. */
+const COLLECTION_DELAY_MS = 10;
 
 /**
  * Returns a function that passes its input to `handleBatch`, and settles as that call does. One batch runs at a time:
@@ -24,6 +29,9 @@ export function createBatcher<Input>(
         batch.forEach((entry) => entry.resolve());
       } catch (error) {
         batch.forEach((entry) => entry.reject(error));
+      }
+      if (queue.length > 0 && queue.length < maxBatchSize) {
+        await setTimeout(COLLECTION_DELAY_MS);
       }
     }
     isDraining = false;
