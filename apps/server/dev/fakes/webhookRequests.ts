@@ -1,4 +1,6 @@
 import { createHmac } from 'node:crypto';
+import { request, type IncomingMessage } from 'node:http';
+import { text } from 'node:stream/consumers';
 import type { WebhookOptions } from '../../src/adapters/messenger/webhookReceiver.ts';
 import { formatTimestamp, type WebhookMessage } from './webhookMessages.ts';
 
@@ -43,11 +45,14 @@ export function signWebhookBody(webhookBody: object): SignedWebhook {
   return { headers: { 'content-type': 'application/json', 'x-hub-signature-256': `sha256=${digest}` }, body };
 }
 
-/** Throws unless the server acknowledges the webhook. */
+/** Throws unless the server acknowledges the webhook. With `fetch`, a load test's client falls behind its schedule. */
 export async function postWebhook(serverUrl: string, webhookBody: object): Promise<void> {
-  const response = await fetch(`${serverUrl}/webhooks/whatsapp`, { method: 'POST', ...signWebhookBody(webhookBody) });
-  const responseText = await response.text();
-  if (response.status !== 200) {
-    throw new Error(`The webhook returned status ${response.status}: ${responseText}`);
+  const { headers, body } = signWebhookBody(webhookBody);
+  const response = await new Promise<IncomingMessage>((resolve, reject) => {
+    request(`${serverUrl}/webhooks/whatsapp`, { method: 'POST', headers }, resolve).on('error', reject).end(body);
+  });
+  const responseText = await text(response);
+  if (response.statusCode !== 200) {
+    throw new Error(`The webhook returned status ${response.statusCode}: ${responseText}`);
   }
 }
