@@ -2,7 +2,7 @@ import { test as base, expect, type Page } from '@playwright/test';
 import { createLocalAiService } from '../../apps/server/src/adapters/ai/localAiService.ts';
 import { createWhisperTranscriber } from '../../apps/server/src/adapters/ai/whisperTranscriber.ts';
 import { createMagicLink } from '../../apps/server/src/features/auth/magicLinks.ts';
-import { startWorkers } from '../../apps/server/src/server.ts';
+import { runFeatureJobs } from '../../apps/server/src/jobs/runFeatureJobs.ts';
 import { startTestServer, type TestServer } from '../../apps/server/test/testServer.ts';
 import { startWhisperStub, type WhisperStub } from '../../apps/server/test/whisperStub.ts';
 
@@ -55,9 +55,11 @@ export const test = base.extend<{ phone: ReturnType<typeof createPhone> }, Worke
   server: [
     async ({ whisper }, use) => {
       const server = await startTestServer({ ai: createLocalAiService(createWhisperTranscriber(whisper.url)) });
-      const workers = startWorkers(server.services);
+      const shutdown = new AbortController();
+      const jobsCompletion = runFeatureJobs(server.services, shutdown.signal);
       await use(server);
-      await workers.stop();
+      shutdown.abort();
+      await jobsCompletion;
       await server.stop();
     },
     { scope: 'worker' },

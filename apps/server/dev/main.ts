@@ -1,7 +1,9 @@
 import { once } from 'node:events';
 import { isFfmpegInstalled } from '../src/adapters/extraction/ffmpeg.ts';
 import { migrateDatabase } from '../src/database/migrateDatabase.ts';
-import { closeServices, startApi, startWorkers } from '../src/server.ts';
+import { startApi } from '../src/http/startApi.ts';
+import { runFeatureJobs } from '../src/jobs/runFeatureJobs.ts';
+import { closeServices } from '../src/services.ts';
 import { startConsole } from './console/startConsole.ts';
 import { createDatabaseIfMissing, PrerequisiteError } from './databases.ts';
 import { seedDemoUsers } from './demo/seedDemoUsers.ts';
@@ -25,12 +27,14 @@ async function runDevServer(config: DevConfig): Promise<void> {
   await services.payments.restoreSubscriptions(services.database);
   await seedDemoUsers(services);
   const api = await startApi(services, { host: apiHost, port: config.PORT });
-  const workers = startWorkers(services);
+  const shutdown = new AbortController();
+  const jobsCompletion = runFeatureJobs(services, shutdown.signal);
   const devConsole = await startConsole(services, config);
   console.log(`Save Search is running. Open ${devConsole.url}`);
 
   await Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
-  await Promise.all([devConsole.stop(), api.stop(), workers.stop()]);
+  shutdown.abort();
+  await Promise.all([devConsole.stop(), api.stop(), jobsCompletion]);
   await Promise.all([closeServices(services), services.smtpSink.stop(), services.payments.stop()]);
 }
 

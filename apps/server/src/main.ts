@@ -1,56 +1,17 @@
-import { createLocalAiService } from './adapters/ai/localAiService.ts';
-import { createWhisperTranscriber } from './adapters/ai/whisperTranscriber.ts';
-import { createSmtpEmailSender } from './adapters/email/smtpEmailSender.ts';
 import { isFfmpegInstalled } from './adapters/extraction/ffmpeg.ts';
-import { createLocalContentExtractor } from './adapters/extraction/localContentExtractor.ts';
-import { createCloudApiGateway } from './adapters/messenger/cloudApiGateway.ts';
-import { loadPaymentGateway } from './adapters/payments/loadPaymentGateway.ts';
-import { createPlatformPushSender } from './adapters/push/platformPushSender.ts';
-import { createDiskMediaStore } from './adapters/storage/diskMediaStore.ts';
-import { createHttpPageFetcher } from './adapters/web/httpPageFetcher.ts';
-import { systemClock } from './clock.ts';
 import { ConfigError, readConfig, type Config } from './config.ts';
 import { connectDatabase } from './database/database.ts';
+import { migrateDatabase } from './database/migrateDatabase.ts';
+import { startApi } from './http/startApi.ts';
+import { startJobThread } from './jobThread.ts';
 import { createLogger } from './logger.ts';
-import { runProcess } from './processLifecycle.ts';
-import { startServer } from './server.ts';
-import type { Services } from './services.ts';
+import { runProcess, type Stoppable } from './processLifecycle.ts';
+import { createProductionServices } from './productionServices.ts';
+import { closeServices } from './services.ts';
 
 const SHUTDOWN_TIMEOUT_MS = 20_000;
 
 const logger = createLogger('info');
-
-async function createServices(config: Config): Promise<Services> {
-  return {
-    settings: {
-      databaseUrl: config.DATABASE_URL,
-      publicUrl: config.PUBLIC_URL,
-      sessionSecret: config.SESSION_SECRET,
-      contactPhone: config.WHATSAPP_PHONE_NUMBER,
-      trustedProxies: config.TRUSTED_PROXIES,
-      iosAppId: config.IOS_APP_ID,
-      androidPackageName: config.ANDROID_PACKAGE_NAME,
-      androidCertificateFingerprints: config.ANDROID_CERTIFICATE_FINGERPRINTS,
-    },
-    database: connectDatabase(config.DATABASE_URL, logger),
-    clock: systemClock,
-    logger,
-    ai: createLocalAiService(createWhisperTranscriber(config.TRANSCRIPTION_URL)),
-    email: createSmtpEmailSender({ smtpUrl: config.SMTP_URL, from: config.EMAIL_FROM }),
-    extractor: createLocalContentExtractor(),
-    mediaStore: createDiskMediaStore(config.MEDIA_DIRECTORY),
-    messenger: createCloudApiGateway({
-      apiUrl: config.WHATSAPP_API_URL,
-      phoneNumberId: config.WHATSAPP_PHONE_NUMBER_ID,
-      accessToken: config.WHATSAPP_ACCESS_TOKEN,
-      appSecret: config.WHATSAPP_APP_SECRET,
-      verifyToken: config.WHATSAPP_VERIFY_TOKEN,
-    }),
-    payments: await loadPaymentGateway(config),
-    push: createPlatformPushSender(config),
-    pageFetcher: createHttpPageFetcher({ allowedAddresses: config.LINK_FETCH_ALLOWED_ADDRESSES }),
-  };
-}
 
 /** The problems are written as plain text, because a person reads them while setting the server up. */
 function loadConfig(): Config {
@@ -69,11 +30,23 @@ function loadConfig(): Config {
   }
 }
 
-await runProcess({
-  logger,
-  shutdownTimeoutMs: SHUTDOWN_TIMEOUT_MS,
-  async startServer() {
-    const config = loadConfig();
-    return startServer(await createServices(config), { role: config.SERVER_ROLE, host: '0.0.0.0', port: config.PORT });
-  },
-});
+async function startServer(): Promise<Stoppable> {
+  const config = loadConfig();
+  const database = connectDatabase(config.DATABASE_URL, logger);
+  const services = await createProductionServices(config, { database, logger });
+  await migrateDatabase(services);
+
+  const jobThread = config.SERVER_ROLE === 'api' ? undefined : startJobThread();
+  // Searches use the job thread's sentence encoder, so that the process loads it once.
+  const ai = jobThread ? { ...services.ai, embedText: jobThread.embedText } : services.ai;
+  const address = { host: '0.0.0.0', port: config.PORT };
+  const api = config.SERVER_ROLE === 'worker' ? undefined : await startApi({ ...services, ai }, address);
+  return {
+    async stop() {
+      await Promise.all([api?.stop(), jobThread?.stop()]);
+      await closeServices(services);
+    },
+  };
+}
+
+await runProcess({ logger, shutdownTimeoutMs: SHUTDOWN_TIMEOUT_MS, startServer });

@@ -41,6 +41,19 @@ it.each([
   });
 });
 
+it('logs the error of a worker thread and keeps running', async () => {
+  const startServerBody = `
+    const { Worker } = await import('node:worker_threads');
+    await new Promise((resolve) => new Worker('throw new RangeError()', { eval: true, execArgv: [] }).on('exit', resolve));
+    return { stop: async () => {} };
+  `;
+
+  expect(await runChildProcess(startServerBody, 'SIGTERM')).toMatchObject({
+    exitCode: 0,
+    logEntries: [{ message: 'Worker thread failed', error: { kind: 'RangeError' } }, { message: 'Server stopped' }],
+  });
+});
+
 it('stops the server on SIGTERM', async () => {
   expect(await runChildProcess('return { stop: async () => {} };', 'SIGTERM')).toMatchObject({
     exitCode: 0,

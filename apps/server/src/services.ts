@@ -39,3 +39,7 @@ export interface Services {
   push: PushSender;
   pageFetcher: PageFetcher;
 }
+
+export async function closeServices(services: Services): Promise<void> {
+  await Promise.all([services.ai.close(), services.extractor.close(), services.database.destroy()]);
+}

@@ -12,10 +12,10 @@ import { createDiskMediaStore } from '../src/adapters/storage/diskMediaStore.ts'
 import { connectDatabase } from '../src/database/database.ts';
 import { migrateDatabase } from '../src/database/migrateDatabase.ts';
 import { features } from '../src/features/index.ts';
+import { startApi } from '../src/http/startApi.ts';
 import { createQueueLogger } from '../src/jobs/queueLogger.ts';
 import { createTaskList } from '../src/jobs/workers.ts';
-import { closeServices, startApi } from '../src/server.ts';
-import type { Services } from '../src/services.ts';
+import { closeServices, type Services } from '../src/services.ts';
 import { createFakeAiService } from './fakeAiService.ts';
 import { createFakePageFetcher } from './fakePageFetcher.ts';
 import { createSharingClient } from './sharingClient.ts';

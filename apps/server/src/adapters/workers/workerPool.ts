@@ -15,6 +15,10 @@ interface WorkerPoolOptions {
   /** This many threads start with the pool and never exit. The default is 0. */
   minThreadCount?: number;
   maxHeapMegabytes: number;
+  /** The default is 1. */
+  tasksPerThread?: number;
+  /** Lowers the CPU priority of the threads, and of those that they start. The default is 0. */
+  niceIncrement?: number;
 }
 
 /** The threads above `minThreadCount` start when a task needs them. */
@@ -26,12 +30,14 @@ export function createWorkerPool(options: WorkerPoolOptions): Piscina {
     execArgv: extension === '.ts' ? ['--import', new URL('./registerTsx.js', import.meta.url).href] : [],
     minThreads: minThreadCount,
     maxThreads: threadCount,
+    concurrentTasksPerWorker: options.tasksPerThread ?? 1,
+    niceIncrement: options.niceIncrement ?? 0,
     idleTimeout: IDLE_TIMEOUT_MS,
     // A thread that blocks in `Atomics.wait` never collects the garbage of its last task.
     atomics: 'disabled',
     resourceLimits: { maxOldGenerationSizeMb: maxHeapMegabytes, maxYoungGenerationSizeMb: YOUNG_GENERATION_MEGABYTES },
   });
-  // The pool emits the error of a thread without a task, and replaces that thread. `runProcess` logs the error.
+  // The pool emits the error of a thread without a task, and replaces that thread. `logThreadErrors` logs the error.
   pool.on('error', () => undefined);
   return pool;
 }

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import WebSocket from 'ws';
 import type { TestUser } from '../../../test/testClient.ts';
 import { startTestServer } from '../../../test/testServer.ts';
-import { startApi } from '../../server.ts';
+import { startApi } from '../../http/startApi.ts';
 
 const server = await startTestServer();
 const { database } = server.services;

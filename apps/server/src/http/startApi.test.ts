@@ -2,8 +2,8 @@ import { once } from 'node:events';
 import { connect } from 'node:net';
 import { PassThrough } from 'node:stream';
 import { text } from 'node:stream/consumers';
-import { startTestServer } from '../test/testServer.ts';
-import { features } from './features/index.ts';
+import { startTestServer } from '../../test/testServer.ts';
+import { features } from '../features/index.ts';
 
 it('completes a response in progress, and stops without waiting for the keep-alive timeout', async () => {
   const body = new PassThrough();
