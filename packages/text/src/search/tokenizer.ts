@@ -69,9 +69,14 @@ function joinConnectedWords(foldedText: string): string {
   return (foldedText.match(CONNECTED_WORDS) ?? []).join(' ').replace(CONNECTOR, '');
 }
 
-function splitMixedWord(word: string): string[] {
-  const parts = (word.match(MIXED_WORD_PART) ?? []).flatMap((part) => [part, part.replace(FRACTION, '')]);
-  return [...new Set(parts)].filter((part) => part !== word);
+/** Returns "total 18.40 18" for "total18.40". */
+function splitMixedWord(word: string): string {
+  const parts = new Set<string>();
+  for (const part of word.match(MIXED_WORD_PART) ?? []) {
+    parts.add(part).add(part.replace(FRACTION, ''));
+  }
+  parts.delete(word);
+  return [...parts].join(' ');
 }
 
 /** Returns the normalized words of `text` in order: "Café 18,40 €" gives "cafe" and "18.40". */
@@ -87,7 +92,7 @@ export function listJoinedWords(text: string): string[] {
 /** Returns every word that finds `text`: those of `splitWords` and `listJoinedWords`, and the parts of mixed words. */
 export function listSearchableWords(text: string): string[] {
   const foldedText = foldText(text);
-  const mixedWordParts = (foldedText.match(MIXED_WORD) ?? []).flatMap(splitMixedWord);
+  const mixedWordParts = (foldedText.match(MIXED_WORD) ?? []).map(splitMixedWord);
   return splitFoldedText(`${foldedText} ${joinConnectedWords(foldedText)} ${mixedWordParts.join(' ')}`);
 }
 
