@@ -13,6 +13,7 @@ import * as teams from './012-teams.ts';
 import * as sharing from './013-sharing.ts';
 import * as imports from './014-imports.ts';
 import * as desktop from './015-desktop.ts';
+import * as bulkIndexing from './016-bulk-indexing.ts';
 
 /** Migrations run in the order of their names, and only forward. */
 export const migrations = {
@@ -31,4 +32,5 @@ export const migrations = {
   '013-sharing': sharing,
   '014-imports': imports,
   '015-desktop': desktop,
+  '016-bulk-indexing': bulkIndexing,
 };

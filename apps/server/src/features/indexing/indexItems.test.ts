@@ -32,6 +32,32 @@ async function readScanCounts(transaction: Transaction) {
   return rows[0];
 }
 
+describe('the pending list of the text index', () => {
+  /** Returns the number of pages that the list had. */
+  async function mergePendingList() {
+    const query = sql`SELECT gin_clean_pending_list('search_entries_text_index')::integer AS page_count`;
+    return (await query.execute(server.services.database)).rows[0].pageCount;
+  }
+
+  it('is empty after a save', async () => {
+    await server.saveNote(await server.createUser(), 'Buy stamps');
+
+    expect(await mergePendingList()).toBe(0);
+  });
+
+  it('holds a searchable entry if another transaction is merging it', async () => {
+    const user = await server.createUser();
+
+    await server.services.database.transaction().execute(async (transaction) => {
+      await sql`SELECT pg_advisory_xact_lock(hashtextextended('pending_entries', 0))`.execute(transaction);
+      await server.saveNote(user, 'Buy stamps');
+    });
+
+    expect(await client.searchTitles(user, 'buy sta')).toEqual(['Buy stamps']);
+    expect(await mergePendingList()).toBe(1);
+  });
+});
+
 it('makes a note searchable when it is saved', async () => {
   const user = await server.createUser();
 
