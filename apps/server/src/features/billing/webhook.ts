@@ -1,4 +1,3 @@
-import { z } from 'zod';
 import { registerRawBodyParser } from '../../http/rawBody.ts';
 import type { App } from '../../http/types.ts';
 import type { Services } from '../../services.ts';
