@@ -57,10 +57,14 @@ function selectVisibleItems(
     .where(buildVisibilityCondition(viewer));
 }
 
-/** A note from the chat can end with its tags, which viewers do not see: "Soup #recipe #diet" gives "Soup". */
+/** Each chat message of a note can end with tags, which viewers do not see: "Soup #recipe #diet" gives "Soup". */
 function getVisibleText({ type, text, tags }: SharedRow): string {
+  if (type !== 'text') {
+    return text;
+  }
   const tagNames = tags.map((tag) => tag.name);
-  return type === 'text' ? removeTrailingTags(text, tagNames) || text : text;
+  const paragraphs = text.split('\n\n').map((paragraph) => removeTrailingTags(paragraph, tagNames));
+  return paragraphs.join('\n\n').trim() || text;
 }
 
 /** Unlike `shortenText`, it keeps line breaks. */

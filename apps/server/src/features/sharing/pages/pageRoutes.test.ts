@@ -62,6 +62,7 @@ describe('a public page', () => {
 
   it.each([
     ['Lentil soup #recipe #diet', 'Lentil soup'],
+    ['Lentil soup #diet\n\nAdd lemon', 'Lentil soup\n\nAdd lemon'],
     ['Lentil soup for table #b4', 'Lentil soup for table #b4'],
   ])('shows the note %j without its trailing tags', async (note, expectedText) => {
     const owner = await server.createUser();
