@@ -1,6 +1,8 @@
-import { readdir, readFile } from 'node:fs/promises';
+import { readdir } from 'node:fs/promises';
 import { FREE_ITEM_LIMIT } from '@save-search/contract';
-import { ARTICLE_TITLE, EXTENSION_DIRECTORY, runBookmarklet, test } from './support/desktopFixtures.ts';
+import { downloadFile } from './support/controls.ts';
+import { ARTICLE_TITLE, runBookmarklet, test } from './support/desktopFixtures.ts';
+import { EXTENSION_DIRECTORY } from './support/extensionDriver.ts';
 import { expect } from './support/fixtures.ts';
 
 const SELECTION = 'The lamp went dark in October.';
@@ -95,12 +97,8 @@ test.describe('the connected extension', () => {
 test('the desktop page offers the built extension', async ({ page, user }) => {
   await page.goto(user.pageUrl);
 
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    page.getByRole('link', { name: 'Download for Chrome' }).click(),
-  ]);
+  const { content: archive } = await downloadFile(page.getByRole('link', { name: 'Download for Chrome' }));
 
-  const archive = await readFile(await download.path());
   const missingNames = (await readdir(EXTENSION_DIRECTORY)).filter((name) => !archive.includes(name));
   expect(missingNames).toEqual([]);
 });

@@ -1,6 +1,6 @@
-import { text } from 'node:stream/consumers';
 import type { Item } from '@save-search/contract';
 import type { TestUser } from '../apps/server/test/testClient.ts';
+import { downloadFile } from './support/controls.ts';
 import { expect, test } from './support/fixtures.ts';
 
 let user: TestUser;
@@ -42,7 +42,7 @@ test('the tag picker adds and removes tags', async ({ page, server }) => {
     .toEqual([{ name: 'letters', source: 'user' }]);
 });
 
-test('Undo brings a deleted card back', async ({ page }) => {
+test('Undo restores a deleted card', async ({ page }) => {
   await page.getByRole('button', { name: 'Delete' }).click();
   await expect(page.getByText('Card deleted')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Buy stamps' })).toHaveCount(0);
@@ -52,14 +52,9 @@ test('Undo brings a deleted card back', async ({ page }) => {
   await expect(page.getByRole('button', { name: 'Buy stamps' })).toBeVisible();
 });
 
-test('Export hands the card to the share sheet as a text file', async ({ page }) => {
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    page.getByRole('button', { name: 'Export' }).click(),
-  ]);
+test('Export shares the card as a text file', async ({ page }) => {
+  const { fileName, content } = await downloadFile(page.getByRole('button', { name: 'Export' }));
 
-  expect(download.suggestedFilename()).toBe('Buy stamps.txt');
-  expect(await text(await download.createReadStream())).toMatch(
-    /^Buy stamps\nSaved in the app · .+\nTags: .*errands.*\n\nBuy stamps\n$/,
-  );
+  expect(fileName).toBe('Buy stamps.txt');
+  expect(content).toMatch(/^Buy stamps\nSaved in the app · .+\nTags: .*errands.*\n\nBuy stamps\n$/);
 });

@@ -26,7 +26,7 @@ test('a note from the dev chat appears in the open demo library', async ({ conso
   await expect(phone.getByText('Weeknight shakshuka')).toBeVisible();
 
   await page.getByRole('textbox', { name: 'Message' }).fill('Buy stamps for the <b>postcards</b>');
-  await page.getByRole('button', { name: 'Send', exact: true }).click();
+  await pressButton(page, 'Send');
 
   await expect(page.getByRole('log')).toContainText(/Buy stamps for the <b>postcards<\/b>.*✅/);
   await expect(phone.getByText('Buy stamps for the <b>postcards</b>')).toBeInViewport();

@@ -1,20 +1,19 @@
 import { buildBookmarks } from '../apps/server/test/importFiles.ts';
+import type { TestUser } from '../apps/server/test/testClient.ts';
 import { chooseImportFile } from './support/chooseImportFile.ts';
 import { expect, test } from './support/fixtures.ts';
 
 const TEN_BOOKMARKS = { sourceName: 'Browser bookmarks', name: 'bookmarks.html', content: buildBookmarks(10) };
 
-let user;
+let user: TestUser;
+
 test.beforeEach(async ({ server, phone }) => {
   user = await server.createUser();
   await phone.signIn(user);
   await phone.openDrawerScreen('Import');
 });
 
-test('acceptance check 10: imports 8 of 10 bookmarks and skips the 2 that are already saved', async ({
-  page,
-  server,
-}) => {
+test('acceptance 10: imports 8 of 10 bookmarks and skips the 2 that are already saved', async ({ page, server }) => {
   await server.saveLink(user, 'https://example.com/3');
   await server.saveLink(user, 'https://example.com/7');
 

@@ -1,3 +1,4 @@
+import { pressButton } from './support/controls.ts';
 import { expect, test } from './support/fixtures.ts';
 import { addText, getCard, selectFilter, swipeCard } from './support/library.ts';
 
@@ -7,10 +8,7 @@ const NOON = new Date('2027-01-06T12:00Z');
 test.use({ contextOptions: { reducedMotion: 'no-preference' } });
 
 // At midnight, the heading "Today" would change during a test.
-test.beforeEach(async ({ page, server }) => {
-  server.clock.setTime(NOON);
-  await page.clock.setSystemTime(NOON);
-});
+test.beforeEach(({ phone }) => phone.setTime(NOON));
 
 test('a new save appears at the top of an open Library', async ({ page, phone, server }) => {
   const user = await server.createUser();
@@ -75,7 +73,7 @@ test('a swipe opens the reminder sheet for its card', async ({ page, phone, serv
   await phone.signIn(user);
 
   await swipeCard(getCard(page, 'Buy stamps'));
-  await page.getByRole('button', { name: 'Remind', exact: true }).click();
+  await pressButton(page, 'Remind');
 
   await expect(page.getByRole('dialog', { name: 'Remind me' })).toContainText('Buy stamps');
 });

@@ -1,8 +1,10 @@
 import { ARTICLE_PARAGRAPH, buildArticleHtml } from '../apps/server/test/sampleFiles.ts';
+import { pressButton } from './support/controls.ts';
 import { expect, test } from './support/fixtures.ts';
+import { openSearch } from './support/library.ts';
 import { saveArticle } from './support/saveArticle.ts';
 
-test('check 9: Library, search and the reader work in airplane mode', async ({ context, page, phone, server }) => {
+test('acceptance 9: Library, search and the reader work in airplane mode', async ({ context, page, phone, server }) => {
   const user = await server.createUser();
   await server.saveNote(user, 'Buy stamps');
   await saveArticle(server, user, buildArticleHtml());
@@ -14,12 +16,12 @@ test('check 9: Library, search and the reader work in airplane mode', async ({ c
   await expect(page.getByText("You're offline. Your saves are still here.")).toBeVisible();
   await expect(page.getByRole('button', { name: 'Buy stamps' })).toBeVisible();
 
-  await page.getByRole('button', { name: 'Search or ask anything' }).click();
-  await page.getByPlaceholder('Search or ask anything').fill('pasta');
+  await openSearch(page);
+  await page.getByRole('searchbox').fill('pasta');
   await expect(page.getByText('1 result')).toBeVisible();
 
   await page.getByRole('button', { name: 'Lemon pasta' }).click();
-  await page.getByRole('button', { name: 'Read', exact: true }).click();
+  await pressButton(page, 'Read');
   await expect(page.getByRole('heading', { name: 'Lemon pasta' })).toBeVisible();
   await expect(page.getByText(ARTICLE_PARAGRAPH, { exact: true }).first()).toBeVisible();
   await expect(page.getByText("You're offline. This copy is on your phone.")).toBeVisible();
@@ -50,12 +52,12 @@ test('a saved copy that was read once opens offline', async ({ context, page, ph
   await saveArticle(server, user, buildArticleHtml({ body: `<h2>To serve</h2><p>${ARTICLE_PARAGRAPH}</p>` }));
   await phone.signIn(user);
   await page.getByRole('button', { name: 'Lemon pasta' }).click();
-  await page.getByRole('button', { name: 'Read', exact: true }).click();
+  await pressButton(page, 'Read');
   await expect(page.getByRole('heading', { name: 'To serve' })).toBeVisible();
   await page.getByRole('button', { name: 'Back' }).click();
 
   await context.setOffline(true);
-  await page.getByRole('button', { name: 'Read', exact: true }).click();
+  await pressButton(page, 'Read');
 
   await expect(page.getByRole('heading', { name: 'To serve' })).toBeVisible();
 });

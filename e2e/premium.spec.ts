@@ -1,20 +1,20 @@
 import { randomUUID } from 'node:crypto';
 import { createLinkedUser } from '../apps/server/test/testChat.ts';
 import { completePaymentPage, openUpgrade } from './support/checkout.ts';
+import { pressButton } from './support/controls.ts';
 import { expect, test } from './support/fixtures.ts';
 import { getCard, swipeCard } from './support/library.ts';
 
 const WEDNESDAY = new Date('2027-06-09T15:00+01:00');
 
 test('acceptance 6: "remind me Saturday" on a card arrives next Saturday at 09:00', async ({ page, phone, server }) => {
-  server.clock.setTime(WEDNESDAY);
-  await page.clock.setSystemTime(WEDNESDAY);
+  await phone.setTime(WEDNESDAY);
   const user = await createLinkedUser(server, { plan: 'premium', timezone: 'Europe/Lisbon' });
   const item = await server.saveNote(user, 'Buy stamps');
   await phone.signIn(user);
 
   await getCard(page, 'Buy stamps').click();
-  await page.getByRole('button', { name: 'Remind', exact: true }).click();
+  await pressButton(page, 'Remind');
   await page.getByRole('textbox', { name: 'When' }).fill('remind me Saturday');
   await expect(page.getByRole('dialog').getByRole('status')).toContainText(/Saturday at 0?9:00\s*12 June 2027/);
   await page.getByRole('button', { name: 'Set reminder' }).click();
@@ -47,7 +47,7 @@ test('a free user upgrades from a card and then sets its reminder', async ({ pag
   await server.saveNote(user, 'Buy stamps');
   await phone.signIn(user);
   await swipeCard(getCard(page, 'Buy stamps'));
-  await page.getByRole('button', { name: 'Remind', exact: true }).click();
+  await pressButton(page, 'Remind');
   await page.getByRole('dialog').getByRole('button', { name: 'Upgrade' }).click();
 
   await page.getByRole('radio', { name: '€4.99 a month' }).click();
@@ -78,8 +78,7 @@ for (const [actionName, expectedMessage] of [
 }
 
 test('a subscription that is cancelled in the portal shows its end date', async ({ page, phone, server }) => {
-  server.clock.setTime(WEDNESDAY);
-  await page.clock.setSystemTime(WEDNESDAY);
+  await phone.setTime(WEDNESDAY);
   await phone.signIn(await createLinkedUser(server));
   await openUpgrade(page);
   await completePaymentPage(page, 'Continue to checkout', 'Pay');

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { ARTICLE_PARAGRAPH, buildArticleHtml } from '../apps/server/test/sampleFiles.ts';
+import { pressButton } from './support/controls.ts';
 import { expect, test } from './support/fixtures.ts';
 import { saveArticle } from './support/saveArticle.ts';
 
@@ -10,10 +11,10 @@ const LONG_BODY = Array.from(
   (_, index) => `<p>Step ${index}: ${ARTICLE_PARAGRAPH} ${ARTICLE_PARAGRAPH}</p>`,
 ).join('');
 
-function getTopParagraphText(page: Page) {
+function findTopParagraphText(page: Page) {
   return page.getByText(/^Step \d+:/).evaluateAll((paragraphs) => {
     const isNearTop = ({ top }) => top > 120 && top < 400;
-    return paragraphs.find((paragraph) => isNearTop(paragraph.getBoundingClientRect())).textContent;
+    return paragraphs.find((paragraph) => isNearTop(paragraph.getBoundingClientRect()))?.textContent;
   });
 }
 
@@ -22,10 +23,10 @@ test.beforeEach(async ({ page, phone, server }) => {
   await saveArticle(server, user, buildArticleHtml({ body: LONG_BODY }));
   await phone.signIn(user);
   await page.getByRole('button', { name: 'Lemon pasta' }).click();
-  await page.getByRole('button', { name: 'Read', exact: true }).click();
+  await pressButton(page, 'Read');
   await page.getByRole('heading', { name: 'Lemon pasta' }).hover();
   await page.mouse.wheel(0, 30_000);
-  await expect(page.getByText(/^Step \d{3}:/).first()).toBeVisible();
+  await expect.poll(() => findTopParagraphText(page)).toEqual(expect.stringMatching(/^Step \d{3}:/));
 });
 
 test('a long article mounts only the paragraphs near the viewport', async ({ page }) => {
@@ -33,19 +34,19 @@ test('a long article mounts only the paragraphs near the viewport', async ({ pag
 });
 
 test('an article opens again at the paragraph where it was closed', async ({ page }) => {
-  const paragraphText = await getTopParagraphText(page);
+  const paragraphText = await findTopParagraphText(page);
 
   await page.getByRole('button', { name: 'Back' }).click();
-  await page.getByRole('button', { name: 'Read', exact: true }).click();
+  await pressButton(page, 'Read');
 
   await expect(page.getByText(paragraphText)).toBeInViewport();
 });
 
 test('the progress bar of a reopened article shows the share already read', async ({ page }) => {
-  const [paragraphIndex] = (await getTopParagraphText(page)).match(/\d+/);
+  const [paragraphIndex] = (await findTopParagraphText(page)).match(/\d+/);
 
   await page.getByRole('button', { name: 'Back' }).click();
-  await page.getByRole('button', { name: 'Read', exact: true }).click();
+  await pressButton(page, 'Read');
 
   const progressBar = page.getByRole('progressbar', { name: 'Reading progress' });
   await expect
@@ -54,7 +55,7 @@ test('the progress bar of a reopened article shows the share already read', asyn
 });
 
 test('a larger text size keeps the same paragraph in view', async ({ page }) => {
-  const paragraph = page.getByText(await getTopParagraphText(page));
+  const paragraph = page.getByText(await findTopParagraphText(page));
   await page.getByRole('button', { name: 'Text size and theme' }).click();
   const slider = page.getByRole('slider', { name: 'Text size' });
 

@@ -2,9 +2,10 @@ import type { Locator } from '@playwright/test';
 import { expect, test } from './support/fixtures.ts';
 
 const VIEWPORT = { width: 320, height: 568 };
-const HOME_BAR_TOP = VIEWPORT.height - 34;
+const HOME_BAR_HEIGHT = 34;
+const HOME_BAR_TOP = VIEWPORT.height - HOME_BAR_HEIGHT;
 
-test.use({ viewport: VIEWPORT, contextOptions: { reducedMotion: 'reduce' } });
+test.use({ viewport: VIEWPORT });
 
 /** Scrolls the scroll view around `content` to its end, and returns the bottom edge of `content`. */
 function measureScrolledBottom(content: Locator) {

@@ -1,3 +1,4 @@
+import { pressButton } from './support/controls.ts';
 import { expect, test } from './support/fixtures.ts';
 import { getCard, openSearch, selectFilter } from './support/library.ts';
 
@@ -46,21 +47,21 @@ test.describe('in a cached library', () => {
     await page.getByRole('searchbox').press('Enter');
     await page.getByRole('button', { name: 'Clear search' }).click();
 
-    await page.getByRole('button', { name: 'fresh basil', exact: true }).click();
+    await pressButton(page, 'fresh basil');
 
     await expect(getCard(page, 'Shopping')).toBeVisible();
   });
 
   test('a late response to an earlier query is ignored', async ({ page }) => {
     const earlierQueryUrl = /\/search\?.*q=pasta/;
-    const heldRoutes = [];
-    await page.route(earlierQueryUrl, (route) => heldRoutes.push(route));
+    const pendingRoutes = [];
+    await page.route(earlierQueryUrl, (route) => pendingRoutes.push(route));
     await page.getByRole('searchbox').fill('pasta');
-    await expect.poll(() => heldRoutes.length).toBeGreaterThan(0);
+    await expect.poll(() => pendingRoutes.length).toBeGreaterThan(0);
     await page.getByRole('searchbox').fill('basil');
     await expect(page.getByRole('heading', { name: '1 result' })).toBeVisible();
 
-    const [response] = await Promise.all([page.waitForResponse(earlierQueryUrl), heldRoutes[0].continue()]);
+    const [response] = await Promise.all([page.waitForResponse(earlierQueryUrl), pendingRoutes[0].continue()]);
     await response.finished();
     await page.evaluate('new Promise((resolve) => requestIdleCallback(resolve))');
 

@@ -1,6 +1,6 @@
-import { readFile } from 'node:fs/promises';
 import { createMagicLink } from '../apps/server/src/features/auth/magicLinks.ts';
 import { createLinkedUser } from '../apps/server/test/testChat.ts';
+import { downloadFile, getButton, pressButton } from './support/controls.ts';
 import { expect, test } from './support/fixtures.ts';
 
 let user: Awaited<ReturnType<typeof createLinkedUser>>;
@@ -11,26 +11,23 @@ test.beforeEach(async ({ phone, server }) => {
   await phone.openDrawerScreen('Settings');
 });
 
-test('check 11: the JSON export has every item outside Trash, with its tags', async ({ page, server }) => {
+test('acceptance 11: the JSON export has every item outside Trash, with its tags', async ({ page, server }) => {
   await server.saveNote(user, 'Lemon pasta', { tags: ['dinner'] });
   await server.saveNote(user, 'Ferry at nine', { tags: ['lisbon'] });
   const deletedItem = await server.saveNote(user, 'Old list');
   await server.editItem(user, deletedItem.id, { isDeleted: true });
 
   await page.getByRole('button', { name: 'Export everything' }).click();
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    page.getByRole('button', { name: /^JSON/ }).click(),
-  ]);
+  const { content } = await downloadFile(page.getByRole('button', { name: /^JSON/ }));
 
-  const { items } = JSON.parse(await readFile(await download.path(), 'utf8'));
+  const { items } = JSON.parse(content);
   expect(Object.fromEntries(items.map((item) => [item.note, item.tags]))).toEqual({
     'Lemon pasta': expect.arrayContaining(['dinner']),
     'Ferry at nine': expect.arrayContaining(['lisbon']),
   });
 });
 
-test('check 12: a deletion signs out, refuses sign-in and unlinks WhatsApp', async ({ page, phone, server }) => {
+test('acceptance 12: a deletion signs out, refuses sign-in and unlinks WhatsApp', async ({ page, phone, server }) => {
   await page.getByRole('button', { name: 'Delete account' }).click();
   await page.getByRole('button', { name: 'Continue' }).click();
   await expect(page.getByRole('button', { name: 'Delete my account' })).toBeDisabled();
@@ -78,7 +75,7 @@ test('a setting that fails to save returns to its value', async ({ page, context
 test('WhatsApp can be unlinked and offered for linking again', async ({ page }) => {
   await page.getByRole('button', { name: 'Number' }).click();
   await page.getByRole('button', { name: 'Unlink WhatsApp' }).click();
-  await page.getByRole('button', { name: 'Unlink', exact: true }).click();
+  await pressButton(page, 'Unlink');
   await page.getByRole('button', { name: 'Link your WhatsApp' }).click();
 
   await expect(page.getByRole('button', { name: 'Send code' })).toBeVisible();
@@ -86,9 +83,9 @@ test('WhatsApp can be unlinked and offered for linking again', async ({ page }) 
 
 test('signing out warns about an unsynced change', async ({ page, context, phone, server }) => {
   await phone.openItem((await server.saveNote(user, 'Buy stamps')).id);
-  await expect(page.getByRole('button', { name: 'Delete', exact: true })).toBeVisible();
+  await expect(getButton(page, 'Delete')).toBeVisible();
   await context.setOffline(true);
-  await page.getByRole('button', { name: 'Delete', exact: true }).click();
+  await pressButton(page, 'Delete');
 
   await page.getByRole('button', { name: 'Sign out' }).click();
   await expect(page.getByText("1 change hasn't synced yet")).toBeVisible();

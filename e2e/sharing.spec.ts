@@ -1,15 +1,23 @@
+import { randomUUID } from 'node:crypto';
+import type { Page } from '@playwright/test';
+import { pressButton } from './support/controls.ts';
 import { createPhone, expect, test } from './support/fixtures.ts';
 import { getCard } from './support/library.ts';
-import { chooseTagAction, pressButton } from './support/sharing.ts';
+import { requestSignInEmail } from './support/requestSignInEmail.ts';
+import { chooseTagAction } from './support/sharing.ts';
 
 test.use({ permissions: ['clipboard-read', 'clipboard-write'] });
 
-async function copyLink(page, buttonName) {
+async function copyLink(page: Page, buttonName: string) {
+  const readClipboard = () => page.evaluate(() => navigator.clipboard.readText());
+  // The clipboard outlives a test, and the app writes it asynchronously.
+  await page.evaluate(() => navigator.clipboard.writeText(''));
   await pressButton(page, buttonName);
-  return page.evaluate(() => navigator.clipboard.readText());
+  await expect.poll(readClipboard).not.toBe('');
+  return readClipboard();
 }
 
-test('check 7: a public link shows the card until it is revoked', async ({ browser, page, phone, server }) => {
+test('acceptance 7: a public link shows the card until it is revoked', async ({ browser, page, phone, server }) => {
   const user = await server.createUser();
   const item = await server.saveNote(user, 'Bring the good bread');
   await phone.signIn(user);
@@ -28,7 +36,7 @@ test('check 7: a public link shows the card until it is revoked', async ({ brows
   await visitor.close();
 });
 
-test("check 8: an invited account joins after sign-in and sees the team's tag", async ({
+test("acceptance 8: an invited account joins after sign-in and sees the team's tag", async ({
   browser,
   page,
   phone,
@@ -50,23 +58,22 @@ test("check 8: an invited account joins after sign-in and sees the team's tag", 
   await guestPage.goto(await copyLink(page, 'Copy invite link'));
   const appUrl = await guestPage.getByRole('link', { name: 'Join in the app' }).getAttribute('href');
   await createPhone(guestPage, server).openLink(appUrl);
-  await guestPage.getByLabel('Email address').fill('guest@example.com');
-  await pressButton(guestPage, 'Email me a sign-in link');
-  await expect(guestPage.getByLabel('Sign-in code')).toBeAttached();
-  await expect.poll(() => server.emails.map(({ to }) => to)).toContain('guest@example.com');
-  const [code] = server.emails.find(({ to }) => to === 'guest@example.com').text.match(/^\d{6}$/m);
+  const guestEmail = `${randomUUID()}@example.com`;
+  const emailText = await requestSignInEmail(guestPage, server, guestEmail);
+  const [code] = emailText.match(/^\d{6}$/m);
   await guestPage.getByLabel('Sign-in code').fill(code);
   await pressButton(guestPage, "I'll do this later");
   await pressButton(guestPage, 'Join team');
 
-  await expect(page.getByText('guest@example.com')).toBeVisible();
+  await expect(page.getByText(guestEmail)).toBeVisible();
   await pressButton(guestPage, /^fieldwork/);
   await expect(getCard(guestPage, 'Interview three bakers')).toBeVisible();
   await guestPage.close();
 });
 
-test('a member adds a card to a team tag and takes it out again', async ({ page, phone, server }) => {
-  const [owner, member] = [await server.createUser(), await server.createUser()];
+test('a member adds a card to a team tag and removes it', async ({ page, phone, server }) => {
+  const owner = await server.createUser();
+  const member = await server.createUser();
   const team = await server.createTeam(owner, [member]);
   await server.saveNote(owner, 'Interview three bakers', { tags: ['fieldwork'] });
   await server.saveNote(member, 'Ask about rye');

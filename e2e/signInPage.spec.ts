@@ -1,7 +1,7 @@
 import { createMagicLink } from '../apps/server/src/features/auth/magicLinks.ts';
 import { expect, test } from './support/fixtures.ts';
 
-test('a sign-in link in a browser hands its unused token to the app', async ({ page, server }) => {
+test('a sign-in link in a browser passes its unused token to the app', async ({ page, server }) => {
   const { url } = await createMagicLink(server.services, 'scanner@example.com');
   const token = url.split('#token=')[1];
 

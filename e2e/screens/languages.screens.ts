@@ -8,9 +8,9 @@ import { createAutomation } from '../../apps/server/src/features/receipts/automa
 import { updateTable } from '../../apps/server/src/features/receipts/updateTable.ts';
 import { createLinkedUser } from '../../apps/server/test/testChat.ts';
 import { captureScreen } from '../support/captureScreen.ts';
+import { pressButton } from '../support/controls.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { getCard } from '../support/library.ts';
-import { pressButton } from '../support/sharing.ts';
 
 const REGULAR_VIEWPORT = { width: 390, height: 844 };
 const SMALL_VIEWPORT = { width: 320, height: 640 };

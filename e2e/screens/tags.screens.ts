@@ -1,7 +1,8 @@
 import { getDemoItemId } from '../../apps/server/dev/demo/demoDrafts.ts';
 import { captureScreen } from '../support/captureScreen.ts';
+import { dismissSheet, pressButton } from '../support/controls.ts';
 import { expect, test } from '../support/fixtures.ts';
-import { chooseTagAction, createSharingUser, dismissSheet, pressButton } from '../support/sharing.ts';
+import { chooseTagAction, createSharingUser } from '../support/sharing.ts';
 
 let user;
 

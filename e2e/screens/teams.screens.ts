@@ -1,7 +1,8 @@
 import { captureScreen } from '../support/captureScreen.ts';
+import { dismissSheet, pressButton } from '../support/controls.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { getCard } from '../support/library.ts';
-import { createSharingUser, dismissSheet, pressButton } from '../support/sharing.ts';
+import { createSharingUser } from '../support/sharing.ts';
 
 let user;
 

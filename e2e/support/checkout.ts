@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
+import { deliverUrl } from './controls.ts';
 
 export function openUpgrade(page: Page) {
-  return page.evaluate(() => window.deviceControls.deliverUrl('savesearch://upgrade'));
+  return deliverUrl(page, 'savesearch://upgrade');
 }
 
 /** Presses `buttonName` in the app, and returns the tab that shows the fake gateway's page. */
@@ -15,7 +16,7 @@ export async function openPaymentPage(page: Page, buttonName: string) {
 export async function returnToApp(page: Page, tab: Page) {
   const appUrl = await tab.getByRole('link', { name: 'Open the app' }).getAttribute('href');
   await tab.close();
-  await page.evaluate((url) => window.deviceControls.deliverUrl(url), appUrl);
+  await deliverUrl(page, appUrl);
 }
 
 export async function completePaymentPage(page: Page, buttonName: string, actionName: string) {

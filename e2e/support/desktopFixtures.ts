@@ -1,12 +1,8 @@
-import { readFile } from 'node:fs/promises';
-import { join } from 'node:path';
-import { fileURLToPath } from 'node:url';
-import { chromium, type BrowserContext, type Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import { startLoopbackServer } from '../../apps/server/test/loopbackServer.ts';
-import { CHROMIUM_ARGUMENTS, findChromium } from './chromium.ts';
-import { test as base, expect } from './fixtures.ts';
+import { createExtensionDriver, launchWithExtension } from './extensionDriver.ts';
+import { test as base } from './fixtures.ts';
 
-export const EXTENSION_DIRECTORY = fileURLToPath(new URL('../../apps/extension/dist', import.meta.url));
 const STRICT_POLICY = "default-src 'none'; form-action 'none'";
 
 export const ARTICLE_TITLE = 'The last lighthouse keepers of the Atlantic coast';
@@ -14,68 +10,7 @@ const ARTICLE_HTML = `<!doctype html><title>${ARTICLE_TITLE}</title><article>
   ${'<p>The keepers climbed the tower every evening, trimmed the wick, and wound the clockwork.</p>'.repeat(12)}
   <p>The lamp went dark in October.</p></article>`;
 
-async function createExtensionDriver(context: BrowserContext, profileDirectory: string) {
-  const worker = context.serviceWorkers()[0] ?? (await context.waitForEvent('serviceworker'));
-  const [debuggingPort] = (await readFile(join(profileDirectory, 'DevToolsActivePort'), 'utf8')).split('\n');
-  const session = await context.browser().newBrowserCDPSession();
-
-  // The extension opens its set-up page when it is installed.
-  const findSetupPage = () => context.pages().find((page) => page.url().endsWith('/options.html'));
-  await expect.poll(findSetupPage).toBeDefined();
-  const setupPage = findSetupPage();
-
-  async function submitSetup(address: string, token: string) {
-    await setupPage.getByLabel('Server address').fill(address);
-    await setupPage.getByLabel('Token').fill(token);
-    await setupPage.getByRole('button', { name: 'Connect' }).click();
-  }
-
-  async function connectServer(address: string, token: string) {
-    await submitSetup(address, token);
-    await expect(setupPage.getByText("You're connected")).toBeVisible();
-  }
-
-  async function openTab(url: string) {
-    const page = await context.newPage();
-    await page.goto(url);
-    return page;
-  }
-
-  /** Playwright does not report a popup that opens, but a new connection lists it among its pages. */
-  async function waitForPopup() {
-    const isPopupUrl = (url: string) => url.includes('/popup.html');
-    await expect
-      .poll(async () => (await session.send('Target.getTargets')).targetInfos.some(({ url }) => isPopupUrl(url)))
-      .toBe(true);
-    const connection = await chromium.connectOverCDP(`http://127.0.0.1:${debuggingPort}`);
-    return connection
-      .contexts()[0]
-      .pages()
-      .find((page) => isPopupUrl(page.url()));
-  }
-
-  /** Returns the popup. */
-  async function clickToolbarButton(page: Page) {
-    await page.bringToFront();
-    const { targetInfos } = await session.send('Target.getTargets', { filter: [{ type: 'tab' }] });
-    const { targetId } = targetInfos.find((target) => target.url === page.url());
-    await session.send('Extensions.triggerAction', { id: new URL(worker.url()).host, targetId });
-    return waitForPopup();
-  }
-
-  /** Returns the popup. Headless Chromium has no context menu, so this dispatches the menu's event. */
-  async function clickLinkMenuItem(linkUrl: string) {
-    await worker.evaluate(async (url) => {
-      const [tab] = await chrome.tabs.query({ active: true, lastFocusedWindow: true });
-      chrome.contextMenus.onClicked.dispatch({ menuItemId: 'link', linkUrl: url }, tab);
-    }, linkUrl);
-    return waitForPopup();
-  }
-
-  return { setupPage, submitSetup, connectServer, openTab, clickToolbarButton, clickLinkMenuItem };
-}
-
-/** Runs the bookmarklet in `page` and returns its window. As with a real bookmark, the page's CSP applies to what it does. */
+/** Runs the bookmarklet in `page` and returns its window. As with a real bookmark, the page's CSP applies. */
 export async function runBookmarklet(page: Page, bookmarkletUrl: string) {
   const [saveWindow] = await Promise.all([
     page.context().waitForEvent('page'),
@@ -103,17 +38,7 @@ export const test = base.extend({
 
   extension: async ({}, use, testInfo) => {
     const profileDirectory = testInfo.outputPath('profile');
-    const context = await chromium.launchPersistentContext(profileDirectory, {
-      executablePath: findChromium(),
-      viewport: { width: 1100, height: 760 },
-      args: [
-        ...CHROMIUM_ARGUMENTS,
-        `--disable-extensions-except=${EXTENSION_DIRECTORY}`,
-        `--load-extension=${EXTENSION_DIRECTORY}`,
-        '--enable-unsafe-extension-debugging',
-        '--remote-debugging-port=0',
-      ],
-    });
+    const context = await launchWithExtension(profileDirectory);
     await use(await createExtensionDriver(context, profileDirectory));
     await context.close();
   },

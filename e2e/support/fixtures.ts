@@ -5,6 +5,10 @@ import { createMagicLink } from '../../apps/server/src/features/auth/magicLinks.
 import { runFeatureJobs } from '../../apps/server/src/jobs/runFeatureJobs.ts';
 import { startTestServer, type TestServer } from '../../apps/server/test/testServer.ts';
 import { startWhisperStub, type WhisperStub } from '../../apps/server/test/whisperStub.ts';
+import { deliverUrl } from './controls.ts';
+
+/** The options of an assertion or action that waits for a model or parser. */
+export const PROCESSING_TIMEOUT = { timeout: 60_000 };
 
 /** Drives the phone app's preview in `page`. */
 export function createPhone(page: Page, server: TestServer) {
@@ -30,10 +34,16 @@ export function createPhone(page: Page, server: TestServer) {
 
   /** Opens Card detail in the running app, as a link from a reminder does. */
   async function openItem(itemId: string) {
-    await page.evaluate((url) => window.deviceControls.deliverUrl(url), `savesearch://items/${itemId}`);
+    await deliverUrl(page, `savesearch://items/${itemId}`);
   }
 
-  return { openApp, openLink, signIn, openDrawerScreen, openItem };
+  /** Sets the clocks of the phone and the server, which keep running from `time`. */
+  async function setTime(time: Date) {
+    server.clock.setTime(time);
+    await page.clock.setSystemTime(time);
+  }
+
+  return { openApp, openLink, signIn, openDrawerScreen, openItem, setTime };
 }
 
 interface WorkerFixtures {

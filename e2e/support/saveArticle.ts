@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { TestUser } from '../../apps/server/test/testClient.ts';
 import { createFakePageFetcher } from '../../apps/server/test/fakePageFetcher.ts';
 import type { TestServer } from '../../apps/server/test/testServer.ts';
-import { expect } from './fixtures.ts';
+import { expect, PROCESSING_TIMEOUT } from './fixtures.ts';
 
 /** Saves a link whose page is `html`, and resolves with the item when it is ready. */
 export async function saveArticle(server: TestServer, user: TestUser, html: string) {
@@ -11,6 +11,6 @@ export async function saveArticle(server: TestServer, user: TestUser, html: stri
   server.services.pageFetcher.fetchPage = createFakePageFetcher({ [url]: { body: html } }).fetchPage;
 
   const { id } = await server.saveLink(user, url);
-  await expect.poll(async () => (await server.getItem(user, id)).status, { timeout: 60_000 }).toBe('ready');
+  await expect.poll(async () => (await server.getItem(user, id)).status, PROCESSING_TIMEOUT).toBe('ready');
   return server.getItem(user, id);
 }

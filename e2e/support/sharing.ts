@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import { seedDemoLibrary } from '../../apps/server/dev/demo/seedDemoLibrary.ts';
 import { seedDemoSharing } from '../../apps/server/dev/demo/seedDemoSharing.ts';
 import type { TestServer } from '../../apps/server/test/testServer.ts';
+import { pressButton } from './controls.ts';
 
 /** Creates a user with the demo library, team and shares. Each call needs a `domain` of its own. */
 export async function createSharingUser(server: TestServer, domain: string) {
@@ -11,15 +12,7 @@ export async function createSharingUser(server: TestServer, domain: string) {
   return user;
 }
 
-export function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
 export async function chooseTagAction(page: Page, tagName: string, actionName: string) {
   await pressButton(page, `Options for ${tagName}`);
   await pressButton(page, actionName);
-}
-
-export function dismissSheet(page: Page) {
-  return page.getByRole('button', { name: 'Dismiss' }).click({ position: { x: 10, y: 10 } });
 }

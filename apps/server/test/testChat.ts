@@ -1,6 +1,12 @@
 import { randomInt } from 'node:crypto';
 import type { FakeMessengerGateway } from '../dev/fakes/fakeMessengerGateway.ts';
-import { buildTextMessage, type MessageFields, type WebhookMessage } from '../dev/fakes/webhookMessages.ts';
+import {
+  buildMediaMessage,
+  buildTextMessage,
+  type MediaFields,
+  type MessageFields,
+  type WebhookMessage,
+} from '../dev/fakes/webhookMessages.ts';
 import type { User } from '../src/database/tables/accounts.ts';
 import type { TestUser } from './testClient.ts';
 
@@ -33,6 +39,12 @@ export function createTestChat(gateway: FakeMessengerGateway, serverUrl: string,
     return deliverMessage(buildTextMessage({ from: user.messengerPhone, body, ...fields }));
   }
 
+  function deliverMedia(user: ChatUser, content: Buffer, fields: Omit<MediaFields, 'mediaId'>) {
+    return deliverMessage(
+      buildMediaMessage({ from: user.messengerPhone, mediaId: gateway.addMedia(content), ...fields }),
+    );
+  }
+
   function listSentMessages(user: ChatUser) {
     return gateway.sentMessages.filter((message) => message.recipient.phone === user.messengerPhone);
   }
@@ -45,5 +57,5 @@ export function createTestChat(gateway: FakeMessengerGateway, serverUrl: string,
     return listSentMessages(user).flatMap(({ content }) => (content.kind === 'reaction' ? content.emoji : []));
   }
 
-  return { deliverMessage, deliverText, listSentMessages, listSentTexts, listSentReactions };
+  return { deliverMessage, deliverText, deliverMedia, listSentMessages, listSentTexts, listSentReactions };
 }

@@ -17,7 +17,7 @@ export interface MessageFields {
   quotedMessageId?: string;
 }
 
-interface MediaFields extends MessageFields {
+export interface MediaFields extends MessageFields {
   type: 'image' | 'audio' | 'video' | 'document';
   mediaId: string;
   mimeType: string;
