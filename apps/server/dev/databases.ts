@@ -1,23 +1,11 @@
-import { existsSync, readFileSync } from 'node:fs';
-import { parseEnv } from 'node:util';
 import pg from 'pg';
+import { PrerequisiteError } from './prerequisiteError.ts';
 
-const DEFAULT_DATABASE_URL = 'postgres://postgres:postgres@localhost:5432/save_search_dev';
-const ENV_FILE = new URL('../../../.env', import.meta.url);
+export const INSUFFICIENT_PRIVILEGE_CODE = '42501';
 
 const LOGIN_HINT = `Start PostgreSQL 15 or later and set DATABASE_URL, or create the default login:
   Debian:   sudo -u postgres psql -c "ALTER ROLE postgres PASSWORD 'postgres'"
   Homebrew: psql postgres -c "CREATE ROLE postgres LOGIN CREATEDB CREATEROLE PASSWORD 'postgres'"`;
-
-export class PrerequisiteError extends Error {}
-
-/** `DATABASE_URL` from the environment or `.env`, for development, tests and benchmarks. */
-export function getDevDatabaseUrl(): string {
-  const fileVariables: NodeJS.Dict<string> = existsSync(ENV_FILE)
-    ? { ...parseEnv(readFileSync(ENV_FILE, 'utf8')) }
-    : {};
-  return process.env.DATABASE_URL || fileVariables.DATABASE_URL || DEFAULT_DATABASE_URL;
-}
 
 export function replaceDatabaseName(databaseUrl: string, databaseName: string): string {
   const url = new URL(databaseUrl);
@@ -45,6 +33,18 @@ async function queryServer(databaseUrl: string, statement: string): Promise<pg.Q
   }
 }
 
+export async function createDatabase(databaseUrl: string): Promise<void> {
+  const name = getDatabaseName(databaseUrl);
+  try {
+    await queryServer(databaseUrl, `CREATE DATABASE ${pg.escapeIdentifier(name)} TEMPLATE template0 ENCODING 'UTF8'`);
+  } catch (error) {
+    if (error instanceof pg.DatabaseError && error.code === INSUFFICIENT_PRIVILEGE_CODE) {
+      throw new PrerequisiteError(`Cannot create the database ${name}. The role in DATABASE_URL needs CREATEDB.`);
+    }
+    throw error;
+  }
+}
+
 export async function createDatabaseIfMissing(databaseUrl: string): Promise<void> {
   const name = getDatabaseName(databaseUrl);
   const { rowCount } = await queryServer(
@@ -52,7 +52,7 @@ export async function createDatabaseIfMissing(databaseUrl: string): Promise<void
     `SELECT FROM pg_database WHERE datname = ${pg.escapeLiteral(name)}`,
   );
   if (rowCount === 0) {
-    await queryServer(databaseUrl, `CREATE DATABASE ${pg.escapeIdentifier(name)} TEMPLATE template0 ENCODING 'UTF8'`);
+    await createDatabase(databaseUrl);
   }
 }
 

@@ -5,11 +5,12 @@ import { startApi } from '../src/http/startApi.ts';
 import { runFeatureJobs } from '../src/jobs/runFeatureJobs.ts';
 import { closeServices } from '../src/services.ts';
 import { startConsole } from './console/startConsole.ts';
-import { createDatabaseIfMissing, PrerequisiteError } from './databases.ts';
+import { createDatabaseIfMissing } from './databases.ts';
 import { seedDemoUsers } from './demo/seedDemoUsers.ts';
 import { readDevConfig, type DevConfig } from './devConfig.ts';
 import { createDevServices } from './devServices.ts';
 import { assertPortAvailable, LOOPBACK_HOST } from './ports.ts';
+import { PrerequisiteError } from './prerequisiteError.ts';
 
 async function runDevServer(config: DevConfig): Promise<void> {
   const apiHost = config.LAN_HOST ? '0.0.0.0' : LOOPBACK_HOST;

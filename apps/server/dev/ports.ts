@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { createServer } from 'node:net';
-import { PrerequisiteError } from './databases.ts';
+import { PrerequisiteError } from './prerequisiteError.ts';
 
 export const LOOPBACK_HOST = '127.0.0.1';
 
