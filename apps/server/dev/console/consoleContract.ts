@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { DemoUser } from '../demo/demoTypes.ts';
 
 /** Matches "image/svg+xml". */
 const MIME_TYPE = /^[\w.+-]+\/[\w.+-]+$/;
@@ -26,17 +27,24 @@ export type UserContent = z.infer<typeof userContentSchema>;
 export type FileContent = Extract<UserContent, { kind: 'file' }>;
 export type LocationContent = Extract<UserContent, { kind: 'location' }>;
 
-export interface ListContent {
+export interface SelectionRow {
+  selectionId: string;
+  title: string;
+  description: string;
+}
+
+interface ListContent {
   kind: 'list';
   text: string;
-  rows: { selectionId: string; title: string; description: string }[];
+  rows: SelectionRow[];
 }
 
 export interface TemplateContent {
   kind: 'template';
   name: string;
-  parameters: string[];
-  buttonSelectionId?: string;
+  text: string;
+  /** The quick-reply buttons. */
+  rows: SelectionRow[];
 }
 
 export type ChatContent = UserContent | ListContent | TemplateContent;
@@ -62,12 +70,6 @@ export interface ChatMessage extends Omit<UserMessage, 'content'> {
 export const sampleNameSchema = z.enum(['link', 'receipt', 'voice', 'document', 'place', 'note', 'search']);
 export type SampleName = z.infer<typeof sampleNameSchema>;
 
-export interface DemoAccount {
-  email: string;
-  messengerPhone: string;
-  plan: 'free' | 'premium';
-}
-
 export interface CapturedEmail {
   to: string;
   subject: string;
@@ -87,7 +89,7 @@ export interface ConsoleState {
   /** Milliseconds since the epoch. */
   previewBuiltAt: number;
   contactPhone: string;
-  accounts: DemoAccount[];
+  accounts: DemoUser[];
   /** The three lists are oldest first. */
   messages: ChatMessage[];
   emails: CapturedEmail[];

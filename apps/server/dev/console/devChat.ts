@@ -1,6 +1,7 @@
 import type { DevServices } from '../devServices.ts';
 import type { SentMessage } from '../fakes/fakeMessengerGateway.ts';
 import type { ChatContent, ChatMessage, UserMessage } from './consoleContract.ts';
+import { renderTemplate } from './renderTemplate.ts';
 import { toWebhookMessage } from './toWebhookMessage.ts';
 
 /** Both sides of every chat with the capture contact, kept in memory. */
@@ -24,6 +25,8 @@ function toChatContent({ id, content }: SentMessage): ChatContent | null {
       const { content: bytes, ...fields } = content;
       return { ...fields, fileId: id, sizeBytes: bytes.length };
     }
+    case 'template':
+      return renderTemplate(content);
     default:
       return content;
   }
@@ -32,10 +35,11 @@ function toChatContent({ id, content }: SentMessage): ChatContent | null {
 function toContactMessage(message: SentMessage): ChatMessage | null {
   const { id, quotedMessageId, recipient, sentAt } = message;
   const content = toChatContent(message);
+  if (!content) {
+    return null;
+  }
   const phone = recipient.phone ?? '';
-  return (
-    content && { id, author: 'contact', phone, content, isForwarded: false, quotedMessageId, sentAt: sentAt.getTime() }
-  );
+  return { id, author: 'contact', phone, content, isForwarded: false, quotedMessageId, sentAt: sentAt.getTime() };
 }
 
 function getReactionsByMessageId(sentMessages: SentMessage[]): Map<string, string> {

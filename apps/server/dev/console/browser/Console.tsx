@@ -1,8 +1,9 @@
 import type { VNode } from 'preact';
 import { useEffect, useRef, useState } from 'preact/hooks';
-import type { ConsoleState, DemoAccount } from '../consoleContract.ts';
+import type { DemoUser } from '../../demo/demoTypes.ts';
+import type { ConsoleState } from '../consoleContract.ts';
 import { Chat } from './chat/Chat.tsx';
-import { UNLINKED_PHONE } from './chat/ChatHeader.tsx';
+import { UNLINKED_PHONE } from './chat/senders.ts';
 import { createSignInLink } from './consoleApi.ts';
 import { isAppLink, OpenUrlContext } from './links.ts';
 import { PhoneFrame } from './preview/PhoneFrame.tsx';
@@ -40,7 +41,7 @@ export function Console({ initialState }: { initialState: ConsoleState }): VNode
     }
   }
 
-  async function signIn(account: DemoAccount): Promise<void> {
+  async function signIn(account: DemoUser): Promise<void> {
     setSenderPhone(account.messengerPhone);
     preview.signInWithLink((await createSignInLink(account.email)).url);
   }

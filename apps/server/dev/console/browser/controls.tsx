@@ -32,6 +32,17 @@ export function Switch({ label, isOn, onChange }: SwitchProps): VNode {
   );
 }
 
+export function ErrorMessage({ prefix, message }: { prefix: string; message: string | null }): VNode | null {
+  if (!message) {
+    return null;
+  }
+  return (
+    <p class="error" role="alert">
+      {prefix}: {message}
+    </p>
+  );
+}
+
 interface DialogProps {
   title: string;
   subtitle: string;

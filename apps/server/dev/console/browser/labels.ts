@@ -1,5 +1,4 @@
 import type { ChatContent } from '../consoleContract.ts';
-import { renderTemplate } from './templates.ts';
 
 export const PLAN_NAMES = { premium: 'Premium', free: 'Free' };
 
@@ -20,8 +19,6 @@ export function summarizeContent(content: ChatContent): string {
       return content.caption || content.fileName;
     case 'location':
       return content.placeName || 'Location';
-    case 'template':
-      return renderTemplate(content).text;
     default:
       return content.text;
   }

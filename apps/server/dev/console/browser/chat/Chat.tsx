@@ -3,10 +3,11 @@ import type { VNode } from 'preact';
 import { useState } from 'preact/hooks';
 import type { ConsoleState, UserContent } from '../../consoleContract.ts';
 import { createSample, sendMessage } from '../consoleApi.ts';
-import { IconButton, Switch } from '../controls.tsx';
+import { ErrorMessage, IconButton, Switch } from '../controls.tsx';
 import { useAction } from '../useAction.ts';
 import { ChatHeader } from './ChatHeader.tsx';
-import { Composer, type Draft } from './Composer.tsx';
+import { Composer } from './Composer.tsx';
+import type { Draft } from './composerControls.tsx';
 import { EmptyChat } from './EmptyChat.tsx';
 import { MessageList } from './MessageList.tsx';
 import { Quote } from './Quote.tsx';
@@ -57,11 +58,7 @@ export function Chat({ state, senderPhone, draft, onSelectSender }: ChatProps): 
           <Switch label="Forwarded" isOn={isForwarded} onChange={setIsForwarded} />
         </div>
         <SampleButtons onSelect={(name) => actions.runAction(async () => sendContent(await createSample(name)))} />
-        {actions.errorMessage && (
-          <p class="error" role="alert">
-            Not sent: {actions.errorMessage}
-          </p>
-        )}
+        <ErrorMessage prefix="Not sent" message={actions.errorMessage} />
         {quotedMessage && (
           <div class="composer-attachment">
             <Quote message={quotedMessage} />

@@ -1,9 +1,7 @@
 import type { VNode } from 'preact';
 import type { ConsoleState } from '../../consoleContract.ts';
-import { formatPhone, PLAN_NAMES } from '../labels.ts';
-
-/** A sender that belongs to no account until it sends a link code. */
-export const UNLINKED_PHONE = '15550001003';
+import { formatPhone } from '../labels.ts';
+import { listSenders } from './senders.ts';
 
 interface ChatHeaderProps {
   state: ConsoleState;
@@ -12,11 +10,6 @@ interface ChatHeaderProps {
 }
 
 export function ChatHeader({ state, senderPhone, onSelectSender }: ChatHeaderProps): VNode {
-  const senders = [
-    ...state.accounts.map((account) => ({ label: PLAN_NAMES[account.plan], phone: account.messengerPhone })),
-    { label: 'New number', phone: UNLINKED_PHONE },
-  ];
-
   return (
     <header>
       <img class="app-icon" src="/icon.svg" alt="" />
@@ -27,7 +20,7 @@ export function ChatHeader({ state, senderPhone, onSelectSender }: ChatHeaderPro
         </span>
       </div>
       <div class="senders" role="radiogroup" aria-label="Sender">
-        {senders.map(({ label, phone }) => (
+        {listSenders(state.accounts).map(({ label, phone }) => (
           <label key={phone} title={`Send from ${formatPhone(phone)}`}>
             <input type="radio" name="sender" checked={phone === senderPhone} onChange={() => onSelectSender(phone)} />
             {label}

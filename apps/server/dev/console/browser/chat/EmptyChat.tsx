@@ -1,5 +1,5 @@
 import type { VNode } from 'preact';
-import { UNLINKED_PHONE } from './ChatHeader.tsx';
+import { UNLINKED_PHONE } from './senders.ts';
 
 const LINKED_TEXTS = {
   title: 'Send anything',

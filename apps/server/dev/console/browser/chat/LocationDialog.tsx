@@ -1,11 +1,22 @@
-import type { TargetedSubmitEvent, VNode } from 'preact';
+import type { InputHTMLAttributes, TargetedSubmitEvent, VNode } from 'preact';
 import type { LocationContent } from '../../consoleContract.ts';
-import { Dialog } from '../controls.tsx';
+import { Dialog, ErrorMessage } from '../controls.tsx';
 import { useAction } from '../useAction.ts';
+
+const COORDINATE_ATTRIBUTES = { type: 'number', step: 'any', required: true };
 
 interface LocationDialogProps {
   onSend(location: LocationContent): Promise<void>;
   onClose(): void;
+}
+
+function Field({ label, ...attributes }: InputHTMLAttributes & { label: string }): VNode {
+  return (
+    <label>
+      {label}
+      <input class="field" {...attributes} />
+    </label>
+  );
 }
 
 function readLocation(form: FormData): LocationContent {
@@ -30,36 +41,11 @@ export function LocationDialog({ onSend, onClose }: LocationDialogProps): VNode 
   return (
     <Dialog title="Share a location" subtitle="Without a name or an address, it is a dropped pin." onClose={onClose}>
       <form class="location-form" onSubmit={handleSubmit}>
-        <label>
-          Name
-          <input class="field" name="placeName" />
-        </label>
-        <label>
-          Address
-          <input class="field" name="placeAddress" />
-        </label>
-        <label>
-          Latitude
-          <input class="field" name="lat" type="number" step="any" min={-90} max={90} defaultValue="38.6916" required />
-        </label>
-        <label>
-          Longitude
-          <input
-            class="field"
-            name="lng"
-            type="number"
-            step="any"
-            min={-180}
-            max={180}
-            defaultValue="-9.216"
-            required
-          />
-        </label>
-        {errorMessage && (
-          <p class="error" role="alert">
-            Not sent: {errorMessage}
-          </p>
-        )}
+        <Field label="Name" name="placeName" />
+        <Field label="Address" name="placeAddress" />
+        <Field label="Latitude" name="lat" {...COORDINATE_ATTRIBUTES} min={-90} max={90} defaultValue="38.6916" />
+        <Field label="Longitude" name="lng" {...COORDINATE_ATTRIBUTES} min={-180} max={180} defaultValue="-9.216" />
+        <ErrorMessage prefix="Not sent" message={errorMessage} />
         <button class="button" disabled={isPending}>
           Send location
         </button>

@@ -1,16 +1,12 @@
 import { ChevronRight, LayoutTemplate, MapPin } from 'lucide-preact';
 import type { VNode } from 'preact';
-import type { ChatContent, ListContent, LocationContent, TemplateContent, UserContent } from '../../consoleContract.ts';
-import { renderTemplate } from '../templates.ts';
+import type { ChatContent, LocationContent, SelectionRow, UserContent } from '../../consoleContract.ts';
 import { FileAttachment } from './FileAttachment.tsx';
 import { MessageText } from './MessageText.tsx';
 
-interface ContentProps<Content> {
-  content: Content;
-  onSelect(selection: UserContent): void;
-}
+type SelectionHandler = (selection: UserContent) => void;
 
-function SelectionRows({ content: rows, onSelect }: ContentProps<ListContent['rows']>): VNode {
+function SelectionRows({ rows, onSelect }: { rows: SelectionRow[]; onSelect: SelectionHandler }): VNode {
   return (
     <div class="selection-rows">
       {rows.map(({ selectionId, title, description }) => (
@@ -30,22 +26,6 @@ function SelectionRows({ content: rows, onSelect }: ContentProps<ListContent['ro
   );
 }
 
-function Template({ content, onSelect }: ContentProps<TemplateContent>): VNode {
-  const { name, buttonSelectionId: selectionId } = content;
-  const { text, buttonLabel } = renderTemplate(content);
-  return (
-    <>
-      <p class="bubble-label">
-        <LayoutTemplate size={14} /> Template {name}
-      </p>
-      <MessageText text={text} />
-      {selectionId && (
-        <SelectionRows content={[{ selectionId, title: buttonLabel, description: '' }]} onSelect={onSelect} />
-      )}
-    </>
-  );
-}
-
 function Location({ content }: { content: LocationContent }): VNode {
   return (
     <div class="location">
@@ -60,7 +40,7 @@ function Location({ content }: { content: LocationContent }): VNode {
   );
 }
 
-export function MessageContent({ content, onSelect }: ContentProps<ChatContent>): VNode {
+export function MessageContent({ content, onSelect }: { content: ChatContent; onSelect: SelectionHandler }): VNode {
   switch (content.kind) {
     case 'text':
     case 'selection':
@@ -78,10 +58,18 @@ export function MessageContent({ content, onSelect }: ContentProps<ChatContent>)
       return (
         <>
           <MessageText text={content.text} />
-          <SelectionRows content={content.rows} onSelect={onSelect} />
+          <SelectionRows rows={content.rows} onSelect={onSelect} />
         </>
       );
     case 'template':
-      return <Template content={content} onSelect={onSelect} />;
+      return (
+        <>
+          <p class="bubble-label">
+            <LayoutTemplate size={14} /> Template {content.name}
+          </p>
+          <MessageText text={content.text} />
+          {content.rows.length > 0 && <SelectionRows rows={content.rows} onSelect={onSelect} />}
+        </>
+      );
   }
 }

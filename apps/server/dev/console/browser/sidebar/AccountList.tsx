@@ -1,6 +1,7 @@
 import { Check, Sparkles, UserRound } from 'lucide-preact';
 import type { VNode } from 'preact';
-import type { DemoAccount } from '../../consoleContract.ts';
+import type { DemoUser } from '../../../demo/demoTypes.ts';
+import { ErrorMessage } from '../controls.tsx';
 import { PLAN_NAMES } from '../labels.ts';
 import { useAction } from '../useAction.ts';
 import { SidebarRow } from './SidebarRow.tsx';
@@ -11,9 +12,9 @@ const PLAN_APPEARANCES = {
 } as const;
 
 interface AccountListProps {
-  accounts: DemoAccount[];
+  accounts: DemoUser[];
   signedInEmail: string | undefined;
-  onSignIn(account: DemoAccount): Promise<void>;
+  onSignIn(account: DemoUser): Promise<void>;
 }
 
 export function AccountList({ accounts, signedInEmail, onSignIn }: AccountListProps): VNode {
@@ -41,11 +42,7 @@ export function AccountList({ accounts, signedInEmail, onSignIn }: AccountListPr
           </SidebarRow>
         ))}
       </div>
-      {errorMessage && (
-        <p class="error" role="alert">
-          Couldn’t sign in: {errorMessage}
-        </p>
-      )}
+      <ErrorMessage prefix="Couldn’t sign in" message={errorMessage} />
     </section>
   );
 }

@@ -1,5 +1,6 @@
 import type { VNode } from 'preact';
-import type { ConsoleState, DemoAccount } from '../../consoleContract.ts';
+import type { DemoUser } from '../../../demo/demoTypes.ts';
+import type { ConsoleState } from '../../consoleContract.ts';
 import { Switch } from '../controls.tsx';
 import type { Preview } from '../preview/usePreview.ts';
 import { AccountList } from './AccountList.tsx';
@@ -8,7 +9,7 @@ import { Inbox } from './Inbox.tsx';
 interface SidebarProps {
   state: ConsoleState;
   preview: Preview;
-  onSignIn(account: DemoAccount): Promise<void>;
+  onSignIn(account: DemoUser): Promise<void>;
 }
 
 export function Sidebar({ state, preview, onSignIn }: SidebarProps): VNode {
