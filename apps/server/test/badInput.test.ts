@@ -28,7 +28,7 @@ async function importFile(content) {
 
 describe('text with a NUL character and a lone surrogate', () => {
   const TEXT = 'le\0mon \ud83d';
-  const EXPECTED = 'lemon \ufffd';
+  const STORED_TEXT = 'lemon \ufffd';
 
   it("is saved as a document's name and caption", async () => {
     const mediaId = server.messenger.addMedia(Buffer.from('Zest'));
@@ -36,7 +36,7 @@ describe('text with a NUL character and a lone surrogate', () => {
 
     await server.deliverMessage(buildMediaMessage({ from: user.messengerPhone, ...fields }));
 
-    expect(await server.listItems(user)).toMatchObject([{ status: 'ready', fileName: EXPECTED, note: EXPECTED }]);
+    expect(await server.listItems(user)).toMatchObject([{ status: 'ready', fileName: STORED_TEXT, note: STORED_TEXT }]);
   });
 
   it("is saved as a location's name", async () => {
@@ -44,7 +44,7 @@ describe('text with a NUL character and a lone surrogate', () => {
 
     await server.deliverMessage(buildLocationMessage({ from: user.messengerPhone, ...location }));
 
-    expect(await server.listItems(user)).toMatchObject([{ status: 'ready', placeName: EXPECTED }]);
+    expect(await server.listItems(user)).toMatchObject([{ status: 'ready', placeName: STORED_TEXT }]);
   });
 
   it('is saved as a reminder from the chat', async () => {
@@ -65,7 +65,7 @@ describe('text with a NUL character and a lone surrogate', () => {
 
     await server.runJobs();
 
-    expect(await server.getItem(user, id)).toMatchObject({ fileName: EXPECTED, documentText: EXPECTED });
+    expect(await server.getItem(user, id)).toMatchObject({ fileName: STORED_TEXT, documentText: STORED_TEXT });
   });
 
   it('is saved by an edit', async () => {
@@ -73,13 +73,13 @@ describe('text with a NUL character and a lone surrogate', () => {
 
     const item = await server.editItem(user, id, { title: TEXT, note: TEXT, addedTags: [TEXT] });
 
-    expect(item).toMatchObject({ title: EXPECTED, note: EXPECTED, tags: [{ name: EXPECTED }] });
+    expect(item).toMatchObject({ title: STORED_TEXT, note: STORED_TEXT, tags: [{ name: STORED_TEXT }] });
   });
 
   it('names the same tag as its stored form', async () => {
-    const { tags } = await server.saveNote(user, 'Buy stamps', { tags: [TEXT, EXPECTED] });
+    const { tags } = await server.saveNote(user, 'Buy stamps', { tags: [TEXT, STORED_TEXT] });
 
-    expect(tags).toEqual([{ name: EXPECTED, source: 'user' }]);
+    expect(tags).toEqual([{ name: STORED_TEXT, source: 'user' }]);
   });
 
   it('is saved as the new name of a tag', async () => {
@@ -88,7 +88,7 @@ describe('text with a NUL character and a lone surrogate', () => {
 
     await server.callApi(user, 'PATCH', `/api/v1/tags/${tags[0].id}`, { name: TEXT });
 
-    expect(await server.listItems(user)).toMatchObject([{ tags: [{ name: EXPECTED }] }]);
+    expect(await server.listItems(user)).toMatchObject([{ tags: [{ name: STORED_TEXT }] }]);
   });
 
   it('is saved from the extension', async () => {
@@ -98,18 +98,18 @@ describe('text with a NUL character and a lone surrogate', () => {
     await server.callApi({ sessionToken: token }, 'POST', '/api/v1/desktop/items', page);
 
     expect(await server.listItems(user)).toMatchObject([
-      { title: EXPECTED, note: EXPECTED, tags: [{ name: EXPECTED }] },
+      { title: STORED_TEXT, note: STORED_TEXT, tags: [{ name: STORED_TEXT }] },
     ]);
   });
 
   it("is saved as a team's name", async () => {
-    expect(await server.callApi(user, 'POST', '/api/v1/teams', { name: TEXT })).toMatchObject({ name: EXPECTED });
+    expect(await server.callApi(user, 'POST', '/api/v1/teams', { name: TEXT })).toMatchObject({ name: STORED_TEXT });
   });
 
   it('is saved as a reminder from the app', async () => {
     const reminder = await server.callApi(user, 'POST', '/api/v1/reminders', buildReminder(TEXT));
 
-    expect(reminder.text).toBe(EXPECTED);
+    expect(reminder.text).toBe(STORED_TEXT);
   });
 });
 

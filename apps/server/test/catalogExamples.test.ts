@@ -3,7 +3,7 @@ import { getTranslator } from '@save-search/locales';
 import { TAXONOMIES } from '@save-search/locales/taxonomy';
 import { isReminderCommand, parseQuery, parseReminder } from '@save-search/text';
 import { createLinkedUser } from './testChat.ts';
-import { startTestServer, type TestServer } from './testServer.ts';
+import { startTestServer } from './testServer.ts';
 
 /** A Wednesday. */
 const NOW = new Date('2027-01-06T10:00:00Z');
@@ -14,11 +14,8 @@ const IN_TWO_HOURS = '2027-01-06T12:00';
 /** Matches “Saturday”, „Samstag“ and «sábado», and captures the word. */
 const QUOTATION = /[“„«](.+?)[”“»]/g;
 
-let server: TestServer;
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.stop());
+const server = await startTestServer();
+afterAll(server.stop);
 
 describe.each(LOCALES)('in %s', (locale) => {
   const t = getTranslator(locale);

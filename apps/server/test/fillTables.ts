@@ -1,47 +1,24 @@
 import { randomUUID } from 'node:crypto';
-import { sql } from 'kysely';
 import { createMagicLink } from '../src/features/auth/magicLinks.ts';
 import { wrapBookmarks } from './importFiles.ts';
-import { createSharingClient } from './sharingClient.ts';
+import { insertRow } from './tables.ts';
 import type { TestUser } from './testClient.ts';
 import type { TestServer } from './testServer.ts';
 
-export async function listTables({ services }: TestServer, schema: string) {
-  const query = sql<{ name: string }>`SELECT tablename AS name FROM pg_tables WHERE schemaname = ${schema} ORDER BY 1`;
-  return (await query.execute(services.database)).rows.map((row) => row.name);
-}
-
-/** Returns the tables, those of the job queue included, in which any column contains one of `values`. */
-export async function findTablesContaining(server: TestServer, values: string[]) {
-  const patterns = values.map((value) => `%${value}%`);
-  const matchingTables: string[] = [];
-  for (const schema of ['public', 'graphile_worker']) {
-    for (const table of await listTables(server, schema)) {
-      const query = sql`SELECT 1 FROM ${sql.id(schema, table)} AS entry WHERE entry::text LIKE ANY(${patterns}) LIMIT 1`;
-      if ((await query.execute(server.services.database)).rows.length > 0) {
-        matchingTables.push(table);
-      }
-    }
-  }
-  return matchingTables;
-}
-
 async function fillSharingTables(server: TestServer, user: TestUser, itemId: string) {
-  const sharing = createSharingClient(server.services);
   const colleague = await server.createUser();
   await server.saveNote(colleague, 'Office plants', { tags: ['office'] });
-  const { id: teamId } = await sharing.createTeam(colleague, [user]);
-  const { tagId } = await sharing.shareTag(colleague, 'office', { mode: 'team', teamId });
-  await sharing.addTeamItem(user, { tagId, teamId }, itemId);
-  await sharing.shareTag(colleague, 'office', { mode: 'people', email: user.email });
-  await sharing.shareTag(user, 'receipt', { mode: 'link' });
-  await sharing.createTeam(user, [colleague]);
+  const { id: teamId } = await server.createTeam(colleague, [user]);
+  const { tagId } = await server.shareTag(colleague, 'office', { mode: 'team', teamId });
+  await server.addTeamItem(user, { tagId, teamId }, itemId);
+  await server.shareTag(colleague, 'office', { mode: 'people', email: user.email });
+  await server.shareTag(user, 'receipt', { mode: 'link' });
+  await server.createTeam(user, [colleague]);
 }
 
 /** These rows otherwise need a payment, a scanned receipt, a due reminder, a model or 450 items. */
 async function insertRemainingRows(server: TestServer, ownerId: string, receipt: { tableId: string; itemId: string }) {
-  const { database, clock } = server.services;
-  const createdAt = clock.getNow();
+  const createdAt = server.clock.getNow();
   const subscription = { status: 'paid', billingPeriod: 'yearly', periodEndsAt: createdAt, createdAt };
   const rowsByTable = {
     billingCustomers: { customerId: randomUUID() },
@@ -53,11 +30,7 @@ async function insertRemainingRows(server: TestServer, ownerId: string, receipt:
     quotaWarnings: {},
   };
   for (const [table, row] of Object.entries(rowsByTable)) {
-    await database
-      .insertInto(table as keyof typeof rowsByTable)
-      .values({ ...row, ownerId })
-      .onConflict((conflict) => conflict.doNothing())
-      .execute();
+    await insertRow(server, table, { ...row, ownerId });
   }
 }
 
@@ -68,7 +41,7 @@ export async function fillTables(server: TestServer, user: TestUser) {
   await server.saveFile(user, Buffer.from('Lease'), 'lease.txt', 'text/plain');
   await fillSharingTables(server, user, item.id);
 
-  const { id: triggerTagId } = await createSharingClient(server.services).getTag(user, 'receipt');
+  const { id: triggerTagId } = await server.getTag(user, 'receipt');
   const { tableId } = await server.services.database
     .insertInto('automations')
     .values({ ownerId: user.id, kind: 'receipt', triggerTagId })

@@ -1,7 +1,6 @@
 import { execFileSync } from 'node:child_process';
-import { buffer } from 'node:stream/consumers';
 import sharp from 'sharp';
-import { ZipFile } from 'yazl';
+import { buildZip } from './importFiles.ts';
 
 export const ARTICLE_PARAGRAPH =
   'Zest the lemons straight into the warm butter, add a ladle of cooking water, and toss until the sauce coats every strand.';
@@ -76,11 +75,7 @@ export function buildDocx(text: string): Promise<Buffer> {
       ContentType="application/vnd.openxmlformats-officedocument.wordprocessingml.document.main+xml"/></Types>`;
   const document = `<w:document xmlns:w="http://schemas.openxmlformats.org/wordprocessingml/2006/main">
     <w:body><w:p><w:r><w:t>${text}</w:t></w:r></w:p></w:body></w:document>`;
-  const zip = new ZipFile();
-  zip.addBuffer(Buffer.from(contentTypes), '[Content_Types].xml');
-  zip.addBuffer(Buffer.from(document), 'word/document.xml');
-  zip.end();
-  return buffer(zip.outputStream);
+  return buildZip({ '[Content_Types].xml': contentTypes, 'word/document.xml': document });
 }
 
 export function generateMedia(options: string): Buffer {

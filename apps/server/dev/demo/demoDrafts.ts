@@ -33,7 +33,9 @@ type BuiltContent = ItemContent & Pick<DemoDraft, 'recognizedText'>;
 /** Derives a UUID from the user and a key of `LIBRARY_ITEMS`, so that seeding twice creates no second item. */
 export function getDemoItemId(user: Pick<User, 'id'>, itemName: string): string {
   const digest = createHash('sha256').update(`${user.id}/${itemName}`).digest('hex');
-  return `${digest.slice(0, 8)}-${digest.slice(8, 12)}-4${digest.slice(12, 15)}-8${digest.slice(15, 18)}-${digest.slice(18, 30)}`;
+  const versionGroup = `4${digest.slice(12, 15)}`;
+  const variantGroup = `8${digest.slice(15, 18)}`;
+  return [digest.slice(0, 8), digest.slice(8, 12), versionGroup, variantGroup, digest.slice(18, 30)].join('-');
 }
 
 async function buildImageContent({ jpeg, recognizedText }: DrawnImage): Promise<BuiltContent> {

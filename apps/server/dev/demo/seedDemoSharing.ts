@@ -34,7 +34,7 @@ const WEDDING_CONTENTS = [
 ];
 
 /** The address has the domain of `user`. Returns undefined if that account exists already. */
-function createFriend({ database }: Services, user: User, name: string): Promise<User | undefined> {
+function createTeamMember({ database }: Services, user: User, name: string): Promise<User | undefined> {
   const { email, locale, timezone, createdAt } = user;
   return database
     .insertInto('users')
@@ -86,10 +86,10 @@ function addPendingMatches(
   });
 }
 
-/** Gives `user`, who has the demo library, a team with two friends and shared tags in both directions, once. */
+/** Gives `user`, who has the demo library, a team with two members and shared tags in both directions, once. */
 export async function seedDemoSharing(services: Services, user: User): Promise<void> {
-  const marta = await createFriend(services, user, 'marta');
-  const tom = await createFriend(services, user, 'tom');
+  const marta = await createTeamMember(services, user, 'marta');
+  const tom = await createTeamMember(services, user, 'tom');
   if (!marta || !tom) {
     return;
   }

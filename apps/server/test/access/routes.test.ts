@@ -30,25 +30,38 @@ it('has a row in ACCESS_MATRIX for each authenticated route', () => {
   expect(ACCESS_MATRIX.map(([route]) => route).sort()).toEqual(authenticatedRoutes.sort());
 });
 
-for (const [route, expectedStatuses, buildRequest] of ACCESS_MATRIX) {
-  it(`gives each role its status, and private data to the owner only: ${route}`, async () => {
-    const [method, pattern] = route.split(' ');
-    const scenario = method === 'GET' ? readOnlyScenario : await createScenario(server);
-    const statuses = {};
-    const nonOwnerBodies = [];
+async function sendRequests(route, buildRequest) {
+  const [method, pattern] = route.split(' ');
+  const scenario = method === 'GET' ? readOnlyScenario : await createScenario(server);
+  const statusesByRole = {};
+  const nonOwnerBodies = [];
 
-    for (const role of ROLES) {
-      const { params, query, body } = buildRequest?.(scenario, role) ?? {};
-      const path = pattern.replace(/:(\w+)/g, (_match, name) => params[name]);
-      const url = `${API_PREFIX}${path}?${new URLSearchParams(query)}`;
-      const response = await server.sendRequest(scenario.users[role], method, url, body);
-      statuses[role] = response.status;
-      if (role !== 'owner') {
-        nonOwnerBodies.push(response.body);
-      }
+  for (const role of ROLES) {
+    const { params, query, body } = buildRequest?.(scenario, role) ?? {};
+    const path = pattern.replace(/:(\w+)/g, (_match, name) => params[name]);
+    const url = `${API_PREFIX}${path}?${new URLSearchParams(query)}`;
+    const response = await server.sendRequest(scenario.users[role], method, url, body);
+    statusesByRole[role] = response.status;
+    if (role !== 'owner') {
+      nonOwnerBodies.push(response.body);
     }
+  }
+  return { statusesByRole, nonOwnerBodies };
+}
 
-    expect(statuses).toEqual(expectedStatuses);
-    expect(JSON.stringify(nonOwnerBodies)).not.toContain(PRIVATE_TEXT);
+for (const [route, expectedStatuses, buildRequest] of ACCESS_MATRIX) {
+  describe(route, () => {
+    let responses;
+    beforeAll(async () => {
+      responses = await sendRequests(route, buildRequest);
+    });
+
+    it('gives each role its status', () => {
+      expect(responses.statusesByRole).toEqual(expectedStatuses);
+    });
+
+    it('shows private data to the owner only', () => {
+      expect(JSON.stringify(responses.nonOwnerBodies)).not.toContain(PRIVATE_TEXT);
+    });
   });
 }

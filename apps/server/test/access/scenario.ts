@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { sql } from 'kysely';
+import { insertRow } from '../tables.ts';
 import type { TestServer } from '../testServer.ts';
 
 /** Marks the owner's data that no share reveals. */
@@ -7,21 +7,13 @@ export const PRIVATE_TEXT = 'confidential';
 
 export type Scenario = Awaited<ReturnType<typeof createScenario>>;
 
-/** Inserts `row` as the tables' owner. Table and column names are in snake case. */
-export async function insertRow(server: TestServer, table: string, row: object) {
-  const columns = sql.join(Object.keys(row).map((column) => sql.id(column)));
-  await sql`INSERT INTO ${sql.table(table)} (${columns}) VALUES (${sql.join(Object.values(row))})`.execute(
-    server.services.database,
-  );
-}
-
 /** Rows that only the owner may reach. Add one here for each kind of resource that a route's URL names. */
 async function createPrivateResources(server: TestServer, ownerId: string) {
   const now = server.clock.getNow();
 
   async function insertResource(table: string, columns: object) {
     const id = randomUUID();
-    await insertRow(server, table, { id, owner_id: ownerId, ...columns });
+    await insertRow(server, table, { id, ownerId: ownerId, ...columns });
     return id;
   }
 
@@ -31,29 +23,29 @@ async function createPrivateResources(server: TestServer, ownerId: string) {
     type: 'photo',
     source: 'app',
     title: PRIVATE_TEXT,
-    archive_key: archiveKey,
-    created_at: now,
-    updated_at: now,
+    archiveKey: archiveKey,
+    createdAt: now,
+    updatedAt: now,
   });
   const tableId = randomUUID();
   return {
     privateItemId,
-    reminderId: await insertResource('reminders', { text: PRIVATE_TEXT, due_at: '2099-01-01' }),
-    importId: await insertResource('import_jobs', {
+    reminderId: await insertResource('reminders', { text: PRIVATE_TEXT, dueAt: '2099-01-01' }),
+    importId: await insertResource('importJobs', {
       source: 'pocket',
       status: 'done',
-      file_name: PRIVATE_TEXT,
-      created_at: now,
+      fileName: PRIVATE_TEXT,
+      createdAt: now,
     }),
-    automationId: await insertResource('automations', { kind: 'receipt', table_id: tableId }),
-    receiptRowId: await insertResource('receipt_rows', {
-      table_id: tableId,
-      item_id: privateItemId,
-      saved_date: now,
+    automationId: await insertResource('automations', { kind: 'receipt', tableId: tableId }),
+    receiptRowId: await insertResource('receiptRows', {
+      tableId: tableId,
+      itemId: privateItemId,
+      savedDate: now,
       merchant: PRIVATE_TEXT,
       currency: 'EUR',
       confidence: 1,
-      is_retained: true,
+      isRetained: true,
     }),
   };
 }

@@ -8,7 +8,7 @@ import type { Database } from '../../../src/database/database.ts';
 import { PAYMENT_WEBHOOK_PATH } from '../../../src/features/billing/webhook.ts';
 import { registerFontRoutes } from '../../../src/http/pages/fonts.ts';
 import { LOOPBACK_HOST } from '../../ports.ts';
-import { createFakeLedger, FAKE_PRICES } from './fakeLedger.ts';
+import { createFakeLedger, FAKE_PRICES, type FakeLedger } from './fakeLedger.ts';
 import { registerPaymentPages } from './paymentPages.tsx';
 
 const eventSchema = z.object({ customerId: z.string() });
@@ -19,11 +19,11 @@ export interface FakePaymentGateway extends PaymentGateway {
   stop(): Promise<void>;
 }
 
-/** Serves its pages on a free port of loopback, or of every interface if `lanHost` is set. */
-export async function startFakePaymentGateway(clock: Clock, lanHost?: string): Promise<FakePaymentGateway> {
-  const ledger = createFakeLedger(clock);
-  const webhookSignature = randomUUID();
-
+async function startPageServer(
+  ledger: FakeLedger,
+  webhookSignature: string,
+  lanHost?: string,
+): Promise<{ origin: string; stop(): Promise<void> }> {
   const app = fastify({ forceCloseConnections: true }).withTypeProvider<ZodTypeProvider>();
   app.setValidatorCompiler(validatorCompiler);
   registerFontRoutes(app);
@@ -38,7 +38,26 @@ export async function startFakePaymentGateway(clock: Clock, lanHost?: string): P
     }
   });
   const { port } = new URL(await app.listen({ host: lanHost ? '0.0.0.0' : LOOPBACK_HOST, port: 0 }));
-  const origin = `http://${lanHost ?? LOOPBACK_HOST}:${port}`;
+  return { origin: `http://${lanHost ?? LOOPBACK_HOST}:${port}`, stop: () => app.close() };
+}
+
+async function restoreSubscriptions(ledger: FakeLedger, database: Database): Promise<void> {
+  const rows = await database
+    .selectFrom('subscriptions')
+    .innerJoin('billingCustomers', 'billingCustomers.ownerId', 'subscriptions.ownerId')
+    .select(['customerId', 'id', 'status', 'billingPeriod', 'periodEndsAt', 'endsAt', 'createdAt'])
+    .orderBy('createdAt')
+    .execute();
+  for (const { customerId, ...subscription } of rows) {
+    ledger.subscriptionsByCustomerId.set(customerId, subscription);
+  }
+}
+
+/** Serves its pages on a free port of loopback, or of every interface if `lanHost` is set. */
+export async function startFakePaymentGateway(clock: Clock, lanHost?: string): Promise<FakePaymentGateway> {
+  const ledger = createFakeLedger(clock);
+  const webhookSignature = randomUUID();
+  const { origin, stop } = await startPageServer(ledger, webhookSignature, lanHost);
 
   return {
     listPrices: async () => Object.values(FAKE_PRICES),
@@ -76,17 +95,7 @@ export async function startFakePaymentGateway(clock: Clock, lanHost?: string): P
         ledger.changeSubscription(subscription, 'end');
       }
     },
-    async restoreSubscriptions(database) {
-      const rows = await database
-        .selectFrom('subscriptions')
-        .innerJoin('billingCustomers', 'billingCustomers.ownerId', 'subscriptions.ownerId')
-        .select(['customerId', 'id', 'status', 'billingPeriod', 'periodEndsAt', 'endsAt', 'createdAt'])
-        .orderBy('createdAt')
-        .execute();
-      for (const { customerId, ...subscription } of rows) {
-        ledger.subscriptionsByCustomerId.set(customerId, subscription);
-      }
-    },
-    stop: () => app.close(),
+    restoreSubscriptions: (database) => restoreSubscriptions(ledger, database),
+    stop,
   };
 }

@@ -1,7 +1,8 @@
 import { existsSync } from 'node:fs';
 import { jest } from '@jest/globals';
 import { DELETED_ACCOUNT_RETENTION_DAYS } from '@save-search/contract';
-import { fillTables, findTablesContaining, listTables } from '../../../test/fillTables.ts';
+import { fillTables } from '../../../test/fillTables.ts';
+import { findTablesContaining, listTables } from '../../../test/tables.ts';
 import { createLinkedUser } from '../../../test/testChat.ts';
 import type { TestUser } from '../../../test/testClient.ts';
 import { startTestServer } from '../../../test/testServer.ts';
