@@ -1,5 +1,6 @@
 import { test as base, expect } from '@playwright/test';
 import { createTemporaryStorage } from '../apps/server/test/temporaryStorage.ts';
+import { pressButton } from './support/controls.ts';
 import { startDevProcess } from './support/devProcess.ts';
 
 const test = base.extend<{ consoleUrl: string }>({
