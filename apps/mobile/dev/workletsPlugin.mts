@@ -5,9 +5,9 @@ import { createRequire } from 'node:module';
 import { basename, join } from 'node:path';
 import type { Plugin } from 'vite';
 
-/** Example: `node_modules/react-native-reanimated/lib/module/index.js`. */
+/** The code that passes worklets to Reanimated's hooks. In a browser, Reanimated's own worklets are plain functions. */
 const WORKLET_SOURCE_PATH =
-  /(react-native-(reanimated|worklets|gesture-handler|drawer-layout|image-zoom)|bottom-sheet|apps\/mobile\/src)\/.*\.[jt]sx?$/;
+  /(react-native-(gesture-handler|drawer-layout|image-zoom)|bottom-sheet|apps\/mobile\/src)\/.*\.[jt]sx?$/;
 /** Example: `useAnimatedStyle(() => …)`. */
 const WORKLET_USAGE = /worklet|useAnimated|useDerivedValue|Gesture\./;
 
