@@ -14,4 +14,4 @@ class WorkletsTransformer extends TsJestTransformer {
   }
 }
 
-module.exports = { createTransformer: (config) => new WorkletsTransformer(config) };
+module.exports = new WorkletsTransformer({ tsconfig: '<rootDir>/tsconfig.json' });
