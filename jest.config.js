@@ -3,6 +3,8 @@ export default {
   testMatch: ['**/*.test.ts'],
   extensionsToTreatAsEsm: ['.ts', '.tsx'],
   transform: { '\\.tsx?$': ['ts-jest', { useESM: true }] },
+  globalSetup: '<rootDir>/apps/server/test/globalSetup.js',
+  globalTeardown: '<rootDir>/apps/server/test/globalTeardown.js',
   // The default on two cores is one worker, which idles whenever it waits for PostgreSQL.
   maxWorkers: 3,
   testTimeout: 60_000,

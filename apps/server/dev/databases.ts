@@ -33,10 +33,12 @@ async function queryServer(databaseUrl: string, statement: string): Promise<pg.Q
   }
 }
 
-export async function createDatabase(databaseUrl: string): Promise<void> {
+/** Creates an empty database, or a copy of the one at `templateUrl`. */
+export async function createDatabase(databaseUrl: string, templateUrl?: string): Promise<void> {
   const name = getDatabaseName(databaseUrl);
+  const template = templateUrl ? pg.escapeIdentifier(getDatabaseName(templateUrl)) : 'template0';
   try {
-    await queryServer(databaseUrl, `CREATE DATABASE ${pg.escapeIdentifier(name)} TEMPLATE template0 ENCODING 'UTF8'`);
+    await queryServer(databaseUrl, `CREATE DATABASE ${pg.escapeIdentifier(name)} TEMPLATE ${template} ENCODING 'UTF8'`);
   } catch (error) {
     if (error instanceof pg.DatabaseError && error.code === INSUFFICIENT_PRIVILEGE_CODE) {
       throw new PrerequisiteError(`Cannot create the database ${name}. The role in DATABASE_URL needs CREATEDB.`);

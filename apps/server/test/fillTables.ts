@@ -34,7 +34,7 @@ async function insertRemainingRows(server: TestServer, ownerId: string, receipt:
   }
 }
 
-/** Gives `user`, who is premium and linked to WhatsApp, a file, a queued job and a row in every table of user data. */
+/** Gives `user`, who has premium, WhatsApp and the digest, a file, a queued job and a row in each table of user data. */
 export async function fillTables(server: TestServer, user: TestUser) {
   const item = await server.saveNote(user, 'Coffee 3.20', { tags: ['receipt', 'draft'] });
   await server.editItem(user, item.id, { editId: randomUUID(), removedTags: ['draft'] });

@@ -5,11 +5,11 @@ import { join } from 'node:path';
 import { createDatabase, dropDatabase, replaceDatabaseName } from '../dev/databases.ts';
 import { readDevConfig } from '../dev/devConfig.ts';
 
-/** Creates an empty database on the development PostgreSQL server, and an empty media directory. */
-export async function createTemporaryStorage() {
+/** Creates an empty media directory, and a database that is empty or a copy of the one at `templateUrl`. */
+export async function createTemporaryStorage(templateUrl?: string) {
   const databaseName = `save_search_test_${randomBytes(8).toString('hex')}`;
   const databaseUrl = replaceDatabaseName(readDevConfig().DATABASE_URL, databaseName);
-  await createDatabase(databaseUrl);
+  await createDatabase(databaseUrl, templateUrl);
   const mediaDirectory = await mkdtemp(join(tmpdir(), 'save-search-media-'));
   return {
     databaseUrl,

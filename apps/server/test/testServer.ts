@@ -107,7 +107,9 @@ async function startServerOnStorage(databaseUrl: string, mediaDirectory: string,
 
 /** Starts the API on loopback with its own database. `LOG_LEVEL=warn` shows why a job failed. */
 export async function startTestServer(overrides: Partial<Services> = {}) {
-  const { databaseUrl, mediaDirectory, deleteStorage } = await createTemporaryStorage();
+  const { databaseUrl, mediaDirectory, deleteStorage } = await createTemporaryStorage(
+    process.env.TEMPLATE_DATABASE_URL,
+  );
   try {
     await disableSynchronousCommit(databaseUrl);
     const server = await startServerOnStorage(databaseUrl, mediaDirectory, overrides);

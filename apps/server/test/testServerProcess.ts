@@ -6,6 +6,7 @@ import { deserialize, serialize } from 'node:v8';
 import { CompiledQuery } from 'kysely';
 import { lockUser } from '../src/features/accounts/users.ts';
 import { createMagicLink } from '../src/features/auth/magicLinks.ts';
+import { createTemplateDatabase } from './templateDatabase.ts';
 import { startTestServer } from './testServer.ts';
 
 export type RemoteMembers = Awaited<ReturnType<typeof startRemoteServer>>;
@@ -50,6 +51,7 @@ async function callMethod({ serverId, methodName, parameters }) {
   return { url: server.url, methodNames: Object.keys(server).filter((name) => typeof server[name] === 'function') };
 }
 
+const dropTemplateDatabase = await createTemplateDatabase();
 const host = createServer(async (request, response) => {
   try {
     response.end(serialize({ result: await callMethod(deserialize(await buffer(request))) }));
@@ -62,5 +64,6 @@ await once(host.listen(0, '127.0.0.1'), 'listening');
 process.on('disconnect', async () => {
   host.close();
   await Promise.all([...serversById.values()].map((server) => server.stop()));
+  await dropTemplateDatabase();
 });
 process.send({ hostUrl: `http://127.0.0.1:${host.address().port}` });

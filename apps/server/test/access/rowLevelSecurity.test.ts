@@ -12,7 +12,7 @@ const server = await startTestServer();
 const { database } = server.services;
 afterAll(server.stop);
 
-await fillTables(server, await createLinkedUser(server, { plan: 'premium' }));
+await fillTables(server, await createLinkedUser(server, { plan: 'premium', digestEnabled: true }));
 // This table has no owner, so `fillTables` does not fill it.
 await insertRow(server, 'hostSchedules', { hostHash: 'hash', reservedUntil: new Date() });
 const { users, itemId } = await createScenario(server);

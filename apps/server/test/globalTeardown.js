@@ -1,0 +1,3 @@
+export default async function tearDownTemplateDatabase() {
+  await globalThis.dropTemplateDatabase();
+}
