@@ -1,4 +1,3 @@
-import { isUtf8 } from 'node:buffer';
 import { readFile } from 'node:fs/promises';
 import { decodeBuffer } from 'encoding-sniffer';
 import type { PdfContent } from './contentExtractor.ts';
@@ -38,8 +37,7 @@ export async function readDocx(path: string): Promise<DocumentResult<string>> {
   return parseFile(path, async (buffer) => (await mammoth.extractRawText({ buffer })).value);
 }
 
+/** Reads UTF-8, or the encoding of a byte order mark. */
 export function readPlainText(path: string): Promise<DocumentResult<string>> {
-  return parseFile(path, async (content) =>
-    decodeBuffer(content, { transportLayerEncodingLabel: isUtf8(content) ? 'utf-8' : 'windows-1252' }),
-  );
+  return parseFile(path, async (content) => decodeBuffer(content, { transportLayerEncodingLabel: 'utf-8' }));
 }

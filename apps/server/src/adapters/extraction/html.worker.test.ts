@@ -25,7 +25,12 @@ async function readArticleEnd(body) {
 describe('decoding', () => {
   it.each([
     ['undeclared UTF-8', Buffer.from('<title>Café</title>'), 'text/html', 'Café'],
-    ['undeclared Windows-1252', Buffer.from('<title>Café</title>', 'latin1'), 'text/html', 'Café'],
+    [
+      'a charset that is declared late',
+      Buffer.from(`${' '.repeat(2000)}<meta charset="latin1"><title>Café</title>`, 'latin1'),
+      'text/html',
+      'Café',
+    ],
     [
       'the charset of the header',
       Buffer.from('<title>\xd7\xe0\xe9</title>', 'latin1'),

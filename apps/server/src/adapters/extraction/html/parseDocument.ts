@@ -1,4 +1,3 @@
-import { isUtf8 } from 'node:buffer';
 import { decodeBuffer } from 'encoding-sniffer';
 // This export is one file, which a new thread loads in a quarter of the time.
 import { parseHTML } from 'linkedom/worker';
@@ -7,6 +6,8 @@ import type { HtmlSource } from '../contentExtractor.ts';
 
 /** Captures "ISO-8859-1" in `text/html; charset="ISO-8859-1"`. */
 const CHARSET_PARAMETER = /charset=["']?([\w-]+)/i;
+/** Pages often declare their charset after the 1,024 bytes that the standard allows. */
+const MAX_CHARSET_SCAN_BYTES = 65_536;
 const LAZY_SOURCE_ATTRIBUTES = ['data-src', 'data-lazy-src', 'data-original'];
 /** Readability's time and memory grow faster than a page's size and depth. */
 const MAX_NODE_COUNT = 80_000;
@@ -39,7 +40,8 @@ function truncateTree(root: DefaultTreeAdapterTypes.Document): void {
 export function parseDocument({ html, contentType, url }: HtmlSource): Document {
   const text = decodeBuffer(Buffer.from(html), {
     transportLayerEncodingLabel: CHARSET_PARAMETER.exec(contentType)?.[1],
-    defaultEncoding: isUtf8(html) ? 'utf-8' : 'windows-1252',
+    defaultEncoding: 'utf-8',
+    maxBytes: MAX_CHARSET_SCAN_BYTES,
   });
   // parse5 adds the elements that HTML lets a page omit, such as `<body>`. linkedom does not.
   const tree = parse(text);

@@ -1,4 +1,3 @@
-import { isUtf8 } from 'node:buffer';
 import { MAX_ZIP_ENTRY_COUNT, MAX_ZIP_EXPANDED_GIGABYTES } from '@save-search/contract';
 import { openPromise, type Entry, type ZipFile } from 'yauzl';
 import type { ImportFile } from './importFile.ts';
@@ -21,8 +20,8 @@ function throwZipError(cause: unknown): never {
 }
 
 /** macOS writes decomposed UTF-8 names, and omits the flag that declares UTF-8. */
-function getEntryPath({ fileName, fileNameRaw }: Entry): string {
-  return (isUtf8(fileNameRaw) ? fileNameRaw.toString() : fileName).replaceAll('\\', '/').normalize();
+function getEntryPath({ fileNameRaw }: Entry): string {
+  return fileNameRaw.toString().replaceAll('\\', '/').normalize();
 }
 
 async function* readEntry(zip: ZipFile, entry: Entry): AsyncGenerator<Buffer> {
