@@ -41,6 +41,7 @@ export { FLOATING_BAR_CLEARANCE, Screen } from './layout/Screen';
 export { SectionHeading } from './layout/SectionHeading';
 export { useBackButton } from './layout/useBackButton';
 export { useBottomInset } from './layout/useBottomInset';
+export { MAX_LABEL_FONT_SCALE, useFontScale, useHasLargeText } from './layout/useFontScale';
 export { VirtualList } from './layout/VirtualList';
 export { useIsKeyboardVisible } from './layout/useIsKeyboardVisible';
 export { useIsShortWindow } from './layout/useIsShortWindow';

@@ -4,7 +4,7 @@ import Images from 'lucide-react-native/icons/images';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Card, Column, IconTile, Row, spacing, Spinner, Text } from '../../ui';
+import { Card, Column, IconTile, MAX_LABEL_FONT_SCALE, Row, spacing, Spinner, Text } from '../../ui';
 import { FILE_SOURCES, type FileSource } from './fileSources';
 
 interface FileSourceButtonsProps {
@@ -35,7 +35,7 @@ export function FileSourceButtons({ busySource, onSelect }: FileSourceButtonsPro
           <Column justify="center" style={styles.tile}>
             {source === busySource ? <Spinner /> : <IconTile {...TILES[source]} />}
           </Column>
-          <Text variant="label" numberOfLines={1} adjustsFontSizeToFit>
+          <Text variant="label" numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>
             {t(`addItem.fileSources.${source}`)}
           </Text>
         </Card>

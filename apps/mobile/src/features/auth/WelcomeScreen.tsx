@@ -5,10 +5,10 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePreference } from '../../data/hooks/usePreference';
 import { parseDeepLink } from '../../navigation/parseDeepLink';
-import { Banner, Collage, Column, Screen, sizes, spacing, Text, useIsShortWindow } from '../../ui';
+import { Banner, Collage, Column, Screen, sizes, spacing, Text, useFontScale, useIsShortWindow } from '../../ui';
 import { EmailForm } from './EmailForm';
 
-/** The height of the text and the form. The collage shrinks to fit what they leave. */
+/** The height of the text and the form at the default text size. The collage shrinks to fit what they leave. */
 const RESERVED_HEIGHT = 420;
 const MIN_COLLAGE_WIDTH = 190;
 const MAX_COLLAGE_WIDTH = 380;
@@ -16,11 +16,12 @@ const MAX_COLLAGE_WIDTH = 380;
 export function WelcomeScreen(): ReactElement {
   const { t } = useTranslation();
   const { width, height } = useWindowDimensions();
+  const fontScale = useFontScale();
   const isShortWindow = useIsShortWindow();
   const insets = useSafeAreaInsets();
   const [pendingLink] = usePreference('pendingLink');
   const isInvited = pendingLink !== null && parseDeepLink(pendingLink)?.name === 'JoinTeam';
-  const availableHeight = height - insets.top - insets.bottom - RESERVED_HEIGHT;
+  const availableHeight = height - insets.top - insets.bottom - RESERVED_HEIGHT * fontScale;
   const collageWidth = Math.min(width - 2 * sizes.screenMargin, availableHeight, MAX_COLLAGE_WIDTH);
 
   return (

@@ -74,7 +74,7 @@ export function PremiumOffer({ notice, isVerifyingCheckout }: PremiumOfferProps)
       footer={!isUnavailable && footer}
     >
       {notice ?? <Hero icon={Sparkles} title={t('billing.offerTitle')} />}
-      {/* A small phone shows the prices first, so that nobody continues without seeing them. */}
+      {/* A short window shows the prices first, so that nobody continues without seeing them. */}
       {!isShortWindow && <Benefits />}
       {renderPrices()}
       {isShortWindow && <Benefits />}

@@ -2,10 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View, type AccessibilityProps } from 'react-native';
 import type { LibraryItem } from '../../data/libraryItem';
-import { ROW_CARD_PADDING, RowCard, sizes, spacing, Text, useFormatter } from '../../ui';
+import { ROW_CARD_PADDING, RowCard, sizes, spacing, useFormatter } from '../../ui';
+import { CardTitle } from './CardTitle';
 import { ItemMeta } from './ItemMeta';
 import { hasStatusBadge, ItemStatusBadge } from './ItemStatusBadge';
-import { describeItem, getDisplayTitle } from './itemTexts';
+import { describeItem } from './itemTexts';
 import { ItemThumbnail, LIST_THUMBNAIL_SIZE } from './ItemThumbnail';
 import { SelectionMark } from './SelectionMark';
 import { SourceBadge } from './SourceBadge';
@@ -34,9 +35,7 @@ export function ItemCard({ item, isSelected, metaText, ...cardProps }: ItemCardP
     <RowCard isSelected={isSelected} aria-selected={isSelected} {...cardProps}>
       <ItemThumbnail item={item} />
       <View style={styles.texts}>
-        <Text variant="cardTitle" numberOfLines={2}>
-          {getDisplayTitle(item, t)}
-        </Text>
+        <CardTitle item={item} />
         <ItemMeta
           type={item.type}
           text={metaText ?? describeItem(item, formatter.formatTime(item.createdAt), t, formatter)}

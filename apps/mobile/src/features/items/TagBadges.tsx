@@ -1,8 +1,8 @@
 import type { ItemTag } from '@save-search/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
-import { Badge, Row, spacing } from '../../ui';
+import { StyleSheet } from 'react-native';
+import { Badge, Row, spacing, useFontScale } from '../../ui';
 
 const MEAN_CHARACTER_WIDTH = 6.4;
 /** A badge's padding and the gap after it. */
@@ -25,7 +25,7 @@ function countFittingTags(tags: readonly ItemTag[], width: number, fontScale: nu
 /** One line of tags. Those that do not fit in `width` become "+2". */
 export function TagBadges({ tags, width }: { tags: readonly ItemTag[]; width: number }): ReactElement | null {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   if (tags.length === 0) {
     return null;
   }

@@ -1,7 +1,17 @@
 import { useEffect, useRef, useState, type ReactElement, type RefObject } from 'react';
 import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
-import { createStyles, Icon, Pressable, radii, spacing, Text, useTheme, type Action } from '../../ui';
+import {
+  createStyles,
+  Icon,
+  MAX_LABEL_FONT_SCALE,
+  Pressable,
+  radii,
+  spacing,
+  Text,
+  useTheme,
+  type Action,
+} from '../../ui';
 import { ItemCard, type ItemCardProps } from '../items/ItemCard';
 
 interface SwipeableItemCardProps extends ItemCardProps {
@@ -85,7 +95,14 @@ function SwipeAction({ action, onChoose }: { action: Action; onChoose: () => voi
   return (
     <Pressable onPress={runAction} style={[styles.action, styles[tone]]}>
       <Icon icon={action.icon} color={tone} />
-      <Text variant="tag" font="semibold" color={tone} numberOfLines={1} adjustsFontSizeToFit>
+      <Text
+        variant="tag"
+        font="semibold"
+        color={tone}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+      >
         {action.label}
       </Text>
     </Pressable>

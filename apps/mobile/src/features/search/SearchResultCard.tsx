@@ -3,8 +3,9 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Column, HighlightedText, RowCard, Text, useFormatter, useTheme } from '../../ui';
+import { CardTitle } from '../items/CardTitle';
 import { ItemMeta } from '../items/ItemMeta';
-import { getDisplayTitle, getHostName } from '../items/itemTexts';
+import { getHostName } from '../items/itemTexts';
 import { ItemThumbnail } from '../items/ItemThumbnail';
 import { SourceBadge } from '../items/SourceBadge';
 import type { SearchHit } from './mergeResults';
@@ -29,7 +30,7 @@ export function SearchResultCard({ hit: { item, describeMatch }, onPress }: Sear
     <RowCard onPress={() => onPress(matchedWords)}>
       <ItemThumbnail item={item} />
       <Column flex={1} gap="xs" style={styles.texts}>
-        <HighlightedText variant="cardTitle" numberOfLines={2} text={getDisplayTitle(item, t)} ranges={titleRanges} />
+        <CardTitle item={item} ranges={titleRanges} />
         {snippet && snippet.text !== item.title && (
           <Text variant="bodySmall" color="secondary" numberOfLines={2}>
             <Text variant="bodySmall" font="semibold" color="secondary">

@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useItemActions } from '../../data/hooks/useItemActions';
 import { useDevice } from '../../device/DeviceProvider';
-import { Chip, Column, RowCard, spacing, Text, useErrorToast, useFormatter, useToast } from '../../ui';
+import { Chip, Column, RowCard, spacing, useErrorToast, useFormatter, useToast } from '../../ui';
+import { CardTitle } from '../items/CardTitle';
 import { ItemMeta } from '../items/ItemMeta';
 import { getDisplayTitle } from '../items/itemTexts';
 import { ItemThumbnail } from '../items/ItemThumbnail';
@@ -29,9 +30,7 @@ export function TrashCard({ item }: { item: ItemSummary }): ReactElement {
     <RowCard style={styles.card}>
       <ItemThumbnail item={item} width={56} />
       <Column flex={1} gap="xs">
-        <Text variant="cardTitle" numberOfLines={2}>
-          {title}
-        </Text>
+        <CardTitle item={item} />
         <ItemMeta type={item.type} text={t('trash.daysLeft', { count: remainingDays })} />
       </Column>
       <Chip label={t('trash.restore')} accessibilityLabel={t('trash.restoreNamed', { title })} onPress={restoreItem} />

@@ -94,6 +94,7 @@ const useStyles = createStyles(({ colors }) => ({
   target: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, maxWidth: '100%', justifyContent: 'center' },
   pill: {
     minHeight: 34,
+    marginVertical: spacing.xs,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

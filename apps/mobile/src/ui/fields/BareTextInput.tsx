@@ -1,6 +1,6 @@
 import { startTransition, useState, type ReactElement, type Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
-import { MAX_FONT_SCALE } from '../primitives/Text';
+import { MAX_FONT_SCALE } from '../layout/useFontScale';
 import { createStyles } from '../theme/createStyles';
 import { useTheme } from '../theme/ThemeProvider';
 

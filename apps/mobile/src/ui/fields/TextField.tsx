@@ -2,10 +2,12 @@ import type { LucideIcon } from 'lucide-react-native';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { Footnote } from '../display/Footnote';
+import { useFontScale } from '../layout/useFontScale';
 import { Icon } from '../primitives/Icon';
 import { Column } from '../primitives/Stack';
 import { Text } from '../primitives/Text';
 import { createStyles } from '../theme/createStyles';
+import { useTheme } from '../theme/ThemeProvider';
 import { radii, sizes, spacing } from '../theme/tokens';
 import { BareTextInput, type BareTextInputProps } from './BareTextInput';
 import { FieldError } from './FieldError';
@@ -37,6 +39,7 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactElement {
   const styles = useStyles();
+  const lineHeight = useTheme().textStyles.body.lineHeight * useFontScale();
   const [isFocused, setIsFocused] = useState(false);
 
   return (
@@ -48,7 +51,7 @@ export function TextField({
       )}
       <View style={[styles.frame, styles[shape], isFocused && styles.focused, Boolean(error) && styles.invalid]}>
         {icon && (
-          <View style={inputProps.multiline && styles.multilineIcon}>
+          <View style={inputProps.multiline && [styles.multilineIcon, { height: lineHeight }]}>
             <Icon icon={icon} color="secondary" />
           </View>
         )}
@@ -78,6 +81,8 @@ export function TextField({
   );
 }
 
+const MULTILINE_PADDING = 14;
+
 const useStyles = createStyles(({ colors, textStyles }) => ({
   frame: {
     flexDirection: 'row',
@@ -95,7 +100,11 @@ const useStyles = createStyles(({ colors, textStyles }) => ({
   input: { flex: 1, alignSelf: 'stretch' },
   lastChild: { marginEnd: spacing.lg },
   scrollableInput: { maxHeight: 220 },
-  multilineInput: { paddingVertical: 14, lineHeight: textStyles.body.lineHeight, textAlignVertical: 'top' },
-  multilineIcon: { alignSelf: 'flex-start', paddingTop: 15 },
+  multilineInput: {
+    paddingVertical: MULTILINE_PADDING,
+    lineHeight: textStyles.body.lineHeight,
+    textAlignVertical: 'top',
+  },
+  multilineIcon: { alignSelf: 'flex-start', justifyContent: 'center', marginTop: MULTILINE_PADDING },
   label: { paddingHorizontal: spacing.xs },
 }));

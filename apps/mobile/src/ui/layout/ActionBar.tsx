@@ -7,6 +7,7 @@ import { Pressable } from '../primitives/Pressable';
 import { Text } from '../primitives/Text';
 import { createStyles } from '../theme/createStyles';
 import { radii, spacing } from '../theme/tokens';
+import { MAX_LABEL_FONT_SCALE } from './useFontScale';
 
 export interface Action {
   label: string;
@@ -33,7 +34,13 @@ export function ActionBar({ actions }: { actions: readonly Action[] }): ReactEle
             style={styles.action}
           >
             {isLoading ? <Spinner color={color} /> : <Icon icon={icon} color={color} />}
-            <Text variant="tag" color={color} numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={1.3}>
+            <Text
+              variant="tag"
+              color={color}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+            >
               {label}
             </Text>
           </Pressable>

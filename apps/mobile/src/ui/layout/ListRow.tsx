@@ -10,6 +10,7 @@ import { Pressable } from '../primitives/Pressable';
 import { Row } from '../primitives/Stack';
 import { Text } from '../primitives/Text';
 import { sizes, spacing } from '../theme/tokens';
+import { useHasLargeText } from './useFontScale';
 
 export interface ListRowProps {
   title: string;
@@ -91,6 +92,17 @@ function RowContent({
   value,
 }: ListRowProps): ReactElement {
   const isDanger = variant === 'danger';
+  const hasLargeText = useHasLargeText();
+  const details = (
+    <>
+      {badge}
+      {value ? (
+        <Text variant="bodySmall" color="secondary" numberOfLines={2} style={!hasLargeText && styles.inlineValue}>
+          {value}
+        </Text>
+      ) : null}
+    </>
+  );
 
   return (
     <>
@@ -101,7 +113,7 @@ function RowContent({
           variant="cardTitle"
           font={variant === 'strong' ? 'semibold' : 'regular'}
           color={isDanger ? 'danger' : 'primary'}
-          numberOfLines={maxTitleLineCount}
+          numberOfLines={hasLargeText ? 2 * maxTitleLineCount : maxTitleLineCount}
         >
           {title}
         </Text>
@@ -110,13 +122,13 @@ function RowContent({
             {subtitle}
           </Text>
         ) : null}
+        {hasLargeText && (
+          <Row wrap gap="sm">
+            {details}
+          </Row>
+        )}
       </View>
-      {badge}
-      {value ? (
-        <Text variant="bodySmall" color="secondary" numberOfLines={2} style={styles.value}>
-          {value}
-        </Text>
-      ) : null}
+      {!hasLargeText && details}
     </>
   );
 }
@@ -136,7 +148,7 @@ const styles = StyleSheet.create({
   },
   bodyBeforeControl: { paddingEnd: spacing.xs },
   titles: { flex: 1 },
-  value: { maxWidth: '45%' },
+  inlineValue: { maxWidth: '45%' },
   chevron: { marginStart: -spacing.sm },
   control: { paddingEnd: spacing.md },
 });

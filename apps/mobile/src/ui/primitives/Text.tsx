@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { MAX_FONT_SCALE } from '../layout/useFontScale';
 import { useTheme } from '../theme/ThemeProvider';
 import { getColor, type ColorName } from '../theme/themes';
 import type { Fonts, TextVariant } from '../theme/typography';
@@ -11,8 +12,6 @@ export interface TextProps extends NativeTextProps {
   font?: keyof Fonts;
   align?: 'center';
 }
-
-export const MAX_FONT_SCALE = 2;
 
 /** Titles are large already, so they follow the system's text size less far than body text. */
 const MAX_TITLE_FONT_SCALES: Partial<Record<TextVariant, number>> = { hero: 1.15, screenTitle: 1.3, title: 1.5 };

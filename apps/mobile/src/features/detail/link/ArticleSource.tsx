@@ -19,7 +19,7 @@ export function ArticleSource({ item, isArchived }: ArticleSourceProps): ReactEl
 
   return (
     <Row wrap gap="sm" justify="space-between">
-      <Text variant="caption" color="secondary" numberOfLines={1}>
+      <Text variant="caption" color="secondary" numberOfLines={2}>
         {joinMetaParts([origin, readingTime])}
       </Text>
       {isArchived && <Badge icon={ShieldCheck} label={t('detail.link.savedCopy')} />}

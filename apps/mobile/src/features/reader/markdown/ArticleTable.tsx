@@ -1,7 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { usePreference } from '../../../data/hooks/usePreference';
-import { createStyles, radii, Row, spacing } from '../../../ui';
+import { createStyles, radii, Row, spacing, useFontScale } from '../../../ui';
 import { ArticleText } from '../ArticleText';
 
 type Cell = ReactNode[];
@@ -12,7 +12,7 @@ const MIN_COLUMN_WIDTH_EM = 5.8;
 /** Its columns share the available width, and scroll sideways where they would become too narrow. */
 export function ArticleTable({ header, rows }: { header: Cell[]; rows: Cell[][] }): ReactElement {
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const [fontSize] = usePreference('readerFontSize');
   const [availableWidth, setAvailableWidth] = useState(0);
   const width = Math.max(availableWidth, header.length * MIN_COLUMN_WIDTH_EM * fontSize * fontScale);

@@ -4,7 +4,17 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useDevice } from '../../../device/DeviceProvider';
-import { createStyles, durations, Pressable, radii, Row, spacing, Text, useFormatter } from '../../../ui';
+import {
+  createStyles,
+  durations,
+  MAX_LABEL_FONT_SCALE,
+  Pressable,
+  radii,
+  Row,
+  spacing,
+  Text,
+  useFormatter,
+} from '../../../ui';
 import { formatTotals } from './months';
 
 const MAX_BAR_HEIGHT = 84;
@@ -68,7 +78,14 @@ function MonthBar({ summary, fraction, isSelected, onPress }: MonthBarProps): Re
     <Pressable role="tab" aria-label={label} aria-selected={isSelected} onPress={onPress} style={styles.column}>
       <View style={styles.track}>
         {otherCurrency ? (
-          <Text variant="tag" color="secondary" align="center" numberOfLines={1} adjustsFontSizeToFit>
+          <Text
+            variant="tag"
+            color="secondary"
+            align="center"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+          >
             {otherCurrency}
           </Text>
         ) : null}
@@ -82,6 +99,7 @@ function MonthBar({ summary, fraction, isSelected, onPress }: MonthBarProps): Re
         align="center"
         numberOfLines={1}
         adjustsFontSizeToFit
+        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
       >
         {formatter.toDateTime(summary.month).toLocaleString({ month: 'short' })}
       </Text>

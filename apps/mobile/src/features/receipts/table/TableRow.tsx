@@ -2,18 +2,24 @@ import type { ReceiptRow } from '@save-search/contract';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, type TextStyle } from 'react-native';
-import { Badge, Pressable, Row, sizes, spacing, Text, useFormatter } from '../../../ui';
+import { StyleSheet, View, type TextStyle } from 'react-native';
+import { Badge, Pressable, Row, sizes, spacing, Text, useFontScale, useFormatter, useHasLargeText } from '../../../ui';
 
 const DATE_COLUMN_WIDTH = 54;
 
 function useDateColumnStyle(): TextStyle {
-  return { width: DATE_COLUMN_WIDTH * useWindowDimensions().fontScale, maxWidth: '28%' };
+  return { width: DATE_COLUMN_WIDTH * useFontScale(), maxWidth: '28%' };
 }
 
 export function ColumnHeadings(): ReactElement {
   const { t } = useTranslation();
   const dateColumnStyle = useDateColumnStyle();
+  const hasLargeText = useHasLargeText();
+
+  // Stacked rows have no columns. The empty view keeps the gap above the table.
+  if (hasLargeText) {
+    return <View />;
+  }
   return (
     <Row aria-hidden gap="sm" style={styles.headings}>
       <Text variant="heading" color="secondary" style={dateColumnStyle}>
@@ -33,14 +39,16 @@ export function TableRow({ row, onPress }: { row: ReceiptRow; onPress: () => voi
   const { t } = useTranslation();
   const { toDateTime, formatAmount } = useFormatter();
   const dateColumnStyle = useDateColumnStyle();
+  const hasColumns = !useHasLargeText();
+
   return (
-    <Pressable feedback="highlight" onPress={onPress} style={styles.row}>
-      <Text variant="caption" color="secondary" style={dateColumnStyle}>
+    <Pressable feedback="highlight" onPress={onPress} style={[styles.row, hasColumns && styles.columns]}>
+      <Text variant="caption" color="secondary" style={hasColumns && dateColumnStyle}>
         {row.date
           ? toDateTime(row.date).toLocaleString({ day: 'numeric', month: 'short' })
           : t('receipts.table.noDate')}
       </Text>
-      <Row wrap style={styles.merchantColumn}>
+      <Row wrap style={hasColumns && styles.merchantColumn}>
         <Text
           variant="cardTitle"
           font="regular"
@@ -52,7 +60,7 @@ export function TableRow({ row, onPress }: { row: ReceiptRow; onPress: () => voi
         </Text>
         {row.isFlagged && <Badge tone="warning" icon={TriangleAlert} label={t('receipts.flag')} />}
       </Row>
-      <Row wrap align="baseline" justify="flex-end" style={styles.amountColumn}>
+      <Row wrap gap="xs" align="baseline" style={hasColumns && styles.amountColumn}>
         {row.amount !== null && (
           <Text variant="cardTitle" style={styles.amount}>
             {formatAmount(row.amount)}
@@ -70,16 +78,10 @@ const ROW_PADDING = 14;
 
 const styles = StyleSheet.create({
   headings: { paddingHorizontal: ROW_PADDING + 1, paddingTop: spacing.xs, paddingBottom: 6 },
-  row: {
-    minHeight: sizes.control,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: ROW_PADDING,
-    paddingVertical: spacing.sm,
-  },
+  row: { minHeight: sizes.control, paddingHorizontal: ROW_PADDING, paddingVertical: spacing.sm },
+  columns: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   merchantColumn: { flex: 1, columnGap: spacing.sm, rowGap: 2 },
   merchant: { flexShrink: 1 },
-  amountColumn: { maxWidth: '45%', columnGap: spacing.xs },
+  amountColumn: { maxWidth: '45%', justifyContent: 'flex-end' },
   amount: { fontVariant: ['tabular-nums'] },
 });

@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { SharedItem } from '@save-search/contract';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Column, RowCard, spacing, Text } from '../../../ui';
-import { getDisplayTitle } from '../../items/itemTexts';
+import { Column, RowCard, spacing } from '../../../ui';
+import { CardTitle } from '../../items/CardTitle';
 import { ItemThumbnail } from '../../items/ItemThumbnail';
 import { SharedItemMeta } from './SharedItemMeta';
 
@@ -15,16 +14,13 @@ interface SharedItemCardProps {
 }
 
 export function SharedItemCard({ tagId, tagOwnerEmail, item }: SharedItemCardProps): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
 
   return (
     <RowCard onPress={() => navigation.navigate('SharedItem', { tagId, itemId: item.id })} style={styles.card}>
       <ItemThumbnail item={item} />
       <Column flex={1} gap="xs">
-        <Text variant="cardTitle" numberOfLines={2}>
-          {getDisplayTitle(item, t)}
-        </Text>
+        <CardTitle item={item} />
         <SharedItemMeta item={item} tagOwnerEmail={tagOwnerEmail} />
       </Column>
     </RowCard>
