@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { changeAppState } from '../../../test/appState';
 import { renderComponent } from '../../../test/renderApp';
 import { createSignedInDevice } from '../../../test/signedInDevice';
 import { setUpTestServer } from '../../../test/testServer';
@@ -37,9 +37,7 @@ it('saves typed text at once when the app goes to the background', async () => {
   jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate', 'Date'] });
   fireEvent.changeText(screen.getByLabelText('Note'), 'Buy stamps and ink');
   jest.useRealTimers();
-  await act(async () => {
-    jest.mocked(AppState.addEventListener).mock.calls.forEach(([, listener]) => listener('background'));
-  });
+  await changeAppState('background');
 
   await waitFor(async () => expect((await getServerItem()).note).toBe('Buy stamps and ink'));
 });

@@ -12,13 +12,12 @@ type Bound = 'firstDay' | 'lastDay';
 
 export function DateRangeForm({ initialRange: { dateFrom, dateTo }, onSubmit }: DateRangeFormProps): ReactElement {
   const { t } = useTranslation();
-  const { toDateTime, formatShortDate } = useFormatter();
-  const toIsoDate = (time: string | number): string => toDateTime(time).toISODate() ?? '';
-  const today = toIsoDate(Date.now());
+  const { toDateTime, formatIsoDate, formatShortDate } = useFormatter();
+  const today = formatIsoDate(Date.now());
   const [bound, setBound] = useState<Bound>('firstDay');
   const [days, setDays] = useState<Record<Bound, string>>({
-    firstDay: dateFrom ? toIsoDate(dateFrom) : today,
-    lastDay: dateTo ? toIsoDate(getInclusiveEnd(dateTo)) : today,
+    firstDay: dateFrom ? formatIsoDate(dateFrom) : today,
+    lastDay: dateTo ? formatIsoDate(getInclusiveEnd(dateTo)) : today,
   });
 
   /** A bound that passes the other one moves it too, so the range is never reversed. */

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { createAutomationEndpoint, listAutomationsEndpoint } from '@save-search/contract';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Plus from 'lucide-react-native/icons/plus';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useState, type ReactElement } from 'react';
@@ -7,7 +8,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAccount } from '../../data/hooks/useAccount';
 import { useEndpointMutation } from '../../data/hooks/useEndpoint';
+import { useIsOffline } from '../../data/hooks/useIsOffline';
 import {
+  Banner,
   Column,
   EmptyState,
   ErrorState,
@@ -61,6 +64,7 @@ function AutomationList({ onCreate }: { onCreate: () => void }): ReactElement {
   const { t } = useTranslation();
   const isPremium = useAccount().plan === 'premium';
   const list = useAutomations();
+  const isOffline = useIsOffline();
   const introduction = { title: t('receipts.introduction.title'), message: t('receipts.introduction.message') };
 
   if (list.isPending) {
@@ -84,6 +88,7 @@ function AutomationList({ onCreate }: { onCreate: () => void }): ReactElement {
   }
   return (
     <>
+      {isOffline && <Banner icon={CloudOff} message={t('receipts.banners.offline')} />}
       {!isPremium && <PausedBanner />}
       <View>
         <SectionHeading title={t('receipts.rules.heading')} />

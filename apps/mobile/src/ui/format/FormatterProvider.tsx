@@ -1,17 +1,25 @@
-import { createContext, useContext, useMemo, type ReactElement, type ReactNode } from 'react';
+import { createContext, useContext, useMemo, useSyncExternalStore, type ReactElement, type ReactNode } from 'react';
+import { subscribeToForeground } from '../../device/foreground';
 import { createDateFormatter, type DateFormatter } from './dateFormatter';
 import { createNumberFormatter, type NumberFormatter } from './numberFormatter';
 import { useLanguageTag } from './useLocale';
 
-export type Formatter = DateFormatter & NumberFormatter;
+export interface Formatter extends DateFormatter, NumberFormatter {
+  /** The user's date when the app last came to the foreground, as `YYYY-MM-DD`. */
+  today: string;
+}
 
 const FormatterContext = createContext<Formatter | null>(null);
 
 export function FormatterProvider({ timezone, children }: { timezone: string; children: ReactNode }): ReactElement {
   const languageTag = useLanguageTag();
+  const dateFormatter = useMemo(() => createDateFormatter(languageTag, timezone), [languageTag, timezone]);
+  const numberFormatter = useMemo(() => createNumberFormatter(languageTag), [languageTag]);
+  // A return to the app on a later day renders each relative date, such as "Today", again.
+  const today = useSyncExternalStore(subscribeToForeground, () => dateFormatter.formatIsoDate(Date.now()));
   const formatter = useMemo(
-    () => ({ ...createDateFormatter(languageTag, timezone), ...createNumberFormatter(languageTag) }),
-    [languageTag, timezone],
+    () => ({ ...dateFormatter, ...numberFormatter, today }),
+    [dateFormatter, numberFormatter, today],
   );
   return <FormatterContext value={formatter}>{children}</FormatterContext>;
 }

@@ -9,6 +9,8 @@ export interface DateFormatter {
   timezone: string;
   /** The value in the user's time zone and locale, for calendar arithmetic and other formats. */
   toDateTime(value: DateInput): DateTime;
+  /** "2026-06-14" */
+  formatIsoDate(value: DateInput): string;
   /** "June 14, 2026" */
   formatDate(value: DateInput): string;
   /** "Jun 14", with the year if it is not the current one. */
@@ -63,6 +65,7 @@ export function createDateFormatter(languageTag: string, userTimezone: string): 
     toDateTime,
     formatTime,
     formatRelativeDay,
+    formatIsoDate: (value) => toDateTime(value).toISODate() ?? '',
     formatDate: (value) => toDateTime(value).toLocaleString(DateTime.DATE_FULL),
     formatShortDate: (value) => formatDayAndMonth(toDateTime(value), 'short'),
     formatMonth: (value) => toDateTime(value).toLocaleString({ month: 'long', year: 'numeric' }),

@@ -14,7 +14,7 @@ import { ActionSheet, IconButton, useErrorToast, useFormatter } from '../../../u
 /** Hands the whole table to the system's share sheet, in a file named after `title` and today's date. */
 export function ExportButton({ automationId, title }: { automationId: string; title: string }): ReactElement {
   const { t } = useTranslation();
-  const { toDateTime } = useFormatter();
+  const { today } = useFormatter();
   const { share } = useDevice();
   const api = useApiClient();
   const showError = useErrorToast();
@@ -22,7 +22,7 @@ export function ExportButton({ automationId, title }: { automationId: string; ti
 
   async function exportTable(format: TableFormat): Promise<void> {
     const url = buildEndpointPath(exportReceiptTableRoute.url, { params: { id: automationId }, query: { format } });
-    const path = getTemporaryPath(automationId, `${title} ${toDateTime(Date.now()).toISODate()}.${format}`);
+    const path = getTemporaryPath(automationId, `${title} ${today}.${format}`);
     await api.downloadFile({ url, path });
     await share.shareFile({ path, mimeType: TABLE_MIME_TYPES[format] });
   }

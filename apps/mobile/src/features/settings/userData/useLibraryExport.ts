@@ -18,13 +18,13 @@ interface LibraryExport {
 export function useLibraryExport(): LibraryExport {
   const api = useApiClient();
   const { share } = useDevice();
-  const { toDateTime } = useFormatter();
+  const { today } = useFormatter();
   const [byteCount, setByteCount] = useState(0);
 
   const mutation = useMutation({
     mutationFn: async (format: ExportFormat) => {
       const url = buildEndpointPath(exportLibraryRoute.url, { query: { format } });
-      const path = getTemporaryPath('export', `save-search-${toDateTime(Date.now()).toISODate()}.${format}`);
+      const path = getTemporaryPath('export', `save-search-${today}.${format}`);
       await api.downloadFile({ url, path, onBytesReceived: setByteCount });
       await share.shareFile({ path, mimeType: EXPORT_MIME_TYPES[format] });
     },
