@@ -87,6 +87,15 @@ const FEATURE_ZONES = FEATURE_ORDER.map((feature, index) => ({
   message: `The feature ${feature} can import only the features before it in FEATURE_ORDER.`,
 }));
 
+const DATA_DIRECTORY = 'apps/mobile/src/data';
+/** A directory of the phone's data layer imports none of the later ones. */
+const DATA_ORDER = ['api', 'storage', 'outbox', 'cache', 'sync', 'actions', 'hooks'];
+const DATA_ZONES = DATA_ORDER.slice(0, -1).map((directory, index) => ({
+  target: `${DATA_DIRECTORY}/${directory}`,
+  from: DATA_ORDER.slice(index + 1).map((laterDirectory) => `${DATA_DIRECTORY}/${laterDirectory}`),
+  message: `data/${directory} can import only the directories before it in DATA_ORDER.`,
+}));
+
 function restrictImports(...patterns) {
   return { 'no-restricted-imports': ['error', { patterns }] };
 }
@@ -122,7 +131,10 @@ export default defineConfig(
       '@typescript-eslint/no-floating-promises': 'error',
       '@typescript-eslint/switch-exhaustiveness-check': ['error', { considerDefaultExhaustiveForUnions: true }],
       'import-x/no-cycle': ['error', { ignoreExternal: true }],
-      'import-x/no-restricted-paths': ['error', { basePath: import.meta.dirname, zones: FEATURE_ZONES }],
+      'import-x/no-restricted-paths': [
+        'error',
+        { basePath: import.meta.dirname, zones: [...FEATURE_ZONES, ...DATA_ZONES] },
+      ],
       'max-lines': ['error', 300],
     },
   },

@@ -1,19 +1,13 @@
 import type { TextRange } from '@save-search/contract';
-import { findWordRanges, truncateText } from '@save-search/text';
+import { ellipsizeText, findWordRanges } from '@save-search/text';
 
 const LEADING_CONTEXT_LENGTH = 60;
 /** Matches "ng " in "ng word". */
 const LEADING_PARTIAL_WORD = /^\S*\s*/;
-/** Matches " wor" in "a long wor". */
-const TRAILING_PARTIAL_WORD = /\s+\S{0,20}$/;
 
 function skipToMatch(text: string, match: TextRange): string {
   const context = text.slice(Math.max(0, match.start - LEADING_CONTEXT_LENGTH), match.start);
   return `…${context.replace(LEADING_PARTIAL_WORD, '')}${text.slice(match.start)}`;
-}
-
-function truncateAtWord(text: string, maxLength: number): string {
-  return text.length > maxLength ? `${truncateText(text, maxLength).replace(TRAILING_PARTIAL_WORD, '')}…` : text;
 }
 
 /**
@@ -32,6 +26,6 @@ export function createExcerpt(
 
   const [firstMatch] = findRanges(text);
   const remainder = firstMatch && firstMatch.end >= maxLength ? skipToMatch(text, firstMatch) : text;
-  const excerpt = truncateAtWord(remainder, maxLength);
+  const excerpt = ellipsizeText(remainder, maxLength);
   return { text: excerpt, ranges: findRanges(excerpt) };
 }
