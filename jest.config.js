@@ -2,6 +2,8 @@ export default {
   roots: ['<rootDir>/apps/server', '<rootDir>/packages'],
   testMatch: ['**/*.test.ts'],
   extensionsToTreatAsEsm: ['.ts', '.tsx'],
+  // Jest 29 misreads the patterns in this package's `exports`.
+  moduleNameMapper: { '^chrono-node/en$': '<rootDir>/node_modules/chrono-node/dist/cjs/locales/en/index.js' },
   transform: { '\\.tsx?$': ['ts-jest', { useESM: true }] },
   globalSetup: '<rootDir>/apps/server/test/globalSetup.js',
   globalTeardown: '<rootDir>/apps/server/test/globalTeardown.js',

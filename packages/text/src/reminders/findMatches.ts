@@ -1,4 +1,5 @@
-import { en, type Chrono, type ParsedResult, type Parser } from 'chrono-node';
+import type { Chrono, ParsedResult, Parser } from 'chrono-node';
+import * as en from 'chrono-node/en';
 import type { DateTime } from 'luxon';
 import type { Token } from './tokens.ts';
 import { OTHER_WORD } from './translateTokens.ts';
