@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { Migrator, sql } from 'kysely';
 import { pino } from 'pino';
 import { createFakeAiService } from '../../test/fakeAiService.ts';
-import { listTables } from '../../test/fillTables.ts';
+import { listTables } from '../../test/tables.ts';
 import { createTemporaryStorage } from '../../test/temporaryStorage.ts';
 import { systemClock } from '../clock.ts';
 import { searchItems } from '../features/search/searchItems.ts';
