@@ -8,11 +8,15 @@ import { expect } from './support/fixtures.ts';
 const SELECTION = 'The lamp went dark in October.';
 const USER_TAG = { name: 'coast', source: 'user' };
 
-test('the extension names the field that its set-up refuses', async ({ extension, server, user }) => {
+test("the extension's set-up refuses an insecure address", async ({ extension, user }) => {
   await extension.submitSetup('http://save.example', user.token);
-  await expect(extension.setupPage.getByRole('alert')).toContainText('Enter a secure address');
 
+  await expect(extension.setupPage.getByRole('alert')).toContainText('Enter a secure address');
+});
+
+test("the extension's set-up refuses an unknown token", async ({ extension, server }) => {
   await extension.submitSetup(server.url, 'AAAA-AAAA-AAAA-AAAA');
+
   await expect(extension.setupPage.getByRole('alert')).toContainText("That token doesn't work");
 });
 

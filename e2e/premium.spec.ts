@@ -7,8 +7,9 @@ import { getCard, swipeCard } from './support/library.ts';
 
 const WEDNESDAY = new Date('2027-06-09T15:00+01:00');
 
+test.beforeEach(({ phone }) => phone.setTime(WEDNESDAY));
+
 test('acceptance 6: "remind me Saturday" on a card arrives next Saturday at 09:00', async ({ page, phone, server }) => {
-  await phone.setTime(WEDNESDAY);
   const user = await createLinkedUser(server, { plan: 'premium', timezone: 'Europe/Lisbon' });
   const item = await server.saveNote(user, 'Buy stamps');
   await phone.signIn(user);
@@ -78,7 +79,6 @@ for (const [actionName, expectedMessage] of [
 }
 
 test('a subscription that is cancelled in the portal shows its end date', async ({ page, phone, server }) => {
-  await phone.setTime(WEDNESDAY);
   await phone.signIn(await createLinkedUser(server));
   await openUpgrade(page);
   await completePaymentPage(page, 'Continue to checkout', 'Pay');

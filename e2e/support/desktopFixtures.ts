@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { startLoopbackServer } from '../../apps/server/test/loopbackServer.ts';
+import type { TestUser } from '../../apps/server/test/testClient.ts';
 import { createExtensionDriver, launchWithExtension } from './extensionDriver.ts';
 import { test as base } from './fixtures.ts';
 
@@ -19,8 +20,14 @@ export async function runBookmarklet(page: Page, bookmarkletUrl: string) {
   return saveWindow;
 }
 
-export const test = base.extend({
+interface DesktopFixtures {
   /** A page with a strict CSP. The test server cannot fetch it. */
+  articleUrl: string;
+  user: TestUser & { token: string; pageUrl: string };
+  extension: Awaited<ReturnType<typeof createExtensionDriver>>;
+}
+
+export const test = base.extend<DesktopFixtures>({
   articleUrl: async ({}, use) => {
     const site = await startLoopbackServer((_request, response) => {
       response

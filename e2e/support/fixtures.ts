@@ -76,7 +76,7 @@ export const test = base.extend<{ phone: ReturnType<typeof createPhone> }, Worke
   ],
 
   phone: async ({ page, server }, use) => {
-    const uncaughtErrors = [];
+    const uncaughtErrors: Error[] = [];
     page.on('pageerror', (error) => uncaughtErrors.push(error));
     await use(createPhone(page, server));
     server.clock.setTime(new Date());

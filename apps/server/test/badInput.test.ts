@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { buildLocationMessage, buildMediaMessage } from '../dev/fakes/webhookMessages.ts';
+import { buildLocationMessage } from '../dev/fakes/webhookMessages.ts';
 import { addMilliseconds, DAY_MS } from '../src/clock.ts';
 import { wrapBookmarks } from './importFiles.ts';
 import { createLinkedUser } from './testChat.ts';
@@ -31,10 +31,9 @@ describe('text with a NUL character and a lone surrogate', () => {
   const STORED_TEXT = 'lemon \ufffd';
 
   it("is saved as a document's name and caption", async () => {
-    const mediaId = server.messenger.addMedia(Buffer.from('Zest'));
-    const fields = { type: 'document', mediaId, mimeType: 'text/plain', fileName: TEXT, caption: TEXT };
+    const fields = { type: 'document', mimeType: 'text/plain', fileName: TEXT, caption: TEXT } as const;
 
-    await server.deliverMessage(buildMediaMessage({ from: user.messengerPhone, ...fields }));
+    await server.deliverMedia(user, Buffer.from('Zest'), fields);
 
     expect(await server.listItems(user)).toMatchObject([{ status: 'ready', fileName: STORED_TEXT, note: STORED_TEXT }]);
   });
@@ -84,9 +83,9 @@ describe('text with a NUL character and a lone surrogate', () => {
 
   it('is saved as the new name of a tag', async () => {
     await server.saveNote(user, 'Buy stamps', { tags: ['errands'] });
-    const { tags } = await server.callApi(user, 'GET', '/api/v1/tags');
+    const tag = await server.getTag(user, 'errands');
 
-    await server.callApi(user, 'PATCH', `/api/v1/tags/${tags[0].id}`, { name: TEXT });
+    await server.callApi(user, 'PATCH', `/api/v1/tags/${tag.id}`, { name: TEXT });
 
     expect(await server.listItems(user)).toMatchObject([{ tags: [{ name: STORED_TEXT }] }]);
   });

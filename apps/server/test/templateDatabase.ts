@@ -11,8 +11,9 @@ export async function createTemplateDatabase() {
   const { databaseUrl, deleteStorage } = await createTemporaryStorage();
   const logger = createLogger('silent');
   const database = connectDatabase(databaseUrl, logger);
+  const settings = { databaseUrl, publicUrl: '', sessionSecret: '', contactPhone: '' };
   try {
-    await migrateDatabase({ database, logger, settings: { databaseUrl } }).finally(() => database.destroy());
+    await migrateDatabase({ database, logger, settings }).finally(() => database.destroy());
   } catch (error) {
     await deleteStorage();
     throw error;

@@ -5,7 +5,7 @@ type Role = keyof Scenario['users'];
 type Statuses = Record<Role, number>;
 
 interface RequestParts {
-  params?: Record<string, string | undefined>;
+  params?: Record<string, string | null | undefined>;
   query?: Record<string, string>;
   body?: object;
 }

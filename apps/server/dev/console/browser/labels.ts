@@ -8,7 +8,7 @@ export function formatPhone(phone: string): string {
 }
 
 export function formatFileSize(sizeBytes: number): string {
-  const [value, unit] = sizeBytes < 1e6 ? [sizeBytes / 1e3, 'kilobyte'] : [sizeBytes / 1e6, 'megabyte'];
+  const [value, unit] = sizeBytes < 1e6 ? [Math.ceil(sizeBytes / 1e3), 'kilobyte'] : [sizeBytes / 1e6, 'megabyte'];
   return value.toLocaleString('en', { style: 'unit', unit, maximumFractionDigits: 1 });
 }
 
