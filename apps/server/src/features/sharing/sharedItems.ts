@@ -1,5 +1,5 @@
 import type { ItemTag, SharedItem, SharedItemPage } from '@save-search/contract';
-import { removeTrailingTags, truncateText } from '@save-search/text';
+import { ellipsizeText, removeTrailingTags } from '@save-search/text';
 import { sql, type Expression, type SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../database/database.ts';
 import { itemTagList } from '../../database/itemColumns.ts';
@@ -15,8 +15,6 @@ import { createSharedMediaUrls } from './sharedMedia.ts';
 
 const PAGE_SIZE = 48;
 const MAX_EXCERPT_LENGTH = 400;
-/** Matches " wor" in "a long wor". */
-const TRAILING_PARTIAL_WORD = /\s+\S{0,20}$/;
 
 const SHARED_COLUMNS = [
   ...MEDIA_COLUMNS,
@@ -67,14 +65,6 @@ function getVisibleText({ type, text, tags }: SharedRow): string {
   return paragraphs.join('\n\n').trim() || text;
 }
 
-/** Unlike `shortenText`, it keeps line breaks. */
-function createExcerpt(text: string): string {
-  if (text.length <= MAX_EXCERPT_LENGTH) {
-    return text;
-  }
-  return `${truncateText(text, MAX_EXCERPT_LENGTH).replace(TRAILING_PARTIAL_WORD, '')}…`;
-}
-
 /** "https://ana:secret@news.example/story" gives "https://news.example/story". */
 function removeCredentials(url: string): string {
   return Object.assign(new URL(url), { username: '', password: '' }).href;
@@ -100,7 +90,9 @@ export async function listSharedItems(services: Services, viewer: Viewer, cursor
     .limit(PAGE_SIZE + 1)
     .execute();
   const { rows, nextCursor } = buildPage(selectedRows, PAGE_SIZE, formatItemCursor);
-  const items = rows.map((row) => serializeSharedItem(services, viewer, row, createExcerpt(getVisibleText(row))));
+  const items = rows.map((row) =>
+    serializeSharedItem(services, viewer, row, ellipsizeText(getVisibleText(row), MAX_EXCERPT_LENGTH)),
+  );
   return { items, nextCursor };
 }
 
@@ -111,5 +103,5 @@ export async function getSharedItem(services: Services, viewer: Viewer, itemId?:
     .executeTakeFirstOrThrow(() => new ApiError('not_found', 'The item is not shared with the viewer'));
   const text = getVisibleText(row);
   const isExcerpt = row.type === 'link' || row.type === 'document';
-  return serializeSharedItem(services, viewer, row, isExcerpt ? createExcerpt(text) : text);
+  return serializeSharedItem(services, viewer, row, isExcerpt ? ellipsizeText(text, MAX_EXCERPT_LENGTH) : text);
 }
