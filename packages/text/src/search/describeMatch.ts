@@ -39,7 +39,7 @@ function findBestPassage(fields: FieldText[], { anyTerm, eachTerm }: QueryMatche
       const matches = findWordMatches(text, anyTerm);
       const termCount = eachTerm.filter((term) => matches.some(({ words }) => words.some(term.matchesWord))).length;
       if (matches[0] && termCount > bestTermCount) {
-        bestPassage = { ...field, matchOffset: index + matches[0].start, termCount };
+        bestPassage = { field: field.field, text: field.text, matchOffset: index + matches[0].start, termCount };
       }
       if (termCount === eachTerm.length) {
         return bestPassage;
@@ -57,6 +57,14 @@ function cutSnippetText({ text, matchOffset }: Passage): string {
   return shortenText(leadingText + text.slice(matchOffset, matchOffset + 3 * SNIPPET_LENGTH), SNIPPET_LENGTH);
 }
 
+function listDistinctWords(groups: { words: string[] }[]): string[] {
+  const distinctWords = new Set<string>();
+  for (const { words } of groups) {
+    words.forEach((word) => distinctWords.add(word));
+  }
+  return [...distinctWords];
+}
+
 /** Returns a function that gives an item's snippet and highlights for `terms`. */
 export function createMatchDescriber(terms: SearchTerm[]): (item: SearchableItem) => MatchDescription {
   const matchers = { anyTerm: createWordMatcher(terms), eachTerm: terms.map((term) => createWordMatcher([term])) };
@@ -72,7 +80,7 @@ export function createMatchDescriber(terms: SearchTerm[]): (item: SearchableItem
     return {
       titleRanges: toRanges(titleMatches),
       snippet: passage ? { field: passage.field, text: snippetText, ranges: toRanges(snippetMatches) } : null,
-      matchedWords: [...new Set([...terms, ...titleMatches, ...snippetMatches].flatMap(({ words }) => words))],
+      matchedWords: listDistinctWords([...terms, ...titleMatches, ...snippetMatches]),
     };
   };
 }

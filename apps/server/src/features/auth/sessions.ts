@@ -33,12 +33,13 @@ export async function verifySessionToken(
   if (!isValidSignature(signature, computeSignature(settings, 'session', sessionId))) {
     throw new ApiError('unauthorized', 'The session token is missing or invalid');
   }
+  // Every request runs this query, and planning a join takes longer than the lookups.
+  const ownerId = database.selectFrom('sessions').select('ownerId').where('id', '=', sessionId);
   const user = await database
-    .selectFrom('sessions')
-    .innerJoin('users', 'users.id', 'sessions.ownerId')
-    .selectAll('users')
-    .where('sessions.id', '=', sessionId)
-    .where('users.deletionRequestedAt', 'is', null)
+    .selectFrom('users')
+    .selectAll()
+    .where('id', '=', ownerId)
+    .where('deletionRequestedAt', 'is', null)
     .executeTakeFirstOrThrow(() => new ApiError('unauthorized', 'The session is revoked'));
   return { user, sessionId };
 }
