@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { Endpoint } from './endpoint.ts';
-import { itemSchema, itemSourceSchema, itemTypeSchema, tagNameSchema } from './item.ts';
+import { itemSchema, itemSourceSchema, itemTypeSchema, tagNameSchema } from './itemModel.ts';
 import { MAX_NOTE_LENGTH, MAX_TAGS_PER_REQUEST, MAX_TITLE_LENGTH } from './limits.ts';
 import { emptyResponse, idParamsSchema, idSchema, pageQuerySchema, timestampSchema } from './primitives.ts';
 

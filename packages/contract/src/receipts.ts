@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { Endpoint } from './endpoint.ts';
-import { tagNameSchema } from './item.ts';
+import { tagNameSchema } from './itemModel.ts';
 import { emptyResponse, hasProperties, idParamsSchema, idSchema, pageQuerySchema } from './primitives.ts';
 
 export const MAX_MERCHANT_LENGTH = 200;

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { Endpoint } from './endpoint.ts';
-import { itemTypeSchema } from './item.ts';
+import { itemTypeSchema } from './itemModel.ts';
 import { emptyResponse, idParamsSchema, idSchema, timestampSchema } from './primitives.ts';
 
 export const MAX_REMINDER_TEXT_LENGTH = 500;

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { Endpoint } from './endpoint.ts';
-import { itemSummarySchema } from './item.ts';
+import { itemSummarySchema } from './itemModel.ts';
 import { itemFiltersSchema } from './items.ts';
 import { MAX_QUERY_LENGTH } from './limits.ts';
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { accountSchema } from './accounts.ts';
 import type { Endpoint } from './endpoint.ts';
-import { itemSchema } from './item.ts';
+import { itemSchema } from './itemModel.ts';
 import { idSchema, timestampSchema } from './primitives.ts';
 
 export const MAX_SYNC_WINDOW_SIZE = 5000;

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { Endpoint } from './endpoint.ts';
-import { tagNameSchema } from './item.ts';
+import { tagNameSchema } from './itemModel.ts';
 import { emptyResponse, idParamsSchema, idSchema } from './primitives.ts';
 import { tagShareSchema } from './sharing.ts';
 
