@@ -22,6 +22,8 @@ export const CHROMIUM_ARGUMENTS = [
   // Chromium resolves no host but loopback, so a test cannot reach the network.
   '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
   '--disable-gpu',
+  // A page lives for seconds, so optimizing its code and collecting its garbage early cost more than they save.
+  '--js-flags=--no-maglev --no-turbofan --min-semi-space-size=64 --single-threaded-gc',
   `--disable-features=${DISABLED_FEATURES.join(',')}`,
 ];
 

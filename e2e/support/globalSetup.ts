@@ -8,7 +8,9 @@ export default async function setUpClients() {
 
   const configFile = fileURLToPath(new URL('../../apps/mobile/vite.config.mts', import.meta.url));
   await build({ configFile, logLevel: 'warn' });
-  const previewServer = await preview({ configFile, preview: { host: '127.0.0.1', port: 0 } });
+  // Without this header, Vite compresses the whole bundle again for each test.
+  const headers = { 'Content-Encoding': 'identity' };
+  const previewServer = await preview({ configFile, preview: { host: '127.0.0.1', port: 0, headers } });
   process.env.PREVIEW_URL = previewServer.resolvedUrls.local[0];
   return () => previewServer.close();
 }
