@@ -1,6 +1,6 @@
+import { isMonthName } from './monthNames.ts';
 import type { Token } from './tokens.ts';
 import { OTHER_WORD } from './translateTokens.ts';
-import { isMonthName } from './unreadWords.ts';
 
 /** "1730" */
 const COMPACT_TIME_PATTERN = /^([01]\d|2[0-3])([0-5]\d)$/;

@@ -105,20 +105,9 @@ function selectDueMatches(matches: Match[], tokens: Token[]): Match[] {
   return complement ? [bestMatch, complement] : [bestMatch];
 }
 
-/** A part of the day counts apart from a date only at either end: "call in the evening", not "buy night cream". */
-function findEdgeDayPartTokens(tokens: Token[]): Token[] {
+/** A part of the day counts alone only at either end of the text: "call in the evening", not "buy night cream". */
+function findLoneDayPartTokens(tokens: Token[]): Token[] {
   return tokens.filter((token, index) => isDayPart(token) && (index === 0 || index === tokens.length - 1));
-}
-
-/** A date takes a distant part of the day only with its preposition: "tomorrow call at night", not "… plan quiz night". */
-function listDueTokens(dueMatches: Match[], tokens: Token[]): Token[] {
-  const matchedTokens = dueMatches.flatMap(({ startIndex, endIndex }) => tokens.slice(startIndex, endIndex));
-  const dayPartTokens = findEdgeDayPartTokens(tokens);
-  if (matchedTokens.length === 0) {
-    return dayPartTokens;
-  }
-  const hasOwnHour = matchedTokens.some(isDayPart) || dueMatches.some((match) => match.results.some(hasTime));
-  return hasOwnHour ? matchedTokens : [...matchedTokens, ...dayPartTokens.filter((token) => token.isPhrase)];
 }
 
 export function isDayPart({ value }: Token): boolean {
@@ -135,7 +124,8 @@ export function findExpression(tokens: Token[], now: DateTime, dateOrder: DateOr
   const matches = findMatches(tokens, now, dateOrder).map((match) => extendMatch(match, tokens));
   const dueMatches = selectDueMatches(matches, tokens);
   const results = dueMatches.flatMap((match) => match.results);
-  const dueTokens = listDueTokens(dueMatches, tokens);
+  const matchedTokens = dueMatches.flatMap(({ startIndex, endIndex }) => tokens.slice(startIndex, endIndex));
+  const dueTokens = matchedTokens.length > 0 ? matchedTokens : findLoneDayPartTokens(tokens);
   return {
     date: results.find((result) => hasCalendarDay(result) && !isRelativeMonthOrYear(result)),
     period: results.find(isRelativeMonthOrYear),

@@ -1,6 +1,7 @@
 import type { Chrono, ParsedResult, Parser } from 'chrono-node';
 import * as en from 'chrono-node/en';
 import type { DateTime } from 'luxon';
+import { markDaysAfterMonths } from './monthNames.ts';
 import type { Token } from './tokens.ts';
 import { OTHER_WORD } from './translateTokens.ts';
 
@@ -50,11 +51,8 @@ function countWords(text: string): number {
 }
 
 export function findMatches(tokens: Token[], now: DateTime, dateOrder: DateOrder): Match[] {
-  const text = tokens
-    .map(({ value }) => value)
-    .join(' ')
-    .replace(QUANTITY_PATTERN, OTHER_WORD)
-    .replace(MARKER_PATTERN, '_');
+  const translatedText = tokens.map(({ value }) => value).join(' ');
+  const text = markDaysAfterMonths(translatedText).replace(QUANTITY_PATTERN, OTHER_WORD).replace(MARKER_PATTERN, '_');
   // chrono-node calculates in the system's time zone, so it gets only the user's date, at an hour that DST never skips.
   const referenceDate = new Date(now.year, now.month - 1, now.day, 12);
   return CHRONOS[dateOrder]

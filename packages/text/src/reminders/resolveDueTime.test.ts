@@ -62,6 +62,10 @@ describe('due time', () => {
     ['March 3rd of next year', '2028-03-03 09:00'],
     ['on the 20th of next month', '2027-02-20 09:00'],
     ['in 2 months on the 5th', '2027-03-05 09:00'],
+    ['January 15', '2027-01-15 09:00'],
+    ['March 21', '2027-03-21 09:00'],
+    ['March 21 at 5pm', '2027-03-21 17:00'],
+    ['3 March 10 am', '2027-03-03 10:00'],
     ['Jan 2', '2028-01-02 09:00'],
     ['2027-05-04', '2027-05-04 09:00'],
   ])('resolves "%s" to %s', (phrase, localDueAt) => {

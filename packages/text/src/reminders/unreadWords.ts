@@ -1,15 +1,10 @@
 import { hasHour, isDayPart, type TimeExpression } from './findExpression.ts';
+import { isMonthName } from './monthNames.ts';
 import { isNumber } from './phrases.ts';
 import type { Token } from './tokens.ts';
 import { OTHER_WORD } from './translateTokens.ts';
 
-/** "march" */
-const MONTH_NAME_PATTERN = /^(january|february|march|april|may|june|july|august|september|october|november|december)$/;
 const PREPOSITIONS = ['at', 'in', 'on', 'of', '<prefix>', '<modifier>'];
-
-export function isMonthName(translatedWord = ''): boolean {
-  return MONTH_NAME_PATTERN.test(translatedWord);
-}
 
 /** Splits `tokens` at each word that belongs to the reminder's text or introduces its subject. */
 function splitRuns(tokens: Token[]): Token[][] {
@@ -60,9 +55,9 @@ function hasVagueTime(tokens: Token[], expression: TimeExpression): boolean {
   });
 }
 
-/** In "tomorrow call Anna in the evening about the trip", the evening can be the due time or part of the text. */
+/** In "tomorrow book the flight in the evening", the evening can be the due time or not. "This evening" is not. */
 function hasDistantDayPart(tokens: Token[]): boolean {
-  return tokens.some((token) => isDayPart(token) && token.isPhrase);
+  return tokens.some((token, index) => isDayPart(token) && token.isPhrase && tokens[index - 1]?.value !== 'today');
 }
 
 /** Whether `expression` is only part of the stated time, and so would give a wrong one. `tokens` are translated. */

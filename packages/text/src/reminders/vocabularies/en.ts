@@ -106,10 +106,10 @@ export const en: Vocabulary = {
       'start of, beginning of, middle of, end of, an hour before, half an hour before, hour before, hours before, minutes before, mid',
     '<vagueTime>':
       'before breakfast, at breakfast, after breakfast, before lunch, at lunch, after lunch, before dinner, at dinner, after dinner, dinnertime, before work, after work, before school, after school, before bed, at bedtime, at sunrise, at sunset, end of day, end of the day, eod, at dawn, at dusk, at teatime',
-    '<vagueSuffix>': 'when, during, until, till, as soon as, early, late',
+    '<vagueSuffix>': 'when, during, until, till, as soon as, early',
     '<unresolved>': 'after next, between #, # to #',
     '<vagueSuffix> in': 'after',
-    '<vagueSuffix> <modifier>': 'before',
+    '<vagueSuffix> <modifier>': 'before, late',
     '<and>': 'and, plus',
     '<prefix>': 'the, coming, by, around',
     '<datePrefix>': 'on, this',

@@ -50,7 +50,7 @@ describe('locales', () => {
     ['nl', 'over 2 dagen en 3 uur', '2027-01-08 13:00', ''],
     ['nl', 'over een half uur', '2027-01-06 10:30', ''],
     ['nl', 'morgen om 17u30', '2027-01-07 17:30', ''],
-    ['nl', "morgen Anna bellen 's avonds", '2027-01-07 19:00', 'Anna bellen'],
+    ['nl', "morgen 's avonds Anna bellen", '2027-01-07 19:00', 'Anna bellen'],
     ['id', 'Ingatkan saya besok jam 5 sore untuk bayar listrik', '2027-01-07 17:00', 'bayar listrik'],
     ['id', '2 jam lagi', '2027-01-06 12:00', ''],
     ['id', 'hari Minggu', '2027-01-10 09:00', ''],
