@@ -20,12 +20,14 @@ async function fillSharingTables(server: TestServer, user: TestUser, itemId: str
 async function insertRemainingRows(server: TestServer, ownerId: string, receipt: { tableId: string; itemId: string }) {
   const createdAt = server.clock.getNow();
   const subscription = { status: 'paid', billingPeriod: 'yearly', periodEndsAt: createdAt, createdAt };
+  const reminderId = randomUUID();
   const rowsByTable = {
     billingCustomers: { customerId: randomUUID() },
     subscriptions: { id: randomUUID(), ...subscription },
     receiptRows: { ...receipt, savedDate: '2027-01-01', currency: 'EUR', confidence: 1 },
     notifications: { id: randomUUID(), kind: 'reminder', createdAt },
-    reminders: { id: randomUUID(), text: 'Pay the rent', dueAt: createdAt },
+    reminders: { id: reminderId, text: 'Pay the rent', dueAt: createdAt },
+    messageReminders: { messageId: randomUUID(), reminderId },
     itemEmbeddings: { itemId: receipt.itemId, embedding: Buffer.alloc(512) },
     quotaWarnings: {},
   };

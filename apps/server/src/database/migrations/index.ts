@@ -14,6 +14,7 @@ import * as sharing from './013-sharing.ts';
 import * as imports from './014-imports.ts';
 import * as desktop from './015-desktop.ts';
 import * as bulkIndexing from './016-bulk-indexing.ts';
+import * as references from './017-references.ts';
 
 /** Migrations run in the order of their names, and only forward. */
 export const migrations = {
@@ -33,4 +34,5 @@ export const migrations = {
   '014-imports': imports,
   '015-desktop': desktop,
   '016-bulk-indexing': bulkIndexing,
+  '017-references': references,
 };

@@ -63,6 +63,8 @@ interface TagTable {
   name: string;
   /** `getTagKey(name)` */
   nameKey: string;
+  /** The keys of the tag's earlier names, and of the tags that were merged into it. */
+  formerNameKeys: Generated<string[]>;
   auto: boolean;
 }
 

@@ -25,6 +25,8 @@ export interface MessengerTables {
   inboundMessages: InboundMessageTable;
   /** The items that an inbound or outbound message is about, for replies that quote it. */
   messageItems: { messageId: string; itemId: string; ownerId: string; isCreated: Generated<boolean> };
+  /** The reminder that an inbound or outbound message is about, for replies that quote it. */
+  messageReminders: { messageId: string; reminderId: string; ownerId: string };
   /** The users who were told that their free library is nearly full. */
   quotaWarnings: { ownerId: string };
 }

@@ -22,6 +22,7 @@ interface OutboundMessageTable {
   pushMessage: PushMessage | null;
   quotedMessageId: string | null;
   itemId: string | null;
+  reminderId: string | null;
   status: Generated<DeliveryStatus>;
   attempt: Generated<number>;
   expiresAt: Date;
