@@ -15,7 +15,7 @@ function isTimezone(timeZone: string): boolean {
   }
 }
 
-export const timezoneSchema = z.string().refine(isTimezone, 'Expected an IANA time zone, such as Europe/Lisbon');
+const timezoneSchema = z.string().refine(isTimezone, 'Expected an IANA time zone, such as Europe/Lisbon');
 
 export const accountSchema = z.object({
   id: idSchema,

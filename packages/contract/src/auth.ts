@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { accountSchema, localeSchema, timezoneSchema } from './accounts.ts';
+import { accountSchema, localeSchema } from './accounts.ts';
 import type { Endpoint } from './endpoint.ts';
 import { SIGN_IN_CODE_LENGTH } from './limits.ts';
 import { emailSchema, emptyResponse } from './primitives.ts';
@@ -7,7 +7,11 @@ import { emailSchema, emptyResponse } from './primitives.ts';
 const magicLinkRequestSchema = z.object({ email: emailSchema, locale: localeSchema.default('en') });
 export type MagicLinkRequest = z.infer<typeof magicLinkRequestSchema>;
 
-const deviceSettingsSchema = z.object({ locale: localeSchema.default('en'), timezone: timezoneSchema.default('UTC') });
+const deviceSettingsSchema = z.object({
+  locale: localeSchema.default('en'),
+  /** As the device reports it. The server replaces one that is not an IANA name. */
+  timezone: z.string().default('UTC'),
+});
 
 const sessionRequestSchema = z.union([
   deviceSettingsSchema.extend({ token: z.string().min(1) }),

@@ -1,4 +1,4 @@
-import { listTimezones } from './timezones.ts';
+import { listTimezones, resolveDeviceTimezone } from './timezones.ts';
 
 const timezones = listTimezones('de', new Date('2026-07-01T12:00:00Z'));
 
@@ -14,4 +14,17 @@ it('lists a renamed zone under its current name only', () => {
 
 it('lists UTC without a country', () => {
   expect(timezones).toContainEqual({ name: 'UTC', countryName: null, offsetMinutes: 0 });
+});
+
+it.each([
+  ['Europe/Lisbon', 'Europe/Lisbon'],
+  ['GMT+05:30', 'Asia/Kolkata'],
+  ['GMT+0545', 'Asia/Kathmandu'],
+  ['GMT-03:00', 'Etc/GMT+3'],
+  ['+08:00', 'Etc/GMT-8'],
+  ['GMT+01:23', 'UTC'],
+  ['Etc/Unknown', 'UTC'],
+  ['', 'UTC'],
+])('resolves the device time zone %j to %s', (deviceTimezone, expected) => {
+  expect(resolveDeviceTimezone(deviceTimezone)).toBe(expected);
 });

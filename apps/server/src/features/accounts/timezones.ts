@@ -1,6 +1,24 @@
 import type { Locale, TimezoneOption } from '@save-search/contract';
-import { getTimezone } from 'countries-and-timezones';
+import { getAllTimezones, getTimezone } from 'countries-and-timezones';
 import { IANAZone } from 'luxon';
+
+/** Matches "GMT+05:30" and "GMT+0530", and captures "+05" and "30". */
+const UTC_OFFSET = /^(?:GMT|UTC)?([+-]\d\d):?(\d\d)$/;
+
+/** Returns a zone that has `offset` all year. Etc zones come first, because a country implies formats and a currency. */
+function findFixedTimezone(offset: string): string | undefined {
+  const names = Object.values(getAllTimezones())
+    .filter(({ utcOffsetStr, dstOffsetStr }) => utcOffsetStr === offset && dstOffsetStr === offset)
+    .map(({ name }) => name);
+  return names.find((name) => name.startsWith('Etc/')) ?? names.at(-1);
+}
+
+/** Returns an IANA name for any `deviceTimezone`: "GMT+05:30" gives "Asia/Kolkata", and an unknown name "UTC". */
+export function resolveDeviceTimezone(deviceTimezone: string): string {
+  const [, hours, minutes] = UTC_OFFSET.exec(deviceTimezone) ?? [];
+  const name = hours ? findFixedTimezone(`${hours}:${minutes}`) : deviceTimezone;
+  return name && IANAZone.isValidZone(name) ? name : 'UTC';
+}
 
 /** `Intl` lists a renamed zone under its former name, such as Asia/Calcutta for Asia/Kolkata. */
 function listTimezoneNames(): string[] {

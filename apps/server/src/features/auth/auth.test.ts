@@ -29,6 +29,34 @@ it("creates an account with the device's locale and time zone at the first sign-
   });
 });
 
+it('signs in from a device whose time zone is an offset', async () => {
+  const { token } = await requestMagicLink();
+
+  const { body } = await createSession({ token, timezone: 'GMT+05:30' });
+
+  expect(body).toMatchObject({ user: { timezone: 'Asia/Kolkata' } });
+});
+
+it.each(['r&d@example.com', "a!#$%*/=?^`{|}~'@example.com", 'ana@example.xn--p1ai'])(
+  'signs in as %s',
+  async (email) => {
+    const { code } = await requestMagicLink(email);
+
+    const { body } = await createSession({ email, code });
+
+    expect(body).toMatchObject({ user: { email } });
+  },
+);
+
+it.each(['ana@example', 'ana@example.com, rui@example.com', 'Ana <ana@example.com>'])(
+  'refuses the address %j',
+  async (email) => {
+    const response = await server.sendRequest(null, 'POST', '/api/v1/auth/magic-links', { email });
+
+    expect(response.status).toBe(400);
+  },
+);
+
 it('signs in to the existing account for an address in another letter case', async () => {
   const user = await server.createUser({ email: 'anna@example.com' });
   const { token } = await requestMagicLink(' Anna@Example.com ');

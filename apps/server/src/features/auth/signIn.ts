@@ -2,6 +2,7 @@ import type { Session, SessionRequest } from '@save-search/contract';
 import { ApiError } from '../../http/apiError.ts';
 import type { Services } from '../../services.ts';
 import { getAccount } from '../accounts/accounts.ts';
+import { resolveDeviceTimezone } from '../accounts/timezones.ts';
 import { redeemCode, redeemToken } from './magicLinks.ts';
 import { createSession } from './sessions.ts';
 
@@ -13,9 +14,10 @@ export async function signIn(services: Services, request: SessionRequest): Promi
       ? await redeemToken(services, request.token)
       : await redeemCode(services, request.email, request.code);
 
+  const timezone = resolveDeviceTimezone(request.timezone);
   const newUser = await database
     .insertInto('users')
-    .values({ email, locale: request.locale, timezone: request.timezone, createdAt: clock.getNow() })
+    .values({ email, locale: request.locale, timezone, createdAt: clock.getNow() })
     .onConflict((conflict) => conflict.column('email').doNothing())
     .returningAll()
     .executeTakeFirst();
