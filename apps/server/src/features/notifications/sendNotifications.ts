@@ -16,15 +16,18 @@ const MAX_PUSH_BODY_LENGTH = 500;
 interface NotificationRequest {
   user: Pick<User, 'id' | 'locale'>;
   notice: Notice;
+  /** The reminder that a reply to the notice refers to. */
+  reminderId?: string;
 }
 
-function buildDraft(id: string, { user, notice }: NotificationRequest, publicUrl: string): OutboundDraft {
+function buildDraft(id: string, { user, notice, reminderId }: NotificationRequest, publicUrl: string): OutboundDraft {
   const { paragraphs, template, push } = renderNotice(getTranslator(user.locale), notice, publicUrl);
   const itemId = notice.kind === 'reminder' ? notice.itemId : null;
   return {
     id,
     ownerId: user.id,
     itemId,
+    reminderId,
     content: { kind: 'text', text: paragraphs.filter(Boolean).join('\n\n') },
     fallbackContent: { kind: 'template', ...template, languageCode: getTemplateLanguageCode(user.locale) },
     pushMessage: {

@@ -47,6 +47,25 @@ async function setStatus(
   }
 }
 
+/** Lets a reply that quotes `messageId` find the item and the reminder of `message`. */
+async function recordSubjects(transaction: Transaction, message: OutboundMessageRow, messageId: string): Promise<void> {
+  const { ownerId, itemId, reminderId } = message;
+  if (ownerId && itemId) {
+    await transaction
+      .insertInto('messageItems')
+      .values({ messageId, itemId, ownerId })
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+  }
+  if (ownerId && reminderId) {
+    await transaction
+      .insertInto('messageReminders')
+      .values({ messageId, reminderId, ownerId })
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+  }
+}
+
 export async function recordAcceptance(database: Database, sendAttempt: SendAttempt, messageId: string): Promise<void> {
   await database.transaction().execute(async (transaction) => {
     const message = await lockMessage(transaction, sendAttempt);
@@ -54,14 +73,7 @@ export async function recordAcceptance(database: Database, sendAttempt: SendAtte
       return;
     }
     await setStatus(transaction, message, 'sent');
-    const { itemId, ownerId } = message;
-    if (itemId && ownerId) {
-      await transaction
-        .insertInto('messageItems')
-        .values({ messageId, itemId, ownerId })
-        .onConflict((conflict) => conflict.doNothing())
-        .execute();
-    }
+    await recordSubjects(transaction, message, messageId);
   });
 }
 

@@ -28,9 +28,10 @@ async function sendReminderBatch(services: Services, transaction: Transaction): 
   const notificationIds = await sendNotifications(
     services,
     transaction,
-    reminders.map(({ ownerId, locale, text, itemId }) => ({
+    reminders.map(({ id, ownerId, locale, text, itemId }) => ({
       user: { id: ownerId, locale },
       notice: { kind: 'reminder', text, itemId },
+      reminderId: id,
     })),
   );
   const reminderIds = reminders.map((reminder) => reminder.id);

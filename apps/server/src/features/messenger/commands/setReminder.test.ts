@@ -39,6 +39,61 @@ it('attaches the reminder to the quoted item when both messages arrive together'
   expect(await listReminders()).toMatchObject([{ itemId: item?.id, text: 'Buy stamps', dueAt: SATURDAY_MORNING }]);
 });
 
+describe('"remind me in 1 hour"', () => {
+  const getLastSentId = () => server.listSentMessages(user).at(-1)?.id;
+  const replyTo = (quotedMessageId?: string) => server.deliverText(user, 'remind me in 1 hour', { quotedMessageId });
+
+  async function deliverDueReminders() {
+    server.clock.setTime(SATURDAY_MORNING);
+    await server.runSchedules();
+  }
+
+  it('keeps the text of a quoted reminder', async () => {
+    await server.deliverText(user, 'remind me Saturday to call Anna');
+    await deliverDueReminders();
+
+    await replyTo(getLastSentId());
+
+    expect(await listReminders()).toMatchObject([{ text: 'call Anna', status: 'scheduled' }, { status: 'sent' }]);
+  });
+
+  it("keeps both the text and the item of a quoted card's reminder", async () => {
+    const { id } = await server.deliverText(user, 'Lease');
+    await server.deliverText(user, 'remind me Saturday to call Anna', { quotedMessageId: id });
+    await deliverDueReminders();
+
+    await replyTo(getLastSentId());
+
+    const [item] = await server.listItems(user);
+    expect(await listReminders()).toMatchObject([{ text: 'call Anna', itemId: item.id }, { status: 'sent' }]);
+  });
+
+  it('keeps the text of a quoted confirmation', async () => {
+    await server.deliverText(user, 'remind me Saturday to call Anna');
+
+    await replyTo(getLastSentId());
+
+    expect(await listReminders()).toMatchObject([{ text: 'call Anna' }, { text: 'call Anna' }]);
+  });
+
+  it('keeps the text of a quoted request', async () => {
+    const { id } = await server.deliverText(user, 'remind me Saturday to call Anna');
+
+    await replyTo(id);
+
+    expect(await listReminders()).toMatchObject([{ text: 'call Anna' }, { text: 'call Anna' }]);
+  });
+
+  it("takes nothing from another user's reminder", async () => {
+    const otherUser = await createLinkedUser(server, { plan: 'premium' });
+    const { id } = await server.deliverText(otherUser, 'remind me Saturday to call Anna');
+
+    await replyTo(id);
+
+    expect(await listReminders()).toMatchObject([{ text: 'remind me in 1 hour' }]);
+  });
+});
+
 it('resolves a delayed message from the time of sending', async () => {
   const message = buildTextMessage({ from: user.messengerPhone, body: 'remind me tomorrow to call Anna' });
   await server.messenger.replayMessages(server.url, [message]);
