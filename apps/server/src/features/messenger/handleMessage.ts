@@ -6,8 +6,9 @@ import { ApiError } from '../../http/apiError.ts';
 import { isLostConnectionError } from '../../database/connectionErrors.ts';
 import type { Services } from '../../services.ts';
 import { findActiveUser, lockUser } from '../accounts/users.ts';
-import { blockIfOutOfOrder, completeMessage } from './inboundMessages.ts';
+import { completeMessage } from './inboundMessages.ts';
 import { postponeDownload, type MessageJobPayload } from './messageJobs.ts';
+import { deferIfOutOfOrder } from './messageOrder.ts';
 import { planRefusal, type MessageContext, type MessagePlan } from './messagePlan.ts';
 import { planMessage } from './planMessage.ts';
 
@@ -29,10 +30,11 @@ async function commitPlan(context: MessageContext, plan: MessagePlan): Promise<v
     if (storedMessage?.status !== 'pending') {
       return;
     }
-    if (plan.isOrdered && (await blockIfOutOfOrder(transaction, message))) {
+    const planContext = { ...context, transaction, recipient: { ownerId: user.id }, now: services.clock.getNow() };
+    if (plan.isOrdered && (await deferIfOutOfOrder(planContext))) {
       return;
     }
-    await plan.applyPlan({ ...context, transaction, recipient: { ownerId: user.id }, now: services.clock.getNow() });
+    await plan.applyPlan(planContext);
     await completeMessage(transaction, { id: message.id, ownerId: user.id, isReadOnly: plan.isReadOnly });
   });
 }

@@ -1,4 +1,4 @@
-import { sql, type Expression, type SqlBool } from 'kysely';
+import { sql } from 'kysely';
 import { addMilliseconds, DAY_MS, MINUTE_MS } from '../../clock.ts';
 import { toJson, type Transaction } from '../../database/database.ts';
 import type { InboundMessageRow } from '../../database/tables/messenger.ts';
@@ -48,26 +48,6 @@ export async function insertMessages(
 /** `receivedAt` orders the messages of one second, and `sentAt` dates a message whose webhook was delayed. */
 export function getMessageTime({ sentAt, receivedAt }: InboundMessageRow): Date {
   return receivedAt.getTime() - sentAt.getTime() > MINUTE_MS ? sentAt : receivedAt;
-}
-
-/** Holds for the messages that the same user sent before `message`. Webhooks can arrive out of order. */
-export function isSentBefore({ ownerId, sentAt, sequenceNumber }: InboundMessageRow): Expression<SqlBool> {
-  return sql<SqlBool>`owner_id = ${ownerId} AND (sent_at, sequence_number) < (${sentAt}, ${sequenceNumber})`;
-}
-
-/** Returns true, and blocks `message`, if an earlier one is not done. The caller holds `lockUser`. */
-export async function blockIfOutOfOrder(transaction: Transaction, message: InboundMessageRow): Promise<boolean> {
-  const earlierMessage = await transaction
-    .selectFrom('inboundMessages')
-    .select('id')
-    .where(isSentBefore(message))
-    .where('status', '<>', 'done')
-    .limit(1)
-    .executeTakeFirst();
-  if (earlierMessage) {
-    await transaction.updateTable('inboundMessages').set({ status: 'blocked' }).where('id', '=', message.id).execute();
-  }
-  return earlierMessage !== undefined;
 }
 
 /** Deletes the message's content, and gives its owner's blocked messages another attempt. */

@@ -248,6 +248,7 @@ describe('a reply', () => {
   it('is saved on its own if the quoted message never arrives', async () => {
     await server.deliverText(user, 'And envelopes', { quotedMessageId: 'wamid.UNKNOWN' });
 
+    server.clock.advanceTime(3 * SECOND_MS);
     await server.runDelayedJobs();
 
     expect(await server.listItems(user)).toMatchObject([{ note: 'And envelopes' }]);

@@ -1,7 +1,8 @@
 import { applyItemEdit } from '../../items/editItem.ts';
 import { getDisplayTitle } from '../../items/displayTitle.ts';
-import { getMessageTime, isSentBefore } from '../inboundMessages.ts';
+import { getMessageTime } from '../inboundMessages.ts';
 import { listMessageItems } from '../messageItems.ts';
+import { isSentBefore } from '../messageOrder.ts';
 import type { PlanContext } from '../messagePlan.ts';
 import { sendText } from '../replies.ts';
 
