@@ -7,6 +7,7 @@ import { assertItemQuota } from '../accounts/quota.ts';
 import { lockUser } from '../accounts/users.ts';
 import { indexItems } from '../indexing/indexItems.ts';
 import { clampClientTime } from './clientTime.ts';
+import { resolveFormerTagNames } from './formerTagNames.ts';
 import { analyzeEditedItemJob } from './itemJobs.ts';
 import { ItemNotFoundError, readItem } from './itemQueries.ts';
 import { addItemTags, removeItemTags, type TagAddition } from './itemTags.ts';
@@ -40,7 +41,8 @@ async function applyTagChanges(
 ): Promise<void> {
   const { addedTags = [], removedTags = [] } = edit;
   const additions = addedTags.map((name): TagAddition => ({ itemId, name, origin: 'user', addedAt: editedAt }));
-  await removeItemTags(transaction, ownerId, { itemId, names: removedTags, removedAt: editedAt });
+  const removedNames = await resolveFormerTagNames(transaction, itemId, removedTags);
+  await removeItemTags(transaction, ownerId, { itemId, names: removedNames, removedAt: editedAt });
   await addItemTags(transaction, ownerId, additions);
 }
 

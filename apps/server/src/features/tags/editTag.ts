@@ -1,4 +1,5 @@
 import { getTagKey } from '@save-search/contract';
+import { sql } from 'kysely';
 import { runAsUser, type Transaction } from '../../database/database.ts';
 import type { User } from '../../database/tables/accounts.ts';
 import { ApiError } from '../../http/apiError.ts';
@@ -28,7 +29,7 @@ export function renameTag({ database }: Services, user: User, tagId: string, nam
 
     await transaction
       .updateTable('tags')
-      .set({ name, nameKey: getTagKey(name), auto: false })
+      .set({ name, nameKey: getTagKey(name), formerNameKeys: sql`former_name_keys || name_key`, auto: false })
       .where('id', '=', tagId)
       .execute();
     await copyTagRemovals(transaction, user.id, { oldName: tag.name, newName: name });

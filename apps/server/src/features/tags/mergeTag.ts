@@ -52,6 +52,14 @@ async function copyItemTags(transaction: Transaction, { source, target }: TagPai
   `.execute(transaction);
 }
 
+async function copyNameKeys(transaction: Transaction, { source, target }: TagPair): Promise<void> {
+  await sql`
+    UPDATE tags SET former_name_keys = tags.former_name_keys || source.former_name_keys || source.name_key
+    FROM tags AS source
+    WHERE tags.id = ${target.id} AND source.id = ${source.id}
+  `.execute(transaction);
+}
+
 async function moveShares(transaction: Transaction, { source, target }: TagPair): Promise<void> {
   await sql`
     UPDATE tag_shares SET tag_id = ${target.id}
@@ -102,6 +110,7 @@ export function mergeTag({ database }: Services, user: User, tagId: string, merg
 
     const itemIds = await listTaggedItemIds(transaction, tagId);
     await copyItemTags(transaction, pair);
+    await copyNameKeys(transaction, pair);
     await copyTagRemovals(transaction, user.id, { oldName: pair.source.name, newName: pair.target.name });
     await moveShares(transaction, pair);
     await moveAutomations(transaction, pair);

@@ -192,6 +192,37 @@ describe('merging', () => {
   });
 });
 
+describe('an offline removal under a former name', () => {
+  it('removes a tag that was renamed twice', async () => {
+    const { user, soup } = await createTaggedNotes();
+    await renameTag(user, 'cooking', 'dinner');
+    await renameTag(user, 'dinner', 'meals');
+
+    await server.editItem(user, soup.id, { removedTags: ['Cooking'] });
+
+    expect(await listTagNames(user, soup.id)).toEqual([]);
+  });
+
+  it('removes the target of a merge', async () => {
+    const { user, bread } = await createTaggedNotes();
+    await mergeTag(user, 'baking', 'cooking');
+
+    await server.editItem(user, bread.id, { removedTags: ['baking'] });
+
+    expect(await listTagNames(user, bread.id)).toEqual([]);
+  });
+
+  it("removes only the item's tag that has this name now", async () => {
+    const { user, soup } = await createTaggedNotes();
+    await renameTag(user, 'cooking', 'dinner');
+    await server.editItem(user, soup.id, { addedTags: ['cooking'] });
+
+    await server.editItem(user, soup.id, { removedTags: ['cooking'] });
+
+    expect(await listTagNames(user, soup.id)).toEqual(['dinner']);
+  });
+});
+
 describe('deleting', () => {
   it('removes the tag from items and from search, and keeps the items', async () => {
     const { user, soup } = await createTaggedNotes();
