@@ -8,6 +8,7 @@ import { startTestServer } from '../../../test/testServer.ts';
 import { createStripeGateway } from '../../adapters/payments/stripeGateway.ts';
 import { runAsUser } from '../../database/database.ts';
 import { enqueueSubscriptionCancellation } from './cancelSubscriptions.ts';
+import { advanceVersion, findCustomer } from './customers.ts';
 import { endLapsedPlans } from './endLapsedPlans.ts';
 
 const PAID = { status: 'active', invoiceStatus: 'paid', periodEnd: '2027-02-01T00:00:00.000Z' };
@@ -206,6 +207,17 @@ describe('a slow response of Stripe', () => {
     await sendRequest();
 
     expect(transactionCount).toBe(0);
+  });
+
+  it('is requested at most five times while concurrent requests outdate it', async () => {
+    const { database, payments } = server.services;
+    const listSubscriptions = jest.spyOn(payments, 'listSubscriptions').mockImplementation(async (customerId) => {
+      await advanceVersion(database, await findCustomer(database, { customerId }));
+      return [];
+    });
+
+    expect(await postEvent('invoice.paid')).toBe(503);
+    expect(listSubscriptions).toHaveBeenCalledTimes(5);
   });
 
   it('does not overwrite a newer one', async () => {

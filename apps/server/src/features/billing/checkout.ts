@@ -8,7 +8,13 @@ import {
 import type { User } from '../../database/tables/accounts.ts';
 import { ApiError } from '../../http/apiError.ts';
 import type { Services } from '../../services.ts';
-import { advanceVersion, findOrCreateCustomer, findOwnCustomer, getPaymentGateway } from './customers.ts';
+import {
+  advanceVersion,
+  findOrCreateCustomer,
+  findOwnCustomer,
+  getPaymentGateway,
+  retryOnVersionConflict,
+} from './customers.ts';
 import { findCurrentSubscription } from './subscriptions.ts';
 import { synchronizePlan } from './synchronizePlan.ts';
 
@@ -22,8 +28,7 @@ export async function refreshSubscription(services: Services, user: User): Promi
   return findCurrentSubscription(database, user.id);
 }
 
-/** Leaves one payable page, also after concurrent calls. Throws `conflict` if the user would pay twice. */
-export async function createCheckoutUrl(services: Services, user: User, billingPeriod: BillingPeriod): Promise<string> {
+async function replaceCheckoutSession(services: Services, user: User, billingPeriod: BillingPeriod): Promise<string> {
   const { database, settings } = services;
   const gateway = getPaymentGateway(services);
   const customer = await findOrCreateCustomer(services, user);
@@ -39,7 +44,13 @@ export async function createCheckoutUrl(services: Services, user: User, billingP
   const returnUrl = settings.publicUrl + CHECKOUT_RETURN_PATH;
   const url = await gateway.createCheckoutSession({ customerId, billingPeriod, locale: user.locale, returnUrl });
   // A concurrent request may have returned a page that this one did not expire.
-  return (await advanceVersion(database, customer)) ? url : createCheckoutUrl(services, user, billingPeriod);
+  await advanceVersion(database, customer);
+  return url;
+}
+
+/** Leaves one payable page, also after concurrent calls. Throws `conflict` if the user would pay twice. */
+export function createCheckoutUrl(services: Services, user: User, billingPeriod: BillingPeriod): Promise<string> {
+  return retryOnVersionConflict(() => replaceCheckoutSession(services, user, billingPeriod));
 }
 
 export async function createPortalUrl(services: Services, user: User): Promise<string> {

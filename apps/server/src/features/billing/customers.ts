@@ -15,6 +15,15 @@ interface Customer {
 const rowVersion = sql<string>`xmin::text`;
 const CUSTOMER_COLUMNS = ['customerId', 'ownerId', rowVersion.as('version')] as const;
 
+/** Without a limit, the gateway requests would grow with the square of a customer's concurrent requests. */
+const MAX_ATTEMPTS = 5;
+
+class VersionConflictError extends ApiError {
+  constructor() {
+    super('service_unavailable', 'A concurrent request has changed the billing customer');
+  }
+}
+
 export function getPaymentGateway({ payments }: Services): PaymentGateway {
   if (!payments) {
     throw new ApiError('service_unavailable', 'The STRIPE_* variables are not set');
@@ -57,15 +66,29 @@ export async function findOrCreateCustomer(services: Services, user: User): Prom
 }
 
 /**
- * An optimistic lock, so that no database connection waits for the gateway. Returns false if another request has
- * advanced the version since `customer` was read. The caller then repeats its gateway requests.
+ * An optimistic lock, so that no database connection waits for the gateway. Throws `VersionConflictError` if another
+ * request has advanced the version since `customer` was read.
  */
-export async function advanceVersion(database: Database, { customerId, version }: Customer): Promise<boolean> {
-  const { numUpdatedRows } = await database
+export async function advanceVersion(database: Database, { customerId, version }: Customer): Promise<void> {
+  await database
     .updateTable('billingCustomers')
     .set({ customerId })
     .where('customerId', '=', customerId)
     .where(rowVersion, '=', version)
-    .executeTakeFirstOrThrow();
-  return numUpdatedRows === 1n;
+    .returning('customerId')
+    .executeTakeFirstOrThrow(() => new VersionConflictError());
+}
+
+/** `runAttempt` reads the customer, sends its gateway requests, and then calls `advanceVersion`. */
+export async function retryOnVersionConflict<Result>(runAttempt: () => Promise<Result>): Promise<Result> {
+  for (let attempt = 1; attempt < MAX_ATTEMPTS; attempt += 1) {
+    try {
+      return await runAttempt();
+    } catch (error) {
+      if (!(error instanceof VersionConflictError)) {
+        throw error;
+      }
+    }
+  }
+  return runAttempt();
 }

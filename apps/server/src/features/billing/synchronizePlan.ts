@@ -3,7 +3,7 @@ import { addMilliseconds, DAY_MS } from '../../clock.ts';
 import type { Transaction } from '../../database/database.ts';
 import type { SubscriptionRow } from '../../database/tables/billing.ts';
 import type { Services } from '../../services.ts';
-import { advanceVersion, findCustomer, getPaymentGateway } from './customers.ts';
+import { advanceVersion, findCustomer, getPaymentGateway, retryOnVersionConflict } from './customers.ts';
 import { listStoredSubscriptions } from './subscriptions.ts';
 
 /** A renewal is paid after its period ends, and a lapse in between would cancel the user's reminders. */
@@ -52,22 +52,18 @@ async function applySubscriptions(
  * Derives the plan from the gateway's current records, never from an event's content, so events can repeat and arrive
  * in any order. It ignores an unknown customer, such as that of a purged account.
  */
-export async function synchronizePlan(services: Services, customerId: string): Promise<void> {
+export function synchronizePlan(services: Services, customerId: string): Promise<void> {
   const { database, clock } = services;
-  const customer = await findCustomer(database, { customerId });
-  if (!customer) {
-    return;
-  }
-  const subscriptions = await getPaymentGateway(services).listSubscriptions(customerId);
-  const isApplied = await database.transaction().execute(async (transaction) => {
-    // A concurrent request may have stored a newer response.
-    if (!(await advanceVersion(transaction, customer))) {
-      return false;
+  return retryOnVersionConflict(async () => {
+    const customer = await findCustomer(database, { customerId });
+    if (!customer) {
+      return;
     }
-    await applySubscriptions(transaction, customer.ownerId, subscriptions, clock.getNow());
-    return true;
+    const subscriptions = await getPaymentGateway(services).listSubscriptions(customerId);
+    await database.transaction().execute(async (transaction) => {
+      // A concurrent request may have stored a newer response.
+      await advanceVersion(transaction, customer);
+      await applySubscriptions(transaction, customer.ownerId, subscriptions, clock.getNow());
+    });
   });
-  if (!isApplied) {
-    await synchronizePlan(services, customerId);
-  }
 }
