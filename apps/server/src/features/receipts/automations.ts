@@ -7,6 +7,7 @@ import { assertPremium } from '../accounts/plans.ts';
 import { lockUser } from '../accounts/users.ts';
 import { addItemTags } from '../items/itemTags.ts';
 import { reindexItems } from '../tags/reindexItems.ts';
+import { readTag } from '../tags/tagQueries.ts';
 import { assertAutomationOwner, readAutomation } from './automationQueries.ts';
 import { getDueSummaryMonth } from './monthlySummaries.ts';
 
@@ -16,12 +17,7 @@ function resolveTriggerTag(
   trigger: AutomationTrigger,
 ): Promise<Pick<Tag, 'id' | 'name'>> {
   if ('triggerTagId' in trigger) {
-    return transaction
-      .selectFrom('tags')
-      .select(['id', 'name'])
-      .where('id', '=', trigger.triggerTagId)
-      .where('ownerId', '=', user.id)
-      .executeTakeFirstOrThrow(() => new ApiError('not_found', `Tag ${trigger.triggerTagId} does not exist`));
+    return readTag(transaction, trigger.triggerTagId);
   }
   const name = trigger.triggerTagName;
   return transaction
