@@ -1,7 +1,8 @@
 import { getTranslator } from '@save-search/locales';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
-import { IN_DRAWER, launchSignedIn, renderApp, renderComponent, waitForView } from '../../test/renderApp';
+import { IN_DRAWER, launchSignedIn, renderApp, waitForView } from '../../test/renderApp';
+import { renderComponent } from '../../test/renderComponent';
 import { createSignedInDevice } from '../../test/signedInDevice';
 import { setUpTestServer } from '../../test/testServer';
 import { listInaccessibleControls, listStringsOutsideText } from '../../test/viewTree';

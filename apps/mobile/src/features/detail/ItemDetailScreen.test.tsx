@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { changeAppState } from '../../../test/appState';
-import { renderComponent } from '../../../test/renderApp';
+import { renderComponent } from '../../../test/renderComponent';
 import { createSignedInDevice } from '../../../test/signedInDevice';
 import { setUpTestServer } from '../../../test/testServer';
 import { ItemDetailScreen } from './ItemDetailScreen';

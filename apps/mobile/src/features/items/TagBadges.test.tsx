@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { renderComponent } from '../../../test/renderApp';
+import { renderComponent } from '../../../test/renderComponent';
 import { TagBadges } from './TagBadges';
 
 it('counts the tags that do not fit', async () => {

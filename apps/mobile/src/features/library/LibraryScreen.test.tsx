@@ -1,7 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { describeOnAndroid, pressBackButton } from '../../../test/android';
 import { pressText } from '../../../test/press';
-import { renderApp, renderComponent } from '../../../test/renderApp';
+import { renderApp } from '../../../test/renderApp';
+import { renderComponent } from '../../../test/renderComponent';
 import { createSignedInDevice, openDataLayer } from '../../../test/signedInDevice';
 import { setUpTestServer } from '../../../test/testServer';
 import { toSyncedItem } from '../../data/libraryItem';

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { renderComponent } from '../../../test/renderApp';
+import { renderComponent } from '../../../test/renderComponent';
 import { Reader } from './Reader';
 
 const LINK = { type: 'link', title: 'Beaches', url: 'https://travel.example/beaches', thumbnailUrl: null };

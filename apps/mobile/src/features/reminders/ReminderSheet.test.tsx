@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { pressButton } from '../../../test/press';
-import { renderComponent } from '../../../test/renderApp';
+import { renderComponent } from '../../../test/renderComponent';
 import { createSignedInDevice } from '../../../test/signedInDevice';
 import { setUpTestServer } from '../../../test/testServer';
 import { RemindersScreen } from './RemindersScreen';

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Suspense, use } from 'react';
 import { TextInput } from 'react-native';
-import { renderComponent } from '../../../test/renderApp';
+import { renderComponent } from '../../../test/renderComponent';
 import { createSignedInDevice } from '../../../test/signedInDevice';
 import { syncWithCacheSize } from '../../../test/testPhone';
 import { setUpTestServer } from '../../../test/testServer';

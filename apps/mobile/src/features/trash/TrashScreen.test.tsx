@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { pressButton, pressText } from '../../../test/press';
-import { renderComponent } from '../../../test/renderApp';
+import { renderComponent } from '../../../test/renderComponent';
 import { createSignedInDevice } from '../../../test/signedInDevice';
 import { setUpTestServer } from '../../../test/testServer';
 import { TrashScreen } from './TrashScreen';

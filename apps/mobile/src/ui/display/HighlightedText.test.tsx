@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { renderComponent } from '../../../test/renderApp';
+import { renderComponent } from '../../../test/renderComponent';
 import { HighlightedText } from '..';
 
 it('shows each character once when highlighted ranges overlap', async () => {

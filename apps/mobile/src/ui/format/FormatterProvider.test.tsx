@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { changeAppState } from '../../../test/appState';
 import { advanceDeviceClock } from '../../../test/deviceClock';
-import { renderComponent } from '../../../test/renderApp';
+import { renderComponent } from '../../../test/renderComponent';
 import { Text } from '../primitives/Text';
 import { useFormatter } from './FormatterProvider';
 

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { describeOnAndroid, pressBackButton } from '../../../test/android';
-import { renderComponent } from '../../../test/renderApp';
+import { renderComponent } from '../../../test/renderComponent';
 import { FormSheet, OptionSheet, Sheet, Text, TextField, ThemeProvider } from '..';
 
 function RenameSheet() {

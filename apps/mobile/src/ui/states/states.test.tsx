@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { renderComponent } from '../../../test/renderApp';
+import { renderComponent } from '../../../test/renderComponent';
 import { ApiError, OfflineError } from '../../data/api/errors';
 import { ErrorState, PermissionDeniedState } from '..';
 
