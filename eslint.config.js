@@ -104,12 +104,23 @@ export default defineConfig(
   globalIgnores(['**/dist/', '**/build/', '.data/', 'test-results/', 'apps/mobile/{android,ios,vendor}/']),
   js.configs.recommended,
   {
+    plugins: { 'import-x': importX },
+    settings: {
+      'import-x/extensions': ['.ts', '.tsx'],
+      'import-x/ignore': ['node_modules'],
+      'import-x/resolver-next': [createTypeScriptImportResolver()],
+    },
     rules: { curly: 'error', eqeqeq: 'error', 'no-nested-ternary': 'error' },
     linterOptions: { reportUnusedDisableDirectives: 'error' },
   },
   { files: ['**/*.{js,cjs,mjs}'], languageOptions: { globals: globals.node } },
-  // Playwright reads a fixture's dependencies from its destructured parameter, which can be empty.
-  { files: ['e2e/**'], rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] } },
+  {
+    files: ['e2e/**'],
+    // The callbacks of `evaluate` run in a page or in the extension.
+    languageOptions: { globals: { ...globals.browser, ...globals.webextensions } },
+    // Playwright reads a fixture's dependencies from its destructured parameter, which can be empty.
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
+  },
   {
     files: ['**/*.{ts,tsx,mts}'],
     extends: [typescript.configs.strict],
@@ -120,11 +131,6 @@ export default defineConfig(
     files: ['**/*.{ts,tsx}'],
     ignores: [...TEST_FILES, ...CONFIG_FILES],
     languageOptions: { parserOptions: { projectService: true, tsconfigRootDir: import.meta.dirname } },
-    plugins: { 'import-x': importX },
-    settings: {
-      'import-x/extensions': ['.ts', '.tsx'],
-      'import-x/resolver-next': [createTypeScriptImportResolver()],
-    },
     rules: {
       '@typescript-eslint/consistent-type-imports': 'error',
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
@@ -137,6 +143,12 @@ export default defineConfig(
       ],
       'max-lines': ['error', 300],
     },
+  },
+  {
+    name: 'tests, which tsc does not check',
+    files: TEST_FILES,
+    languageOptions: { globals: { ...globals.node, ...globals.jest }, parserOptions: { lib: ['es2024', 'dom'] } },
+    rules: { 'no-undef': 'error', 'import-x/named': 'error' },
   },
   {
     name: 'production source',
