@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { fastify, type FastifyReply } from 'fastify';
+import { fastify, type FastifyInstance, type FastifyReply } from 'fastify';
 import Stripe from 'stripe';
 
 const SECRET_KEY = 'sk_test_stub';
@@ -17,6 +17,15 @@ interface SubscriptionState {
   cancelAt?: string;
   cancelAtPeriodEnd?: boolean;
   endedAt?: string;
+}
+
+type SubscriptionsById = Map<string | undefined, SubscriptionState & { customer: string }>;
+
+interface CheckoutSession {
+  id: string;
+  customer?: string;
+  status: string;
+  url: string;
 }
 
 function toUnixSeconds(time: string | undefined) {
@@ -57,11 +66,44 @@ function sendError(reply: FastifyReply, statusCode: number) {
   return reply.status(statusCode).send({ error: { type, message: `Status ${statusCode}` } });
 }
 
+function registerCheckoutRoutes(app: FastifyInstance, checkoutSessions: CheckoutSession[]) {
+  app.post<Route>('/v1/checkout/sessions', async ({ body: { customer } }) => {
+    const session = { id: `cs_${randomUUID()}`, customer, status: 'open', url: 'https://checkout.stripe.example/pay' };
+    checkoutSessions.push(session);
+    return session;
+  });
+  app.get<Route>('/v1/checkout/sessions', async ({ query }) =>
+    buildList(
+      checkoutSessions.filter(({ customer, status }) => customer === query.customer && status === query.status),
+    ),
+  );
+  app.post<Route>('/v1/checkout/sessions/:id/expire', async ({ params }, reply) => {
+    const session = checkoutSessions.find(({ id, status }) => id === params.id && status === 'open');
+    return session ? Object.assign(session, { status: 'expired' }) : sendError(reply, 400);
+  });
+}
+
+function registerSubscriptionRoutes(app: FastifyInstance, subscriptionsById: SubscriptionsById) {
+  app.get<Route>('/v1/subscriptions', async ({ query }) => {
+    const states = [...subscriptionsById.values()].filter(
+      ({ customer, status }) => customer === query.customer && (query.status === 'all' || status !== 'canceled'),
+    );
+    return buildList(states.map((state) => buildSubscription(state, query['expand[0]'])));
+  });
+  app.delete<Route>('/v1/subscriptions/:id', async ({ params }, reply) => {
+    const state = subscriptionsById.get(params.id);
+    if (!state || state.status === 'canceled') {
+      return sendError(reply, 404);
+    }
+    return buildSubscription(Object.assign(state, { status: 'canceled', endedAt: new Date().toISOString() }));
+  });
+}
+
 /** Starts the Stripe endpoints that the gateway calls, on loopback. */
 export async function startStripeStub() {
   const requests: { route: string; body: unknown; idempotencyKey: unknown }[] = [];
-  const checkoutSessions: { id: string; customer?: string; status: string; url: string }[] = [];
-  const subscriptionsById = new Map<string | undefined, SubscriptionState & { customer: string }>();
+  const checkoutSessions: CheckoutSession[] = [];
+  const subscriptionsById: SubscriptionsById = new Map();
   /** HTTP status codes, a closed connection, or no response at all. */
   const faults: (number | 'reset' | 'hang')[] = [];
 
@@ -87,33 +129,8 @@ export async function startStripeStub() {
   );
   app.post<Route>('/v1/customers', async ({ body }) => ({ id: `cus_${body['metadata[userId]']}` }));
   app.post<Route>('/v1/billing_portal/sessions', async () => ({ url: 'https://billing.stripe.example/session' }));
-  app.post<Route>('/v1/checkout/sessions', async ({ body: { customer } }) => {
-    const session = { id: `cs_${randomUUID()}`, customer, status: 'open', url: 'https://checkout.stripe.example/pay' };
-    checkoutSessions.push(session);
-    return session;
-  });
-  app.get<Route>('/v1/checkout/sessions', async ({ query }) =>
-    buildList(
-      checkoutSessions.filter(({ customer, status }) => customer === query.customer && status === query.status),
-    ),
-  );
-  app.post<Route>('/v1/checkout/sessions/:id/expire', async ({ params }, reply) => {
-    const session = checkoutSessions.find(({ id, status }) => id === params.id && status === 'open');
-    return session ? Object.assign(session, { status: 'expired' }) : sendError(reply, 400);
-  });
-  app.get<Route>('/v1/subscriptions', async ({ query }) => {
-    const states = [...subscriptionsById.values()].filter(
-      ({ customer, status }) => customer === query.customer && (query.status === 'all' || status !== 'canceled'),
-    );
-    return buildList(states.map((state) => buildSubscription(state, query['expand[0]'])));
-  });
-  app.delete<Route>('/v1/subscriptions/:id', async ({ params }, reply) => {
-    const state = subscriptionsById.get(params.id);
-    if (!state || state.status === 'canceled') {
-      return sendError(reply, 404);
-    }
-    return buildSubscription(Object.assign(state, { status: 'canceled', endedAt: new Date().toISOString() }));
-  });
+  registerCheckoutRoutes(app, checkoutSessions);
+  registerSubscriptionRoutes(app, subscriptionsById);
 
   const { hostname, port } = new URL(await app.listen({ host: '127.0.0.1', port: 0 }));
   return {
