@@ -1,8 +1,8 @@
 import { FREE_ITEM_LIMIT } from '@save-search/contract';
 import { startLoopbackServer } from '../../apps/server/test/loopbackServer.ts';
-import { captureScreen } from '../support/captureScreen.ts';
 import { ARTICLE_TITLE, test } from '../support/desktopFixtures.ts';
 import { expect } from '../support/fixtures.ts';
+import { captureScreen } from './support/captureScreen.ts';
 
 test('extension', async ({ extension, server, user, articleUrl }) => {
   async function capturePopup(url: string, heading: string, screenName: string) {

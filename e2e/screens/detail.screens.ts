@@ -3,9 +3,10 @@ import { getDemoItemId } from '../../apps/server/dev/demo/demoDrafts.ts';
 import { seedDemoLibrary } from '../../apps/server/dev/demo/seedDemoLibrary.ts';
 import { runAsUser } from '../../apps/server/src/database/database.ts';
 import { buildEncryptedPdf, buildVideo } from '../../apps/server/test/sampleFiles.ts';
-import { captureScreen } from '../support/captureScreen.ts';
+import { pressButton } from '../support/controls.ts';
 import { expect, test } from '../support/fixtures.ts';
-import { PHONE_SIZES } from '../support/phoneSizes.ts';
+import { captureScreen } from './support/captureScreen.ts';
+import { PHONE_SIZES } from './support/phoneSizes.ts';
 
 const DEMO_ITEMS_BY_SCREEN = {
   link: 'beaches',
@@ -18,7 +19,7 @@ const DEMO_ITEMS_BY_SCREEN = {
 
 for (const { suffix, viewport } of PHONE_SIZES) {
   test.describe(`at ${viewport.width} px`, () => {
-    test.use({ viewport, contextOptions: { reducedMotion: 'reduce' } });
+    test.use({ viewport });
     let user;
 
     test.beforeAll(async ({ server }) => {
@@ -33,7 +34,7 @@ for (const { suffix, viewport } of PHONE_SIZES) {
         await phone.openItem(getDemoItemId(user, itemName));
         await expect(page.getByRole('button', { name: 'Export' })).toBeVisible();
         await captureScreen(page, `detail-${screenName}${suffix}`);
-        await page.getByRole('button', { name: 'Back', exact: true }).click();
+        await pressButton(page, 'Back');
       }
     });
 

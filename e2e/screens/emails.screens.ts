@@ -1,5 +1,5 @@
-import { captureScreen } from '../support/captureScreen.ts';
 import { expect, test } from '../support/fixtures.ts';
+import { captureScreen } from './support/captureScreen.ts';
 
 async function waitForEmail(server, recipient) {
   const findEmail = () => server.emails.find(({ to }) => to === recipient);

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { buildBookmarks, buildZip, wrapBookmarks } from '../../apps/server/test/importFiles.ts';
-import { captureScreen } from '../support/captureScreen.ts';
 import { chooseImportFile } from '../support/chooseImportFile.ts';
 import { expect, test } from '../support/fixtures.ts';
-import { PHONE_SIZES } from '../support/phoneSizes.ts';
+import { captureScreen } from './support/captureScreen.ts';
+import { PHONE_SIZES } from './support/phoneSizes.ts';
 
 const REPEATED_LINKS = `
   <DT><A HREF="https://kitchen.example/weeknight-shakshuka">Weeknight shakshuka</A>
@@ -20,7 +20,7 @@ function insertImport(server, user, columns) {
 
 for (const { suffix, viewport } of PHONE_SIZES) {
   test.describe(`at ${viewport.width} px`, () => {
-    test.use({ viewport, contextOptions: { reducedMotion: 'reduce' } });
+    test.use({ viewport });
     let user;
 
     test.beforeEach(async ({ server, phone }) => {

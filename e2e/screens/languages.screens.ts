@@ -7,13 +7,12 @@ import { createMagicLink } from '../../apps/server/src/features/auth/magicLinks.
 import { createAutomation } from '../../apps/server/src/features/receipts/automations.ts';
 import { updateTable } from '../../apps/server/src/features/receipts/updateTable.ts';
 import { createLinkedUser } from '../../apps/server/test/testChat.ts';
-import { captureScreen } from '../support/captureScreen.ts';
 import { pressButton } from '../support/controls.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { getCard } from '../support/library.ts';
+import { captureScreen } from './support/captureScreen.ts';
+import { REGULAR_VIEWPORT, SMALL_VIEWPORT } from './support/phoneSizes.ts';
 
-const REGULAR_VIEWPORT = { width: 390, height: 844 };
-const SMALL_VIEWPORT = { width: 320, height: 640 };
 const PHONES = [
   { name: 'language-de', languageTag: 'de-DE', viewport: SMALL_VIEWPORT },
   { name: 'language-ar', languageTag: 'ar-EG' },
@@ -66,7 +65,7 @@ for (const { name, languageTag, viewport = REGULAR_VIEWPORT, fontScale = 1, capt
       await page.getByRole('navigation').getByRole('button', { name: label }).click();
     }
 
-    test.use({ locale: languageTag, viewport, contextOptions: { reducedMotion: 'reduce' } });
+    test.use({ locale: languageTag, viewport });
 
     test.beforeAll(async ({ server }) => {
       user = await seedUser(server, locale);

@@ -1,10 +1,12 @@
 import { getDemoItemId } from '../../apps/server/dev/demo/demoDrafts.ts';
 import { seedDemoLibrary } from '../../apps/server/dev/demo/seedDemoLibrary.ts';
 import { createLinkedUser } from '../../apps/server/test/testChat.ts';
-import { captureScreen } from '../support/captureScreen.ts';
+import { pressButton } from '../support/controls.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { addText, getCard, longPressCard, selectFilter, swipeCard } from '../support/library.ts';
-import { PHONE_SIZES } from '../support/phoneSizes.ts';
+import { captureScreen } from './support/captureScreen.ts';
+import { PHONE_SIZES } from './support/phoneSizes.ts';
+import { suspendRequests } from './support/suspendRequests.ts';
 
 const VOICE_TITLE = 'Call the landlord on Monday';
 const RECIPE_TITLE = 'Weeknight shakshuka';
@@ -27,12 +29,12 @@ for (const { suffix, viewport } of PHONE_SIZES) {
       await page.getByRole('button', { name: 'Show as grid' }).click();
       await captureScreen(page, `library-grid${suffix}`);
 
-      await page.getByRole('button', { name: 'Tag', exact: true }).click();
+      await pressButton(page, 'Tag');
       await captureScreen(page, `library-tag-filter${suffix}`);
       await page.getByRole('radio', { name: 'lisbon' }).click();
       await captureScreen(page, `library-filtered${suffix}`);
 
-      await page.getByRole('button', { name: 'Type', exact: true }).click();
+      await pressButton(page, 'Type');
       await captureScreen(page, `library-type-filter${suffix}`);
       await page.getByRole('radio', { name: 'Voice note' }).click();
 
@@ -125,12 +127,7 @@ for (const { suffix, viewport } of PHONE_SIZES) {
     });
 
     test('loading and error', async ({ page, phone }) => {
-      let failRequests;
-      const failure = new Promise((resolve) => (failRequests = resolve));
-      await page.route('**/api/v1/sync/**', async (route) => {
-        await failure;
-        await route.fulfill({ status: 500, json: { error: { code: 'internal_error', message: 'Failed' } } });
-      });
+      const failRequests = await suspendRequests(page, 'sync/');
 
       await phone.signIn(user);
       await captureScreen(page, `library-loading${suffix}`);

@@ -1,15 +1,17 @@
 import { createMagicLink } from '../../apps/server/src/features/auth/magicLinks.ts';
-import { captureScreen } from '../support/captureScreen.ts';
+import { deliverUrl } from '../support/controls.ts';
 import { expect, test } from '../support/fixtures.ts';
+import { captureScreen } from './support/captureScreen.ts';
+import { REGULAR_VIEWPORT, SMALL_VIEWPORT } from './support/phoneSizes.ts';
 
 const PHONES = [
-  { suffix: '', viewport: { width: 390, height: 844 }, name: 'ana', messengerPhone: '15550001111' },
-  { suffix: '-320', viewport: { width: 320, height: 640 }, name: 'rui', messengerPhone: '15550002222' },
+  { suffix: '', viewport: REGULAR_VIEWPORT, name: 'ana', messengerPhone: '15550001111' },
+  { suffix: '-320', viewport: SMALL_VIEWPORT, name: 'rui', messengerPhone: '15550002222' },
 ];
 
 for (const { suffix, viewport, name, messengerPhone } of PHONES) {
   test.describe(`at ${viewport.width} px`, () => {
-    test.use({ viewport, contextOptions: { reducedMotion: 'reduce' } });
+    test.use({ viewport });
 
     test('sign-in', async ({ page, phone }) => {
       await phone.openLink('savesearch://sign-in#token=expired');
@@ -64,7 +66,7 @@ for (const { suffix, viewport, name, messengerPhone } of PHONES) {
 
       const premiumUser = await server.createUser({ email: `${name}.costa@example.com`, plan: 'premium' });
       const { url } = await createMagicLink(server.services, premiumUser.email);
-      await page.evaluate((link) => window.deviceControls.deliverUrl(link), url);
+      await deliverUrl(page, url);
       await expect(page.getByText('Already signed in')).toBeVisible();
       await captureScreen(page, `sign-in-link-switch-account${suffix}`);
 

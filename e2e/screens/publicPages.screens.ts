@@ -1,9 +1,10 @@
 import { getDemoItemId } from '../../apps/server/dev/demo/demoDrafts.ts';
-import { captureScreen } from '../support/captureScreen.ts';
 import { test } from '../support/fixtures.ts';
 import { createSharingUser } from '../support/sharing.ts';
+import { captureScreen } from './support/captureScreen.ts';
+import { REGULAR_VIEWPORT } from './support/phoneSizes.ts';
 
-const VIEWPORTS = { phone: { width: 390, height: 844 }, desktop: { width: 1280, height: 900 } };
+const VIEWPORTS = { phone: REGULAR_VIEWPORT, desktop: { width: 1280, height: 900 } };
 const ITEM_NAMES = {
   link: 'beaches',
   photo: 'cafeReceipt',

@@ -1,14 +1,15 @@
 import { getDemoItemId } from '../../apps/server/dev/demo/demoDrafts.ts';
 import { seedDemoLibrary } from '../../apps/server/dev/demo/seedDemoLibrary.ts';
 import { buildArticleHtml } from '../../apps/server/test/sampleFiles.ts';
-import { captureScreen } from '../support/captureScreen.ts';
+import { pressButton } from '../support/controls.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { saveArticle } from '../support/saveArticle.ts';
-import { PHONE_SIZES } from '../support/phoneSizes.ts';
+import { captureScreen } from './support/captureScreen.ts';
+import { PHONE_SIZES } from './support/phoneSizes.ts';
 
 for (const { suffix, viewport } of PHONE_SIZES) {
   test.describe(`at ${viewport.width} px`, () => {
-    test.use({ viewport, contextOptions: { reducedMotion: 'reduce' } });
+    test.use({ viewport });
 
     test('saved copy', async ({ page, phone, server }) => {
       async function scrollTo(locator) {
@@ -24,7 +25,7 @@ for (const { suffix, viewport } of PHONE_SIZES) {
       await phone.signIn(user);
       await phone.openItem(getDemoItemId(user, 'beaches'));
       const archiveRequest = new Promise((resolve) => page.route('**/archive', resolve, { times: 1 }));
-      await page.getByRole('button', { name: 'Read', exact: true }).click();
+      await pressButton(page, 'Read');
       await captureScreen(page, `reader-loading${suffix}`);
 
       await (await archiveRequest).continue();
@@ -54,7 +55,7 @@ for (const { suffix, viewport } of PHONE_SIZES) {
       await phone.signIn(user);
       await page.getByRole('button', { name: 'Lemon pasta' }).click();
       await context.setOffline(true);
-      await page.getByRole('button', { name: 'Read', exact: true }).click();
+      await pressButton(page, 'Read');
       await captureScreen(page, `reader-plain-offline${suffix}`);
     });
   });

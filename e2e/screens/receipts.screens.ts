@@ -1,14 +1,12 @@
-import type { Page } from '@playwright/test';
 import { getDemoItemId } from '../../apps/server/dev/demo/demoDrafts.ts';
 import { seedDemoLibrary } from '../../apps/server/dev/demo/seedDemoLibrary.ts';
 import { updateTable } from '../../apps/server/src/features/receipts/updateTable.ts';
 import { createLinkedUser } from '../../apps/server/test/testChat.ts';
 import type { TestServer } from '../../apps/server/test/testServer.ts';
-import { captureScreen } from '../support/captureScreen.ts';
+import { getButton } from '../support/controls.ts';
 import { expect, test } from '../support/fixtures.ts';
-import { PHONE_SIZES } from '../support/phoneSizes.ts';
-
-const getButton = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
+import { captureScreen } from './support/captureScreen.ts';
+import { PHONE_SIZES } from './support/phoneSizes.ts';
 
 /** The demo receipts are all legible, so one row is given a low confidence and a second currency. */
 async function seedTable(server: TestServer) {

@@ -3,13 +3,13 @@ import { getDemoItemId } from '../../apps/server/dev/demo/demoDrafts.ts';
 import { seedDemoLibrary } from '../../apps/server/dev/demo/seedDemoLibrary.ts';
 import { seedDemoReminders } from '../../apps/server/dev/demo/seedDemoReminders.ts';
 import { createLinkedUser } from '../../apps/server/test/testChat.ts';
-import { captureScreen } from '../support/captureScreen.ts';
+import { pressButton } from '../support/controls.ts';
 import { expect, test } from '../support/fixtures.ts';
+import { captureScreen } from './support/captureScreen.ts';
+import { SMALL_VIEWPORT } from './support/phoneSizes.ts';
+import { suspendRequests } from './support/suspendRequests.ts';
 
-const SMALL_VIEWPORT = { width: 320, height: 640 };
 const UNDELIVERABLE_CODE = 131026;
-
-test.use({ contextOptions: { reducedMotion: 'reduce' } });
 
 test.describe('with the demo reminders', () => {
   let user;
@@ -46,7 +46,7 @@ test.describe('with the demo reminders', () => {
 
   test('sheet on a card', async ({ page, phone }) => {
     await phone.openItem(getDemoItemId(user, 'shakshuka'));
-    await page.getByRole('button', { name: 'Remind', exact: true }).click();
+    await pressButton(page, 'Remind');
     await captureScreen(page, 'reminders-sheet-empty');
 
     await page.getByRole('textbox', { name: 'When' }).fill('every Saturday');
@@ -67,13 +67,11 @@ test.describe('with the demo reminders', () => {
 
 test('loading, error and empty states', async ({ page, phone, server }) => {
   await phone.signIn(await createLinkedUser(server, { plan: 'premium' }));
-  let resolveResponse;
-  const response = new Promise((resolve) => (resolveResponse = resolve));
-  await page.route('**/api/v1/reminders', async (route) => route.fulfill(await response));
+  const failRequests = await suspendRequests(page, 'reminders');
   await phone.openDrawerScreen('Reminders');
   await captureScreen(page, 'reminders-loading');
 
-  resolveResponse({ status: 500, json: { error: { code: 'internal_error', message: '' } } });
+  failRequests();
   await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
   await captureScreen(page, 'reminders-error');
 
@@ -96,6 +94,6 @@ test('free plan', async ({ page, phone, server }) => {
   await captureScreen(page, 'reminders-free');
 
   await phone.openItem(item.id);
-  await page.getByRole('button', { name: 'Remind', exact: true }).click();
+  await pressButton(page, 'Remind');
   await captureScreen(page, 'reminders-sheet-free');
 });

@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { captureScreen } from '../support/captureScreen.ts';
+import { deliverUrl } from '../support/controls.ts';
 import { expect, test } from '../support/fixtures.ts';
+import { captureScreen } from './support/captureScreen.ts';
+import { suspendRequests } from './support/suspendRequests.ts';
 
 const SCREENS = [
   { name: 'automations', path: 'automations', drawerLabel: 'Automations' },
@@ -11,25 +13,12 @@ const SCREENS = [
   { name: 'shared-tag', path: 'shared-tags', link: `savesearch://shared/${randomUUID()}` },
 ];
 
-test.use({ contextOptions: { reducedMotion: 'reduce' } });
-
-/** Leaves the requests to `path` pending. The returned function answers them, and later ones, with status 500. */
-async function suspendRequests(page, path) {
-  let failRequests;
-  const failure = new Promise((resolve) => (failRequests = resolve));
-  await page.route(new RegExp(`/api/v1/${path}`), async (route) => {
-    await failure;
-    await route.fulfill({ status: 500, json: { error: { code: 'internal_error', message: 'Failed' } } });
-  });
-  return failRequests;
-}
-
 for (const { name, path, drawerLabel, link } of SCREENS) {
   test(`${name}: loading and error`, async ({ page, phone, server }) => {
     const failRequests = await suspendRequests(page, path);
     await phone.signIn(await server.createUser());
     if (link) {
-      await page.evaluate((url) => window.deviceControls.deliverUrl(url), link);
+      await deliverUrl(page, link);
     } else {
       await phone.openDrawerScreen(drawerLabel);
     }

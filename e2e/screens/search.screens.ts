@@ -1,10 +1,10 @@
 import { getDemoItemId } from '../../apps/server/dev/demo/demoDrafts.ts';
 import { seedDemoLibrary } from '../../apps/server/dev/demo/seedDemoLibrary.ts';
-import { captureScreen } from '../support/captureScreen.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { getCard, openSearch, selectFilter } from '../support/library.ts';
-
-const SEARCH_URL = /\/api\/v1\/search\?/;
+import { captureScreen } from './support/captureScreen.ts';
+import { SMALL_VIEWPORT } from './support/phoneSizes.ts';
+import { suspendRequests } from './support/suspendRequests.ts';
 
 let user;
 test.beforeEach(async ({ page, phone, server }) => {
@@ -31,7 +31,7 @@ test('results and suggestions', async ({ page, server }) => {
   await page.getByRole('button', { name: 'Clear search' }).click();
   await captureScreen(page, 'search-suggestions');
 
-  await page.setViewportSize({ width: 320, height: 640 });
+  await page.setViewportSize(SMALL_VIEWPORT);
   await page.getByRole('searchbox').fill('coffee photos from last June');
   await captureScreen(page, 'search-results-320');
 });
@@ -48,12 +48,11 @@ test('no results and offline', async ({ context, page }) => {
 });
 
 test('loading and error', async ({ page }) => {
-  await page.route(SEARCH_URL, () => undefined);
+  const failRequests = await suspendRequests(page, 'search');
   await page.getByRole('searchbox').fill('zeppelin');
   await captureScreen(page, 'search-loading');
 
-  const error = { code: 'internal_error', message: 'Failed' };
-  await page.route(SEARCH_URL, (route) => route.fulfill({ status: 500, json: { error } }));
+  failRequests();
   await page.getByRole('searchbox').fill('lisbon');
   await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
   await captureScreen(page, 'search-error');

@@ -1,18 +1,14 @@
 import type { Page } from '@playwright/test';
 import { createLinkedUser } from '../../apps/server/test/testChat.ts';
-import { captureScreen } from '../support/captureScreen.ts';
+import { dismissSheet } from '../support/controls.ts';
 import { expect, test } from '../support/fixtures.ts';
-
-test.use({ contextOptions: { reducedMotion: 'reduce' } });
+import { captureScreen } from './support/captureScreen.ts';
+import { SMALL_VIEWPORT } from './support/phoneSizes.ts';
 
 async function captureSheet(page: Page, buttonName: string | RegExp, screenName: string) {
   await page.getByRole('button', { name: buttonName }).click();
   await expect(page.getByRole('dialog').getByRole('heading').first()).toBeInViewport();
   await captureScreen(page, screenName);
-}
-
-async function dismissSheet(page: Page) {
-  await page.getByRole('button', { name: 'Dismiss' }).click({ position: { x: 10, y: 10 } });
 }
 
 test('settings', async ({ page, phone, server }) => {
@@ -63,7 +59,7 @@ test('time zone and desktop saving', async ({ page, phone, server }) => {
 });
 
 test('settings at 320 px', async ({ page, context, phone, server }) => {
-  await page.setViewportSize({ width: 320, height: 640 });
+  await page.setViewportSize(SMALL_VIEWPORT);
   await phone.signIn(await server.createUser({ email: 'alexandra.fernandes@example.com', digestEnabled: true }));
   await phone.openDrawerScreen('Settings');
 

@@ -1,12 +1,12 @@
 import { getDemoItemId } from '../../apps/server/dev/demo/demoDrafts.ts';
-import { captureScreen } from '../support/captureScreen.ts';
 import { dismissSheet, pressButton } from '../support/controls.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { chooseTagAction, createSharingUser } from '../support/sharing.ts';
+import { captureScreen } from './support/captureScreen.ts';
+import { SMALL_VIEWPORT } from './support/phoneSizes.ts';
 
 let user;
 
-test.use({ contextOptions: { reducedMotion: 'reduce' } });
 test.beforeAll(async ({ server }) => {
   user = await createSharingUser(server, 'mail.example');
 });
@@ -22,7 +22,7 @@ test('the list', async ({ page, phone }) => {
   await captureScreen(page, 'tags-review');
   await dismissSheet(page);
 
-  await page.setViewportSize({ width: 320, height: 640 });
+  await page.setViewportSize(SMALL_VIEWPORT);
   await captureScreen(page, 'tags-320');
 
   await page.getByRole('searchbox').fill('sailing');

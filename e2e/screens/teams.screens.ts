@@ -1,19 +1,15 @@
-import { captureScreen } from '../support/captureScreen.ts';
-import { dismissSheet, pressButton } from '../support/controls.ts';
+import { deliverUrl, dismissSheet, pressButton } from '../support/controls.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { getCard } from '../support/library.ts';
 import { createSharingUser } from '../support/sharing.ts';
+import { captureScreen } from './support/captureScreen.ts';
+import { SMALL_VIEWPORT } from './support/phoneSizes.ts';
 
 let user;
 
-test.use({ contextOptions: { reducedMotion: 'reduce' } });
 test.beforeAll(async ({ server }) => {
   user = await createSharingUser(server, 'studio.example');
 });
-
-function deliverUrl(page, url) {
-  return page.evaluate((link) => window.deviceControls.deliverUrl(link), url);
-}
 
 test("the owner's team", async ({ page, phone }) => {
   await phone.signIn(user);
@@ -39,7 +35,7 @@ test("the owner's team", async ({ page, phone }) => {
 
   await pressButton(page, 'Back');
   await pressButton(page, 'Back');
-  await page.setViewportSize({ width: 320, height: 640 });
+  await page.setViewportSize(SMALL_VIEWPORT);
   await captureScreen(page, 'team-320');
 });
 

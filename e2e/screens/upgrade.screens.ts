@@ -1,12 +1,10 @@
 import { createLinkedUser } from '../../apps/server/test/testChat.ts';
-import { captureScreen } from '../support/captureScreen.ts';
 import { completePaymentPage, openPaymentPage, openUpgrade, returnToApp } from '../support/checkout.ts';
 import { expect, test } from '../support/fixtures.ts';
+import { captureScreen } from './support/captureScreen.ts';
+import { SMALL_VIEWPORT } from './support/phoneSizes.ts';
 
-const SMALL_VIEWPORT = { width: 320, height: 640 };
 const PRICES_URL = '**/api/v1/billing/prices';
-
-test.use({ contextOptions: { reducedMotion: 'reduce' } });
 
 test('checkout and plan', async ({ page, phone, server }) => {
   await phone.signIn(await createLinkedUser(server));
