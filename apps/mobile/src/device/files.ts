@@ -3,19 +3,26 @@ export const TEMPORARY_DIRECTORY = 'temporary';
 
 /** Characters that separate paths or that a file system refuses. Example: the `/` and `:` of `1/2: plan.pdf`. */
 const RESERVED_FILE_NAME_CHARACTERS = /[\\/:*?"<>|#%\p{Cc}]/gu;
+/** Examples: `..` and the empty name. */
+const ONLY_DOTS = /^\.*$/;
 /** A code point takes up to 4 of the 255 bytes that a file name can have. */
 const MAX_FILE_NAME_CODE_POINTS = 63;
 const PRESERVED_SUFFIX_CODE_POINTS = 10;
 
+/** Removes the middle of a long name, which preserves its extension. */
+function shortenFileName(fileName: string): string {
+  const codePoints = [...fileName];
+  if (codePoints.length <= MAX_FILE_NAME_CODE_POINTS) {
+    return fileName;
+  }
+  const prefix = codePoints.slice(0, MAX_FILE_NAME_CODE_POINTS - PRESERVED_SUFFIX_CODE_POINTS);
+  return [...prefix, ...codePoints.slice(-PRESERVED_SUFFIX_CODE_POINTS)].join('');
+}
+
 /** Returns a path in `TEMPORARY_DIRECTORY` that ends in a valid form of `fileName`. `id` keeps equal names apart. */
 export function getTemporaryPath(id: string, fileName: string): string {
-  const codePoints = [...fileName.replace(RESERVED_FILE_NAME_CHARACTERS, '_').replace(/^\.*$/, '_')];
-  // The middle of a long name is removed, which preserves the extension.
-  codePoints.splice(
-    MAX_FILE_NAME_CODE_POINTS - PRESERVED_SUFFIX_CODE_POINTS,
-    codePoints.length - MAX_FILE_NAME_CODE_POINTS,
-  );
-  return `${TEMPORARY_DIRECTORY}/${id}/${codePoints.join('')}`;
+  const validName = fileName.replace(RESERVED_FILE_NAME_CHARACTERS, '_').replace(ONLY_DOTS, '_');
+  return `${TEMPORARY_DIRECTORY}/${id}/${shortenFileName(validName)}`;
 }
 
 export interface TransferRequest {

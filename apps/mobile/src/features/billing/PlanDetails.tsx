@@ -35,15 +35,12 @@ interface PlanDetailsProps {
 export function PlanDetails({ subscription, subscriptionError, isNewPlan }: PlanDetailsProps): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
-  const navigation = useNavigation();
   const { plan, planExpiresAt } = useAccount();
   const isPremium = plan === 'premium';
   const planDescription = usePlanDescription();
-  const portal = useBillingPage((api) => api.callEndpoint(createPortalSessionEndpoint, {}));
   const status = subscription?.status;
   // Every renewal is pending for a short time, during which the plan continues.
   const needsAttention = status === 'overdue' || status === 'suspended' || (status === 'pending' && !isPremium);
-  const isActiveAndPaid = isPremium && !needsAttention;
   const premiumTitle = isNewPlan ? t('billing.welcomeTitle') : t('billing.premiumTitle');
 
   function renderNotice(): ReactElement | null {
@@ -56,7 +53,39 @@ export function PlanDetails({ subscription, subscriptionError, isNewPlan }: Plan
     return null;
   }
 
-  const footer = (
+  const footer = subscription ? (
+    <SubscriptionActions isActiveAndPaid={isPremium && !needsAttention} isNewPlan={isNewPlan} />
+  ) : (
+    <ErrorBanner error={subscriptionError} />
+  );
+  return (
+    <Screen header={<Header leading="close" />} footer={footer}>
+      <Hero icon={Sparkles} title={isPremium ? premiumTitle : t('billing.inactiveTitle')} />
+      {renderNotice()}
+      <Card padding="none" style={styles.plan}>
+        <ListRow
+          variant="strong"
+          icon={CalendarCheck}
+          title={subscription ? t(`billing.periods.${subscription.billingPeriod}.plan`) : t('common.premium')}
+          subtitle={planDescription}
+        />
+      </Card>
+      <Benefits />
+    </Screen>
+  );
+}
+
+interface SubscriptionActionsProps {
+  isActiveAndPaid: boolean;
+  isNewPlan: boolean;
+}
+
+function SubscriptionActions({ isActiveAndPaid, isNewPlan }: SubscriptionActionsProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const portal = useBillingPage((api) => api.callEndpoint(createPortalSessionEndpoint, {}));
+
+  return (
     <>
       <ErrorBanner error={portal.error} />
       {isNewPlan && isActiveAndPaid && <Button label={t('common.done')} onPress={() => navigation.goBack()} />}
@@ -70,25 +99,6 @@ export function PlanDetails({ subscription, subscriptionError, isNewPlan }: Plan
         {t('billing.manageFootnote')}
       </Text>
     </>
-  );
-
-  return (
-    <Screen
-      header={<Header leading="close" />}
-      footer={subscription ? footer : <ErrorBanner error={subscriptionError} />}
-    >
-      <Hero icon={Sparkles} title={isPremium ? premiumTitle : t('billing.inactiveTitle')} />
-      {renderNotice()}
-      <Card padding="none" style={styles.plan}>
-        <ListRow
-          variant="strong"
-          icon={CalendarCheck}
-          title={subscription ? t(`billing.periods.${subscription.billingPeriod}.plan`) : t('common.premium')}
-          subtitle={planDescription}
-        />
-      </Card>
-      <Benefits />
-    </Screen>
   );
 }
 

@@ -3,24 +3,20 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../data/hooks/useAccount';
-import { useDevice } from '../../device/DeviceProvider';
-import { Collage, EmptyState, useErrorToast, useIsShortWindow } from '../../ui';
+import { Collage, EmptyState, useIsShortWindow } from '../../ui';
+import { useOpenChat } from '../onboarding/useOpenChat';
 
 const SMALL_COLLAGE_WIDTH = 180;
 
 export function EmptyLibrary(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { links } = useDevice();
-  const { isMessengerLinked, contactPhone } = useAccount();
+  const { isMessengerLinked } = useAccount();
   const isShortWindow = useIsShortWindow();
-  const showError = useErrorToast();
+  const openChat = useOpenChat();
 
   const action = isMessengerLinked
-    ? {
-        label: t('library.empty.openMessenger'),
-        onPress: () => links.openUrl(`https://wa.me/${contactPhone}`).catch(showError),
-      }
+    ? { label: t('library.empty.openMessenger'), onPress: openChat }
     : { label: t('library.empty.linkMessenger'), onPress: () => navigation.navigate('LinkMessenger') };
 
   return (

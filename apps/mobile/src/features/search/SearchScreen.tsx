@@ -14,7 +14,7 @@ import { SearchResultList } from './SearchResultList';
 import { SearchSuggestions } from './SearchSuggestions';
 import { useRecentSearches } from './useRecentSearches';
 import { useSearchCriteria } from './useSearchCriteria';
-import { hasMatches, useSearchResults, type SearchResults } from './useSearchResults';
+import { hasMatches, useSearchResults, type SearchResults, type SearchState } from './useSearchResults';
 
 export function SearchScreen(): ReactElement {
   const { t } = useTranslation();
@@ -33,22 +33,6 @@ export function SearchScreen(): ReactElement {
     Keyboard.dismiss();
     addQuery(query);
     navigation.navigate('ItemDetail', params);
-  }
-
-  function renderContent(): ReactElement {
-    if (!search.isActive) {
-      return <SearchSuggestions onSelectQuery={selectQuery} onSelectTag={(tag) => setFilters({ tag })} />;
-    }
-    if (!results) {
-      return <CardListSkeleton count={3} />;
-    }
-    if (hasMatches(results)) {
-      return <SearchResultList search={search} results={results} onOpenItem={openItem} />;
-    }
-    if (search.error) {
-      return <ErrorState error={search.error} onRetry={search.retrySearch} />;
-    }
-    return <NoResultsState results={results} onClearFilters={clearFilters} />;
   }
 
   return (
@@ -74,9 +58,33 @@ export function SearchScreen(): ReactElement {
         </>
       }
     >
-      {renderContent()}
+      {search.isActive ? (
+        <SearchOutcome search={search} onOpenItem={openItem} onClearFilters={clearFilters} />
+      ) : (
+        <SearchSuggestions onSelectQuery={selectQuery} onSelectTag={(tag) => setFilters({ tag })} />
+      )}
     </Screen>
   );
+}
+
+interface SearchOutcomeProps {
+  search: SearchState;
+  onOpenItem: (params: RootStackParams['ItemDetail']) => void;
+  onClearFilters: () => void;
+}
+
+function SearchOutcome({ search, onOpenItem, onClearFilters }: SearchOutcomeProps): ReactElement {
+  const { results } = search;
+  if (!results) {
+    return <CardListSkeleton count={3} />;
+  }
+  if (hasMatches(results)) {
+    return <SearchResultList search={search} results={results} onOpenItem={onOpenItem} />;
+  }
+  if (search.error) {
+    return <ErrorState error={search.error} onRetry={search.retrySearch} />;
+  }
+  return <NoResultsState results={results} onClearFilters={onClearFilters} />;
 }
 
 interface NoResultsStateProps {

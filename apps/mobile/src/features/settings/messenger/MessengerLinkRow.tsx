@@ -4,25 +4,20 @@ import Unlink from 'lucide-react-native/icons/unlink';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../../data/hooks/useAccount';
-import { useDevice } from '../../../device/DeviceProvider';
-import { ActionSheet, formatPhoneNumber, ListRow, useErrorToast } from '../../../ui';
+import { ActionSheet, formatPhoneNumber, ListRow } from '../../../ui';
+import { useOpenChat } from '../../onboarding/useOpenChat';
 import { UnlinkSheet } from './UnlinkSheet';
 
 export function MessengerLinkRow(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { links } = useDevice();
-  const showError = useErrorToast();
-  const { isMessengerLinked, messengerPhone, contactPhone } = useAccount();
+  const openChat = useOpenChat();
+  const { isMessengerLinked, messengerPhone } = useAccount();
   const [visibleSheet, setVisibleSheet] = useState<'actions' | 'unlink' | null>(null);
   const phoneText = messengerPhone ? formatPhoneNumber(messengerPhone) : t('settings.messenger.linked');
 
   const actions = [
-    {
-      label: t('settings.messenger.openChat'),
-      icon: MessageCircle,
-      onPress: () => links.openUrl(`https://wa.me/${contactPhone}`).catch(showError),
-    },
+    { label: t('settings.messenger.openChat'), icon: MessageCircle, onPress: openChat },
     {
       label: t('settings.messenger.unlink'),
       icon: Unlink,

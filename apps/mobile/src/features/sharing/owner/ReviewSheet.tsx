@@ -39,8 +39,6 @@ export function ReviewSheet({ tag, ...sheetProps }: ReviewSheetProps): ReactElem
 
 function PendingItems({ tag, onClose }: Omit<ReviewSheetProps, 'isVisible'>): ReactElement {
   const { t } = useTranslation();
-  const { editItems } = useItemActions();
-  const showError = useErrorToast();
   const params = { id: tag.id };
   const { data, error, refetch } = useEndpointQuery(listPendingItemsEndpoint, { params }, { gcTime: 0 });
   const approval = useSharingMutation(approveItemsEndpoint);
@@ -70,12 +68,7 @@ function PendingItems({ tag, onClose }: Omit<ReviewSheetProps, 'isVisible'>): Re
             item={item}
             control={
               <Row>
-                <IconButton
-                  variant="plain"
-                  icon={X}
-                  label={t('sharing.review.reject', { title: getDisplayTitle(item, t) })}
-                  onPress={() => editItems([item], { removedTags: [tag.name] }).catch(showError)}
-                />
+                <RejectButton item={item} tagName={tag.name} />
                 <IconButton
                   icon={Check}
                   color="accent"
@@ -95,5 +88,20 @@ function PendingItems({ tag, onClose }: Omit<ReviewSheetProps, 'isVisible'>): Re
         onPress={() => approveItems(data.items)}
       />
     </>
+  );
+}
+
+function RejectButton({ item, tagName }: { item: ItemSummary; tagName: string }): ReactElement {
+  const { t } = useTranslation();
+  const { editItems } = useItemActions();
+  const showError = useErrorToast();
+
+  return (
+    <IconButton
+      variant="plain"
+      icon={X}
+      label={t('sharing.review.reject', { title: getDisplayTitle(item, t) })}
+      onPress={() => editItems([item], { removedTags: [tagName] }).catch(showError)}
+    />
   );
 }
