@@ -6,6 +6,7 @@ import { suspendRequests } from './support/suspendRequests.ts';
 
 const SCREENS = [
   { name: 'automations', path: 'automations', drawerLabel: 'Automations' },
+  { name: 'reminders', path: 'reminders', drawerLabel: 'Reminders' },
   { name: 'team', path: 'teams', drawerLabel: 'Team' },
   { name: 'tags', path: 'tags', drawerLabel: 'Tags' },
   { name: 'import', path: 'imports', drawerLabel: 'Import' },

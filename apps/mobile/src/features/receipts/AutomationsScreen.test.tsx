@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { renderComponent } from '../../../test/renderApp';
+import { renderComponent } from '../../../test/renderComponent';
 import { createSignedInDevice } from '../../../test/signedInDevice';
 import { setUpTestServer } from '../../../test/testServer';
 import { AutomationsScreen } from './AutomationsScreen';
