@@ -17,7 +17,7 @@ const SCREENS = [
 for (const { name, path, drawerLabel, link } of SCREENS) {
   test(`${name}: loading and error`, async ({ page, phone, server }) => {
     const failRequests = await suspendRequests(page, path);
-    await phone.signIn(await server.createUser());
+    await phone.signIn(await server.createUser({ plan: 'premium' }));
     if (link) {
       await deliverUrl(page, link);
     } else {
