@@ -7,28 +7,10 @@ import type { Settings } from '../../../services.ts';
 import { EXTENSION_ARCHIVE_PATH } from '../extensionArchive.ts';
 import { buildBookmarkletUrl } from './bookmarklet.ts';
 import { desktopPageStylesheet } from './desktopPageStylesheet.ts';
-import { TOKEN_FORM_SCRIPT, TokenForm } from './TokenForm.tsx';
+import { pageScript } from './pageScript.ts';
+import { TokenForm } from './TokenForm.tsx';
 
 const CHROME_EXTENSIONS_URL = 'chrome://extensions';
-
-/** A token in the fragment only fills in the field, so a stranger's link cannot connect this browser by itself. */
-const script = `${TOKEN_FORM_SCRIPT}
-function showCurrentState() {
-  const isConnected = localStorage.getItem(TOKEN_KEY) !== null && tokenForm.elements.token.value === '';
-  tokenForm.hidden = isConnected;
-  document.querySelector('#connected').hidden = !isConnected;
-}
-
-document.querySelector('#bookmarklet').addEventListener('click', (event) => event.preventDefault());
-document.querySelector('#disconnect').addEventListener('click', () => {
-  localStorage.removeItem(TOKEN_KEY);
-  showCurrentState();
-});
-
-tokenForm.elements.token.value = new URLSearchParams(location.hash.slice(1)).get('token') ?? '';
-history.replaceState(null, '', location.pathname);
-showCurrentState();
-`;
 
 interface InstructionsProps {
   t: Translator;
@@ -99,7 +81,7 @@ export function sendDesktopPage({ publicUrl }: Settings, request: FastifyRequest
     locale,
     title: t('desktop.title'),
     stylesheet: desktopPageStylesheet,
-    script,
+    script: pageScript,
     body: (
       <main>
         <header class="stack hero">

@@ -1,11 +1,11 @@
-import { FREE_ITEM_LIMIT, MAX_NOTE_LENGTH, MAX_TAG_NAME_LENGTH } from '@save-search/contract';
+import { FREE_ITEM_LIMIT, MAX_NOTE_LENGTH, MAX_TAG_NAME_LENGTH, saveFromDesktopEndpoint } from '@save-search/contract';
 import { saveFormStylesheet } from '@save-search/design';
 import { getTranslator, type Translator } from '@save-search/locales';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { VNode } from 'preact';
 import { Logo } from '../../../http/pages/Logo.tsx';
 import { getRequestLocale, sendPage } from '../../../http/pages/sendPage.tsx';
-import { SAVE_PAGE_SCRIPT } from './savePageScript.ts';
+import { pageScript } from './pageScript.ts';
 import { ErrorBanners, TokenForm } from './TokenForm.tsx';
 
 const stylesheet = `${saveFormStylesheet}
@@ -36,7 +36,7 @@ function SaveForm({ t }: { t: Translator }): VNode {
   };
 
   return (
-    <form id="save-form" class="stack" hidden>
+    <form id="save-form" class="stack" data-url={`${saveFromDesktopEndpoint.url}?source=bookmarklet`} hidden>
       <label>
         <span>{t('desktop.save.note')}</span>
         <textarea class="field" name="note" rows={3} placeholder={t('desktop.save.notePlaceholder')} />
@@ -59,7 +59,7 @@ export function sendSavePage(request: FastifyRequest, reply: FastifyReply): Fast
     locale,
     title: t('common.appName'),
     stylesheet,
-    script: SAVE_PAGE_SCRIPT,
+    script: pageScript,
     body: (
       <main class="window stack">
         <header id="prompt" class="row">
