@@ -2,6 +2,7 @@ import { LOCALES } from '@save-search/contract';
 import { getTranslator } from '@save-search/locales';
 import { TAXONOMIES } from '@save-search/locales/taxonomy';
 import { isReminderCommand, parseQuery, parseReminder } from '@save-search/text';
+import { MINUTE_MS } from '../src/clock.ts';
 import { createLinkedUser } from './testChat.ts';
 import { startTestServer } from './testServer.ts';
 
@@ -68,6 +69,9 @@ describe.each(LOCALES)('in %s', (locale) => {
 
     for (const word of [commands.find, commands.undo, commands.help, commands.stop]) {
       await server.deliverText(user, `/${word}`);
+      // An undo command waits for earlier webhooks.
+      server.clock.advanceTime(MINUTE_MS);
+      await server.runDelayedJobs();
     }
 
     expect(server.listSentTexts(user)).toEqual([
