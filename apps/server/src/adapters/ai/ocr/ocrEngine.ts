@@ -32,6 +32,8 @@ interface OcrRequest {
 }
 
 export interface OcrEngine {
+  /** Starts the thread ahead of `recognizeLines`, which otherwise does so itself. */
+  loadLanguages(locale: Locale): Promise<void>;
   recognizeLines(request: OcrRequest): Promise<RecognizedLine[]>;
   isIdle(): boolean;
   /** Waits for the running request and rejects the queued ones. */
@@ -51,20 +53,20 @@ export function createOcrEngine(timeoutMs: number): OcrEngine {
     thread = null;
   }
 
-  async function runRequest(request: OcrRequest): Promise<RecognizedLine[]> {
+  async function runWithWorker<Result>(locale: Locale, callback: (worker: Worker) => Promise<Result>): Promise<Result> {
     if (isClosed) {
       throw new LoggableError('The OCR engine is closed');
     }
     clearTimeout(idleTimer);
     try {
-      if (thread?.locale !== request.locale) {
+      if (thread?.locale !== locale) {
         await stopThread();
-        const worker = await rejectOnTimeout(startTesseractWorker(request.locale), START_TIMEOUT_MS);
-        thread = { locale: request.locale, worker };
+        const worker = await rejectOnTimeout(startTesseractWorker(locale), START_TIMEOUT_MS);
+        thread = { locale, worker };
       }
-      const lines = await rejectOnTimeout(runTesseract(thread.worker, request), timeoutMs);
+      const result = await rejectOnTimeout(callback(thread.worker), timeoutMs);
       idleTimer = setTimeout(() => void enqueueTask(stopThread), IDLE_TIMEOUT_MS);
-      return lines;
+      return result;
     } catch (error) {
       await stopThread();
       // tesseract.js rejects with strings.
@@ -73,7 +75,9 @@ export function createOcrEngine(timeoutMs: number): OcrEngine {
   }
 
   return {
-    recognizeLines: (request) => enqueueTask(() => runRequest(request)),
+    loadLanguages: (locale) => enqueueTask(() => runWithWorker(locale, () => Promise.resolve())),
+    recognizeLines: (request) =>
+      enqueueTask(() => runWithWorker(request.locale, (worker) => runTesseract(worker, request))),
     isIdle,
     close() {
       isClosed = true;

@@ -53,13 +53,18 @@ async function runFirstPass(
   locale: Locale,
 ): Promise<{ input: PassInput; result: PassResult } | null> {
   const original = await decodeImage(file);
-  const layout = await analyzeTextLayout(original);
+  const listIdleEngines = (): OcrEngine[] => [firstPassEngine, furtherPassEngine].filter((engine) => engine.isIdle());
+  // After an idle period, the three threads start together.
+  const [layout] = await Promise.all([
+    analyzeTextLayout(original),
+    ...listIdleEngines().map((engine) => engine.loadLanguages(locale)),
+  ]);
   if (!layout) {
     return null;
   }
 
   const recognizeOnIdleEngine: RecognizeLines = (image, segmentationMode) => {
-    const engine = [firstPassEngine, furtherPassEngine].find((candidate) => candidate.isIdle()) ?? firstPassEngine;
+    const [engine = firstPassEngine] = listIdleEngines();
     return engine.recognizeLines({ image, locale, segmentationMode });
   };
   const images = { original, flattened: layout.flattenedImage, masked: layout.maskedImage };
