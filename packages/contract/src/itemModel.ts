@@ -18,6 +18,7 @@ const processingErrorCodeSchema = z.enum([
   'page_too_large',
   'file_encrypted',
   'file_corrupt',
+  'unsupported_encoding',
   'image_too_large',
   'transcription_failed',
   'storage_failed',

@@ -42,6 +42,7 @@ export const item = {
     page_too_large: 'الصفحة أكبر من أن تُقرأ (الحد {{megabytes, number}} ميغابايت)',
     file_encrypted: 'هذا الملف يتطلب كلمة مرور',
     file_corrupt: 'تعذّر فتح هذا الملف',
+    unsupported_encoding: 'احفظ هذا الملف بترميز UTF-8 لنتمكن من قراءته',
     image_too_large: 'الصورة أكبر من أن تُقرأ (الحد {{megapixels, number}} ميغابكسل)',
     transcription_failed: 'تعذّر تفريغ هذا التسجيل',
     storage_failed: 'تعذّر تخزين هذا الملف',

@@ -38,6 +38,7 @@ export const item = {
     page_too_large: 'Seite zu groß zum Lesen (max. {{megabytes}} MB)',
     file_encrypted: 'Die Datei braucht ein Passwort',
     file_corrupt: 'Wir konnten die Datei nicht öffnen',
+    unsupported_encoding: 'Speichere die Datei als UTF-8, damit wir sie lesen können',
     image_too_large: 'Foto zu groß zum Lesen (max. {{megapixels}} Megapixel)',
     transcription_failed: 'Wir konnten das nicht transkribieren',
     storage_failed: 'Wir konnten die Datei nicht ablegen',

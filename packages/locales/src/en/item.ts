@@ -38,6 +38,7 @@ export const item = {
     page_too_large: 'Page too large to read (max {{megabytes}} MB)',
     file_encrypted: 'This file needs a password',
     file_corrupt: "We couldn't open this file",
+    unsupported_encoding: 'Save this file as UTF-8 so we can read its text',
     image_too_large: 'Photo too large to read (max {{megapixels}} megapixels)',
     transcription_failed: "We couldn't transcribe this",
     storage_failed: "We couldn't store this file",

@@ -39,6 +39,7 @@ export const item = {
     page_too_large: 'Página demasiado grande (máx. {{megabytes}} MB)',
     file_encrypted: 'Este archivo necesita contraseña',
     file_corrupt: 'No pudimos abrir este archivo',
+    unsupported_encoding: 'Guarda este archivo como UTF-8 para que podamos leerlo',
     image_too_large: 'Foto demasiado grande (máx. {{megapixels}} megapíxeles)',
     transcription_failed: 'No pudimos transcribirlo',
     storage_failed: 'No pudimos almacenar este archivo',

@@ -39,6 +39,7 @@ export const item = {
     page_too_large: 'Page trop lourde ({{megabytes}} Mo max.)',
     file_encrypted: 'Ce fichier demande un mot de passe',
     file_corrupt: 'Impossible d’ouvrir ce fichier',
+    unsupported_encoding: 'Enregistre ce fichier en UTF-8 pour qu’on puisse le lire',
     image_too_large: 'Photo trop grande ({{megapixels}} mégapixels max.)',
     transcription_failed: 'Transcription impossible',
     storage_failed: 'Impossible de stocker ce fichier',

@@ -38,6 +38,7 @@ export const item = {
     page_too_large: 'पेज बहुत बड़ा है (अधिकतम {{megabytes}} MB)',
     file_encrypted: 'इस फ़ाइल में पासवर्ड है',
     file_corrupt: 'यह फ़ाइल नहीं खुल पाई',
+    unsupported_encoding: 'इस फ़ाइल को UTF-8 में सेव करें, ताकि हम इसे पढ़ सकें',
     image_too_large: 'फ़ोटो बहुत बड़ी है (अधिकतम {{megapixels}} मेगापिक्सल)',
     transcription_failed: 'इसे टेक्स्ट में नहीं बदल पाए',
     storage_failed: 'यह फ़ाइल स्टोर नहीं हो पाई',

@@ -37,6 +37,7 @@ export const item = {
     page_too_large: 'Halaman terlalu besar (maks. {{megabytes}} MB)',
     file_encrypted: 'File ini butuh kata sandi',
     file_corrupt: 'File ini tidak bisa dibuka',
+    unsupported_encoding: 'Simpan file ini sebagai UTF-8 agar teksnya bisa dibaca',
     image_too_large: 'Foto terlalu besar (maks. {{megapixels}} megapiksel)',
     transcription_failed: 'Transkrip gagal dibuat',
     storage_failed: 'File ini gagal disimpan',

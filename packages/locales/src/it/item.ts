@@ -39,6 +39,7 @@ export const item = {
     page_too_large: 'Pagina troppo grande (max {{megabytes}} MB)',
     file_encrypted: 'Questo file richiede una password',
     file_corrupt: 'Impossibile aprire questo file',
+    unsupported_encoding: 'Salva questo file come UTF-8 per farcelo leggere',
     image_too_large: 'Foto troppo grande (max {{megapixels}} megapixel)',
     transcription_failed: 'Trascrizione non riuscita',
     storage_failed: 'Impossibile archiviare questo file',

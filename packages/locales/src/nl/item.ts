@@ -38,6 +38,7 @@ export const item = {
     page_too_large: 'Pagina te groot om te lezen (max. {{megabytes}} MB)',
     file_encrypted: 'Dit bestand heeft een wachtwoord',
     file_corrupt: 'We konden dit bestand niet openen',
+    unsupported_encoding: 'Bewaar dit bestand als UTF-8, dan kunnen we het lezen',
     image_too_large: 'Foto te groot om te lezen (max. {{megapixels}} megapixel)',
     transcription_failed: 'We konden dit niet uitschrijven',
     storage_failed: 'We konden dit bestand niet opslaan',

@@ -39,6 +39,7 @@ export const item = {
     page_too_large: 'Página grande demais (máx. {{megabytes}} MB)',
     file_encrypted: 'Este arquivo pede senha',
     file_corrupt: 'Não conseguimos abrir este arquivo',
+    unsupported_encoding: 'Salve este arquivo como UTF-8 para lermos o texto',
     image_too_large: 'Foto grande demais (máx. {{megapixels}} megapixels)',
     transcription_failed: 'Não conseguimos transcrever',
     storage_failed: 'Não conseguimos guardar este arquivo',

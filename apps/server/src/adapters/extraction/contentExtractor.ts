@@ -1,6 +1,9 @@
 import type { ProcessingErrorCode } from '@save-search/contract';
 
-type UnreadableFileCode = Extract<ProcessingErrorCode, 'file_encrypted' | 'file_corrupt' | 'image_too_large'>;
+export type UnreadableFileCode = Extract<
+  ProcessingErrorCode,
+  'file_encrypted' | 'file_corrupt' | 'unsupported_encoding' | 'image_too_large'
+>;
 
 /** A fault of the file itself, which a retry cannot resolve. */
 export class UnreadableFileError extends Error {

@@ -264,6 +264,7 @@ describe('documents', () => {
     ['Payslip.pdf', 'file_encrypted', buildEncryptedPdf()],
     ['Payslip.docx', 'file_encrypted', Buffer.from('d0cf11e0a1b11ae10000', 'hex')],
     ['Lease.pdf', 'file_corrupt', Buffer.from('%PDF-1.4 truncated')],
+    ['order.csv', 'unsupported_encoding', Buffer.from('Café order', 'latin1')],
     ['clip.mkv', 'file_corrupt', buildVideo({ hasAudio: false }).subarray(0, 100)],
   ])('fails %s on the first attempt with %s', async (fileName, processingError, content) => {
     expect(await processFile(content, fileName)).toMatchObject({
