@@ -7,7 +7,7 @@ import { getDevelopmentServerUrl } from './developmentServerUrl';
 import { createNativeAudioPlayer } from './nativeAudio';
 import { NativeDatePicker, NativeTimePicker } from './NativeDateTimePickers';
 import { createNativeFilePickers } from './nativeFilePickers';
-import { createNativeFiles } from './nativeFiles';
+import { createNativeFiles, excludeDocumentsFromBackup } from './nativeFiles';
 import { nativeHaptics } from './nativeHaptics';
 import { nativeLinks } from './nativeLinks';
 import { nativeLocalization } from './nativeLocalization';
@@ -28,6 +28,7 @@ export interface AppSettings {
 export function createNativeDevice(settings: AppSettings): DeviceServices {
   const monitoring = startMonitoring(settings.datadog);
   const files = createNativeFiles(monitoring);
+  excludeDocumentsFromBackup().catch(monitoring.reportError);
 
   return {
     serverUrl: __DEV__ ? getDevelopmentServerUrl() : new URL(settings.serverUrl).origin,

@@ -1,7 +1,7 @@
-import { rmSync, writeFileSync } from 'node:fs';
+import { readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { dirname } from 'node:path';
 import BlobUtil from 'react-native-blob-util';
-import { createNativeFiles } from './nativeFiles';
+import { createNativeFiles, excludeDocumentsFromBackup } from './nativeFiles';
 
 // The library's file API on Node, with its strictest behavior: `mkdir` and `mv` reject an existing destination.
 jest.mock('react-native-blob-util', () => {
@@ -10,6 +10,7 @@ jest.mock('react-native-blob-util', () => {
 
   return {
     config: jest.fn(),
+    ios: { excludeFromBackupKey: jest.fn() },
     fs: {
       dirs: { CacheDir: `${rootDirectory}/cache`, DocumentDir: `${rootDirectory}/documents` },
       exists: async (path) => existsSync(path),
@@ -77,6 +78,15 @@ it('deletes the temporary files of the previous launch only', async () => {
 
   expect(await files.readText('temporary/old.csv')).toBeNull();
   expect(await files.readText('temporary/new.csv')).toBe('New');
+});
+
+it('excludes the directory that holds the stored files from iOS backups', async () => {
+  await createNativeFiles(monitoring).writeText('items/1.md', 'Article');
+
+  await excludeDocumentsFromBackup();
+
+  const [excludedDirectory] = jest.mocked(BlobUtil.ios.excludeFromBackupKey).mock.lastCall;
+  expect(readFileSync(`${excludedDirectory}/files/items/1.md`, 'utf8')).toBe('Article');
 });
 
 it('stores the body of a successful download', async () => {

@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 import { v4 as createUuid } from 'uuid';
 import { TEMPORARY_DIRECTORY, type Files } from '../files';
@@ -47,6 +48,16 @@ async function getDirectorySize(path: string): Promise<number> {
     sizeBytes += type === 'directory' ? await getDirectorySize(`${path}/${filename}`) : Number(size);
   }
   return sizeBytes;
+}
+
+/**
+ * Excludes the database together with the files, because a restored database would refer to missing thumbnails.
+ * Android's manifest disables backups.
+ */
+export async function excludeDocumentsFromBackup(): Promise<void> {
+  if (Platform.OS === 'ios') {
+    await BlobUtil.ios.excludeFromBackupKey(fs.dirs.DocumentDir);
+  }
 }
 
 export function createNativeFiles(monitoring: Monitoring): NativeFiles {
