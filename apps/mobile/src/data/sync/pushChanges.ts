@@ -50,7 +50,16 @@ async function recordSuccess(context: SyncContext, sentEntry: OutboxEntry, item:
   }
 }
 
-function recordFailure({ cache }: SyncContext, entry: OutboxEntry, errorCode: ErrorCode): Promise<void> {
+async function recordFailure(
+  { cache, syncState }: SyncContext,
+  entry: OutboxEntry,
+  errorCode: ErrorCode,
+): Promise<void> {
+  // An edit caches its item, even after the pull that reported its purge. The download removes it again.
+  const cachedItem = cache.getState().itemsById.get(entry.itemId);
+  if (errorCode === 'not_found' && cachedItem) {
+    await enqueueDownloads(syncState, [cachedItem]);
+  }
   // The item was purged, and the change holds nothing that the user could want back.
   if (errorCode === 'not_found' && getUserText(entry.change) === '') {
     return discardEntry(cache, entry);

@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { ApiError } from '../../data/api/errors';
 import { useAccount } from '../../data/hooks/useAccount';
 import type { RejectedChange } from '../../data/hooks/useSync';
-import { Button, Card, Column, Row, Sheet, Text, useErrorMessage, useErrorToast } from '../../ui';
+import { Button, Card, Column, CopyButton, Row, Sheet, Text, useErrorMessage, useErrorToast } from '../../ui';
 import { getDisplayTitle } from '../items/itemTexts';
 import { ItemThumbnail } from '../items/ItemThumbnail';
 
@@ -57,6 +57,7 @@ function RejectedChangeCard({ change }: { change: RejectedChange }): ReactElemen
             {t(`sync.rejected.kinds.${kind}`)}
           </Text>
         </Column>
+        {userText !== '' && <CopyButton text={userText} label={t('detail.texts.copy')} />}
       </Row>
       {userText !== '' && userText !== title && (
         <Text variant="bodySmall" numberOfLines={6} selectable>
