@@ -27,7 +27,11 @@ test("the owner's team", async ({ page, phone }) => {
 
   await pressButton(page, 'Add your cards');
   await captureScreen(page, 'shared-tag-add');
-  await dismissSheet(page);
+
+  await page.getByRole('dialog').getByRole('button', { name: /^Add / }).last().scrollIntoViewIfNeeded();
+  await expect(page.getByRole('button', { name: 'Done' })).toBeInViewport();
+  await captureScreen(page, 'shared-tag-add-end');
+  await pressButton(page, 'Done');
 
   await pressButton(page, /Added by you/);
   await expect(page.getByText('Remove from this tag')).toBeVisible();

@@ -5,6 +5,7 @@ import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native'
 import Animated, { Easing, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBottomInset } from '../layout/useBottomInset';
+import { Row } from '../primitives/Stack';
 import { Text } from '../primitives/Text';
 import { createStyles } from '../theme/createStyles';
 import { durations, radii, sizes, spacing } from '../theme/tokens';
@@ -15,6 +16,8 @@ export interface SheetProps {
   /** Called for a drag down, a press on the backdrop and the Android back button. */
   onClose: () => void;
   title: string;
+  /** Shown beside the title. Both then stay visible while the content scrolls. */
+  titleButton?: ReactElement;
   /** Turn it off where `onClose` can leave the sheet open. */
   isDraggable?: boolean;
   children: ReactNode;
@@ -35,11 +38,17 @@ function useLastVisibleContent({ isVisible, title, children }: SheetContent & { 
   return content;
 }
 
-export function SheetPanel({ isVisible, onClose, title, isDraggable = true, children }: SheetProps): ReactElement {
+export function SheetPanel({
+  isVisible,
+  onClose,
+  title,
+  titleButton,
+  isDraggable = true,
+  children,
+}: SheetProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const bottomInset = useBottomInset();
   const isTopSheet = useSheetStack({ isOpen: isVisible });
   const sheetRef = useRef<BottomSheet>(null);
   const snapIndex = useSharedValue(-1);
@@ -81,17 +90,30 @@ export function SheetPanel({ isVisible, onClose, title, isDraggable = true, chil
           backgroundComponent={null}
           style={styles.sheet}
         >
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-            <View style={[styles.content, { paddingBottom: bottomInset }]}>
-              <Text role="heading" variant="title">
-                {content.title}
-              </Text>
-              {content.children}
-            </View>
-          </BottomSheetScrollView>
+          <SheetBody {...content} titleButton={titleButton} />
         </BottomSheet>
       </View>
     </KeyboardAvoidingView>
+  );
+}
+
+function SheetBody({ title, titleButton, children }: SheetContent & Pick<SheetProps, 'titleButton'>): ReactElement {
+  const styles = useStyles();
+  const bottomInset = useBottomInset();
+
+  return (
+    <BottomSheetScrollView keyboardShouldPersistTaps="handled" stickyHeaderIndices={titleButton ? [0] : undefined}>
+      {/* React Native moves a sticky child's style to a wrapper, so the row needs its own view. */}
+      <View style={styles.header}>
+        <Row gap="md">
+          <Text role="heading" variant="title" style={styles.fill}>
+            {title}
+          </Text>
+          {titleButton}
+        </Row>
+      </View>
+      <View style={[styles.content, { paddingBottom: bottomInset }]}>{children}</View>
+    </BottomSheetScrollView>
   );
 }
 
@@ -120,5 +142,11 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radii.pill,
     backgroundColor: colors.border,
   },
-  content: { gap: spacing.md, paddingHorizontal: sizes.screenMargin, paddingTop: spacing.sm },
+  header: {
+    paddingHorizontal: sizes.screenMargin,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.md,
+    backgroundColor: colors.background,
+  },
+  content: { gap: spacing.md, paddingHorizontal: sizes.screenMargin },
 }));

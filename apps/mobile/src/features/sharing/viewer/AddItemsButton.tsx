@@ -25,13 +25,18 @@ const MAX_LISTED_ITEM_COUNT = 20;
 export function AddItemsButton(props: AddItemsProps): ReactElement {
   const { t } = useTranslation();
   const [isVisible, setIsVisible] = useState(false);
+  const closeSheet = (): void => setIsVisible(false);
 
   return (
     <>
       <Button icon={Plus} label={t('sharing.add.action')} onPress={() => setIsVisible(true)} />
-      <Sheet title={t('sharing.add.action')} isVisible={isVisible} onClose={() => setIsVisible(false)}>
+      <Sheet
+        title={t('sharing.add.action')}
+        titleButton={<Button size="medium" label={t('common.done')} onPress={closeSheet} />}
+        isVisible={isVisible}
+        onClose={closeSheet}
+      >
         <ItemPicker {...props} />
-        <Button label={t('common.done')} onPress={() => setIsVisible(false)} />
       </Sheet>
     </>
   );
