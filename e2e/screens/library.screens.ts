@@ -88,6 +88,17 @@ for (const { suffix, viewport } of PHONE_SIZES) {
       await captureScreen(page, `library-offline${suffix}`);
     });
 
+    test('a long processing error', async ({ page, phone, server }) => {
+      await server.saveFile(user, Buffer.from('Crème brûlée for six', 'latin1'), 'Desserts.txt', 'text/plain');
+      await phone.signIn(user);
+      await expect(page.getByText('Save this file as UTF-8')).toBeVisible();
+      await captureScreen(page, `library-long-error${suffix}`);
+
+      await getCard(page, 'Desserts.txt').click();
+      await expect(page.getByRole('button', { name: 'Export' })).toBeVisible();
+      await captureScreen(page, `detail-long-error${suffix}`);
+    });
+
     test('empty library and Add sheet', async ({ page, phone }) => {
       await phone.signIn(user);
       await expect(page.getByRole('button', { name: 'Open WhatsApp' })).toBeVisible();

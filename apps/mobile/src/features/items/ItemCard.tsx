@@ -24,6 +24,7 @@ export interface ItemCardProps extends Pick<AccessibilityProps, 'accessibilityAc
 
 /** The part of the window's width that is outside the card's text column. */
 const RESERVED_WIDTH = 2 * (sizes.screenMargin + ROW_CARD_PADDING) + LIST_THUMBNAIL_SIZE + spacing.md;
+const MAX_ERROR_LINE_COUNT = 3;
 
 /** A list's card. Its default meta line names the time of the save but not the day, which a heading gives. */
 export function ItemCard({ item, isSelected, metaText, ...cardProps }: ItemCardProps): ReactElement {
@@ -39,6 +40,7 @@ export function ItemCard({ item, isSelected, metaText, ...cardProps }: ItemCardP
         <ItemMeta
           type={item.type}
           text={metaText ?? describeItem(item, formatter.formatTime(item.createdAt), t, formatter)}
+          maxLineCount={item.status === 'failed' ? MAX_ERROR_LINE_COUNT : 1}
         >
           {isSelected === undefined ? <SourceBadge source={item.source} /> : <SelectionMark isSelected={isSelected} />}
         </ItemMeta>
