@@ -6,7 +6,7 @@ export interface PlaybackState {
   durationSeconds: number | null;
 }
 
-/** A player starts paused at 0, and loads its recording on the first `play`. After a failure, `play` retries. */
+/** A player starts paused at 0, and loads its recording on the first `play`. A failed one must be replaced. */
 export interface AudioPlayer {
   play(): void;
   pause(): void;

@@ -30,9 +30,6 @@ export function createBrowserAudioPlayer(uri: string, onStateChange: (state: Pla
 
   return {
     play() {
-      if (element.error) {
-        element.load();
-      }
       element.play().catch((error: unknown) => console.warn('Playback did not start', error));
     },
     pause: () => element.pause(),

@@ -1,8 +1,8 @@
 import { createRef } from 'react';
-import { Audio, AudioContext, AudioManager, type AudioTagHandle } from 'react-native-audio-api';
+import { AudioContext, AudioManager, type AudioTagHandle } from 'react-native-audio-api';
 import type { AudioPlayer, PlaybackState } from '../audio';
+import { AudioElement } from './AudioElement';
 import { mountAudioElement } from './AudioHost';
-import { PlaybackObserver } from './PlaybackObserver';
 
 export function createNativeAudioPlayer(uri: string, onStateChange: (state: PlaybackState) => void): AudioPlayer {
   const context = new AudioContext();
@@ -20,7 +20,6 @@ export function createNativeAudioPlayer(uri: string, onStateChange: (state: Play
     }
   }
 
-  // The element also reloads its source each time that playback ends.
   function handleLoad(): void {
     isLoaded = true;
     elementRef.current?.setPlaybackRate(rate);
@@ -30,41 +29,17 @@ export function createNativeAudioPlayer(uri: string, onStateChange: (state: Play
     }
   }
 
-  function handleError(): void {
-    unmountElement?.();
-    unmountElement = null;
-    isLoaded = false;
-    updateState({ status: 'failed' });
+  function startLoading(): void {
+    // The playback category ignores the iPhone's silent switch.
+    AudioManager.setAudioSessionOptions({ iosCategory: 'playback', iosMode: 'spokenAudio' });
+    updateState({ status: 'loading' });
+    unmountElement ??= mountAudioElement(
+      <AudioElement ref={elementRef} context={context} source={uri} onLoad={handleLoad} onChange={updateState} />,
+    );
   }
 
-  const element = (
-    <Audio
-      ref={elementRef}
-      context={context}
-      source={uri}
-      // A local file loads within the element's first effects, and a later one resets the rate.
-      onLoad={() => setTimeout(handleLoad, 0)}
-      onError={handleError}
-      onPlay={() => updateState({ status: 'playing' })}
-      onPause={() => updateState({ status: 'paused' })}
-      onEnded={() => updateState({ status: 'paused', positionSeconds: 0 })}
-      onPositionChange={(positionSeconds) => updateState({ positionSeconds })}
-    >
-      <PlaybackObserver onDurationChange={(durationSeconds) => updateState({ durationSeconds })} />
-    </Audio>
-  );
-
   return {
-    play() {
-      if (isLoaded) {
-        elementRef.current?.play();
-        return;
-      }
-      // The playback category ignores the iPhone's silent switch.
-      AudioManager.setAudioSessionOptions({ iosCategory: 'playback', iosMode: 'spokenAudio' });
-      updateState({ status: 'loading' });
-      unmountElement ??= mountAudioElement(element);
-    },
+    play: () => (isLoaded ? elementRef.current?.play() : startLoading()),
     pause: () => elementRef.current?.pause(),
     seekTo(positionSeconds) {
       updateState({ positionSeconds });
