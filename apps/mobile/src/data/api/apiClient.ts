@@ -44,61 +44,62 @@ async function fetchText(url: string, init: RequestInit, timeoutMs: number): Pro
   }
 }
 
-export function createApiClient(options: ApiClientOptions): ApiClient {
+/** Returns the body of a 2xx response. */
+async function sendRequest(
+  options: ApiClientOptions,
+  url: string,
+  send: (absoluteUrl: string, headers: Headers) => Promise<HttpResponse>,
+): Promise<string> {
   const { device, getSessionToken } = options;
-  const { serverUrl, files, network } = device;
-
-  /** Returns the body of a 2xx response. */
-  async function sendRequest(
-    url: string,
-    send: (absoluteUrl: string, headers: Headers) => Promise<HttpResponse>,
-  ): Promise<string> {
-    const sessionToken = getSessionToken();
-    const isServerPath = url.startsWith('/');
-    const isAuthorized = isServerPath && sessionToken !== null;
-    const headers: Headers = isAuthorized ? { Authorization: `Bearer ${sessionToken}` } : {};
-    if (!(await network.isConnected())) {
-      options.onReachabilityChange(false);
-      throw new OfflineError('The device has no network connection');
-    }
-
-    const { body, error } = await send(isServerPath ? serverUrl + url : url, headers).then(
-      (response) => ({ body: response.body, error: getResponseError(response) }),
-      (cause: unknown) => ({ body: '', error: new OfflineError(`Received no response: ${String(cause)}`) }),
-    );
-    options.onReachabilityChange(!(error instanceof OfflineError));
-
-    // A response to one user must not reach the cache of the next.
-    if (sessionToken !== null && sessionToken !== getSessionToken()) {
-      throw new ApiError('unauthorized', 'The session ended during the request');
-    }
-    if (isAuthorized && hasErrorCode(error, 'unauthorized')) {
-      await options.onSessionRejected();
-    }
-    if (error) {
-      throw error;
-    }
-    return body;
+  const sessionToken = getSessionToken();
+  const isServerPath = url.startsWith('/');
+  const isAuthorized = isServerPath && sessionToken !== null;
+  const headers: Headers = isAuthorized ? { Authorization: `Bearer ${sessionToken}` } : {};
+  if (!(await device.network.isConnected())) {
+    options.onReachabilityChange(false);
+    throw new OfflineError('The device has no network connection');
   }
+
+  const { body, error } = await send(isServerPath ? device.serverUrl + url : url, headers).then(
+    (response) => ({ body: response.body, error: getResponseError(response) }),
+    (cause: unknown) => ({ body: '', error: new OfflineError(`Received no response: ${String(cause)}`) }),
+  );
+  options.onReachabilityChange(!(error instanceof OfflineError));
+
+  // A response to one user must not reach the cache of the next.
+  if (sessionToken !== null && sessionToken !== getSessionToken()) {
+    throw new ApiError('unauthorized', 'The session ended during the request');
+  }
+  if (isAuthorized && hasErrorCode(error, 'unauthorized')) {
+    await options.onSessionRejected();
+  }
+  if (error) {
+    throw error;
+  }
+  return body;
+}
+
+export function createApiClient(options: ApiClientOptions): ApiClient {
+  const { files } = options.device;
 
   return {
     async callEndpoint(endpoint, request, { timeoutMs = REQUEST_TIMEOUT_MS } = {}) {
       const body = request.body === undefined ? undefined : JSON.stringify(request.body);
       const bodyHeaders: Headers = body === undefined ? {} : { 'Content-Type': 'application/json' };
-      const responseBody = await sendRequest(buildEndpointPath(endpoint.url, request), (url, headers) =>
+      const responseBody = await sendRequest(options, buildEndpointPath(endpoint.url, request), (url, headers) =>
         fetchText(url, { method: endpoint.method, headers: { ...headers, ...bodyHeaders }, body }, timeoutMs),
       );
       return responseBody === '' ? undefined : JSON.parse(responseBody);
     },
 
     async downloadFile(transfer) {
-      await sendRequest(transfer.url, (url, headers) =>
+      await sendRequest(options, transfer.url, (url, headers) =>
         files.downloadFile({ ...transfer, url, headers, timeoutMs: TRANSFER_IDLE_TIMEOUT_MS }),
       );
     },
 
     async uploadFile(transfer) {
-      const responseBody = await sendRequest(transfer.url, (url, headers) =>
+      const responseBody = await sendRequest(options, transfer.url, (url, headers) =>
         files.uploadFile({ ...transfer, url, headers, timeoutMs: TRANSFER_IDLE_TIMEOUT_MS }),
       );
       return JSON.parse(responseBody);

@@ -52,27 +52,43 @@ export function DigestStep({ header, initialDigestEnabled, finishLabel, onFinish
   return (
     <Screen header={header} footer={footer}>
       <Hero icon={Check} title={t('onboarding.linked.title')} message={message} />
-      <Card padding="none">
-        <ListRow
-          variant="strong"
-          icon={Sunrise}
-          tone="photo"
-          title={t('onboarding.linked.digest')}
-          subtitle={t('onboarding.linked.digestDescription')}
-          control={<Switch label={t('onboarding.linked.digest')} value={digestEnabled} onChange={setDigestEnabled} />}
-        />
-        {digestEnabled && (
-          <View style={styles.picker}>
-            <TimePicker
-              accessibilityLabel={t('onboarding.linked.digestTime')}
-              value={digestTime}
-              onChange={setDigestTime}
-            />
-          </View>
-        )}
-      </Card>
+      <DigestCard
+        isEnabled={digestEnabled}
+        time={digestTime}
+        onEnabledChange={setDigestEnabled}
+        onTimeChange={setDigestTime}
+      />
       <NotificationsDeniedSheet prompt={notificationPrompt} />
     </Screen>
+  );
+}
+
+interface DigestCardProps {
+  isEnabled: boolean;
+  time: string;
+  onEnabledChange: (isEnabled: boolean) => void;
+  onTimeChange: (time: string) => void;
+}
+
+function DigestCard({ isEnabled, time, onEnabledChange, onTimeChange }: DigestCardProps): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <Card padding="none">
+      <ListRow
+        variant="strong"
+        icon={Sunrise}
+        tone="photo"
+        title={t('onboarding.linked.digest')}
+        subtitle={t('onboarding.linked.digestDescription')}
+        control={<Switch label={t('onboarding.linked.digest')} value={isEnabled} onChange={onEnabledChange} />}
+      />
+      {isEnabled && (
+        <View style={styles.picker}>
+          <TimePicker accessibilityLabel={t('onboarding.linked.digestTime')} value={time} onChange={onTimeChange} />
+        </View>
+      )}
+    </Card>
   );
 }
 

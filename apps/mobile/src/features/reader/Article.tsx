@@ -64,10 +64,9 @@ export const Article = memo(function Article({
   function renderRow({ item: row }: ListRenderItemInfo<ArticleRow>): ReactElement {
     return (
       <View style={styles.row}>
-        {row.format === 'header' && (
+        {row.format === 'header' ? (
           <ArticleHeader item={item} isArchived={archive !== null} imageUri={headerImageUri} />
-        )}
-        {row.format !== 'header' && (
+        ) : (
           <ProseView text={row.source}>
             {row.format === 'markdown' && <MarkdownBlock source={row.source} imageUrls={archive?.imageUrls} />}
             {row.format === 'plain' && <ArticleText>{row.source}</ArticleText>}

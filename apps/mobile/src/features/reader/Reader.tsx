@@ -4,11 +4,11 @@ import ExternalLink from 'lucide-react-native/icons/external-link';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ReaderContent } from '../../data/hooks/useReaderContent';
-import { EmptyState, Header, IconButton, Illustration, Screen, useBackButton } from '../../ui';
+import { EmptyState, Header, IconButton, Illustration, Screen, useBackButton, type Action } from '../../ui';
 import { useOpenWebPage } from '../detail/link/useOpenWebPage';
 import { AppearancePanel } from './AppearancePanel';
 import { Article } from './Article';
-import { splitMarkdown, splitPlainText } from './blocks';
+import { splitMarkdown, splitPlainText, type Block } from './blocks';
 import { ReadingProgress } from './ReadingProgress';
 
 interface ReaderProps {
@@ -19,11 +19,6 @@ interface ReaderProps {
 export function Reader({ content, onPositionChange }: ReaderProps): ReactElement {
   const { t } = useTranslation();
   const openWebPage = useOpenWebPage();
-  const [progressPercent, setProgressPercent] = useState(0);
-  const [isPanelVisible, setIsPanelVisible] = useState(false);
-  const hidePanel = useCallback(() => setIsPanelVisible(false), []);
-  useBackButton({ isEnabled: isPanelVisible, onPress: hidePanel });
-
   const { url, articleText, documentText, transcript, ocrText } = content.item;
   const markdown = content.archive?.markdown;
   const plainText = articleText || documentText || transcript || ocrText || '';
@@ -45,6 +40,27 @@ export function Reader({ content, onPositionChange }: ReaderProps): ReactElement
       </Screen>
     );
   }
+  return (
+    <ArticleView
+      content={content}
+      blocks={blocks}
+      openOriginalAction={openOriginalAction}
+      onPositionChange={onPositionChange}
+    />
+  );
+}
+
+interface ArticleViewProps extends ReaderProps {
+  blocks: Block[];
+  openOriginalAction: Action | undefined;
+}
+
+function ArticleView({ content, blocks, openOriginalAction, onPositionChange }: ArticleViewProps): ReactElement {
+  const { t } = useTranslation();
+  const [progressPercent, setProgressPercent] = useState(0);
+  const [isPanelVisible, setIsPanelVisible] = useState(false);
+  const hidePanel = useCallback(() => setIsPanelVisible(false), []);
+  useBackButton({ isEnabled: isPanelVisible, onPress: hidePanel });
 
   const actions = (
     <>

@@ -1,4 +1,5 @@
 import { MAX_REMINDER_TEXT_LENGTH, type Reminder } from '@save-search/contract';
+import type { TFunction } from 'i18next';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,6 +19,16 @@ interface ReminderFormProps {
   onCancelled: () => void;
 }
 
+function getTextError(text: string, { hasItem }: { hasItem: boolean }, t: TFunction): string | null {
+  if (text === '' && !hasItem) {
+    return t('reminders.form.textMissing');
+  }
+  if (text.length > MAX_REMINDER_TEXT_LENGTH) {
+    return t('reminders.form.textTooLong', { limit: MAX_REMINDER_TEXT_LENGTH });
+  }
+  return null;
+}
+
 export function ReminderForm({ onUnsavedInputChange, ...options }: ReminderFormProps): ReactElement {
   const { t } = useTranslation();
   const { reminder, itemId } = options;
@@ -26,37 +37,26 @@ export function ReminderForm({ onUnsavedInputChange, ...options }: ReminderFormP
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const { time, hasChanges } = draft;
   const text = draft.text.trim();
-  const isItemUnsynced = itemId !== undefined && hasErrorCode(actions.error, 'not_found');
+  const hasItem = itemId !== undefined;
+  const textError = getTextError(text, { hasItem }, t);
+  const isItemUnsynced = hasItem && hasErrorCode(actions.error, 'not_found');
   const isScheduled = reminder?.status === 'scheduled';
 
   useEffect(() => onUnsavedInputChange(hasChanges), [hasChanges, onUnsavedInputChange]);
-
-  function getTextError(): string | null {
-    if (text === '' && itemId === undefined) {
-      return t('reminders.form.textMissing');
-    }
-    return text.length > MAX_REMINDER_TEXT_LENGTH
-      ? t('reminders.form.textTooLong', { limit: MAX_REMINDER_TEXT_LENGTH })
-      : null;
-  }
 
   function submitDraft(): void {
     setHasSubmitted(true);
     if (time.status !== 'parsed' || time.dueAt <= new Date()) {
       draft.refreshTime();
-    } else if (getTextError() === null) {
+    } else if (textError === null) {
       actions.saveReminder(text, time.dueAt.toISOString());
     }
   }
 
-  const fieldProps = { draft, textError: hasSubmitted ? getTextError() : null, onSubmit: submitDraft };
+  const fieldProps = { draft, textError: hasSubmitted ? textError : null, onSubmit: submitDraft };
   return (
     <>
-      {reminder ? (
-        <EditReminderFields {...fieldProps} />
-      ) : (
-        <NewReminderFields {...fieldProps} hasItem={itemId !== undefined} />
-      )}
+      {reminder ? <EditReminderFields {...fieldProps} /> : <NewReminderFields {...fieldProps} hasItem={hasItem} />}
       <TimePreview time={time} />
       {isItemUnsynced ? (
         <Banner icon={CloudUpload} message={t('reminders.form.itemUnsynced')} />

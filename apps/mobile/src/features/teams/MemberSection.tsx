@@ -8,8 +8,6 @@ import { useSharingMutation } from '../sharing/useSharingMutation';
 
 export function MemberSection({ team }: { team: Team }): ReactElement {
   const { t } = useTranslation();
-  const account = useAccount();
-  const { formatShortDate } = useFormatter();
   const removeMember = useSharingMutation(removeTeamMemberEndpoint);
   const [selectedMember, setSelectedMember] = useState<TeamMember | null>(null);
   const [isConfirming, setIsConfirming] = useState(false);
@@ -19,34 +17,15 @@ export function MemberSection({ team }: { team: Team }): ReactElement {
     setIsConfirming(true);
   }
 
-  function describeMember({ userId, joinedAt }: TeamMember): string {
-    return userId === account.id
-      ? t('teams.members.you')
-      : t('teams.members.since', { date: formatShortDate(joinedAt) });
-  }
-
   return (
     <>
       <ListSection title={t('teams.members.title')}>
         {team.members.map((member) => (
-          <ListRow
+          <MemberRow
             key={member.userId}
-            leading={<Avatar name={member.email} />}
-            title={member.email}
-            maxTitleLineCount={1}
-            subtitle={describeMember(member)}
-            badge={member.role === 'owner' && <Badge label={t('teams.members.owner')} />}
-            control={
-              team.role === 'owner' &&
-              member.role !== 'owner' && (
-                <IconButton
-                  variant="plain"
-                  icon={UserMinus}
-                  label={t('common.removeNamed', { name: member.email })}
-                  onPress={() => startRemoval(member)}
-                />
-              )
-            }
+            member={member}
+            isRemovable={team.role === 'owner' && member.role !== 'owner'}
+            onRemove={() => startRemoval(member)}
           />
         ))}
       </ListSection>
@@ -62,5 +41,29 @@ export function MemberSection({ team }: { team: Team }): ReactElement {
         />
       )}
     </>
+  );
+}
+
+interface MemberRowProps {
+  member: TeamMember;
+  isRemovable: boolean;
+  onRemove: () => void;
+}
+
+function MemberRow({ member: { userId, email, role, joinedAt }, isRemovable, onRemove }: MemberRowProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatShortDate } = useFormatter();
+  const isCurrentUser = useAccount().id === userId;
+  const removeLabel = t('common.removeNamed', { name: email });
+
+  return (
+    <ListRow
+      leading={<Avatar name={email} />}
+      title={email}
+      maxTitleLineCount={1}
+      subtitle={isCurrentUser ? t('teams.members.you') : t('teams.members.since', { date: formatShortDate(joinedAt) })}
+      badge={role === 'owner' && <Badge label={t('teams.members.owner')} />}
+      control={isRemovable && <IconButton variant="plain" icon={UserMinus} label={removeLabel} onPress={onRemove} />}
+    />
   );
 }

@@ -51,18 +51,7 @@ export function TeamScreen({ route }: ScreenProps<'Team'>): ReactElement {
       header={
         <>
           <Header leading="menu" title={t('drawer.team')} actions={team && <IconButton {...createAction} />} />
-          {teams.length > 1 && (
-            <ChipBar>
-              {teams.map((option) => (
-                <Chip
-                  key={option.id}
-                  label={option.name}
-                  isActive={option === team}
-                  onPress={() => selectTeam(option)}
-                />
-              ))}
-            </ChipBar>
-          )}
+          {teams.length > 1 && <TeamChips teams={teams} selectedTeam={team} onSelect={selectTeam} />}
         </>
       }
     >
@@ -85,6 +74,22 @@ export function TeamScreen({ route }: ScreenProps<'Team'>): ReactElement {
         onSubmit={(name) => createTeam.mutateAsync({ body: { name } }).then(selectTeam)}
       />
     </Screen>
+  );
+}
+
+interface TeamChipsProps {
+  teams: Team[];
+  selectedTeam: Team | undefined;
+  onSelect: (team: Team) => void;
+}
+
+function TeamChips({ teams, selectedTeam, onSelect }: TeamChipsProps): ReactElement {
+  return (
+    <ChipBar>
+      {teams.map((team) => (
+        <Chip key={team.id} label={team.name} isActive={team === selectedTeam} onPress={() => onSelect(team)} />
+      ))}
+    </ChipBar>
   );
 }
 
