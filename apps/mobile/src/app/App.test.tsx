@@ -1,6 +1,7 @@
 import { getTranslator } from '@save-search/locales';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
+import { pressText } from '../../test/press';
 import { IN_DRAWER, launchSignedIn, renderApp, waitForView } from '../../test/renderApp';
 import { renderComponent } from '../../test/renderComponent';
 import { createSignedInDevice } from '../../test/signedInDevice';
@@ -57,7 +58,7 @@ describe('the screens of the drawer', () => {
 it('offers a restart when the language of the account is right-to-left', async () => {
   const { device } = await launchSignedIn(server, { locale: 'ar' });
 
-  fireEvent.press(await screen.findByText(getTranslator('ar')('common.restart.confirm')));
+  await pressText(getTranslator('ar')('common.restart.confirm'));
 
   expect(device.localization.restartWithLayoutDirection).toHaveBeenCalledWith('rtl');
 });

@@ -1,5 +1,5 @@
 export { Button } from './controls/Button';
-export { Chip, FilterChip, RemovableChip, ChipBar, ChipGroup } from './controls/Chip';
+export { Chip, RemovableChip, ChipBar, ChipGroup } from './controls/Chip';
 export { CopyButton } from './controls/CopyButton';
 export { IconButton } from './controls/IconButton';
 export { OptionRow } from './controls/OptionRow';

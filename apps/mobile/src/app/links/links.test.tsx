@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createFakeDevice } from '../../../test/fakeDevice';
 import { createPersistentStorage } from '../../../test/fakeDeviceStorage';
+import { pressText } from '../../../test/press';
 import { IN_DRAWER, launchSignedIn, renderApp, waitForView } from '../../../test/renderApp';
 import { setUpTestServer } from '../../../test/testServer';
 
@@ -21,7 +22,7 @@ describe('a sign-in link', () => {
     const device = await renderApp(createFakeDevice({ serverUrl: server.url }));
     act(() => device.controls.deliverUrl('savesearch://sign-in#token=expired'));
 
-    fireEvent.press(await screen.findByText('Get a new link'));
+    await pressText('Get a new link');
 
     await waitForView(device, 'Welcome');
   });
@@ -44,7 +45,7 @@ describe('a sign-in link', () => {
     const { user, device } = await launchSignedIn(server);
     act(() => device.controls.deliverUrl(url));
 
-    fireEvent.press(await screen.findByText('Stay signed in'));
+    await pressText('Stay signed in');
 
     await waitForView(device, 'Library');
     expect(await device.secureStorage.getValue('sessionToken')).toBe(user.sessionToken);
@@ -56,7 +57,7 @@ describe('a sign-in link', () => {
     const { device } = await launchSignedIn(server);
     act(() => device.controls.deliverUrl(url));
 
-    fireEvent.press(await screen.findByText('Switch account'));
+    await pressText('Switch account');
 
     expect(await screen.findByText(otherUser.email, IN_DRAWER)).toBeOnTheScreen();
   });
@@ -66,7 +67,7 @@ describe('a sign-in link', () => {
     const { url } = await server.createMagicLink(user.email);
     act(() => device.controls.deliverUrl(url));
 
-    fireEvent.press(await screen.findByText('Switch account'));
+    await pressText('Switch account');
 
     await waitForView(device, 'Library');
   });

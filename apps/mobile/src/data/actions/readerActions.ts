@@ -1,6 +1,6 @@
 import type { Item } from '@save-search/contract';
 import type { ItemCache } from '../cache/itemCache';
-import { prepareItemUpserts } from '../cache/itemWrites';
+import { prepareItemUpserts, updateItemRecord } from '../cache/itemWrites';
 import type { CacheSnapshot } from '../cache/snapshot';
 import type { SyncContext } from '../sync/syncContext';
 import { enqueueDownloads } from '../sync/syncState';
@@ -17,17 +17,11 @@ export async function pinItem({ cache, syncState }: SyncContext, item: Item): Pr
     return;
   }
   await cache.writeBatch(({ itemsById }) => (itemsById.has(item.id) ? [] : prepareItemUpserts(cache, [item])));
-  await cache.writeBatch(({ itemRecords }) => {
-    const record = itemRecords.get(item.id);
-    return record ? [record.prepareColumnUpdate({ is_pinned: true })] : [];
-  });
+  await updateItemRecord(cache, item.id, { is_pinned: true });
   // A pull that ran before the pin can have skipped a change of the item.
   await enqueueDownloads(syncState, [item]);
 }
 
 export function saveReadingPosition(cache: ItemCache, itemId: string, position: number): Promise<void> {
-  return cache.writeBatch(({ itemRecords }) => {
-    const record = itemRecords.get(itemId);
-    return record ? [record.prepareColumnUpdate({ reading_position: position })] : [];
-  });
+  return updateItemRecord(cache, itemId, { reading_position: position });
 }

@@ -22,6 +22,18 @@ export async function prepareItemUpserts(cache: ItemCache, items: Item[]): Promi
   return [...textRecords, ...items.map((item) => prepareSummaryUpsert(cache, item))];
 }
 
+/** Does nothing if the item is not cached. */
+export function updateItemRecord(
+  cache: ItemCache,
+  itemId: string,
+  columns: Parameters<ItemRecord['prepareColumnUpdate']>[0],
+): Promise<void> {
+  return cache.writeBatch(({ itemRecords }) => {
+    const record = itemRecords.get(itemId);
+    return record ? [record.prepareColumnUpdate(columns)] : [];
+  });
+}
+
 /** Removes the selected items with their text and files, but not their outbox entries. */
 export async function removeItems(
   cache: ItemCache,

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { advanceDeviceClock } from '../../../test/deviceClock';
 import { createFakeDevice } from '../../../test/fakeDevice';
+import { pressText } from '../../../test/press';
 import { renderApp, waitForView } from '../../../test/renderApp';
 import { setUpTestServer } from '../../../test/testServer';
 
@@ -63,7 +64,7 @@ it('resends the email after the delay', async () => {
   const emailCount = (await server.listEmails()).length;
 
   advanceDeviceClock(MINUTE_MS);
-  fireEvent.press(await screen.findByText('Resend email'));
+  await pressText('Resend email');
 
   await screen.findByText('We sent you a new email.');
   expect(await server.listEmails()).toHaveLength(emailCount + 1);

@@ -1,6 +1,7 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FilterChip } from '../../ui';
+import { Chip } from '../../ui';
 
 interface FilterButtonProps {
   name: string;
@@ -12,7 +13,8 @@ interface FilterButtonProps {
 export function FilterButton({ name, valueLabel, onPress }: FilterButtonProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <FilterChip
+    <Chip
+      trailingIcon={ChevronDown}
       label={valueLabel ?? name}
       accessibilityLabel={valueLabel && t('library.filters.activeLabel', { filter: name, value: valueLabel })}
       isActive={valueLabel !== undefined}

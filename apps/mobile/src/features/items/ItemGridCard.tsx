@@ -3,6 +3,7 @@ import { deriveTitle, truncateText } from '@save-search/text';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { clamp } from 'react-native-reanimated';
 import { Card, createStyles, spacing, Text, useFormatter } from '../../ui';
 import type { ItemCardProps } from './ItemCard';
 import { ItemMeta } from './ItemMeta';
@@ -23,7 +24,7 @@ function getThumbnailAspectRatio({ type, thumbnailUrl, aspectRatio }: ItemSummar
   if (type === 'document' || thumbnailUrl === null || aspectRatio === null) {
     return DRAWING_ASPECT_RATIOS[type] ?? 1;
   }
-  return Math.min(Math.max(aspectRatio, MIN_ASPECT_RATIO), MAX_ASPECT_RATIO);
+  return clamp(aspectRatio, MIN_ASPECT_RATIO, MAX_ASPECT_RATIO);
 }
 
 /** A masonry grid's card, `width` points wide. A note shows its own text instead of a thumbnail. */
@@ -31,9 +32,8 @@ export function ItemGridCard({
   item,
   width,
   isSelected,
-  metaText,
   ...cardProps
-}: ItemCardProps & { width: number }): ReactElement {
+}: Omit<ItemCardProps, 'metaText'> & { width: number }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatDuration, formatShortDate } = useFormatter();
@@ -69,7 +69,7 @@ export function ItemGridCard({
             {truncateText(item.note, MAX_NOTE_EXCERPT_LENGTH)}
           </Text>
         )}
-        <ItemMeta type={item.type} text={metaText ?? (item.url ? getHostName(item.url) : durationOrDay)}>
+        <ItemMeta type={item.type} text={item.url ? getHostName(item.url) : durationOrDay}>
           {isSelected === undefined ? <SourceBadge source={item.source} /> : <SelectionMark isSelected={isSelected} />}
         </ItemMeta>
         <ItemStatusBadge item={item} />

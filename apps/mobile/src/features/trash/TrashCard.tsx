@@ -18,7 +18,8 @@ export function TrashCard({ item }: { item: ItemSummary }): ReactElement {
   const showToast = useToast();
   const showError = useErrorToast();
   const title = getDisplayTitle(item, t);
-  const elapsedDays = Math.trunc(-toDateTime(item.deletedAt ?? Date.now()).diffNow('days').days);
+  const deletedAt = toDateTime(item.deletedAt ?? Date.now());
+  const elapsedDays = Math.trunc(toDateTime(Date.now()).diff(deletedAt, 'days').days);
   const remainingDays = Math.max(1, TRASH_RETENTION_DAYS - elapsedDays);
 
   function restoreItem(): void {

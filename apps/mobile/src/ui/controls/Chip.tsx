@@ -1,5 +1,4 @@
 import type { LucideIcon } from 'lucide-react-native';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -48,11 +47,6 @@ export function Chip({
       </View>
     </Pressable>
   );
-}
-
-/** Opens a filter's options. While it is active, `label` names the chosen value. */
-export function FilterChip(props: Omit<ChipProps, 'trailingIcon'>): ReactElement {
-  return <Chip trailingIcon={ChevronDown} {...props} />;
 }
 
 export function RemovableChip({ label, onRemove }: { label: string; onRemove: () => void }): ReactElement {

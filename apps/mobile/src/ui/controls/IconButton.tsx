@@ -17,7 +17,6 @@ interface IconButtonProps {
   variant?: 'outlined' | 'plain' | 'floating';
   color?: ColorName;
   isLoading?: boolean;
-  isDisabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -30,7 +29,6 @@ export function IconButton({
   variant = 'outlined',
   color = DEFAULT_COLORS[variant],
   isLoading = false,
-  isDisabled = false,
   style,
 }: IconButtonProps): ReactElement {
   const styles = useStyles();
@@ -40,9 +38,9 @@ export function IconButton({
     <Pressable
       aria-label={label}
       aria-busy={isLoading}
-      disabled={isDisabled || isLoading}
+      disabled={isLoading}
       onPress={() => onPress()}
-      style={[styles.button, styles[variant], isDisabled && styles.disabled, style]}
+      style={[styles.button, styles[variant], style]}
     >
       {isLoading ? <Spinner color={color} /> : <Icon icon={icon} size={iconSize} color={color} />}
     </Pressable>
@@ -65,5 +63,4 @@ const useStyles = createStyles(({ colors, floatingShadow }) => ({
     backgroundColor: colors.tones.accent.color,
     boxShadow: floatingShadow,
   },
-  disabled: { opacity: 0.45 },
 }));

@@ -7,7 +7,7 @@ import { useDevice } from '../../device/DeviceProvider';
 import { ListRow, type ListRowProps } from '../layout/ListRow';
 import { Icon } from '../primitives/Icon';
 
-interface OptionRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon' | 'tone' | 'leading' | 'value'> {
+interface OptionRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon' | 'tone' | 'value'> {
   isSelected: boolean;
   onPress: () => void;
   role?: 'radio' | 'checkbox';

@@ -9,7 +9,7 @@ import { useTheme } from '../theme/ThemeProvider';
 import { radii, spacing } from '../theme/tokens';
 import { Spinner } from './Spinner';
 
-interface BadgeProps extends Pick<ViewProps, 'style' | 'onLayout'> {
+interface BadgeProps extends Pick<ViewProps, 'style'> {
   label: string;
   /** `neutral` is a tag on a card. */
   tone?: ToneName | 'neutral';
@@ -17,14 +17,14 @@ interface BadgeProps extends Pick<ViewProps, 'style' | 'onLayout'> {
   isLoading?: boolean;
 }
 
-export function Badge({ label, tone = 'accent', icon, isLoading = false, style, onLayout }: BadgeProps): ReactElement {
+export function Badge({ label, tone = 'accent', icon, isLoading = false, style }: BadgeProps): ReactElement {
   const { colors } = useTheme();
   const isNeutral = tone === 'neutral';
   const color = isNeutral ? 'secondary' : tone;
   const backgroundColor = isNeutral ? colors.fill : colors.tones[tone].tint;
 
   return (
-    <Row gap="xs" onLayout={onLayout} style={[styles.badge, { backgroundColor }, style]}>
+    <Row gap="xs" style={[styles.badge, { backgroundColor }, style]}>
       {isLoading && <Spinner size={12} color={color} />}
       {!isLoading && icon && <Icon icon={icon} size={12} color={color} />}
       <Text variant="tag" font={isNeutral ? 'medium' : 'semibold'} color={color} numberOfLines={1} style={styles.label}>

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { describeOnAndroid, pressBackButton } from '../../../test/android';
+import { pressText } from '../../../test/press';
 import { renderComponent } from '../../../test/renderComponent';
 import { FormSheet, OptionSheet, Sheet, Text, TextField, ThemeProvider } from '..';
 
@@ -28,7 +29,7 @@ describe('a sheet', () => {
     fireEvent.changeText(await screen.findByLabelText('Name'), 'recipes');
 
     fireEvent.press(screen.getByLabelText('Dismiss'));
-    fireEvent.press(await screen.findByText('Keep editing'));
+    await pressText('Keep editing');
 
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('recipes');
   });

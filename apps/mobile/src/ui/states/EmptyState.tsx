@@ -11,11 +11,10 @@ interface EmptyStateProps {
   title: string;
   message?: string;
   action?: ButtonProps;
-  secondaryAction?: ButtonProps;
 }
 
 /** Centers itself in the space that its parent leaves. */
-export function EmptyState({ illustration, title, message, action, secondaryAction }: EmptyStateProps): ReactElement {
+export function EmptyState({ illustration, title, message, action }: EmptyStateProps): ReactElement {
   return (
     <Column align="center" justify="center" gap="lg" style={styles.container}>
       {illustration}
@@ -29,10 +28,7 @@ export function EmptyState({ illustration, title, message, action, secondaryActi
           </Text>
         ) : null}
       </Column>
-      <Column gap="xs" style={styles.actions}>
-        {action && <Button {...action} />}
-        {secondaryAction && <Button variant="plain" size="medium" {...secondaryAction} />}
-      </Column>
+      <Column style={styles.action}>{action && <Button {...action} />}</Column>
     </Column>
   );
 }
@@ -40,5 +36,5 @@ export function EmptyState({ illustration, title, message, action, secondaryActi
 const styles = StyleSheet.create({
   container: { flexGrow: 1, paddingHorizontal: spacing.md, paddingTop: spacing.lg, paddingBottom: spacing.xxl },
   texts: { width: '100%', maxWidth: 320 },
-  actions: { minWidth: 160, maxWidth: '100%', paddingTop: spacing.xs },
+  action: { minWidth: 160, maxWidth: '100%', paddingTop: spacing.xs },
 });

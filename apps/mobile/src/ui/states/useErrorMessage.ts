@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { ApiError, OfflineError } from '../../data/api/errors';
 import { useToast } from '../toast/ToastProvider';
 
-const MINUTE_SECONDS = 60;
-const HOUR_SECONDS = 3600;
+const SECONDS_PER_MINUTE = 60;
+const SECONDS_PER_HOUR = 3600;
 const LIMITS = { itemLimit: FREE_ITEM_LIMIT, megabytes: MAX_MEDIA_MEGABYTES, noteLength: MAX_NOTE_LENGTH };
 
 export function getErrorReason(error: unknown): ErrorCode | 'offline' | 'unknown' {
@@ -21,9 +21,9 @@ function translateError(t: Translator, error: unknown): string {
   if (!seconds) {
     return t(`common.errors.${getErrorReason(error)}`, LIMITS);
   }
-  return seconds > HOUR_SECONDS
-    ? t('common.retryAfter.hours', { count: Math.ceil(seconds / HOUR_SECONDS) })
-    : t('common.retryAfter.minutes', { count: Math.ceil(seconds / MINUTE_SECONDS) });
+  return seconds > SECONDS_PER_HOUR
+    ? t('common.retryAfter.hours', { count: Math.ceil(seconds / SECONDS_PER_HOUR) })
+    : t('common.retryAfter.minutes', { count: Math.ceil(seconds / SECONDS_PER_MINUTE) });
 }
 
 /** Returns `getErrorMessage`, which translates any thrown value into a sentence for the user. */

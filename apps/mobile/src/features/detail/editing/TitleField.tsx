@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { BareTextInput, createStyles, FieldError } from '../../../ui';
 import { useAutosavedField, type ItemFieldProps } from './useAutosavedField';
 
-const MAX_FONT_SCALE = 1.5;
+const MAX_TITLE_FONT_SCALE = 1.5;
 
 /** Returns an empty title for a text item whose title only repeats its first words. */
 function useVisibleTitle({ type, title, note }: ItemSummary): string {
@@ -32,7 +32,7 @@ export function TitleField({ item, onEditingChange }: ItemFieldProps): ReactElem
         scrollEnabled={false}
         submitBehavior="blurAndSubmit"
         returnKeyType="done"
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
         style={[styles.input, isFocused && styles.focused]}
       />
       {error && <FieldError message={error} />}
