@@ -1,5 +1,6 @@
 import type { ParsedResult } from 'chrono-node';
 import type { DateTime } from 'luxon';
+import type { DateOrder } from './dateOrder.ts';
 import {
   findMatches,
   hasCalendarDay,
@@ -7,7 +8,6 @@ import {
   hasTime,
   hasWeekday,
   isRelativeMonthOrYear,
-  type DateOrder,
   type Match,
 } from './findMatches.ts';
 import type { Token } from './tokens.ts';

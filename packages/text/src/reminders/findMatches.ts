@@ -1,11 +1,10 @@
 import type { Chrono, ParsedResult, Parser } from 'chrono-node';
 import * as en from 'chrono-node/en';
 import type { DateTime } from 'luxon';
+import type { DateOrder } from './dateOrder.ts';
 import { markDaysAfterMonths } from './monthNames.ts';
 import type { Token } from './tokens.ts';
 import { OTHER_WORD } from './translateTokens.ts';
-
-export type DateOrder = 'dayFirst' | 'monthFirst';
 
 /** The dates and times in the translated tokens from `startIndex` up to `endIndex`, exclusive. */
 export interface Match {

@@ -77,6 +77,76 @@ describe('refusals', () => {
   });
 });
 
+describe('a day whose date is unknown', () => {
+  it.each([
+    ['en', 'remind me Christmas at 5pm'],
+    ['en', 'remind me Christmas morning'],
+    ['en', 'remind me on my birthday at 9'],
+    ['en', "remind me at 9 on Founders' Day to call Anna"],
+    ['en', 'remind me next term at 9'],
+    ['en', 'remind me New Year’s Eve at 11pm'],
+    ['en', "remind me to call Anna on her mum's birthday at 9"],
+    ['en', 'remind me to call Anna at 9 on Christmas Eve'],
+    ['en', 'remind me at 9 to pay the rent on payday'],
+    ['en', 'remind me the day before my flight at 5pm'],
+    ['en', 'remind me in March to call Anna at 5pm'],
+    ['en', 'remind me to call Anna Christmas day at 5pm'],
+    ['en', "remind me to call Anna on Founders' Day at 5pm"],
+    ['en', 'remind me to pay the rent on the twenty-first at 9'],
+    ['en', 'remind me Firday at 5pm'],
+    ['en', 'remind me to call Anna on Thrusday at 5pm'],
+    ['en', 'remind me Good Friday at 9'],
+    ['en', 'remind me Easter Monday'],
+    ['en', 'remind me 2 days after Christmas'],
+    ['en', 'remind me the Friday before my birthday at 5pm'],
+    ['es', 'recuérdame llamar a Ana en Navidad a las 5'],
+    ['es', 'el día de la boda a las 9'],
+    ['pt', 'no meu aniversário às 9'],
+    ['fr', 'rappelle-moi à Noël à 17h'],
+    ['de', 'erinnere mich an meinem Geburtstag um 9'],
+    ['it', 'a Natale alle 17'],
+    ['nl', 'met Kerst om 17 uur'],
+    ['id', 'saat Lebaran jam 9'],
+    ['hi', 'मुझे दिवाली पर शाम 5 बजे याद दिलाना'],
+    ['ar', 'ذكرني في العيد الساعة 5'],
+    ['de', 'remind me Christmas at 5pm'],
+    ['es', 'remind me Christmas 5pm'],
+  ])('is refused in the %s text "%s"', (locale, message) => {
+    expect(parseAt(message, { locale })).toEqual({ status: 'noTime' });
+  });
+
+  it.each([
+    ['en', 'remind me to call mum at 5pm', 'call mum'],
+    ['en', 'remind me dentist at 5pm', 'dentist'],
+    ['en', 'remind me of this link at 5pm', 'this link'],
+    ['en', 'call Anna at 5pm on Zoom', 'call Anna on Zoom'],
+    ['en', 'work on my essay at 5pm', 'work on my essay'],
+    ['en', 'plan the week at 5pm', 'plan the week'],
+    ['en', 'turn on the Christmas lights at 5pm', 'turn on the Christmas lights'],
+    ['en', 'buy gifts for Christmas at 5pm', 'buy gifts for Christmas'],
+    ['en', 'wish Anna a happy birthday at 5pm', 'wish Anna a happy birthday'],
+    ['en', "remind me at 5pm about Anna's birthday", "Anna's birthday"],
+    ['en', 'remind me at 5pm to say happy birthday', 'say happy birthday'],
+    ['es', 'recuérdame hoy a las 5 el cumpleaños de Ana', 'el cumpleaños de Ana'],
+    ['es', 'comprar regalos de Navidad a las 5', 'comprar regalos de Navidad'],
+    ['pt', 'ligar o ar no quarto às 17h', 'ligar o ar no quarto'],
+    ['fr', 'acheter le sapin de Noël à 17h', 'acheter le sapin de Noël'],
+    ['de', 'erinnere mich heute um 17 Uhr an den Hochzeitstag', 'den Hochzeitstag'],
+    ['de', 'Anna um 17 Uhr am Bahnhof abholen', 'Anna am Bahnhof abholen'],
+    ['nl', 'herinner me om 17 uur op te ruimen', 'op te ruimen'],
+    ['hi', 'माँ को शाम 5 बजे फ़ोन करना', 'माँ को फ़ोन करना'],
+  ])('is not found in the subject of the %s text "%s"', (locale, message, text) => {
+    expect(parseAt(message, { locale })).toMatchObject({ localDueAt: '2027-01-06 17:00', text });
+  });
+
+  it('is part of the text if a date is stated too', () => {
+    expect(parseAt('March 3 at 9 call Anna on her birthday')).toMatchObject({
+      localDueAt: '2027-03-03 09:00',
+      text: 'call Anna on her birthday',
+    });
+  });
+});
+
 describe('properties', () => {
   const options = { seed: 6, numRuns: 200 };
   const contexts = fc.record({

@@ -1,14 +1,15 @@
 import { DateTime } from 'luxon';
 import type { ParseContext } from '../parseContext.ts';
 import { normalizeClockTimes } from './clockTimes.ts';
+import { getDateOrder, type DateOrder } from './dateOrder.ts';
 import { joinDurations } from './durations.ts';
 import { findExpression, hasHour, type TimeExpression } from './findExpression.ts';
-import type { DateOrder } from './findMatches.ts';
 import { extractReminderText, findCommandTokens } from './reminderText.ts';
 import { resolveDueTime } from './resolveDueTime.ts';
 import { isInSpans, splitTokens, type Token } from './tokens.ts';
 import { OTHER_WORD, translateTokens } from './translateTokens.ts';
 import { hasUnreadWords } from './unreadWords.ts';
+import { hasUnresolvedDay } from './unresolvedDays.ts';
 import { listVocabularies } from './vocabularies/index.ts';
 import type { Vocabulary } from './vocabularies/vocabulary.ts';
 
@@ -26,6 +27,7 @@ interface Interpretation {
   isRecurring: boolean;
   /** Whether `expression` has the whole time that the text states. */
   isComplete: boolean;
+  isDayUnresolved: boolean;
   /** The number of the user's words in `expression`. */
   wordCount: number;
 }
@@ -33,12 +35,6 @@ interface Interpretation {
 /** In translated text: "every monday", "every 2 week", "every <morning>". */
 const INTERVAL_PATTERN =
   /\bevery (\d+ )?(minutes|hours|day|week|month|year|\w{3,}day|<(morning|afternoon|evening|night)>)/;
-/** English speakers write 3/4 for March 4 in these time zones: "America/Chicago". */
-const MONTH_FIRST_TIMEZONE_PATTERN = /^(America\/|US\/|Pacific\/Honolulu|Asia\/Manila)/;
-
-function getDateOrder({ locale, timezone }: ParseContext): DateOrder {
-  return locale === 'en' && MONTH_FIRST_TIMEZONE_PATTERN.test(timezone) ? 'monthFirst' : 'dayFirst';
-}
 
 function hasRecurrence(translatedTokens: Token[]): boolean {
   const words = translatedTokens.map(({ value }) => value);
@@ -53,7 +49,15 @@ function interpretTokens(tokens: Token[], vocabulary: Vocabulary, now: DateTime,
   const expression = findExpression(translatedTokens, now, dateOrder);
   const wordCount = tokens.filter((token) => isInSpans(token, expression.tokens)).length;
   const isComplete = wordCount > 0 && !hasUnreadWords(translatedTokens, expression);
-  return { vocabulary, expression, isRecurring: hasRecurrence(translatedTokens), isComplete, wordCount };
+  const isDayUnresolved = hasUnresolvedDay({ tokens, translatedTokens, vocabulary }, expression);
+  return {
+    vocabulary,
+    expression,
+    isRecurring: hasRecurrence(translatedTokens),
+    isComplete,
+    isDayUnresolved,
+    wordCount,
+  };
 }
 
 /** Resolves plain words in the user's language or English, with or without "remind me", to a time after `context.now`. */
@@ -70,10 +74,12 @@ export function parseReminder(text: string, context: ParseContext): ParsedRemind
     return { status: 'recurring' };
   }
 
-  const { expression, vocabulary, isComplete } = interpretations.reduce((best, other) =>
+  const { expression, vocabulary, isComplete, wordCount } = interpretations.reduce((best, other) =>
     other.wordCount > best.wordCount ? other : best,
   );
-  const dueTime = isComplete ? resolveDueTime(expression, now, vocabulary) : undefined;
+  // Every vocabulary reads the time of "Christmas 5pm", and only the English one knows its day.
+  const isDayUnresolved = interpretations.some((other) => other.wordCount === wordCount && other.isDayUnresolved);
+  const dueTime = isComplete && !isDayUnresolved ? resolveDueTime(expression, now, vocabulary) : undefined;
   if (!dueTime?.isValid) {
     return { status: 'noTime' };
   }

@@ -22,7 +22,7 @@ function parsePhrase(phrase: string): Phrase {
 
 /** Parses a comma-separated list of a vocabulary. */
 export function parsePhrases(phraseList: string): Phrase[] {
-  return phraseList.split(', ').map(parsePhrase);
+  return phraseList.split(/,\s+/).map(parsePhrase);
 }
 
 function matchesWord(token: Token | undefined, word: string): boolean {

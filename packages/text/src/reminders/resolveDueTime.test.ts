@@ -10,6 +10,7 @@ describe('due time', () => {
     ['next Friday', '2027-01-08 09:00'],
     ['Friday next week', '2027-01-15 09:00'],
     ['next week on Friday', '2027-01-15 09:00'],
+    ['tmw at 5pm', '2027-01-07 17:00'],
     ['sat 5pm', '2027-01-09 17:00'],
     ['this weekend', '2027-01-09 09:00'],
     ['tomorrow', '2027-01-07 09:00'],
@@ -74,6 +75,13 @@ describe('due time', () => {
 
   it.each([
     ['America/Chicago', '2027-03-04 09:00'],
+    ['America/Indiana/Knox', '2027-03-04 09:00'],
+    ['America/Toronto', '2027-03-04 09:00'],
+    ['Asia/Manila', '2027-03-04 09:00'],
+    ['America/Sao_Paulo', '2027-04-03 09:00'],
+    ['America/Mexico_City', '2027-04-03 09:00'],
+    ['America/Jamaica', '2027-04-03 09:00'],
+    ['America/Argentina/Buenos_Aires', '2027-04-03 09:00'],
     ['Europe/London', '2027-04-03 09:00'],
   ])('reads 3/4 in %s as %s', (timezone, localDueAt) => {
     expect(parseAt('on 3/4', { timezone })).toMatchObject({ localDueAt });

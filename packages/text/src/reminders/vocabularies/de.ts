@@ -4,6 +4,11 @@ import type { Vocabulary } from './vocabulary.ts';
 export const de: Vocabulary = {
   commands: 'erinnere mich, erinner mich, bitte erinnere mich',
   connectors: 'daran, dran, dass, an, bitte',
+  namedDays: `Weihnachten, Heiligabend, Silvester, Neujahr, Ostern, Karfreitag, Ostersonntag, Ostermontag, Pfingsten,
+    Nikolaus, Halloween, Valentinstag, Muttertag, Vatertag, Feiertag, Zahltag, meinem Geburtstag, ihrem Geburtstag,
+    seinem Geburtstag, am Geburtstag, Hochzeitstag, Vortag, Frühling, Sommer, Herbst, Winter`,
+  dayPrepositions: 'an, zu, im, diesen, vor, nach',
+  dayIntroducers: 'am, nächsten, nächste, nächstes',
   numbers: {
     1: 'eins, einer, einem',
     2: 'zwei',
@@ -74,7 +79,8 @@ export const de: Vocabulary = {
     '<vagueTime>':
       'vor dem Mittagessen, nach dem Mittagessen, nach dem Essen, vor dem Abendessen, nach dem Abendessen, nach der Arbeit, nach Feierabend, vor dem Schlafengehen',
     '<vagueSuffix>': 'vor dem, vor der, nach dem, nach der, wenn, sobald, während, spät, am frühen, am späten',
-    '<unresolved>': 'übernächste, übernächsten, vor halb #, nach halb #, zwischen #',
+    '<unresolved>':
+      'vor Weihnachten, nach Weihnachten, vor Ostern, nach Ostern, übernächste, übernächsten, vor halb #, nach halb #, zwischen #',
     '<modifier>': 'Anfang, Mitte, Ende',
     '<and>': 'und',
     '<prefix>': 'am, um, den, diesen, dieses, bis, ab',

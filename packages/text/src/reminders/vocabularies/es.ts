@@ -4,6 +4,12 @@ import type { Vocabulary } from './vocabulary.ts';
 export const es: Vocabulary = {
   commands: 'recuérdame, recordame, recuérdamelo, avísame',
   connectors: 'que, de, sobre',
+  namedDays: `Navidad, Nochebuena, Nochevieja, Año Nuevo, fin de año, Reyes, Pascua, Semana Santa, Jueves Santo,
+    Viernes Santo, domingo de Pascua, lunes de Pascua, San Valentín, Halloween, día de la madre, día del padre,
+    día de pago, mi cumpleaños, su cumpleaños, mi cumple, nuestro aniversario, día de Navidad, día de mi cumpleaños,
+    día de su cumpleaños, víspera, día antes, día después, primavera, verano, otoño, invierno`,
+  dayPrepositions: 'en, esta, este',
+  dayIntroducers: 'el día, el próximo, la próxima',
   numbers: {
     1: 'un, una, uno',
     2: 'dos',

@@ -6,6 +6,10 @@ export const hi: Vocabulary = {
     'याद दिलाना, याद दिलाओ, याद दिलाएं, याद दिलाएँ, याद दिलाइए, याद दिला दो, याद दिला देना, yaad dilana, yaad dilao, yaad dila dena',
   isVerbFinal: true,
   connectors: 'मुझे, कि, mujhe, ki',
+  namedDays: `दिवाली, दीवाली, दीपावली, होली, दशहरा, नवरात्रि, रक्षाबंधन, राखी, करवा चौथ, ईद, क्रिसमस, नए साल, जन्मदिन,
+    बर्थडे, सालगिरह, छुट्टी, diwali, holi, eid, christmas, janamdin, birthday`,
+  dayPrepositions: 'पर, को, के दिन, वाले दिन, से पहले, के बाद, par, pe, ko, ke din',
+  dayIntroducers: 'अगले, अगली',
   numbers: {
     1: 'एक',
     2: 'दो',

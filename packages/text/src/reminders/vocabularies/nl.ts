@@ -4,6 +4,11 @@ import type { Vocabulary } from './vocabulary.ts';
 export const nl: Vocabulary = {
   commands: 'herinner me, herinner mij, help me herinneren',
   connectors: 'eraan, aan, om, dat',
+  namedDays: `Kerst, Kerstmis, kerstavond, eerste kerstdag, tweede kerstdag, oud en nieuw, oudjaar, nieuwjaar, Pasen,
+    Goede Vrijdag, Pinksteren, Koningsdag, Sinterklaas, Valentijnsdag, Moederdag, Vaderdag, betaaldag, verjaardag,
+    mijn verjaardag, trouwdag, dag voor, dag na, lente, zomer, herfst, winter`,
+  dayPrepositions: 'op, met, in, deze',
+  dayIntroducers: 'op mijn, op de dag, volgende, volgend',
   numbers: {
     2: 'twee',
     3: 'drie',
