@@ -50,10 +50,15 @@ describe('a snippet', () => {
     expect(snippet.text).toContain('Tomato and basil.');
   });
 
-  it('comes from the URL only if the content has no match', () => {
-    const url = 'https://www.kitchen.example/basil';
+  it('comes from the content if the URL matches too', () => {
+    const snippet = buildSnippet({ url: 'https://www.kitchen.example/basil', articleText: 'Fresh basil' }, ['basil']);
 
-    expect(buildSnippet({ url, articleText: 'Fresh basil' }, ['basil']).field).toBe('articleText');
-    expect(buildSnippet({ url }, ['basil'])).toMatchObject({ field: 'url', text: 'kitchen.example/basil' });
+    expect(snippet.field).toBe('articleText');
+  });
+
+  it('comes from the URL if the content has no match', () => {
+    const snippet = buildSnippet({ url: 'https://www.kitchen.example/basil' }, ['basil']);
+
+    expect(snippet).toMatchObject({ field: 'url', text: 'kitchen.example/basil' });
   });
 });

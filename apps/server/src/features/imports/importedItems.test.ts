@@ -50,20 +50,40 @@ describe('with the job queue', () => {
     expect((await server.listItems(user)).map((item) => item.status)).toEqual(Array(21).fill('ready'));
   });
 
-  it('postpones the processing of a batch until the imports of its owner end', async () => {
-    const { id } = await uploadFile(user, buildBookmarks(1));
-    await server.runJobs();
-    const updateImport = server.services.database.updateTable('importJobs').where('id', '=', id);
-    await updateImport.set({ status: 'running' }).execute();
-    await uploadFile(user, buildChat(21));
-    const findNote = async () => (await server.listItems(user)).find((item) => item.type === 'text');
+  describe('a batch whose owner has another running import', () => {
+    let otherImportId;
 
-    await server.runJobs();
-    expect(await findNote()).toMatchObject({ status: 'received' });
+    function setOtherImportStatus(status) {
+      return server.services.database
+        .updateTable('importJobs')
+        .set({ status })
+        .where('id', '=', otherImportId)
+        .execute();
+    }
 
-    await updateImport.set({ status: 'done' }).execute();
-    await server.runDelayedJobs();
-    expect(await findNote()).toMatchObject({ status: 'ready' });
+    async function findImportedNote() {
+      return (await server.listItems(user)).find((item) => item.type === 'text');
+    }
+
+    beforeEach(async () => {
+      otherImportId = (await uploadFile(user, buildBookmarks(1))).id;
+      await server.runJobs();
+      await setOtherImportStatus('running');
+      await uploadFile(user, buildChat(21));
+      await server.runJobs();
+    });
+
+    it('is not processed', async () => {
+      expect(await findImportedNote()).toMatchObject({ status: 'received' });
+    });
+
+    it('is processed after that import ends', async () => {
+      await setOtherImportStatus('done');
+
+      await server.runDelayedJobs();
+
+      expect(await findImportedNote()).toMatchObject({ status: 'ready' });
+    });
   });
 
   it.each([
