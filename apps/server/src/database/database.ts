@@ -78,7 +78,7 @@ export function toJson<Value>(value: Value): RawBuilder<Value> {
 }
 
 /** Like `IN`, with one parameter, so `values` can be empty or longer than PostgreSQL's parameter limit. */
-export function isAnyOf(column: string, values: readonly string[]): Expression<SqlBool> {
+export function isAnyOf(column: string, values: readonly (string | number)[]): Expression<SqlBool> {
   return sql<SqlBool>`${sql.ref(column)} = ANY(${values})`;
 }
 

@@ -22,6 +22,7 @@ async function repeatSchedule(services: Services, schedule: Schedule, signal: Ab
 
 /** Resolves after `signal` aborts. */
 export async function runSchedules(services: Services, schedules: Schedule[], signal: AbortSignal): Promise<void> {
+  // Each schedule listens to `signal`, and Node warns of a leak above ten listeners.
   setMaxListeners(0, signal);
   await Promise.all(schedules.map((schedule) => repeatSchedule(services, schedule, signal)));
 }

@@ -56,7 +56,7 @@ async function advanceImport(services: Services, user: User, job: ImportJobRow):
 }
 
 /**
- * Parses the file or saves a few batches, and then queues the next step. Concurrent imports therefore take turns, and a
+ * Parses the file or saves a few batches, and then queues the next step. Concurrent imports are interleaved, and a
  * shutdown waits for one step. `attempt` starts at 1.
  */
 export async function runImportStep(services: Services, payload: Payload, attempt: number): Promise<void> {

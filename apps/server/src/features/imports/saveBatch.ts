@@ -1,5 +1,4 @@
-import { sql } from 'kysely';
-import { runAsUser, type Transaction } from '../../database/database.ts';
+import { isAnyOf, runAsUser, type Transaction } from '../../database/database.ts';
 import type { User } from '../../database/tables/accounts.ts';
 import type { Services } from '../../services.ts';
 import { saveItems, type SaveResult } from '../items/saveItem.ts';
@@ -11,7 +10,7 @@ async function deleteRecords(transaction: Transaction, importId: string, recordI
   const { numDeletedRows } = await transaction
     .deleteFrom('importRecords')
     .where('importId', '=', importId)
-    .where('recordIndex', '=', sql<number>`ANY(${recordIndexes})`)
+    .where(isAnyOf('recordIndex', recordIndexes))
     .where('skipReason', 'is', null)
     .executeTakeFirstOrThrow();
   return Number(numDeletedRows);
@@ -28,7 +27,7 @@ async function skipRecords(
     .updateTable('importRecords')
     .set({ skipReason, content: null })
     .where('importId', '=', importId)
-    .where('recordIndex', '=', sql<number>`ANY(${recordIndexes})`)
+    .where(isAnyOf('recordIndex', recordIndexes))
     .where('skipReason', 'is', null)
     .executeTakeFirstOrThrow();
   return Number(numUpdatedRows);

@@ -13,3 +13,16 @@ export function decodeEmbedding(bytes: Buffer): Embedding {
   const length = Math.hypot(...components);
   return components.map((component) => component / length);
 }
+
+/** Returns the cosine similarity to a result of `encodeEmbedding`, without the allocations of decoding it. */
+export function computeSimilarity(queryEmbedding: Embedding, encodedEmbedding: Buffer): number {
+  const components = new Int8Array(encodedEmbedding.buffer, encodedEmbedding.byteOffset, encodedEmbedding.length);
+  let dotProduct = 0;
+  let squaredLength = 0;
+  for (let index = 0; index < components.length; index += 1) {
+    const component = components[index] ?? 0;
+    dotProduct += component * (queryEmbedding[index] ?? 0);
+    squaredLength += component * component;
+  }
+  return dotProduct / Math.sqrt(squaredLength);
+}

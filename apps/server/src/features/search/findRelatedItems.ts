@@ -5,12 +5,12 @@ import { computeDotProduct } from '../../adapters/ai/embeddings/vectors.ts';
 import { isAnyOf, runAsUser, type Transaction } from '../../database/database.ts';
 import type { User } from '../../database/tables/accounts.ts';
 import type { Services } from '../../services.ts';
-import { encodeEmbedding } from '../indexing/embeddings.ts';
+import { computeSimilarity, encodeEmbedding } from '../indexing/embeddings.ts';
 import { buildFilterCondition, selectItemSummaries } from '../items/itemQueries.ts';
 import { serializeItemSummary } from '../items/serializeItem.ts';
 import { findMatches } from './findMatches.ts';
 import { embedQuery, planUserSearch } from './interpretQuery.ts';
-import { computeSimilarity, MAX_ANSWER_COUNT } from './similarity.ts';
+import { MAX_ANSWER_COUNT } from './rerankByMeaning.ts';
 
 interface QueryMeaning {
   embedding: Embedding;
@@ -49,6 +49,7 @@ async function listSimilarItemIds(
     .where('deletedAt', 'is', null)
     .where(buildFilterCondition(filters))
     .where(({ not }) => not(isAnyOf('itemId', excludedIds)))
+    // The Hamming distance of the sign bits approximates the similarity, which is computed for the nearest rows only.
     .orderBy(sql`bit_count(sign_bits # get_sign_bits(${encodeEmbedding(embedding)}))`)
     .limit(CANDIDATE_COUNT)
     .execute();

@@ -24,7 +24,7 @@ function toVocabulary(rows: TermRow[]): Vocabulary {
   return new Map(rows.map(({ word, itemCount }) => [word, itemCount]));
 }
 
-/** Reads the library's size, and the user's words that are a spelling of `keywords` or start with one of their roots. */
+/** Reads the library's size, and the user's words that are a keyword's spelling or start with one of its roots. */
 async function readMatchCandidates(transaction: Transaction, keywords: Keyword[]): Promise<Vocabulary> {
   const words = [LIBRARY_SIZE_WORD, ...keywords.flatMap((keyword) => keyword.spellings)];
   const roots = keywords.flatMap((keyword) => keyword.roots);

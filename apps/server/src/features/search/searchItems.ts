@@ -5,7 +5,7 @@ import type { Services } from '../../services.ts';
 import { findMatches } from './findMatches.ts';
 import { embedQuery, planUserSearch } from './interpretQuery.ts';
 import { readResults } from './readResults.ts';
-import { MAX_ANSWER_COUNT, rerankByMeaning } from './similarity.ts';
+import { MAX_ANSWER_COUNT, rerankByMeaning } from './rerankByMeaning.ts';
 
 const EMBEDDING_TIMEOUT_MS = 1000;
 

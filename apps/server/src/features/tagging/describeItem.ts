@@ -5,14 +5,14 @@ import type { ItemRow } from '../../database/tables/items.ts';
 type ItemDescription = Pick<TaggingRequest, 'type' | 'url' | 'mimeType' | 'aspectRatio' | 'title' | 'text'>;
 
 /** The title of a link whose page gave none: "example.com/post/1". */
-const ADDRESS_PATTERN = /^\S+\.\S+$/;
+const URL_TITLE_PATTERN = /^\S+\.\S+$/;
 /** "tax_return-2026" */
 const FILE_NAME_SEPARATOR_PATTERN = /[-_.]+/g;
 
 /** Omits a generated title that repeats the item's text or only names its type, such as "Photo". */
 function getInformativeTitle({ type, title, isTitleProvisional, fileName, mimeType }: ItemRow): string {
   if (type === 'link') {
-    return ADDRESS_PATTERN.test(title) ? '' : title;
+    return URL_TITLE_PATTERN.test(title) ? '' : title;
   }
   if (!isTitleProvisional) {
     return title;

@@ -9,7 +9,7 @@ const MAX_EXAMPLES_PER_TAG = 6;
 
 /**
  * Loads the tags that `ownerId` applied most recently, with the embeddings of their latest items other than
- * `itemId`. AI matches are no examples, so a wrong one does not spread. The cost is independent of the item count.
+ * `itemId`. AI matches are not examples, so a wrong one does not spread. The cost is independent of the item count.
  */
 export async function loadExistingTags(
   database: Database,

@@ -48,7 +48,7 @@ export function findTotal(readings: AmountLine[][]): Total | null {
   return { cents: best.value, confidence: Number(Math.min(1, margin / DECISIVE_MARGIN).toFixed(2)) };
 }
 
-/** A refund is no expense, so the user must review it. A minus sign in a minority of the readings is a speck. */
+/** A refund is no expense, so the user must review it. A minus sign in a minority of the readings is OCR noise. */
 function isRefund(cents: number, readings: AmountLine[][]): boolean {
   const totalLines = readings.flat().filter((line) => isTotalLine(line) && line.cents === cents);
   return totalLines.filter((line) => line.isNegative).length > totalLines.length / 2;

@@ -1,22 +1,10 @@
 import type { Embedding } from '../../adapters/ai/aiService.ts';
 import { isAnyOf, type Transaction } from '../../database/database.ts';
+import { computeSimilarity } from '../indexing/embeddings.ts';
 import type { Match } from './findMatches.ts';
 
 /** A question's results are this many of its best keyword matches at most, so that every page has one order. */
 export const MAX_ANSWER_COUNT = 100;
-
-/** Returns the cosine similarity to a result of `encodeEmbedding`, without the allocations of decoding it. */
-export function computeSimilarity(queryEmbedding: Embedding, encodedEmbedding: Buffer): number {
-  const components = new Int8Array(encodedEmbedding.buffer, encodedEmbedding.byteOffset, encodedEmbedding.length);
-  let dotProduct = 0;
-  let squaredLength = 0;
-  for (let index = 0; index < components.length; index += 1) {
-    const component = components[index] ?? 0;
-    dotProduct += component * (queryEmbedding[index] ?? 0);
-    squaredLength += component * component;
-  }
-  return dotProduct / Math.sqrt(squaredLength);
-}
 
 /** Orders `matches` by the sum of their share of the best keyword score and their similarity to the question. */
 export async function rerankByMeaning(
