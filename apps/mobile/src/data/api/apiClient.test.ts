@@ -43,6 +43,17 @@ it('counts a timeout as offline and keeps the session', async () => {
   expect(options.onSessionRejected).not.toHaveBeenCalled();
 });
 
+it('stays offline when a response arrives after the network is lost', async () => {
+  handleRequest.mockImplementation((_request, response) => {
+    response.end('{}');
+    options.device.controls.setNetworkStatus('offline');
+  });
+
+  await api.callEndpoint(getAccountEndpoint, {});
+
+  expect(options.onReachabilityChange).toHaveBeenLastCalledWith(false);
+});
+
 it.each([
   [502, '<h1>Bad Gateway</h1>', { name: 'OfflineError' }],
   [413, '<h1>Too large</h1>', { code: 'file_too_large' }],

@@ -64,7 +64,8 @@ async function sendRequest(
     (response) => ({ body: response.body, error: getResponseError(response) }),
     (cause: unknown) => ({ body: '', error: new OfflineError(`Received no response: ${String(cause)}`) }),
   );
-  options.onReachabilityChange(!(error instanceof OfflineError));
+  // A response can be delivered after the network is lost.
+  options.onReachabilityChange(!(error instanceof OfflineError) && (await device.network.isConnected()));
 
   // A response to one user must not reach the cache of the next.
   if (sessionToken !== null && sessionToken !== getSessionToken()) {
