@@ -7,7 +7,6 @@ import { enqueueImportedItems, enqueueProcessing, type ItemJobPayload } from '..
 import { tagItem } from '../tagging/tagItem.ts';
 import { extractItemReceipt } from './files/itemReceipt.ts';
 import { deleteOrphanedFiles } from './itemFiles.ts';
-import { mergeIntoDestination } from './links/mergeIntoDestination.ts';
 import { toProcessingError } from './processingError.ts';
 import { runSteps } from './runSteps.ts';
 import type { StepContext } from './step.ts';
@@ -47,9 +46,6 @@ function applyTags(context: StepContext): Promise<void> {
 
 async function completeItem(context: StepContext): Promise<void> {
   const item = await runSteps(context);
-  if (await mergeIntoDestination({ ...context, item })) {
-    return;
-  }
   if (item.type !== context.item.type) {
     await requeueItem(context.services, item);
     return;

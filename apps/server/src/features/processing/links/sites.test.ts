@@ -138,3 +138,29 @@ it("reads the destination of Facebook's redirector", async () => {
     title: 'Lemon pasta',
   });
 });
+
+describe('a short link', () => {
+  const shortUrl = 'https://short.example/a1';
+  const destinationUrl = 'https://news.example/spaghetti';
+  const processShortLink = (url) => processLink(shortUrl, { [shortUrl]: { url, body: buildArticleHtml() } });
+
+  it("is found by the words of its destination's URL", async () => {
+    const { id } = await processShortLink(destinationUrl);
+
+    expect(await server.callApi(user, 'GET', '/api/v1/search?q=spaghetti')).toMatchObject({
+      results: [{ item: { id } }],
+    });
+  });
+
+  it('makes a later save of its destination a duplicate', async () => {
+    const { id } = await processShortLink(destinationUrl);
+
+    expect(await server.saveLink(user, destinationUrl)).toMatchObject({ id, url: shortUrl });
+  });
+
+  it.each(['https://news.example/login', 'https://news.example/'])('is no duplicate of %s', async (url) => {
+    await processShortLink(url);
+
+    expect(await server.saveLink(user, url)).toMatchObject({ url });
+  });
+});
