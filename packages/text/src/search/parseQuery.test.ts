@@ -33,6 +33,21 @@ describe('parseQuery', () => {
   });
 
   it.each([
+    ['this weekend', buildRange('2026-09-19', '2026-09-21')],
+    ['last weekend', buildRange('2026-09-12', '2026-09-14')],
+  ])('parses %j on a Saturday', (query, expectedRange) => {
+    expect(parseQuery(query, { ...context, now: new Date('2026-09-19T10:00:00Z') })).toMatchObject(expectedRange);
+  });
+
+  it.each([
+    ['قبل يومين', buildRange('2026-09-14', '2026-09-15')],
+    ['منذ سنتين', buildRange('2024-01-01', '2025-01-01')],
+    ['آخر أسبوعين', buildRange('2026-09-02', '2026-09-17')],
+  ])('parses the Arabic dual in %j', (query, expectedRange) => {
+    expect(parseQuery(query, { ...context, locale: 'ar' })).toMatchObject(expectedRange);
+  });
+
+  it.each([
     ['today', buildRange('2026-09-16', '2026-09-17')],
     ['last month', buildRange('2026-08-01', '2026-09-01')],
     ['from last year', buildRange('2025-01-01', '2026-01-01')],

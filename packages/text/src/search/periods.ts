@@ -29,8 +29,9 @@ function getLatestWeekday(time: DateTime, weekday: number): DateTime {
   return time.minus({ days: (time.weekday - weekday + DAYS_PER_WEEK) % DAYS_PER_WEEK });
 }
 
-function getLatestWeekend(now: DateTime): Period {
-  const saturday = getLatestWeekday(now, SATURDAY);
+/** Returns the latest weekend that does not start after `time`. */
+function getLatestWeekend(time: DateTime): Period {
+  const saturday = getLatestWeekday(time, SATURDAY);
   return { start: saturday.startOf('day'), end: saturday.plus({ days: 2 }).startOf('day') };
 }
 
@@ -62,8 +63,10 @@ export function resolvePeriod(kind: PeriodKind, fields: PeriodFields, now: DateT
       return getEnclosingPeriod(now.minus({ [unit]: count }), unit);
     case 'recentUnits':
       return { start: now.minus({ [unit]: count }).startOf('day'), end: getEnclosingPeriod(now, 'day').end };
-    case 'weekend':
+    case 'currentWeekend':
       return getLatestWeekend(now);
+    case 'previousWeekend':
+      return getLatestWeekend(now.startOf('week'));
     case 'weekday':
       return getEnclosingPeriod(getLatestWeekday(yesterday, weekday), 'day');
     case 'previousMonth':

@@ -22,7 +22,8 @@ export const en: QueryGrammar = {
     previousUnit: ['(last|previous) {unit}( s)?'],
     recentUnits: ['(the )?(last|past) {count} {unit}', '(the last|the past|past) {unit}'],
     unitsAgo: ['{count} {unit} ago'],
-    weekend: ['(this|last) weekend'],
+    currentWeekend: ['this weekend'],
+    previousWeekend: ['last weekend'],
     weekday: ['(this|last) {weekday}'],
     previousMonth: ['last {month}'],
     calendarDate: [
