@@ -24,7 +24,7 @@ function selectsContent(fragment: string): boolean {
   return ROUTE_FRAGMENT.test(fragment) || ID_FRAGMENT.test(fragment);
 }
 
-/** Two URLs with the same key are one page. */
+/** Two URLs with the same key are one page. `items` stores the keys, so a change needs a migration that updates them. */
 export function getUrlKey(url: string): string {
   const { hostname, hash, href } = new URL(url);
   const siteParameters = SITE_TRACKING_PARAMETERS.find((site) => site.hostname.test(hostname))?.parameters ?? [];

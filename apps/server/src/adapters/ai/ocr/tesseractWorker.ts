@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import type { Locale } from '@save-search/contract';
 import type { Worker } from 'tesseract.js';
 
-/** English comes first: `hin+eng` drops or misreads the digit 1. */
+/** The order matters: `hin+eng` drops or misreads the digit 1. */
 const LANGUAGES_BY_LOCALE: Record<Locale, string[]> = {
   en: ['eng'],
   es: ['eng', 'spa'],
