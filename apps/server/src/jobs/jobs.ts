@@ -28,8 +28,6 @@ export interface JobRequest<Payload> {
   /** A lower number runs first. The default is 0. */
   priority?: number;
   delayMs?: number;
-  /** Jobs with the same key run one at a time. */
-  serializationKey?: string;
 }
 
 export interface JobHandler {
@@ -62,11 +60,10 @@ export async function enqueueJobs<Payload>(
   if (requests.length === 0) {
     return;
   }
-  const specs = requests.map(({ payload, priority, delayMs, serializationKey }) => ({
+  const specs = requests.map(({ payload, priority, delayMs }) => ({
     identifier: jobType.name,
     payload,
     priority,
-    queue_name: serializationKey,
     // The queue compares `run_at` with PostgreSQL's time, so the injected clock does not apply.
     run_at: delayMs ? new Date(Date.now() + delayMs) : undefined,
   }));

@@ -13,21 +13,19 @@ type ReindexPayload = z.infer<typeof payloadSchema>;
 
 export const reindexItemsJob: JobType<ReindexPayload> = { name: 'reindex_items', queue: 'background', payloadSchema };
 
-/** Indexes the first batch now and each further batch in a job, so that a large tag does not block its owner's saves. */
+/** Indexes one batch and queues a job for the rest, so that a large tag does not block its owner's saves. */
 export async function reindexItems(transaction: Transaction, ownerId: string, itemIds: string[]): Promise<void> {
   await indexItems(transaction, itemIds.slice(0, BATCH_SIZE));
 
-  const requests = [];
-  for (let startIndex = BATCH_SIZE; startIndex < itemIds.length; startIndex += BATCH_SIZE) {
-    const payload = { ownerId, itemIds: itemIds.slice(startIndex, startIndex + BATCH_SIZE) };
-    requests.push({ payload, serializationKey: `reindex:${ownerId}` });
+  const remainingIds = itemIds.slice(BATCH_SIZE);
+  if (remainingIds.length > 0) {
+    await enqueueJobs(transaction, reindexItemsJob, [{ payload: { ownerId, itemIds: remainingIds } }]);
   }
-  await enqueueJobs(transaction, reindexItemsJob, requests);
 }
 
 export function reindexBatch({ database }: Services, { ownerId, itemIds }: ReindexPayload): Promise<void> {
   return runAsUser(database, ownerId, async (transaction) => {
     await lockUser(transaction, ownerId);
-    await indexItems(transaction, itemIds);
+    await reindexItems(transaction, ownerId, itemIds);
   });
 }
