@@ -1,5 +1,5 @@
 export * from './appendNote.ts';
-export { removeTrailingTags } from './capture/hashtags.ts';
+export { findTagNames, removeTrailingTags } from './capture/hashtags.ts';
 export * from './capture/splitCapturedText.ts';
 export * from './deriveTitle.ts';
 export { foldCaseAndAccents } from './foldCaseAndAccents.ts';

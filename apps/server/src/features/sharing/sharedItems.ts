@@ -1,8 +1,7 @@
-import type { ItemTag, SharedItem, SharedItemPage } from '@save-search/contract';
-import { ellipsizeText, removeTrailingTags } from '@save-search/text';
+import type { SharedItem, SharedItemPage } from '@save-search/contract';
+import { ellipsizeText, findTagNames, removeTrailingTags } from '@save-search/text';
 import { sql, type Expression, type SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../database/database.ts';
-import { itemTagList } from '../../database/itemColumns.ts';
 import type { Tables } from '../../database/tables/index.ts';
 import type { ItemRow } from '../../database/tables/items.ts';
 import { ApiError } from '../../http/apiError.ts';
@@ -35,7 +34,6 @@ const SHARED_COLUMNS = [
 interface SharedRow extends Pick<ItemRow, (typeof SHARED_COLUMNS)[number]> {
   ownerEmail: string;
   text: string;
-  tags: ItemTag[];
 }
 
 const extractedText = sql<string>`coalesce(transcript, article_text, document_text, ocr_text, '')`;
@@ -51,17 +49,15 @@ function selectVisibleItems(
     .select(SHARED_COLUMNS)
     .select(sql<string>`(SELECT email FROM users WHERE users.id = items.owner_id)`.as('ownerEmail'))
     .select(sql<string>`CASE type WHEN 'text' THEN note ELSE ${text} END`.as('text'))
-    .select(itemTagList.as('tags'))
     .where(buildVisibilityCondition(viewer));
 }
 
 /** Each chat message of a note can end with tags, which viewers do not see: "Soup #recipe #diet" gives "Soup". */
-function getVisibleText({ type, text, tags }: SharedRow): string {
+function getVisibleText({ type, text }: SharedRow): string {
   if (type !== 'text') {
     return text;
   }
-  const tagNames = tags.map((tag) => tag.name);
-  const paragraphs = text.split('\n\n').map((paragraph) => removeTrailingTags(paragraph, tagNames));
+  const paragraphs = text.split('\n\n').map((paragraph) => removeTrailingTags(paragraph, findTagNames(paragraph)));
   return paragraphs.join('\n\n').trim() || text;
 }
 
@@ -71,7 +67,7 @@ function removeCredentials(url: string): string {
 }
 
 function serializeSharedItem(services: Services, viewer: Viewer, row: SharedRow, text: string): SharedItem {
-  const { ownerId, mediaKey, thumbnailKey, playbackKey, tags, ...fields } = row;
+  const { ownerId, mediaKey, thumbnailKey, playbackKey, ...fields } = row;
   return {
     ...fields,
     ...createSharedMediaUrls(services, viewer, row),
