@@ -81,6 +81,12 @@ describe('amount', () => {
   });
 });
 
+describe('a refund', () => {
+  it.each(['Total -5.00 EUR', 'Summe 5,00-'])('has no amount for %j', (line) => {
+    expect(extractFromText(line)).toMatchObject({ amount: null, confidence: 0 });
+  });
+});
+
 describe('confidence', () => {
   it.each(['Total 18.40', 'Total - 18.40', 'Total----18.40'])('is high if the only total is %j', (line) => {
     expect(extractFromText(`Bread 4.00\n${line}`).confidence).toBeGreaterThanOrEqual(REVIEW_CONFIDENCE);
@@ -89,8 +95,6 @@ describe('confidence', () => {
   it.each([
     ['two passes disagree', 'Total 13.40', ['Total 18.40']],
     ['the arithmetic contradicts the total', 'Total 13.40\nCash 20.00\nChange 1.60', []],
-    ['the total has a leading minus sign', 'Total -5.00 EUR', []],
-    ['the total has a trailing minus sign', 'Summe 5,00-', []],
     ['no amount is labelled', 'Bread 4.00\nCheese 9.00', []],
   ])('is low if %s', (_name, text, alternateTexts) => {
     expect(extractFromPasses(text, ...alternateTexts).confidence).toBeLessThan(REVIEW_CONFIDENCE);

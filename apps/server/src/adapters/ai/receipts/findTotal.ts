@@ -37,18 +37,15 @@ export function findTotal(readings: AmountLine[][]): Total | null {
     ...voteByLargestAmount(lines),
   ]);
   const [best, second] = tallyVotes(votes.filter(({ value }) => value > 0));
-  if (!best) {
+  if (!best || isRefund(best.value, readings)) {
     return null;
-  }
-  if (isRefund(best.value, readings)) {
-    return { cents: best.value, confidence: 0 };
   }
 
   const margin = (best.weight - (second?.weight ?? 0)) / readings.length;
   return { cents: best.value, confidence: Number(Math.min(1, margin / DECISIVE_MARGIN).toFixed(2)) };
 }
 
-/** A refund is no expense, so the user must review it. A minus sign in a minority of the readings is OCR noise. */
+/** A refund is no expense, so it has no total. A minus sign in a minority of the readings is OCR noise. */
 function isRefund(cents: number, readings: AmountLine[][]): boolean {
   const totalLines = readings.flat().filter((line) => isTotalLine(line) && line.cents === cents);
   return totalLines.filter((line) => line.isNegative).length > totalLines.length / 2;
