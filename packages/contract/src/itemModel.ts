@@ -82,3 +82,7 @@ export const itemSchema = itemSummarySchema.extend({
   documentText: z.string().nullable(),
 });
 export type Item = z.infer<typeof itemSchema>;
+
+export function isVideo({ mimeType }: Pick<ItemSummary, 'mimeType'>): boolean {
+  return mimeType?.startsWith('video/') ?? false;
+}

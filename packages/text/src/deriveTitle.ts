@@ -1,4 +1,5 @@
 import { findTagNames, removeTrailingTags } from './capture/hashtags.ts';
+import { getHostName } from './getHostName.ts';
 import { shortenText } from './shortenText.ts';
 
 const DERIVED_TITLE_LENGTH = 80;
@@ -23,6 +24,6 @@ function decodePath(pathname: string): string {
 
 /** The title of a link whose page has not been read: "https://www.news.example/long-read/" gives "news.example/long-read". */
 export function deriveUrlTitle(url: string): string {
-  const { hostname, pathname } = new URL(url);
-  return shortenText(hostname.replace(/^www\./, '') + decodePath(pathname).replace(/\/$/, ''), DERIVED_TITLE_LENGTH);
+  const path = decodePath(new URL(url).pathname).replace(/\/$/, '');
+  return shortenText(getHostName(url) + path, DERIVED_TITLE_LENGTH);
 }

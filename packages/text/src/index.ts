@@ -3,6 +3,7 @@ export { findTagNames, removeTrailingTags } from './capture/hashtags.ts';
 export * from './capture/splitCapturedText.ts';
 export * from './deriveTitle.ts';
 export { foldCaseAndAccents } from './foldCaseAndAccents.ts';
+export * from './getHostName.ts';
 export * from './parseContext.ts';
 export { parseReminder, type ParsedReminder } from './reminders/parseReminder.ts';
 export { isReminderCommand } from './reminders/reminderText.ts';

@@ -1,4 +1,4 @@
-import type { CapturedText } from '@save-search/text';
+import { getHostName, type CapturedText } from '@save-search/text';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import Hash from 'lucide-react-native/icons/hash';
 import type { ReactElement } from 'react';
@@ -7,7 +7,6 @@ import { StyleSheet } from 'react-native';
 import { useDevice } from '../../device/DeviceProvider';
 import { Badge, Column, IconButton, Row, spacing, TextField, useErrorToast } from '../../ui';
 import { ITEM_TYPE_ICONS } from '../items/itemIcons';
-import { getHostName } from '../items/itemTexts';
 
 interface CaptureFieldProps {
   text: string;

@@ -1,5 +1,5 @@
 import type { ItemSummary, ItemType } from '@save-search/contract';
-import { deriveTitle, truncateText } from '@save-search/text';
+import { deriveTitle, getHostName, truncateText } from '@save-search/text';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,7 +8,7 @@ import { Card, createStyles, spacing, Text, useFormatter } from '../../ui';
 import type { ItemCardProps } from './ItemCard';
 import { ItemMeta } from './ItemMeta';
 import { ItemStatusBadge } from './ItemStatusBadge';
-import { getDisplayTitle, getHostName } from './itemTexts';
+import { getDisplayTitle } from './itemTexts';
 import { ItemThumbnail } from './ItemThumbnail';
 import { SelectionMark } from './SelectionMark';
 import { SourceBadge } from './SourceBadge';

@@ -1,5 +1,6 @@
-import type { ItemSummary } from '@save-search/contract';
+import { isVideo, type ItemSummary } from '@save-search/contract';
 import { lightPalette } from '@save-search/design';
+import { getHostName } from '@save-search/text';
 import Play from 'lucide-react-native/icons/play';
 import Quote from 'lucide-react-native/icons/quote';
 import { useState, type ReactElement } from 'react';
@@ -7,7 +8,6 @@ import { Image, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-n
 import Svg, { Path } from 'react-native-svg';
 import { Icon, PlacePicture, radii, Text, useTheme } from '../../ui';
 import { ITEM_TYPE_ICONS } from './itemIcons';
-import { getHostName, isVideo } from './itemTexts';
 import { Waveform } from './Waveform';
 
 type ThumbnailItem = Pick<ItemSummary, 'type' | 'thumbnailUrl' | 'aspectRatio' | 'url' | 'mimeType' | 'waveform'>;

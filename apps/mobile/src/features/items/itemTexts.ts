@@ -1,5 +1,12 @@
-import { MAX_IMAGE_MEGAPIXELS, MAX_PAGE_MEGABYTES, type ItemSummary, type SharedContent } from '@save-search/contract';
+import {
+  isVideo,
+  MAX_IMAGE_MEGAPIXELS,
+  MAX_PAGE_MEGABYTES,
+  type ItemSummary,
+  type SharedContent,
+} from '@save-search/contract';
 import { joinMetaParts } from '@save-search/locales';
+import { getHostName } from '@save-search/text';
 import type { TFunction } from 'i18next';
 import type { Formatter } from '../../ui';
 
@@ -8,15 +15,6 @@ const FILE_EXTENSION = /\.([a-z\d]{1,5})$/i;
 
 export function getDisplayTitle(item: Pick<ItemSummary, 'title' | 'type'>, t: TFunction): string {
   return item.title || t(`item.types.${item.type}`);
-}
-
-/** "https://www.news.example/long-read" gives "news.example". */
-export function getHostName(url: string): string {
-  return new URL(url).hostname.replace(/^www\./, '');
-}
-
-export function isVideo({ mimeType }: Pick<ItemSummary, 'mimeType'>): boolean {
-  return mimeType?.startsWith('video/') ?? false;
 }
 
 /** Another user's item has no processing status. */

@@ -1,11 +1,11 @@
 import { FIRST_STRONG_ISOLATE, joinMetaParts } from '@save-search/locales';
+import { getHostName } from '@save-search/text';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Column, HighlightedText, RowCard, Text, useFormatter, useTheme } from '../../ui';
 import { CardTitle } from '../items/CardTitle';
 import { ItemMeta } from '../items/ItemMeta';
-import { getHostName } from '../items/itemTexts';
 import { ItemThumbnail } from '../items/ItemThumbnail';
 import { SourceBadge } from '../items/SourceBadge';
 import type { SearchHit } from './mergeResults';

@@ -1,10 +1,9 @@
-import type { ItemSummary } from '@save-search/contract';
+import { isVideo, type ItemSummary } from '@save-search/contract';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, useFormatter } from '../../../ui';
-import { isVideo } from '../../items/itemTexts';
 import { useOpenFile } from './useOpenFile';
 
 export function OpenFileButton({ item }: { item: ItemSummary }): ReactElement {

@@ -1,10 +1,10 @@
 import type { ItemSummary } from '@save-search/contract';
 import { joinMetaParts } from '@save-search/locales';
+import { getHostName } from '@save-search/text';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, Row, Text } from '../../../ui';
-import { getHostName } from '../../items/itemTexts';
 
 interface ArticleSourceProps {
   item: Pick<ItemSummary, 'type' | 'url' | 'readingMinutes'>;

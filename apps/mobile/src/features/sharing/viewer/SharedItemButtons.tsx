@@ -1,4 +1,4 @@
-import type { SharedItem } from '@save-search/contract';
+import { isVideo, type SharedItem } from '@save-search/contract';
 import { useMutation } from '@tanstack/react-query';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import type { ReactElement } from 'react';
@@ -10,7 +10,6 @@ import { Button, useErrorToast, useToast } from '../../../ui';
 import { getFileName, getMimeType } from '../../detail/itemFiles';
 import { useOpenWebPage } from '../../detail/link/useOpenWebPage';
 import { OpenMapButton } from '../../detail/location/OpenMapButton';
-import { isVideo } from '../../items/itemTexts';
 
 export function SharedItemButtons({ item }: { item: SharedItem }): ReactElement {
   const { t } = useTranslation();

@@ -58,6 +58,6 @@ export function toLinkRecord(source: LinkSource, row: NamedCells): LinkRecord {
       .filter(Boolean),
     tagNames: parseTagsCell(source, tags),
     directories: directoryNames.filter(Boolean).map((name) => buildDirectory(source, name)),
-    createdAt: parseDateCell(row.timeadded ?? row.timestamp ?? row.created ?? ''),
+    createdAt: parseDateCell(getDateCell(row)),
   };
 }

@@ -1,3 +1,4 @@
+import { getHostName } from '@save-search/text';
 import type { StepContext } from '../step.ts';
 import type { LinkContent } from './linkContent.ts';
 import { parseMapsUrl } from './mapsUrl.ts';
@@ -31,5 +32,5 @@ export function findSite({ hostname, pathname }: URL): Site | undefined {
 }
 
 export function getSiteName(url: URL): string {
-  return findSite(url)?.name ?? url.hostname.replace(/^www\./, '');
+  return findSite(url)?.name ?? getHostName(url.href);
 }

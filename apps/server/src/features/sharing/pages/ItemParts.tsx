@@ -1,8 +1,8 @@
-import type { SharedContent } from '@save-search/contract';
+import { isVideo, type SharedContent } from '@save-search/contract';
 import type { Translator } from '@save-search/locales';
+import { getHostName } from '@save-search/text';
 import type { VNode } from 'preact';
 import { Icon } from './Icon.tsx';
-import { getHostName, isVideo } from './itemTexts.ts';
 import { Thumbnail, Waveform } from './Thumbnail.tsx';
 
 interface PartProps {

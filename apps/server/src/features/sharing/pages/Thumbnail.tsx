@@ -1,7 +1,7 @@
-import type { SharedContent } from '@save-search/contract';
+import { isVideo, type SharedContent } from '@save-search/contract';
+import { getHostName } from '@save-search/text';
 import type { ComponentChildren, VNode } from 'preact';
 import { Icon } from './Icon.tsx';
-import { getHostName, isVideo } from './itemTexts.ts';
 
 const BAR_SPACING = 10;
 const RING_RADII = [44, 76, 108, 140, 172, 204];

@@ -1,19 +1,11 @@
+import { getHostName } from '@save-search/text';
 import { extname } from 'node:path';
-import type { Locale, SharedContent } from '@save-search/contract';
+import { isVideo, type Locale, type SharedContent } from '@save-search/contract';
 import { getTranslator, joinMetaParts, type Translator } from '@save-search/locales';
 import { Duration } from 'luxon';
 
 const KILOBYTE = 1024;
 const MEGABYTE = KILOBYTE * 1024;
-
-/** "https://www.news.example/long-read" gives "news.example". */
-export function getHostName(url: string): string {
-  return new URL(url).hostname.replace(/^www\./, '');
-}
-
-export function isVideo({ mimeType }: SharedContent): boolean {
-  return mimeType?.startsWith('video/') ?? false;
-}
 
 function formatFileSize(byteCount: number, locale: Locale): string {
   const t = getTranslator(locale);
@@ -25,9 +17,12 @@ function formatFileSize(byteCount: number, locale: Locale): string {
 }
 
 /** Returns a link's host, a document's file extension, or the name of the item's type. */
-function describeKind({ type, url, fileName }: SharedContent, t: Translator): string {
+function describeKind({ type, url, fileName, mimeType }: SharedContent, t: Translator): string {
   if (type === 'link' && url) {
     return getHostName(url);
+  }
+  if (isVideo({ mimeType })) {
+    return t('item.video');
   }
   const extension = extname(fileName ?? '').slice(1);
   return type === 'document' && extension ? extension.toUpperCase() : t(`item.types.${type}`);
