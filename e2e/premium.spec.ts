@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { createLinkedUser } from '../apps/server/test/testChat.ts';
 import { completePaymentPage, openUpgrade } from './support/checkout.ts';
-import { pressButton } from './support/controls.ts';
+import { getButton, pressButton } from './support/controls.ts';
 import { expect, test } from './support/fixtures.ts';
 import { getCard, swipeCard } from './support/library.ts';
 
@@ -18,7 +18,7 @@ test('acceptance 6: "remind me Saturday" on a card arrives next Saturday at 09:0
   await pressButton(page, 'Remind');
   await page.getByRole('textbox', { name: 'When' }).fill('remind me Saturday');
   await expect(page.getByRole('dialog').getByRole('status')).toContainText(/Saturday at 0?9:00\s*12 June 2027/);
-  await page.getByRole('button', { name: 'Set reminder' }).click();
+  await pressButton(page, 'Set reminder');
   await expect(page.getByText(/^Reminder set: Saturday/)).toBeVisible();
   server.clock.setTime('2027-06-12T08:59:58+01:00');
 
@@ -35,12 +35,12 @@ test('Undo restores a cancelled reminder', async ({ page, phone, server }) => {
   await phone.signIn(user);
   await phone.openDrawerScreen('Reminders');
 
-  await page.getByRole('button', { name: 'Call Anna' }).click();
-  await page.getByRole('button', { name: 'Cancel reminder' }).click();
+  await pressButton(page, /Call Anna/);
+  await pressButton(page, 'Cancel reminder');
   await expect(page.getByRole('heading', { name: 'Nothing coming up' })).toBeVisible();
-  await page.getByRole('button', { name: 'Undo' }).click();
+  await pressButton(page, 'Undo');
 
-  await expect(page.getByRole('button', { name: 'Call Anna' })).toBeVisible();
+  await expect(getButton(page, /Call Anna/)).toBeVisible();
 });
 
 test('a free user upgrades from a card and then sets its reminder', async ({ page, phone, server }) => {
@@ -56,9 +56,9 @@ test('a free user upgrades from a card and then sets its reminder', async ({ pag
 
   await expect(page.getByRole('heading', { name: 'Welcome to Premium' })).toBeVisible();
   await expect(page.getByText('Premium, billed monthly')).toBeVisible();
-  await page.getByRole('button', { name: 'Done' }).click();
-  await page.getByRole('button', { name: 'Tomorrow' }).click();
-  await page.getByRole('button', { name: 'Set reminder' }).click();
+  await pressButton(page, 'Done');
+  await pressButton(page, /Tomorrow/);
+  await pressButton(page, 'Set reminder');
   await expect(page.getByText(/^Reminder set: Tomorrow/)).toBeVisible();
 });
 

@@ -17,8 +17,8 @@ test('acceptance 11: the JSON export has every item outside Trash, with its tags
   const deletedItem = await server.saveNote(user, 'Old list');
   await server.editItem(user, deletedItem.id, { isDeleted: true });
 
-  await page.getByRole('button', { name: 'Export everything' }).click();
-  const { content } = await downloadFile(page.getByRole('button', { name: /^JSON/ }));
+  await pressButton(page, /Export everything/);
+  const { content } = await downloadFile(getButton(page, /^JSON/));
 
   const { items } = JSON.parse(content);
   expect(Object.fromEntries(items.map((item) => [item.note, item.tags]))).toEqual({
@@ -28,11 +28,11 @@ test('acceptance 11: the JSON export has every item outside Trash, with its tags
 });
 
 test('acceptance 12: a deletion signs out, refuses sign-in and unlinks WhatsApp', async ({ page, phone, server }) => {
-  await page.getByRole('button', { name: 'Delete account' }).click();
-  await page.getByRole('button', { name: 'Continue' }).click();
-  await expect(page.getByRole('button', { name: 'Delete my account' })).toBeDisabled();
+  await pressButton(page, 'Delete account');
+  await pressButton(page, 'Continue');
+  await expect(getButton(page, 'Delete my account')).toBeDisabled();
   await page.getByRole('checkbox', { name: 'I understand' }).click();
-  await page.getByRole('button', { name: 'Delete my account' }).click();
+  await pressButton(page, 'Delete my account');
   await expect(page.getByLabel('Email address')).toBeVisible();
 
   await phone.openLink((await createMagicLink(server.services, user.email)).url);
@@ -49,7 +49,7 @@ test('turning the digest on reaches the account', async ({ page, server }) => {
 });
 
 test('a time zone that is found by its country reaches the account', async ({ page, server }) => {
-  await page.getByRole('button', { name: 'Time zone' }).click();
+  await pressButton(page, /Time zone/);
   await page.getByRole('searchbox').fill('japan');
   await page.getByRole('radio', { name: 'Tokyo' }).click();
 
@@ -57,7 +57,7 @@ test('a time zone that is found by its country reaches the account', async ({ pa
 });
 
 test('the language reaches the account', async ({ page, server }) => {
-  await page.getByRole('button', { name: 'Language' }).click();
+  await pressButton(page, /Language/);
   await page.getByRole('radio', { name: 'Deutsch' }).click();
 
   await expect.poll(() => server.callApi(user, 'GET', '/api/v1/account')).toMatchObject({ locale: 'de' });
@@ -68,7 +68,7 @@ test('turning the digest on explains a denied notification permission', async ({
 
   await page.getByRole('switch', { name: 'Daily digest' }).click();
 
-  await expect(page.getByRole('button', { name: 'Open Settings' })).toBeVisible();
+  await expect(getButton(page, 'Open Settings')).toBeVisible();
 });
 
 test('a setting that fails to save returns to its value', async ({ page, context }) => {
@@ -81,12 +81,12 @@ test('a setting that fails to save returns to its value', async ({ page, context
 });
 
 test('WhatsApp can be unlinked and offered for linking again', async ({ page }) => {
-  await page.getByRole('button', { name: 'Number' }).click();
-  await page.getByRole('button', { name: 'Unlink WhatsApp' }).click();
+  await pressButton(page, /Number/);
+  await pressButton(page, 'Unlink WhatsApp');
   await pressButton(page, 'Unlink');
-  await page.getByRole('button', { name: 'Link your WhatsApp' }).click();
+  await pressButton(page, /Link your WhatsApp/);
 
-  await expect(page.getByRole('button', { name: 'Send code' })).toBeVisible();
+  await expect(getButton(page, 'Send code')).toBeVisible();
 });
 
 test('signing out warns about an unsynced change', async ({ page, context, phone, server }) => {
@@ -95,9 +95,9 @@ test('signing out warns about an unsynced change', async ({ page, context, phone
   await context.setOffline(true);
   await pressButton(page, 'Delete');
 
-  await page.getByRole('button', { name: 'Sign out' }).click();
+  await pressButton(page, 'Sign out');
   await expect(page.getByText("1 change hasn't synced yet")).toBeVisible();
-  await page.getByRole('button', { name: 'Sign out anyway' }).click();
+  await pressButton(page, 'Sign out anyway');
 
   await expect(page.getByLabel('Email address')).toBeVisible();
 });

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
+import type { TestUser } from '../apps/server/test/testClient.ts';
 import { pressButton } from './support/controls.ts';
 import { createPhone, expect, test } from './support/fixtures.ts';
 import { getCard } from './support/library.ts';
@@ -71,44 +72,72 @@ test("acceptance 8: an invited account joins after sign-in and sees the team's t
   await guestPage.close();
 });
 
-test('a member adds a card to a team tag and removes it', async ({ page, phone, server }) => {
-  const owner = await server.createUser();
-  const member = await server.createUser();
-  const team = await server.createTeam(owner, [member]);
-  await server.saveNote(owner, 'Interview three bakers', { tags: ['fieldwork'] });
-  await server.saveNote(member, 'Ask about rye');
-  const { tagId } = await server.shareTag(owner, 'fieldwork', { mode: 'team', teamId: team.id });
-  await phone.signIn(member);
-  await phone.openDrawerScreen('Tags');
-  await pressButton(page, /^fieldwork Studio team/);
+test.describe('a member of a team tag', () => {
+  let owner: TestUser;
+  let member: TestUser;
+  let memberItemId: string;
+  let teamTag: { tagId: string; teamId: string };
 
-  await pressButton(page, 'Add your cards');
-  await pressButton(page, 'Add Ask about rye');
-  await pressButton(page, 'Done');
-  await getCard(page, 'Ask about rye').click();
-  expect(await server.listSharedItems(owner, tagId)).toHaveLength(2);
+  test.beforeEach(async ({ phone, server }) => {
+    owner = await server.createUser();
+    member = await server.createUser();
+    const { id: teamId } = await server.createTeam(owner, [member]);
+    await server.saveNote(owner, 'Interview three bakers', { tags: ['fieldwork'] });
+    memberItemId = (await server.saveNote(member, 'Ask about rye')).id;
+    const { tagId } = await server.shareTag(owner, 'fieldwork', { mode: 'team', teamId });
+    teamTag = { tagId, teamId };
+    await phone.signIn(member);
+    await phone.openDrawerScreen('Tags');
+  });
 
-  await pressButton(page, 'Remove from this tag');
-  await page.getByRole('dialog').getByRole('button', { name: 'Remove from this tag' }).click();
-  await expect(getCard(page, 'Interview three bakers')).toBeVisible();
-  await expect(getCard(page, 'Ask about rye')).toBeHidden();
+  test('adds a card', async ({ page, server }) => {
+    await pressButton(page, /^fieldwork Studio team/);
+
+    await pressButton(page, 'Add your cards');
+    await pressButton(page, 'Add Ask about rye');
+    await pressButton(page, 'Done');
+
+    await expect(getCard(page, 'Ask about rye')).toBeVisible();
+    await expect.poll(() => server.listSharedItems(owner, teamTag.tagId)).toHaveLength(2);
+  });
+
+  test('removes their card', async ({ page, server }) => {
+    await server.addTeamItem(member, teamTag, memberItemId);
+    await pressButton(page, /^fieldwork Studio team/);
+    await getCard(page, 'Ask about rye').click();
+
+    await pressButton(page, 'Remove from this tag');
+    await page.getByRole('dialog').getByRole('button', { name: 'Remove from this tag' }).click();
+
+    await expect(getCard(page, 'Interview three bakers')).toBeVisible();
+    await expect(getCard(page, 'Ask about rye')).toBeHidden();
+  });
 });
 
-test('Library follows a renamed and merged tag', async ({ page, phone, server }) => {
-  const user = await server.createUser();
-  await server.saveNote(user, 'Lentil soup', { tags: ['monday'] });
-  await server.saveNote(user, 'Rye bread', { tags: ['tuesday'] });
-  await phone.signIn(user);
-  await phone.openDrawerScreen('Tags');
+test.describe('Library', () => {
+  test.beforeEach(async ({ phone, server }) => {
+    const user = await server.createUser();
+    await server.saveNote(user, 'Lentil soup', { tags: ['monday'] });
+    await server.saveNote(user, 'Rye bread', { tags: ['tuesday'] });
+    await phone.signIn(user);
+    await phone.openDrawerScreen('Tags');
+  });
 
-  await chooseTagAction(page, 'monday', 'Rename');
-  await page.getByLabel('Tag name').fill('weekdays');
-  await pressButton(page, 'Save');
-  await chooseTagAction(page, 'tuesday', 'Merge into another tag');
-  await page.getByRole('dialog').getByRole('button', { name: 'weekdays' }).click();
-  await pressButton(page, 'Merge tags');
-  await pressButton(page, 'weekdays 2');
+  test('follows a renamed tag', async ({ page }) => {
+    await chooseTagAction(page, 'monday', 'Rename');
+    await page.getByLabel('Tag name').fill('weekdays');
+    await pressButton(page, 'Save');
+    await pressButton(page, 'weekdays 1');
 
-  await expect(getCard(page, 'Lentil soup')).toContainText('weekdays');
-  await expect(getCard(page, 'Rye bread')).toContainText('weekdays');
+    await expect(getCard(page, 'Lentil soup')).toContainText('weekdays');
+  });
+
+  test('follows a merged tag', async ({ page }) => {
+    await chooseTagAction(page, 'tuesday', 'Merge into another tag');
+    await page.getByRole('dialog').getByRole('button', { name: 'monday' }).click();
+    await pressButton(page, 'Merge tags');
+    await pressButton(page, 'monday 2');
+
+    await expect(getCard(page, 'Rye bread')).toContainText('monday');
+  });
 });
