@@ -1,6 +1,7 @@
 import type { Endpoint } from '@save-search/contract';
-import { QueryClient, type QueryKey } from '@tanstack/react-query';
+import { QueryClient, type Query, type QueryKey } from '@tanstack/react-query';
 import type { RequestParts } from './endpointTypes';
+import { hasErrorCode } from './errors';
 
 /** The `refetchInterval` of a query that returns signed URLs, which are valid for at least 15 minutes. */
 export const URL_RENEWAL_INTERVAL_MS = 14 * 60_000;
@@ -22,8 +23,14 @@ export function getEndpointQueryKey(endpoint: Endpoint, request?: RequestParts):
 /** The `meta` of a query that `invalidateLiveQueries` repeats only after it has failed. */
 export const NOT_LIVE = { isLive: false };
 
+function isLiveQuery({ meta, state }: Query): boolean {
+  // A refetch clears the error, so a "not found" screen would show its skeleton again at every sync.
+  if (hasErrorCode(state.error, 'not_found')) {
+    return false;
+  }
+  return meta?.isLive !== false || state.status === 'error';
+}
+
 export function invalidateLiveQueries(queryClient: QueryClient): Promise<void> {
-  return queryClient.invalidateQueries({
-    predicate: (query) => query.meta?.isLive !== false || query.state.status === 'error',
-  });
+  return queryClient.invalidateQueries({ predicate: isLiveQuery });
 }
