@@ -151,9 +151,9 @@ test.describe('the bookmarklet', () => {
     await expect.poll(() => server.listItems(user)).toMatchObject([{ note: 'For Ana' }]);
   });
 
-  test("shows an error for a proxy's error page", async ({ page }) => {
+  test("shows an error for a proxy's error page", async ({ page, context }) => {
+    await context.route('**/desktop/items?*', (route) => route.fulfill({ status: 413, body: '<h1>Too large</h1>' }));
     const saveWindow = await runBookmarklet(page, bookmarkletUrl);
-    await saveWindow.route('**/desktop/items?*', (route) => route.fulfill({ status: 413, body: '<h1>Too large</h1>' }));
 
     await saveWindow.getByRole('button', { name: 'Save' }).click();
 

@@ -17,6 +17,7 @@ export async function runBookmarklet(page: Page, bookmarkletUrl: string) {
     page.context().waitForEvent('page'),
     page.evaluate(decodeURIComponent(bookmarkletUrl.replace('javascript:', ''))),
   ]);
+  await saveWindow.waitForLoadState();
   return saveWindow;
 }
 
