@@ -11,6 +11,9 @@ it.each([
   ['A #pasta recipe', 'A #pasta recipe'],
   ['Room #12', 'Room #12'],
   ['#travel', '#travel'],
+  ['#diet #recipe\n\nLentil soup', 'Lentil soup'],
+  ['Lentil soup #diet, #recipe.', 'Lentil soup'],
+  [`${'a'.repeat(70)} #diet #recipes-to-try`, 'a'.repeat(70)],
 ])('derives from %j the title %j', (text, expectedTitle) => {
   expect(deriveTitle(text)).toBe(expectedTitle);
 });

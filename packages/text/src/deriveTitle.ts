@@ -1,4 +1,4 @@
-import { findTagNames, removeTrailingTags } from './capture/hashtags.ts';
+import { removeTrailingTags } from './capture/hashtags.ts';
 import { getHostName } from './getHostName.ts';
 import { shortenText } from './shortenText.ts';
 
@@ -6,11 +6,14 @@ const DERIVED_TITLE_LENGTH = 80;
 /** Matches the colon of "Shopping:", but not that of "Oh no D:". */
 const TRAILING_COLON = /(?<=\S{2}) ?:$/;
 
-/** Returns the first words of a note, transcript or photo text, without trailing tags or a trailing colon. */
+/**
+ * Returns the first words of a note, transcript or photo text, without trailing tags or a trailing colon. A text of
+ * only tags keeps them.
+ */
 export function deriveTitle(text: string): string {
-  const [firstLine = ''] = text.trim().split('\n', 1);
-  const firstWords = shortenText(firstLine, DERIVED_TITLE_LENGTH);
-  return removeTrailingTags(firstWords, findTagNames(firstWords)).replace(TRAILING_COLON, '') || firstWords;
+  const firstLine = text.split('\n').find((line) => removeTrailingTags(line) !== '');
+  const title = firstLine === undefined ? text : removeTrailingTags(firstLine).replace(TRAILING_COLON, '');
+  return shortenText(title, DERIVED_TITLE_LENGTH);
 }
 
 /** "/stra%C3%9Fe" gives "/straße". A path that is not encoded UTF-8 stays as it is. */

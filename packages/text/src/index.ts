@@ -1,5 +1,5 @@
 export * from './appendNote.ts';
-export { findTagNames, removeTrailingTags } from './capture/hashtags.ts';
+export { removeLineTags } from './capture/hashtags.ts';
 export * from './capture/splitCapturedText.ts';
 export * from './deriveTitle.ts';
 export { foldCaseAndAccents } from './foldCaseAndAccents.ts';

@@ -5,6 +5,8 @@ const HASHTAG = /^#([\p{L}\p{M}\p{N}_]+(?:-[\p{L}\p{M}\p{N}_]+)*)/u;
 const LETTER = /\p{L}/u;
 /** Splits "a b" into "a", " " and "b". */
 const CAPTURED_WHITESPACE = /(\s+)/;
+/** Matches the comma of "#diet," and the full stop of "#diet.", but neither on its own. */
+const TAG_SEPARATOR = /(?<=.)[,.]$/;
 
 /** A name needs a letter: "#42" is a number. */
 function parseTagName(word: string): string | undefined {
@@ -22,9 +24,19 @@ export function findTagNames(text: string): string[] {
 }
 
 /** "Great #vegan dal #recipes" gives "Great #vegan dal": a tag inside a sentence is also one of its words. */
-export function removeTrailingTags(text: string, tagNames: string[]): string {
-  const removableWords = new Set(['', ...tagNames.map((name) => getTagKey(`#${name}`))]);
+export function removeTrailingTags(text: string): string {
+  const removableWords = new Set(['', ...findTagNames(text).map((name) => getTagKey(`#${name}`))]);
   const tokens = text.split(CAPTURED_WHITESPACE);
-  const isRemovable = tokens.map((token) => removableWords.has(getTagKey(token.trim())));
+  const isRemovable = tokens.map((token) => removableWords.has(getTagKey(token.trim().replace(TAG_SEPARATOR, ''))));
   return tokens.slice(0, isRemovable.lastIndexOf(false) + 1).join('');
+}
+
+function isTagLine(line: string): boolean {
+  return line.trim() !== '' && removeTrailingTags(line) === '';
+}
+
+/** Removes the trailing tags of each line, and the lines of only tags: "#diet\nSoup #recipes" gives "Soup". */
+export function removeLineTags(text: string): string {
+  const lines = text.split('\n').filter((line) => !isTagLine(line));
+  return lines.map(removeTrailingTags).join('\n').trim();
 }

@@ -21,8 +21,10 @@ const ONLY_PUNCTUATION = /^[\s\p{P}~]*$/u;
 
 /** Splits a caption, or a reply to a saved message. Its URLs stay in the note. */
 export function splitAnnotation(text: string, { isForwarded = false }: CaptureOptions = {}): Annotation {
-  const tagNames = isForwarded ? [] : findTagNames(text);
-  return { note: removeTrailingTags(text.trim(), tagNames), tagNames };
+  if (isForwarded) {
+    return { note: text.trim(), tagNames: [] };
+  }
+  return { note: removeTrailingTags(text.trim()), tagNames: findTagNames(text) };
 }
 
 /** Joins the texts on both sides of a removed URL without doubling the space or line break. */

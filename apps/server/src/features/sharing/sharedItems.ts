@@ -1,5 +1,5 @@
 import type { SharedItem, SharedItemPage } from '@save-search/contract';
-import { ellipsizeText, findTagNames, removeTrailingTags } from '@save-search/text';
+import { ellipsizeText, removeLineTags } from '@save-search/text';
 import { sql, type Expression, type SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../database/database.ts';
 import type { Tables } from '../../database/tables/index.ts';
@@ -52,13 +52,9 @@ function selectVisibleItems(
     .where(buildVisibilityCondition(viewer));
 }
 
-/** Each chat message of a note can end with tags, which viewers do not see: "Soup #recipe #diet" gives "Soup". */
+/** Viewers do not see a note's tags, unless they are its whole text. */
 function getVisibleText({ type, text }: SharedRow): string {
-  if (type !== 'text') {
-    return text;
-  }
-  const paragraphs = text.split('\n\n').map((paragraph) => removeTrailingTags(paragraph, findTagNames(paragraph)));
-  return paragraphs.join('\n\n').trim() || text;
+  return type === 'text' ? removeLineTags(text) || text : text;
 }
 
 /** "https://ana:secret@news.example/story" gives "https://news.example/story". */

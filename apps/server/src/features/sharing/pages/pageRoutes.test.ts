@@ -63,6 +63,10 @@ describe('a public page', () => {
   it.each([
     ['Lentil soup #recipe #diet', 'Lentil soup'],
     ['Lentil soup #diet\n\nAdd lemon', 'Lentil soup\n\nAdd lemon'],
+    ['Lentil soup #diet\nAdd lemon', 'Lentil soup\nAdd lemon'],
+    ['#diet #recipe\n\nLentil soup', 'Lentil soup'],
+    ['Lentil soup #diet, #recipe', 'Lentil soup'],
+    [`${'a'.repeat(70)} #diet #recipes-to-try`, 'a'.repeat(70)],
     ['Lentil soup for table #42', 'Lentil soup for table #42'],
   ])('shows the note %j without its trailing tags', async (note, expectedText) => {
     const owner = await server.createUser();
