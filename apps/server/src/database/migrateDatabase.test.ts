@@ -1,23 +1,14 @@
 import { readFile } from 'node:fs/promises';
-import { Migrator, sql } from 'kysely';
-import { pino } from 'pino';
+import { sql } from 'kysely';
 import { createFakeAiService } from '../../test/fakeAiService.ts';
+import { createReleasedDatabase } from '../../test/releasedDatabase.ts';
 import { listTables } from '../../test/tables.ts';
-import { createTemporaryStorage } from '../../test/temporaryStorage.ts';
 import { systemClock } from '../clock.ts';
 import { searchItems } from '../features/search/searchItems.ts';
-import { connectDatabase } from './database.ts';
 import { migrateDatabase } from './migrateDatabase.ts';
-import { migrations } from './migrations/index.ts';
 
-const { databaseUrl, deleteStorage } = await createTemporaryStorage();
-const logger = pino({ level: 'silent' });
-const database = connectDatabase(databaseUrl, logger);
-const services = { database, logger, settings: { databaseUrl }, clock: systemClock, ai: createFakeAiService() };
-afterAll(async () => {
-  await database.destroy();
-  await deleteStorage();
-});
+const { database, services, deleteDatabase } = await createReleasedDatabase('015-desktop');
+afterAll(deleteDatabase);
 
 async function readRowsByTable() {
   const rowsByTable = new Map();
@@ -31,7 +22,6 @@ describe('a database of schema 015', () => {
   let storedRowsByTable;
 
   beforeAll(async () => {
-    await new Migrator({ db: database, provider: { getMigrations: async () => migrations } }).migrateTo('015-desktop');
     const statements = await readFile(new URL('../../test/fixtures/schema-015-rows.sql', import.meta.url), 'utf8');
     await sql.raw(statements).execute(database);
     storedRowsByTable = await readRowsByTable();
@@ -51,8 +41,9 @@ describe('a database of schema 015', () => {
 
   it('stays searchable', async () => {
     const user = storedRowsByTable.get('users').find(({ email }) => email === 'ana@example.com');
+    const searchServices = { ...services, clock: systemClock, ai: createFakeAiService() };
 
-    const { results } = await searchItems(services, user, { q: 'stamps' });
+    const { results } = await searchItems(searchServices, user, { q: 'stamps' });
 
     expect(results).toMatchObject([{ item: { title: 'Buy stamps' } }]);
   });

@@ -1,11 +1,6 @@
-import { randomUUID } from 'node:crypto';
-import { Migrator } from 'kysely';
-import { pino } from 'pino';
-import { createTemporaryStorage } from '../../../test/temporaryStorage.ts';
+import { createReleasedDatabase } from '../../../test/releasedDatabase.ts';
 import { getUrlKey } from '../../features/items/deduplicationKey.ts';
-import { connectDatabase } from '../database.ts';
 import { migrateDatabase } from '../migrateDatabase.ts';
-import { migrations } from './index.ts';
 
 const CHAT_URL = 'https://chat.example/#@ana';
 const DIAGRAM_URL = 'https://draw.example/#G1x7KpQ2mZr9TbWc4YhN';
@@ -17,27 +12,12 @@ const STORED_LINKS = [
   { title: 'Diagram, saved again', url: DIAGRAM_URL, deduplicationKey: getUrlKey(DIAGRAM_URL) },
 ];
 
-const { databaseUrl, deleteStorage } = await createTemporaryStorage();
-const logger = pino({ level: 'silent' });
-const database = connectDatabase(databaseUrl, logger);
-afterAll(async () => {
-  await database.destroy();
-  await deleteStorage();
-});
+const { database, services, insertItems, deleteDatabase } = await createReleasedDatabase('015-desktop');
+afterAll(deleteDatabase);
 
 beforeAll(async () => {
-  await new Migrator({ db: database, provider: { getMigrations: async () => migrations } }).migrateTo('015-desktop');
-  const createdAt = new Date();
-  const { id: ownerId } = await database
-    .insertInto('users')
-    .values({ email: 'ana@example.com', locale: 'en', timezone: 'UTC', createdAt })
-    .returning('id')
-    .executeTakeFirstOrThrow();
-  const columns = { ownerId, type: 'link', source: 'app', createdAt, updatedAt: createdAt } as const;
-  const rows = STORED_LINKS.map((link) => ({ id: randomUUID(), ...columns, ...link }));
-  await database.insertInto('items').values(rows).execute();
-
-  await migrateDatabase({ database, logger, settings: { databaseUrl } });
+  await insertItems(STORED_LINKS.map((link) => ({ type: 'link', ...link })));
+  await migrateDatabase(services);
 });
 
 function readItem(title: string) {

@@ -15,6 +15,7 @@ import * as imports from './014-imports.ts';
 import * as desktop from './015-desktop.ts';
 import * as bulkIndexing from './016-bulk-indexing.ts';
 import * as references from './017-references.ts';
+import * as noteTitles from './018-note-titles.ts';
 
 /** Migrations run in the order of their names, and only forward. */
 export const migrations = {
@@ -35,4 +36,5 @@ export const migrations = {
   '015-desktop': desktop,
   '016-bulk-indexing': bulkIndexing,
   '017-references': references,
+  '018-note-titles': noteTitles,
 };
