@@ -34,6 +34,12 @@ describe('splitCapturedText', () => {
     expect(splitCapturedText(' Buy stamps #errands\n').note).toBe('Buy stamps #errands');
   });
 
+  it('keeps a text with more than 100 URLs as one note', () => {
+    const text = Array.from({ length: 101 }, (_, index) => `https://news.example/${index}`).join('\n');
+
+    expect(splitCapturedText(text)).toEqual({ urls: [], note: text, tagNames: [] });
+  });
+
   it.each([
     ['Dal #recipes #to-cook', ['recipes', 'to-cook']],
     ['#Travel, then #travel.', ['Travel']],

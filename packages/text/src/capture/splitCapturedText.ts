@@ -16,6 +16,8 @@ export interface CapturedText extends Annotation {
   urls: string[];
 }
 
+/** Each link stores and indexes its own copy of the note, so a longer list is saved as one text item. */
+const MAX_URL_COUNT = 100;
 /** Matches the "- , -" that remains of a list of URLs. */
 const ONLY_PUNCTUATION = /^[\s\p{P}~]*$/u;
 
@@ -38,16 +40,13 @@ function joinSegments(before: string, after: string): string {
 /** Splits a typed or pasted text into its distinct URLs, its remaining text and its `#word` tags. */
 export function splitCapturedText(text: string, options: CaptureOptions = {}): CapturedText {
   const matches = findUrls(text);
-  if (matches.length === 0) {
+  const urls = [...new Set(matches.map((match) => match.url))];
+  if (urls.length === 0 || urls.length > MAX_URL_COUNT) {
     return { urls: [], note: text.trim(), tagNames: splitAnnotation(text, options).tagNames };
   }
 
   const startIndexes = [0, ...matches.map((match) => match.endIndex)];
   const segments = startIndexes.map((startIndex, index) => text.slice(startIndex, matches[index]?.startIndex));
   const { note, tagNames } = splitAnnotation(segments.reduce(joinSegments), options);
-  return {
-    urls: [...new Set(matches.map((match) => match.url))],
-    note: ONLY_PUNCTUATION.test(note) ? '' : note,
-    tagNames,
-  };
+  return { urls, note: ONLY_PUNCTUATION.test(note) ? '' : note, tagNames };
 }

@@ -13,9 +13,6 @@ import { acknowledgeMessage, refuseMessage, sendText, sendThrottledText } from '
 
 export type CapturedContent = ItemContent & Pick<ItemDraft, 'tagNames'>;
 
-/** Bounds one message's transaction, in which each link stores and indexes its own copy of the note. */
-const MAX_LINK_COUNT = 100;
-
 function getQuotaValues({ services }: PlanContext): { limit: number; url: string } {
   return { limit: FREE_ITEM_LIMIT, url: services.settings.publicUrl + UPGRADE_PATH };
 }
@@ -91,11 +88,11 @@ export async function saveContents(context: PlanContext, contents: CapturedConte
   await warnAboutQuota(context);
 }
 
-/** Saves one link for each page in `text`. Without a URL, or with more than `MAX_LINK_COUNT`, it saves a note. */
+/** Saves one link for each page in `text`. A text that yields no link is saved as a note. */
 export function saveText(context: PlanContext, text: string): Promise<void> {
   const { urls, note, tagNames } = splitCapturedText(text, context.message);
-  if (urls.length === 0 || urls.length > MAX_LINK_COUNT) {
-    return saveContents(context, [{ ...buildTextContent(text.trim()), tagNames }]);
+  if (urls.length === 0) {
+    return saveContents(context, [{ ...buildTextContent(note), tagNames }]);
   }
   const links = urls.map((url) => ({ ...buildLinkContent(url), note, tagNames }));
   const keys = links.map((link) => link.deduplicationKey);
