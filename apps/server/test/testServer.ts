@@ -41,12 +41,14 @@ async function connectJobRunner(services: Services) {
     await runTaskListOnce(options, taskList, connection as pg.Client & pg.PoolClient).promise;
   }
 
-  /** Skips the backoff or delay of every queued job, and so makes one more attempt at each. */
-  async function runDelayedJobs() {
-    await connection.query(
-      'SELECT graphile_worker.reschedule_jobs(array_agg(id), run_at => now()) FROM graphile_worker.jobs',
-    );
-    await runJobs();
+  /** Skips the backoff or delay of every queued job, and so makes up to `attemptCount` more attempts at each. */
+  async function runDelayedJobs(attemptCount = 1) {
+    for (let attempt = 1; attempt <= attemptCount; attempt += 1) {
+      await connection.query(
+        'SELECT graphile_worker.reschedule_jobs(array_agg(id), run_at => now()) FROM graphile_worker.jobs',
+      );
+      await runJobs();
+    }
   }
 
   /** Runs every schedule once, and then the jobs that are due. */

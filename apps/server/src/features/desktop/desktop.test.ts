@@ -2,6 +2,7 @@ import { FREE_ITEM_LIMIT, MAX_NOTE_LENGTH, MAX_PAGE_BYTES } from '@save-search/c
 import { createFakePageFetcher } from '../../../test/fakePageFetcher.ts';
 import type { TestUser } from '../../../test/testClient.ts';
 import { startTestServer } from '../../../test/testServer.ts';
+import { applyPageCapture } from './pageCaptures.ts';
 
 const PAGE_URL = 'https://news.example/story';
 const PAYWALLED_URL = 'https://news.example/paywalled';
@@ -145,6 +146,19 @@ describe('a link that is saved again with its HTML', () => {
 
     const archive = await server.services.mediaStore.readFile(`${user.id}/${item.id}/archive.md`);
     expect(archive.toString()).toContain('The lamp went dark');
+  });
+
+  it('is applied only after the queued fetch of the first save', async () => {
+    const user = await createDesktopUser();
+    const { id } = await server.saveLink(user, PAYWALLED_URL);
+    await savePage(user.token, { url: PAYWALLED_URL, html: FULL_HTML });
+    const capture = await server.services.database.selectFrom('pageCaptures').select('id').executeTakeFirstOrThrow();
+
+    await applyPageCapture(server.services, { ownerId: user.id, captureId: capture.id }, 1);
+    expect(await server.getItem(user, id)).toMatchObject({ status: 'received', articleText: null });
+
+    await server.runDelayedJobs(2);
+    expect((await server.getItem(user, id)).articleText).toContain('The lamp went dark');
   });
 
   it('keeps a longer article', async () => {

@@ -49,24 +49,19 @@ async function replaceArticle(context: StepContext, html: Buffer): Promise<void>
 export async function applyPageCapture(services: Services, payload: CapturePayload, attempt: number): Promise<void> {
   const { database } = services;
   const user = await findActiveUser(database, payload.ownerId);
-  const capture = await database
-    .selectFrom('pageCaptures')
-    .innerJoin('items', 'items.id', 'pageCaptures.itemId')
-    .selectAll('items')
-    .select('pageCaptures.html')
-    .where('pageCaptures.id', '=', payload.captureId)
-    .executeTakeFirst();
-  if (!user || !capture) {
+  const captureQuery = database.selectFrom('pageCaptures').where('pageCaptures.id', '=', payload.captureId);
+  const item = await captureQuery.innerJoin('items', 'items.id', 'itemId').selectAll('items').executeTakeFirst();
+  if (!user || !item) {
     return;
   }
 
-  const { html, ...item } = capture;
-  if (item.status === 'processing') {
-    // The fetch in progress would overwrite the captured article.
+  if (item.status === 'received' || item.status === 'processing') {
+    // The item's queued or running fetch would overwrite the captured article.
     await enqueueJobs(database, applyPageCaptureJob, [{ payload, delayMs: PROCESSING_POLL_INTERVAL_MS }]);
     return;
   }
   if (item.type === 'link' && attempt <= MAX_ATTEMPTS) {
+    const { html } = await captureQuery.select('html').executeTakeFirstOrThrow();
     await replaceArticle({ services, user, item }, html);
   }
   await database.deleteFrom('pageCaptures').where('id', '=', payload.captureId).execute();

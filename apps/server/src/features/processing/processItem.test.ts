@@ -22,12 +22,6 @@ afterEach(async () => {
   await server.runDelayedJobs();
 });
 
-async function runAttempts(attemptCount) {
-  for (let attempt = 1; attempt <= attemptCount; attempt += 1) {
-    await server.runDelayedJobs();
-  }
-}
-
 async function retryItem(itemId) {
   await server.callApi(user, 'POST', `/api/v1/items/${itemId}/retry`);
   await server.runJobs();
@@ -51,7 +45,7 @@ describe('states', () => {
     jest.spyOn(ai, 'recognizeText').mockRejectedValue(new Error('OCR failed'));
     const { id } = await server.saveFile(user, photo, 'photo.png');
 
-    await runAttempts(attemptCount);
+    await server.runDelayedJobs(attemptCount);
 
     expect(await server.getItem(user, id)).toMatchObject(expected);
   });
@@ -94,7 +88,7 @@ describe('states', () => {
     jest.spyOn(ai, 'suggestTags').mockRejectedValue(new Error('Tagging failed'));
     const { id } = await server.saveNote(user, 'Buy stamps');
 
-    await runAttempts(4);
+    await server.runDelayedJobs(4);
 
     expect(await server.getItem(user, id)).toMatchObject({ status: 'failed' });
   });
@@ -118,7 +112,7 @@ describe('a voice note whose transcription failed', () => {
     const transcribeAudio = jest.spyOn(ai, 'transcribeAudio').mockRejectedValue(new Error('Timeout'));
     jest.spyOn(ai, 'suggestTags').mockResolvedValue(['idea']);
     itemId = (await server.saveFile(user, voiceNote, 'note.ogg')).id;
-    await runAttempts(4);
+    await server.runDelayedJobs(4);
     transcribeAudio.mockRestore();
   });
 
@@ -149,13 +143,13 @@ describe('a media store that refuses writes', () => {
     [3, { status: 'received' }],
     [4, { status: 'failed', processingError: 'storage_failed' }],
   ])('leaves the item after %i attempts with %j', async (attemptCount, expected) => {
-    await runAttempts(attemptCount);
+    await server.runDelayedJobs(attemptCount);
 
     expect(await server.getItem(user, itemId)).toMatchObject(expected);
   });
 
   it('loses no bytes', async () => {
-    await runAttempts(4);
+    await server.runDelayedJobs(4);
     jest.restoreAllMocks();
 
     const { mediaUrl } = await retryItem(itemId);
