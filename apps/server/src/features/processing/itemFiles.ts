@@ -1,3 +1,4 @@
+import type { Database } from '../../database/database.ts';
 import type { ItemRow } from '../../database/tables/items.ts';
 import type { Services } from '../../services.ts';
 import type { ItemJobPayload } from '../items/itemJobs.ts';
@@ -26,6 +27,10 @@ export async function findPendingFile({ services, item }: StepContext): Promise<
     .where('itemId', '=', item.id)
     .executeTakeFirst();
   return row?.content;
+}
+
+export async function deletePendingFile(database: Database, itemId: string): Promise<void> {
+  await database.deleteFrom('pendingFiles').where('itemId', '=', itemId).execute();
 }
 
 /** Returns the file's key. */

@@ -5,6 +5,7 @@ import { runAsUser, toJson } from '../../database/database.ts';
 import type { ItemRow } from '../../database/tables/items.ts';
 import { lockUser } from '../accounts/users.ts';
 import { indexItems } from '../indexing/indexItems.ts';
+import { deletePendingFile } from './itemFiles.ts';
 import type { Step, StepContext, StepResult } from './step.ts';
 
 const UNSEARCHABLE_COLUMNS: string[] = [
@@ -49,7 +50,7 @@ export function storeResult(
       .executeTakeFirstOrThrow();
 
     if (completedStep?.consumesPendingFile) {
-      await transaction.deleteFrom('pendingFiles').where('itemId', '=', item.id).execute();
+      await deletePendingFile(transaction, item.id);
     }
     if (Object.keys(result).some((column) => !UNSEARCHABLE_COLUMNS.includes(column))) {
       await indexItems(transaction, [item.id]);

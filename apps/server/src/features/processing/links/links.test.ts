@@ -112,6 +112,16 @@ describe('articles', () => {
     expect(requestedPaths).toEqual([]);
   });
 
+  it('deletes captured HTML without an article although the fetch fails', async () => {
+    routes['/intranet'] = { status: 403 };
+
+    const item = await processLink('/intranet', { pendingFile: Buffer.from('<html><body></body></html>') });
+
+    const pendingFiles = server.services.database.selectFrom('pendingFiles').select('itemId');
+    expect(item.status).toBe('failed');
+    expect(await pendingFiles.where('itemId', '=', item.id).execute()).toEqual([]);
+  });
+
   it.each([
     ['a bot check', { body: `<title>Just a moment...</title><p>${'Checking your connection. '.repeat(9)}` }],
     ['a login form', { body: '<title>Members</title><form><input type="password"></form>' }],

@@ -1,6 +1,6 @@
 import type { FetchedPage } from '../../../adapters/web/pageFetcher.ts';
 import { LoggableError } from '../../../loggableError.ts';
-import { findPendingFile } from '../itemFiles.ts';
+import { deletePendingFile, findPendingFile } from '../itemFiles.ts';
 import { ProcessingError } from '../processingError.ts';
 import type { StepContext } from '../step.ts';
 import { describeDestination } from './destinations.ts';
@@ -27,9 +27,17 @@ async function readKnownSite(context: StepContext, url: URL): Promise<LinkConten
   return content && { ...describeDestination(context, url), ...content };
 }
 
+/** HTML without an article is deleted at once, because the step that would delete it can fail at the fetch. */
 async function readPendingHtml(context: StepContext, url: URL): Promise<LinkContent | undefined> {
   const html = await findPendingFile(context);
-  return html && readCapturedPage(context, url, html);
+  if (!html) {
+    return undefined;
+  }
+  const content = await readCapturedPage(context, url, html);
+  if (!content) {
+    await deletePendingFile(context.services.database, context.item.id);
+  }
+  return content;
 }
 
 /** Social sites refuse most requests from servers although the post exists. */
