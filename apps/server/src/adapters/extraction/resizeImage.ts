@@ -7,17 +7,18 @@ const TIMEOUT_SECONDS = 60;
 /** Bounds the size of a long screenshot. */
 const MAX_HEIGHT_PER_WIDTH = 4;
 
-function throwCorruptFile(cause: unknown): never {
-  throw new UnreadableFileError('file_corrupt', { cause });
+/** sharp's errors have no code. A timeout is rethrown, because it says nothing about the file. */
+function throwDecodingError(cause: Error): never {
+  throw cause.message.includes('timeout') ? cause : new UnreadableFileError('file_corrupt', { cause });
 }
 
 export async function resizeImage(image: Buffer, maxWidth: number): Promise<ResizedImage> {
   if (image.length === 0) {
     throw new UnreadableFileError('file_corrupt');
   }
-  // Cameras write JPEG files that decode with warnings. The pixel limit is checked below, with its own error code.
-  const source = sharp(image, { failOn: 'error', limitInputPixels: false });
-  const { width, height } = (await source.metadata().catch(throwCorruptFile)).autoOrient;
+  // A truncated file is decoded as far as it goes. The pixel limit is checked below, with its own error code.
+  const source = sharp(image, { failOn: 'none', limitInputPixels: false });
+  const { width, height } = (await source.metadata().catch(throwDecodingError)).autoOrient;
   if (width * height > MAX_IMAGE_PIXELS) {
     throw new UnreadableFileError('image_too_large');
   }
@@ -29,6 +30,6 @@ export async function resizeImage(image: Buffer, maxWidth: number): Promise<Resi
     .jpeg({ quality: JPEG_QUALITY })
     .timeout({ seconds: TIMEOUT_SECONDS })
     .toBuffer()
-    .catch(throwCorruptFile);
+    .catch(throwDecodingError);
   return { jpeg, aspectRatio: width / height };
 }

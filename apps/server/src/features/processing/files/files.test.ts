@@ -125,6 +125,22 @@ describe('photos', () => {
     expect(await processFile(photo, 'panorama.jpg')).toMatchObject(expected);
   });
 
+  it('reads a JPEG file that lacks its last bytes', async () => {
+    const photo = await createImage(40, 30).jpeg().toBuffer();
+
+    expect(await processFile(photo.subarray(0, -2), 'photo.jpg')).toMatchObject({ type: 'photo', status: 'ready' });
+  });
+
+  it('retries a thumbnail that timed out', async () => {
+    const photo = await createImage(40, 30).jpeg().toBuffer();
+    jest.spyOn(sharp.prototype, 'toBuffer').mockRejectedValueOnce(new Error('timeout: 40% complete'));
+    const { id } = await processFile(photo, 'photo.jpg');
+
+    await server.runDelayedJobs();
+
+    expect(await server.getItem(user, id)).toMatchObject({ type: 'photo', status: 'ready' });
+  });
+
   it.each([
     ['IMG_1.heic', Buffer.from('\0\0\0\x18ftypheic\0\0\0\0mif1heic')],
     ['IMG_2.jpg', Buffer.from('ffd8ffe000104a46', 'hex')],
@@ -145,10 +161,15 @@ describe('recordings', () => {
     });
   });
 
-  it('measures the duration and waveform', async () => {
-    const { durationSeconds, waveform } = await processFile(buildVoiceNote(2), 'note.ogg');
+  it('measures the duration', async () => {
+    const { durationSeconds } = await processFile(buildVoiceNote(2), 'note.ogg');
 
     expect(durationSeconds).toBeCloseTo(2, 1);
+  });
+
+  it('draws a waveform that follows the volume', async () => {
+    const { waveform } = await processFile(buildVoiceNote(2), 'note.ogg');
+
     expect(Math.max(...waveform.slice(0, 20))).toBeLessThan(5);
     expect(Math.min(...waveform.slice(30, 45))).toBeGreaterThan(80);
   });
