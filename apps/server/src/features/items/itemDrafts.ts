@@ -1,9 +1,9 @@
 import { MAX_MEDIA_BYTES, MAX_TITLE_LENGTH, type ItemSource, type ItemType } from '@save-search/contract';
 import { deriveTitle, deriveUrlTitle, shortenText } from '@save-search/text';
-import { fileTypeFromBuffer } from 'file-type';
 import type { NewItemRow } from '../../database/tables/items.ts';
 import { ApiError } from '../../http/apiError.ts';
 import { getFileKey, getUrlKey } from './deduplicationKey.ts';
+import { detectMimeType, type ReceivedFile } from './mimeTypes.ts';
 
 type ContentColumn =
   | 'type'
@@ -35,13 +35,6 @@ export interface ItemDraft extends ItemContent {
   tagNames?: string[];
 }
 
-interface ReceivedFile {
-  content: Buffer;
-  fileName?: string | null;
-  /** The sender's claim, used for formats without a signature, such as plain text. */
-  mimeType?: string;
-}
-
 interface ReceivedLocation {
   lat: number;
   lng: number;
@@ -50,8 +43,6 @@ interface ReceivedLocation {
 }
 
 const PHOTO_MIME_TYPES = ['image/jpeg', 'image/png', 'image/webp', 'image/gif', 'image/avif'];
-/** Camera formats, which can hold a GPS position and whose signatures no text starts with: "image/heic". */
-const CAMERA_MIME_TYPE = /^(image\/(jpeg|png|webp|avif|hei[cf]|tiff|x-(?!icon))|video\/(mp4|quicktime))/;
 const COORDINATE_DIGITS = 4;
 
 export function buildTextContent(note: string): ItemContent {
@@ -88,22 +79,10 @@ function getFileItemType(mimeType: string): ItemType {
   return mimeType.startsWith('audio/') ? 'voice' : 'document';
 }
 
-async function detectMimeType(content: Buffer, declaredType = ''): Promise<string> {
-  const detectedType = (await fileTypeFromBuffer(content))?.mime ?? '';
-  // Text can start with another format's signature: a UTF-16 byte order mark reads as MP3.
-  if (declaredType.startsWith('text/') && !CAMERA_MIME_TYPE.test(detectedType)) {
-    return declaredType;
-  }
-  return detectedType || declaredType || 'application/octet-stream';
-}
-
-export async function buildFileContent({
-  content,
-  fileName,
-  mimeType: declaredType,
-}: ReceivedFile): Promise<ItemContent> {
+export async function buildFileContent(file: ReceivedFile): Promise<ItemContent> {
+  const { content, fileName } = file;
   assertFileSize(content.length);
-  const mimeType = (await detectMimeType(content, declaredType)).replace(/;.*/, '').toLowerCase();
+  const mimeType = await detectMimeType(file);
   const type = getFileItemType(mimeType);
   return {
     type,

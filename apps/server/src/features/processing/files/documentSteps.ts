@@ -1,5 +1,7 @@
+import { isVideo } from '@save-search/contract';
 import { deriveTitle } from '@save-search/text';
 import type { ItemRow } from '../../../database/tables/items.ts';
+import { isTextFile } from '../../items/mimeTypes.ts';
 import { limitExtractedText } from '../extractedText.ts';
 import { getOriginalPath } from '../itemFiles.ts';
 import { ProcessingError } from '../processingError.ts';
@@ -11,8 +13,6 @@ const DOCX_MIME_TYPE = 'application/vnd.openxmlformats-officedocument.wordproces
 /** Office wraps a password-protected DOCX, XLSX or PPTX file in its older container format. */
 const COMPOUND_FILE_MIME_TYPE = 'application/x-cfb';
 const OFFICE_FILE_NAME = /\.(docx|xlsx|pptx)$/i;
-/** Senders often declare these as `application/octet-stream`. */
-const TEXT_FILE_NAME = /\.(txt|md|csv|tsv|json|log|srt)$/i;
 
 function toStepResult({ item }: StepContext, text: string): StepResult {
   const documentText = limitExtractedText(text);
@@ -38,7 +38,7 @@ export function getDocumentSteps(item: ItemRow): Step[] {
   if (mimeType === 'application/pdf') {
     return PDF_STEPS;
   }
-  if (mimeType.startsWith('video/')) {
+  if (isVideo(item)) {
     return VIDEO_STEPS;
   }
   if (mimeType === DOCX_MIME_TYPE) {
@@ -47,7 +47,7 @@ export function getDocumentSteps(item: ItemRow): Step[] {
   if (mimeType === COMPOUND_FILE_MIME_TYPE && OFFICE_FILE_NAME.test(fileName)) {
     return [{ name: 'text', runStep: rejectEncryptedFile }];
   }
-  if (mimeType.startsWith('text/') || TEXT_FILE_NAME.test(fileName)) {
+  if (isTextFile(item)) {
     return [{ name: 'text', runStep: extractPlainText }];
   }
   return [];

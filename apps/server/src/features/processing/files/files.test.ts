@@ -282,6 +282,16 @@ describe('documents', () => {
   });
 
   it.each([
+    ['film.srt', Buffer.from('\uFEFFGIFT IDEAS', 'utf16le')],
+    ['gifts.md', Buffer.from('GIFT IDEAS')],
+  ])('reads %s as text although it starts with a signature', async (fileName, content) => {
+    expect(await processFile(content, fileName, 'application/octet-stream')).toMatchObject({
+      type: 'document',
+      documentText: 'GIFT IDEAS',
+    });
+  });
+
+  it.each([
     ['Payslip.pdf', 'file_encrypted', buildEncryptedPdf()],
     ['Payslip.docx', 'file_encrypted', Buffer.from('d0cf11e0a1b11ae10000', 'hex')],
     ['Lease.pdf', 'file_corrupt', Buffer.from('%PDF-1.4 truncated')],
