@@ -8,6 +8,8 @@ const MARKER_COORDINATES = /!3d(-?\d+(?:\.\d+)?)!4d(-?\d+(?:\.\d+)?)/;
 /** Matches "38.7069, -9.1459". */
 const COORDINATE_PAIR = /^(-?\d+(?:\.\d+)?),\s*(-?\d+(?:\.\d+)?)$/;
 const PLACE_PARAMETERS = ['name', 'q', 'query', 'll', 'coordinate', 'address'];
+/** Matches all of "place_id:ChIJN1t", which is no name, and the prefix of "loc:38.7069,-9.1459". */
+const QUERY_OPERATOR = /^(place_id:.*|loc:)/;
 
 function toCoordinates(match: RegExpExecArray | null | undefined): { lat: number; lng: number } | undefined {
   const lat = Number(match?.[1]);
@@ -18,7 +20,8 @@ function toCoordinates(match: RegExpExecArray | null | undefined): { lat: number
 /** Reads the place from the URL, because the page is a script or a consent form. */
 export function parseMapsUrl(url: URL): LinkContent | undefined {
   const placeSegment = unescape(PLACE_SEGMENT.exec(url.pathname)?.[1]?.replaceAll('+', ' ') ?? '');
-  const values = [placeSegment, ...PLACE_PARAMETERS.map((name) => url.searchParams.get(name) ?? '')].filter(Boolean);
+  const parameterValues = PLACE_PARAMETERS.map((name) => url.searchParams.get(name)?.replace(QUERY_OPERATOR, '') ?? '');
+  const values = [placeSegment, ...parameterValues].filter(Boolean);
   const placeName = values.find((value) => !COORDINATE_PAIR.test(value));
   const coordinatePair = values.map((value) => COORDINATE_PAIR.exec(value)).find(Boolean);
   const coordinates = toCoordinates(MARKER_COORDINATES.exec(url.href) ?? coordinatePair);

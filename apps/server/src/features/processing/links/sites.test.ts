@@ -118,6 +118,8 @@ describe('maps', () => {
     ['https://maps.apple.com/?q=Caf%C3%A9+Lisboa&ll=38.7069,-9.1459', location],
     ['https://maps.google.com/?q=-6.2,106.8', { title: '-6.2, 106.8', lat: -6.2, lng: 106.8 }],
     ['https://maps.google.com/?q=Central+Station', { title: 'Central Station', lat: null }],
+    ['https://maps.google.com/?q=loc:-6.2,106.8', { title: '-6.2, 106.8', lat: -6.2, lng: 106.8 }],
+    ['https://www.google.com/maps/place/?q=place_id:ChIJN1t', { title: 'google.com/maps/place', placeName: null }],
   ])('reads the place in %s', async (url, expected) => {
     expect(await processLink(url)).toMatchObject(expected);
   });
