@@ -1,23 +1,22 @@
 import { parse } from 'node:path';
+import { isVideo } from '@save-search/contract';
+import { deriveUrlTitle } from '@save-search/text';
 import type { TaggingRequest } from '../../adapters/ai/aiService.ts';
 import type { ItemRow } from '../../database/tables/items.ts';
 
 type ItemDescription = Pick<TaggingRequest, 'type' | 'url' | 'mimeType' | 'aspectRatio' | 'title' | 'text'>;
 
-/** The title of a link whose page gave none: "example.com/post/1". */
-const URL_TITLE_PATTERN = /^\S+\.\S+$/;
 /** "tax_return-2026" */
 const FILE_NAME_SEPARATOR_PATTERN = /[-_.]+/g;
 
-/** Omits a generated title that repeats the item's text or only names its type, such as "Photo". */
-function getInformativeTitle({ type, title, isTitleProvisional, fileName, mimeType }: ItemRow): string {
-  if (type === 'link') {
-    return URL_TITLE_PATTERN.test(title) ? '' : title;
-  }
-  if (!isTitleProvisional) {
+/** Omits a derived title that only repeats the item's text or URL. */
+function getInformativeTitle(item: ItemRow): string {
+  const { title, url, fileName } = item;
+  const isPageTitle = url !== null && title !== deriveUrlTitle(url) && title !== fileName;
+  if (isPageTitle || !item.isTitleProvisional) {
     return title;
   }
-  const isNamedFile = type === 'document' && fileName !== null && !mimeType?.startsWith('video/');
+  const isNamedFile = item.type === 'document' && fileName !== null && !isVideo(item);
   return isNamedFile ? parse(fileName).name.replace(FILE_NAME_SEPARATOR_PATTERN, ' ') : '';
 }
 

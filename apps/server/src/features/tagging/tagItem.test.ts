@@ -110,10 +110,11 @@ it("names a receipt in the user's language", async () => {
 });
 
 it.each([
-  [{ type: 'photo', title: 'Photo' }, 'photo'],
+  [{ type: 'photo', title: '' }, 'photo'],
   [{ type: 'link', title: 'example.com', url: 'https://example.com/' }, 'article'],
   [{ type: 'document', title: 'income_tax-refund.pdf', fileName: 'income_tax-refund.pdf' }, 'finance'],
-  [{ type: 'voice', title: 'Voice note', transcript: TRAVEL_NOTE }, 'travel'],
+  [{ type: 'document', title: 'Income tax refund', fileName: '41.pdf', url: 'https://example.com/41' }, 'finance'],
+  [{ type: 'voice', title: '', transcript: TRAVEL_NOTE }, 'travel'],
 ])('tags %j as %s', async (columns, expectedTag) => {
   const item = await server.saveNote(user, 'Replaced');
   await updateItem(item, { ...columns, note: '', isTitleProvisional: true });

@@ -1,5 +1,6 @@
 /** Elements are tested by name, because linkedom compiles a selector on every call of `matches`. */
-const BLOCK_NAME = /^(address|article|blockquote|dd|div|dt|h[1-6]|hr|li|main|ol|p|section|table|tr|ul)$/;
+const BLOCK_NAME =
+  /^(address|article|blockquote|dd|details|div|dt|h[1-6]|hr|li|main|ol|p|section|summary|table|tr|ul)$/;
 const MEDIA_NAMES = ['audio', 'figcaption', 'svg', 'video'];
 const CELL_NAMES = ['td', 'th'];
 const MAX_CAPTION_LENGTH = 500;
