@@ -1,4 +1,5 @@
 import { removeTrailingTags } from './capture/hashtags.ts';
+import { decodePercentEncoding } from './decodePercentEncoding.ts';
 import { getHostName } from './getHostName.ts';
 import { shortenText } from './shortenText.ts';
 
@@ -16,17 +17,8 @@ export function deriveTitle(text: string): string {
   return shortenText(title, DERIVED_TITLE_LENGTH);
 }
 
-/** "/stra%C3%9Fe" gives "/straße". A path that is not encoded UTF-8 stays as it is. */
-function decodePath(pathname: string): string {
-  try {
-    return decodeURI(pathname);
-  } catch {
-    return pathname;
-  }
-}
-
 /** The title of a link whose page has not been read: "https://www.news.example/long-read/" gives "news.example/long-read". */
 export function deriveUrlTitle(url: string): string {
-  const path = decodePath(new URL(url).pathname).replace(/\/$/, '');
+  const path = decodePercentEncoding(new URL(url).pathname).replace(/\/$/, '');
   return shortenText(getHostName(url) + path, DERIVED_TITLE_LENGTH);
 }

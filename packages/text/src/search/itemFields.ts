@@ -1,4 +1,5 @@
 import { MAX_INDEXED_TEXT_LENGTH, type Item, type Snippet } from '@save-search/contract';
+import { decodePercentEncoding } from '../decodePercentEncoding.ts';
 import { truncateText } from '../shortenText.ts';
 
 const CONTENT_FIELDS = ['note', 'ocrText', 'transcript', 'articleText', 'documentText'] as const;
@@ -12,21 +13,10 @@ export type FieldText = Pick<Snippet, 'field' | 'text'>;
 
 /** Example: "https://www.". */
 const URL_PREFIX = /\bhttps?:\/\/(?:www\.)?|\bwww\./gi;
-/** Example: "%C3%A9". */
-const PERCENT_ENCODED_RUN = /(?:%[0-9a-f]{2})+/gi;
-
-function decodePercentEncoding(run: string): string {
-  try {
-    return decodeURIComponent(run);
-  } catch {
-    // The bytes are not UTF-8.
-    return run;
-  }
-}
 
 /** Writes the URLs in `text` as people read them: "https://www.example.com/caf%C3%A9" gives "example.com/café". */
 export function formatUrls(text: string): string {
-  return text.replace(URL_PREFIX, '').replace(PERCENT_ENCODED_RUN, decodePercentEncoding);
+  return decodePercentEncoding(text.replace(URL_PREFIX, ''));
 }
 
 export function joinTagNames(item: Pick<SearchableItem, 'tags'>): string {

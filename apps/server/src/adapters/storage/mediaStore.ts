@@ -10,3 +10,7 @@ export interface MediaStore {
   /** The absolute path of `key`, for streaming and for programs that read files. */
   getPath(key: string): string;
 }
+
+export function getItemDirectoryKey(ownerId: string, itemId: string): string {
+  return `${ownerId}/${itemId}`;
+}

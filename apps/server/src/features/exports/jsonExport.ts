@@ -1,12 +1,10 @@
-import type { ReceiptRow, Reminder } from '@save-search/contract';
+import type { ReceiptRow } from '@save-search/contract';
 import type { Database } from '../../database/database.ts';
 import type { Services } from '../../services.ts';
 import { selectTableRows, ROW_COLUMNS } from '../receipts/tableRows.ts';
-import { selectReminders } from '../reminders/reminderQueries.ts';
+import { selectReminders, type ReminderView } from '../reminders/reminderQueries.ts';
 import { EXPORTED_ITEM_FIELDS, readItemPages } from './exportedItems.ts';
 import { readPages } from './readPages.ts';
-
-type ReminderRow = Omit<Reminder, 'dueAt'> & { dueAt: Date };
 
 /** Increases when a field is removed or changes its meaning. */
 const FORMAT_VERSION = 1;
@@ -24,8 +22,8 @@ function readReceiptPages(database: Database, ownerId: string): AsyncGenerator<R
   );
 }
 
-function readReminderPages(database: Database, ownerId: string): AsyncGenerator<ReminderRow[]> {
-  return readPages<ReminderRow>(database, ownerId, (transaction, lastRow) =>
+function readReminderPages(database: Database, ownerId: string): AsyncGenerator<ReminderView[]> {
+  return readPages<ReminderView>(database, ownerId, (transaction, lastRow) =>
     selectReminders(transaction)
       .where('reminders.ownerId', '=', ownerId)
       .where('reminders.id', '>', lastRow?.id ?? NIL_UUID)

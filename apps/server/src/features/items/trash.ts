@@ -1,4 +1,5 @@
 import { TRASH_RETENTION_DAYS } from '@save-search/contract';
+import { getItemDirectoryKey } from '../../adapters/storage/mediaStore.ts';
 import { addMilliseconds, DAY_MS } from '../../clock.ts';
 import { runAsUser, type Database } from '../../database/database.ts';
 import { enqueueJobs } from '../../jobs/jobs.ts';
@@ -38,5 +39,5 @@ export async function purgeExpiredTrash({ database, clock }: Services): Promise<
 }
 
 export function deleteItemFiles({ mediaStore }: Services, { ownerId, itemId }: ItemJobPayload): Promise<void> {
-  return mediaStore.deleteFiles(`${ownerId}/${itemId}`);
+  return mediaStore.deleteFiles(getItemDirectoryKey(ownerId, itemId));
 }

@@ -1,3 +1,4 @@
+import { getItemDirectoryKey } from '../../adapters/storage/mediaStore.ts';
 import type { Database } from '../../database/database.ts';
 import type { ItemRow } from '../../database/tables/items.ts';
 import type { Services } from '../../services.ts';
@@ -9,7 +10,7 @@ export const ORIGINAL_FILE_NAME = 'original';
 const THUMBNAIL_WIDTH_PX = 720;
 
 export function getItemFileKey(item: Pick<ItemRow, 'id' | 'ownerId'>, fileName: string): string {
-  return `${item.ownerId}/${item.id}/${fileName}`;
+  return `${getItemDirectoryKey(item.ownerId, item.id)}/${fileName}`;
 }
 
 export function getOriginalPath({ services, item }: StepContext): string {
@@ -61,6 +62,6 @@ export async function deleteOrphanedFiles(
     .where('users.id', '=', ownerId)
     .executeTakeFirst();
   if (!owner?.itemId) {
-    await mediaStore.deleteFiles(owner ? `${ownerId}/${itemId}` : ownerId);
+    await mediaStore.deleteFiles(owner ? getItemDirectoryKey(ownerId, itemId) : ownerId);
   }
 }

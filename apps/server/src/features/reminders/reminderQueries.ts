@@ -4,7 +4,7 @@ import type { Database } from '../../database/database.ts';
 import type { Tables } from '../../database/tables/index.ts';
 import { ApiError } from '../../http/apiError.ts';
 
-type ReminderView = Omit<Reminder, 'dueAt'> & { dueAt: Date };
+export type ReminderView = Omit<Reminder, 'dueAt'> & { dueAt: Date };
 type JoinedTable = 'items' | 'notifications';
 type ReminderQuery = SelectQueryBuilder<
   Omit<Tables, JoinedTable> & { [Table in JoinedTable]: Nullable<Tables[Table]> },

@@ -1,4 +1,5 @@
 import { existsSync } from 'node:fs';
+import { isVideo } from '@save-search/contract';
 import type { ItemRow } from '../../database/tables/items.ts';
 import type { MediaFile } from '../../http/sendMediaFile.ts';
 import type { Services } from '../../services.ts';
@@ -40,7 +41,6 @@ export function findThumbnailFile({ thumbnailKey }: MediaRow): SharedFile | null
 export function findContentFile(item: MediaRow): SharedFile | null {
   const { type, mediaKey, playbackKey, fileName } = item;
   const mimeType = item.mimeType ?? 'application/octet-stream';
-  const isVideo = mimeType.startsWith('video/');
   if (!mediaKey || type === 'link') {
     return null;
   }
@@ -54,7 +54,7 @@ export function findContentFile(item: MediaRow): SharedFile | null {
       createCopy: (services) => createPhotoCopy(services, mediaKey),
     };
   }
-  if (isVideo && item.thumbnailKey) {
+  if (isVideo(item) && item.thumbnailKey) {
     return {
       key: getItemFileKey(item, 'shared-video'),
       mimeType,
@@ -62,7 +62,7 @@ export function findContentFile(item: MediaRow): SharedFile | null {
       createCopy: ({ extractor, mediaStore }) => extractor.removeVideoMetadata(mediaStore.getPath(mediaKey), mimeType),
     };
   }
-  return isVideo || mimeType.startsWith('image/') ? null : { key: mediaKey, mimeType, fileName };
+  return isVideo(item) || mimeType.startsWith('image/') ? null : { key: mediaKey, mimeType, fileName };
 }
 
 /** Stores `file` if it is a copy that does not exist yet. */

@@ -1,3 +1,4 @@
+import { isVideo } from '@save-search/contract';
 import type { FormId } from '@save-search/locales/taxonomy';
 import type { TaggingRequest } from '../aiService.ts';
 
@@ -31,7 +32,7 @@ export function selectForm(request: TaggingRequest): FormId {
     case 'voice':
       return 'voiceNote';
     case 'document':
-      return request.mimeType?.startsWith('video/') ? 'video' : 'document';
+      return isVideo(request) ? 'video' : 'document';
     case 'location':
       return 'place';
     case 'text':
