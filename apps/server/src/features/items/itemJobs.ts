@@ -15,7 +15,7 @@ export const analyzeEditedItemJob: ItemJobType = { name: 'analyze_edited_item', 
 export const deleteItemFilesJob: ItemJobType = { name: 'delete_item_files', queue: 'background', payloadSchema };
 
 const batchSchema = z.object({ ownerId: idSchema, itemIds: z.array(idSchema) });
-type ItemBatch = z.infer<typeof batchSchema>;
+export type ItemBatch = z.infer<typeof batchSchema>;
 
 export const expandImportedBatchJob: JobType<ItemBatch> = {
   name: 'expand_imported_batch',
@@ -23,13 +23,15 @@ export const expandImportedBatchJob: JobType<ItemBatch> = {
   payloadSchema: batchSchema,
 };
 
-const LOWEST_PRIORITY = 1000;
-/** After every job for a single item, also one that its host's rate limit has deferred. */
-const BATCH_PRIORITY = 1002;
-const MAX_EXPANDED_BATCH_SIZE = 20;
-const BATCH_POSTPONEMENT_MS = 10_000;
+// A job with a lower priority value runs first.
+const IMPORTED_ITEM_PRIORITY = 1000;
+/** For an imported link that its host's rate limit has deferred. */
+export const DEFERRED_ITEM_PRIORITY = IMPORTED_ITEM_PRIORITY + 1;
+export const BATCH_PRIORITY = DEFERRED_ITEM_PRIORITY + 1;
 
-/** Counts the user's saves that wait for processing, up to `LOWEST_PRIORITY`. */
+const MAX_EXPANDED_BATCH_SIZE = 20;
+
+/** Counts the user's saves that wait for processing, up to `IMPORTED_ITEM_PRIORITY`. */
 async function countBacklog(transaction: Transaction, ownerId: string): Promise<number> {
   const backlog = transaction
     .selectFrom('items')
@@ -37,7 +39,7 @@ async function countBacklog(transaction: Transaction, ownerId: string): Promise<
     .where('ownerId', '=', ownerId)
     .where('status', '=', 'received')
     .where('source', '<>', 'import')
-    .limit(LOWEST_PRIORITY);
+    .limit(IMPORTED_ITEM_PRIORITY);
   const { itemCount } = await transaction
     .selectFrom(backlog.as('backlog'))
     .select(({ fn }) => fn.countAll().as('itemCount'))
@@ -57,7 +59,7 @@ export async function enqueueProcessing(
 }
 
 export async function enqueueImportedItems(database: Database, { ownerId, itemIds }: ItemBatch): Promise<void> {
-  const requests = itemIds.map((itemId) => ({ payload: { ownerId, itemId }, priority: LOWEST_PRIORITY }));
+  const requests = itemIds.map((itemId) => ({ payload: { ownerId, itemId }, priority: IMPORTED_ITEM_PRIORITY }));
   await enqueueJobs(database, processImportedJob, requests);
 }
 
@@ -70,26 +72,4 @@ export async function enqueueImportedBatch(transaction: Transaction, batch: Item
     return enqueueImportedItems(transaction, batch);
   }
   await enqueueJobs(transaction, expandImportedBatchJob, [{ payload: batch, priority: BATCH_PRIORITY }]);
-}
-
-/** The import of a deleted account keeps its status until the purge. */
-async function isImportRunning(database: Database, ownerId: string): Promise<boolean> {
-  const runningImport = await database
-    .selectFrom('importJobs')
-    .innerJoin('users', 'users.id', 'importJobs.ownerId')
-    .select('importJobs.id')
-    .where('ownerId', '=', ownerId)
-    .where('status', '=', 'running')
-    .where('deletionRequestedAt', 'is', null)
-    .executeTakeFirst();
-  return runningImport !== undefined;
-}
-
-/** Postpones `batch` until its owner's imports end, because processing would compete with them for the user's lock. */
-export async function expandImportedBatch(database: Database, batch: ItemBatch): Promise<void> {
-  if (await isImportRunning(database, batch.ownerId)) {
-    const request = { payload: batch, priority: BATCH_PRIORITY, delayMs: BATCH_POSTPONEMENT_MS };
-    return enqueueJobs(database, expandImportedBatchJob, [request]);
-  }
-  await enqueueImportedItems(database, batch);
 }

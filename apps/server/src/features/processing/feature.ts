@@ -2,13 +2,8 @@ import { getArchiveEndpoint, getWordBoxesEndpoint } from '@save-search/contract'
 import { HOUR_MS } from '../../clock.ts';
 import type { Feature } from '../../feature.ts';
 import { createJobHandler } from '../../jobs/jobs.ts';
-import {
-  expandImportedBatch,
-  expandImportedBatchJob,
-  processImportedJob,
-  processMediaJob,
-  processTextJob,
-} from '../items/itemJobs.ts';
+import { expandImportedBatchJob, processImportedJob, processMediaJob, processTextJob } from '../items/itemJobs.ts';
+import { expandImportedBatch } from './importedBatches.ts';
 import { deleteExpiredHostSchedules, processDeferredJob, processImportedItem } from './importedItems.ts';
 import { getArchive, getWordBoxes } from './itemContent.ts';
 import { processItem } from './processItem.ts';
@@ -21,7 +16,7 @@ export const processingFeature: Feature = {
   jobHandlers: [
     createJobHandler(processTextJob, processItem),
     createJobHandler(processMediaJob, processItem),
-    createJobHandler(expandImportedBatchJob, ({ database }, batch) => expandImportedBatch(database, batch)),
+    createJobHandler(expandImportedBatchJob, expandImportedBatch),
     createJobHandler(processImportedJob, processImportedItem),
     createJobHandler(processDeferredJob, processImportedItem),
   ],

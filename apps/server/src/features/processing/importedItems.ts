@@ -7,13 +7,12 @@ import type { Database } from '../../database/database.ts';
 import { consumeRateLimit, type RateLimit } from '../../database/rateLimits.ts';
 import { enqueueJobs, type JobType } from '../../jobs/jobs.ts';
 import type { Services } from '../../services.ts';
+import { DEFERRED_ITEM_PRIORITY } from '../items/itemJobs.ts';
 import { processItem } from './processItem.ts';
 
 const HOST_RATE_LIMIT: RateLimit = { name: 'imported_link_host', maxCount: 2, windowMs: 1000 };
 /** Slightly slower than the rate limit, so a deferred fetch is rarely deferred again. */
 const DEFERRED_FETCH_INTERVAL_MS = 600;
-/** After every imported item that has not been tried yet. */
-const DEFERRED_PRIORITY = 1001;
 
 const payloadSchema = z.object({ ownerId: idSchema, itemId: idSchema, previousAttemptCount: z.int().optional() });
 type Payload = z.infer<typeof payloadSchema>;
@@ -60,7 +59,7 @@ export async function processImportedItem(services: Services, payload: Payload, 
   await enqueueJobs(database, processDeferredJob, [
     {
       payload: { ...payload, previousAttemptCount: totalAttemptCount - 1 },
-      priority: DEFERRED_PRIORITY,
+      priority: DEFERRED_ITEM_PRIORITY,
       delayMs: await reserveFetchTime(database, host, clock.getNow()),
     },
   ]);
