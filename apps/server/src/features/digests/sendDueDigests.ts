@@ -42,6 +42,16 @@ async function listDigests(transaction: Transaction, schedules: DigestSchedule[]
   return rows;
 }
 
+/** Moves each of `schedules` past `now`, and records today's date for the recipients of `sentDigests`. */
+function buildNextSchedules(schedules: DigestSchedule[], sentDigests: Digest[], now: Date): DigestSchedule[] {
+  const recipientIds = new Set(sentDigests.map((digest) => digest.ownerId));
+  return schedules.map((schedule) => {
+    const isSent = recipientIds.has(schedule.ownerId);
+    const lastSentDate = isSent ? getLocalDate(now, schedule.timezone) : schedule.lastSentDate;
+    return advanceSchedule({ ...schedule, lastSentDate }, addMilliseconds(now, 1));
+  });
+}
+
 async function sendDigestBatch(services: Services, transaction: Transaction): Promise<number> {
   const now = services.clock.getNow();
   const lockedSchedules = await lockSchedules(transaction, sql`due_at <= ${now}`);
@@ -64,14 +74,7 @@ async function sendDigestBatch(services: Services, transaction: Transaction): Pr
     })),
   );
 
-  const recipientIds = new Set(digests.map((digest) => digest.ownerId));
-  const nextSchedules = schedules.map((schedule) => {
-    const lastSentDate = recipientIds.has(schedule.ownerId)
-      ? getLocalDate(now, schedule.timezone)
-      : schedule.lastSentDate;
-    return advanceSchedule({ ...schedule, lastSentDate }, addMilliseconds(now, 1));
-  });
-  await saveSchedules(transaction, nextSchedules);
+  await saveSchedules(transaction, buildNextSchedules(schedules, digests, now));
   return schedules.length;
 }
 

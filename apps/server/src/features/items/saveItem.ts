@@ -19,14 +19,15 @@ export type SaveResult = SavedItem | { outcome: 'over_limit' };
 
 type KnownItem = Pick<ItemRow, 'id' | 'createdAt'>;
 
-const KEY_COLUMNS = ['deduplicationKey', 'destinationKey'] as const;
+/** In ascending precedence: an item with the URL itself is preferred to a short link to that URL. */
+const KEY_COLUMNS = ['destinationKey', 'deduplicationKey'] as const;
 
 /** Returns the user's items that have the ID or deduplication key of one of `drafts`, under that ID or key. */
 async function findKnownItems(
   transaction: Transaction,
   user: User,
   drafts: ItemDraft[],
-): Promise<Map<string | null, KnownItem>> {
+): Promise<Map<string, KnownItem>> {
   const ids = drafts.map((draft) => draft.id);
   const keys = drafts.flatMap((draft) => draft.deduplicationKey ?? []);
   const items = transaction.selectFrom('items').select(['id', 'deduplicationKey', 'destinationKey', 'createdAt']);
@@ -41,10 +42,13 @@ async function findKnownItems(
   );
   const rows = await items.where(isAnyOf('id', ids)).where(isItemOwnedBy(user.id)).unionAll(keyQueries).execute();
 
-  // An item with the URL itself replaces a short link to that URL.
-  const knownItems = new Map(rows.map((row) => [row.destinationKey, row]));
-  for (const row of rows) {
-    knownItems.set(row.id, row).set(row.deduplicationKey, row);
+  const knownItems = new Map(rows.map((row) => [row.id, row]));
+  for (const column of KEY_COLUMNS) {
+    for (const row of rows) {
+      if (row[column] !== null) {
+        knownItems.set(row[column], row);
+      }
+    }
   }
   return knownItems;
 }

@@ -88,12 +88,23 @@ export async function listSharedItems(services: Services, viewer: Viewer, cursor
   return { items, nextCursor };
 }
 
-/** An `itemLink` viewer sees one item, and so needs no `itemId`. */
-export async function getSharedItem(services: Services, viewer: Viewer, itemId?: string): Promise<SharedItem> {
+async function readVisibleItem(
+  services: Services,
+  viewer: Viewer,
+  condition: Expression<boolean>,
+): Promise<SharedItem> {
   const row = await selectVisibleItems(services.database, viewer, extractedText)
-    .where(itemId ? sql<boolean>`items.id = ${itemId}` : sql.lit(true))
+    .where(condition)
     .executeTakeFirstOrThrow(() => new ApiError('not_found', 'The item is not shared with the viewer'));
   const text = getVisibleText(row);
   const isExcerpt = row.type === 'link' || row.type === 'document';
   return serializeSharedItem(services, viewer, row, isExcerpt ? ellipsizeText(text, MAX_EXCERPT_LENGTH) : text);
+}
+
+export function getSharedItem(services: Services, viewer: Viewer, itemId: string): Promise<SharedItem> {
+  return readVisibleItem(services, viewer, sql`items.id = ${itemId}`);
+}
+
+export function getPublishedItem(services: Services, slug: string): Promise<SharedItem> {
+  return readVisibleItem(services, { kind: 'itemLink', slug }, sql`items.public_slug = ${slug}`);
 }

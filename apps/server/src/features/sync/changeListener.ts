@@ -7,7 +7,7 @@ const RECONNECT_DELAY_MS = 500;
 const KEEP_ALIVE_DELAY_MS = 30_000;
 
 export interface ChangeListener {
-  /** Calls `callback` after any process changes the user's items, account or sessions. Returns its removal. */
+  /** Calls `callback` after any process changes data that the user sees. Returns the unsubscribe function. */
   subscribeToUser(userId: string, callback: () => void): () => void;
   stop(): Promise<void>;
 }

@@ -1,3 +1,4 @@
+import type { TeamMember } from '@save-search/contract';
 import { runAsUser, type Transaction } from '../../database/database.ts';
 import type { User } from '../../database/tables/accounts.ts';
 import { ApiError } from '../../http/apiError.ts';
@@ -5,32 +6,26 @@ import type { Services } from '../../services.ts';
 import { generateInviteToken } from './invites.ts';
 import { updateTeam } from './teams.ts';
 
-class MemberNotFoundError extends ApiError {
-  constructor(teamId: string, userId: string) {
-    super('not_found', `Team ${teamId} has no member with ID ${userId}`);
-  }
-}
-
-export async function assertMembership(transaction: Transaction, teamId: string, userId: string): Promise<void> {
-  await transaction
+function readMembership(transaction: Transaction, teamId: string, userId: string): Promise<Pick<TeamMember, 'role'>> {
+  return transaction
     .selectFrom('teamMembers')
     .select('role')
     .where('teamId', '=', teamId)
     .where('userId', '=', userId)
-    .executeTakeFirstOrThrow(() => new MemberNotFoundError(teamId, userId));
+    .executeTakeFirstOrThrow(() => new ApiError('not_found', `Team ${teamId} has no member with ID ${userId}`));
+}
+
+export async function assertMembership(transaction: Transaction, teamId: string, userId: string): Promise<void> {
+  await readMembership(transaction, teamId, userId);
 }
 
 /** The deletion cascades to the member's shares with the team, and to the items that they added to its tags. */
 async function deleteMembership(transaction: Transaction, teamId: string, userId: string): Promise<void> {
-  const { role } = await transaction
-    .deleteFrom('teamMembers')
-    .where('teamId', '=', teamId)
-    .where('userId', '=', userId)
-    .returning('role')
-    .executeTakeFirstOrThrow(() => new MemberNotFoundError(teamId, userId));
+  const { role } = await readMembership(transaction, teamId, userId);
   if (role === 'owner') {
     throw new ApiError('forbidden', `User ${userId} owns team ${teamId}, and can only delete it`);
   }
+  await transaction.deleteFrom('teamMembers').where('teamId', '=', teamId).where('userId', '=', userId).execute();
 }
 
 export async function removeMember(

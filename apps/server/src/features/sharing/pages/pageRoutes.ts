@@ -4,7 +4,7 @@ import { sendOpenAppPage } from '../../../http/pages/openAppPage.ts';
 import { pageRoute } from '../../../http/pages/pageRoute.ts';
 import type { App } from '../../../http/types.ts';
 import type { Services } from '../../../services.ts';
-import { getSharedItem, listSharedItems } from '../sharedItems.ts';
+import { getPublishedItem, getSharedItem, listSharedItems } from '../sharedItems.ts';
 import { getPublicTag } from '../sharedTags.ts';
 import { sendItemPage } from './itemPage.tsx';
 import { sendTagPage } from './tagPage.tsx';
@@ -19,7 +19,7 @@ export function registerPageRoutes(app: App, services: Services): void {
     url: getPublicItemPath(':slug'),
     schema: { hide: true, params: slugParamsSchema },
     async handler({ params: { slug } }, reply) {
-      const item = await getSharedItem(services, { kind: 'itemLink', slug });
+      const item = await getPublishedItem(services, slug);
       return sendItemPage(reply, { item, url: settings.publicUrl + getPublicItemPath(slug) });
     },
   });
