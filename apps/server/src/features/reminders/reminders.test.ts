@@ -167,7 +167,7 @@ describe('delivery', () => {
     expect(listSentContents()).toEqual([]);
   });
 
-  it.each([{ planExpiresAt: FRIDAY_NOON }, { deletionRequestedAt: FRIDAY_NOON }])(
+  it.each([{ plan: 'free' }, { planExpiresAt: FRIDAY_NOON }, { deletionRequestedAt: FRIDAY_NOON }])(
     'skips a user with %j',
     async (columns) => {
       await createReminder();

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import type { Transaction } from '../../database/database.ts';
 import { BATCH_SIZE, processBatches } from '../../jobs/processBatches.ts';
 import type { Services } from '../../services.ts';
+import { buildPremiumCondition } from '../accounts/plans.ts';
 import { sendNotifications } from '../notifications/sendNotifications.ts';
 import { selectReminders } from './reminderQueries.ts';
 
@@ -13,9 +14,8 @@ async function sendReminderBatch(services: Services, transaction: Transaction): 
     .select(['reminders.ownerId', 'users.locale'])
     .where('reminders.status', '=', 'scheduled')
     .where('reminders.dueAt', '<=', now)
-    .where('users.deletionRequestedAt', 'is', null)
     // `endLapsedPlans` cancels the reminders of an expired plan.
-    .where((builder) => builder('users.planExpiresAt', 'is', null).or('users.planExpiresAt', '>', now))
+    .where(buildPremiumCondition(now))
     .orderBy('reminders.dueAt')
     .limit(BATCH_SIZE)
     .forUpdate('reminders')
