@@ -13,7 +13,7 @@ const annotationsSchema = z.array(
   z.object({ url: z.string(), highlights: z.array(z.object({ quote: z.string().nullish() })) }),
 );
 
-/** Joins the highlights of a Pocket ZIP file to its links. An unreadable annotation file is an invalid record. */
+/** Joins the highlights of a Pocket ZIP file to its links. A malformed or oversized annotation file is an invalid record. */
 export async function* addPocketHighlights(
   records: AsyncIterable<ImportRecord>,
   files: ImportFile[],
@@ -22,7 +22,8 @@ export async function* addPocketHighlights(
   let byteCount = 0;
   for (const file of files.filter(({ path }) => ANNOTATIONS_PATH.test(path))) {
     byteCount += file.sizeBytes;
-    const annotations = byteCount <= MAX_ANNOTATION_BYTES && parseJson(annotationsSchema, await text(readText(file)));
+    const isWithinLimit = byteCount <= MAX_ANNOTATION_BYTES;
+    const annotations = isWithinLimit ? parseJson(annotationsSchema, await text(readText(file))) : undefined;
     if (!annotations) {
       yield { kind: 'invalid', reason: 'malformed_record', title: file.path };
       continue;

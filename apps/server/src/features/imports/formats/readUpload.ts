@@ -37,7 +37,7 @@ async function* concatenateRecords(parts: ParsedUpload[]): AsyncGenerator<Import
   }
 }
 
-/** `textFiles` are the members of `files` that can hold records. */
+/** `textFiles` can hold records, and `files` their attachments or highlights. */
 async function parseFiles(textFiles: ImportFile[], files: ImportFile[], settings: ChatSettings): Promise<ParsedUpload> {
   const transcripts: ImportFile[] = [];
   const linkParts: ParsedUpload[] = [];
@@ -87,5 +87,5 @@ export async function readUpload<Result>(
   if (ZIP_SIGNATURES.some((signature) => head.startsWith(signature))) {
     return readZipArchive(path, async (files) => readRecords(await parseZipEntries(files, settings)));
   }
-  return readRecords(await parseFiles([file], [file], settings));
+  return readRecords(await parseFiles([file], [], settings));
 }

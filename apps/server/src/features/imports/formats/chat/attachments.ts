@@ -22,8 +22,8 @@ const ANDROID_OMITTED_MEDIA = /^<(?![a-z]+>)[\p{L}\p{M} ]+> *(?:\n|$)/u;
 const IOS_ATTACHMENT = /<[^<>\d]{1,30}(\d{8}-([^<>\n]{1,255}?))\s?>/;
 /** Matches "image omitted" in any language. */
 const IOS_OMITTED_MEDIA = /^[\p{L}\p{M} ]+$/u;
-/** Matches "Train ticket.pdf • 1 page", which iOS writes before a document's attachment. */
-const IOS_DOCUMENT_SUMMARY = /^[^\n]+ • \p{Nd}+ [^\n•]{1,20}$/u;
+/** Matches the end of "Train ticket.pdf • 1 page", which iOS writes before a document's attachment. */
+const PAGE_COUNT_SUFFIX = / • \p{Nd}+ [^\n•]{1,20}$/u;
 
 function findAndroidAttachment(text: string, findFile: FindFile): Attachment | undefined {
   if (text === '' || ANDROID_OMITTED_MEDIA.test(text)) {
@@ -46,16 +46,16 @@ function findIosAttachment(
   if (!reference && !isOmitted) {
     return undefined;
   }
-  const caption = text.replace(reference ?? generatedText, '').trim();
-  return { fileName, file: findFile(entryName), caption: caption.replace(IOS_DOCUMENT_SUMMARY, '') };
+  return { fileName, file: findFile(entryName), caption: text.replace(reference ?? generatedText, '').trim() };
+}
+
+/** A document without a caption has its name in that position. */
+function hasGeneratedCaption({ fileName, caption }: Attachment): boolean {
+  return [fileName, parse(fileName).name].includes(caption.replace(PAGE_COUNT_SUFFIX, ''));
 }
 
 export function findAttachment(message: ChatMessage, findFile: FindFile): Attachment | undefined {
   const attachment =
     message.platform === 'ios' ? findIosAttachment(message, findFile) : findAndroidAttachment(message.text, findFile);
-  // A document without a caption has its name in that position.
-  if (attachment && [attachment.fileName, parse(attachment.fileName).name].includes(attachment.caption)) {
-    return { ...attachment, caption: '' };
-  }
-  return attachment;
+  return attachment && hasGeneratedCaption(attachment) ? { ...attachment, caption: '' } : attachment;
 }

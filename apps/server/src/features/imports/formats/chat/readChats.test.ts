@@ -91,6 +91,11 @@ describe('attachments', () => {
       { fileName: 'A b.pdf', note: '' },
     ],
     ['00000005-PHOTO.jpg', `\u200E${IOS}Lunch \u200E< pièce jointe : 00000005-PHOTO.jpg >`, { note: 'Lunch' }],
+    [
+      '00000005-PHOTO.jpg',
+      `\u200E${IOS}Dinner • 4 people \u200E<attached: 00000005-PHOTO.jpg>`,
+      { note: 'Dinner • 4 people' },
+    ],
   ])('finds the entry %s', async (entryName, transcript, expectedFields) => {
     const zip = await buildZip({ [entryName]: 'content', 'Chat.txt': transcript });
 
