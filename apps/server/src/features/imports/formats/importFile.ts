@@ -16,6 +16,8 @@ export interface ImportFile {
 export const MAX_TOKEN_LENGTH = 5_000_000;
 
 const HEAD_BYTES = 16_384;
+/** Text is UTF-8 unless it has a byte order mark. Only HTML can also declare a charset. */
+const SNIFFER_OPTIONS = { plain: { transportLayerEncodingLabel: 'utf-8' }, html: { defaultEncoding: 'utf-8' } };
 /** A CR at the end of a chunk is not a line break yet, because the next chunk can start with its LF. */
 const LINE_BREAK = /\r\n|\n|\r(?!$)/;
 
@@ -35,24 +37,23 @@ async function readHeadBytes(file: ImportFile): Promise<Buffer> {
   return head.subarray(0, HEAD_BYTES);
 }
 
-function sniffEncoding(headBytes: Buffer): string {
-  return getEncoding(headBytes, { defaultEncoding: 'utf-8' });
-}
-
 /** Returns the first text of `file`, for format detection. */
 export async function readHead(file: ImportFile): Promise<string> {
   const headBytes = await readHeadBytes(file);
-  return new TextDecoder(sniffEncoding(headBytes)).decode(headBytes);
+  return new TextDecoder(getEncoding(headBytes, SNIFFER_OPTIONS.plain)).decode(headBytes);
 }
 
 /** Throws `unsupported_encoding` instead of replacing the characters that it cannot decode. */
-export async function* readText(file: ImportFile): AsyncGenerator<string> {
-  const decoder = new TextDecoder(sniffEncoding(await readHeadBytes(file)), { fatal: true });
+export async function* readText(file: ImportFile, format: 'plain' | 'html' = 'plain'): AsyncGenerator<string> {
+  const encoding = getEncoding(await readHeadBytes(file), SNIFFER_OPTIONS[format]);
+  let decoder: TextDecoder | undefined;
   for await (const chunk of file.readChunks()) {
     try {
+      // The constructor throws for an encoding that Node lacks.
+      decoder ??= new TextDecoder(encoding, { fatal: true });
       yield toStorableText(decoder.decode(chunk, { stream: true }));
     } catch (cause) {
-      throw new ImportFileError('unsupported_encoding', `The file is not valid ${decoder.encoding}`, { cause });
+      throw new ImportFileError('unsupported_encoding', `The file cannot be decoded as ${encoding}`, { cause });
     }
   }
 }

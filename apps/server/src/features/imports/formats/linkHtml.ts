@@ -20,7 +20,7 @@ export async function* readLinkHtml(file: ImportFile, source: LinkSource): Async
   const handler = new LinkHtmlHandler(source);
   const parser = new Parser(handler);
   let lengthSinceLastLink = 0;
-  for await (const text of readText(file)) {
+  for await (const text of readText(file, 'html')) {
     parser.write(text);
     const links = handler.takeLinks();
     lengthSinceLastLink = links.length > 0 ? 0 : lengthSinceLastLink + text.length;

@@ -128,12 +128,28 @@ describe('ZIP files', () => {
   });
 });
 
+describe('a charset declaration', () => {
+  it('applies to an HTML file', async () => {
+    const html =
+      '<!DOCTYPE NETSCAPE-Bookmark-file-1><META CHARSET=latin1><DL><DT><A HREF="https://a.example/">Crème</A>';
+
+    expect(await parseRecords(Buffer.from(html, 'latin1'))).toMatchObject([{ title: 'Crème' }]);
+  });
+
+  it('is only text in a CSV file', async () => {
+    const csv = 'title,url,time_added,tags,status\n<meta charset=latin1> Crème,https://a.example/,1700000000,,unread';
+
+    expect(await parseRecords(csv)).toMatchObject([{ title: '<meta charset=latin1> Crème' }]);
+  });
+});
+
 describe('unusable files', () => {
   it.each([
     ['no_records', 'an empty file', ''],
     ['unknown_format', 'a web page', '<!doctype html><title>News</title><a href="https://example.com">Home</a>'],
     ['unknown_format', 'a password export', PASSWORDS_CSV],
     ['unsupported_encoding', 'CSV in Windows-1252', Buffer.from(POCKET_CSV, 'latin1')],
+    ['unsupported_encoding', 'a rare charset', '<!DOCTYPE NETSCAPE-Bookmark-file-1><META CHARSET=iso-2022-kr>'],
     ['ambiguous_date', 'only rounded timestamps', POCKET_CSV.replace('1700000000', '1.7E+09')],
     ['ambiguous_date', 'only regional dates', POCKET_CSV.replace('1700000000', '03/04/2024 10:00')],
     ['file_corrupt', 'a row of 6 MB', POCKET_CSV + 'x'.repeat(6_000_000)],
