@@ -1,4 +1,6 @@
+export { describeFile } from './describeFile.ts';
 export { selectLanguageTag, selectLocale } from './languageTags.ts';
+export { createNumberFormatter, type NumberFormatter } from './numberFormatter.ts';
 export {
   detectTextDirection,
   FIRST_STRONG_ISOLATE,

@@ -1,7 +1,7 @@
+import { createNumberFormatter, type NumberFormatter } from '@save-search/locales';
 import { createContext, useContext, useMemo, useSyncExternalStore, type ReactElement, type ReactNode } from 'react';
 import { subscribeToForeground } from '../../device/foreground';
 import { createDateFormatter, type DateFormatter } from './dateFormatter';
-import { createNumberFormatter, type NumberFormatter } from './numberFormatter';
 import { useLanguageTag } from './useLocale';
 
 export interface Formatter extends DateFormatter, NumberFormatter {

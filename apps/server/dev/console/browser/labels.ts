@@ -1,15 +1,13 @@
+import { createNumberFormatter } from '@save-search/locales';
 import type { ChatContent } from '../consoleContract.ts';
 
 export const PLAN_NAMES = { premium: 'Premium', free: 'Free' };
 
+export const { formatDuration, formatFileSize } = createNumberFormatter('en');
+
 /** Formats a North American number: "15550009000" becomes "+1 555 000 9000". */
 export function formatPhone(phone: string): string {
   return phone.replace(/^(\d)(\d{3})(\d{3})/, '+$1 $2 $3 ');
-}
-
-export function formatFileSize(sizeBytes: number): string {
-  const [value, unit] = sizeBytes < 1e6 ? [Math.ceil(sizeBytes / 1e3), 'kilobyte'] : [sizeBytes / 1e6, 'megabyte'];
-  return value.toLocaleString('en', { style: 'unit', unit, maximumFractionDigits: 1 });
 }
 
 /** Returns the line that stands for `content` in a quote. */

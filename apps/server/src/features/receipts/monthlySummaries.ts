@@ -1,5 +1,5 @@
 import { MONTHLY_SUMMARY_TIME, type ReceiptMonth } from '@save-search/contract';
-import { getTranslator } from '@save-search/locales';
+import { createNumberFormatter, getTranslator } from '@save-search/locales';
 import { DateTime } from 'luxon';
 import type { Transaction } from '../../database/database.ts';
 import type { User } from '../../database/tables/accounts.ts';
@@ -39,9 +39,8 @@ function buildNotice(user: User, { month, rowCount, totals }: ReceiptMonth, tagN
   const t = getTranslator(user.locale);
   const locale = getRegionalLocale(user);
   const monthName = DateTime.fromISO(month, { locale }).toLocaleString(MONTH_FORMAT);
-  const amounts = totals.map(({ amount, currency }) =>
-    Number(amount).toLocaleString(locale, { style: 'currency', currency }),
-  );
+  const { formatMoney } = createNumberFormatter(locale);
+  const amounts = totals.map(({ amount, currency }) => formatMoney(amount, currency));
   return {
     kind: 'monthly_summary',
     month: tagName ? t('receipts.summary.monthWithTag', { month: monthName, tag: tagName }) : monthName,

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ItemSummary } from '@save-search/contract';
+import { describeFile } from '@save-search/locales';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card, Column, Icon, Row, spacing, Spinner, Text, useFormatter } from '../../../ui';
-import { describeFile } from '../../items/itemTexts';
 import { ItemThumbnail } from '../../items/ItemThumbnail';
 import { getFileName, isPdf } from '../itemFiles';
 import { usePreviewWidth } from '../usePreviewWidth';

@@ -2,10 +2,7 @@ import { Pause, Play } from 'lucide-preact';
 import type { VNode } from 'preact';
 import { useEffect, useRef, useState } from 'preact/hooks';
 import { IconButton } from '../controls.tsx';
-
-function formatDuration(seconds: number): string {
-  return `${Math.floor(seconds / 60)}:${String(Math.floor(seconds % 60)).padStart(2, '0')}`;
-}
+import { formatDuration } from '../labels.ts';
 
 /** A browser finds the duration of an Ogg file by seeking, which a blob supports and the console's file route does not. */
 function useBlobUrl(url: string): string | undefined {

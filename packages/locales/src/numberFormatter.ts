@@ -1,5 +1,6 @@
-import { getTranslator, selectLocale } from '@save-search/locales';
 import { Duration } from 'luxon';
+import { selectLocale } from './languageTags.ts';
+import { getTranslator } from './translators.ts';
 
 export interface NumberFormatter {
   /** "1,204" */
@@ -48,6 +49,7 @@ export function createNumberFormatter(languageTag: string): NumberFormatter {
     formatFileSize,
     formatNumber: (value) => numberFormat.format(value),
     formatPercent: (fraction) => percentFormat.format(fraction),
+    // A double keeps all 12 digits of an amount, and Hermes formats only numbers.
     formatMoney: (amount, currency) => Number(amount).toLocaleString(languageTag, { style: 'currency', currency }),
     formatAmount: (amount) => amountFormat.format(Number(amount)),
   };
