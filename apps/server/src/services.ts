@@ -40,6 +40,6 @@ export interface Services {
   pageFetcher: PageFetcher;
 }
 
-export async function closeServices(services: Services): Promise<void> {
-  await Promise.all([services.ai.close(), services.extractor.close(), services.database.destroy()]);
+export async function closeServices({ ai, extractor, push, database }: Services): Promise<void> {
+  await Promise.all([ai.close(), extractor.close(), push.close?.(), database.destroy()]);
 }

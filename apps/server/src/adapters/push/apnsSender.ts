@@ -14,10 +14,6 @@ interface ApnsOptions {
   connection?: Pick<ProviderOptions, 'address' | 'port' | 'rejectUnauthorized'>;
 }
 
-interface ApnsSender extends PushSender<ApnsDevice> {
-  close(): Promise<void>;
-}
-
 function classifyFailure({ status, response }: ResponseFailure): PushResult {
   const statusCode = Number(status ?? 0);
   const reason = response?.reason ?? 'ConnectionError';
@@ -29,7 +25,13 @@ function classifyFailure({ status, response }: ResponseFailure): PushResult {
   return { outcome: isTransient ? 'unavailable' : 'rejected', reason };
 }
 
-export function createApnsSender({ privateKey, keyId, teamId, bundleId, connection }: ApnsOptions): ApnsSender {
+export function createApnsSender({
+  privateKey,
+  keyId,
+  teamId,
+  bundleId,
+  connection,
+}: ApnsOptions): PushSender<ApnsDevice> {
   const providers = new Map<ApnsDevice['apnsEnvironment'], Provider>();
 
   return {

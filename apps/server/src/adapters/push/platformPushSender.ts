@@ -26,5 +26,6 @@ export function createPlatformPushSender(config: PushConfig): PushSender {
       const result = device.provider === 'apns' ? apns?.sendPush(device, message) : fcm?.sendPush(device, message);
       return result ?? NOT_CONFIGURED;
     },
+    close: apns?.close,
   };
 }

@@ -18,4 +18,6 @@ export type PushResult =
 export interface PushSender<Device extends PushDevice = PushDevice> {
   /** Can throw for a network error, which is worth a retry. */
   sendPush(device: Device, message: PushMessage): Promise<PushResult>;
+  /** For a sender that keeps connections open. */
+  close?(): Promise<void>;
 }
