@@ -5,6 +5,7 @@ export * from './deriveTitle.ts';
 export { foldCaseAndAccents } from './foldCaseAndAccents.ts';
 export * from './getHostName.ts';
 export * from './parseContext.ts';
+export type { DateOrder } from './reminders/dateOrder.ts';
 export { parseReminder, type ParsedReminder } from './reminders/parseReminder.ts';
 export { isReminderCommand } from './reminders/reminderText.ts';
 export * from './search/index.ts';

@@ -1,5 +1,5 @@
 import * as labels from './data/amountLabels.ts';
-import { type Amount, findAmounts } from './findAmounts.ts';
+import { type Amount, findAmounts, joinDigitGroups } from './findAmounts.ts';
 import { compilePhrases, countWords, type Reading } from './receiptText.ts';
 
 export type LineRole =
@@ -42,8 +42,9 @@ export function findAmountLines(reading: Reading, currency: string): AmountLine[
     const nextLine = reading[index + 1]?.normalized ?? '';
     const isAmountOnNextLine = role !== 'item' && !/\d/.test(normalized) && !OWN_LABEL.test(nextLine);
     const amountText = isAmountOnNextLine ? nextLine : normalized;
-    const amounts = findAmounts(amountText, currency);
-    const amount = amounts.findLast(({ isFormatted }) => isFormatted) ?? amounts.at(-1);
+    // On an item's line, `2 450` is a quantity and a price.
+    const amounts = findAmounts(role === 'item' ? amountText : joinDigitGroups(amountText, currency), currency);
+    const amount = selectAmount(amounts, normalized);
     if (!amount) {
       return [];
     }
@@ -55,6 +56,15 @@ export function findAmountLines(reading: Reading, currency: string): AmountLine[
 
 export function isTotalLine({ role }: AmountLine): boolean {
   return role === 'finalTotal' || role === 'total';
+}
+
+/** A line ends with its amount, except that `Total 18.40 incl. VAT 3.07` ends with the tax. */
+function selectAmount(amounts: Amount[], line: string): Amount | undefined {
+  const formattedAmounts = amounts.filter(({ isFormatted }) => isFormatted);
+  if (isTaxInclusiveTotal(line)) {
+    formattedAmounts.sort((first, second) => first.cents - second.cents);
+  }
+  return formattedAmounts.at(-1) ?? amounts.at(-1);
 }
 
 function classifyLine(line: string): LineRole {

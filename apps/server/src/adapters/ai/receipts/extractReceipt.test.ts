@@ -45,6 +45,7 @@ describe('amount', () => {
     ['total savings', 'Total 18.40\nTotal savings 25.00'],
     ['an item count', 'Total items 30\nTotal 18.40'],
     ['the sum row of a tax table', 'Total incl. VAT 18.40\nTotal 17.20 1.20'],
+    ['the tax on the same line', 'Lunch 14.40\nCoffee 4.00\nTotal £18.40 (incl. VAT £3.07)'],
     ['a tip suggestion', 'Total 18.40\nSuggested tip\n20% 3.68'],
     ['the time on the same line', 'Total 18.40 04.03.2026 12:30'],
   ])('is not %s', (_name, text) => {
@@ -62,6 +63,15 @@ describe('amount', () => {
 
   it('can be a whole number', () => {
     expect(extractFromText('Tea 2 40\nTotal Rs. 450').amount).toBe('450.00');
+  });
+
+  it.each([
+    ['Total TTC 1 250 €', '1250.00'],
+    ['Total 12 500 kr', '12500.00'],
+    ['Total 1 234.50 CHF', '1234.50'],
+    ['Total 3 450.00 INR', '450.00'],
+  ])('reads the space in %j as in its country', (text, expectedAmount) => {
+    expect(extractFromText(text).amount).toBe(expectedAmount);
   });
 
   it('has three fraction digits in Kuwait', () => {
@@ -124,6 +134,10 @@ describe('currency', () => {
     ['Total $9.00', 'Europe/Berlin', 'USD'],
     ['Austin, TX 78701\nTotal $9.00', 'America/Toronto', 'USD'],
     ['Plan $9.00\nTotal $9.00 USD', 'America/Toronto', 'USD'],
+    ['Total HK$180.00', 'Europe/London', 'HKD'],
+    ['Total S$9.00', 'Europe/London', 'SGD'],
+    ['Total US$9.00', 'Asia/Singapore', 'USD'],
+    ['CIF cream 2.00\nTotal 2.00', 'Europe/London', 'GBP'],
     ['75011 Paris\nTotal 9,00', 'America/New_York', 'EUR'],
     ['Brussels sprouts 9.00', 'America/New_York', 'USD'],
   ])('reads %j in %s as %s', (text, timezone, expectedCurrency) => {

@@ -1,4 +1,4 @@
-import { THREE_DECIMAL_CURRENCIES } from './data/currencies.ts';
+import { SPACE_GROUPED_CURRENCIES, THREE_DECIMAL_CURRENCIES } from './data/currencies.ts';
 
 /** The largest value of a `decimal(12,2)` column. */
 const MAX_CENTS = 999_999_999_999;
@@ -14,6 +14,8 @@ const ILLEGIBLE_NUMBER = /§[\d.,]+/g;
 const SPACED_DECIMAL_SEPARATOR = /(?<=\d) ?([.,]) ?(?=\d\d(?![\d.,]))/g;
 /** A space that groups digits, as in French: `1 234,50`. */
 const GROUPING_SPACE = /(?<=(?<![\d.,])\d{1,3}) (?=(?:\d{3} )*\d{3},\d\d(?!\d))/g;
+/** A space that can group digits: `1 250`, `1 234.50`. */
+const POSSIBLE_GROUPING_SPACE = /(?<=(?<![\d.,])\d{1,3}) (?=\d{3}(?!\d))/g;
 /** `18`, `1'234.50`. */
 const NUMBER_TOKEN = /\d+(?:[.,']\d+)*/g;
 /** `18`, `18.40`, `1.234,5`, `1,23,456.00`, `45.000`. */
@@ -37,6 +39,11 @@ export function findAmounts(line: string, currency: string): Amount[] {
     .replace(GROUPING_SPACE, '')
     .match(NUMBER_TOKEN);
   return (tokens ?? []).flatMap((token) => parseAmount(token, currency) ?? []);
+}
+
+/** `1 250` gives `1'250` if `currency` is written with spaces between groups of digits. */
+export function joinDigitGroups(line: string, currency: string): string {
+  return SPACE_GROUPED_CURRENCIES.includes(currency) ? line.replace(POSSIBLE_GROUPING_SPACE, "'") : line;
 }
 
 function parseAmount(token: string, currency: string): Amount | null {

@@ -1,4 +1,5 @@
 import { LOCALES } from '@save-search/contract';
+import type { DateOrder } from '@save-search/text';
 import { DateTime, Info } from 'luxon';
 import { DATE_LABELS, OTHER_DATE_LABELS } from './data/documentWords.ts';
 import { compilePhrases, normalizeText, type ReceiptLine } from './receiptText.ts';
@@ -39,8 +40,6 @@ const MONTH_BY_NAME = new Map(
     names.map((name, index) => [normalizeText(name).replace(ABBREVIATION_MARK, ''), index + 1] as const),
   ),
 );
-
-export type DateOrder = 'dayFirst' | 'monthFirst';
 
 type DateFields = Partial<Record<'year' | 'month' | 'day', string>>;
 

@@ -1,8 +1,7 @@
-import type { ParseContext } from '@save-search/text';
+import type { DateOrder, ParseContext } from '@save-search/text';
 import { getAllTimezones, getCountryForTimezone } from 'countries-and-timezones';
 import countryToCurrency from 'country-to-currency';
 import { MONTH_FIRST_COUNTRIES, REGION_WORDS_BY_CURRENCY, US_STATE_CODES } from './data/currencies.ts';
-import type { DateOrder } from './findDate.ts';
 import { compilePhrases, type ReceiptLine } from './receiptText.ts';
 import { tallyVotes } from './votes.ts';
 

@@ -11,8 +11,13 @@ export const CURRENCY_SIGNS: CurrencySign[] = [
     currencies: ['USD', 'CAD', 'AUD', 'NZD', 'SGD', 'HKD', 'TWD', 'MXN', 'ARS', 'CLP', 'COP', 'UYU'],
   },
   { signs: 'us$', currencies: ['USD'] },
-  { signs: 'ca$', currencies: ['CAD'] },
+  { signs: 'c$, ca$', currencies: ['CAD'] },
   { signs: 'a$, au$', currencies: ['AUD'] },
+  { signs: 'nz$', currencies: ['NZD'] },
+  { signs: 's$, sg$', currencies: ['SGD'] },
+  { signs: 'hk$', currencies: ['HKD'] },
+  { signs: 'nt$', currencies: ['TWD'] },
+  { signs: 'mx$', currencies: ['MXN'] },
   { signs: 'r$', currencies: ['BRL'] },
   { signs: '€, euro, euros', currencies: ['EUR'] },
   { signs: '£', currencies: ['GBP', 'EGP'] },
@@ -42,7 +47,7 @@ export const CURRENCY_CODES =
 
 /** Tax identifiers, legal forms and country names, which locate a receipt that prints no currency sign. */
 export const REGION_WORDS_BY_CURRENCY: Record<string, string> = {
-  EUR: 'mwst, ust, gmbh, tva, siret, ttc, btw, kvk, cif, nif, partita iva, p.iva, deutschland, españa, nederland',
+  EUR: 'mwst, ust, gmbh, tva, siret, ttc, btw, kvk, c.i.f, nif, partita iva, p.iva, deutschland, españa, nederland',
   BRL: 'cnpj, icms, nfc-e, cupom fiscal',
   MXN: 'rfc, s.a. de c.v',
   ARS: 'c.u.i.t',
@@ -58,8 +63,11 @@ export const REGION_WORDS_BY_CURRENCY: Record<string, string> = {
 /** Currencies with three fraction digits, in which `12.500` is twelve and a half. */
 export const THREE_DECIMAL_CURRENCIES = ['BHD', 'JOD', 'KWD', 'LYD', 'OMR', 'TND'];
 
+/** Currencies of countries that write `1 250`. Elsewhere, `Total 2 450` has an item count before the amount. */
+export const SPACE_GROUPED_CURRENCIES = ['CHF', 'CZK', 'EUR', 'HUF', 'NOK', 'PLN', 'SEK', 'ZAR'];
+
 /** The countries that write the month before the day. */
-export const MONTH_FIRST_COUNTRIES = ['US', 'PR', 'CA', 'PH'];
+export const MONTH_FIRST_COUNTRIES = ['US', 'AS', 'GU', 'MP', 'PR', 'VI', 'CA', 'PH'];
 
 /** Idaho is left out, because `Terminal ID 12345` is no address. */
 export const US_STATE_CODES =
