@@ -33,7 +33,7 @@ const DAY_PARTS = new Map<string, DayPart>([
   ['<morning>', { defaultHour: 9, earliestHour: 0 }],
   ['<afternoon>', { defaultHour: 15, earliestHour: 10 }],
   ['<evening>', { defaultHour: 19, earliestHour: 13 }],
-  ['<night>', { defaultHour: 22, earliestHour: 18 }],
+  ['<night>', { defaultHour: 22, earliestHour: 17 }],
 ]);
 const PREFIXES = [...DAY_PARTS.keys(), '<prefix>', '<next>', '<subject>', 'at', 'on', 'of', 'the'];
 const SUFFIXES = [...DAY_PARTS.keys(), '<suffix>', '<next>'];

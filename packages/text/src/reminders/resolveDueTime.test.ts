@@ -30,6 +30,7 @@ describe('due time', () => {
     ['tomorrow evening', '2027-01-07 19:00'],
     ['the day after tomorrow at noon', '2027-01-08 12:00'],
     ['tonight', '2027-01-06 22:00'],
+    ['tonight at 5:30', '2027-01-06 17:30'],
     ['tonight at 8', '2027-01-06 20:00'],
     ['tonight at 1am', '2027-01-07 01:00'],
     ['at midnight', '2027-01-07 00:00'],
@@ -102,4 +103,20 @@ describe('DST', () => {
   ])('%s', (_name, message, expectedInstant) => {
     expect(parseAt(message, eveOfDst).dueAt.toISOString()).toBe(expectedInstant);
   });
+});
+
+describe('in the evening', () => {
+  it.each([
+    ['en', 'at 10:30', '2027-01-06 22:30'],
+    ['en', 'today at half past ten', '2027-01-06 22:30'],
+    ['de', 'um halb elf', '2027-01-06 22:30'],
+    ['en', 'at 09:30', '2027-01-07 09:30'],
+    ['pt', 'às 10h30', '2027-01-07 10:30'],
+  ])('resolves the %s text "%s" to %s', (locale, message, expected) => {
+    expect(parseAt(message, { locale, localNow: '2027-01-06T20:00' })).toMatchObject({ dueAt: expected });
+  });
+});
+
+it('resolves February 29 to the next leap year', () => {
+  expect(parseAt('Feb 29', { localNow: '2028-03-01T10:00' })).toMatchObject({ dueAt: '2032-02-29 09:00' });
 });

@@ -8,8 +8,8 @@ const DEFAULT_HOUR = 9;
 /** Without "am" or a part of the day, "at 6" is 18:00 and "at 7" is 07:00. */
 const EARLIEST_PLAIN_HOUR = 7;
 
-/** "05:00" and "10:30", but not "5:00". */
-const TWO_DIGIT_HOUR_PATTERN = /\b\d\d[:.]\d\d\b/;
+/** "05:00", and "10:30:00", which is the translation of "10h30". "10:30" can be on either clock. */
+const TWENTY_FOUR_HOUR_PATTERN = /\b0\d[:.]\d\d\b|:\d\d:00\b/;
 /** "5 pm" */
 const MERIDIEM_PATTERN = /\b[ap]m\b/;
 /** "friday next week", "last friday" */
@@ -33,7 +33,7 @@ function listHours({ weekday, time, dayPart }: TimeExpression, vocabulary: Vocab
     const dayPartHour = findClockHour(hour, dayPart.earliestHour);
     return [isExplicit && dayPartHour % 24 !== hour ? hour : dayPartHour];
   }
-  if (isExplicit || hour === 0 || vocabulary.uses24HourClock || TWO_DIGIT_HOUR_PATTERN.test(time.text)) {
+  if (isExplicit || hour === 0 || vocabulary.uses24HourClock || TWENTY_FOUR_HOUR_PATTERN.test(time.text)) {
     return [hour];
   }
 
@@ -53,7 +53,8 @@ function listDaysOfDate(date: ParsedResult, today: DateTime): DateTime[] {
     return [parsedDay];
   }
   if (date.start.isCertain('month')) {
-    return [today.year, today.year + 1].map((year) => DateTime.utc(year, parsedDay.month, parsedDay.day));
+    // "February 29" can be four years away.
+    return [0, 1, 2, 3, 4].map((yearCount) => DateTime.utc(today.year + yearCount, parsedDay.month, parsedDay.day));
   }
   const months = [0, 1, 2].map((monthCount) => today.plus({ months: monthCount }));
   return months.map(({ year, month }) => DateTime.utc(year, month, parsedDay.day));
