@@ -57,6 +57,8 @@ describe('parseQuery', () => {
     ['last weekend', buildRange('2026-09-12', '2026-09-14')],
     ['on Friday', buildRange('2026-09-11', '2026-09-12')],
     ['last Wednesday', buildRange('2026-09-09', '2026-09-10')],
+    ['this Wednesday', buildRange('2026-09-16', '2026-09-17')],
+    ['from June last year', buildRange('2025-06-01', '2025-07-01')],
     ['in May', buildRange('2026-05-01', '2026-06-01')],
     ['in December', buildRange('2025-12-01', '2026-01-01')],
     ['last September', buildRange('2025-09-01', '2025-10-01')],
@@ -68,6 +70,20 @@ describe('parseQuery', () => {
     ['before 2025', { dateTo: '2025-01-01T00:00:00.000Z' }],
   ])('parses the date %j', (phrase, expected) => {
     expect(parseQuery(`pasta ${phrase}`, context)).toEqual({ text: 'pasta', ...expected });
+  });
+
+  it.each([
+    ['es', 'junio del año pasado'],
+    ['pt', 'junho do ano passado'],
+    ['fr', "juin de l'année dernière"],
+    ['de', 'Juni letzten Jahres'],
+    ['it', "giugno dell'anno scorso"],
+    ['nl', 'juni vorig jaar'],
+    ['id', 'Juni tahun lalu'],
+    ['hi', 'पिछले साल जून'],
+    ['ar', 'يونيو العام الماضي'],
+  ])('parses a month of last year in %s', (locale, query) => {
+    expect(parseQuery(query, { ...context, locale })).toEqual({ text: '', ...buildRange('2025-06-01', '2025-07-01') });
   });
 
   it("uses the user's time zone, across a daylight saving change", () => {

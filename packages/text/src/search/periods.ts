@@ -67,10 +67,14 @@ export function resolvePeriod(kind: PeriodKind, fields: PeriodFields, now: DateT
       return getLatestWeekend(now);
     case 'previousWeekend':
       return getLatestWeekend(now.startOf('week'));
+    case 'currentWeekday':
+      return getEnclosingPeriod(getLatestWeekday(now, weekday), 'day');
     case 'weekday':
       return getEnclosingPeriod(getLatestWeekday(yesterday, weekday), 'day');
     case 'previousMonth':
       return getCalendarPeriod(fields, now.minus({ months: 1 }));
+    case 'monthOfPreviousYear':
+      return getCalendarPeriod({ ...fields, year: now.year - 1 }, now);
     case 'calendarDate':
       return getCalendarPeriod(fields, now);
   }

@@ -31,8 +31,10 @@ export const ar: QueryGrammar = {
     unitsAgo: ['(قبل|منذ)( {count})? {unit}', '(قبل|منذ) {unit}{count}'],
     currentWeekend: ['(عطلة )?نهاية هذا الأسبوع'],
     previousWeekend: ['(عطلة )?نهاية الأسبوع الماضية?'],
+    currentWeekday: ['(هذا|هذه) {weekday}'],
     weekday: ['(يوم )?{weekday} الماضية?', 'يوم {weekday}'],
     previousMonth: ['{month} الماضي'],
+    monthOfPreviousYear: ['{month} (من )?(العام الماضي|السنة الماضية)'],
     calendarDate: ['شهر {month}', '(عام|سنة) {year}', '{month} {year}', '{day} {month}( {year})?'],
   },
   ranges: {

@@ -24,8 +24,10 @@ export const de: QueryGrammar = {
     unitsAgo: ['vor {count} {unit}'],
     currentWeekend: ['diese[mns] wochenende'],
     previousWeekend: ['letzte[mns] wochenende'],
-    weekday: ['(diese|letzte)[mnr] {weekday}'],
+    currentWeekday: ['diese[mnr] {weekday}'],
+    weekday: ['letzte[mnr] {weekday}'],
     previousMonth: ['letzte[mnr] {month}'],
+    monthOfPreviousYear: ['{month} (letzte|vorige|vergangene)[ns] jahr(es)?'],
     calendarDate: ['{month} {year}', '(dem )?{day} {month}( {year})?'],
   },
   ranges: {

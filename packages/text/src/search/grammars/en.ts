@@ -24,8 +24,10 @@ export const en: QueryGrammar = {
     unitsAgo: ['{count} {unit} ago'],
     currentWeekend: ['this weekend'],
     previousWeekend: ['last weekend'],
-    weekday: ['(this|last) {weekday}'],
+    currentWeekday: ['this {weekday}'],
+    weekday: ['last {weekday}'],
     previousMonth: ['last {month}'],
+    monthOfPreviousYear: ['{month}( of)? last year'],
     calendarDate: [
       'this {month}',
       '{month}( of)? {year}',

@@ -24,8 +24,10 @@ export const es: QueryGrammar = {
     unitsAgo: ['hace {count} {unit}'],
     currentWeekend: ['este fin de semana'],
     previousWeekend: ['(el )?fin de semana pasado'],
-    weekday: ['(el|este) {weekday}( pasado)?', '{weekday} pasado'],
+    currentWeekday: ['este {weekday}'],
+    weekday: ['el {weekday}( pasado)?', '(este )?{weekday} pasado'],
     previousMonth: ['{month} pasado', '(el )?pasado {month}'],
+    monthOfPreviousYear: ['{month} del año pasado'],
     calendarDate: ['{month}( del?)? {year}', '(el )?{day}( de)? {month}(( del?)? {year})?'],
   },
   ranges: {

@@ -24,8 +24,10 @@ export const fr: QueryGrammar = {
     unitsAgo: ['il y a {count} {unit}'],
     currentWeekend: ['ce week ?end'],
     previousWeekend: ['(le )?week ?end dernier'],
+    currentWeekday: ['ce {weekday}'],
     weekday: ['{weekday} dernier'],
     previousMonth: ['{month} dernier'],
+    monthOfPreviousYear: ['{month} de l (année dernière|an dernier)'],
     calendarDate: ['{month} {year}', '(le )?{day}(er)? {month}( {year})?'],
   },
   ranges: {

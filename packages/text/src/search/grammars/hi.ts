@@ -25,8 +25,10 @@ export const hi: QueryGrammar = {
     unitsAgo: ['{count} {unit} पहले'],
     currentWeekend: ['इस (वीकेंड|सप्ताहांत)'],
     previousWeekend: ['पिछले (वीकेंड|सप्ताहांत)'],
-    weekday: ['(इस|पिछले) {weekday}'],
+    currentWeekday: ['इस {weekday}'],
+    weekday: ['पिछले {weekday}'],
     previousMonth: ['(पिछले|पिछली) {month}'],
+    monthOfPreviousYear: ['पिछले (साल|वर्ष) {month}'],
     calendarDate: ['{month} {year}', '{day} {month}( {year})?'],
   },
   ranges: {

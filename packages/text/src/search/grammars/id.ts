@@ -24,8 +24,10 @@ export const id: QueryGrammar = {
     unitsAgo: ['{count} {unit}( yang)? lalu'],
     currentWeekend: ['akhir pekan ini'],
     previousWeekend: ['akhir pekan lalu'],
+    currentWeekday: ['(hari )?{weekday} ini'],
     weekday: ['(hari )?{weekday} (lalu|kemarin)', 'hari {weekday}'],
     previousMonth: ['(bulan )?{month} lalu'],
+    monthOfPreviousYear: ['(bulan )?{month} tahun lalu'],
     calendarDate: ['bulan {month}', 'tahun {year}', '(bulan )?{month} {year}', '(tanggal )?{day} {month}( {year})?'],
   },
   ranges: {

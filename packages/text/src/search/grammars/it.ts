@@ -25,8 +25,10 @@ export const it: QueryGrammar = {
     unitsAgo: ['{count} {unit} fa'],
     currentWeekend: ['questo (fine settimana|week ?end)'],
     previousWeekend: ['(lo )?scorso (fine settimana|week ?end)'],
+    currentWeekday: ['quest[oa] {weekday}'],
     weekday: ['{weekday} scors[oa]'],
     previousMonth: ['{month} scorso', '(lo )?scorso {month}'],
+    monthOfPreviousYear: ['{month} (dell anno scorso|dello scorso anno)'],
     calendarDate: ['{month}( del)? {year}', '(il )?{day} {month}( {year})?'],
   },
   ranges: {

@@ -24,8 +24,10 @@ export const nl: QueryGrammar = {
     unitsAgo: ['{count} {unit} geleden'],
     currentWeekend: ['dit weekend'],
     previousWeekend: ['(vorig|afgelopen) weekend'],
+    currentWeekday: ['deze {weekday}'],
     weekday: ['(afgelopen|vorige) {weekday}'],
     previousMonth: ['afgelopen {month}'],
+    monthOfPreviousYear: ['{month}( van)? vorig jaar'],
     calendarDate: ['{month} {year}', '{day} {month}( {year})?'],
   },
   ranges: {

@@ -24,8 +24,10 @@ export const pt: QueryGrammar = {
     unitsAgo: ['há {count} {unit}', '{count} {unit} atrás'],
     currentWeekend: ['[dn]?este fim de semana'],
     previousWeekend: ['fim de semana passado'],
+    currentWeekday: ['n?est[ea] {weekday}'],
     weekday: ['{weekday} passad[oa]', 'últim[oa] {weekday}'],
     previousMonth: ['{month} passado'],
+    monthOfPreviousYear: ['{month} do ano passado'],
     calendarDate: ['{month}( de)? {year}', '{day}( de)? {month}(( de)? {year})?'],
   },
   ranges: {

@@ -12,8 +12,10 @@ export const PERIOD_KINDS = [
   'unitsAgo',
   'currentWeekend',
   'previousWeekend',
+  'currentWeekday',
   'weekday',
   'previousMonth',
+  'monthOfPreviousYear',
   'calendarDate',
 ] as const;
 export type PeriodKind = (typeof PERIOD_KINDS)[number];
