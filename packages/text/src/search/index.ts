@@ -15,6 +15,6 @@ export {
   listTypoFragments,
   resolveKeyword,
   type SearchTerm,
-  type Vocabulary,
+  type LibraryVocabulary,
 } from './searchTerms.ts';
-export { countWords, listSearchableWords } from './tokenizer.ts';
+export { countWordOccurrences, listSearchableWords } from './tokenizer.ts';

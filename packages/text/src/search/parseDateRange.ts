@@ -7,17 +7,22 @@ import { resolvePeriod, type Period } from './periods.ts';
 
 type DateRange = Pick<ParsedQuery, 'dateFrom' | 'dateTo'>;
 
+/** A phrase that a grammar knows. `value` is undefined if it is no usable filter: "June 2099". */
+export interface PhraseMatch<Value> {
+  value: Value | undefined;
+}
+
 function parseDigits(digits: string | undefined): number | undefined {
   return digits === undefined ? undefined : Number(digits);
 }
 
-/** Returns null for a day that does not exist and for a future period, in which nothing can have been saved. */
+/** A day that does not exist is unusable, and so is a future period, in which nothing can have been saved. */
 function parsePeriod(
   phrase: string,
   rules: Rule<PeriodKind>[],
   grammar: CompiledGrammar,
   context: ParseContext,
-): Period | null | undefined {
+): PhraseMatch<Period> | undefined {
   const rule = rules.find(({ pattern }) => pattern.test(phrase));
   if (!rule) {
     return undefined;
@@ -34,10 +39,13 @@ function parsePeriod(
   const now = DateTime.fromJSDate(context.now, { zone: context.timezone });
   const period = resolvePeriod(rule.value, fields, now);
   const isExistingDay = fields.day === undefined || fields.day === period.start.day;
-  return isExistingDay && period.start <= now ? period : null;
+  return { value: isExistingDay && period.start <= now ? period : undefined };
 }
 
-function toDateRange(kind: RangeKind, period: Period): DateRange {
+function toDateRange(kind: RangeKind, { value: period }: PhraseMatch<Period>): PhraseMatch<DateRange> {
+  if (!period) {
+    return { value: undefined };
+  }
   const start = period.start.toJSDate().toISOString();
   const end = period.end.toJSDate().toISOString();
   const ranges: Record<RangeKind, DateRange> = {
@@ -46,7 +54,7 @@ function toDateRange(kind: RangeKind, period: Period): DateRange {
     after: { dateFrom: end },
     before: { dateTo: start },
   };
-  return ranges[kind];
+  return { value: ranges[kind] };
 }
 
 /** Parses a phrase that can only be a date: "last week", "June 2025", "in May" or "since Friday". */
@@ -54,10 +62,10 @@ export function parseDateRange(
   phrase: string,
   grammar: CompiledGrammar,
   context: ParseContext,
-): DateRange | null | undefined {
+): PhraseMatch<DateRange> | undefined {
   const wholePeriod = parsePeriod(phrase, grammar.periods, grammar, context);
-  if (wholePeriod !== undefined) {
-    return wholePeriod && toDateRange('during', wholePeriod);
+  if (wholePeriod) {
+    return toDateRange('during', wholePeriod);
   }
   const rule = grammar.ranges.find(({ pattern }) => pattern.test(phrase));
   if (!rule) {
@@ -74,7 +82,7 @@ export function parseBareDate(
   phrase: string,
   grammar: CompiledGrammar,
   context: ParseContext,
-): DateRange | null | undefined {
+): PhraseMatch<DateRange> | undefined {
   const period = parsePeriod(phrase, grammar.bareDates, grammar, context);
   return period && toDateRange('during', period);
 }

@@ -1,8 +1,8 @@
 import type { Locale, ParsedQuery } from '@save-search/contract';
 import { findTagNames } from '../capture/hashtags.ts';
 import type { ParseContext } from '../parseContext.ts';
-import { findRuleValue, getGrammars, isStopWord, type CompiledGrammar } from './compileGrammar.ts';
-import { parseBareDate, parseDateRange } from './parseDateRange.ts';
+import { findRuleValue, getGrammars, isStopWord, type CompiledGrammar, type Rule } from './compileGrammar.ts';
+import { parseBareDate, parseDateRange, type PhraseMatch } from './parseDateRange.ts';
 import { splitWords } from './tokenizer.ts';
 
 interface Token {
@@ -12,12 +12,12 @@ interface Token {
   role: 'keyword' | 'literal' | 'filter';
 }
 
-/** Returns undefined for an unknown phrase, and null for a known one that is no usable filter: "June 2099". */
+/** Returns undefined for an unknown phrase. */
 type PhraseParser<Value> = (
   phrase: string,
   grammar: CompiledGrammar,
   context: ParseContext,
-) => Value | null | undefined;
+) => PhraseMatch<Value> | undefined;
 
 const MAX_PHRASE_TOKEN_COUNT = 7;
 /** Quoted text, which is captured, or a run without whitespace. */
@@ -62,17 +62,20 @@ function consumePhrase<Value>(
   const grammars = getGrammars(context.locale);
   for (const span of listSpans(tokens)) {
     const phrase = span.flatMap((token) => token.words).join(' ');
-    const value = grammars
-      .map((grammar) => parsePhrase(phrase, grammar, context))
-      .find((result) => result !== undefined);
-    if (value !== undefined) {
+    const match = grammars.map((grammar) => parsePhrase(phrase, grammar, context)).find(Boolean);
+    if (match) {
       for (const token of span) {
-        token.role = value === null ? 'literal' : 'filter';
+        token.role = match.value === undefined ? 'literal' : 'filter';
       }
-      return value ?? undefined;
+      return match.value;
     }
   }
   return undefined;
+}
+
+function matchRules<Value>(rules: Rule<Value>[], phrase: string): PhraseMatch<Value> | undefined {
+  const value = findRuleValue(rules, phrase);
+  return value === undefined ? undefined : { value };
 }
 
 function isSearchText({ role, words }: Token, locale: Locale): boolean {
@@ -83,7 +86,7 @@ function isSearchText({ role, words }: Token, locale: Locale): boolean {
 export function parseQuery(query: string, context: ParseContext): ParsedQuery {
   const tokens = splitTokens(query);
   let tag = consumeTag(tokens);
-  const type = consumePhrase(tokens, (phrase, grammar) => findRuleValue(grammar.types, phrase), context);
+  const type = consumePhrase(tokens, (phrase, grammar) => matchRules(grammar.types, phrase), context);
   let dateRange = consumePhrase(tokens, parseDateRange, context);
   if (tag || type) {
     // "2025" is a date in "photos 2025", and a keyword in "tax return 2025".
@@ -92,7 +95,7 @@ export function parseQuery(query: string, context: ParseContext): ParsedQuery {
 
   if (dateRange && !type) {
     // "receipts" is a tag in "receipts from June", and a keyword in "keep receipts" and "notes about receipts".
-    tag ??= consumePhrase(tokens, (phrase, grammar) => findRuleValue(grammar.tagNames, phrase), context);
+    tag ??= consumePhrase(tokens, (phrase, grammar) => matchRules(grammar.tagNames, phrase), context);
   }
   if (!tag && !type && !dateRange) {
     return { text: query.trim() };

@@ -8,7 +8,7 @@ import { parseQuery } from './parseQuery.ts';
 import { planSearch, type SearchPlan } from './planSearch.ts';
 import { computeLengthFactor, listScoreRules, type ScoreRule } from './scoring.ts';
 import { correctKeyword, getMaxTypoCount, resolveKeyword, type SearchTerm } from './searchTerms.ts';
-import { countWords } from './tokenizer.ts';
+import { countWordOccurrences } from './tokenizer.ts';
 
 export interface CachedSearch<CachedItem> {
   /** Every match, best first. */
@@ -39,11 +39,11 @@ function listMatchCandidates(library: ItemWords[], { spellings, roots }: Keyword
 }
 
 function resolveTerm(keyword: Keyword, library: ItemWords[]): SearchTerm | null {
-  const term = resolveKeyword(keyword, countWords(listMatchCandidates(library, keyword)));
+  const term = resolveKeyword(keyword, countWordOccurrences(listMatchCandidates(library, keyword)));
   if (term || getMaxTypoCount(keyword.word) === 0) {
     return term;
   }
-  return correctKeyword(keyword, countWords(listCorrectionCandidates(library, keyword)));
+  return correctKeyword(keyword, countWordOccurrences(listCorrectionCandidates(library, keyword)));
 }
 
 function holdsInWords(itemWords: string[], { words, prefix }: ScoreRule): boolean {

@@ -3,7 +3,7 @@ import type { Keyword } from './keywords.ts';
 import { MIN_ROOT_LENGTH } from './wordForms.ts';
 
 /** Words of a library, each with the number of items that contain it. */
-export type Vocabulary = Map<string, number>;
+export type LibraryVocabulary = Map<string, number>;
 
 /** A keyword, resolved to the words of one library. */
 export interface SearchTerm {
@@ -20,7 +20,7 @@ const MIN_LENGTH_FOR_ONE_TYPO = 5;
 const MIN_LENGTH_FOR_TWO_TYPOS = 9;
 const MAX_CORRECTION_COUNT = 5;
 
-function sumItemCounts(words: string[], vocabulary: Vocabulary): number {
+function sumItemCounts(words: string[], vocabulary: LibraryVocabulary): number {
   return words.reduce((sum, word) => sum + (vocabulary.get(word) ?? 0), 0);
 }
 
@@ -28,7 +28,7 @@ function sumItemCounts(words: string[], vocabulary: Vocabulary): number {
  * Returns null if no word of the library matches `keyword`. `vocabulary` has at least the library's words that are
  * among the keyword's spellings or start with one of its roots.
  */
-export function resolveKeyword(keyword: Keyword, vocabulary: Vocabulary): SearchTerm | null {
+export function resolveKeyword(keyword: Keyword, vocabulary: LibraryVocabulary): SearchTerm | null {
   const candidates = [...vocabulary.keys()];
   const forms = candidates.filter((candidate) => keyword.isForm(candidate));
   const completions = candidates.filter(
@@ -66,7 +66,7 @@ export function listTypoFragments(word: string): string[] {
 }
 
 /** Resolves a misspelled `keyword` to the nearest words of `vocabulary`. Returns null if none is near enough. */
-export function correctKeyword({ word }: Keyword, vocabulary: Vocabulary): SearchTerm | null {
+export function correctKeyword({ word }: Keyword, vocabulary: LibraryVocabulary): SearchTerm | null {
   const maxTypoCount = getMaxTypoCount(word);
   const fragments = listTypoFragments(word);
   const corrections = [...vocabulary.keys()]

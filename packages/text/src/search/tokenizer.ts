@@ -8,6 +8,7 @@ export const STANDALONE = String.raw`[\p{Extended_Pictographic}\p{No}\p{Script=H
 const STANDALONE_CHARACTER = new RegExp(String.raw`${STANDALONE}\p{M}*`, 'gu');
 /** The soft hyphen, the Arabic tatweel and zero-width joiners. */
 const LAYOUT_CHARACTER = /[\u00ad\u0640\u2060\u200c\u200d]/g;
+/** Examples: "—", "¿", "€". */
 const SEPARATOR = /[^\p{L}\p{M}\p{N}\p{Extended_Pictographic}'.,-]/gu;
 
 /** Equivalences that Unicode decomposition does not give. */
@@ -22,6 +23,7 @@ const REPLACED_CHARACTER = new RegExp([...REPLACEMENTS.keys()].join('|'), 'g');
 const PUNCTUATED_NUMBER = /(?<!\d)\d+(?:[.,]\d+)+/g;
 /** Examples: "45.000", "1,234.50", "1,23,456". */
 const GROUPED_NUMBER = /^[1-9]\d{0,2}(?:[.,]\d{2,3})*[.,]\d{3}(?:[.,]\d{1,2})?$/;
+/** Matches the comma of "1,234.50". */
 const GROUP_SEPARATOR = /[.,](?!\d{1,2}$)/g;
 
 /** After `foldCharacters`, every character outside ASCII belongs to a word. */
@@ -33,10 +35,13 @@ const CONNECTED_WORDS = new RegExp(
   String.raw`(?<!${WORD_CHARACTER})${WORD_CHARACTER}+(?:(?:['&-]|\.(?!\d))${WORD_CHARACTER}+)+`,
   'g',
 );
+/** Matches the hyphen of "wi-fi". */
 const CONNECTOR = /['&.,-]/g;
 /** Examples: "RentalAgreement", "invoice2025", "250g", "18.40". */
 const MIXED_WORD = /(?<![A-Za-z0-9])[A-Za-z0-9]*?(?:[a-z][A-Z]|[A-Za-z]\d|\d[A-Za-z]|\d\.\d)(?:[A-Za-z0-9]|\.\d)*/g;
+/** Matches "Rental", "Agreement" and "2025" in "RentalAgreement2025". */
 const MIXED_WORD_PART = /[A-Z]*[a-z]+|[A-Z]+|\d+(?:\.\d+)?/g;
+/** Matches ".40" in "18.40". */
 const FRACTION = /\.\d+$/;
 
 function foldSearchedRun(run: string): string {
@@ -105,7 +110,7 @@ export function compactWord(word: string): string {
   return word.replace(CONNECTOR, '');
 }
 
-export function countWords(words: string[]): Map<string, number> {
+export function countWordOccurrences(words: string[]): Map<string, number> {
   const counts = new Map<string, number>();
   for (const word of words) {
     counts.set(word, (counts.get(word) ?? 0) + 1);

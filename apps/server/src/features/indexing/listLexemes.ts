@@ -1,5 +1,5 @@
 import {
-  countWords,
+  countWordOccurrences,
   formatUrls,
   joinBodyText,
   joinTagNames,
@@ -36,7 +36,7 @@ export function listLexemes(item: IndexedItem): string[] {
   const alternateWords = listSearchableWords(
     [...item.ocrAlternateTexts, formatUrls(item.destinationUrl ?? '')].join(' '),
   );
-  const bodyCounts = [...countWords(listSearchableWords(joinBodyText(item)))];
+  const bodyCounts = [...countWordOccurrences(listSearchableWords(joinBodyText(item)))];
   const selectBodyWords = (minCount: number): string[] =>
     bodyCounts.filter(([, count]) => count >= minCount).map(([word]) => word);
 

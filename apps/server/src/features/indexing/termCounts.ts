@@ -1,4 +1,4 @@
-import { countWords } from '@save-search/text';
+import { countWordOccurrences } from '@save-search/text';
 import { sql } from 'kysely';
 import { isAnyOf, type Transaction } from '../../database/database.ts';
 
@@ -8,7 +8,7 @@ export async function updateTermCounts(
   ownerId: string,
   { addedWords, removedWords }: { addedWords: string[]; removedWords: string[] },
 ): Promise<void> {
-  const differences = countWords(addedWords);
+  const differences = countWordOccurrences(addedWords);
   for (const word of removedWords) {
     differences.set(word, (differences.get(word) ?? 0) - 1);
   }

@@ -5,7 +5,7 @@ import {
   resolveKeyword,
   type Keyword,
   type SearchTerm,
-  type Vocabulary,
+  type LibraryVocabulary,
 } from '@save-search/text';
 import { sql } from 'kysely';
 import type { Transaction } from '../../database/database.ts';
@@ -20,12 +20,12 @@ interface TermRow {
   itemCount: number;
 }
 
-function toVocabulary(rows: TermRow[]): Vocabulary {
+function toVocabulary(rows: TermRow[]): LibraryVocabulary {
   return new Map(rows.map(({ word, itemCount }) => [word, itemCount]));
 }
 
 /** Reads the library's size, and the user's words that are a keyword's spelling or start with one of its roots. */
-async function readMatchCandidates(transaction: Transaction, keywords: Keyword[]): Promise<Vocabulary> {
+async function readMatchCandidates(transaction: Transaction, keywords: Keyword[]): Promise<LibraryVocabulary> {
   const words = [LIBRARY_SIZE_WORD, ...keywords.flatMap((keyword) => keyword.spellings)];
   const roots = keywords.flatMap((keyword) => keyword.roots);
   const lowerBounds = [...words, ...roots];
@@ -47,7 +47,7 @@ function listFirstLetterEdits(word: string): string[] {
 }
 
 /** Reads the user's words that may be near enough to `word` to correct it. */
-async function readCorrectionCandidates(transaction: Transaction, word: string): Promise<Vocabulary> {
+async function readCorrectionCandidates(transaction: Transaction, word: string): Promise<LibraryVocabulary> {
   const [firstLetter = ''] = word;
   const patterns = listTypoFragments(word).map((fragment) => `%${fragment}%`);
   // A transposition is one typo and two Levenshtein edits.
