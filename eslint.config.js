@@ -110,7 +110,7 @@ export default defineConfig(
       'import-x/ignore': ['node_modules'],
       'import-x/resolver-next': [createTypeScriptImportResolver()],
     },
-    rules: { curly: 'error', eqeqeq: 'error', 'no-nested-ternary': 'error' },
+    rules: { curly: 'error', eqeqeq: 'error', 'no-nested-ternary': 'error', 'object-shorthand': 'error' },
     linterOptions: { reportUnusedDisableDirectives: 'error' },
   },
   { files: ['**/*.{js,cjs,mjs}'], languageOptions: { globals: globals.node } },

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Automation, ReceiptMonth, ReceiptRow } from '@save-search/contract';
 import { createFakeAiService } from './fakeAiService.ts';
 import { createImage } from './sampleFiles.ts';
+import { createLinkedUser } from './testChat.ts';
 import type { TestUser } from './testClient.ts';
 import { startTestServer, type TestServer } from './testServer.ts';
 
@@ -52,6 +53,12 @@ export async function startReceiptServer() {
   const tableClient = createTableClient(server);
   let photoText: string | null = '';
 
+  /** Sets the clock to `RECEIPT_SAVE_TIME`, and returns a new premium user. */
+  function startScenario() {
+    server.clock.setTime(RECEIPT_SAVE_TIME);
+    return createLinkedUser(server, { plan: 'premium', timezone: 'Europe/Lisbon' });
+  }
+
   /** Sets the result of OCR for every photo. Null makes OCR fail. */
   function setPhotoText(text: string | null) {
     photoText = text;
@@ -88,5 +95,5 @@ export async function startReceiptServer() {
     return { automation, item, row };
   }
 
-  return { ...server, ...tableClient, setPhotoText, savePhoto, saveReceipt, createTableWithRow };
+  return { ...server, ...tableClient, startScenario, setPhotoText, savePhoto, saveReceipt, createTableWithRow };
 }

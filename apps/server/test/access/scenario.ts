@@ -13,7 +13,7 @@ async function createPrivateResources(server: TestServer, ownerId: string) {
 
   async function insertResource(table: string, columns: object) {
     const id = randomUUID();
-    await insertRow(server, table, { id, ownerId: ownerId, ...columns });
+    await insertRow(server, table, { id, ownerId, ...columns });
     return id;
   }
 
@@ -23,7 +23,7 @@ async function createPrivateResources(server: TestServer, ownerId: string) {
     type: 'photo',
     source: 'app',
     title: PRIVATE_TEXT,
-    archiveKey: archiveKey,
+    archiveKey,
     createdAt: now,
     updatedAt: now,
   });
@@ -37,9 +37,9 @@ async function createPrivateResources(server: TestServer, ownerId: string) {
       fileName: PRIVATE_TEXT,
       createdAt: now,
     }),
-    automationId: await insertResource('automations', { kind: 'receipt', tableId: tableId }),
+    automationId: await insertResource('automations', { kind: 'receipt', tableId }),
     receiptRowId: await insertResource('receiptRows', {
-      tableId: tableId,
+      tableId,
       itemId: privateItemId,
       savedDate: now,
       merchant: PRIVATE_TEXT,

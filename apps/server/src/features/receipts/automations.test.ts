@@ -1,6 +1,5 @@
 import type { Automation } from '@save-search/contract';
 import { RECEIPT_SAVE_TIME, startReceiptServer } from '../../../test/receiptServer.ts';
-import { createLinkedUser } from '../../../test/testChat.ts';
 import type { TestUser } from '../../../test/testClient.ts';
 
 const server = await startReceiptServer();
@@ -8,8 +7,7 @@ afterAll(server.stop);
 
 let user: TestUser;
 beforeEach(async () => {
-  server.clock.setTime(RECEIPT_SAVE_TIME);
-  user = await createLinkedUser(server, { plan: 'premium', timezone: 'Europe/Lisbon' });
+  user = await server.startScenario();
 });
 
 describe('automations', () => {

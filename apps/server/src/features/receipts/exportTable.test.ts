@@ -1,7 +1,6 @@
 import { text } from 'node:stream/consumers';
 import { fromBufferPromise } from 'yauzl';
-import { RECEIPT_SAVE_TIME, startReceiptServer } from '../../../test/receiptServer.ts';
-import { createLinkedUser } from '../../../test/testChat.ts';
+import { startReceiptServer } from '../../../test/receiptServer.ts';
 import type { TestUser } from '../../../test/testClient.ts';
 
 const server = await startReceiptServer();
@@ -9,8 +8,7 @@ afterAll(server.stop);
 
 let user: TestUser;
 beforeEach(async () => {
-  server.clock.setTime(RECEIPT_SAVE_TIME);
-  user = await createLinkedUser(server, { plan: 'premium', timezone: 'Europe/Lisbon' });
+  user = await server.startScenario();
 });
 
 async function exportFormulaRow(format: string) {

@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { ReceiptRow } from '@save-search/contract';
-import { buildReceiptLines, RECEIPT_SAVE_TIME, startReceiptServer } from '../../../test/receiptServer.ts';
-import { createLinkedUser } from '../../../test/testChat.ts';
+import { buildReceiptLines, startReceiptServer } from '../../../test/receiptServer.ts';
 import type { TestUser } from '../../../test/testClient.ts';
 
 const server = await startReceiptServer();
@@ -9,8 +8,7 @@ afterAll(server.stop);
 
 let user: TestUser;
 beforeEach(async () => {
-  server.clock.setTime(RECEIPT_SAVE_TIME);
-  user = await createLinkedUser(server, { plan: 'premium', timezone: 'Europe/Lisbon' });
+  user = await server.startScenario();
 });
 
 async function saveFailedPhoto() {
@@ -22,24 +20,31 @@ async function saveFailedPhoto() {
   return item;
 }
 
+describe.each([
+  ['loses the tag', { removedTags: ['receipt'] }, { addedTags: ['receipt'] }],
+  ['is in Trash', { isDeleted: true }, { isDeleted: false }],
+])('an item that %s', (_description, removal, restoration) => {
+  it('is left out of the totals', async () => {
+    const { automation, item } = await server.createTableWithRow(user);
+
+    await server.editItem(user, item.id, removal);
+
+    expect(await server.listMonths(user, automation)).toEqual([]);
+  });
+
+  it('has its edited cells when it returns', async () => {
+    const { automation, item, row } = await server.createTableWithRow(user);
+    await server.editRow(user, row, { amount: '20' });
+    await server.editItem(user, item.id, removal);
+    await server.runSchedules();
+
+    await server.editItem(user, item.id, restoration);
+
+    expect(await server.listRows(user, automation)).toMatchObject([{ id: row.id, amount: '20.00', edited: true }]);
+  });
+});
+
 describe('editing', () => {
-  it.each([
-    ['loses the tag', { removedTags: ['receipt'] }, { addedTags: ['receipt'] }],
-    ['is in Trash', { isDeleted: true }, { isDeleted: false }],
-  ])(
-    'leaves out an item that %s, and restores its edited cells with it',
-    async (_description, removal, restoration) => {
-      const { automation, item, row } = await server.createTableWithRow(user);
-      await server.editRow(user, row, { amount: '20' });
-
-      await server.editItem(user, item.id, removal);
-      expect(await server.listMonths(user, automation)).toEqual([]);
-
-      await server.editItem(user, item.id, restoration);
-      expect(await server.listRows(user, automation)).toMatchObject([{ id: row.id, amount: '20.00', edited: true }]);
-    },
-  );
-
   it.each([
     [
       { amount: '7.50', merchant: null },

@@ -1,8 +1,7 @@
 import { sql } from 'kysely';
 import { buildMediaMessage } from '../../../dev/fakes/webhookMessages.ts';
 import { buildTextPdf } from '../../../test/sampleFiles.ts';
-import { buildReceiptLines, RECEIPT_SAVE_TIME, startReceiptServer } from '../../../test/receiptServer.ts';
-import { createLinkedUser } from '../../../test/testChat.ts';
+import { buildReceiptLines, startReceiptServer } from '../../../test/receiptServer.ts';
 import type { TestUser } from '../../../test/testClient.ts';
 import { runAsUser } from '../../database/database.ts';
 import { addItemTags } from '../items/itemTags.ts';
@@ -13,8 +12,7 @@ afterAll(server.stop);
 
 let user: TestUser;
 beforeEach(async () => {
-  server.clock.setTime(RECEIPT_SAVE_TIME);
-  user = await createLinkedUser(server, { plan: 'premium', timezone: 'Europe/Lisbon' });
+  user = await server.startScenario();
 });
 
 describe('row extraction', () => {

@@ -72,7 +72,7 @@ describe('access ends on the next request', () => {
     'untagging the item': ({ owner, photo }) => server.editItem(owner, photo.id, { removedTags: ['trip'] }),
     'deleting the tag': ({ owner, teamShare }) => server.callApi(owner, 'DELETE', `/api/v1/tags/${teamShare.tagId}`),
     'deleting the item': ({ owner, photo }) => server.editItem(owner, photo.id, { isDeleted: true }),
-    'deleting the account': ({ owner }) =>
+    'marking the account deleted': ({ owner }) =>
       database.updateTable('users').set({ deletionRequestedAt: new Date() }).where('id', '=', owner.id).execute(),
   };
 
@@ -85,7 +85,7 @@ describe('access ends on the next request', () => {
     ['untagging the item', { itemLink: 200, tagLink: 404, team: 404 }],
     ['deleting the tag', { itemLink: 200, tagLink: 404, team: 404 }],
     ['deleting the item', { itemLink: 404, tagLink: 404, team: 404 }],
-    ['deleting the account', { itemLink: 404, tagLink: 404, team: 404 }],
+    ['marking the account deleted', { itemLink: 404, tagLink: 404, team: 404 }],
   ])('to the item and its media after %s', async (revocationName, expectedStatuses) => {
     const scenario = await sharePhoto();
 
