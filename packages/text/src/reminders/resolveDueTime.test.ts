@@ -113,10 +113,10 @@ describe('in the evening', () => {
     ['en', 'at 09:30', '2027-01-07 09:30'],
     ['pt', 'às 10h30', '2027-01-07 10:30'],
   ])('resolves the %s text "%s" to %s', (locale, message, expected) => {
-    expect(parseAt(message, { locale, localNow: '2027-01-06T20:00' })).toMatchObject({ dueAt: expected });
+    expect(parseAt(message, { locale, localNow: '2027-01-06T20:00' })).toMatchObject({ localDueAt: expected });
   });
 });
 
 it('resolves February 29 to the next leap year', () => {
-  expect(parseAt('Feb 29', { localNow: '2028-03-01T10:00' })).toMatchObject({ dueAt: '2032-02-29 09:00' });
+  expect(parseAt('Feb 29', { localNow: '2028-03-01T10:00' })).toMatchObject({ localDueAt: '2032-02-29 09:00' });
 });

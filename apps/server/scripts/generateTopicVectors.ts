@@ -1,9 +1,9 @@
 // `npm run generate:topics` embeds topicDescriptions.json ahead of time, so that no server start pays for it.
 import { createHash } from 'node:crypto';
 import { writeFile } from 'node:fs/promises';
-import { createEncoder, type Encoder } from '../embeddings/encoder.ts';
-import { averageVectors } from '../embeddings/vectors.ts';
-import topicDescriptions from './topicDescriptions.json' with { type: 'json' };
+import { createEncoder, type Encoder } from '../src/adapters/ai/embeddings/encoder.ts';
+import { averageVectors } from '../src/adapters/ai/embeddings/vectors.ts';
+import topicDescriptions from '../src/adapters/ai/tagging/topicDescriptions.json' with { type: 'json' };
 
 function encodeVector(vector: Float32Array): string {
   return Buffer.from(vector.buffer).toString('base64');
@@ -33,4 +33,7 @@ const generated = {
   meanVector: encodeVector(averageVectors([...centroids.values()])),
   centroids: Object.fromEntries([...centroids].map(([topicId, centroid]) => [topicId, encodeVector(centroid)])),
 };
-await writeFile(new URL('./topicVectors.generated.json', import.meta.url), `${JSON.stringify(generated, null, 2)}\n`);
+await writeFile(
+  new URL('../src/adapters/ai/tagging/topicVectors.generated.json', import.meta.url),
+  `${JSON.stringify(generated, null, 2)}\n`,
+);
