@@ -3,7 +3,7 @@ import { App } from '../src/app/App';
 import { createFakeDevice, type FakeDevice } from './fakeDevice';
 import './reactSetup';
 import { PhoneSafeAreaProvider, waitForFirstView } from './renderComponent';
-import { createSignedInDevice } from './signedInDevice';
+import { signInNewUser } from './signedInDevice';
 import type { TestServer } from './testServer';
 
 /** Query options. An animated prop, which Jest does not apply, exposes the drawer to screen readers. */
@@ -18,8 +18,9 @@ export async function renderApp(device = createFakeDevice()) {
 
 /** Launches the app as a new user that has `columns`. */
 export async function launchSignedIn(server: TestServer, columns = {}) {
-  const user = await server.createUser(columns);
-  return { user, device: await renderApp(await createSignedInDevice(server, user)) };
+  const { user, device } = await signInNewUser(server, columns);
+  await renderApp(device);
+  return { user, device };
 }
 
 /** Fails unless the route named `routeName` becomes the focused one. */

@@ -2,6 +2,7 @@ import { getAccountEndpoint } from '@save-search/contract';
 import { createDataLayer, loadStoredData } from '../src/data/dataLayer';
 import { createFakeDevice, type FakeDevice } from './fakeDevice';
 import { createPersistentStorage } from './fakeDeviceStorage';
+import type { TestServer } from './testServer';
 
 /** Opens the data layer without React and without automatic sync. A second call on `device` simulates a restart. */
 export async function openDataLayer(device: FakeDevice, getTime = () => Date.now()) {
@@ -18,4 +19,9 @@ export async function createSignedInDevice(server: { url: string }, user: { sess
   await session.saveAccount(await api.callEndpoint(getAccountEndpoint, {}));
   await preferences.saveState({ isOnboardingDone: true });
   return device;
+}
+
+export async function signInNewUser(server: TestServer, columns = {}) {
+  const user = await server.createUser(columns);
+  return { user, device: await createSignedInDevice(server, user) };
 }

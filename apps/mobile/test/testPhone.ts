@@ -1,6 +1,7 @@
 import { createItemActions } from '../src/data/actions/itemActions';
 import type { FakeDevice } from './fakeDevice';
-import { openDataLayer } from './signedInDevice';
+import { openDataLayer, signInNewUser } from './signedInDevice';
+import type { TestServer } from './testServer';
 
 /** The data layer of `device` with its actions. It syncs only when the test says so. */
 export async function openPhone(device: FakeDevice, getTime?: () => number) {
@@ -24,6 +25,20 @@ export async function openPhone(device: FakeDevice, getTime?: () => number) {
     listTitles: () => data.cache.getState().items.map((item) => item.title),
     listOutbox: () => data.cache.getState().outbox,
   };
+}
+
+export async function openSignedInPhone(server: TestServer) {
+  const { user, device } = await signInNewUser(server);
+  const phone = await openPhone(device);
+
+  /** Saves a note on the server, and syncs it to the phone. */
+  async function receiveNote(note: string) {
+    const item = await server.saveNote(user, note);
+    await phone.syncAll();
+    return item;
+  }
+
+  return { user, device, phone: { ...phone, receiveNote } };
 }
 
 export async function syncWithCacheSize(device: FakeDevice, cacheSize: number) {

@@ -4,12 +4,18 @@ import { ApiError } from '../api/errors';
 import { prepareSummaryUpsert } from '../cache/itemWrites';
 import { prepareEntryCreation } from '../cache/outboxWrites';
 import type { DataLayer } from '../dataLayer';
-import type { Change, ItemChanges } from '../outbox/change';
+import { toAdditiveChanges, type Change, type ItemChanges } from '../outbox/change';
 import { getUploadPath } from '../storage/filePaths';
 
 interface Annotations {
   note?: string;
   tags?: string[];
+}
+
+interface ChangeTarget {
+  item: ItemSummary;
+  /** Whether the user acted on a duplicate save of `item`. */
+  isRemapped: boolean;
 }
 
 /**
@@ -72,16 +78,16 @@ async function saveFile(data: DataLayer, file: PickedFile, { note = '', tags = [
 async function enqueueChanges(
   { activity, cache, sync }: DataLayer,
   items: ItemSummary[],
-  buildChange: (item: ItemSummary) => Change,
+  buildChange: (target: ChangeTarget) => Change,
 ): Promise<void> {
   await cache.writeBatch(({ itemsById }) => {
     const { remappedIds } = activity.getState();
-    const currentItems = items.map((item) => {
+    const targets = items.map((item): ChangeTarget => {
       const id = remappedIds[item.id] ?? item.id;
-      return itemsById.get(id) ?? { ...item, id };
+      return { item: itemsById.get(id) ?? { ...item, id }, isRemapped: id !== item.id };
     });
-    const uncachedItems = currentItems.filter((item) => !itemsById.has(item.id));
-    const entries = currentItems.map((item) => ({ itemId: item.id, change: buildChange(item) }));
+    const uncachedItems = targets.map(({ item }) => item).filter((item) => !itemsById.has(item.id));
+    const entries = targets.map((target) => ({ itemId: target.item.id, change: buildChange(target) }));
     return [...uncachedItems.map((item) => prepareSummaryUpsert(cache, item)), ...prepareEntryCreation(cache, entries)];
   });
   sync.requestSync();
@@ -89,7 +95,9 @@ async function enqueueChanges(
 
 export function createItemActions(data: DataLayer): ItemActions {
   function editItems(items: ItemSummary[], changes: ItemChanges): Promise<void> {
-    return enqueueChanges(data, items, (item) => buildEdit(data, item.updatedAt, changes));
+    return enqueueChanges(data, items, ({ item, isRemapped }) =>
+      buildEdit(data, item.updatedAt, isRemapped ? toAdditiveChanges(changes) : changes),
+    );
   }
 
   return {

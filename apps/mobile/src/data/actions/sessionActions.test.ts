@@ -1,6 +1,5 @@
 import { addThumbnail } from '../../../test/addThumbnail';
-import { createSignedInDevice } from '../../../test/signedInDevice';
-import { openPhone } from '../../../test/testPhone';
+import { openPhone, openSignedInPhone } from '../../../test/testPhone';
 import { setUpTestServer } from '../../../test/testServer';
 import { measureCacheUsage } from '../cache/cacheUsage';
 import { queryTextChunks } from '../cache/textChunks';
@@ -12,9 +11,7 @@ let user;
 let device;
 let phone;
 beforeEach(async () => {
-  user = await server.createUser();
-  device = await createSignedInDevice(server, user);
-  phone = await openPhone(device);
+  ({ user, device, phone } = await openSignedInPhone(server));
 });
 
 async function signInAs(email) {

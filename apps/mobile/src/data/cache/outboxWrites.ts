@@ -1,5 +1,5 @@
 import type { Model } from '@nozbe/watermelondb';
-import { isSaveChange, type Change, type OutboxEntry } from '../outbox/change';
+import { isSaveChange, toAdditiveChanges, type Change, type OutboxEntry } from '../outbox/change';
 import { getUploadPath } from '../storage/filePaths';
 import { OutboxRecord } from '../storage/records';
 import type { ItemCache } from './itemCache';
@@ -17,10 +17,7 @@ export function prepareEntryCreation(cache: ItemCache, entries: NewEntry[]): Mod
   );
 }
 
-/**
- * Moves the later `entries` of a duplicate save to the existing item. The user made them without seeing that item,
- * so they must not replace its note or delete it: the last note is appended instead, and a deletion is dropped.
- */
+/** Moves the later `entries` of a duplicate save to the existing item. Only the last version of the note is kept. */
 export function prepareEntryRemap(entries: OutboxEntry[], existingItemId: string): Model[] {
   const lastNoteEntry = entries.filter(({ change }) => change.kind === 'edit' && change.edit.note !== undefined).at(-1);
 
@@ -29,8 +26,8 @@ export function prepareEntryRemap(entries: OutboxEntry[], existingItemId: string
       return entry.change;
     }
     const { edit } = entry.change;
-    const appendedNote = entry === lastNoteEntry ? edit.note : edit.appendedNote;
-    return { kind: 'edit', edit: { ...edit, note: undefined, isDeleted: undefined, appendedNote } };
+    const note = entry === lastNoteEntry ? edit.note : undefined;
+    return { kind: 'edit', edit: toAdditiveChanges({ ...edit, note }) };
   }
 
   return entries.map((entry) =>

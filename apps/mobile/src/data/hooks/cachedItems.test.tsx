@@ -1,6 +1,6 @@
 import { act, waitFor } from '@testing-library/react-native';
 import { renderDataHook } from '../../../test/renderDataHook';
-import { createSignedInDevice } from '../../../test/signedInDevice';
+import { signInNewUser } from '../../../test/signedInDevice';
 import { syncWithCacheSize } from '../../../test/testPhone';
 import { setUpTestServer } from '../../../test/testServer';
 import { useIsOffline } from './useIsOffline';
@@ -14,8 +14,7 @@ const server = setUpTestServer();
 let user;
 let device;
 beforeEach(async () => {
-  user = await server.createUser();
-  device = await createSignedInDevice(server, user);
+  ({ user, device } = await signInNewUser(server));
 });
 
 it("downloads an item's file after its cached URL has expired", async () => {

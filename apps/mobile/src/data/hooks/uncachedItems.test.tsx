@@ -1,6 +1,6 @@
 import { act, waitFor } from '@testing-library/react-native';
 import { renderDataHook } from '../../../test/renderDataHook';
-import { createSignedInDevice } from '../../../test/signedInDevice';
+import { signInNewUser } from '../../../test/signedInDevice';
 import { openPhone, syncWithCacheSize } from '../../../test/testPhone';
 import { setUpTestServer } from '../../../test/testServer';
 import { useItem } from './useItem';
@@ -16,8 +16,7 @@ let user;
 let device;
 let oldItem;
 beforeEach(async () => {
-  user = await server.createUser();
-  device = await createSignedInDevice(server, user);
+  ({ user, device } = await signInNewUser(server));
   oldItem = await server.saveLink(user, 'https://news.example/old', {
     createdAt: '2020-01-01T00:00:00Z',
     tags: ['history'],

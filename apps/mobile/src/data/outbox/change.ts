@@ -25,6 +25,14 @@ export function isSaveChange(change: Change): change is SaveChange {
   return change.kind === 'create' || change.kind === 'upload';
 }
 
+/**
+ * Converts the `changes` of a duplicate save for the existing item. The user made them without seeing that item, so
+ * they must not replace its note or delete it: the note is appended instead, and a deletion is dropped.
+ */
+export function toAdditiveChanges<Changes extends ItemChanges>(changes: Changes): Changes {
+  return { ...changes, note: undefined, isDeleted: undefined, appendedNote: changes.note ?? changes.appendedNote };
+}
+
 export function toOutboxEntry(record: OutboxRecord): OutboxEntry {
   return {
     id: record.id,

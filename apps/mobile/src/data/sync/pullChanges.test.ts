@@ -1,6 +1,5 @@
 import { addThumbnail } from '../../../test/addThumbnail';
-import { createSignedInDevice } from '../../../test/signedInDevice';
-import { openPhone } from '../../../test/testPhone';
+import { openPhone, openSignedInPhone } from '../../../test/testPhone';
 import { setUpTestServer } from '../../../test/testServer';
 import { pinItem } from '../actions/readerActions';
 import { joinTextChunks, queryTextChunks } from '../cache/textChunks';
@@ -13,16 +12,8 @@ let user;
 let device;
 let phone;
 beforeEach(async () => {
-  user = await server.createUser();
-  device = await createSignedInDevice(server, user);
-  phone = await openPhone(device);
+  ({ user, device, phone } = await openSignedInPhone(server));
 });
-
-async function saveSyncedNote(note) {
-  const item = await server.saveNote(user, note);
-  await phone.syncAll();
-  return item;
-}
 
 describe('eviction', () => {
   let oldItem;
@@ -34,7 +25,7 @@ describe('eviction', () => {
   });
 
   it('removes the oldest item with its files', async () => {
-    await saveSyncedNote('New');
+    await phone.receiveNote('New');
 
     expect(phone.listTitles()).toEqual(['New']);
     expect(await device.files.listDescendants('items')).toEqual([]);
@@ -42,7 +33,7 @@ describe('eviction', () => {
 
   it('keeps a pinned item and its later changes', async () => {
     await pinItem(phone, oldItem);
-    await saveSyncedNote('New');
+    await phone.receiveNote('New');
 
     await server.editItem(user, oldItem.id, { title: 'Renamed' });
     await phone.syncAll();
@@ -53,13 +44,13 @@ describe('eviction', () => {
   it('keeps an item with an unsynced edit', async () => {
     await phone.editItems([oldItem], { title: 'Too long'.repeat(100) });
 
-    await saveSyncedNote('New');
+    await phone.receiveNote('New');
 
     expect(phone.listItems()).toMatchObject([{ title: 'New' }, { title: 'Old', syncStatus: 'rejected' }]);
   });
 
   it('caches an evicted item again when the cache grows', async () => {
-    await saveSyncedNote('New');
+    await phone.receiveNote('New');
 
     await phone.preferences.saveState({ cacheSize: 2 });
     await phone.syncAll();
@@ -81,7 +72,7 @@ describe('downloads', () => {
   });
 
   it('removes an item that a restored database lacks', async () => {
-    const item = await saveSyncedNote('Saved after the backup');
+    const item = await phone.receiveNote('Saved after the backup');
     await server.runSql('DELETE FROM items WHERE id = $1', [item.id]);
     await server.runSql('DELETE FROM item_changes WHERE item_id = $1', [item.id]);
 

@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { pressButton, pressText } from '../../../test/press';
 import { renderApp } from '../../../test/renderApp';
-import { createSignedInDevice } from '../../../test/signedInDevice';
+import { signInNewUser } from '../../../test/signedInDevice';
 import { setUpTestServer } from '../../../test/testServer';
 
 const server = setUpTestServer();
@@ -9,8 +9,7 @@ const server = setUpTestServer();
 let user;
 let device;
 beforeEach(async () => {
-  user = await server.createUser();
-  device = await createSignedInDevice(server, user);
+  ({ user, device } = await signInNewUser(server));
 });
 
 function waitForServerItems(expectedItems) {

@@ -17,5 +17,6 @@ export function ItemDetailScreen({ route }: ScreenProps<'ItemDetail'>): ReactEle
       </Screen>
     );
   }
-  return <ItemDetail item={item} matchedWords={matchedWords} />;
+  // The ID changes if a save turns out to be a duplicate. The new key saves and resets the drafts.
+  return <ItemDetail key={item.id} item={item} matchedWords={matchedWords} />;
 }

@@ -3,7 +3,7 @@ import { describeOnAndroid, pressBackButton } from '../../../test/android';
 import { pressButton, pressText } from '../../../test/press';
 import { renderApp } from '../../../test/renderApp';
 import { renderComponent } from '../../../test/renderComponent';
-import { createSignedInDevice, openDataLayer } from '../../../test/signedInDevice';
+import { openDataLayer, signInNewUser } from '../../../test/signedInDevice';
 import { setUpTestServer } from '../../../test/testServer';
 import { toSyncedItem } from '../../data/libraryItem';
 import { LibraryList } from './LibraryList';
@@ -14,8 +14,7 @@ const server = setUpTestServer();
 let user;
 let device;
 beforeEach(async () => {
-  user = await server.createUser();
-  device = await createSignedInDevice(server, user);
+  ({ user, device } = await signInNewUser(server));
 });
 
 function waitForServerItems(expectedItems) {
