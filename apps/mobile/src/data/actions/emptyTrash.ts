@@ -1,6 +1,7 @@
 import { emptyTrashEndpoint } from '@save-search/contract';
 import { ApiError } from '../api/errors';
 import { discardEntry } from '../cache/outboxWrites';
+import type { CacheSnapshot } from '../cache/snapshot';
 import type { DataLayer } from '../dataLayer';
 import { isSaveChange, type OutboxEntry } from '../outbox/change';
 
@@ -8,19 +9,38 @@ function isPendingRestore({ change, errorCode }: OutboxEntry): boolean {
   return errorCode === null && change.kind === 'edit' && change.edit.isDeleted === false;
 }
 
-/** Needs the network. Queued changes are sent first, so that the server deletes the items that the user saw in Trash. */
-export async function emptyTrash({ api, cache, sync }: DataLayer): Promise<void> {
-  await sync.syncItems();
-  const { outbox, itemRecords, itemsById } = cache.getState();
-  if (outbox.some((entry) => isPendingRestore(entry) && itemRecords.has(entry.itemId))) {
-    throw new ApiError('conflict', 'The server has not applied a queued restore');
+/** Lists the unsent saves that the user has moved to Trash. */
+function listDeletedSaves({ outbox, itemsById }: CacheSnapshot): OutboxEntry[] {
+  return outbox.filter((entry) => isSaveChange(entry.change) && itemsById.get(entry.itemId)?.deletedAt);
+}
+
+/** Sends the outbox. Throws if the server's Trash still holds an item that the user has restored. */
+async function syncTrash({ cache, sync }: DataLayer): Promise<void> {
+  const restores = cache.getState().outbox.filter(isPendingRestore);
+  const restoreIds = restores.map((entry) => entry.id);
+  // An upload can be running, and its item's deletion is sent only after it.
+  if (listDeletedSaves(cache.getState()).some((entry) => entry.change.kind === 'upload')) {
+    await sync.syncUploads();
   }
+  await sync.syncItems();
+
+  const { outbox, itemRecords } = cache.getState();
+  const unappliedRestore = outbox.find((entry) => restoreIds.includes(entry.id) && itemRecords.has(entry.itemId));
+  if (unappliedRestore) {
+    const { errorCode, itemId } = unappliedRestore;
+    throw new ApiError(errorCode ?? 'conflict', `The server has not restored item ${itemId}`);
+  }
+}
+
+/** Permanently deletes the items that the user sees in Trash. Needs the network. */
+export async function emptyTrash(data: DataLayer): Promise<void> {
+  const { api, cache, sync } = data;
+  await syncTrash(data);
+  const deletedSaves = listDeletedSaves(cache.getState());
 
   await api.callEndpoint(emptyTrashEndpoint, {});
-  for (const entry of outbox) {
-    if (isSaveChange(entry.change) && itemsById.get(entry.itemId)?.deletedAt) {
-      await discardEntry(cache, entry);
-    }
+  for (const entry of deletedSaves) {
+    await discardEntry(cache, entry);
   }
   await sync.syncItems();
 }
