@@ -1,11 +1,12 @@
 import { subscribeToForeground } from '../device/foreground';
 import type { Unsubscribe } from '../device/unsubscribe';
-import { ApiError, OfflineError } from './api/errors';
+import { isRequestError } from './api/errors';
 import { OLDER_PAGES_KEY } from './cache/uncachedItems';
 import type { DataLayer } from './dataLayer';
 import { getRetryDelayMs } from './sync/backoff';
 import { subscribeToChanges } from './sync/changeSocket';
 import { hasSendableEntries } from './sync/pushChanges';
+import { sendRevocation } from './sync/revocation';
 
 /** Returns false if a task failed, or if a change is still waiting after a server error. */
 async function runSyncTasks({ cache, device, sync }: DataLayer): Promise<boolean> {
@@ -13,7 +14,7 @@ async function runSyncTasks({ cache, device, sync }: DataLayer): Promise<boolean
     await Promise.all([sync.syncItems().then(sync.syncThumbnails), sync.syncUploads()]);
     return !hasSendableEntries(cache.getState().outbox);
   } catch (error) {
-    if (!(error instanceof OfflineError || error instanceof ApiError)) {
+    if (!isRequestError(error)) {
       device.monitoring.reportError(error);
     }
     return false;
@@ -75,7 +76,7 @@ function startSessionSync(data: DataLayer, sessionToken: string): Unsubscribe {
   return () => subscriptions.forEach((unsubscribe) => unsubscribe());
 }
 
-/** Syncs while a user is signed in. A socket does not survive suspension or a network change, so both restart it. */
+/** Syncs while a user is signed in. A socket does not survive suspension or a lost connection, so both restart it. */
 export function startAutomaticSync(data: DataLayer): Unsubscribe {
   let stopSessionSync: Unsubscribe | null = null;
   let wasConnected = true;
@@ -84,6 +85,7 @@ export function startAutomaticSync(data: DataLayer): Unsubscribe {
     const { sessionToken } = data.session.getState();
     stopSessionSync?.();
     stopSessionSync = sessionToken === null ? null : startSessionSync(data, sessionToken);
+    void sendRevocation(data.device);
   }
 
   function handleConnectionStatus(isConnected: boolean): void {

@@ -1,6 +1,8 @@
+import { waitFor } from '@testing-library/react-native';
 import { addThumbnail } from '../../../test/addThumbnail';
 import { openPhone, openSignedInPhone } from '../../../test/testPhone';
 import { setUpTestServer } from '../../../test/testServer';
+import { startAutomaticSync } from '../automaticSync';
 import { measureCacheUsage } from '../cache/cacheUsage';
 import { queryTextChunks } from '../cache/textChunks';
 import { signIn, signOut } from './sessionActions';
@@ -69,6 +71,16 @@ it('revokes the session at sign-out', async () => {
   await signOut(phone);
 
   await expect(server.listItems(user)).rejects.toThrow('401');
+});
+
+it('revokes the session of an offline sign-out when the network returns', async () => {
+  device.controls.setNetworkStatus('offline');
+  await signOut(phone);
+  const stopSync = startAutomaticSync(await openPhone(device));
+
+  device.controls.setNetworkStatus('online');
+
+  await waitFor(() => expect(server.listItems(user)).rejects.toThrow('401')).finally(stopSync);
 });
 
 it('deletes the local data at a sign-out without a network', async () => {

@@ -1,6 +1,7 @@
 import { createSessionEndpoint, revokeSessionEndpoint, type Session, type SessionRequest } from '@save-search/contract';
 import { clearCache } from '../cache/itemWrites';
 import type { DataLayer } from '../dataLayer';
+import { queueRevocation, sendRevocation } from '../sync/revocation';
 import { INITIAL_SYNC_STATE } from '../sync/syncState';
 
 async function clearUserData(data: DataLayer): Promise<void> {
@@ -24,13 +25,13 @@ export async function signIn(data: DataLayer, request: SessionRequest): Promise<
   return session;
 }
 
-/** Revokes the session and deletes the user's local data, unsynced changes included. It also works offline. */
+/** Revokes the session and deletes the user's local data, unsynced changes included. Offline, it is revoked later. */
 export async function signOut(data: DataLayer): Promise<void> {
-  const isSignedIn = data.session.getState().sessionToken !== null;
-  // A failed revocation is harmless, because the only copy of the token is deleted.
-  const revocation = Promise.allSettled(isSignedIn ? [data.api.callEndpoint(revokeSessionEndpoint, {})] : []);
-
+  const { sessionToken } = data.session.getState();
+  if (sessionToken !== null) {
+    await queueRevocation(data.device, sessionToken);
+  }
   await data.session.saveSessionToken(null);
   await clearUserData(data);
-  await revocation;
+  await sendRevocation(data.device);
 }

@@ -30,7 +30,7 @@ interface ApiClientOptions {
   device: Pick<DeviceServices, 'serverUrl' | 'files' | 'network'>;
   getSessionToken: () => string | null;
   onSessionRejected: () => Promise<void>;
-  onReachabilityChange: (isReachable: boolean) => void;
+  onReachabilityChange?: (isReachable: boolean) => void;
 }
 
 async function fetchText(url: string, init: RequestInit, timeoutMs: number): Promise<HttpResponse> {
@@ -56,7 +56,7 @@ async function sendRequest(
   const isAuthorized = isServerPath && sessionToken !== null;
   const headers: Headers = isAuthorized ? { Authorization: `Bearer ${sessionToken}` } : {};
   if (!(await device.network.isConnected())) {
-    options.onReachabilityChange(false);
+    options.onReachabilityChange?.(false);
     throw new OfflineError('The device has no network connection');
   }
 
@@ -65,7 +65,7 @@ async function sendRequest(
     (cause: unknown) => ({ body: '', error: new OfflineError(`Received no response: ${String(cause)}`) }),
   );
   // A response can be delivered after the network is lost.
-  options.onReachabilityChange(!(error instanceof OfflineError) && (await device.network.isConnected()));
+  options.onReachabilityChange?.(!(error instanceof OfflineError) && (await device.network.isConnected()));
 
   // A response to one user must not reach the cache of the next.
   if (sessionToken !== null && sessionToken !== getSessionToken()) {

@@ -21,3 +21,8 @@ export class OfflineError extends Error {
 export function hasErrorCode(error: unknown, code: ErrorCode): boolean {
   return error instanceof ApiError && error.code === code;
 }
+
+/** False for an error that points to a defect, which is reported to monitoring. */
+export function isRequestError(error: unknown): boolean {
+  return error instanceof ApiError || error instanceof OfflineError;
+}
