@@ -115,4 +115,5 @@ it('cancels a stalled download and leaves no partial file', async () => {
   await expect(files.downloadFile(downloadRequest)).rejects.toThrow('canceled');
 
   expect(await files.hasFile('media/1')).toBe(false);
+  expect(await files.getDirectorySize('temporary')).toBe(0);
 });

@@ -71,9 +71,14 @@ export function createNativeFiles(monitoring: Monitoring): NativeFiles {
     return getAbsolutePath(path);
   }
 
-  /** A file is written to a staging path and then moved, so an interruption leaves no partial file. */
-  function createStagingPath(): Promise<string> {
-    return prepareDestination(`${TEMPORARY_DIRECTORY}/${createUuid()}`);
+  /** `work` writes a staging file and moves it to its destination, so a failure leaves no partial file. */
+  async function runWithStagingFile<Result>(work: (stagingPath: string) => Promise<Result>): Promise<Result> {
+    const path = `${TEMPORARY_DIRECTORY}/${createUuid()}`;
+    try {
+      return await work(await prepareDestination(path));
+    } finally {
+      await deletePath(path);
+    }
   }
 
   return {
@@ -82,30 +87,30 @@ export function createNativeFiles(monitoring: Monitoring): NativeFiles {
     getDirectorySize,
     getUri: (path) => `file://${encodeURI(getAbsolutePath(path))}`,
     readText: async (path) => ((await hasPath(path)) ? fs.readFile(getAbsolutePath(path), 'utf8') : null),
-    async writeText(path, text) {
-      const stagingPath = await createStagingPath();
-      await fs.writeFile(stagingPath, text, 'utf8');
-      await fs.mv(stagingPath, await prepareDestination(path));
-    },
-    async copyFile(sourcePath, destinationPath) {
-      const stagingPath = await createStagingPath();
-      await fs.cp(getAbsolutePath(sourcePath), stagingPath);
-      await fs.mv(stagingPath, await prepareDestination(destinationPath));
-    },
+    writeText: (path, text) =>
+      runWithStagingFile(async (stagingPath) => {
+        await fs.writeFile(stagingPath, text, 'utf8');
+        await fs.mv(stagingPath, await prepareDestination(path));
+      }),
+    copyFile: (sourcePath, destinationPath) =>
+      runWithStagingFile(async (stagingPath) => {
+        await fs.cp(getAbsolutePath(sourcePath), stagingPath);
+        await fs.mv(stagingPath, await prepareDestination(destinationPath));
+      }),
     async importFile(sourceUri, path) {
       await fs.mv(decodeURIComponent(new URL(sourceUri).pathname), await prepareDestination(path));
       const { size } = await fs.stat(getAbsolutePath(path));
       return size;
     },
-    async downloadFile(request) {
-      const stagingPath = await createStagingPath();
-      const status = await downloadToFile(request, stagingPath);
-      if (status >= 300) {
-        return { status, body: await fs.readFile(stagingPath, 'utf8') };
-      }
-      await fs.mv(stagingPath, await prepareDestination(request.path));
-      return { status, body: '' };
-    },
+    downloadFile: (request) =>
+      runWithStagingFile(async (stagingPath) => {
+        const status = await downloadToFile(request, stagingPath);
+        if (status >= 300) {
+          return { status, body: await fs.readFile(stagingPath, 'utf8') };
+        }
+        await fs.mv(stagingPath, await prepareDestination(request.path));
+        return { status, body: '' };
+      }),
     async uploadFile(request) {
       // For a missing file, the library would create an empty one and send it.
       if (!(await hasPath(request.path))) {
