@@ -132,6 +132,8 @@ for (const { suffix, viewport } of PHONE_SIZES) {
       await page.getByRole('button', { name: 'Review' }).click();
       await captureScreen(page, `library-rejected-review${suffix}`);
       await page.getByRole('button', { name: 'Discard' }).click();
+      await captureScreen(page, `library-rejected-discard${suffix}`);
+      await page.getByRole('button', { name: 'Discard' }).last().click();
 
       await page.getByRole('button', { name: 'Add to library' }).click();
       await captureScreen(page, `add-item-limit${suffix}`);

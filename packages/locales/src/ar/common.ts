@@ -2,6 +2,7 @@ export const common = {
   appName: 'Save Search',
   back: 'رجوع',
   cancel: 'إلغاء',
+  notNow: 'ليس الآن',
   clearSearch: 'مسح البحث',
   close: 'إغلاق',
   copied: 'تم النسخ',

@@ -46,7 +46,6 @@ export const reminders = {
   },
   confirmation: 'تم ضبط التذكير: {{time}}',
   cancelled: 'تم إلغاء التذكير',
-  notNow: 'ليس الآن',
   chat: {
     confirmation: '⏰ تم ضبط تذكير في *{{date}}*\n{{text}}',
     savedAsNote: '{{reason}}\n\nحُفظت رسالتك كملاحظة.',

@@ -18,6 +18,8 @@ export const sync = {
     explanation: 'تبقى هذه التغييرات على هذا الهاتف حتى تعيد المحاولة أو تتجاهلها.',
     missingItem: 'بطاقة محذوفة',
     discard: 'تجاهل',
+    discardTitle: 'تجاهل هذا التغيير؟',
+    discardMessage: 'إنه موجود على هذا الهاتف فقط، ولا يمكن استعادته.',
     kinds: {
       create: 'عنصر جديد',
       upload: 'ملف جديد',

@@ -2,6 +2,7 @@ export const common = {
   appName: 'Save Search',
   back: 'Zurück',
   cancel: 'Abbrechen',
+  notNow: 'Nicht jetzt',
   clearSearch: 'Suche löschen',
   close: 'Schließen',
   copied: 'Kopiert',

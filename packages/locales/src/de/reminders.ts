@@ -52,7 +52,6 @@ export const reminders = {
   },
   confirmation: 'Erinnerung gestellt: {{time}}',
   cancelled: 'Erinnerung abgesagt',
-  notNow: 'Nicht jetzt',
   chat: {
     confirmation: '⏰ Erinnerung gestellt für *{{date}}*\n{{text}}',
     savedAsNote: '{{reason}}\n\nDeine Nachricht ist als Notiz gespeichert.',

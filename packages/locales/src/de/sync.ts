@@ -10,6 +10,8 @@ export const sync = {
     explanation: 'Diese Änderungen bleiben auf dem Handy, bis du sie wiederholst oder verwirfst.',
     missingItem: 'Eine gelöschte Karte',
     discard: 'Verwerfen',
+    discardTitle: 'Diese Änderung verwerfen?',
+    discardMessage: 'Sie ist nur auf diesem Handy gespeichert und lässt sich nicht wiederherstellen.',
     kinds: {
       create: 'Neuer Eintrag',
       upload: 'Neuer Upload',

@@ -2,6 +2,7 @@ export const common = {
   appName: 'Save Search',
   back: 'Back',
   cancel: 'Cancel',
+  notNow: 'Not now',
   clearSearch: 'Clear search',
   close: 'Close',
   copied: 'Copied',

@@ -54,7 +54,6 @@ export const reminders = {
   },
   confirmation: 'Reminder set: {{time}}',
   cancelled: 'Reminder cancelled',
-  notNow: 'Not now',
   chat: {
     confirmation: '⏰ Reminder set for *{{date}}*\n{{text}}',
     savedAsNote: '{{reason}}\n\nYour message is saved as a note.',

@@ -10,6 +10,8 @@ export const sync = {
     explanation: 'These changes stay on this phone until you retry or discard them.',
     missingItem: 'A deleted card',
     discard: 'Discard',
+    discardTitle: 'Discard this change?',
+    discardMessage: "It exists only on this phone, and can't be brought back.",
     kinds: {
       create: 'New save',
       upload: 'New upload',

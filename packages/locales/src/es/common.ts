@@ -2,6 +2,7 @@ export const common = {
   appName: 'Save Search',
   back: 'Atrás',
   cancel: 'Cancelar',
+  notNow: 'Ahora no',
   clearSearch: 'Borrar búsqueda',
   close: 'Cerrar',
   copied: 'Copiado',

@@ -52,7 +52,6 @@ export const reminders = {
   },
   confirmation: 'Recordatorio creado: {{time}}',
   cancelled: 'Recordatorio cancelado',
-  notNow: 'Ahora no',
   chat: {
     confirmation: '⏰ Recordatorio creado para el *{{date}}*\n{{text}}',
     savedAsNote: '{{reason}}\n\nTu mensaje se guardó como nota.',

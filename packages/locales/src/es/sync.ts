@@ -12,6 +12,8 @@ export const sync = {
     explanation: 'Estos cambios se quedan en este teléfono hasta que los reintentes o los descartes.',
     missingItem: 'Una tarjeta eliminada',
     discard: 'Descartar',
+    discardTitle: '¿Descartar este cambio?',
+    discardMessage: 'Solo existe en este teléfono y no se podrá recuperar.',
     kinds: {
       create: 'Nuevo guardado',
       upload: 'Nueva subida',

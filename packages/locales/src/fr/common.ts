@@ -2,6 +2,7 @@ export const common = {
   appName: 'Save Search',
   back: 'Retour',
   cancel: 'Annuler',
+  notNow: 'Pas maintenant',
   clearSearch: 'Effacer la recherche',
   close: 'Fermer',
   copied: 'Copié',

@@ -49,7 +49,6 @@ export const reminders = {
   },
   confirmation: 'Rappel créé : {{time}}',
   cancelled: 'Rappel annulé',
-  notNow: 'Pas maintenant',
   chat: {
     confirmation: '⏰ Rappel créé pour le *{{date}}*\n{{text}}',
     savedAsNote: '{{reason}}\n\nTon message est enregistré comme note.',

@@ -12,6 +12,8 @@ export const sync = {
     explanation: 'Ces modifications restent sur ce téléphone jusqu’à ce que tu réessaies ou les abandonnes.',
     missingItem: 'Une fiche supprimée',
     discard: 'Abandonner',
+    discardTitle: 'Abandonner cette modification ?',
+    discardMessage: 'Elle n’existe que sur ce téléphone et ne pourra pas être récupérée.',
     kinds: {
       create: 'Nouvel élément',
       upload: 'Nouvel envoi',

@@ -2,6 +2,7 @@ export const common = {
   appName: 'Save Search',
   back: 'वापस',
   cancel: 'रद्द करें',
+  notNow: 'अभी नहीं',
   clearSearch: 'खोज मिटाएँ',
   close: 'बंद करें',
   copied: 'कॉपी हो गया',

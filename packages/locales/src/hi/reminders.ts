@@ -49,7 +49,6 @@ export const reminders = {
   },
   confirmation: 'रिमाइंडर लग गया: {{time}}',
   cancelled: 'रिमाइंडर रद्द हुआ',
-  notNow: 'अभी नहीं',
   chat: {
     confirmation: '⏰ *{{date}}* का रिमाइंडर लग गया\n{{text}}',
     savedAsNote: '{{reason}}\n\nआपका मैसेज नोट के रूप में सेव है।',

@@ -2,6 +2,7 @@ export const common = {
   appName: 'Save Search',
   back: 'Kembali',
   cancel: 'Batal',
+  notNow: 'Nanti saja',
   clearSearch: 'Hapus pencarian',
   close: 'Tutup',
   copied: 'Disalin',

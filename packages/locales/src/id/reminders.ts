@@ -50,7 +50,6 @@ export const reminders = {
   },
   confirmation: 'Pengingat dibuat: {{time}}',
   cancelled: 'Pengingat dibatalkan',
-  notNow: 'Nanti saja',
   chat: {
     confirmation: '⏰ Pengingat dibuat untuk *{{date}}*\n{{text}}',
     savedAsNote: '{{reason}}\n\nPesanmu disimpan sebagai catatan.',

@@ -8,6 +8,8 @@ export const sync = {
     explanation: 'Perubahan ini tetap di ponsel sampai kamu mencoba lagi atau membuangnya.',
     missingItem: 'Kartu yang dihapus',
     discard: 'Buang',
+    discardTitle: 'Buang perubahan ini?',
+    discardMessage: 'Perubahan ini hanya ada di ponsel ini dan tidak bisa dipulihkan.',
     kinds: {
       create: 'Simpanan baru',
       upload: 'Unggahan baru',

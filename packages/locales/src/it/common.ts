@@ -2,6 +2,7 @@ export const common = {
   appName: 'Save Search',
   back: 'Indietro',
   cancel: 'Annulla',
+  notNow: 'Non ora',
   clearSearch: 'Cancella ricerca',
   close: 'Chiudi',
   copied: 'Copiato',

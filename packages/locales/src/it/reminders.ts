@@ -49,7 +49,6 @@ export const reminders = {
   },
   confirmation: 'Promemoria creato: {{time}}',
   cancelled: 'Promemoria annullato',
-  notNow: 'Non ora',
   chat: {
     confirmation: '⏰ Promemoria creato per *{{date}}*\n{{text}}',
     savedAsNote: '{{reason}}\n\nIl tuo messaggio è salvato come nota.',

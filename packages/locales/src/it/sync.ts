@@ -12,6 +12,8 @@ export const sync = {
     explanation: 'Queste modifiche restano sul telefono finché non riprovi o le scarti.',
     missingItem: 'Una scheda eliminata',
     discard: 'Scarta',
+    discardTitle: 'Scartare questa modifica?',
+    discardMessage: 'Esiste solo su questo telefono e non potrà essere recuperata.',
     kinds: {
       create: 'Nuovo elemento',
       upload: 'Nuovo caricamento',

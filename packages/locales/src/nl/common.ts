@@ -2,6 +2,7 @@ export const common = {
   appName: 'Save Search',
   back: 'Terug',
   cancel: 'Annuleren',
+  notNow: 'Niet nu',
   clearSearch: 'Zoekopdracht wissen',
   close: 'Sluiten',
   copied: 'Gekopieerd',

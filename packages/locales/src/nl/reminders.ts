@@ -49,7 +49,6 @@ export const reminders = {
   },
   confirmation: 'Herinnering ingesteld: {{time}}',
   cancelled: 'Herinnering geannuleerd',
-  notNow: 'Niet nu',
   chat: {
     confirmation: '⏰ Herinnering ingesteld voor *{{date}}*\n{{text}}',
     savedAsNote: '{{reason}}\n\nJe bericht is als notitie bewaard.',

@@ -10,6 +10,8 @@ export const sync = {
     explanation: 'Deze wijzigingen blijven op deze telefoon tot je het opnieuw probeert of ze weggooit.',
     missingItem: 'Een verwijderde kaart',
     discard: 'Weggooien',
+    discardTitle: 'Deze wijziging verwerpen?',
+    discardMessage: 'Ze staat alleen op deze telefoon en kan niet worden teruggehaald.',
     kinds: {
       create: 'Nieuw item',
       upload: 'Nieuwe upload',

@@ -2,6 +2,7 @@ export const common = {
   appName: 'Save Search',
   back: 'Voltar',
   cancel: 'Cancelar',
+  notNow: 'Agora não',
   clearSearch: 'Limpar busca',
   close: 'Fechar',
   copied: 'Copiado',

@@ -49,7 +49,6 @@ export const reminders = {
   },
   confirmation: 'Lembrete criado: {{time}}',
   cancelled: 'Lembrete cancelado',
-  notNow: 'Agora não',
   chat: {
     confirmation: '⏰ Lembrete criado para *{{date}}*\n{{text}}',
     savedAsNote: '{{reason}}\n\nSua mensagem foi salva como nota.',

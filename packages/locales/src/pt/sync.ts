@@ -12,6 +12,8 @@ export const sync = {
     explanation: 'Estas alterações ficam neste celular até você tentar de novo ou descartar.',
     missingItem: 'Um cartão excluído',
     discard: 'Descartar',
+    discardTitle: 'Descartar esta alteração?',
+    discardMessage: 'Ela só existe neste aparelho e não poderá ser recuperada.',
     kinds: {
       create: 'Novo item',
       upload: 'Novo envio',

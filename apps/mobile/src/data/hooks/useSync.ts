@@ -37,7 +37,8 @@ export function useRejectedChanges(): RejectedChange[] {
           errorCode: entry.errorCode,
           item: itemsById.get(entry.itemId) ?? null,
           userText: getUserText(entry.change),
-          retryChange: () => updateEntry(cache, entry.id, { error_code: null }).then(sync.requestSync),
+          retryChange: () =>
+            updateEntry(cache, entry.id, { error_code: null, failure_count: 0 }).then(sync.requestSync),
           discardChange: () => discardEntry(cache, entry),
         };
       }),

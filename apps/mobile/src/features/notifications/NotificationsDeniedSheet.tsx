@@ -22,7 +22,7 @@ export function NotificationsDeniedSheet({ prompt }: { prompt: NotificationPromp
     >
       <Text color="secondary">{t('common.permissions.notifications.message')}</Text>
       <Button icon={Settings} label={t('common.openSettings')} onPress={openSettings} />
-      <Button variant="plain" size="medium" label={t('reminders.notNow')} onPress={prompt.dismissDenial} />
+      <Button variant="plain" size="medium" label={t('common.notNow')} onPress={prompt.dismissDenial} />
     </Sheet>
   );
 }

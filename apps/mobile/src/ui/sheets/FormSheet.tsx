@@ -13,6 +13,10 @@ export function FormSheet({ hasUnsavedInput, onClose, ...sheetProps }: FormSheet
   const { t } = useTranslation();
   const [isConfirming, setIsConfirming] = useState(false);
 
+  if (isConfirming && !sheetProps.isVisible) {
+    setIsConfirming(false);
+  }
+
   function discardInput(): void {
     setIsConfirming(false);
     onClose();
