@@ -40,7 +40,7 @@ export function createNativeAudioPlayer(uri: string, onStateChange: (state: Play
 
   return {
     play: () => (isLoaded ? elementRef.current?.play() : startLoading()),
-    pause: () => elementRef.current?.pause(),
+    pause: () => (isLoaded ? elementRef.current?.pause() : updateState({ status: 'paused' })),
     seekTo(positionSeconds) {
       updateState({ positionSeconds });
       elementRef.current?.seekToTime(positionSeconds);

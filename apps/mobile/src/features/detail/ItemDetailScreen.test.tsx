@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { changeAppState } from '../../../test/appState';
+import { pressText } from '../../../test/press';
+import { renderApp } from '../../../test/renderApp';
 import { renderComponent } from '../../../test/renderComponent';
-import { createSignedInDevice } from '../../../test/signedInDevice';
+import { createSignedInDevice, signInNewUser } from '../../../test/signedInDevice';
 import { setUpTestServer } from '../../../test/testServer';
 import { ItemDetailScreen } from './ItemDetailScreen';
 
@@ -86,4 +88,19 @@ it('resumes a recording where its playback failed', async () => {
   await pressPlay();
 
   expect(device.audio.players[1].seekTo).toHaveBeenLastCalledWith(9);
+});
+
+it('does not start a recording that loads after the reader has opened', async () => {
+  const { user, device } = await signInNewUser(server);
+  const { id } = await server.saveNote(user, 'Lecture');
+  await server.updateItem(id, { ...RECORDING, status: 'ready', transcript: 'Tides follow the moon. '.repeat(200) });
+  await renderApp(device);
+  await pressText('Lecture');
+  const readAllButton = await screen.findByText('Read all');
+
+  fireEvent.press(screen.getByLabelText('Play'));
+  fireEvent.press(readAllButton);
+
+  await waitFor(() => expect(device.audio.players).toHaveLength(1));
+  expect(device.audio.players[0].play).not.toHaveBeenCalled();
 });

@@ -1,4 +1,4 @@
-import { useFocusEffect } from '@react-navigation/native';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -21,6 +21,7 @@ export interface Playback extends PlaybackState {
 export function usePlayback(loadUri: () => Promise<string>): Playback {
   const { t } = useTranslation();
   const showToast = useToast();
+  const navigation = useNavigation();
   const uriRequest = useMutation({ mutationFn: loadUri });
   const { audio } = useDevice();
   const playerRef = useRef<AudioPlayer | null>(null);
@@ -53,7 +54,9 @@ export function usePlayback(loadUri: () => Promise<string>): Playback {
     playerRef.current = player;
     player.setRate(rate);
     player.seekTo(state.positionSeconds);
-    player.play();
+    if (navigation.isFocused()) {
+      player.play();
+    }
   }
 
   return {
