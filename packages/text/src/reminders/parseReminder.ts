@@ -17,7 +17,7 @@ export type ParsedReminder =
   /** `text` is what remains without the command and the time. It is empty for "remind me Saturday". */
   | { status: 'parsed'; dueAt: Date; text: string }
   | { status: 'noTime' }
-  | { status: 'inPast' }
+  | { status: 'inPast'; text: string }
   | { status: 'recurring' };
 
 /** A text as one vocabulary reads it. */
@@ -83,13 +83,11 @@ export function parseReminder(text: string, context: ParseContext): ParsedRemind
   if (!dueTime?.isValid) {
     return { status: 'noTime' };
   }
-  if (dueTime <= now) {
-    // "today" has not passed. It lacks an hour once the default one has.
-    return { status: !hasHour(expression) && dueTime.hasSame(now, 'day') ? 'noTime' : 'inPast' };
+  const reminderText = extractReminderText(text, [...commandTokens, ...expression.tokens], context.locale);
+  if (dueTime > now) {
+    return { status: 'parsed', dueAt: dueTime.toJSDate(), text: reminderText };
   }
-  return {
-    status: 'parsed',
-    dueAt: dueTime.toJSDate(),
-    text: extractReminderText(text, [...commandTokens, ...expression.tokens], context.locale),
-  };
+  // "today" has not passed. It lacks an hour once the default one has.
+  const lacksHour = !hasHour(expression) && dueTime.hasSame(now, 'day');
+  return lacksHour ? { status: 'noTime' } : { status: 'inPast', text: reminderText };
 }

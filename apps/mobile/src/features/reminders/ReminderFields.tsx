@@ -65,7 +65,10 @@ export function EditReminderFields({ draft, textError, onSubmit }: ReminderField
   );
 }
 
-function TimeSuggestions({ draft }: { draft: ReminderDraft }): ReactElement {
+function TimeSuggestions({ draft }: { draft: ReminderDraft }): ReactElement | null {
+  if (draft.suggestions.length === 0) {
+    return null;
+  }
   return (
     <View style={styles.suggestions}>
       <ChipBar>

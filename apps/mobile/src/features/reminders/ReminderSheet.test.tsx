@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { pressButton } from '../../../test/press';
 import { renderComponent } from '../../../test/renderComponent';
 import { createSignedInDevice } from '../../../test/signedInDevice';
@@ -36,14 +36,17 @@ it("resolves the time in the account's time zone", async () => {
   expect(await listReminders()).toMatchObject([{ text: 'Call Anna', dueAt: DUE_AT }]);
 });
 
-it('replaces only the time when a suggestion is pressed', async () => {
-  await openReminders();
-  await typeNewReminder('Call Anna on Friday');
+it.each(['Call Anna on Friday', 'Call Anna yesterday at 9am'])(
+  'replaces only the time of %j with a suggestion',
+  async (phrase) => {
+    await openReminders();
+    await typeNewReminder(phrase);
 
-  await pressButton('Next week');
+    await pressButton('Next week');
 
-  expect(await screen.findByDisplayValue('Call Anna next week')).toBeOnTheScreen();
-});
+    expect(await screen.findByDisplayValue('Call Anna next week')).toBeOnTheScreen();
+  },
+);
 
 it('refuses a recurring phrase with the reason', async () => {
   await openReminders();
@@ -54,16 +57,24 @@ it('refuses a recurring phrase with the reason', async () => {
   expect(screen.getByRole('button', { name: 'Set reminder' })).toBeDisabled();
 });
 
-it('keeps the typed text after a failed save', async () => {
+it('offers no suggestion for a recurring phrase', async () => {
   await openReminders();
+
+  await typeNewReminder('Call Anna every Monday');
+
+  await screen.findByText("Reminders don't repeat");
+  expect(screen.queryByText('Next week')).toBeNull();
+});
+
+it('keeps the typed text after a failed save', async () => {
+  const { device } = await openReminders();
   await typeNewReminder('Call Anna tomorrow');
-  const fetchMock = jest.spyOn(globalThis, 'fetch').mockRejectedValue(new TypeError('Network request failed'));
+  act(() => device.controls.setNetworkStatus('offline'));
 
   await pressButton('Set reminder');
 
   expect(await screen.findByText(/This needs a connection/)).toBeOnTheScreen();
   expect(screen.getByDisplayValue('Call Anna tomorrow')).toBeOnTheScreen();
-  fetchMock.mockRestore();
 });
 
 it('keeps the time when the edited text names a weekday', async () => {

@@ -12,7 +12,7 @@ export interface ReminderDraft {
   /** Applies to an existing reminder only. */
   setText: (text: string) => void;
   time: ParsedReminder;
-  /** Phrases that resolve to a future time. */
+  /** Phrases that resolve to a future time. There are none for a recurring phrase, which they cannot replace. */
   suggestions: string[];
   applySuggestion: (suggestion: string) => void;
   /** Resolves `phrase` again at the current time. */
@@ -31,7 +31,7 @@ export function useReminderDraft(reminder: Reminder | undefined): ReminderDraft 
 
   const context = { locale, timezone, now };
   const parsed = parseReminder(phrase, context);
-  const phraseText = parsed.status === 'parsed' ? parsed.text : phrase.trim();
+  const phraseText = 'text' in parsed ? parsed.text : phrase.trim();
   const keepsStoredTime = reminder && phrase.trim() === '' && new Date(reminder.dueAt) > now;
   const allSuggestions = Object.values(t('reminders.form.suggestions', { returnObjects: true }));
   // Parsed once, so that a keystroke parses only `phrase`.
@@ -41,7 +41,8 @@ export function useReminderDraft(reminder: Reminder | undefined): ReminderDraft 
 
   function applySuggestion(suggestion: string): void {
     const hasTextInPhrase = !reminder && phraseText !== '';
-    setPhrase(hasTextInPhrase ? `${phraseText} ${suggestion.toLocaleLowerCase(locale)}` : suggestion);
+    const continuation = suggestion.charAt(0).toLocaleLowerCase(locale) + suggestion.slice(1);
+    setPhrase(hasTextInPhrase ? `${phraseText} ${continuation}` : suggestion);
   }
 
   return {
@@ -50,7 +51,7 @@ export function useReminderDraft(reminder: Reminder | undefined): ReminderDraft 
     text: editedText ?? phraseText,
     setText,
     time: keepsStoredTime ? { status: 'parsed', dueAt: new Date(reminder.dueAt), text: '' } : parsed,
-    suggestions,
+    suggestions: parsed.status === 'recurring' ? [] : suggestions,
     applySuggestion,
     refreshTime: () => setPhrase(phrase),
     hasChanges: editedText !== reminder?.text || (phrase.trim() !== '' && !allSuggestions.includes(phrase)),
