@@ -24,7 +24,8 @@ export type RootStackParams = {
   PhotoViewer: { itemId: string; matchedWords?: string[] };
   PdfViewer: { itemId: string };
   Reader: { itemId: string };
-  SharedTag: { tagId: string };
+  /** `teamId` is the team from whose screen the tag was opened. */
+  SharedTag: { tagId: string; teamId?: string };
   SharedItem: { tagId: string; itemId: string };
   JoinTeam: { inviteToken: string };
   ReceiptTable: { automationId: string };

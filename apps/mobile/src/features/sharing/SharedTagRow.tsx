@@ -4,7 +4,13 @@ import Hash from 'lucide-react-native/icons/hash';
 import type { ReactElement } from 'react';
 import { ListRow, selectTone, useFormatter } from '../../ui';
 
-export function SharedTagRow({ tag, subtitle }: { tag: SharedTag; subtitle: string }): ReactElement {
+interface SharedTagRowProps {
+  tag: SharedTag;
+  subtitle: string;
+  teamId?: string;
+}
+
+export function SharedTagRow({ tag, subtitle, teamId }: SharedTagRowProps): ReactElement {
   const navigation = useNavigation();
   const { formatNumber } = useFormatter();
 
@@ -15,7 +21,7 @@ export function SharedTagRow({ tag, subtitle }: { tag: SharedTag; subtitle: stri
       title={tag.name}
       subtitle={subtitle}
       value={formatNumber(tag.itemCount)}
-      onPress={() => navigation.navigate('SharedTag', { tagId: tag.id })}
+      onPress={() => navigation.navigate('SharedTag', { tagId: tag.id, teamId })}
     />
   );
 }

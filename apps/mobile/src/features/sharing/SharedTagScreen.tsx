@@ -30,15 +30,14 @@ import { useSharedItems } from './viewer/useSharedItems';
 import { useSharedTag } from './viewer/useSharedTag';
 
 export function SharedTagScreen({ route }: ScreenProps<'SharedTag'>): ReactElement {
-  const { tagId } = route.params;
+  const { tagId, teamId } = route.params;
   const { email } = useAccount();
   const bottomInset = useBottomInset();
   const tag = useSharedTag(tagId);
   const query = useSharedItems(tagId);
 
   const items = hasErrorCode(query.error, 'not_found') ? [] : (query.data ?? []);
-  const team = tag?.teams[0];
-  const canAddItems = team !== undefined && tag?.ownerEmail !== email;
+  const canAddItems = tag !== undefined && tag.teams.length > 0 && tag.ownerEmail !== email;
   const refreshControl = <RefreshControl onRefresh={() => query.refetch()} />;
 
   function loadMore(): void {
@@ -53,8 +52,12 @@ export function SharedTagScreen({ route }: ScreenProps<'SharedTag'>): ReactEleme
     <Screen
       layout={items.length > 0 ? 'fill' : 'scroll'}
       refreshControl={refreshControl}
-      header={<Header leading="back" title={tag?.name} actions={tag && !team && <LeaveTagButton tag={tag} />} />}
-      footer={canAddItems && <AddItemsButton tagId={tagId} team={team} sharedItemIds={items.map(({ id }) => id)} />}
+      header={
+        <Header leading="back" title={tag?.name} actions={tag?.teams.length === 0 && <LeaveTagButton tag={tag} />} />
+      }
+      footer={
+        canAddItems && <AddItemsButton tag={tag} initialTeamId={teamId} sharedItemIds={items.map(({ id }) => id)} />
+      }
     >
       {items.length > 0 ? (
         <VirtualList

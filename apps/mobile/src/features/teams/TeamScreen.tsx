@@ -11,8 +11,6 @@ import type { ScreenProps } from '../../navigation/routes';
 import { useDrawerNavigation } from '../../navigation/useDrawerNavigation';
 import {
   Banner,
-  Chip,
-  ChipBar,
   EmptyState,
   ErrorState,
   Header,
@@ -25,6 +23,7 @@ import {
   Skeleton,
   SkeletonBlock,
 } from '../../ui';
+import { TeamChips } from '../sharing/TeamChips';
 import { useSharingMutation } from '../sharing/useSharingMutation';
 import { MemberSection } from './MemberSection';
 import { MemberActions, OwnerActions } from './TeamActions';
@@ -42,7 +41,7 @@ export function TeamScreen({ route }: ScreenProps<'Team'>): ReactElement {
 
   const teams = teamsQuery.data?.teams ?? [];
   const team = teams.find(({ id }) => id === route.params?.teamId) ?? teams[0];
-  const selectTeam = ({ id }: Team): void => openDrawerScreen({ screen: 'Team', params: { teamId: id } });
+  const selectTeam = (teamId: string): void => openDrawerScreen({ screen: 'Team', params: { teamId } });
   const createAction = { icon: Plus, label: t('teams.create'), onPress: () => setIsCreating(true) };
 
   return (
@@ -51,7 +50,7 @@ export function TeamScreen({ route }: ScreenProps<'Team'>): ReactElement {
       header={
         <>
           <Header leading="menu" title={t('drawer.team')} actions={team && <IconButton {...createAction} />} />
-          {teams.length > 1 && <TeamChips teams={teams} selectedTeam={team} onSelect={selectTeam} />}
+          {teams.length > 1 && <TeamChips teams={teams} selectedTeamId={team?.id} onSelect={selectTeam} />}
         </>
       }
     >
@@ -71,25 +70,9 @@ export function TeamScreen({ route }: ScreenProps<'Team'>): ReactElement {
         isVisible={isCreating}
         onClose={() => setIsCreating(false)}
         submitLabel={t('teams.createSubmit')}
-        onSubmit={(name) => createTeam.mutateAsync({ body: { name } }).then(selectTeam)}
+        onSubmit={(name) => createTeam.mutateAsync({ body: { name } }).then(({ id }) => selectTeam(id))}
       />
     </Screen>
-  );
-}
-
-interface TeamChipsProps {
-  teams: Team[];
-  selectedTeam: Team | undefined;
-  onSelect: (team: Team) => void;
-}
-
-function TeamChips({ teams, selectedTeam, onSelect }: TeamChipsProps): ReactElement {
-  return (
-    <ChipBar>
-      {teams.map((team) => (
-        <Chip key={team.id} label={team.name} isActive={team === selectedTeam} onPress={() => onSelect(team)} />
-      ))}
-    </ChipBar>
   );
 }
 

@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../data/hooks/useAccount';
 import { useEndpointQuery } from '../../data/hooks/useEndpoint';
-import { ListRow, ListSection } from '../../ui';
+import { ListRow, ListSection, useErrorToast } from '../../ui';
 import { describeTagOwner } from '../sharing/describeTagOwner';
 import { StartSharingSheet } from '../sharing/owner/StartSharingSheet';
 import { SharedTagRow } from '../sharing/SharedTagRow';
@@ -13,7 +13,9 @@ import { TagChooserSheet } from '../tags/TagChooserSheet';
 export function TeamTagSection({ team, sharedTags }: { team: Team; sharedTags: SharedTag[] }): ReactElement {
   const { t } = useTranslation();
   const account = useAccount();
-  const ownTags = useEndpointQuery(listTagsEndpoint, {}).data?.tags ?? [];
+  const showError = useErrorToast();
+  const tagsQuery = useEndpointQuery(listTagsEndpoint, {});
+  const ownTags = tagsQuery.data?.tags ?? [];
   const [visibleSheet, setVisibleSheet] = useState<'chooser' | 'confirmation' | null>(null);
   const [chosenTagId, setChosenTagId] = useState<string | null>(null);
   const chosenTag = ownTags.find((tag) => tag.id === chosenTagId);
@@ -28,13 +30,14 @@ export function TeamTagSection({ team, sharedTags }: { team: Team; sharedTags: S
     <>
       <ListSection title={t('teams.tags.title')}>
         {sharedTags.map((tag) => (
-          <SharedTagRow key={tag.id} tag={tag} subtitle={describeTagOwner(tag, account, t)} />
+          <SharedTagRow key={tag.id} tag={tag} teamId={team.id} subtitle={describeTagOwner(tag, account, t)} />
         ))}
         <ListRow
           icon={Plus}
           title={t('teams.tags.share')}
           subtitle={t('sharing.tag.teamAccess')}
-          onPress={() => setVisibleSheet('chooser')}
+          isLoading={tagsQuery.isPending}
+          onPress={() => (tagsQuery.isLoadingError ? showError(tagsQuery.error) : setVisibleSheet('chooser'))}
         />
       </ListSection>
       <TagChooserSheet

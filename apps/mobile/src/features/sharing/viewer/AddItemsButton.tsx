@@ -3,9 +3,10 @@ import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useLibraryItems } from '../../../data/hooks/useItemList';
 import { useDevice } from '../../../device/DeviceProvider';
-import { Badge, Button, IconButton, ListSection, SearchField, Sheet, Text, useErrorToast } from '../../../ui';
+import { Badge, Button, IconButton, ListSection, SearchField, Sheet, sizes, Text, useErrorToast } from '../../../ui';
 import { getDisplayTitle } from '../../items/itemTexts';
 import { useSearchCriteria } from '../../search/useSearchCriteria';
 import { useSearchResults } from '../../search/useSearchResults';
@@ -13,10 +14,18 @@ import { ItemRow } from '../ItemRow';
 import { useSharingMutation } from '../useSharingMutation';
 
 interface AddItemsProps {
-  tagId: string;
-  team: SharedTag['teams'][number];
+  tag: SharedTag;
+  /** An added item is visible to one of the tag's teams. Without this ID, the first one is selected. */
+  initialTeamId: string | undefined;
   /** The loaded items of the tag. */
   sharedItemIds: string[];
+}
+
+interface AddButtonProps {
+  item: ItemSummary;
+  tagId: string;
+  teamId: string;
+  isShared: boolean;
 }
 
 /** The search field finds the others. */
@@ -42,29 +51,45 @@ export function AddItemsButton(props: AddItemsProps): ReactElement {
   );
 }
 
-function ItemPicker(props: AddItemsProps): ReactElement {
+function ItemPicker({ tag, initialTeamId, sharedItemIds }: AddItemsProps): ReactElement | null {
   const { t } = useTranslation();
+  const [teamId, setTeamId] = useState(initialTeamId);
   const library = useLibraryItems();
   const { query, changeQuery, criteria } = useSearchCriteria();
   const { results } = useSearchResults(criteria);
   const items = (results?.hits.map((hit) => hit.item) ?? library.items).slice(0, MAX_LISTED_ITEM_COUNT);
+  const team = tag.teams.find(({ id }) => id === teamId) ?? tag.teams[0];
+  if (!team) {
+    return null;
+  }
 
   return (
     <>
+      {tag.teams.length > 1 && (
+        <View style={styles.teamChips}>
+          <TeamChips teams={tag.teams} selectedTeamId={team.id} onSelect={setTeamId} />
+        </View>
+      )}
       <Text variant="bodySmall" color="secondary">
-        {t('sharing.add.message', { team: props.team.name })}
+        {t('sharing.add.message', { team: team.name })}
       </Text>
       <SearchField label={t('sharing.add.search')} value={query} onChangeText={changeQuery} />
       <ListSection footnote={items.length === 0 ? t('sharing.add.noMatch') : undefined}>
         {items.map((item) => (
-          <ItemRow key={item.id} item={item} control={<AddButton item={item} {...props} />} />
+          <ItemRow
+            key={item.id}
+            item={item}
+            control={
+              <AddButton item={item} tagId={tag.id} teamId={team.id} isShared={sharedItemIds.includes(item.id)} />
+            }
+          />
         ))}
       </ListSection>
     </>
   );
 }
 
-function AddButton({ item, tagId, team, sharedItemIds }: AddItemsProps & { item: ItemSummary }): ReactElement {
+function AddButton({ item, tagId, teamId, isShared }: AddButtonProps): ReactElement {
   const { t } = useTranslation();
   const { haptics } = useDevice();
   const showError = useErrorToast();
@@ -72,10 +97,10 @@ function AddButton({ item, tagId, team, sharedItemIds }: AddItemsProps & { item:
 
   function addItem(): void {
     haptics.triggerFeedback('selection');
-    addition.mutate({ params: { id: tagId }, body: { teamId: team.id, itemIds: [item.id] } }, { onError: showError });
+    addition.mutate({ params: { id: tagId }, body: { teamId, itemIds: [item.id] } }, { onError: showError });
   }
 
-  if (addition.isSuccess || sharedItemIds.includes(item.id)) {
+  if (addition.isSuccess || isShared) {
     return <Badge icon={Check} label={t('sharing.add.added')} />;
   }
   return (
@@ -88,3 +113,5 @@ function AddButton({ item, tagId, team, sharedItemIds }: AddItemsProps & { item:
     />
   );
 }
+
+const styles = StyleSheet.create({ teamChips: { marginHorizontal: -sizes.screenMargin } });

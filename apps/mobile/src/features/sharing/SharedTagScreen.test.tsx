@@ -1,0 +1,48 @@
+import { screen } from '@testing-library/react-native';
+import { pressButton } from '../../../test/press';
+import { renderComponent } from '../../../test/renderComponent';
+import { signInNewUser } from '../../../test/signedInDevice';
+import { setUpTestServer } from '../../../test/testServer';
+import { SharedTagScreen } from './SharedTagScreen';
+
+const server = setUpTestServer();
+
+describe('a tag of two teams that is opened from Studio', () => {
+  let studioMember;
+  let tagId;
+
+  beforeEach(async () => {
+    const { user, device } = await signInNewUser(server);
+    const owner = await server.createUser();
+    studioMember = await server.createUser();
+    const family = await server.createTeam(owner, [user], 'Family');
+    const studio = await server.createTeam(owner, [user, studioMember], 'Studio');
+    await server.saveNote(owner, 'Plan', { tags: ['trip'] });
+    await server.shareTag(owner, 'trip', { mode: 'team', teamId: family.id });
+    ({ tagId } = await server.shareTag(owner, 'trip', { mode: 'team', teamId: studio.id }));
+    await server.saveNote(user, 'Sketch');
+
+    const route = { key: 'sharedTag', name: 'SharedTag', params: { tagId, teamId: studio.id } };
+    await renderComponent(<SharedTagScreen route={route} />, device);
+    await pressButton('Add your cards');
+  });
+
+  async function addSketch() {
+    await pressButton('Add Sketch');
+    await screen.findByText('Added');
+  }
+
+  it('shows an added card to Studio', async () => {
+    await addSketch();
+
+    expect(await server.listSharedItems(studioMember, tagId)).toMatchObject([{ title: 'Sketch' }, { title: 'Plan' }]);
+  });
+
+  it('hides a card from Studio that is added for Family', async () => {
+    await pressButton('Family');
+
+    await addSketch();
+
+    expect(await server.listSharedItems(studioMember, tagId)).toMatchObject([{ title: 'Plan' }]);
+  });
+});
