@@ -1,7 +1,7 @@
 import { approveItemsEndpoint, listPendingItemsEndpoint, type ItemSummary, type Tag } from '@save-search/contract';
 import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEndpointQuery } from '../../../data/hooks/useEndpoint';
 import { useItemActions } from '../../../data/hooks/useItemActions';
@@ -42,15 +42,25 @@ function PendingItems({ tag, onClose }: Omit<ReviewSheetProps, 'isVisible'>): Re
   const params = { id: tag.id };
   const { data, error, refetch } = useEndpointQuery(listPendingItemsEndpoint, { params }, { gcTime: 0 });
   const approval = useSharingMutation(approveItemsEndpoint);
+  const { editItems } = useItemActions();
+  const showError = useErrorToast();
+  // A rejection goes through the outbox, so the server lists its item until it has synced.
+  const [rejectedIds, setRejectedIds] = useState<string[]>([]);
+  const items = data?.items.filter((item) => !rejectedIds.includes(item.id));
 
-  function approveItems(items: ItemSummary[]): void {
-    approval.mutate({ params, body: { itemIds: items.map((item) => item.id) } });
+  function approveItems(approvedItems: ItemSummary[]): void {
+    approval.mutate({ params, body: { itemIds: approvedItems.map((item) => item.id) } });
   }
 
-  if (!data) {
+  function rejectItem(item: ItemSummary): void {
+    setRejectedIds([...rejectedIds, item.id]);
+    editItems([item], { removedTags: [tag.name] }).catch(showError);
+  }
+
+  if (!items) {
     return error ? <ErrorState error={error} onRetry={refetch} /> : <RowListSkeleton count={2} />;
   }
-  if (data.items.length === 0) {
+  if (items.length === 0) {
     return (
       <>
         <Banner tone="accent" icon={Check} message={t('sharing.review.empty')} />
@@ -62,46 +72,47 @@ function PendingItems({ tag, onClose }: Omit<ReviewSheetProps, 'isVisible'>): Re
     <>
       <Text color="secondary">{t('sharing.review.message')}</Text>
       <ListSection>
-        {data.items.map((item) => (
-          <ItemRow
+        {items.map((item) => (
+          <PendingItemRow
             key={item.id}
             item={item}
-            control={
-              <Row>
-                <RejectButton item={item} tagName={tag.name} />
-                <IconButton
-                  icon={Check}
-                  color="accent"
-                  label={t('sharing.review.approve', { title: getDisplayTitle(item, t) })}
-                  isLoading={approval.isPending && approval.variables.body.itemIds.includes(item.id)}
-                  onPress={() => approveItems([item])}
-                />
-              </Row>
-            }
+            isApproving={approval.isPending && approval.variables.body.itemIds.includes(item.id)}
+            onApprove={() => approveItems([item])}
+            onReject={() => rejectItem(item)}
           />
         ))}
       </ListSection>
       <ErrorBanner error={approval.error} />
       <Button
-        label={t('sharing.review.approveAll', { count: data.items.length })}
+        label={t('sharing.review.approveAll', { count: items.length })}
         isLoading={approval.isPending}
-        onPress={() => approveItems(data.items)}
+        onPress={() => approveItems(items)}
       />
     </>
   );
 }
 
-function RejectButton({ item, tagName }: { item: ItemSummary; tagName: string }): ReactElement {
-  const { t } = useTranslation();
-  const { editItems } = useItemActions();
-  const showError = useErrorToast();
+interface PendingItemRowProps {
+  item: ItemSummary;
+  isApproving: boolean;
+  onApprove: () => void;
+  onReject: () => void;
+}
 
-  return (
-    <IconButton
-      variant="plain"
-      icon={X}
-      label={t('sharing.review.reject', { title: getDisplayTitle(item, t) })}
-      onPress={() => editItems([item], { removedTags: [tagName] }).catch(showError)}
-    />
+function PendingItemRow({ item, isApproving, onApprove, onReject }: PendingItemRowProps): ReactElement {
+  const { t } = useTranslation();
+  const title = getDisplayTitle(item, t);
+  const buttons = (
+    <Row>
+      <IconButton variant="plain" icon={X} label={t('sharing.review.reject', { title })} onPress={onReject} />
+      <IconButton
+        icon={Check}
+        color="accent"
+        label={t('sharing.review.approve', { title })}
+        isLoading={isApproving}
+        onPress={onApprove}
+      />
+    </Row>
   );
+  return <ItemRow item={item} control={buttons} />;
 }
