@@ -35,11 +35,16 @@ it('encodes the query and leaves out undefined values', async () => {
   expect(handleRequest.mock.calls[0][0].url).toBe('/api/v1/items?tag=c%2B%2B+%26+go');
 });
 
-it('counts a timeout as offline and keeps the session', async () => {
+it('counts a timeout as offline', async () => {
   const request = api.callEndpoint(getAccountEndpoint, {}, { timeoutMs: 20 });
 
   await expect(request).rejects.toMatchObject({ name: 'OfflineError' });
   expect(options.onReachabilityChange).toHaveBeenLastCalledWith(false);
+});
+
+it('keeps the session after a timeout', async () => {
+  await expect(api.callEndpoint(getAccountEndpoint, {}, { timeoutMs: 20 })).rejects.toThrow();
+
   expect(options.onSessionRejected).not.toHaveBeenCalled();
 });
 
@@ -57,6 +62,7 @@ it('stays offline when a response arrives after the network is lost', async () =
 it.each([
   [502, '<h1>Bad Gateway</h1>', { name: 'OfflineError' }],
   [413, '<h1>Too large</h1>', { code: 'file_too_large' }],
+  [429, '<h1>Too many requests</h1>', { code: 'rate_limited' }],
   [401, '<h1>Proxy sign-in</h1>', { code: 'internal_error' }],
   [403, '{"error":{"code":"premium_required","message":"No plan"}}', { code: 'premium_required' }],
 ])('turns status %i with body %s into %j', async (status, body, expectedError) => {

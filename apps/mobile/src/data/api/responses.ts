@@ -1,6 +1,9 @@
-import { errorResponseSchema } from '@save-search/contract';
+import { errorResponseSchema, type ErrorCode } from '@save-search/contract';
 import type { HttpResponse } from '../../device/files';
 import { ApiError, OfflineError } from './errors';
+
+/** By the status with which a reverse proxy refuses a request. */
+const PROXY_ERROR_CODES: Record<number, ErrorCode> = { 413: 'file_too_large', 429: 'rate_limited' };
 
 /** Returns undefined if `text` is not JSON, such as the error page of a proxy. */
 function parseJson(text: string): unknown {
@@ -26,5 +29,5 @@ export function getResponseError({ status, body }: HttpResponse): ApiError | Off
   if (status >= 500 || status === 408) {
     return new OfflineError(message);
   }
-  return new ApiError(status === 413 ? 'file_too_large' : 'internal_error', message);
+  return new ApiError(PROXY_ERROR_CODES[status] ?? 'internal_error', message);
 }

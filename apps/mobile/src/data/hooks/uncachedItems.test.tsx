@@ -90,22 +90,36 @@ it('shows the edit of an uncached item without interruption while it syncs', asy
   expect(new Set(renderedTitles.slice(renderedTitles.indexOf('Edited')))).toEqual(new Set(['Edited']));
 });
 
-it('keeps an opened article and its position after a restart without a network', async () => {
-  await server.updateItem(oldItem.id, { articleText: 'Once upon a time' });
-  const firstLaunch = await renderDataHook(device, () => ({
-    ...useReaderContent(oldItem.id),
-    cached: useSearchableItems(),
-  }));
-  await waitFor(() => expect(firstLaunch.result.current.cached).toHaveLength(61));
-  await act(async () => firstLaunch.result.current.savePosition(0.4));
-  await waitFor(async () => {
-    const { itemRecords } = (await openPhone(device)).cache.getState();
-    expect(itemRecords.get(oldItem.id).getColumn('reading_position')).toBe(0.4);
+describe('an opened article, after a restart without a network', () => {
+  let firstLaunch;
+  beforeEach(async () => {
+    await server.updateItem(oldItem.id, { articleText: 'Once upon a time' });
+    firstLaunch = await renderDataHook(device, () => ({
+      ...useReaderContent(oldItem.id),
+      cached: useSearchableItems(),
+    }));
+    await waitFor(() => expect(firstLaunch.result.current.cached).toHaveLength(61));
   });
-  firstLaunch.unmount();
-  device.controls.setNetworkStatus('offline');
 
-  const { result } = await renderDataHook(device, () => useReaderContent(oldItem.id).content);
+  async function readAfterRestart() {
+    firstLaunch.unmount();
+    device.controls.setNetworkStatus('offline');
+    const { result } = await renderDataHook(device, () => useReaderContent(oldItem.id).content);
+    await waitFor(() => expect(result.current).not.toBeNull());
+    return result.current;
+  }
 
-  expect(result.current).toMatchObject({ item: { articleText: 'Once upon a time' }, initialPosition: 0.4 });
+  it('has its text', async () => {
+    expect((await readAfterRestart()).item.articleText).toBe('Once upon a time');
+  });
+
+  it('has its reading position', async () => {
+    await act(async () => firstLaunch.result.current.savePosition(0.4));
+    await waitFor(async () => {
+      const { itemRecords } = (await openPhone(device)).cache.getState();
+      expect(itemRecords.get(oldItem.id).getColumn('reading_position')).toBe(0.4);
+    });
+
+    expect((await readAfterRestart()).initialPosition).toBe(0.4);
+  });
 });

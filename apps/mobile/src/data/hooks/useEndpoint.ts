@@ -16,7 +16,7 @@ export function useApiClient(): ApiClient {
   return useDataLayer().api;
 }
 
-/** Reads uncached data. It is read again when items or the account change, on foreground and on reconnect. */
+/** Reads uncached data. Unless it is not found, it is read again after a change, on foreground and on reconnect. */
 export function useEndpointQuery<E extends Endpoint>(
   endpoint: E,
   request: EndpointRequest<E>,

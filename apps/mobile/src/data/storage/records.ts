@@ -2,7 +2,10 @@ import { Model } from '@nozbe/watermelondb';
 import type { ErrorCode, ItemSummary } from '@save-search/contract';
 import type { TextField } from '../libraryItem';
 
-/** A model with typed columns, which needs no decorator support in Metro, Vite or Jest. */
+/**
+ * A model with typed columns, which needs no decorator support in Metro, Vite or Jest. `_getRaw` and `_setRaw` are the
+ * accessors that WatermelonDB's own `@field` decorator calls.
+ */
 class TypedRecord<Columns extends Record<keyof Columns, string | number | boolean | null>> extends Model {
   getColumn<Name extends keyof Columns & string>(name: Name): Columns[Name] {
     // WatermelonDB sanitizes each value to the type that the schema declares.

@@ -18,29 +18,18 @@ function listMissingThumbnails({ items, itemRecords }: CacheSnapshot): Thumbnail
   });
 }
 
-/** Returns false if the server refuses `request`. */
-async function isAccepted(request: Promise<void>): Promise<boolean> {
-  try {
-    await request;
-    return true;
-  } catch (error) {
-    if (error instanceof ApiError) {
-      return false;
-    }
-    throw error;
-  }
-}
-
-/** The cached `url` can have expired, so a refusal is retried with a new one. Returns true on success. */
-async function downloadThumbnail({ api }: SyncContext, { itemId, url }: Thumbnail): Promise<boolean> {
+/** The cached `url` can have expired, so a refusal is retried with a new one. */
+async function downloadThumbnail({ api }: SyncContext, { itemId, url }: Thumbnail): Promise<void> {
   const path = getThumbnailPath(itemId);
-
-  async function downloadWithNewUrl(): Promise<void> {
+  try {
+    await api.downloadFile({ url, path });
+  } catch (error) {
+    if (!(error instanceof ApiError)) {
+      throw error;
+    }
     const { thumbnailUrl } = await api.callEndpoint(getItemEndpoint, { params: { id: itemId } });
     await api.downloadFile({ url: thumbnailUrl ?? url, path });
   }
-
-  return (await isAccepted(api.downloadFile({ url, path }))) || isAccepted(downloadWithNewUrl());
 }
 
 async function recordThumbnails({ cache }: SyncContext, itemIds: string[]): Promise<void> {
@@ -62,9 +51,13 @@ export async function downloadThumbnails(context: SyncContext, refusedIds: Set<s
     const downloadedIds: string[] = [];
     await Promise.all(
       batch.map(async (thumbnail) => {
-        if (await downloadThumbnail(context, thumbnail)) {
+        try {
+          await downloadThumbnail(context, thumbnail);
           downloadedIds.push(thumbnail.itemId);
-        } else {
+        } catch (error) {
+          if (!(error instanceof ApiError)) {
+            throw error;
+          }
           refusedIds.add(thumbnail.itemId);
         }
       }),

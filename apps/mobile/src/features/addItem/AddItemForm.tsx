@@ -34,7 +34,7 @@ export function AddItemForm({ text, onChangeText, addItems, onResult }: AddItemF
         <Button
           label={linkCount > 0 ? t('addItem.saveLinks', { count: linkCount }) : t('addItem.saveNote')}
           isDisabled={textError !== null}
-          onPress={submitForm}
+          onPress={() => submitForm()}
         />
       )}
       <FileSourceButtons

@@ -26,10 +26,10 @@ export function ImportReport({ job }: { job: ImportDetail }): ReactElement {
   const { t } = useTranslation();
   const [selectedReason, setSelectedReason] = useState<SkipReason>();
   const reason = isImportActive(job) ? undefined : (selectedReason ?? job.skipCounts[0]?.reason);
-  const { data: records = [], isFetching, isError, fetchNextPage } = useSkippedRecords(job.id, reason);
+  const { data: records = [], isFetching, isError, hasNextPage, fetchNextPage } = useSkippedRecords(job.id, reason);
 
   function loadNextPage(): void {
-    if (reason) {
+    if (hasNextPage || isError) {
       void fetchNextPage({ cancelRefetch: false });
     }
   }

@@ -58,7 +58,11 @@ export function TriggerSheet({ mode, isVisible, onClose, onSubmit }: TriggerShee
         onChangeText={setTypedText}
         onSubmitEditing={submitTag}
         maxLength={MAX_TAG_NAME_LENGTH}
-        hint={tagName === suggestedName ? t('receipts.trigger.automaticHint') : t('receipts.trigger.manualHint')}
+        hint={
+          getTagKey(tagName) === getTagKey(suggestedName)
+            ? t('receipts.trigger.automaticHint')
+            : t('receipts.trigger.manualHint')
+        }
         error={tagName === '' ? t('receipts.trigger.missing') : null}
       />
       {existingNames.length > 0 && <TagChips names={knownNames} selectedName={tagName} onSelect={setTypedText} />}

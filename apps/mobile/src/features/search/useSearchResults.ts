@@ -66,8 +66,8 @@ export function useSearchResults(criteria: SearchCriteria): SearchState {
   const isWaiting = isPending && !(currentResults && hasMatches(currentResults));
   const [settledResults, setSettledResults] = useState(currentResults);
 
-  // `criteria` changes in a deferred render, which a keystroke can discard. The effect keeps that render's results
-  // from `VirtualList`.
+  // `criteria` changes in a deferred render, which a keystroke can discard. `VirtualList` crashes on data from a
+  // discarded render, so it receives the results only after their render has committed.
   useLayoutEffect(() => {
     if (!isWaiting) {
       setSettledResults(currentResults);

@@ -3,7 +3,7 @@ import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-q
 import { getEndpointQueryKey } from '../../../data/api/queryClient';
 import { useApiClient } from '../../../data/hooks/useEndpoint';
 
-/** Also renews the media URLs, which are valid for at least 15 minutes. */
+/** Another user's edits are polled for. The interval is under `URL_RENEWAL_INTERVAL_MS`, so it renews URLs too. */
 export const SHARED_ITEM_REFETCH_INTERVAL_MS = 5 * 60_000;
 
 export function useSharedItems(tagId: string): UseInfiniteQueryResult<SharedItem[]> {
