@@ -60,9 +60,6 @@ export function createFakeDevice({ serverUrl = 'https://save.test', storage = cr
     monitoring: { startView: jest.fn(), reportError: jest.fn() },
     network: { isConnected: async () => isConnected, subscribeToConnection: connectionChanges.subscribe },
     permissions: {
-      checkPermission: jest.fn(
-        async (name: PermissionName): Promise<PermissionStatus> => permissionStatuses.get(name) ?? 'undetermined',
-      ),
       requestPermission: jest.fn(async (name: PermissionName) => {
         const status = permissionStatuses.get(name) ?? 'granted';
         permissionStatuses.set(name, status);

@@ -20,4 +20,5 @@ export const TRASH_RETENTION_DAYS = 30;
 export const DELETED_ACCOUNT_RETENTION_DAYS = 7;
 
 export const SIGN_IN_CODE_LENGTH = 6;
+export const LINK_CODE_LENGTH = 6;
 export const SIGN_IN_LIFETIME_MINUTES = 15;

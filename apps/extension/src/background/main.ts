@@ -9,7 +9,7 @@ const WEB_URL_PATTERNS = ['*://*/*'];
 const ACTIONS = { saveTarget, saveDraft };
 
 async function handleRequest({ action, target }: WorkerRequest): Promise<SaveResult> {
-  // The lock keeps a draft from overtaking the save of its page.
+  // The lock serializes the saves of one URL, so a draft is sent after its page.
   const result = await navigator.locks.request(`save:${target.url}`, () => ACTIONS[action](target));
   await showBadge(target.tabId, result);
   return result;

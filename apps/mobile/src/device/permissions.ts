@@ -1,12 +1,11 @@
 export type PermissionName = 'notifications' | 'photos' | 'camera' | 'files';
 
-/** `undetermined`: the system can still prompt. `denied`: show the explanation and offer `openSettings`. */
-export type PermissionStatus = 'granted' | 'denied' | 'undetermined';
+/** For `denied`, show the explanation and offer `openSettings`. */
+export type PermissionStatus = 'granted' | 'denied';
 
 export interface Permissions {
-  checkPermission(name: PermissionName): Promise<PermissionStatus>;
-  /** Prompts only if the status is `undetermined`. */
-  requestPermission(name: PermissionName): Promise<'granted' | 'denied'>;
+  /** Prompts only if the system still allows it. */
+  requestPermission(name: PermissionName): Promise<PermissionStatus>;
   /** Opens the app's page in the system settings. */
   openSettings(): Promise<void>;
 }

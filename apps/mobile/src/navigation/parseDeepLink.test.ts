@@ -10,7 +10,7 @@ describe.each(['https://save.example/', 'savesearch://', 'savesearch:///'])('wit
     ['join/Zr81kQw/?utm_source=chat', { name: 'JoinTeam', params: { inviteToken: 'Zr81kQw' } }],
     [`items/${ITEM_ID}`, { name: 'ItemDetail', params: { itemId: ITEM_ID } }],
     [`shared/${TAG_ID}`, { name: 'SharedTag', params: { tagId: TAG_ID } }],
-    ['library', { name: 'Main', params: { screen: 'Library' } }],
+    ['library', { name: 'Main', params: { screen: 'Library', params: {} } }],
     ['upgrade', { name: 'Upgrade' }],
     ['checkout/return?session_id=1', { name: 'Upgrade', params: { isCheckoutReturn: true } }],
   ])('parses %s', (path, expected) => {

@@ -20,7 +20,7 @@ export function parseDeepLink(url: string): DeepLink | null {
     case 'join':
       return argument ? { name: 'JoinTeam', params: { inviteToken: argument } } : null;
     case 'library':
-      return { name: 'Main', params: { screen: 'Library' } };
+      return { name: 'Main', params: { screen: 'Library', params: {} } };
     case 'items': {
       const { data: itemId } = idSchema.safeParse(argument);
       return itemId ? { name: 'ItemDetail', params: { itemId } } : null;

@@ -3,6 +3,7 @@ import type { createNativeStackNavigator } from '@react-navigation/native-stack'
 
 export type DrawerParams = {
   /** `tag` is the name of a tag to filter by. */
+  /** With parameters, `tag` replaces the filters. Without them, the filters stay. */
   Library: { tag?: string } | undefined;
   Tags: undefined;
   Reminders: { tab: 'upcoming' | 'past' } | undefined;

@@ -10,7 +10,7 @@ export const sync = {
     explanation: 'फिर कोशिश करने या छोड़ने तक ये बदलाव इस फ़ोन में रहेंगे।',
     missingItem: 'मिटाया हुआ कार्ड',
     discard: 'छोड़ दें',
-    discardTitle: 'यह बदलाव हटाएँ?',
+    discardTitle: 'यह बदलाव छोड़ दें?',
     discardMessage: 'यह सिर्फ़ इसी फ़ोन पर है और वापस नहीं लाया जा सकेगा।',
     kinds: {
       create: 'नया आइटम',

@@ -10,7 +10,7 @@ export const sync = {
     explanation: 'Deze wijzigingen blijven op deze telefoon tot je het opnieuw probeert of ze weggooit.',
     missingItem: 'Een verwijderde kaart',
     discard: 'Weggooien',
-    discardTitle: 'Deze wijziging verwerpen?',
+    discardTitle: 'Deze wijziging weggooien?',
     discardMessage: 'Ze staat alleen op deze telefoon en kan niet worden teruggehaald.',
     kinds: {
       create: 'Nieuw item',

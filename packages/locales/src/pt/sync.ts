@@ -13,7 +13,7 @@ export const sync = {
     missingItem: 'Um cartão excluído',
     discard: 'Descartar',
     discardTitle: 'Descartar esta alteração?',
-    discardMessage: 'Ela só existe neste aparelho e não poderá ser recuperada.',
+    discardMessage: 'Ela só existe neste celular e não poderá ser recuperada.',
     kinds: {
       create: 'Novo item',
       upload: 'Novo envio',

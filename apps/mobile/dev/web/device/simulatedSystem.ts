@@ -77,7 +77,6 @@ export function createSimulatedSystem(): SimulatedSystem {
     },
     network: { isConnected: async () => isConnected, subscribeToConnection: connectionChanges.subscribe },
     permissions: {
-      checkPermission: async (name) => getPermission(name) ?? 'undetermined',
       async requestPermission(name) {
         const status = getPermission(name) ?? 'granted';
         setPermission(name, status);

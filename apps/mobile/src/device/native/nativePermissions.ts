@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
 import * as SystemPermissions from 'react-native-permissions';
-import type { PermissionName, Permissions, PermissionStatus } from '../permissions';
+import type { PermissionName, Permissions } from '../permissions';
 
 const { IOS } = SystemPermissions.PERMISSIONS;
 
@@ -8,21 +8,13 @@ const { IOS } = SystemPermissions.PERMISSIONS;
 const REQUIRED_PERMISSIONS: Partial<Record<PermissionName, SystemPermissions.Permission>> =
   Platform.OS === 'ios' ? { photos: IOS.PHOTO_LIBRARY, camera: IOS.CAMERA } : {};
 
-/** In the library, `denied` means that the permission can still be requested. */
-const STATUSES: Record<SystemPermissions.PermissionStatus, PermissionStatus> = {
-  granted: 'granted',
-  limited: 'granted',
-  denied: 'undetermined',
-  blocked: 'denied',
-  unavailable: 'denied',
-};
+function isGranted(status: SystemPermissions.PermissionStatus): boolean {
+  return status === 'granted' || status === 'limited';
+}
 
-async function checkSystemPermission(name: PermissionName): Promise<SystemPermissions.PermissionStatus> {
-  if (name === 'notifications') {
-    return (await SystemPermissions.checkNotifications()).status;
-  }
-  const permission = REQUIRED_PERMISSIONS[name];
-  return permission ? SystemPermissions.check(permission) : 'granted';
+/** Never prompts. */
+export async function hasNotificationPermission(): Promise<boolean> {
+  return isGranted((await SystemPermissions.checkNotifications()).status);
 }
 
 async function requestSystemPermission(name: PermissionName): Promise<SystemPermissions.PermissionStatus> {
@@ -34,10 +26,6 @@ async function requestSystemPermission(name: PermissionName): Promise<SystemPerm
 }
 
 export const nativePermissions: Permissions = {
-  checkPermission: async (name) => STATUSES[await checkSystemPermission(name)],
-  async requestPermission(name) {
-    const status = STATUSES[await requestSystemPermission(name)];
-    return status === 'granted' ? 'granted' : 'denied';
-  },
+  requestPermission: async (name) => (isGranted(await requestSystemPermission(name)) ? 'granted' : 'denied'),
   openSettings: () => SystemPermissions.openSettings(),
 };

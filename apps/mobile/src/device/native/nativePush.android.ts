@@ -6,7 +6,7 @@ import {
   onNotificationOpenedApp,
 } from '@react-native-firebase/messaging';
 import type { Push } from '../push';
-import { nativePermissions } from './nativePermissions';
+import { hasNotificationPermission } from './nativePermissions';
 
 const disabledPush: Push = {
   registerDevice: async () => null,
@@ -23,7 +23,7 @@ export function createNativePush(): Push {
   const messaging = getMessaging();
   return {
     async registerDevice() {
-      if ((await nativePermissions.checkPermission('notifications')) !== 'granted') {
+      if (!(await hasNotificationPermission())) {
         return null;
       }
       return { provider: 'fcm', token: await getToken(messaging) };

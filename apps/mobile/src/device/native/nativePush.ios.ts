@@ -1,7 +1,7 @@
 import PushNotificationIOS from '@react-native-community/push-notification-ios';
 import { createEmitter } from '../emitter';
 import type { NotificationData, Push } from '../push';
-import { nativePermissions } from './nativePermissions';
+import { hasNotificationPermission } from './nativePermissions';
 import { hasRestarted } from './nativeRestart';
 
 async function requestDeviceToken(): Promise<string> {
@@ -27,7 +27,7 @@ export function createNativePush(): Push {
 
   return {
     async registerDevice() {
-      if ((await nativePermissions.checkPermission('notifications')) !== 'granted') {
+      if (!(await hasNotificationPermission())) {
         return null;
       }
       return {

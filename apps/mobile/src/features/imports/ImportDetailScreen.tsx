@@ -54,6 +54,10 @@ function NextStepButton({ job }: { job: ImportJob }): ReactElement {
     return <Button label={t('imports.chooseAnotherFile')} onPress={() => openDrawerScreen({ screen: 'Import' })} />;
   }
   return (
-    <Button variant="tinted" label={t('imports.openLibrary')} onPress={() => openDrawerScreen({ screen: 'Library' })} />
+    <Button
+      variant="tinted"
+      label={t('imports.openLibrary')}
+      onPress={() => openDrawerScreen({ screen: 'Library', params: {} })}
+    />
   );
 }

@@ -27,7 +27,7 @@ export function LibraryScreen({ route: { params } }: ScreenProps<'Library'>): Re
   const refreshLibrary = useRefreshLibrary();
 
   useEffect(() => {
-    if (params?.tag) {
+    if (params) {
       setFilters({ tag: params.tag });
     }
   }, [params]);

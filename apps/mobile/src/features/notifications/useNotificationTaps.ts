@@ -20,7 +20,7 @@ export function useNotificationTaps(): void {
       case 'reminder':
         return openDrawerScreen({ screen: 'Reminders', params: { tab: 'past' } });
       case 'digest':
-        return openDrawerScreen({ screen: 'Library' });
+        return openDrawerScreen({ screen: 'Library', params: {} });
       case 'monthly_summary':
         return openDrawerScreen({ screen: 'Automations' });
       case 'lapse':

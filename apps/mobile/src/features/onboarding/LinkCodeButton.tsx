@@ -1,9 +1,8 @@
+import { LINK_CODE_LENGTH } from '@save-search/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../device/DeviceProvider';
 import { CodeCells, Pressable, Skeleton, useToast } from '../../ui';
-
-const SKELETON_CELL_COUNT = 6;
 
 /** Shows `code`, and copies it when pressed. */
 export function LinkCodeButton({ code }: { code: string }): ReactElement {
@@ -28,7 +27,7 @@ export function LinkCodeButton({ code }: { code: string }): ReactElement {
 export function LinkCodeSkeleton(): ReactElement {
   return (
     <Skeleton>
-      <CodeCells code="" cellCount={SKELETON_CELL_COUNT} />
+      <CodeCells code="" cellCount={LINK_CODE_LENGTH} />
     </Skeleton>
   );
 }

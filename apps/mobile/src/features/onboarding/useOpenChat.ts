@@ -1,14 +1,9 @@
 import { useAccount } from '../../data/hooks/useAccount';
-import { useDevice } from '../../device/DeviceProvider';
-import { useErrorToast } from '../../ui';
+import { useOpenWebPage } from '../detail/link/useOpenWebPage';
 
 /** Returns a function that opens the WhatsApp chat with the capture contact. */
 export function useOpenChat(): () => void {
-  const { links } = useDevice();
   const { contactPhone } = useAccount();
-  const showError = useErrorToast();
-
-  return () => {
-    links.openUrl(`https://wa.me/${contactPhone}`).catch(showError);
-  };
+  const openWebPage = useOpenWebPage();
+  return () => openWebPage(`https://wa.me/${contactPhone}`);
 }

@@ -62,4 +62,5 @@ it('offers the original page if there is no text', async () => {
   await renderReader({});
 
   expect(screen.getByText('Nothing to read here')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Open original' })).toBeOnTheScreen();
 });

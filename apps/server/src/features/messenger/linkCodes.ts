@@ -12,7 +12,6 @@ import type { ResolvedMessage } from './identities.ts';
 
 /** Omits 0, 1, I, L and O. */
 const ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
-const CODE_LENGTH = 6;
 /** Matches "K7M2QX". A code has a letter and a digit, so neither "thanks" nor "120000" counts as an attempt. */
 const CODE_FORMAT = /^(?=.*[A-Z])(?=.*\d)[A-Z\d]{6}$/;
 
@@ -21,7 +20,7 @@ export const CODE_ATTEMPT_LIMIT: RateLimit = { name: 'link-code', maxCount: 5, w
 export type Redemption = { outcome: 'valid'; user: User } | { outcome: 'not_a_code' | 'invalid' | 'rate_limited' };
 
 function generateCode(): string {
-  const code = generateRandomString(ALPHABET, CODE_LENGTH);
+  const code = generateRandomString(ALPHABET, LINK_CODE_LENGTH);
   return CODE_FORMAT.test(code) ? code : generateCode();
 }
 

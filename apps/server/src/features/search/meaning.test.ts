@@ -1,15 +1,15 @@
 import { jest } from '@jest/globals';
 import { createSearchClient } from '../../../test/searchClient.ts';
 import type { TestUser } from '../../../test/testClient.ts';
-import { startTestServer, type TestServer } from '../../../test/testServer.ts';
+import { startTestServer } from '../../../test/testServer.ts';
 import { createEncoder } from '../../adapters/ai/embeddings/encoder.ts';
 
 const FOOD_EMBEDDING = [1, 0, 0];
 const TRAVEL_EMBEDDING = [0, 1, 0];
 const UNRELATED_EMBEDDING = [0, 0, 1];
 
-let server: TestServer;
-let client: ReturnType<typeof createSearchClient>;
+const server = await startTestServer();
+const client = createSearchClient(server);
 let user: TestUser;
 
 function stubQueryEmbedding(embedding: number[]) {
@@ -17,8 +17,6 @@ function stubQueryEmbedding(embedding: number[]) {
 }
 
 beforeAll(async () => {
-  server = await startTestServer();
-  client = createSearchClient(server);
   user = await client.createLibrary([
     { title: 'Shakshuka', type: 'link', embedding: FOOD_EMBEDDING },
     { title: 'Dinner reservation', embedding: FOOD_EMBEDDING },
@@ -28,7 +26,7 @@ beforeAll(async () => {
   await client.createLibrary([{ title: 'Risotto of another user', embedding: FOOD_EMBEDDING }]);
 });
 afterEach(() => jest.restoreAllMocks());
-afterAll(() => server.stop());
+afterAll(server.stop);
 
 describe('search', () => {
   it.each([

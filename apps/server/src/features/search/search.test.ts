@@ -4,17 +4,17 @@ import { TAXONOMIES } from '@save-search/locales/taxonomy';
 import { searchCachedItems } from '@save-search/text';
 import { createSearchClient } from '../../../test/searchClient.ts';
 import type { TestUser } from '../../../test/testClient.ts';
-import { startTestServer, type TestServer } from '../../../test/testServer.ts';
+import { startTestServer } from '../../../test/testServer.ts';
 
-let server: TestServer;
-let client: ReturnType<typeof createSearchClient>;
+const server = await startTestServer();
+const client = createSearchClient(server);
 
 beforeAll(async () => {
   server = await startTestServer();
   server.clock.setTime('2026-09-16T10:00:00Z');
   client = createSearchClient(server);
 });
-afterAll(() => server.stop());
+afterAll(server.stop);
 
 describe('matching', () => {
   let user: TestUser;

@@ -4,7 +4,7 @@ import FolderArchive from 'lucide-react-native/icons/folder-archive';
 import Table from 'lucide-react-native/icons/table';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ErrorBanner, ListRow, ListSection, Sheet, Text, useFormatter } from '../../../ui';
+import { ListRow, ListSection, Sheet, Text, useFormatter } from '../../../ui';
 import { useLibraryExport } from './useLibraryExport';
 
 const FORMAT_TILES = {
@@ -16,7 +16,7 @@ const FORMAT_TILES = {
 export function ExportLibrarySheet(sheetProps: { isVisible: boolean; onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const { formatFileSize } = useFormatter();
-  const { exportLibrary, progress, error } = useLibraryExport();
+  const { exportLibrary, progress } = useLibraryExport();
 
   function getSubtitle(format: ExportFormat): string {
     if (progress?.format !== format) {
@@ -43,7 +43,6 @@ export function ExportLibrarySheet(sheetProps: { isVisible: boolean; onClose: ()
           />
         ))}
       </ListSection>
-      <ErrorBanner error={error} />
     </Sheet>
   );
 }

@@ -5,13 +5,12 @@ import { buildEndpointPath } from '../../../data/api/endpointPath';
 import { useApiClient } from '../../../data/hooks/useEndpoint';
 import { useDevice } from '../../../device/DeviceProvider';
 import { getTemporaryPath } from '../../../device/files';
-import { useFormatter } from '../../../ui';
+import { useErrorToast, useFormatter } from '../../../ui';
 
 interface LibraryExport {
   exportLibrary: (format: ExportFormat) => void;
   /** Null unless an export is in progress. The server streams the file, so its total size is unknown. */
   progress: { format: ExportFormat; byteCount: number } | null;
-  error: Error | null;
 }
 
 /** Downloads the library as a file and hands it to the system's share sheet. */
@@ -19,6 +18,7 @@ export function useLibraryExport(): LibraryExport {
   const api = useApiClient();
   const { share } = useDevice();
   const { today } = useFormatter();
+  const showError = useErrorToast();
   const [byteCount, setByteCount] = useState(0);
 
   const mutation = useMutation({
@@ -29,11 +29,12 @@ export function useLibraryExport(): LibraryExport {
       await share.shareFile({ path, mimeType: EXPORT_MIME_TYPES[format] });
     },
     onMutate: () => setByteCount(0),
+    // The export continues after its sheet is dismissed, so the sheet cannot show the error.
+    onError: showError,
   });
 
   return {
     exportLibrary: mutation.mutate,
     progress: mutation.isPending ? { format: mutation.variables, byteCount } : null,
-    error: mutation.error,
   };
 }

@@ -11,6 +11,7 @@ import { getDisplayTitle } from '../../items/itemTexts';
 import { useSearchCriteria } from '../../search/useSearchCriteria';
 import { useSearchResults } from '../../search/useSearchResults';
 import { ItemRow } from '../ItemRow';
+import { TeamChips } from '../TeamChips';
 import { useSharingMutation } from '../useSharingMutation';
 
 interface AddItemsProps {
