@@ -1,7 +1,7 @@
 import type { ReceiptRow } from '@save-search/contract';
 import { sql, type AliasedRawBuilder } from 'kysely';
 
-const MIN_UNFLAGGED_CONFIDENCE = 0.6;
+export const MIN_UNFLAGGED_CONFIDENCE = 0.6;
 
 interface TableRow extends ReceiptRow {
   automationId: string;
