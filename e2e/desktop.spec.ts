@@ -1,6 +1,6 @@
 import { readdir } from 'node:fs/promises';
 import { FREE_ITEM_LIMIT } from '@save-search/contract';
-import { downloadFile } from './support/controls.ts';
+import { downloadFile, pressButton } from './support/controls.ts';
 import { ARTICLE_TITLE, runBookmarklet, test } from './support/desktopFixtures.ts';
 import { EXTENSION_DIRECTORY } from './support/extensionDriver.ts';
 import { expect } from './support/fixtures.ts';
@@ -49,7 +49,7 @@ test.describe('the connected extension', () => {
 
     await popup.getByLabel('Note').fill('For Ana');
     await popup.getByLabel('Tags').fill('coast, history');
-    await popup.getByRole('button', { name: 'Add note and tags' }).click();
+    await pressButton(popup, 'Add note and tags');
 
     await expect(popup.getByText('Added to this save.')).toBeVisible();
     expect(await server.getItem(user, item.id)).toMatchObject({
@@ -112,7 +112,7 @@ test.describe('the bookmarklet', () => {
 
   test.beforeEach(async ({ page, user, articleUrl }) => {
     await page.goto(`${user.pageUrl}#token=${user.token}`);
-    await page.getByRole('button', { name: 'Connect' }).click();
+    await pressButton(page, 'Connect');
     await expect(page.getByText('This browser is connected.')).toBeVisible();
     bookmarkletUrl = await page.getByRole('link', { name: 'Save to Save Search' }).getAttribute('href');
     await page.goto(articleUrl);
@@ -124,7 +124,7 @@ test.describe('the bookmarklet', () => {
 
     const saveWindow = await runBookmarklet(page, bookmarkletUrl);
     await saveWindow.getByLabel('Tags').fill('coast');
-    await Promise.all([saveWindow.waitForEvent('close'), saveWindow.getByRole('button', { name: 'Save' }).click()]);
+    await Promise.all([saveWindow.waitForEvent('close'), pressButton(saveWindow, 'Save')]);
 
     expect(await server.listItems(user)).toMatchObject([
       {
@@ -141,12 +141,12 @@ test.describe('the bookmarklet', () => {
     const { token: newToken } = await server.callApi(user, 'POST', '/api/v1/desktop/token');
     const saveWindow = await runBookmarklet(page, bookmarkletUrl);
     await saveWindow.getByLabel('Note').fill('For Ana');
-    await saveWindow.getByRole('button', { name: 'Save' }).click();
+    await pressButton(saveWindow, 'Save');
     await expect(saveWindow.getByRole('alert')).toContainText('Your token has changed');
 
     await saveWindow.getByLabel('Token').fill(newToken);
-    await saveWindow.getByRole('button', { name: 'Connect' }).click();
-    await saveWindow.getByRole('button', { name: 'Save' }).click();
+    await pressButton(saveWindow, 'Connect');
+    await pressButton(saveWindow, 'Save');
 
     await expect.poll(() => server.listItems(user)).toMatchObject([{ note: 'For Ana' }]);
   });
@@ -155,7 +155,7 @@ test.describe('the bookmarklet', () => {
     await context.route('**/desktop/items?*', (route) => route.fulfill({ status: 413, body: '<h1>Too large</h1>' }));
     const saveWindow = await runBookmarklet(page, bookmarkletUrl);
 
-    await saveWindow.getByRole('button', { name: 'Save' }).click();
+    await pressButton(saveWindow, 'Save');
 
     await expect(saveWindow.getByRole('alert')).toBeVisible();
   });

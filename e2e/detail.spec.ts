@@ -1,6 +1,6 @@
 import type { Item } from '@save-search/contract';
 import type { TestUser } from '../apps/server/test/testClient.ts';
-import { downloadFile } from './support/controls.ts';
+import { downloadFile, pressButton } from './support/controls.ts';
 import { expect, test } from './support/fixtures.ts';
 
 let user: TestUser;
@@ -10,12 +10,12 @@ test.beforeEach(async ({ page, phone, server }) => {
   user = await server.createUser();
   item = await server.saveNote(user, 'Buy stamps', { tags: ['errands'] });
   await phone.signIn(user);
-  await page.getByRole('button', { name: 'Buy stamps' }).click();
+  await pressButton(page, 'Buy stamps');
 });
 
 test('a title typed just before going back shows in Library and reaches the server', async ({ page, server }) => {
   await page.getByRole('textbox', { name: 'Title' }).fill('Post office');
-  await page.getByRole('button', { name: 'Back' }).click();
+  await pressButton(page, 'Back');
 
   await expect(page.getByRole('button', { name: 'Post office' })).toBeVisible();
   await expect.poll(async () => (await server.getItem(user, item.id)).title).toBe('Post office');
@@ -31,10 +31,10 @@ test('a sync updates the other fields but not the one being typed in', async ({ 
 });
 
 test('the tag picker adds and removes tags', async ({ page, server }) => {
-  await page.getByRole('button', { name: 'Add a tag' }).click();
-  await page.getByRole('button', { name: 'Remove errands' }).click();
+  await pressButton(page, 'Add a tag');
+  await pressButton(page, 'Remove errands');
   await page.getByLabel('Find or create a tag').fill('letters');
-  await page.getByRole('button', { name: 'Done' }).click();
+  await pressButton(page, 'Done');
 
   await expect(page.getByRole('button', { name: 'Tag letters' })).toBeVisible();
   await expect
@@ -43,11 +43,11 @@ test('the tag picker adds and removes tags', async ({ page, server }) => {
 });
 
 test('Undo restores a deleted card', async ({ page }) => {
-  await page.getByRole('button', { name: 'Delete' }).click();
+  await pressButton(page, 'Delete');
   await expect(page.getByText('Card deleted')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Buy stamps' })).toHaveCount(0);
 
-  await page.getByRole('button', { name: 'Undo' }).click();
+  await pressButton(page, 'Undo');
 
   await expect(page.getByRole('button', { name: 'Buy stamps' })).toBeVisible();
 });

@@ -23,7 +23,7 @@ test('a note from the dev chat appears in the open demo library', async ({ conso
   const phone = page.getByTitle('Phone preview').contentFrame();
   await page.setViewportSize({ width: 1440, height: 900 });
   await page.goto(consoleUrl);
-  await page.getByRole('button', { name: 'free@example.com' }).click();
+  await pressButton(page, 'free@example.com');
   await expect(phone.getByText('Weeknight shakshuka')).toBeVisible();
 
   await page.getByRole('textbox', { name: 'Message' }).fill('Buy stamps for the <b>postcards</b>');

@@ -1,6 +1,7 @@
 import { buildBookmarks } from '../apps/server/test/importFiles.ts';
 import type { TestUser } from '../apps/server/test/testClient.ts';
 import { chooseImportFile } from './support/chooseImportFile.ts';
+import { pressButton } from './support/controls.ts';
 import { expect, test } from './support/fixtures.ts';
 
 const TEN_BOOKMARKS = { sourceName: 'Browser bookmarks', name: 'bookmarks.html', content: buildBookmarks(10) };
@@ -46,7 +47,7 @@ test('retries a failed upload without asking for the file again', async ({ page 
   await page.route('**/api/v1/imports?*', (route) => route.abort(), { times: 1 });
   await chooseImportFile(page, TEN_BOOKMARKS);
 
-  await page.getByRole('button', { name: 'Retry' }).click();
+  await pressButton(page, 'Retry');
 
   await expect(page.getByRole('button', { name: 'Import finished' })).toHaveAccessibleName(/10 Imported/);
 });

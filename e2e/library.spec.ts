@@ -48,7 +48,7 @@ test('filters combine, and Clear filters removes them', async ({ page, phone, se
   await selectFilter(page, 'Type', 'Link');
   await expect(page.getByText('No saves match')).toBeVisible();
 
-  await page.getByRole('button', { name: 'Clear filters' }).click();
+  await pressButton(page, 'Clear filters');
   await expect(getCard(page, 'news.example/long-read')).toBeVisible();
 });
 
@@ -57,10 +57,10 @@ test('Undo restores a card that a swipe deleted', async ({ page, phone, server }
   await server.saveNote(user, 'Buy stamps');
   await phone.signIn(user);
   await swipeCard(getCard(page, 'Buy stamps'));
-  await page.getByRole('button', { name: 'Delete' }).click();
+  await pressButton(page, 'Delete');
   await expect(getCard(page, 'Buy stamps')).toBeHidden();
 
-  await page.getByRole('button', { name: 'Undo' }).click();
+  await pressButton(page, 'Undo');
 
   await expect(getCard(page, 'Buy stamps')).toBeVisible();
   await expect(page.getByText('Waiting to sync')).toBeHidden();

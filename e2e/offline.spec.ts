@@ -20,7 +20,7 @@ test('acceptance 9: Library, search and the reader work in airplane mode', async
   await page.getByRole('searchbox').fill('pasta');
   await expect(page.getByText('1 result')).toBeVisible();
 
-  await page.getByRole('button', { name: 'Lemon pasta' }).click();
+  await pressButton(page, 'Lemon pasta');
   await pressButton(page, 'Read');
   await expect(page.getByRole('heading', { name: 'Lemon pasta' })).toBeVisible();
   await expect(page.getByText(ARTICLE_PARAGRAPH, { exact: true }).first()).toBeVisible();
@@ -36,10 +36,10 @@ test('a note typed offline reaches the server when the connection returns', asyn
   const user = await server.createUser();
   const item = await server.saveNote(user, 'Buy stamps');
   await phone.signIn(user);
-  await page.getByRole('button', { name: 'Buy stamps' }).click();
+  await pressButton(page, 'Buy stamps');
   await context.setOffline(true);
   await page.getByRole('textbox', { name: 'Note' }).fill('Buy stamps and envelopes');
-  await page.getByRole('button', { name: 'Back' }).click();
+  await pressButton(page, 'Back');
   await expect(page.getByText('1 change will sync later')).toBeVisible();
 
   await context.setOffline(false);
@@ -51,10 +51,10 @@ test('a saved copy that was read once opens offline', async ({ context, page, ph
   const user = await server.createUser({ plan: 'premium' });
   await saveArticle(server, user, buildArticleHtml({ body: `<h2>To serve</h2><p>${ARTICLE_PARAGRAPH}</p>` }));
   await phone.signIn(user);
-  await page.getByRole('button', { name: 'Lemon pasta' }).click();
+  await pressButton(page, 'Lemon pasta');
   await pressButton(page, 'Read');
   await expect(page.getByRole('heading', { name: 'To serve' })).toBeVisible();
-  await page.getByRole('button', { name: 'Back' }).click();
+  await pressButton(page, 'Back');
 
   await context.setOffline(true);
   await pressButton(page, 'Read');

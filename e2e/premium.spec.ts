@@ -49,7 +49,7 @@ test('a free user upgrades from a card and then sets its reminder', async ({ pag
   await phone.signIn(user);
   await swipeCard(getCard(page, 'Buy stamps'));
   await pressButton(page, 'Remind');
-  await page.getByRole('dialog').getByRole('button', { name: 'Upgrade' }).click();
+  await pressButton(page.getByRole('dialog'), 'Upgrade');
 
   await page.getByRole('radio', { name: '€4.99 a month' }).click();
   await completePaymentPage(page, 'Continue to checkout', 'Pay');

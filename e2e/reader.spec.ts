@@ -22,7 +22,7 @@ test.beforeEach(async ({ page, phone, server }) => {
   const user = await server.createUser({ plan: 'premium' });
   await saveArticle(server, user, buildArticleHtml({ body: LONG_BODY }));
   await phone.signIn(user);
-  await page.getByRole('button', { name: 'Lemon pasta' }).click();
+  await pressButton(page, 'Lemon pasta');
   await pressButton(page, 'Read');
   await page.getByRole('heading', { name: 'Lemon pasta' }).hover();
   await page.mouse.wheel(0, 30_000);
@@ -36,7 +36,7 @@ test('a long article mounts only the paragraphs near the viewport', async ({ pag
 test('an article opens again at the paragraph where it was closed', async ({ page }) => {
   const paragraphText = await findTopParagraphText(page);
 
-  await page.getByRole('button', { name: 'Back' }).click();
+  await pressButton(page, 'Back');
   await pressButton(page, 'Read');
 
   await expect(page.getByText(paragraphText)).toBeInViewport();
@@ -45,7 +45,7 @@ test('an article opens again at the paragraph where it was closed', async ({ pag
 test('the progress bar of a reopened article shows the share already read', async ({ page }) => {
   const [paragraphIndex] = (await findTopParagraphText(page)).match(/\d+/);
 
-  await page.getByRole('button', { name: 'Back' }).click();
+  await pressButton(page, 'Back');
   await pressButton(page, 'Read');
 
   const progressBar = page.getByRole('progressbar', { name: 'Reading progress' });
@@ -56,7 +56,7 @@ test('the progress bar of a reopened article shows the share already read', asyn
 
 test('a larger text size keeps the same paragraph in view', async ({ page }) => {
   const paragraph = page.getByText(await findTopParagraphText(page));
-  await page.getByRole('button', { name: 'Text size and theme' }).click();
+  await pressButton(page, 'Text size and theme');
   const slider = page.getByRole('slider', { name: 'Text size' });
 
   await slider.click({ position: { x: (await slider.boundingBox()).width - 2, y: 20 } });

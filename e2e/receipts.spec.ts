@@ -11,7 +11,7 @@ test('acceptance 5: a receipt photo becomes a row, and the month total is the su
   phone,
   server,
 }) => {
-  server.clock.setTime('2026-06-28T12:00:00Z');
+  await phone.setTime(new Date('2026-06-28T12:00:00Z'));
   const user = await createLinkedUser(server, { plan: 'premium', timezone: 'Europe/Lisbon' });
   await phone.signIn(user);
   await phone.openDrawerScreen('Automations');
@@ -32,7 +32,7 @@ test('acceptance 5: a receipt photo becomes a row, and the month total is the su
 
 test.describe('a table with a receipt that has no date', () => {
   test.beforeEach(async ({ page, phone, server }) => {
-    server.clock.setTime('2026-06-28T12:00:00Z');
+    await phone.setTime(new Date('2026-06-28T12:00:00Z'));
     const user = await server.createUser({ plan: 'premium' });
     const pdf = buildTextPdf(['Harbour Bakery', '14 Quay Street', 'Bread 18.40 EUR', 'TOTAL 18.40 EUR']);
     const item = await server.saveFile(user, pdf, 'bakery.pdf', 'application/pdf');

@@ -1,4 +1,5 @@
 import type { Locator } from '@playwright/test';
+import { pressButton } from './support/controls.ts';
 import { expect, test } from './support/fixtures.ts';
 
 const VIEWPORT = { width: 320, height: 568 };
@@ -24,7 +25,7 @@ test.beforeEach(async ({ phone, server }) => {
 });
 
 test('the end of the drawer clears the home bar', async ({ page }) => {
-  await page.getByRole('button', { name: 'Open menu' }).click();
+  await pressButton(page, 'Open menu');
 
   const lastButton = page.getByRole('navigation').getByRole('button').last();
 
@@ -33,7 +34,7 @@ test('the end of the drawer clears the home bar', async ({ page }) => {
 
 test('the end of a tall sheet clears the home bar', async ({ page, phone }) => {
   await phone.openDrawerScreen('Settings');
-  await page.getByRole('button', { name: 'Language' }).click();
+  await pressButton(page, 'Language');
 
   const footnote = page.getByRole('dialog').getByText('Also used for WhatsApp replies');
 

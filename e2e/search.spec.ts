@@ -27,7 +27,7 @@ test.describe('in a cached library', () => {
     await page.getByRole('searchbox').fill('pasta links');
     await expect(page.getByRole('heading', { name: '1 result' })).toBeVisible();
 
-    await page.getByRole('button', { name: 'Remove type: link' }).click();
+    await pressButton(page, 'Remove type: link');
 
     await expect(page.getByRole('heading', { name: '2 results' })).toBeVisible();
   });
@@ -37,7 +37,7 @@ test.describe('in a cached library', () => {
     await selectFilter(page, 'Type', 'Photo');
     await expect(page.getByRole('heading', { name: 'No results' })).toBeVisible();
 
-    await page.getByRole('button', { name: 'Clear filters' }).click();
+    await pressButton(page, 'Clear filters');
 
     await expect(page.getByRole('heading', { name: '2 results' })).toBeVisible();
   });
@@ -45,7 +45,7 @@ test.describe('in a cached library', () => {
   test('a submitted query becomes a recent search', async ({ page }) => {
     await page.getByRole('searchbox').fill('fresh basil');
     await page.getByRole('searchbox').press('Enter');
-    await page.getByRole('button', { name: 'Clear search' }).click();
+    await pressButton(page, 'Clear search');
 
     await pressButton(page, 'fresh basil');
 

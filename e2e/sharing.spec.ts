@@ -4,7 +4,7 @@ import type { TestUser } from '../apps/server/test/testClient.ts';
 import { pressButton } from './support/controls.ts';
 import { createPhone, expect, test } from './support/fixtures.ts';
 import { getCard } from './support/library.ts';
-import { requestSignInEmail } from './support/requestSignInEmail.ts';
+import { requestSignInEmail } from './support/emails.ts';
 import { chooseTagAction } from './support/sharing.ts';
 
 test.use({ permissions: ['clipboard-read', 'clipboard-write'] });
@@ -107,7 +107,7 @@ test.describe('a member of a team tag', () => {
     await getCard(page, 'Ask about rye').click();
 
     await pressButton(page, 'Remove from this tag');
-    await page.getByRole('dialog').getByRole('button', { name: 'Remove from this tag' }).click();
+    await pressButton(page.getByRole('dialog'), 'Remove from this tag');
 
     await expect(getCard(page, 'Interview three bakers')).toBeVisible();
     await expect(getCard(page, 'Ask about rye')).toBeHidden();
@@ -134,7 +134,7 @@ test.describe('Library', () => {
 
   test('follows a merged tag', async ({ page }) => {
     await chooseTagAction(page, 'tuesday', 'Merge into another tag');
-    await page.getByRole('dialog').getByRole('button', { name: 'monday' }).click();
+    await pressButton(page.getByRole('dialog'), 'monday');
     await pressButton(page, 'Merge tags');
     await pressButton(page, 'monday 2');
 

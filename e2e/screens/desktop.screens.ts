@@ -1,5 +1,6 @@
 import { FREE_ITEM_LIMIT } from '@save-search/contract';
 import { startLoopbackServer } from '../../apps/server/test/loopbackServer.ts';
+import { pressButton } from '../support/controls.ts';
 import { ARTICLE_TITLE, test } from '../support/desktopFixtures.ts';
 import { expect } from '../support/fixtures.ts';
 import { captureScreen } from './support/captureScreen.ts';
@@ -62,11 +63,11 @@ test('desktop page and bookmarklet', async ({ page, server, user }) => {
   await captureScreen(page, 'bookmarklet-token');
 
   await page.getByLabel('Token').fill(user.token);
-  await page.getByRole('button', { name: 'Connect' }).click();
+  await pressButton(page, 'Connect');
   await expect(page.getByLabel('Note')).toBeVisible();
   await captureScreen(page, 'bookmarklet');
 
-  await page.getByRole('button', { name: 'Save' }).click();
+  await pressButton(page, 'Save');
   await expect(page.getByRole('heading')).toHaveText('Saved');
   await captureScreen(page, 'bookmarklet-saved');
 });

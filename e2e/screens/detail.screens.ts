@@ -5,6 +5,7 @@ import { runAsUser } from '../../apps/server/src/database/database.ts';
 import { buildEncryptedPdf, buildVideo } from '../../apps/server/test/sampleFiles.ts';
 import { pressButton } from '../support/controls.ts';
 import { expect, test } from '../support/fixtures.ts';
+import { openSearch } from '../support/library.ts';
 import { captureScreen } from './support/captureScreen.ts';
 import { PHONE_SIZES } from './support/phoneSizes.ts';
 
@@ -47,18 +48,18 @@ for (const { suffix, viewport } of PHONE_SIZES) {
       await captureScreen(page, `detail-editing${suffix}`);
 
       await page.getByRole('textbox', { name: 'Note' }).blur();
-      await page.getByRole('button', { name: 'Export' }).click();
+      await pressButton(page, 'Export');
       await captureScreen(page, `detail-export${suffix}`);
     });
 
     test('photo found by a search', async ({ page }) => {
-      await page.getByRole('button', { name: 'Search or ask anything' }).click();
+      await openSearch(page);
       await page.getByPlaceholder('Search or ask anything').fill('coffee');
-      await page.getByRole('button', { name: 'Café Aurora' }).click();
+      await pressButton(page, 'Café Aurora');
       await expect(page.getByTestId('photo-highlight')).toBeVisible();
       await captureScreen(page, `detail-photo-match${suffix}`);
 
-      await page.getByRole('button', { name: 'View full screen' }).click();
+      await pressButton(page, 'View full screen');
       await captureScreen(page, `photo-viewer${suffix}`);
 
       await page.getByRole('img', { name: 'Café Aurora' }).dblclick();
@@ -70,7 +71,7 @@ for (const { suffix, viewport } of PHONE_SIZES) {
       const encryptedPdf = await server.saveFile(user, buildEncryptedPdf(), 'Bank statement.pdf');
 
       await phone.openItem(getDemoItemId(user, 'lease'));
-      await page.getByRole('button', { name: 'View full screen' }).click();
+      await pressButton(page, 'View full screen');
       await expect(page.locator('canvas').first()).toBeVisible();
       await captureScreen(page, `pdf-viewer${suffix}`);
 
@@ -82,7 +83,7 @@ for (const { suffix, viewport } of PHONE_SIZES) {
       await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
       await captureScreen(page, `detail-failed${suffix}`);
 
-      await page.getByRole('button', { name: 'View full screen' }).click();
+      await pressButton(page, 'View full screen');
       await expect(page.getByText("We can't show this file")).toBeVisible();
       await captureScreen(page, `pdf-viewer-unreadable${suffix}`);
     });

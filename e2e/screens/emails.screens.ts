@@ -1,11 +1,6 @@
+import { waitForEmail } from '../support/emails.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { captureScreen } from './support/captureScreen.ts';
-
-async function waitForEmail(server, recipient) {
-  const findEmail = () => server.emails.find(({ to }) => to === recipient);
-  await expect.poll(findEmail).toBeDefined();
-  return findEmail();
-}
 
 test('sign-in email and its page', async ({ page, server }) => {
   await server.callApi(null, 'POST', '/api/v1/auth/magic-links', { email: 'ines@mail.example' });

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { buildBookmarks, buildZip, wrapBookmarks } from '../../apps/server/test/importFiles.ts';
 import { chooseImportFile } from '../support/chooseImportFile.ts';
+import { pressButton } from '../support/controls.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { captureScreen } from './support/captureScreen.ts';
 import { PHONE_SIZES } from './support/phoneSizes.ts';
@@ -48,12 +49,12 @@ for (const { suffix, viewport } of PHONE_SIZES) {
       await expect(page.getByText('68%')).toBeVisible();
       await captureScreen(page, `import-running${suffix}`);
 
-      await page.getByRole('button', { name: 'A WhatsApp chat' }).click();
+      await pressButton(page, 'A WhatsApp chat');
       await expect(page.getByRole('button', { name: 'Choose file' })).toBeVisible();
       await captureScreen(page, `import-instructions${suffix}`);
 
       await page.evaluate(() => window.deviceControls.setPermission('files', 'denied'));
-      await page.getByRole('button', { name: 'Choose file' }).click();
+      await pressButton(page, 'Choose file');
       await expect(page.getByText('No access to your files')).toBeVisible();
       await captureScreen(page, `import-permission-denied${suffix}`);
     });
@@ -65,7 +66,7 @@ for (const { suffix, viewport } of PHONE_SIZES) {
       await expect(page.getByText("12 saves didn't fit")).toBeVisible();
       await captureScreen(page, `import-over-limit${suffix}`);
 
-      await page.getByRole('button', { name: 'Import finished' }).click();
+      await pressButton(page, 'Import finished');
       await expect(page.getByText('https://kitchen.example/weeknight-shakshuka')).toBeAttached();
       await captureScreen(page, `import-detail${suffix}`);
     });
@@ -84,7 +85,7 @@ for (const { suffix, viewport } of PHONE_SIZES) {
       await captureScreen(page, `import-offline${suffix}`);
 
       await context.setOffline(false);
-      await page.getByRole('button', { name: 'Retry' }).click();
+      await pressButton(page, 'Retry');
       await expect(page.getByText('This file is damaged')).toBeVisible();
       await captureScreen(page, `import-failed${suffix}`);
 

@@ -9,7 +9,7 @@ import { updateTable } from '../../apps/server/src/features/receipts/updateTable
 import { createLinkedUser } from '../../apps/server/test/testChat.ts';
 import { pressButton } from '../support/controls.ts';
 import { expect, test } from '../support/fixtures.ts';
-import { getCard } from '../support/library.ts';
+import { getCard, swipeCard } from '../support/library.ts';
 import { captureScreen } from './support/captureScreen.ts';
 import { REGULAR_VIEWPORT, SMALL_VIEWPORT } from './support/phoneSizes.ts';
 
@@ -21,7 +21,6 @@ const PHONES = [
 ];
 
 const DEMO_ITEMS_BY_TYPE = { photo: 'cafeReceipt', voice: 'landlord', location: 'viewpoint', link: 'beaches' };
-const SWIPE_DISTANCE = 150;
 
 async function seedUser(server, locale) {
   const email = `ana@${locale}.example`;
@@ -32,16 +31,6 @@ async function seedUser(server, locale) {
   const { tableId } = await createAutomation(server.services, user, { triggerTagName: 'receipt' });
   await updateTable(server.services, { ownerId: user.id, tableId });
   return user;
-}
-
-async function swipeTowardStart(card, direction) {
-  const { mouse } = card.page();
-  const { x, y, width, height } = await card.boundingBox();
-  const offset = direction === 'rtl' ? SWIPE_DISTANCE : -SWIPE_DISTANCE;
-  await card.hover();
-  await mouse.down();
-  await mouse.move(x + width / 2 + offset, y + height / 2, { steps: 10 });
-  await mouse.up();
 }
 
 for (const { name, languageTag, viewport = REGULAR_VIEWPORT, fontScale = 1, capturesAllScreens = true } of PHONES) {
@@ -62,7 +51,7 @@ for (const { name, languageTag, viewport = REGULAR_VIEWPORT, fontScale = 1, capt
 
     async function openDrawerScreen(page, label) {
       await pressButton(page, t('common.openMenu'));
-      await page.getByRole('navigation').getByRole('button', { name: label }).click();
+      await pressButton(page.getByRole('navigation'), label);
     }
 
     test.use({ locale: languageTag, viewport });
@@ -83,7 +72,7 @@ for (const { name, languageTag, viewport = REGULAR_VIEWPORT, fontScale = 1, capt
       await signIn(page, phone, server);
       await captureLocalizedScreen(page, 'library-list');
 
-      await swipeTowardStart(getCard(page, 'Weeknight shakshuka'), direction);
+      await swipeCard(getCard(page, 'Weeknight shakshuka'), { textDirection: direction });
       await captureLocalizedScreen(page, 'library-swipe');
 
       await pressButton(page, t('library.showGrid'));
@@ -151,7 +140,7 @@ for (const { name, languageTag, viewport = REGULAR_VIEWPORT, fontScale = 1, capt
       await captureLocalizedScreen(page, 'team');
 
       await openDrawerScreen(page, t('drawer.automations'));
-      await page.getByRole('button', { name: t('receipts.rules.table') }).click();
+      await pressButton(page, t('receipts.rules.table'));
       await expect(page.getByText('Café Aurora', { exact: true })).toBeVisible();
       await captureLocalizedScreen(page, 'receipts-table');
     });
@@ -164,7 +153,7 @@ for (const { name, languageTag, viewport = REGULAR_VIEWPORT, fontScale = 1, capt
       const freeUser = await createLinkedUser(server, { locale });
       await phone.openLink((await createMagicLink(server.services, freeUser.email)).url);
       await openDrawerScreen(page, t('drawer.settings'));
-      await page.getByRole('button', { name: t('settings.plan.upgrade') }).click();
+      await pressButton(page, t('settings.plan.upgrade'));
       await expect(page.getByRole('radio').first()).toBeVisible();
       await captureLocalizedScreen(page, 'upgrade');
 

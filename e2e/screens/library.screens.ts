@@ -26,7 +26,7 @@ for (const { suffix, viewport } of PHONE_SIZES) {
       await expect(getCard(page, VOICE_TITLE)).toBeVisible();
       await captureScreen(page, `library-list${suffix}`);
 
-      await page.getByRole('button', { name: 'Show as grid' }).click();
+      await pressButton(page, 'Show as grid');
       await captureScreen(page, `library-grid${suffix}`);
 
       await pressButton(page, 'Tag');
@@ -40,7 +40,7 @@ for (const { suffix, viewport } of PHONE_SIZES) {
 
       await selectFilter(page, 'Date', 'Choose dates');
       await captureScreen(page, `library-date-range${suffix}`);
-      await page.getByRole('button', { name: 'Show saves' }).click();
+      await pressButton(page, 'Show saves');
       await captureScreen(page, `library-no-match${suffix}`);
     });
 
@@ -50,24 +50,24 @@ for (const { suffix, viewport } of PHONE_SIZES) {
 
       await swipeCard(getCard(page, VOICE_TITLE));
       await captureScreen(page, `library-swipe${suffix}`);
-      await page.getByRole('button', { name: 'Delete' }).click();
+      await pressButton(page, 'Delete');
 
       await longPressCard(getCard(page, RECIPE_TITLE));
       await getCard(page, 'Rental agreement').click();
       await captureScreen(page, `library-selection${suffix}`);
 
-      await page.getByRole('button', { name: 'Edit tags' }).click();
-      await page.getByRole('button', { name: 'Add home' }).click();
+      await pressButton(page, 'Edit tags');
+      await pressButton(page, 'Add home');
       await captureScreen(page, `library-tag-picker${suffix}`);
-      await page.getByRole('button', { name: 'Done' }).click();
-      await page.getByRole('button', { name: 'Delete' }).click();
+      await pressButton(page, 'Done');
+      await pressButton(page, 'Delete');
 
       await phone.openDrawerScreen('Trash');
       await expect(page.getByRole('status')).toBeHidden();
       await captureScreen(page, `trash${suffix}`);
-      await page.getByRole('button', { name: 'Empty Trash' }).click();
+      await pressButton(page, 'Empty Trash');
       await captureScreen(page, `trash-confirmation${suffix}`);
-      await page.getByRole('button', { name: 'Delete for good' }).click();
+      await pressButton(page, 'Delete for good');
       await expect(page.getByText('Trash is empty')).toBeVisible();
       await captureScreen(page, `trash-empty${suffix}`);
     });
@@ -104,18 +104,18 @@ for (const { suffix, viewport } of PHONE_SIZES) {
       await expect(page.getByRole('button', { name: 'Open WhatsApp' })).toBeVisible();
       await captureScreen(page, `library-empty${suffix}`);
 
-      await page.getByRole('button', { name: 'Add to library' }).click();
+      await pressButton(page, 'Add to library');
       await captureScreen(page, `add-item${suffix}`);
       await page.getByRole('textbox').fill('For Sunday https://kitchen.example/lemon-tart #recipe #baking');
       page.once('filechooser', (chooser) =>
         chooser.setFiles({ name: 'scan.pdf', mimeType: 'application/pdf', buffer: Buffer.alloc(0) }),
       );
-      await page.getByRole('button', { name: 'File' }).click();
+      await pressButton(page, 'File');
       await expect(page.getByRole('alert')).toBeVisible();
       await captureScreen(page, `add-item-link${suffix}`);
 
       await page.evaluate(`deviceControls.setPermission('camera', 'denied')`);
-      await page.getByRole('button', { name: 'Camera' }).click();
+      await pressButton(page, 'Camera');
       await captureScreen(page, `add-item-permission${suffix}`);
     });
 
@@ -129,13 +129,13 @@ for (const { suffix, viewport } of PHONE_SIZES) {
 
       await expect(page.getByRole('button', { name: 'Review' })).toBeVisible();
       await captureScreen(page, `library-rejected${suffix}`);
-      await page.getByRole('button', { name: 'Review' }).click();
+      await pressButton(page, 'Review');
       await captureScreen(page, `library-rejected-review${suffix}`);
-      await page.getByRole('button', { name: 'Discard' }).click();
+      await pressButton(page, 'Discard');
       await captureScreen(page, `library-rejected-discard${suffix}`);
       await page.getByRole('button', { name: 'Discard' }).last().click();
 
-      await page.getByRole('button', { name: 'Add to library' }).click();
+      await pressButton(page, 'Add to library');
       await captureScreen(page, `add-item-limit${suffix}`);
     });
 

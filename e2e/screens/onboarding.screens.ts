@@ -1,5 +1,5 @@
 import { createMagicLink } from '../../apps/server/src/features/auth/magicLinks.ts';
-import { deliverUrl } from '../support/controls.ts';
+import { deliverUrl, pressButton } from '../support/controls.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { captureScreen } from './support/captureScreen.ts';
 import { REGULAR_VIEWPORT, SMALL_VIEWPORT } from './support/phoneSizes.ts';
@@ -18,15 +18,15 @@ for (const { suffix, viewport, name, messengerPhone } of PHONES) {
       await expect(page.getByText('This link has expired')).toBeVisible();
       await captureScreen(page, `sign-in-link-expired${suffix}`);
 
-      await page.getByRole('button', { name: 'Get a new link' }).click();
+      await pressButton(page, 'Get a new link');
       await captureScreen(page, `welcome${suffix}`);
 
       await page.getByLabel('Email address').fill(`${name}@`);
-      await page.getByRole('button', { name: 'Email me a sign-in link' }).click();
+      await pressButton(page, 'Email me a sign-in link');
       await captureScreen(page, `welcome-invalid-email${suffix}`);
 
       await page.getByLabel('Email address').fill(`${name}@example.com`);
-      await page.getByRole('button', { name: 'Email me a sign-in link' }).click();
+      await pressButton(page, 'Email me a sign-in link');
       await page.getByLabel('Sign-in code').fill('482');
       await captureScreen(page, `check-email${suffix}`);
 
@@ -41,13 +41,13 @@ for (const { suffix, viewport, name, messengerPhone } of PHONES) {
       await expect(page.getByText('This needs a connection')).toBeVisible();
       await captureScreen(page, `link-messenger-offline${suffix}`);
 
-      await page.getByRole('button', { name: 'Retry' }).click();
+      await pressButton(page, 'Retry');
       await expect(page.getByRole('button', { name: 'Copy code' })).toBeVisible();
       await page.clock.setSystemTime(Date.now() + 3_600_000);
       await expect(page.getByText('That code has expired.')).toBeVisible();
       await captureScreen(page, `link-messenger-expired${suffix}`);
 
-      await page.getByRole('button', { name: 'Get a new code' }).click();
+      await pressButton(page, 'Get a new code');
       const linkCode = await page.getByRole('button', { name: 'Copy code' }).textContent();
       await captureScreen(page, `link-messenger${suffix}`);
 
@@ -60,7 +60,7 @@ for (const { suffix, viewport, name, messengerPhone } of PHONES) {
       const user = await server.createUser({ email: `${name}.silva@example.com` });
       await server.fillLibrary(user, 312);
       await phone.signIn(user);
-      await page.getByRole('button', { name: 'Open menu' }).click();
+      await pressButton(page, 'Open menu');
       await expect(page.getByText('312 of 500 saves')).toBeVisible();
       await captureScreen(page, `drawer${suffix}`);
 
@@ -70,8 +70,8 @@ for (const { suffix, viewport, name, messengerPhone } of PHONES) {
       await expect(page.getByText('Already signed in')).toBeVisible();
       await captureScreen(page, `sign-in-link-switch-account${suffix}`);
 
-      await page.getByRole('button', { name: 'Switch account' }).click();
-      await page.getByRole('button', { name: 'Open menu' }).click();
+      await pressButton(page, 'Switch account');
+      await pressButton(page, 'Open menu');
       await expect(page.getByText('Unlimited saves')).toBeVisible();
       await captureScreen(page, `drawer-premium${suffix}`);
     });

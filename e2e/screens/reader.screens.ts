@@ -32,10 +32,10 @@ for (const { suffix, viewport } of PHONE_SIZES) {
       await page.getByRole('heading', { name: 'Five quiet beaches' }).hover();
       await captureScreen(page, `reader${suffix}`);
 
-      await page.getByRole('button', { name: 'Text size and theme' }).click();
+      await pressButton(page, 'Text size and theme');
       await captureScreen(page, `reader-appearance${suffix}`);
 
-      await page.getByRole('button', { name: 'Text size and theme' }).click();
+      await pressButton(page, 'Text size and theme');
       await page.getByRole('heading', { name: 'Five quiet beaches' }).hover();
       await scrollTo(page.getByRole('table'));
       await captureScreen(page, `reader-table${suffix}`);
@@ -43,7 +43,7 @@ for (const { suffix, viewport } of PHONE_SIZES) {
       await scrollTo(page.getByRole('link'));
       await captureScreen(page, `reader-list${suffix}`);
 
-      await page.getByRole('button', { name: 'Text size and theme' }).click();
+      await pressButton(page, 'Text size and theme');
       await page.getByRole('tab', { name: 'Sepia' }).click();
       await page.getByRole('slider').click({ position: { x: 170, y: 20 } });
       await captureScreen(page, `reader-sepia${suffix}`);
@@ -53,7 +53,7 @@ for (const { suffix, viewport } of PHONE_SIZES) {
       const user = await server.createUser();
       await saveArticle(server, user, buildArticleHtml());
       await phone.signIn(user);
-      await page.getByRole('button', { name: 'Lemon pasta' }).click();
+      await pressButton(page, 'Lemon pasta');
       await context.setOffline(true);
       await pressButton(page, 'Read');
       await captureScreen(page, `reader-plain-offline${suffix}`);

@@ -3,7 +3,7 @@ import { seedDemoLibrary } from '../../apps/server/dev/demo/seedDemoLibrary.ts';
 import { updateTable } from '../../apps/server/src/features/receipts/updateTable.ts';
 import { createLinkedUser } from '../../apps/server/test/testChat.ts';
 import type { TestServer } from '../../apps/server/test/testServer.ts';
-import { getButton } from '../support/controls.ts';
+import { getButton, pressButton } from '../support/controls.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { captureScreen } from './support/captureScreen.ts';
 import { PHONE_SIZES } from './support/phoneSizes.ts';
@@ -35,26 +35,26 @@ for (const { suffix, viewport } of PHONE_SIZES) {
       await expect(getButton(page, /Receipts table.*€/)).toBeVisible();
       await captureScreen(page, `automations-list${suffix}`);
 
-      await getButton(page, /Receipts table/).click();
+      await pressButton(page, /Receipts table/);
       await expect(getButton(page, /18\.40 EUR/)).toBeVisible();
       await captureScreen(page, `receipts-table${suffix}`);
 
-      await getButton(page, 'Totals by month').click();
+      await pressButton(page, 'Totals by month');
       await captureScreen(page, `receipts-months${suffix}`);
       await page.getByRole('radio').first().click();
 
-      await getButton(page, 'Review').click();
+      await pressButton(page, 'Review');
       await getButton(page, /Casa Verde Check/i).click();
       await captureScreen(page, `receipts-editor${suffix}`);
 
       await page.getByRole('textbox', { name: 'Currency' }).fill('ABC');
-      await getButton(page, 'Save').click();
+      await pressButton(page, 'Save');
       await expect(page.getByText('Enter a currency code, like EUR.')).toBeVisible();
       await captureScreen(page, `receipts-editor-invalid${suffix}`);
       await page.getByRole('textbox', { name: 'Currency' }).fill('EUR');
-      await getButton(page, 'Save').click();
+      await pressButton(page, 'Save');
 
-      await getButton(page, 'Export table').click();
+      await pressButton(page, 'Export table');
       await captureScreen(page, `receipts-export${suffix}`);
     });
 
@@ -65,18 +65,18 @@ for (const { suffix, viewport } of PHONE_SIZES) {
       await expect(page.getByText('Receipts that add themselves up')).toBeVisible();
       await captureScreen(page, `automations-premium${suffix}`);
 
-      await server.services.database.updateTable('users').set({ plan: 'premium' }).where('id', '=', user.id).execute();
+      await server.updateUser(user, { plan: 'premium' });
       await expect(getButton(page, 'Start a receipts table')).toBeVisible();
       await captureScreen(page, `automations-empty${suffix}`);
 
-      await getButton(page, 'Start a receipts table').click();
+      await pressButton(page, 'Start a receipts table');
       await captureScreen(page, `automations-create${suffix}`);
 
-      await getButton(page, 'Turn on').click();
+      await pressButton(page, 'Turn on');
       await expect(page.getByText('No receipts yet')).toBeVisible();
       await captureScreen(page, `receipts-empty${suffix}`);
 
-      await getButton(page, 'Delete automation').click();
+      await pressButton(page, 'Delete automation');
       await captureScreen(page, `receipts-delete${suffix}`);
     });
 
@@ -85,13 +85,13 @@ for (const { suffix, viewport } of PHONE_SIZES) {
       await server.callApi(user, 'DELETE', `/api/v1/tags/${automation.triggerTagId}`);
       await phone.signIn(user);
       await phone.openDrawerScreen('Automations');
-      await getButton(page, /Receipts table/).click();
-      await getButton(page, 'Choose tag').click();
+      await pressButton(page, /Receipts table/);
+      await pressButton(page, 'Choose tag');
       await captureScreen(page, `receipts-deleted-tag${suffix}`);
-      await getButton(page, 'Turn on').click();
+      await pressButton(page, 'Turn on');
       await expect(page.getByRole('dialog')).toHaveCount(0);
 
-      await server.services.database.updateTable('users').set({ plan: 'free' }).where('id', '=', user.id).execute();
+      await server.updateUser(user, { plan: 'free' });
       await expect(page.getByRole('switch', { name: 'Monthly summary' })).toBeDisabled();
       await captureScreen(page, `receipts-paused${suffix}`);
     });

@@ -29,10 +29,10 @@ test.describe('with the demo reminders', () => {
     await expect(page.getByText('Renew the passport')).toBeVisible();
     await captureScreen(page, 'reminders-upcoming');
 
-    await page.getByRole('button', { name: 'Sign the rental agreement' }).click();
+    await pressButton(page, 'Sign the rental agreement');
     await captureScreen(page, 'reminders-edit');
 
-    await page.getByRole('button', { name: 'Cancel reminder' }).click();
+    await pressButton(page, 'Cancel reminder');
     await page.getByRole('tab', { name: 'Past' }).click();
     await expect(page.getByText("WhatsApp couldn't deliver it")).toBeVisible();
     await captureScreen(page, 'reminders-past');
@@ -58,7 +58,7 @@ test.describe('with the demo reminders', () => {
     await captureScreen(page, 'reminders-sheet-confirm-320');
 
     await page.evaluate(() => window.deviceControls.setPermission('notifications', 'denied'));
-    await page.getByRole('button', { name: 'Set reminder' }).click();
+    await pressButton(page, 'Set reminder');
     await expect(page.getByRole('button', { name: 'Open Settings' })).toBeVisible();
     await captureScreen(page, 'reminders-permission-denied-320');
   });
@@ -71,8 +71,8 @@ test('empty state', async ({ page, phone, server }) => {
   await captureScreen(page, 'reminders-empty');
 
   await page.getByRole('button', { name: 'New reminder' }).first().click();
-  await page.getByRole('button', { name: 'Tomorrow' }).click();
-  await page.getByRole('button', { name: 'Set reminder' }).click();
+  await pressButton(page, 'Tomorrow');
+  await pressButton(page, 'Set reminder');
   await captureScreen(page, 'reminders-new-invalid');
 });
 

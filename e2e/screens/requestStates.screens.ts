@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { deliverUrl } from '../support/controls.ts';
+import { deliverUrl, pressButton } from '../support/controls.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { captureScreen } from './support/captureScreen.ts';
 import { suspendRequests } from './support/suspendRequests.ts';
@@ -35,7 +35,7 @@ test('welcome: in progress and error', async ({ page, phone }) => {
   const failRequests = await suspendRequests(page, 'auth/magic-links');
   await phone.openApp();
   await page.getByLabel('Email address').fill('ana@example.com');
-  await page.getByRole('button', { name: 'Email me a sign-in link' }).click();
+  await pressButton(page, 'Email me a sign-in link');
   await captureScreen(page, 'welcome-sending');
 
   failRequests();

@@ -1,5 +1,6 @@
 import { getDemoItemId } from '../../apps/server/dev/demo/demoDrafts.ts';
 import { seedDemoLibrary } from '../../apps/server/dev/demo/seedDemoLibrary.ts';
+import { pressButton } from '../support/controls.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { getCard, openSearch, selectFilter } from '../support/library.ts';
 import { captureScreen } from './support/captureScreen.ts';
@@ -28,7 +29,7 @@ test('results and suggestions', async ({ page, server }) => {
   await page.getByRole('searchbox').press('Enter');
   await captureScreen(page, 'search-keywords');
 
-  await page.getByRole('button', { name: 'Clear search' }).click();
+  await pressButton(page, 'Clear search');
   await captureScreen(page, 'search-suggestions');
 
   await page.setViewportSize(SMALL_VIEWPORT);
@@ -43,7 +44,7 @@ test('no results and offline', async ({ context, page }) => {
   await captureScreen(page, 'search-no-results');
 
   await context.setOffline(true);
-  await page.getByRole('button', { name: 'Clear filters' }).click();
+  await pressButton(page, 'Clear filters');
   await captureScreen(page, 'search-offline');
 });
 

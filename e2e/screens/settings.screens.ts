@@ -1,12 +1,12 @@
 import type { Page } from '@playwright/test';
 import { createLinkedUser } from '../../apps/server/test/testChat.ts';
-import { dismissSheet } from '../support/controls.ts';
+import { dismissSheet, pressButton } from '../support/controls.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { captureScreen } from './support/captureScreen.ts';
 import { SMALL_VIEWPORT } from './support/phoneSizes.ts';
 
 async function captureSheet(page: Page, buttonName: string | RegExp, screenName: string) {
-  await page.getByRole('button', { name: buttonName }).click();
+  await pressButton(page, buttonName);
   await expect(page.getByRole('dialog').getByRole('heading').first()).toBeInViewport();
   await captureScreen(page, screenName);
 }
@@ -45,14 +45,14 @@ test('time zone and desktop saving', async ({ page, phone, server }) => {
   await phone.signIn(await server.createUser({ timezone: 'America/New_York' }));
   await phone.openDrawerScreen('Settings');
 
-  await page.getByRole('button', { name: 'Time zone' }).click();
+  await pressButton(page, 'Time zone');
   await expect(page.getByRole('radio', { name: 'Lisbon' })).toBeVisible();
   await captureScreen(page, 'timezone');
   await page.getByRole('searchbox').fill('Atlantis');
   await captureScreen(page, 'timezone-empty');
-  await page.getByRole('button', { name: 'Back' }).click();
+  await pressButton(page, 'Back');
 
-  await page.getByRole('button', { name: 'Save from your computer' }).click();
+  await pressButton(page, 'Save from your computer');
   await expect(page.getByRole('button', { name: 'Copy token' })).toBeVisible();
   await captureScreen(page, 'desktop-saving');
   await captureSheet(page, 'Get a new token', 'desktop-saving-new-token');
@@ -66,7 +66,7 @@ test('settings at 320 px', async ({ page, context, phone, server }) => {
   await context.setOffline(true);
   await expect(page.getByText('Most settings need a connection')).toBeVisible();
   await captureScreen(page, 'settings-free-offline-320');
-  await page.getByRole('button', { name: 'Save from your computer' }).click();
+  await pressButton(page, 'Save from your computer');
   await expect(page.getByText('No connection')).toBeVisible();
   await captureScreen(page, 'desktop-saving-offline-320');
 

@@ -43,7 +43,7 @@ test('editing a tag', async ({ page, phone }) => {
   await pressButton(page, 'Merge into another tag');
   await captureScreen(page, 'tag-merge');
 
-  await page.getByRole('dialog').getByRole('button', { name: 'travel' }).click();
+  await pressButton(page.getByRole('dialog'), 'travel');
   await expect(page.getByText('become visible')).toBeVisible();
   await captureScreen(page, 'tag-merge-confirmation');
   await pressButton(page, 'Cancel');

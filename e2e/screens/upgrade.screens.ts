@@ -38,11 +38,7 @@ test('plan that expired before its renewal was reported', async ({ page, phone, 
   await completePaymentPage(page, 'Continue to checkout', 'Pay');
   await expect(page.getByText('Welcome to Premium')).toBeVisible();
 
-  await server.services.database
-    .updateTable('users')
-    .set({ plan: 'free', planExpiresAt: server.clock.getNow() })
-    .where('id', '=', user.id)
-    .execute();
+  await server.updateUser(user, { plan: 'free', planExpiresAt: server.clock.getNow() });
   await expect(page.getByText('Your Premium plan ended')).toBeVisible();
   await captureScreen(page, 'upgrade-inactive');
 });

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { deliverUrl } from './controls.ts';
+import { deliverUrl, pressButton } from './controls.ts';
 
 export function openUpgrade(page: Page) {
   return deliverUrl(page, 'savesearch://upgrade');
@@ -8,7 +8,7 @@ export function openUpgrade(page: Page) {
 /** Presses `buttonName` in the app, and returns the tab that shows the fake gateway's page. */
 export async function openPaymentPage(page: Page, buttonName: string) {
   const newTab = page.context().waitForEvent('page');
-  await page.getByRole('button', { name: buttonName }).click();
+  await pressButton(page, buttonName);
   return newTab;
 }
 

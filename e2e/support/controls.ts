@@ -1,12 +1,12 @@
 import { readFile } from 'node:fs/promises';
 import type { Locator, Page } from '@playwright/test';
 
-export function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
+export function getButton(scope: Page | Locator, name: string | RegExp) {
+  return scope.getByRole('button', { name, exact: true });
 }
 
-export function pressButton(page: Page, name: string | RegExp) {
-  return getButton(page, name).click();
+export function pressButton(scope: Page | Locator, name: string | RegExp) {
+  return getButton(scope, name).click();
 }
 
 export function dismissSheet(page: Page) {

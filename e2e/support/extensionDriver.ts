@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { chromium, expect, type BrowserContext, type Page } from '@playwright/test';
 import { CHROMIUM_ARGUMENTS, findChromium } from './chromium.ts';
+import { pressButton } from './controls.ts';
 
 export const EXTENSION_DIRECTORY = fileURLToPath(new URL('../../apps/extension/dist', import.meta.url));
 
@@ -34,7 +35,7 @@ export async function createExtensionDriver(context: BrowserContext, profileDire
   async function submitSetup(address: string, token: string) {
     await setupPage.getByLabel('Server address').fill(address);
     await setupPage.getByLabel('Token').fill(token);
-    await setupPage.getByRole('button', { name: 'Connect' }).click();
+    await pressButton(setupPage, 'Connect');
   }
 
   async function connectServer(address: string, token: string) {
