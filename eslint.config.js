@@ -192,7 +192,7 @@ export default defineConfig(
     rules: restrictImports(DEV_AND_TEST_IMPORTS, NODE_IMPORTS),
   },
   {
-    files: ['apps/mobile/**/*.{ts,tsx}'],
+    files: ['apps/{mobile,extension}/**/*.{ts,tsx}', 'apps/server/dev/console/browser/**/*.{ts,tsx}'],
     plugins: { 'react-hooks': reactHooks },
     rules: {
       'react-hooks/rules-of-hooks': 'error',

@@ -10,7 +10,7 @@ import { drawReceipt } from '../demo/drawing/drawReceipt.ts';
 import type { FakeMessengerGateway } from '../fakes/fakeMessengerGateway.ts';
 import type { FileContent, SampleName, UserContent } from './consoleContract.ts';
 
-/** Returns the content of a one-click message. None of it is in the demo library, so each one makes a new item. */
+/** Returns the content of a one-click message. None of it is in the demo library, so no save is a duplicate. */
 export async function buildSample(messenger: FakeMessengerGateway, name: SampleName): Promise<UserContent> {
   function addFile(content: Buffer, fileName: string, mimeType: string): FileContent {
     return {

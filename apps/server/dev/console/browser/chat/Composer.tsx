@@ -24,16 +24,17 @@ export function Composer({ draft, actions, onSend }: ComposerProps): VNode {
   const hasContent = text !== '' || files.length > 0;
   const placeholder = files.length > 0 ? 'Add a caption' : 'Message, or /help';
 
-  /** The text is the first file's caption. A failure keeps the text and the unsent files. */
+  /** The text is the first file's caption. A failure keeps what has not been sent. */
   async function sendDraft(): Promise<void> {
     if (files.length === 0) {
       await onSend({ kind: 'text', text });
+      draft.setText('');
     }
     for (const [index, file] of files.entries()) {
       await onSend(await uploadFile(file, index === 0 ? text : ''));
       removeFile(file);
+      draft.setText('');
     }
-    draft.setText('');
   }
 
   async function sendRecording(): Promise<void> {

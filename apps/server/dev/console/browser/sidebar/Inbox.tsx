@@ -34,7 +34,8 @@ export function Inbox({ emails, pushes, onOpenPush }: InboxProps): VNode {
       onClick={() => setOpenEmail(email)}
     />
   ));
-  const rows = [...pushRows, ...emailRows].reverse();
+  // Each group is newest first.
+  const rows = [...emailRows.reverse(), ...pushRows.reverse()];
 
   return (
     <section class="inbox" aria-label="Mail and pushes">
