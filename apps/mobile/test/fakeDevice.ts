@@ -21,7 +21,7 @@ export function createFakeDevice({ serverUrl = 'https://save.test', storage = cr
   const connectionChanges = createEmitter<boolean>();
   const incomingUrls = createEmitter<string>();
   const notificationTaps = createEmitter<NotificationData>();
-  const permissionStatuses = new Map<PermissionName, 'granted' | 'denied'>();
+  const permissionStatuses = new Map<PermissionName, PermissionStatus>();
   let isConnected = true;
   let clipboardText = '';
 
@@ -95,7 +95,7 @@ export function createFakeDevice({ serverUrl = 'https://save.test', storage = cr
       connectionChanges.emit(isConnected);
     },
     /** A permission that is not set is granted at its first request. */
-    setPermission(name: PermissionName, status: 'granted' | 'denied') {
+    setPermission(name: PermissionName, status: PermissionStatus) {
       permissionStatuses.set(name, status);
     },
     /** Stores a file, for a picker mock to return. */

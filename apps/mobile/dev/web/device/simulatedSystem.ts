@@ -1,6 +1,6 @@
 import type { DeviceServices } from '../../../src/device/deviceServices';
 import { createEmitter } from '../../../src/device/emitter';
-import type { PermissionName } from '../../../src/device/permissions';
+import type { PermissionName, PermissionStatus } from '../../../src/device/permissions';
 import type { NotificationData } from '../../../src/device/push';
 
 /** Lets a browser test, or a parent frame of the same origin, act as the operating system. */
@@ -11,7 +11,7 @@ export interface DeviceControls {
   /** Changes the reported status only: requests still succeed. The browser's own offline mode does both. */
   setNetworkStatus(status: 'online' | 'offline'): void;
   /** A permission that is not set is granted at its first request. */
-  setPermission(name: PermissionName, status: 'granted' | 'denied'): void;
+  setPermission(name: PermissionName, status: PermissionStatus): void;
   /** The URLs that the app opened, oldest first. */
   openedUrls: string[];
   /** Receives each URL that the app opens. It opens a tab, unless it is replaced. */
@@ -32,12 +32,12 @@ function consumeInitialUrl(): string | null {
   return initialUrl;
 }
 
-function getPermission(name: PermissionName): 'granted' | 'denied' | null {
+function getPermission(name: PermissionName): PermissionStatus | null {
   const status = localStorage.getItem(`device.permission.${name}`);
   return status === 'granted' || status === 'denied' ? status : null;
 }
 
-function setPermission(name: PermissionName, status: 'granted' | 'denied'): void {
+function setPermission(name: PermissionName, status: PermissionStatus): void {
   localStorage.setItem(`device.permission.${name}`, status);
 }
 

@@ -1,4 +1,4 @@
-import { createSessionEndpoint, revokeSessionEndpoint, type Session, type SessionRequest } from '@save-search/contract';
+import { createSessionEndpoint, type Session, type SessionRequest } from '@save-search/contract';
 import { clearCache } from '../cache/itemWrites';
 import type { DataLayer } from '../dataLayer';
 import { queueRevocation, sendRevocation } from '../sync/revocation';

@@ -1,4 +1,4 @@
-import { LINK_CODE_LIFETIME_MS, type LinkCode } from '@save-search/contract';
+import { LINK_CODE_LENGTH, LINK_CODE_LIFETIME_MS, type LinkCode } from '@save-search/contract';
 import type { InboundMessage } from '../../adapters/messenger/messengerGateway.ts';
 import { addMilliseconds, MINUTE_MS } from '../../clock.ts';
 import { runAsUser, type Transaction } from '../../database/database.ts';
