@@ -26,7 +26,9 @@ export function createItemCache(database: Database, files: Files): ItemCache {
     loadState,
     writeBatch: (prepareRecords) =>
       database.write(async () => {
-        const records = await prepareRecords(store.getState());
+        const preparation = prepareRecords(store.getState());
+        // WatermelonDB requires a prepared update to be batched in the same tick.
+        const records = Array.isArray(preparation) ? preparation : await preparation;
         if (records.length > 0) {
           await database.batch(records);
           await loadState();
