@@ -38,7 +38,7 @@ export function subscribeToChanges(serverUrl: string, sessionToken: string, onCh
 
   function openSocket(): void {
     const newSocket = new WebSocket(serverUrl.replace(/^http/, 'ws') + SYNC_SOCKET_URL);
-    newSocket.onopen = () => newSocket.send(JSON.stringify({ sessionToken }));
+    newSocket.onopen = () => newSocket.send(sessionToken);
     newSocket.onmessage = ({ data }) => handleEvent(data);
     // A close event follows each error.
     newSocket.onerror = () => undefined;
