@@ -16,7 +16,7 @@ const rowVersion = sql<string>`xmin::text`;
 const CUSTOMER_COLUMNS = ['customerId', 'ownerId', rowVersion.as('version')] as const;
 
 /** Without a limit, the gateway requests would grow with the square of a customer's concurrent requests. */
-const MAX_ATTEMPTS = 5;
+const MAX_ATTEMPT_COUNT = 5;
 
 class VersionConflictError extends ApiError {
   constructor() {
@@ -81,7 +81,7 @@ export async function advanceVersion(database: Database, { customerId, version }
 
 /** `runAttempt` reads the customer, sends its gateway requests, and then calls `advanceVersion`. */
 export async function retryOnVersionConflict<Result>(runAttempt: () => Promise<Result>): Promise<Result> {
-  for (let attempt = 1; attempt < MAX_ATTEMPTS; attempt += 1) {
+  for (let attempt = 1; attempt < MAX_ATTEMPT_COUNT; attempt += 1) {
     try {
       return await runAttempt();
     } catch (error) {

@@ -5,13 +5,13 @@ import { runAsUser, type Transaction } from '../../database/database.ts';
 import { enqueueJobs, type JobType } from '../../jobs/jobs.ts';
 import type { Services } from '../../services.ts';
 import { findActiveUser } from '../accounts/users.ts';
-import { enqueueProcessing } from '../items/itemJobs.ts';
+import { restartProcessing } from '../items/retryItem.ts';
 import { pageStep, storeLinkContent } from '../processing/links/pageStep.ts';
 import { readCapturedPage } from '../processing/links/readPage.ts';
 import type { StepContext } from '../processing/step.ts';
 import { storeResult } from '../processing/storeResult.ts';
 
-const MAX_ATTEMPTS = 4;
+const MAX_ATTEMPT_COUNT = 4;
 const PROCESSING_POLL_INTERVAL_MS = 3 * SECOND_MS;
 
 const payloadSchema = z.object({ ownerId: idSchema, captureId: idSchema });
@@ -35,15 +35,16 @@ export async function enqueuePageCapture(
 /** Shorter text never replaces the article, because the page may have gone behind a paywall since. */
 async function replaceArticle(context: StepContext, html: Buffer): Promise<void> {
   const { services, item } = context;
-  const content = await readCapturedPage(context, new URL(item.url ?? ''), html);
+  const content = await readCapturedPage(context, new URL(item.destinationUrl ?? item.url ?? ''), html);
   if (!content?.articleText || content.articleText.length < (item.articleText?.length ?? 0)) {
     return;
   }
 
-  const columns = await storeLinkContent(context, content);
+  await storeResult(context, await storeLinkContent(context, content), pageStep);
   // With its page step completed, processing only tags the item and marks it ready.
-  await storeResult(context, { ...columns, status: 'received', processingError: null }, pageStep);
-  await runAsUser(services.database, item.ownerId, (transaction) => enqueueProcessing(transaction, item));
+  await runAsUser(services.database, item.ownerId, (transaction) =>
+    restartProcessing(transaction, item, services.clock.getNow()),
+  );
 }
 
 export async function applyPageCapture(services: Services, payload: CapturePayload, attempt: number): Promise<void> {
@@ -60,7 +61,8 @@ export async function applyPageCapture(services: Services, payload: CapturePaylo
     await enqueueJobs(database, applyPageCaptureJob, [{ payload, delayMs: PROCESSING_POLL_INTERVAL_MS }]);
     return;
   }
-  if (item.type === 'link' && attempt <= MAX_ATTEMPTS) {
+  // HTML that has failed every attempt is dropped, and the item keeps its content.
+  if (item.type === 'link' && attempt <= MAX_ATTEMPT_COUNT) {
     const { html } = await captureQuery.select('html').executeTakeFirstOrThrow();
     await replaceArticle({ services, user, item }, html);
   }

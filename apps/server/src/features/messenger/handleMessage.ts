@@ -13,7 +13,7 @@ import { planRefusal, type MessageContext, type MessagePlan } from './messagePla
 import { planMessage } from './planMessage.ts';
 
 /** With the queue's backoff, the last attempt starts about 85 seconds after the first. */
-const MAX_ATTEMPTS = 5;
+const MAX_ATTEMPT_COUNT = 5;
 /** Covers an access token that expires on a weekend. */
 const MAX_OUTAGE_MS = 3 * DAY_MS;
 
@@ -39,7 +39,7 @@ async function commitPlan(context: MessageContext, plan: MessagePlan): Promise<v
   });
 }
 
-/** Throws to make the queue retry. After `MAX_ATTEMPTS`, it asks the sender to send the message again. */
+/** Throws to make the queue retry. After `MAX_ATTEMPT_COUNT`, it asks the sender to send the message again. */
 export async function handleMessage(services: Services, payload: MessageJobPayload, attempt: number): Promise<void> {
   const { database, logger } = services;
   const message = await database
@@ -66,7 +66,7 @@ export async function handleMessage(services: Services, payload: MessageJobPaylo
       logger.warn({ error, inbound: payload }, 'Download postponed');
       return postponeDownload(database, payload, ageMs);
     }
-    if (attempt < MAX_ATTEMPTS || isLostConnectionError(error)) {
+    if (attempt < MAX_ATTEMPT_COUNT || isLostConnectionError(error)) {
       throw error;
     }
     logger.error({ error, inbound: { ...payload, kind: message.kind } }, 'Inbound message failed on its last attempt');

@@ -9,7 +9,7 @@ import type { Services } from '../../services.ts';
 import { getSendPriority, sendMessageJob, type SendPayload } from './outboundMessages.ts';
 import { enqueuePushes } from './sendPush.ts';
 
-const MAX_ATTEMPTS = 6;
+const MAX_ATTEMPT_COUNT = 6;
 /** Gives delays of 1, 4, 16, 64 and 256 seconds. */
 const BACKOFF_BASE = 4;
 
@@ -93,7 +93,7 @@ async function applyFailure(
   message: OutboundMessageRow,
   { kind }: MessengerFailure,
 ): Promise<void> {
-  if (kind === 'transient' && message.attempt < MAX_ATTEMPTS) {
+  if (kind === 'transient' && message.attempt < MAX_ATTEMPT_COUNT) {
     return enqueueNextAttempt(transaction, message, BACKOFF_BASE ** (message.attempt - 1) * SECOND_MS);
   }
   if ((kind === 'window_closed' || kind === 'invalid_request') && message.fallbackContent) {

@@ -7,7 +7,7 @@ import type { OutboundMessageRow } from '../../database/tables/notifications.ts'
 import { enqueueJobs, type JobType } from '../../jobs/jobs.ts';
 import type { Services } from '../../services.ts';
 
-const MAX_ATTEMPTS = 5;
+const MAX_ATTEMPT_COUNT = 5;
 
 const payloadSchema = z.object({ outboundId: idSchema, sessionId: idSchema, attempt: z.int() });
 type PushPayload = z.infer<typeof payloadSchema>;
@@ -38,7 +38,7 @@ async function handlePushFailure(services: Services, payload: PushPayload, resul
       .where('registeredAt', '<=', result.unregisteredAt ?? clock.getNow())
       .execute();
   }
-  if (result.outcome === 'unavailable' && attempt < MAX_ATTEMPTS) {
+  if (result.outcome === 'unavailable' && attempt < MAX_ATTEMPT_COUNT) {
     const delayMs = Math.max(result.retryAfterMs ?? 0, attempt * MINUTE_MS);
     await enqueueJobs(database, sendPushJob, [{ payload: { ...payload, attempt: attempt + 1 }, delayMs }]);
   }

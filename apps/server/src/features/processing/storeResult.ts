@@ -22,7 +22,7 @@ const UNSEARCHABLE_COLUMNS: string[] = [
 
 /**
  * Stores and indexes `result`, records `completedStep`, and returns the updated item. Throws if the item is purged, or
- * if `result.status` is `processing` and the item is already ready or failed.
+ * if `result` has a `status` and the item is already ready or failed.
  */
 export function storeResult(
   { services, item }: StepContext,
@@ -44,8 +44,8 @@ export function storeResult(
         updatedAt: services.clock.getNow(),
       })
       .where('id', '=', item.id)
-      // After a lost database connection two workers can run one job, and the slower must not reopen the item.
-      .$if(result.status === 'processing', (query) => query.where('status', 'in', ['received', 'processing']))
+      // After a lost database connection two workers can run one job, and the slower must not change the outcome.
+      .$if(result.status !== undefined, (query) => query.where('status', 'in', ['received', 'processing']))
       .returningAll()
       .executeTakeFirstOrThrow();
 
