@@ -46,12 +46,18 @@ function isRefusedBySite(url: URL, { statusCode }: FetchedPage): boolean {
 }
 
 async function fetchLink(context: StepContext, savedUrl: URL): Promise<LinkContent> {
-  const page = await context.services.pageFetcher.fetchPage(savedUrl.href, { locale: context.user.locale });
-  const finalUrl = unwrapUrl(new URL(page.url));
+  const { services, user } = context;
+  const fetchPage = (url: URL): Promise<FetchedPage> =>
+    services.pageFetcher.fetchPage(url.href, { locale: user.locale });
+  const firstPage = await fetchPage(savedUrl);
+  const finalUrl = unwrapUrl(new URL(firstPage.url));
   const redirectedContent = finalUrl.href === savedUrl.href ? undefined : await readKnownSite(context, finalUrl);
   if (redirectedContent) {
     return redirectedContent;
   }
+
+  // A short link can end at a redirector, whose page is only a notice.
+  const page = finalUrl.href === firstPage.url ? firstPage : await fetchPage(finalUrl);
   if (isRefusedBySite(finalUrl, page)) {
     return { siteName: getSiteName(finalUrl) };
   }

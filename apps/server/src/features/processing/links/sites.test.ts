@@ -146,6 +146,28 @@ describe('a short link', () => {
   const destinationUrl = 'https://news.example/spaghetti';
   const processShortLink = (url) => processLink(shortUrl, { [shortUrl]: { url, body: buildArticleHtml() } });
 
+  it("reads the destination behind a redirector's notice", async () => {
+    const noticePage = {
+      url: `https://www.google.com/url?q=${destinationUrl}`,
+      body: '<title>Redirect Notice</title>',
+    };
+
+    const item = await processLink(shortUrl, {
+      [shortUrl]: noticePage,
+      [destinationUrl]: { body: buildArticleHtml() },
+    });
+
+    expect(item.title).toBe('Lemon pasta');
+  });
+
+  it('reads a long article whose path names a login', async () => {
+    const body = buildArticleHtml({ body: '<p>Zest the lemon, and stir it into the warm butter.</p>'.repeat(60) });
+
+    const item = await processLink(shortUrl, { [shortUrl]: { url: 'https://docs.example/guides/login', body } });
+
+    expect(item.articleText).toContain('Zest the lemon');
+  });
+
   it("is found by the words of its destination's URL", async () => {
     const { id } = await processShortLink(destinationUrl);
 
