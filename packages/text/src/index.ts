@@ -3,6 +3,7 @@ export { removeLineTags } from './capture/hashtags.ts';
 export * from './capture/splitCapturedText.ts';
 export * from './deriveTitle.ts';
 export { foldCaseAndAccents } from './foldCaseAndAccents.ts';
+export * from './getFileExtension.ts';
 export * from './getHostName.ts';
 export * from './parseContext.ts';
 export type { DateOrder } from './reminders/dateOrder.ts';

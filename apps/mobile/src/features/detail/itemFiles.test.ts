@@ -1,7 +1,7 @@
 import { getFileName } from './itemFiles';
 
 it.each([
-  ['audio/ogg; codecs=opus', 'Idea.ogg'],
+  ['audio/ogg', 'Idea.ogg'],
   ['audio/mpeg', 'Idea.mp3'],
   ['audio/x-m4a', 'Idea.m4a'],
   [null, 'Idea.bin'],

@@ -1,6 +1,6 @@
 import { extname } from 'node:path';
 import type { Item } from '@save-search/contract';
-import { truncateText } from '@save-search/text';
+import { getFileExtension, truncateText } from '@save-search/text';
 import type { Database } from '../../database/database.ts';
 import { selectItems } from '../items/itemQueries.ts';
 import { buildCursorCondition, formatItemCursor } from '../items/itemCursors.ts';
@@ -49,14 +49,12 @@ const RESERVED_FILE_NAME_CHARACTERS = /[\\/:*?"<>|\p{Cc}]|[. ]$/gu;
 /** A UTF-16 unit takes up to 3 of the 255 bytes that a file name can have. */
 const MAX_STEM_LENGTH = 70;
 const MAX_EXTENSION_LENGTH = 10;
-/** Captures "jpeg" in "image/jpeg" and "m4a" in "audio/x-m4a". */
-const SHORT_MIME_SUBTYPE = /\/(?:x-)?([a-z0-9]{2,4})$/;
 
 function getFilePath({ id, type, fileName, mimeType }: ItemWithTextRow): string | null {
   if (type !== 'photo' && type !== 'voice' && type !== 'document') {
     return null;
   }
-  const defaultName = `${type}.${SHORT_MIME_SUBTYPE.exec(mimeType ?? '')?.[1] ?? 'bin'}`;
+  const defaultName = `${type}.${getFileExtension(mimeType)}`;
   const name = (fileName || defaultName).replace(RESERVED_FILE_NAME_CHARACTERS, '_');
   const extension = extname(name);
   const stem = name.slice(0, name.length - extension.length);

@@ -24,5 +24,6 @@ export async function detectMimeType(file: ReceivedFile): Promise<string> {
   // Text can start with another format's signature: a UTF-16 byte order mark reads as MP3.
   const isSignatureTrusted = signatureType && (!isTextFile(file) || CAMERA_MIME_TYPE.test(signatureType));
   const mimeType = isSignatureTrusted ? signatureType : file.mimeType || 'application/octet-stream';
-  return mimeType.replace(MIME_TYPE_PARAMETERS, '').toLowerCase();
+  // WhatsApp accepts an M4A recording only under its registered type.
+  return mimeType.replace(MIME_TYPE_PARAMETERS, '').toLowerCase().replace('audio/x-m4a', 'audio/mp4');
 }

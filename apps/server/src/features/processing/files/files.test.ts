@@ -207,9 +207,16 @@ describe('recordings', () => {
 
     expect(await processFile(content, 'memo.webm')).toMatchObject({
       type: 'voice',
+      mimeType: 'audio/webm',
       status: 'ready',
       playbackUrl: expect.any(String),
     });
+  });
+
+  it('gives an M4A recording the type that WhatsApp accepts', async () => {
+    const content = generateMedia('-f lavfi -i sine=d=1 -movflags empty_moov -f ipod');
+
+    expect(await processFile(content, 'memo.m4a')).toMatchObject({ type: 'voice', mimeType: 'audio/mp4' });
   });
 
   it("does not follow a playlist to another item's file", async () => {

@@ -16,7 +16,7 @@ async function createVideoThumbnail(context: StepContext): Promise<StepResult> {
   const { hasVideo, durationSeconds } = await extractor.probeMedia(getOriginalPath(context));
   if (!hasVideo) {
     // The signature of an MP4 or WebM file does not tell a recording from a video.
-    return { type: 'voice' };
+    return { type: 'voice', mimeType: context.item.mimeType?.replace('video/', 'audio/') };
   }
   const frame = await extractor.captureFrame(getOriginalPath(context));
   return { durationSeconds, ...(await writeThumbnail(context, frame)) };
