@@ -1,6 +1,7 @@
 import { createReadStream } from 'node:fs';
 import { stat } from 'node:fs/promises';
 import { basename } from 'node:path';
+import { isNativeError } from 'node:util/types';
 import { getEncoding } from 'encoding-sniffer/sniffer';
 import { toStorableText } from '../../../storableText.ts';
 import { ImportFileError } from './importFileError.ts';
@@ -43,18 +44,24 @@ export async function readHead(file: ImportFile): Promise<string> {
   return new TextDecoder(getEncoding(headBytes, SNIFFER_OPTIONS.plain)).decode(headBytes);
 }
 
-/** Throws `unsupported_encoding` instead of replacing the characters that it cannot decode. */
+/** True for bytes that are invalid in an encoding, and for an encoding that Node lacks. */
+function isEncodingError(error: unknown): boolean {
+  return isNativeError(error) && 'code' in error && String(error.code).startsWith('ERR_ENCODING');
+}
+
+/** Throws `unsupported_encoding` for invalid bytes, which the sniffer's own decoder would silently replace. */
 export async function* readText(file: ImportFile, format: 'plain' | 'html' = 'plain'): AsyncGenerator<string> {
   const encoding = getEncoding(await readHeadBytes(file), SNIFFER_OPTIONS[format]);
-  let decoder: TextDecoder | undefined;
-  for await (const chunk of file.readChunks()) {
-    try {
-      // The constructor throws for an encoding that Node lacks.
-      decoder ??= new TextDecoder(encoding, { fatal: true });
+  try {
+    const decoder = new TextDecoder(encoding, { fatal: true });
+    for await (const chunk of file.readChunks()) {
       yield toStorableText(decoder.decode(chunk, { stream: true }));
-    } catch (cause) {
+    }
+  } catch (cause) {
+    if (isEncodingError(cause)) {
       throw new ImportFileError('unsupported_encoding', `The file cannot be decoded as ${encoding}`, { cause });
     }
+    throw cause;
   }
 }
 

@@ -32,6 +32,10 @@ function detectSource(columnNames: string[]): LinkSource | undefined {
 
 export function detectCsvLayout(head: string): CsvLayout | undefined {
   for (const [lineIndex, line] of head.split(/\r\n|\n|\r/).entries()) {
+    // The header precedes the first link, whose query can list column names: "?fields=title,url,excerpt".
+    if (line.includes('://')) {
+      return undefined;
+    }
     for (const delimiter of DELIMITERS) {
       const columnNames = line.split(delimiter).map((name) => name.toLowerCase().replace(/[^a-z]/g, ''));
       const source = detectSource(columnNames);

@@ -128,6 +128,16 @@ describe('ZIP files', () => {
   });
 });
 
+it.each([
+  ['bookmarks', wrapBookmarks('<DT><A HREF="https://a.example/?fields=title,url,excerpt,slug">Posts</A>')],
+  [
+    'pocket',
+    'title,url,time_added,tags,status\n2025-03-14 10:00 - Keynote: notes,https://a.example/,1700000000,,unread',
+  ],
+])('detects a %s file whose record resembles another format', async (source, content) => {
+  expect(await parseImport(content)).toMatchObject({ source, records: [{ kind: 'link' }] });
+});
+
 describe('a charset declaration', () => {
   it('applies to an HTML file', async () => {
     const html =

@@ -27,7 +27,8 @@ function parseLinkFile(file: ImportFile, head: string): ParsedUpload | undefined
   if (csvLayout) {
     return { source: csvLayout.source, records: readLinkCsv(file, csvLayout) };
   }
-  const source = detectHtmlSource(head);
+  // A message can quote HTML.
+  const source = isChatTranscript(head) ? undefined : detectHtmlSource(head);
   return source && { source, records: readLinkHtml(file, source) };
 }
 
@@ -44,10 +45,10 @@ async function parseFiles(textFiles: ImportFile[], files: ImportFile[], settings
   for (const file of textFiles) {
     const head = await readHead(file);
     const linkPart = parseLinkFile(file, head);
-    if (isChatTranscript(head)) {
-      transcripts.push(file);
-    } else if (linkPart) {
+    if (linkPart) {
       linkParts.push(linkPart);
+    } else if (isChatTranscript(head)) {
+      transcripts.push(file);
     }
   }
 

@@ -4,7 +4,7 @@ import type { ChatMessage } from './chatMessages.ts';
 import { ATTACHMENT_LABELS } from './chatWords.ts';
 
 export interface Attachment {
-  /** Empty for media that the export omits. */
+  /** Empty for omitted media whose name the export does not give. */
   fileName: string;
   /** Undefined if the export does not contain the file. */
   file?: ImportFile;
@@ -24,6 +24,8 @@ const IOS_ATTACHMENT = /<[^<>\d]{1,30}(\d{8}-([^<>\n]{1,255}?))\s?>/;
 const IOS_OMITTED_MEDIA = /^[\p{L}\p{M} ]+$/u;
 /** Matches the end of "Train ticket.pdf • 1 page", which iOS writes before a document's attachment. */
 const PAGE_COUNT_SUFFIX = / • \p{Nd}+ [^\n•]{1,20}$/u;
+/** Matches "Train ticket.pdf". */
+const DOCUMENT_FILE_NAME = /^[^\n/]+\.(pdf|docx?|xlsx?|pptx?|txt|csv|zip)$/i;
 
 function findAndroidAttachment(text: string, findFile: FindFile): Attachment | undefined {
   if (text === '' || ANDROID_OMITTED_MEDIA.test(text)) {
@@ -42,11 +44,15 @@ function findIosAttachment(
   findFile: FindFile,
 ): Attachment | undefined {
   const [reference, entryName = '', fileName = ''] = IOS_ATTACHMENT.exec(text) ?? [];
-  const isOmitted = hasMediaMark && IOS_OMITTED_MEDIA.test(generatedText);
-  if (!reference && !isOmitted) {
+  if (reference) {
+    return { fileName, file: findFile(entryName), caption: text.replace(reference, '').trim() };
+  }
+  if (!hasMediaMark || !IOS_OMITTED_MEDIA.test(generatedText)) {
     return undefined;
   }
-  return { fileName, file: findFile(entryName), caption: text.replace(reference ?? generatedText, '').trim() };
+  const caption = text.replace(generatedText, '').trim();
+  const documentName = caption.replace(PAGE_COUNT_SUFFIX, '');
+  return { fileName: DOCUMENT_FILE_NAME.test(documentName) ? documentName : '', caption };
 }
 
 /** A document without a caption has its name in that position. */

@@ -106,6 +106,7 @@ describe('attachments', () => {
     `${ANDROID}<Medien ausgeschlossen>`,
     `${ANDROID}IMG-1.jpg (file attached)`,
     `\u200E${IOS}\u200Eimage omitted`,
+    `\u200E${IOS}Ticket.pdf • \u200E1 page \u200Edocument omitted`,
     `\u200E${IOS}\u200E<attached: 00000005-PHOTO.jpg>`,
   ])('reports the missing file of %s', async (line) => {
     expect(await parseRecords(line)).toMatchObject([{ reason: 'file_missing' }]);
