@@ -5,7 +5,7 @@ import type { Stoppable } from './processLifecycle.ts';
 /** On a busy core, requests get three times the share of jobs, OCR or ffmpeg. A higher value can starve the jobs. */
 const NICE_INCREMENT = 5;
 
-/** Runs the jobs and schedules in a thread of their own, so that a request never waits for their event loop. */
+/** Runs the jobs and schedules in a thread of their own. Only a request that calls `embedText` waits for it. */
 export function startJobThread(): Stoppable & Pick<AiService, 'embedText'> {
   const thread = createWorkerPool({
     moduleName: 'jobs.worker',

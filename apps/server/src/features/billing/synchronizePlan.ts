@@ -14,7 +14,10 @@ function computeExpiry(subscription: GatewaySubscription, storedExpiry: Date | n
   const { status, periodEndsAt, endsAt } = subscription;
   const paidExpiry = status === 'paid' ? addMilliseconds(periodEndsAt, GRACE_PERIOD_MS) : storedExpiry;
   const endTime = status === 'suspended' ? now : endsAt;
-  return paidExpiry && endTime && endTime < paidExpiry ? endTime : paidExpiry;
+  if (paidExpiry === null || endTime === null) {
+    return paidExpiry;
+  }
+  return endTime < paidExpiry ? endTime : paidExpiry;
 }
 
 /** Returns 0 if no subscription was ever paid. */
@@ -43,8 +46,8 @@ async function applySubscriptions(
   const planExpiresAt = new Date(getLatestExpiryMs(await listStoredSubscriptions(transaction, ownerId)));
   if (planExpiresAt.getTime() !== getLatestExpiryMs(previousRows)) {
     // `endLapsedPlans` sets an expired plan to `free`.
-    const plan = planExpiresAt > now ? 'premium' : undefined;
-    await transaction.updateTable('users').set({ plan, planExpiresAt }).where('id', '=', ownerId).execute();
+    const columns = planExpiresAt > now ? { plan: 'premium' as const, planExpiresAt } : { planExpiresAt };
+    await transaction.updateTable('users').set(columns).where('id', '=', ownerId).execute();
   }
 }
 

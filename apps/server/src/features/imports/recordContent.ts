@@ -21,7 +21,7 @@ import type { ContentRecord, FileRecord, ImportRecord, LinkRecord } from './form
 type Conversion = { content: ItemContent & { tagNames: string[] } } | { skipReason: SkipReason };
 
 /** Pocket cuts titles at 75 characters. Trimming can leave a few less. */
-const MIN_CUT_POCKET_TITLE_LENGTH = 70;
+const MIN_TRUNCATED_POCKET_TITLE_LENGTH = 70;
 const MAX_URL_LENGTH = 100_000;
 /** Text has no signature to detect its type by. */
 const TEXT_FILE_NAME = /\.(txt|md|csv)$/i;
@@ -45,8 +45,8 @@ function buildImportedLink({ url, title }: LinkRecord, source: ImportSource): It
   if (title === '' || title === url) {
     return buildLinkContent(url);
   }
-  const isCut = source === 'pocket' && title.length >= MIN_CUT_POCKET_TITLE_LENGTH;
-  return { ...buildLinkContent(url, title), isTitleProvisional: isCut };
+  const isTruncated = source === 'pocket' && title.length >= MIN_TRUNCATED_POCKET_TITLE_LENGTH;
+  return { ...buildLinkContent(url, title), isTitleProvisional: isTruncated };
 }
 
 async function buildImportedFile({ file, fileName }: FileRecord): Promise<ItemContent> {

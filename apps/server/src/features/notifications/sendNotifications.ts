@@ -8,8 +8,6 @@ import { enqueueOutboundMessages, type OutboundDraft } from './outboundMessages.
 import { renderNotice, type Notice } from './renderNotice.ts';
 import { getTemplateLanguageCode } from './templateDefinitions.ts';
 
-/** Keeps an INSERT below PostgreSQL's limit of 65,535 parameters. */
-const BATCH_SIZE = 500;
 /** APNs and FCM accept 4,096 bytes. */
 const MAX_PUSH_BODY_LENGTH = 500;
 
@@ -47,14 +45,19 @@ export async function sendNotifications(
   transaction: Transaction,
   requests: NotificationRequest[],
 ): Promise<string[]> {
+  if (requests.length === 0) {
+    return [];
+  }
   const now = clock.getNow();
   const notifications = requests.map((request) => ({ ...request, id: randomUUID() }));
-  for (let startIndex = 0; startIndex < notifications.length; startIndex += BATCH_SIZE) {
-    const batch = notifications.slice(startIndex, startIndex + BATCH_SIZE);
-    const rows = batch.map(({ id, user, notice }) => ({ id, ownerId: user.id, kind: notice.kind, createdAt: now }));
-    const drafts = batch.map(({ id, ...request }) => buildDraft(id, request, settings.publicUrl));
-    await transaction.insertInto('notifications').values(rows).execute();
-    await enqueueOutboundMessages(transaction, drafts, now);
-  }
+  const rows = notifications.map(({ id, user, notice }) => ({
+    id,
+    ownerId: user.id,
+    kind: notice.kind,
+    createdAt: now,
+  }));
+  const drafts = notifications.map(({ id, ...request }) => buildDraft(id, request, settings.publicUrl));
+  await transaction.insertInto('notifications').values(rows).execute();
+  await enqueueOutboundMessages(transaction, drafts, now);
   return notifications.map(({ id }) => id);
 }

@@ -5,7 +5,7 @@ import { createJobHandler } from '../../jobs/jobs.ts';
 import { expandImportedBatchJob, processImportedJob, processMediaJob, processTextJob } from '../items/itemJobs.ts';
 import { expandImportedBatch } from './importedBatches.ts';
 import { deleteExpiredHostSchedules, processDeferredJob, processImportedItem } from './importedItems.ts';
-import { getArchive, getWordBoxes } from './itemContent.ts';
+import { getArchive, getWordBoxes } from './storedResults.ts';
 import { processItem } from './processItem.ts';
 
 export const processingFeature: Feature = {

@@ -10,34 +10,34 @@ import { buildFilterCondition, selectItemSummaries } from '../items/itemQueries.
 import { serializeItemSummary } from '../items/serializeItem.ts';
 import { findMatches } from './findMatches.ts';
 import { embedQuery, planUserSearch } from './interpretQuery.ts';
-import { MAX_ANSWER_COUNT } from './rerankByMeaning.ts';
+import { MAX_ANSWER_COUNT } from './rerankBySimilarity.ts';
 
-interface QueryMeaning {
+interface SimilarityQuery {
   embedding: Embedding;
   minSimilarity: number;
 }
 
 const MIN_SIMILARITY = 0.43;
-const RANDOM_LETTERS = 'xqzvw';
+const BASELINE_QUERY = 'xqzvw';
 const MAX_RELATED_COUNT = 5;
 const CANDIDATE_COUNT = 200;
 /** Long enough for the first request of a process to load the model. */
 const EMBEDDING_TIMEOUT_MS = 8000;
 
-/** Nonsense is fairly similar to many texts, so an item must also be more similar to `text` than random letters are. */
-async function embedMeaning(services: Services, text: string): Promise<QueryMeaning | null> {
+/** Nonsense is fairly similar to many texts, so an item must also be more similar to `text` than `BASELINE_QUERY` is. */
+async function buildSimilarityQuery(services: Services, text: string): Promise<SimilarityQuery | null> {
   const embedding = await embedQuery(services, text, EMBEDDING_TIMEOUT_MS);
   if (!embedding) {
     return null;
   }
-  const baseline = await embedQuery(services, RANDOM_LETTERS, EMBEDDING_TIMEOUT_MS);
+  const baseline = await embedQuery(services, BASELINE_QUERY, EMBEDDING_TIMEOUT_MS);
   return { embedding, minSimilarity: Math.max(MIN_SIMILARITY, baseline ? computeDotProduct(embedding, baseline) : 0) };
 }
 
 /** Returns the IDs of the items that pass `filters` and reach `minSimilarity`, most similar first. */
 async function listSimilarItemIds(
   transaction: Transaction,
-  { embedding, minSimilarity }: QueryMeaning,
+  { embedding, minSimilarity }: SimilarityQuery,
   { ownerId, filters, excludedIds }: { ownerId: string; filters: ItemFilters; excludedIds: string[] },
 ): Promise<string[]> {
   const rows = await transaction
@@ -71,15 +71,15 @@ export async function findRelatedItems(
   if (!preferredPlan || preferredPlan.keywords.length === 0) {
     return [];
   }
-  const meaning = await embedMeaning(services, parsedQuery.text);
-  if (!meaning) {
+  const similarityQuery = await buildSimilarityQuery(services, parsedQuery.text);
+  if (!similarityQuery) {
     return [];
   }
 
   return runAsUser(services.database, user.id, async (transaction) => {
     const maxMatchCount = isQuestion ? MAX_ANSWER_COUNT : Number.MAX_SAFE_INTEGER;
     const ranking = await findMatches(transaction, plans, { ownerId: user.id, maxMatchCount });
-    const similarIds = await listSimilarItemIds(transaction, meaning, {
+    const similarIds = await listSimilarItemIds(transaction, similarityQuery, {
       ownerId: user.id,
       filters: (ranking?.plan ?? preferredPlan).filters,
       excludedIds: ranking?.matches.map((match) => match.itemId) ?? [],

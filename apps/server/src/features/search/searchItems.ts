@@ -5,7 +5,7 @@ import type { Services } from '../../services.ts';
 import { findMatches } from './findMatches.ts';
 import { embedQuery, planUserSearch } from './interpretQuery.ts';
 import { readResults } from './readResults.ts';
-import { MAX_ANSWER_COUNT, rerankByMeaning } from './rerankByMeaning.ts';
+import { MAX_ANSWER_COUNT, rerankBySimilarity } from './rerankBySimilarity.ts';
 
 const EMBEDDING_TIMEOUT_MS = 1000;
 
@@ -23,7 +23,7 @@ export async function searchItems(services: Services, user: User, request: Searc
       return { results: [], parsedQuery, total: 0, nextOffset: null };
     }
 
-    const matches = embedding ? await rerankByMeaning(transaction, ranking.matches, embedding) : ranking.matches;
+    const matches = embedding ? await rerankBySimilarity(transaction, ranking.matches, embedding) : ranking.matches;
     const itemIds = matches.slice(offset, pageEnd).map((match) => match.itemId);
     const total = isQuestion ? matches.length : ranking.total;
     return {

@@ -7,7 +7,7 @@ import type { Match } from './findMatches.ts';
 export const MAX_ANSWER_COUNT = 100;
 
 /** Orders `matches` by the sum of their share of the best keyword score and their similarity to the question. */
-export async function rerankByMeaning(
+export async function rerankBySimilarity(
   transaction: Transaction,
   matches: Match[],
   questionEmbedding: Embedding,
