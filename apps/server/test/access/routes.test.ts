@@ -60,7 +60,7 @@ for (const [route, expectedStatuses, buildRequest] of ACCESS_MATRIX) {
       expect(responses.statusesByRole).toEqual(expectedStatuses);
     });
 
-    it('shows private data to the owner only', () => {
+    it('hides private data from other roles', () => {
       expect(JSON.stringify(responses.nonOwnerBodies)).not.toContain(PRIVATE_TEXT);
     });
   });

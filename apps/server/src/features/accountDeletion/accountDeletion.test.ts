@@ -142,7 +142,7 @@ describe('deleting an account', () => {
 });
 
 describe('the purge', () => {
-  it('is tested with a row in every table', async () => {
+  it('starts from a row in every table, which fillTables inserts', async () => {
     await fillTables(server, user);
 
     const filledTables = await findUserTables();

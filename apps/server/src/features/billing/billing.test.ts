@@ -84,25 +84,41 @@ describe('checkout', () => {
     expect((await startCheckout()).status).toBe(409);
   });
 
-  it('keeps the plan and allows another checkout after a declined payment', async () => {
+  it('keeps the plan after a declined payment', async () => {
     await changeSubscription({ ...PAID, status: 'incomplete', invoiceStatus: 'open' });
 
     expect(await getAccount()).toMatchObject(FREE_PLAN);
+  });
+
+  it('allows another checkout after a declined payment', async () => {
+    await changeSubscription({ ...PAID, status: 'incomplete', invoiceStatus: 'open' });
+
     expect((await startCheckout()).status).toBe(200);
   });
 
-  it("gives another user neither the subscription nor its owner's portal", async () => {
+  it('hides the subscription from another user', async () => {
     await changeSubscription(PAID);
     const otherUser = await server.createUser();
 
     expect(await server.callApi(otherUser, 'GET', '/api/v1/billing/subscription')).toEqual({ subscription: null });
+  });
+
+  it("refuses the subscriber's portal to another user", async () => {
+    await changeSubscription(PAID);
+    const otherUser = await server.createUser();
+
     expect((await server.sendRequest(otherUser, 'POST', '/api/v1/billing/portal-sessions')).status).toBe(404);
   });
 
-  it('lists no prices and refuses a checkout without a gateway', async () => {
+  it('lists no prices without a gateway', async () => {
     server.services.payments = null;
 
     expect(await server.callApi(user, 'GET', '/api/v1/billing/prices')).toEqual({ prices: [] });
+  });
+
+  it('refuses a checkout without a gateway', async () => {
+    server.services.payments = null;
+
     expect((await startCheckout()).body.error.code).toBe('service_unavailable');
   });
 });

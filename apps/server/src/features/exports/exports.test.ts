@@ -1,8 +1,7 @@
-import { buffer } from 'node:stream/consumers';
 import { parse } from 'csv-parse/sync';
-import { fromBufferPromise } from 'yauzl';
 import { createScenario, PRIVATE_TEXT } from '../../../test/access/scenario.ts';
 import { createFakePageFetcher } from '../../../test/fakePageFetcher.ts';
+import { readZipEntries } from '../../../test/readZipEntries.ts';
 import { ARTICLE_PARAGRAPH, buildArticleHtml, createImage } from '../../../test/sampleFiles.ts';
 import { startTestServer } from '../../../test/testServer.ts';
 
@@ -34,12 +33,7 @@ async function downloadExport(format) {
 }
 
 async function exportZipEntries() {
-  const zip = await fromBufferPromise(await downloadExport('zip'));
-  const entries = {};
-  for await (const entry of zip.eachEntry()) {
-    entries[entry.fileName] = await buffer(await zip.openReadStreamPromise(entry));
-  }
-  return entries;
+  return readZipEntries(await downloadExport('zip'));
 }
 
 describe('JSON', () => {

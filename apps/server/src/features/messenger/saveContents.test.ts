@@ -205,7 +205,7 @@ describe('the free plan', () => {
     expect(server.listSentTexts(user)).toEqual([expect.stringContaining('450 of your 500')]);
   });
 
-  it('does not warn a lapsed user who is above the limit', async () => {
+  it('does not warn a free user who is above the limit', async () => {
     await server.saveLink(user, `${server.url}/dal`);
     await server.fillLibrary(user, 600);
 

@@ -18,12 +18,17 @@ beforeEach(async () => {
 });
 
 describe("a recipient's rate limit", () => {
-  it('postpones the notices after a burst, and sends each one once', async () => {
-    await notifyUser(
-      user,
-      Array.from({ length: 60 }, (_, index) => ({ ...REMINDER, text: `Reminder ${index}` })),
-    );
+  const BURST = Array.from({ length: 60 }, (_, index) => ({ ...REMINDER, text: `Reminder ${index}` }));
+  afterEach(() => server.runDelayedJobs());
+
+  it('postpones the last notices of a burst', async () => {
+    await notifyUser(user, BURST);
+
     expect(listNotices(user).length).toBeLessThan(60);
+  });
+
+  it('sends each postponed notice once', async () => {
+    await notifyUser(user, BURST);
 
     await server.runDelayedJobs();
 

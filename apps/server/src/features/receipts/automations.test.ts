@@ -136,11 +136,20 @@ describe('plans', () => {
     expect(responses.map(({ body }) => body.error?.code)).toEqual(Array(4).fill('premium_required'));
   });
 
-  it('adds no rows during a lapse, and catches up on renewal', async () => {
+  it('adds no rows during a lapse', async () => {
+    const { automation, item } = await server.createTableWithRow(user);
+    await server.updateUser(user, { planExpiresAt: server.clock.getNow() });
+
+    await server.saveReceipt(user);
+
+    expect(await server.listRowItemIds(user, automation)).toEqual([item.id]);
+  });
+
+  it('adds the receipts of a lapse on renewal', async () => {
     const { automation, item } = await server.createTableWithRow(user);
     await server.updateUser(user, { planExpiresAt: server.clock.getNow() });
     const laterItem = await server.saveReceipt(user, { date: '2026-06-19' });
-    expect(await server.listRowItemIds(user, automation)).toEqual([item.id]);
+    await server.runSchedules();
 
     await server.updateUser(user, { plan: 'premium', planExpiresAt: null });
 

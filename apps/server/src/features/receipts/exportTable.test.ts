@@ -1,5 +1,4 @@
-import { text } from 'node:stream/consumers';
-import { fromBufferPromise } from 'yauzl';
+import { readZipEntries } from '../../../test/readZipEntries.ts';
 import { startReceiptServer } from '../../../test/receiptServer.ts';
 import type { TestUser } from '../../../test/testClient.ts';
 
@@ -20,29 +19,32 @@ async function exportFormulaRow(format: string) {
   return Buffer.from(await response.arrayBuffer());
 }
 
-async function readZipEntries(content: Buffer) {
-  const zip = await fromBufferPromise(content);
-  const entries: Record<string, string> = {};
-  for await (const entry of zip.eachEntry()) {
-    entries[entry.fileName] = await text(await zip.openReadStreamPromise(entry));
-  }
-  return entries;
-}
-
 it('writes CSV with ISO dates, plain decimals and escaped formulas', async () => {
   const content = await exportFormulaRow('csv');
 
   expect(content.toString()).toBe("\uFEFFDate,Merchant,Amount,Currency,Status\r\n2026-06-14,'=1+1 Café,18.40,EUR,\r\n");
 });
 
-it('writes XLSX with date and number cells, and a formula as text', async () => {
-  const entries = await readZipEntries(await exportFormulaRow('xlsx'));
+describe('XLSX', () => {
+  let entries: Record<string, Buffer>;
+  beforeEach(async () => {
+    entries = await readZipEntries(await exportFormulaRow('xlsx'));
+  });
+  const readXml = (name: string) => entries[`xl/${name}.xml`].toString();
 
-  const sheet = entries['xl/worksheets/sheet1.xml'];
-  // 46187 is the serial number of 2026-06-14.
-  expect(sheet).toMatch(/<c r="A2" s="\d+"><v>46187<\/v>/);
-  expect(sheet).toMatch(/<c r="B2" t="s"><v>/);
-  expect(sheet).toMatch(/<c r="C2" s="\d+"><v>18.4<\/v>/);
-  expect(entries['xl/sharedStrings.xml']).toContain('>=1+1 Café<');
-  expect(entries['xl/worksheets/sheet2.xml']).toMatch(/<c r="B2" s="\d+"><v>18.4<\/v>/);
+  it.each([
+    ['the date 2026-06-14', /<c r="A2" s="\d+"><v>46187<\/v>/],
+    ['the amount', /<c r="C2" s="\d+"><v>18.4<\/v>/],
+  ])('has %s as a formatted number', (_description, expectedCell) => {
+    expect(readXml('worksheets/sheet1')).toMatch(expectedCell);
+  });
+
+  it('has a formula as text', () => {
+    expect(readXml('worksheets/sheet1')).toMatch(/<c r="B2" t="s"><v>/);
+    expect(readXml('sharedStrings')).toContain('>=1+1 Café<');
+  });
+
+  it('has the totals on a second sheet', () => {
+    expect(readXml('worksheets/sheet2')).toMatch(/<c r="B2" s="\d+"><v>18.4<\/v>/);
+  });
 });

@@ -30,12 +30,17 @@ describe('monthly summary', () => {
     return server.callApi(user, 'PATCH', `/api/v1/automations/${automation.id}`, changes);
   }
 
-  it('goes out on the 1st at 09:00 local time, with the totals of the previous month', async () => {
+  it('does not go out before 09:00 local time on the 1st', async () => {
+    await server.createTableWithRow(user);
+
+    expect(await listSummariesAt('2026-07-01T07:59:00Z')).toEqual([]);
+  });
+
+  it('has the totals of the previous month', async () => {
     await server.createTableWithRow(user);
     await server.saveReceipt(user, { total: '24.00 GBP' });
     await server.saveReceipt(user, { date: '2026-05-31' });
 
-    expect(await listSummariesAt('2026-07-01T07:59:00Z')).toEqual([]);
     expect(await listSummariesAt(SUMMARY_TIME)).toEqual([['June 2026', '2', '€18.40 and £24.00']]);
   });
 
@@ -84,11 +89,19 @@ describe('monthly summary', () => {
     ]);
   });
 
-  it('waits during a lapse, and then includes the receipts of the lapse', async () => {
+  it('does not go out during a lapse', async () => {
+    await server.createTableWithRow(user);
+
+    await server.updateUser(user, { planExpiresAt: server.clock.getNow() });
+
+    expect(await listSummariesAt(SUMMARY_TIME)).toEqual([]);
+  });
+
+  it('includes the receipts of a lapse after the renewal', async () => {
     await server.createTableWithRow(user);
     await server.updateUser(user, { planExpiresAt: server.clock.getNow() });
     await server.saveReceipt(user);
-    expect(await listSummariesAt(SUMMARY_TIME)).toEqual([]);
+    await listSummariesAt(SUMMARY_TIME);
 
     await server.updateUser(user, { plan: 'premium', planExpiresAt: null });
 

@@ -151,7 +151,7 @@ describe("the user's tags", () => {
     expect(await suggestTags({ title: 'How vaccines work', existingTags: buildTags('work') })).not.toContain('work');
   });
 
-  it('returns at most five tags', async () => {
+  it('truncates the suggestions to five', async () => {
     const tags = await suggestTags({
       title: 'Anna, Ben, Carla and Dev: hotel, flight, restaurant, cafe, dinner and wine',
       isReceipt: true,
@@ -193,11 +193,17 @@ describe('taxonomy', () => {
     );
   });
 
-  it.each(LOCALES)('has distinct, valid tag names in %s', (locale) => {
+  describe.each(LOCALES)('the tag names in %s', (locale) => {
     const { topics, formNames } = TAXONOMIES[locale];
     const names = [...Object.values(topics).map(({ name }) => name), ...Object.values(formNames)];
 
-    expect([...new Set(names)].filter((name) => name.length <= MAX_TAG_NAME_LENGTH)).toEqual(names);
+    it('are distinct', () => {
+      expect([...new Set(names)]).toEqual(names);
+    });
+
+    it('are within the length limit', () => {
+      expect(names.filter((name) => name.length > MAX_TAG_NAME_LENGTH)).toEqual([]);
+    });
   });
 
   it.each(LOCALES)('has only keyphrases that can match in %s', (locale) => {
