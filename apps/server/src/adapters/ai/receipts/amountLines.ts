@@ -1,13 +1,14 @@
 import * as labels from './data/amountLabels.ts';
 import { type Amount, findAmounts, joinDigitGroups } from './findAmounts.ts';
 import { compilePhrases, countWords, type Reading } from './receiptText.ts';
+import { isRefundLine } from './refunds.ts';
 
 export type LineRole =
   'finalTotal' | 'total' | 'subtotal' | 'tax' | 'surcharge' | 'adjustment' | 'cash' | 'payment' | 'change' | 'item';
 
 export interface AmountLine extends Amount {
   role: LineRole;
-  /** Whether the line has a minus sign, as a refund does. `cents` is always positive. */
+  /** Whether the line has a refund's sign or label. `cents` is always positive. */
   isNegative: boolean;
 }
 
@@ -15,10 +16,8 @@ export interface AmountLine extends Amount {
 const MAX_LABEL_WORD_COUNT = 7;
 /** A word longer than a currency code, or a rate: the line has a label of its own. */
 const OWN_LABEL = /\p{L}{4}|%/u;
-/** `total -5.00`, `total -$5.00`, `total 5,00-`, but not `total - 5.00` or `total 5,-`. */
-const NEGATIVE_AMOUNT = /(?:^|[ :\p{Sc}])[-−]\p{Sc}?\d|\d-$/u;
 
-const TOTAL_LABEL = compilePhrases(labels.TOTAL_LABELS);
+export const TOTAL_LABEL = compilePhrases(labels.TOTAL_LABELS);
 const CONVERSATION_WORD = compilePhrases(labels.CONVERSATION_WORDS);
 const INCLUSION_WORD = compilePhrases(labels.INCLUSION_WORDS);
 
@@ -50,7 +49,7 @@ export function findAmountLines(reading: Reading, currency: string): AmountLine[
     }
     // The sum row of a tax table, `Total 26.00 1.56`, ends with the tax.
     const isTaxTableRow = role === 'total' && amounts.some((other) => other.isFormatted && other.cents > amount.cents);
-    return [{ ...amount, role: isTaxTableRow ? 'tax' : role, isNegative: NEGATIVE_AMOUNT.test(amountText) }];
+    return [{ ...amount, role: isTaxTableRow ? 'tax' : role, isNegative: isRefundLine(amountText) }];
   });
 }
 

@@ -92,7 +92,16 @@ describe('amount', () => {
 });
 
 describe('a refund', () => {
-  it.each(['Total -5.00 EUR', 'Summe 5,00-'])('has no amount for %j', (line) => {
+  it.each([
+    'Total -5.00 EUR',
+    'Summe 5,00-',
+    'Summe 5,00- EUR',
+    'Total -R$ 45,00',
+    'Total -Rp45.000',
+    'Total CHF-45.00',
+    'Total ($18.40)',
+    'Total refund $18.40',
+  ])('has no amount for %j', (line) => {
     expect(extractFromText(line)).toMatchObject({ amount: null, confidence: 0 });
   });
 });
@@ -121,6 +130,7 @@ describe('date', () => {
     ['12/03/2026', 'America/New_York', '2026-03-12'],
     ['Due date 2026-04-03\nInvoice date 2026-03-04', 'UTC', '2026-03-04'],
     ["Mar04'26 08:15PM", 'UTC', '2026-03-04'],
+    ['14 Mar 26 12.30', 'UTC', '2026-03-14'],
     ['31/02/2026', 'UTC', null],
   ])('reads %j in %s as %s', (text, timezone, expectedDate) => {
     expect(extractFromText(text, { timezone }).date).toBe(expectedDate);
@@ -138,6 +148,8 @@ describe('currency', () => {
     ['Total S$9.00', 'Europe/London', 'SGD'],
     ['Total US$9.00', 'Asia/Singapore', 'USD'],
     ['CIF cream 2.00\nTotal 2.00', 'Europe/London', 'GBP'],
+    ['00179 Roma (RM)\nTotale 42,00', 'Europe/Rome', 'EUR'],
+    ['Rm 204\nTotal 142.00', 'America/New_York', 'USD'],
     ['75011 Paris\nTotal 9,00', 'America/New_York', 'EUR'],
     ['Brussels sprouts 9.00', 'America/New_York', 'USD'],
   ])('reads %j in %s as %s', (text, timezone, expectedCurrency) => {

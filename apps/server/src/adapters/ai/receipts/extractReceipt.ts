@@ -8,16 +8,16 @@ import { findDate } from './findDate.ts';
 import { findMerchant } from './findMerchant.ts';
 import { findTotal } from './findTotal.ts';
 import { parseReading } from './receiptText.ts';
-import { findRegionCurrency, getDateOrder, getHomeCurrency } from './regions.ts';
+import { findRegionCurrency, getReceiptDateOrder, getHomeCurrency } from './regions.ts';
 
-/** Bounds the time that a long document takes on the main thread. */
+/** Bounds the time for which a long document blocks the event loop. */
 const MAX_TEXT_LENGTH = 20_000;
 
 /** Reads a receipt's fields from OCR passes or a PDF's text. The passes vote, so one misread digit is outvoted. */
 export function extractReceipt(source: RecognizedText, context: ParseContext): Receipt {
   const readings = [source.text, ...source.alternateTexts].map((text) => parseReading(omitMiddle(text)));
   const currency = findCurrency(readings, findRegionCurrency(readings.flat()) ?? getHomeCurrency(context));
-  const date = findDate(readings.flat(), getDateOrder(currency, context), context.now);
+  const date = findDate(readings.flat(), getReceiptDateOrder(currency, context), context.now);
   const amountLines = readings.map((reading) => findAmountLines(reading, currency));
   const total = findTotal(amountLines);
 

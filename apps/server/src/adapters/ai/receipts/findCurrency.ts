@@ -1,13 +1,18 @@
+import { TOTAL_LABEL } from './amountLines.ts';
 import { CURRENCY_CODES, CURRENCY_SIGNS } from './data/currencies.ts';
-import { compilePhrases, type Reading } from './receiptText.ts';
+import { compilePhrases, type Reading, type ReceiptLine } from './receiptText.ts';
 import { tallyVotes } from './votes.ts';
+
+/** A currency symbol, or the separator of `12,50` or `45.000`. */
+const PRICE_MARK = /\p{Sc}|\d ?[.,] ?\d\d/u;
 
 const SIGN_PATTERNS = [...CURRENCY_CODES.map((code) => ({ signs: code, currencies: [code] })), ...CURRENCY_SIGNS].map(
   ({ signs, currencies }) => ({ pattern: compileSignPattern(signs), currencies }),
 );
 
 /** Takes the most frequent sign or code. `regionCurrency` applies without one, and resolves a shared sign such as `$`. */
-export function findCurrency(readings: Reading[], regionCurrency: string): string {
+export function findCurrency(allReadings: Reading[], regionCurrency: string): string {
+  const readings = allReadings.map((reading) => reading.filter(isPriceLine));
   const lines = readings.flat();
   const votes = SIGN_PATTERNS.filter(({ pattern }) => occursInMostReadings(pattern, readings)).map(
     ({ pattern, currencies }) => ({
@@ -23,6 +28,11 @@ export function findCurrency(readings: Reading[], regionCurrency: string): strin
     candidates.includes(currency),
   );
   return preferredCurrency ?? candidates[0] ?? regionCurrency;
+}
+
+/** Letters are a sign only on such a line: `Roma (RM)` and `Rm 204` are not ringgit. */
+function isPriceLine({ normalized }: ReceiptLine): boolean {
+  return PRICE_MARK.test(normalized) || TOTAL_LABEL.test(normalized);
 }
 
 /** A sign that most readings lack is a misread digit or a speck. */

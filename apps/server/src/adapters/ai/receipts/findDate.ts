@@ -12,7 +12,8 @@ const DATE_WEIGHTS = { labelled: 2, plain: 1, otherLabel: 0.25 };
 const DAY = String.raw`(?<day>\d{1,2})`;
 const MONTH = String.raw`(?<month>\d{1,2})`;
 const MONTH_NAME = String.raw`(?<month>[\p{L}\p{M}]{2,12})`;
-const YEAR = String.raw`(?<year>20\d\d|\d\d(?![\d:]))`;
+/** `2026` or `26`, but not the hour of `12:30` or `12.30`. */
+const YEAR = String.raw`(?<year>20\d\d|\d\d(?![\d:]|\.\d))`;
 
 /** `09/06/2026`, `9.6.26`. The day and month may be in the other order. */
 const NUMERIC_DATE = new RegExp(String.raw`(?<!\d)${DAY} ?(?<separator>[./-]) ?${MONTH} ?\k<separator> ?${YEAR}`, 'gu');

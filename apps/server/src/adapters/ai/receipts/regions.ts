@@ -33,7 +33,7 @@ export function getHomeCurrency(context: ParseContext): string {
 }
 
 /** A receipt in the user's currency is taken to be from their country, and another from that of its currency. */
-export function getDateOrder(currency: string, context: ParseContext): DateOrder {
+export function getReceiptDateOrder(currency: string, context: ParseContext): DateOrder {
   const isDomestic = currency === getHomeCurrency(context);
   const isMonthFirst = MONTH_FIRST_COUNTRIES.some((country) =>
     isDomestic ? country === getHomeCountry(context) : CURRENCY_BY_COUNTRY.get(country) === currency,

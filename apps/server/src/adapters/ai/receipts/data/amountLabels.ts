@@ -133,6 +133,19 @@ export const CHANGE_LABELS = [
   'الباقي, المتبقي',
 ];
 
+export const REFUND_LABELS = [
+  'refund, refunded',
+  'reembolso, devolución',
+  'estorno, devolução',
+  'remboursement, remboursé',
+  'erstattung, gutschrift',
+  'rimborso',
+  'terugbetaling',
+  'pengembalian dana',
+  'रिफंड',
+  'استرداد',
+];
+
 /** Words that people use when they talk about a total, and that no label has. */
 export const CONVERSATION_WORDS = [
   'was, we, me, my, our, owe, came to, comes to, about',
