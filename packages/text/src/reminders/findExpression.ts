@@ -11,6 +11,7 @@ import {
   type Match,
 } from './findMatches.ts';
 import type { Token } from './tokens.ts';
+import { OTHER_WORD } from './translateTokens.ts';
 
 interface DayPart {
   defaultHour: number;
@@ -96,12 +97,18 @@ function areComplementary(left: Match, right: Match): boolean {
   return [hasDate, hasTime].every((hasPart) => left.results.some(hasPart) !== right.results.some(hasPart));
 }
 
+/** Whether `match` qualifies a noun of the reminder's text: "move the Friday call", but not "call at 5 about rent". */
+function isAttribute({ startIndex, endIndex }: Match, tokens: Token[]): boolean {
+  const isInsideText = tokens[startIndex - 1]?.value === OTHER_WORD && tokens[endIndex]?.value === OTHER_WORD;
+  return isInsideText && !tokens.slice(startIndex, endIndex).some(({ value }) => RELATIVE_TIME_WORDS.includes(value));
+}
+
 function selectDueMatches(matches: Match[], tokens: Token[]): Match[] {
   const [bestMatch, ...otherMatches] = rankMatches(mergeAdjacentMatches(matches, tokens), tokens);
   if (!bestMatch) {
     return [];
   }
-  const complement = otherMatches.find((match) => areComplementary(bestMatch, match));
+  const complement = otherMatches.find((match) => areComplementary(bestMatch, match) && !isAttribute(match, tokens));
   return complement ? [bestMatch, complement] : [bestMatch];
 }
 

@@ -2,7 +2,7 @@ import type { Chrono, ParsedResult, Parser } from 'chrono-node';
 import * as en from 'chrono-node/en';
 import type { DateTime } from 'luxon';
 import type { DateOrder } from './dateOrder.ts';
-import { markDaysAfterMonths } from './monthNames.ts';
+import { isMonthName, markDaysAfterMonths } from './monthNames.ts';
 import type { Token } from './tokens.ts';
 import { OTHER_WORD } from './translateTokens.ts';
 
@@ -49,8 +49,15 @@ function countWords(text: string): number {
   return text.split(' ').filter((word) => word !== '').length;
 }
 
+/** The "Jan" of "call Jan at 5pm". */
+function isFirstName(tokens: Token[], index: number): boolean {
+  return (
+    isMonthName(tokens[index]?.value) && tokens[index - 1]?.value === OTHER_WORD && tokens[index + 1]?.value === 'at'
+  );
+}
+
 export function findMatches(tokens: Token[], now: DateTime, dateOrder: DateOrder): Match[] {
-  const translatedText = tokens.map(({ value }) => value).join(' ');
+  const translatedText = tokens.map(({ value }, index) => (isFirstName(tokens, index) ? OTHER_WORD : value)).join(' ');
   const text = markDaysAfterMonths(translatedText).replace(QUANTITY_PATTERN, OTHER_WORD).replace(MARKER_PATTERN, '_');
   // chrono-node calculates in the system's time zone, so it gets only the user's date, at an hour that DST never skips.
   const referenceDate = new Date(now.year, now.month - 1, now.day, 12);

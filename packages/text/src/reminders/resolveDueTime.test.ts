@@ -120,3 +120,19 @@ describe('in the evening', () => {
 it('resolves February 29 to the next leap year', () => {
   expect(parseAt('Feb 29', { localNow: '2028-03-01T10:00' })).toMatchObject({ localDueAt: '2032-02-29 09:00' });
 });
+
+it.each([
+  ['tonight at 1am', '2027-01-06T00:20', '2027-01-06 01:00'],
+  ['at 11pm PST', '2027-01-06T06:00', '2027-01-06 08:00'],
+])('resolves "%s" at %s from the day that has not ended there', (message, localNow, localDueAt) => {
+  expect(parseAt(message, { localNow })).toMatchObject({ localDueAt });
+});
+
+it.each([
+  ['at 5pm to move the Friday call', '2027-01-06 17:00', 'move the Friday call'],
+  ['tomorrow to cancel the 5pm meeting', '2027-01-07 09:00', 'cancel the 5pm meeting'],
+  ['tomorrow to call Jan at 5pm', '2027-01-07 17:00', 'call Jan'],
+  ['to call April at 5pm', '2027-01-06 17:00', 'call April'],
+])('leaves the date-like words of "%s" in the text', (message, localDueAt, text) => {
+  expect(parseAt(`remind me ${message}`)).toMatchObject({ localDueAt, text });
+});

@@ -102,6 +102,18 @@ function listDays(expression: TimeExpression, today: DateTime): DateTime[] {
   return (canBeToday ? [today, tomorrow] : [tomorrow]).map((firstDay) => findWeekdayFrom(firstDay, weekday));
 }
 
+/** Lists the local times that the expression can mean, each as if it were in UTC. */
+function listWallTimes(expression: TimeExpression, today: DateTime, vocabulary: Vocabulary): DateTime[] {
+  const possibleHours = listHours(expression, vocabulary);
+  const minutes = expression.time?.start.get('minute') ?? 0;
+  const days = listDays(expression, today).filter((day) => day.isValid);
+  // After midnight, "tonight at 1am" is in the night that began yesterday.
+  if (days[0]?.equals(today) && possibleHours.some((hours) => hours >= 24)) {
+    days.unshift(today.minus({ days: 1 }));
+  }
+  return days.flatMap((day) => possibleHours.map((hours) => day.plus({ hours, minutes })));
+}
+
 /**
  * Returns the first time after `now` that `expression` can mean, or else a time in the past. Returns undefined for
  * a date that does not exist. `now` is in the user's time zone.
@@ -120,10 +132,9 @@ export function resolveDueTime(
 
   const offsetMinutes = time?.start.isCertain('timezoneOffset') ? time.start.get('timezoneOffset') : null;
   const zone = offsetMinutes === null ? now.zone : FixedOffsetZone.instance(offsetMinutes);
-  const minutes = time?.start.get('minute') ?? 0;
-  const candidates = listDays(expression, DateTime.utc(now.year, now.month, now.day))
-    .filter((day) => day.isValid)
-    .flatMap((day) => listHours(expression, vocabulary).map((hours) => day.plus({ hours, minutes })))
-    .map((wallTime) => wallTime.setZone(zone, { keepLocalTime: true }));
+  const { year, month, day } = now.setZone(zone);
+  const candidates = listWallTimes(expression, DateTime.utc(year, month, day), vocabulary).map((wallTime) =>
+    wallTime.setZone(zone, { keepLocalTime: true }),
+  );
   return candidates.find((candidate) => candidate > now) ?? candidates[0];
 }
