@@ -1,3 +1,4 @@
+import type { ItemSummary } from '@save-search/contract';
 import { removeTrailingTags } from './capture/hashtags.ts';
 import { decodePercentEncoding } from './decodePercentEncoding.ts';
 import { getHostName } from './getHostName.ts';
@@ -21,4 +22,9 @@ export function deriveTitle(text: string): string {
 export function deriveUrlTitle(url: string): string {
   const path = decodePercentEncoding(new URL(url).pathname).replace(/\/$/, '');
   return shortenText(getHostName(url) + path, DERIVED_TITLE_LENGTH);
+}
+
+/** False for a text item whose title only repeats its first words. */
+export function hasOwnTitle({ type, title, note }: Pick<ItemSummary, 'type' | 'title' | 'note'>): boolean {
+  return type !== 'text' || title !== deriveTitle(note);
 }

@@ -1,5 +1,5 @@
 import { getTagKey, type ItemSummary, type ItemTag } from '@save-search/contract';
-import { appendNote } from '@save-search/text';
+import { appendNote, deriveTitle, hasOwnTitle } from '@save-search/text';
 import type { LibraryItem } from '../libraryItem';
 import type { Change, OutboxEntry, TimestampedEdit } from './change';
 
@@ -14,12 +14,19 @@ function applyTagChanges(tags: ItemTag[], { addedTags = [], removedTags = [] }: 
   return [...tagsByKey.values()];
 }
 
+/** As on the server, a text item's title follows its `note` until the user chooses one. */
+function predictTitle(item: ItemSummary, edit: TimestampedEdit, note: string): string {
+  const chosenTitle = edit.title ?? (hasOwnTitle(item) ? item.title : '');
+  return item.type === 'text' && chosenTitle === '' ? deriveTitle(note) : chosenTitle;
+}
+
 function applyEdit(item: ItemSummary, edit: TimestampedEdit): ItemSummary {
   const isDeleted = edit.isDeleted ?? item.deletedAt !== null;
+  const note = appendNote(edit.note ?? item.note, edit.appendedNote ?? '');
   return {
     ...item,
-    title: edit.title ?? item.title,
-    note: appendNote(edit.note ?? item.note, edit.appendedNote ?? ''),
+    title: predictTitle(item, edit, note),
+    note,
     tags: applyTagChanges(item.tags, edit),
     deletedAt: isDeleted ? (item.deletedAt ?? edit.updatedAt) : null,
     updatedAt: edit.updatedAt > item.updatedAt ? edit.updatedAt : item.updatedAt,

@@ -30,6 +30,14 @@ describe('the outbox', () => {
     ]);
   });
 
+  it('derives the title of an edited note before it syncs', async () => {
+    const item = await phone.receiveNote('Gate code 1234');
+
+    await phone.editItems([item], { note: 'Gate code 9999' });
+
+    expect(phone.listTitles()).toEqual(['Gate code 9999']);
+  });
+
   it('creates one item when the response to a save is lost', async () => {
     await phone.saveNote({ note: 'Buy stamps' });
 

@@ -38,7 +38,6 @@ export function ItemGridCard({
   const styles = useStyles();
   const { formatDuration, formatShortDate } = useFormatter();
   const isNote = item.type === 'text';
-  const hasOwnTitle = !isNote || item.title !== deriveTitle(item.note);
   const durationOrDay =
     item.durationSeconds === null ? formatShortDate(item.createdAt) : formatDuration(item.durationSeconds);
 
@@ -59,7 +58,7 @@ export function ItemGridCard({
         />
       )}
       <View style={styles.texts}>
-        {hasOwnTitle && (
+        {hasOwnTitle(item) && (
           <Text variant="label" font="semibold" numberOfLines={2}>
             {getDisplayTitle(item, t)}
           </Text>

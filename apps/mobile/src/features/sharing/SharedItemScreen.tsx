@@ -1,5 +1,5 @@
 import { getSharedItemEndpoint } from '@save-search/contract';
-import { deriveTitle } from '@save-search/text';
+import { hasOwnTitle } from '@save-search/text';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { hasErrorCode } from '../../data/api/errors';
@@ -36,12 +36,12 @@ export function SharedItemScreen({ route }: ScreenProps<'SharedItem'>): ReactEle
     );
   }
 
-  const hasOwnTitle = item.type !== 'text' || item.title !== deriveTitle(item.text);
+  const isTitleShown = hasOwnTitle({ ...item, note: item.text });
   return (
     <Screen header={<Header leading="back" />}>
       <SharedPreview item={item} />
       <Column gap="xs">
-        {hasOwnTitle && (
+        {isTitleShown && (
           <Text role="heading" variant="title" selectable>
             {getDisplayTitle(item, t)}
           </Text>

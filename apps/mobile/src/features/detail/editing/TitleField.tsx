@@ -1,27 +1,14 @@
-import type { ItemSummary } from '@save-search/contract';
-import { deriveTitle } from '@save-search/text';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BareTextInput, createStyles, FieldError } from '../../../ui';
 import { useAutosavedField, type ItemFieldProps } from './useAutosavedField';
 
 const MAX_TITLE_FONT_SCALE = 1.5;
 
-/** Returns an empty title for a text item whose title only repeats its first words. */
-function useVisibleTitle({ type, title, note }: ItemSummary): string {
-  // Kept in state, because the title is derived again only after an edit of the note has synced.
-  const [derivedTitle, setDerivedTitle] = useState<string | null>(null);
-  if (type === 'text' && title !== derivedTitle && title === deriveTitle(note)) {
-    setDerivedTitle(title);
-  }
-  return title === derivedTitle ? '' : title;
-}
-
-export function TitleField({ item, onEditingChange }: ItemFieldProps): ReactElement {
+export function TitleField(props: ItemFieldProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const title = useVisibleTitle(item);
-  const { inputProps, isFocused, error } = useAutosavedField('title', { item: { ...item, title }, onEditingChange });
+  const { inputProps, isFocused, error } = useAutosavedField('title', props);
 
   return (
     <>

@@ -1,4 +1,5 @@
 import { MAX_NOTE_LENGTH, MAX_TITLE_LENGTH, type ItemSummary } from '@save-search/contract';
+import { hasOwnTitle } from '@save-search/text';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInputProps } from 'react-native';
@@ -32,6 +33,7 @@ export function useAutosavedField(field: 'title' | 'note', { item, onEditingChan
   const [draft, setDraft] = useState<{ text: string; isSaved: boolean } | null>(null);
   const [isFocused, setIsFocused] = useState(false);
   const maxLength = MAX_LENGTHS[field];
+  const storedText = field === 'title' && !hasOwnTitle(item) ? '' : item[field];
 
   if (draft?.isSaved && !isFocused) {
     setDraft(null);
@@ -47,7 +49,7 @@ export function useAutosavedField(field: 'title' | 'note', { item, onEditingChan
 
   return {
     inputProps: {
-      value: draft?.text ?? item[field],
+      value: draft?.text ?? storedText,
       maxLength,
       multiline: true,
       readOnly: item.deletedAt !== null,

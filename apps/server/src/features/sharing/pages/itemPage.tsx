@@ -1,6 +1,6 @@
 import type { Locale, SharedContent } from '@save-search/contract';
 import { getTranslator } from '@save-search/locales';
-import { deriveTitle, shortenText } from '@save-search/text';
+import { hasOwnTitle, shortenText } from '@save-search/text';
 import type { FastifyReply } from 'fastify';
 import type { VNode } from 'preact';
 import { getRequestLocale, sendPage } from '../../../http/pages/sendPage.tsx';
@@ -24,7 +24,7 @@ const MAX_DESCRIPTION_LENGTH = 160;
 function ItemContent({ item, locale }: { item: SharedContent; locale: Locale }): VNode {
   const t = getTranslator(locale);
   if (item.type === 'text') {
-    const repeatsText = item.title === deriveTitle(item.text);
+    const repeatsText = !hasOwnTitle({ ...item, note: item.text });
     return (
       <>
         <div class="note">
