@@ -125,7 +125,7 @@ test.describe('Library', () => {
 
   test('follows a renamed tag', async ({ page }) => {
     await chooseTagAction(page, 'monday', 'Rename');
-    await page.getByLabel('Tag name').fill('weekdays');
+    await page.getByLabel('Tag name').fill('#weekdays');
     await pressButton(page, 'Save');
     await pressButton(page, 'weekdays 1');
 

@@ -1,7 +1,10 @@
 import { LOCALES, type Locale } from '@save-search/contract';
 
+/** Ends the language in "pt-BR", "pt_BR" and the "pt;q=0.8" of an Accept-Language header. */
+const LANGUAGE_END = /[-_;]/;
+
 function getLanguage(languageTag: string): string | undefined {
-  return languageTag.trim().toLowerCase().split(/[-_;]/)[0];
+  return languageTag.trim().toLowerCase().split(LANGUAGE_END)[0];
 }
 
 /** Returns the first supported language of `languageTags` (`['pt-BR', 'en']` gives `pt`), or English. */

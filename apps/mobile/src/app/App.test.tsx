@@ -63,8 +63,7 @@ it('offers a restart when the language of the account is right-to-left', async (
   expect(device.localization.restartWithLayoutDirection).toHaveBeenCalledWith('rtl');
 });
 
-it('reports a render error and recovers on Retry', async () => {
-  const consoleError = jest.spyOn(console, 'error').mockImplementation();
+describe('a render error', () => {
   const error = new Error('Render failed');
   function FailingButton() {
     const [hasFailed, setHasFailed] = useState(false);
@@ -73,12 +72,23 @@ it('reports a render error and recovers on Retry', async () => {
     }
     return <Text onPress={() => setHasFailed(true)}>Fail</Text>;
   }
-  const device = await renderComponent(<FailingButton />);
-  fireEvent.press(screen.getByText('Fail'));
 
-  fireEvent.press(screen.getByText('Retry'));
+  let consoleError;
+  let device;
+  beforeEach(async () => {
+    consoleError = jest.spyOn(console, 'error').mockImplementation();
+    device = await renderComponent(<FailingButton />);
+    fireEvent.press(screen.getByText('Fail'));
+  });
+  afterEach(() => consoleError.mockRestore());
 
-  expect(device.monitoring.reportError).toHaveBeenCalledWith(error);
-  expect(await screen.findByText('Fail')).toBeOnTheScreen();
-  consoleError.mockRestore();
+  it('is reported', () => {
+    expect(device.monitoring.reportError).toHaveBeenCalledWith(error);
+  });
+
+  it('is cleared by Retry', async () => {
+    fireEvent.press(screen.getByText('Retry'));
+
+    expect(await screen.findByText('Fail')).toBeOnTheScreen();
+  });
 });

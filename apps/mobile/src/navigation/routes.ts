@@ -2,8 +2,7 @@ import type { NavigatorScreenParams, RouteProp } from '@react-navigation/native'
 import type { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 export type DrawerParams = {
-  /** `tag` is the name of a tag to filter by. */
-  /** With parameters, `tag` replaces the filters. Without them, the filters stay. */
+  /** Parameters replace the filters: by the tag named `tag`, or by none. Without parameters, the filters stay. */
   Library: { tag?: string } | undefined;
   Tags: undefined;
   Reminders: { tab: 'upcoming' | 'past' } | undefined;

@@ -22,6 +22,5 @@ export const addItem = {
   errors: {
     fileTooLarge: 'الملف {{fileName, isolate}} كبير جدًا (الحد {{megabytes, number}} ميغابايت).',
     fileEmpty: 'الملف {{fileName, isolate}} فارغ.',
-    tooManyTags: 'أقصى عدد للوسوم في المرة الواحدة هو {{tagLimit, number}}.',
   },
 };

@@ -14,6 +14,5 @@ export const addItem = {
   errors: {
     fileTooLarge: '{{fileName}} ist zu groß (max. {{megabytes, number}} MB).',
     fileEmpty: '{{fileName}} ist leer.',
-    tooManyTags: 'Du kannst bis zu {{tagLimit, number}} Tags auf einmal hinzufügen.',
   },
 };

@@ -18,6 +18,5 @@ export const addItem = {
   errors: {
     fileTooLarge: '{{fileName}} is too large (max {{megabytes, number}} MB).',
     fileEmpty: '{{fileName}} is empty.',
-    tooManyTags: 'You can add up to {{tagLimit, number}} tags at once.',
   },
 };

@@ -16,6 +16,5 @@ export const addItem = {
   errors: {
     fileTooLarge: '{{fileName}} es demasiado grande (máx. {{megabytes, number}} MB).',
     fileEmpty: '{{fileName}} está vacío.',
-    tooManyTags: 'Puedes añadir hasta {{tagLimit, number}} etiquetas a la vez.',
   },
 };

@@ -16,6 +16,5 @@ export const addItem = {
   errors: {
     fileTooLarge: '{{fileName}} est trop lourd ({{megabytes, number}} Mo max.).',
     fileEmpty: '{{fileName}} est vide.',
-    tooManyTags: 'Tu peux ajouter jusqu’à {{tagLimit, number}} tags à la fois.',
   },
 };

@@ -14,6 +14,5 @@ export const addItem = {
   errors: {
     fileTooLarge: '{{fileName}} बहुत बड़ी है (अधिकतम {{megabytes, number}} MB)।',
     fileEmpty: '{{fileName}} खाली है।',
-    tooManyTags: 'एक बार में {{tagLimit, number}} टैग तक जोड़ सकते हैं।',
   },
 };

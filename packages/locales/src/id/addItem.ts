@@ -12,6 +12,5 @@ export const addItem = {
   errors: {
     fileTooLarge: '{{fileName}} terlalu besar (maks. {{megabytes, number}} MB).',
     fileEmpty: '{{fileName}} kosong.',
-    tooManyTags: 'Kamu bisa menambahkan hingga {{tagLimit, number}} tag sekaligus.',
   },
 };

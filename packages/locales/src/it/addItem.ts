@@ -16,6 +16,5 @@ export const addItem = {
   errors: {
     fileTooLarge: '{{fileName}} è troppo grande (max {{megabytes, number}} MB).',
     fileEmpty: '{{fileName}} è vuoto.',
-    tooManyTags: 'Puoi aggiungere fino a {{tagLimit, number}} tag alla volta.',
   },
 };

@@ -14,6 +14,5 @@ export const addItem = {
   errors: {
     fileTooLarge: '{{fileName}} is te groot (max. {{megabytes, number}} MB).',
     fileEmpty: '{{fileName}} is leeg.',
-    tooManyTags: 'Je kunt maximaal {{tagLimit, number}} tags tegelijk toevoegen.',
   },
 };

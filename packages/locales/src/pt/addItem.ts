@@ -16,6 +16,5 @@ export const addItem = {
   errors: {
     fileTooLarge: '{{fileName}} é grande demais (máx. {{megabytes, number}} MB).',
     fileEmpty: '{{fileName}} está vazio.',
-    tooManyTags: 'Você pode adicionar até {{tagLimit, number}} tags por vez.',
   },
 };

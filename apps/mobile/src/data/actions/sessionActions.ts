@@ -16,8 +16,11 @@ async function clearUserData(data: DataLayer): Promise<void> {
 export async function signIn(data: DataLayer, request: SessionRequest): Promise<Session> {
   const session = await data.api.callEndpoint(createSessionEndpoint, { body: request });
 
-  if (data.session.getState().account?.id !== session.user.id) {
+  const { account, sessionToken: previousToken } = data.session.getState();
+  if (account?.id !== session.user.id) {
     await signOut(data);
+  } else if (previousToken !== null) {
+    await queueRevocation(data.device, previousToken);
   }
   await data.preferences.saveState({ isOnboardingDone: !session.isNewUser });
   await data.session.saveAccount(session.user);

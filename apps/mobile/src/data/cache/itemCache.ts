@@ -27,7 +27,8 @@ export function createItemCache(database: Database, files: Files): ItemCache {
     writeBatch: (prepareRecords) =>
       database.write(async () => {
         const preparation = prepareRecords(store.getState());
-        // WatermelonDB requires a prepared update to be batched in the same tick.
+        // WatermelonDB requires a prepared update to be batched before the next tick. Awaiting an array would yield to
+        // it; an asynchronous preparation ends in a microtask, and this function resumes in the same run of microtasks.
         const records = Array.isArray(preparation) ? preparation : await preparation;
         if (records.length > 0) {
           await database.batch(records);

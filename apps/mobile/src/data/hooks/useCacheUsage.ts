@@ -1,5 +1,6 @@
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useStore } from 'zustand';
+import { NOT_LIVE } from '../api/queryClient';
 import { measureCacheUsage, type CacheUsage } from '../cache/cacheUsage';
 import { useDataLayer } from '../DataProvider';
 
@@ -12,5 +13,6 @@ export function useCacheUsage(): UseQueryResult<CacheUsage> {
     queryFn: () => measureCacheUsage(cache),
     placeholderData: keepPreviousData,
     gcTime: 0,
+    meta: NOT_LIVE,
   });
 }

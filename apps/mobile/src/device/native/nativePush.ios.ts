@@ -22,6 +22,8 @@ async function requestDeviceToken(): Promise<string> {
 
 export function createNativePush(): Push {
   const taps = createEmitter<NotificationData>();
+  // The library returns the launch notification on every call.
+  let isLaunchNotificationRead = false;
   // The library reports the tap of any notification, remote ones included, under this name.
   PushNotificationIOS.addEventListener('localNotification', (notification) => taps.emit(notification.getData()));
 
@@ -37,7 +39,11 @@ export function createNativePush(): Push {
       };
     },
     async getInitialNotification() {
-      const notification = (await hasRestarted()) ? null : await PushNotificationIOS.getInitialNotification();
+      if (isLaunchNotificationRead || (await hasRestarted())) {
+        return null;
+      }
+      isLaunchNotificationRead = true;
+      const notification = await PushNotificationIOS.getInitialNotification();
       return notification?.getData() ?? null;
     },
     subscribeToNotificationTaps: taps.subscribe,

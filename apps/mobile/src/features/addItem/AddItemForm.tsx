@@ -19,7 +19,7 @@ export function AddItemForm({ text, onChangeText, addItems, onResult }: AddItemF
   const { t } = useTranslation();
   const capturedText = useMemo(() => splitCapturedText(text), [text]);
   const linkCount = capturedText.urls.length;
-  const textError = getTextError(text, capturedText.tagNames, t);
+  const textError = getTextError(text, t);
 
   function submitForm(fileSource?: FileSource): void {
     if (!addItems.isPending && textError === null) {

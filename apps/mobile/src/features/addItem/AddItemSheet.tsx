@@ -39,6 +39,7 @@ export function AddItemSheet({ isVisible, onClose, onItemsSaved }: AddItemSheetP
     haptics.triggerFeedback('success');
     showToast({ message: t('addItem.saved', { count: savedCount }) });
     onItemsSaved();
+    setText('');
     if (fileErrors.length === 0) {
       closeSheet();
     }

@@ -1,15 +1,10 @@
-import { MAX_MEDIA_BYTES, MAX_MEDIA_MEGABYTES, MAX_NOTE_LENGTH, MAX_TAGS_PER_REQUEST } from '@save-search/contract';
+import { MAX_MEDIA_BYTES, MAX_MEDIA_MEGABYTES, MAX_NOTE_LENGTH } from '@save-search/contract';
 import type { TFunction } from 'i18next';
 import type { PickedFile } from '../../device/filePickers';
 
 /** Returns why `text` cannot be saved, or null if it can. */
-export function getTextError(text: string, tagNames: string[], t: TFunction): string | null {
-  if (text.length > MAX_NOTE_LENGTH) {
-    return t('common.errors.note_too_long', { noteLength: MAX_NOTE_LENGTH });
-  }
-  return tagNames.length > MAX_TAGS_PER_REQUEST
-    ? t('addItem.errors.tooManyTags', { tagLimit: MAX_TAGS_PER_REQUEST })
-    : null;
+export function getTextError(text: string, t: TFunction): string | null {
+  return text.length > MAX_NOTE_LENGTH ? t('common.errors.note_too_long', { noteLength: MAX_NOTE_LENGTH }) : null;
 }
 
 /** Returns why the file cannot be saved, or null if it can. */

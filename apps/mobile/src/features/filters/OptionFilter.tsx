@@ -16,14 +16,15 @@ export function OptionFilter<Value extends string>({
   name,
   options,
   value,
-  valueLabel = value && options.find((option) => option.value === value)?.label,
+  valueLabel,
   onChange,
 }: OptionFilterProps<Value>): ReactElement {
   const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const optionLabel = value && options.find((option) => option.value === value)?.label;
 
   return (
     <>
-      <FilterButton name={name} valueLabel={valueLabel} onPress={() => setIsSheetVisible(true)} />
+      <FilterButton name={name} valueLabel={valueLabel ?? optionLabel} onPress={() => setIsSheetVisible(true)} />
       <OptionSheet
         isVisible={isSheetVisible}
         onClose={() => setIsSheetVisible(false)}

@@ -28,6 +28,11 @@ export function useItemSelection(items: LibraryItem[]): ItemSelection {
   const selectedItems = useMemo(() => items.filter((item) => selectedIds.has(item.id)), [items, selectedIds]);
   const isActive = selectedItems.length > 0;
 
+  // Otherwise items that an edit removed from the list would be selected when they return.
+  if (!isActive && selectedIds.size > 0) {
+    clearSelection();
+  }
+
   const toggleItem = useCallback(
     ({ id }: LibraryItem) => {
       haptics.triggerFeedback('selection');

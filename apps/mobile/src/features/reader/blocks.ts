@@ -6,8 +6,9 @@ export interface Block {
   source: string;
 }
 
+/** Matches the gap in "First.\n\nSecond." */
 const BLANK_LINES = /\n\s*\n/;
-/** Up to 2,000 characters, and then the rest of their last sentence, line or word. */
+/** Up to 2,000 characters, then up to 500 that end their sentence or line, then up to 100 that end the word. */
 const PASSAGE = /[^]{1,2000}[^.!?。\n]{0,500}\S{0,100}/gu;
 
 export function splitMarkdown(markdown: string): Block[] {

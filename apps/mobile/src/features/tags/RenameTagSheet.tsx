@@ -3,6 +3,7 @@ import Hash from 'lucide-react-native/icons/hash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PromptSheet } from '../../ui';
+import { parseTypedTagName } from '../items/parseTypedTagName';
 import { useSharingMutation } from '../sharing/useSharingMutation';
 
 interface RenameTagSheetProps {
@@ -17,7 +18,7 @@ export function RenameTagSheet({ tag, otherTags, ...sheetProps }: RenameTagSheet
   const renameTag = useSharingMutation(renameTagEndpoint);
 
   function validateName(value: string): string | null {
-    const { data: name } = tagNameSchema.safeParse(value);
+    const { data: name } = tagNameSchema.safeParse(parseTypedTagName(value));
     if (name === undefined) {
       return t('tags.rename.invalid', { maxLength: MAX_TAG_NAME_LENGTH });
     }
@@ -32,7 +33,7 @@ export function RenameTagSheet({ tag, otherTags, ...sheetProps }: RenameTagSheet
       initialValue={tag.name}
       validateValue={validateName}
       submitLabel={t('common.save')}
-      onSubmit={(name) => renameTag.mutateAsync({ params: { id: tag.id }, body: { name } })}
+      onSubmit={(value) => renameTag.mutateAsync({ params: { id: tag.id }, body: { name: parseTypedTagName(value) } })}
     />
   );
 }

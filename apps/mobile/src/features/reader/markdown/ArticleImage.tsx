@@ -13,6 +13,7 @@ export function ArticleImage({ uri, description }: { uri: string; description?: 
   const { data: size, isError } = useQuery({
     queryKey: ['imageSize', uri],
     queryFn: () =>
+      // react-native-web has only the callback form of `getSize`.
       new Promise<{ maxWidth: number; aspectRatio: number }>((resolve, reject) => {
         Image.getSize(uri, (width, height) => resolve({ maxWidth: width, aspectRatio: width / height }), reject);
       }),

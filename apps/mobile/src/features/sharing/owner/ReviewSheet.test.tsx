@@ -22,6 +22,6 @@ it('leaves out a rejected card before its rejection has synced', async () => {
 
   await pressButton('Remove the tag from Diary');
 
+  expect(await screen.findByText('Share these 2 cards')).toBeOnTheScreen();
   expect(screen.queryByText('Diary')).toBeNull();
-  expect(screen.getByText('Share these 2 cards')).toBeOnTheScreen();
 });

@@ -53,8 +53,7 @@ function PendingItems({ tag, onClose }: Omit<ReviewSheetProps, 'isVisible'>): Re
   }
 
   function rejectItem(item: ItemSummary): void {
-    setRejectedIds([...rejectedIds, item.id]);
-    editItems([item], { removedTags: [tag.name] }).catch(showError);
+    editItems([item], { removedTags: [tag.name] }).then(() => setRejectedIds((ids) => [...ids, item.id]), showError);
   }
 
   if (!items) {
