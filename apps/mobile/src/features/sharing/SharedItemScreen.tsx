@@ -15,12 +15,12 @@ import { SharedItemMeta } from './viewer/SharedItemMeta';
 import { SharedPreview } from './viewer/SharedPreview';
 import { SharedText } from './viewer/SharedText';
 import { SHARED_ITEM_REFETCH_INTERVAL_MS } from './viewer/useSharedItems';
-import { useSharedTag } from './viewer/useSharedTag';
+import { useSharedTags } from './useSharedTags';
 
 export function SharedItemScreen({ route }: ScreenProps<'SharedItem'>): ReactElement {
   const { t } = useTranslation();
   const { tagId, itemId } = route.params;
-  const tag = useSharedTag(tagId);
+  const tag = useSharedTags().sharedTags.find(({ id }) => id === tagId);
   const query = useEndpointQuery(
     getSharedItemEndpoint,
     { params: { id: tagId, itemId } },

@@ -22,18 +22,20 @@ import {
 } from '../../ui';
 import { ItemListFooter } from '../items/ItemListStates';
 import { describeTagOwner } from './describeTagOwner';
+import { SectionPlaceholder } from './SectionPlaceholder';
+import { useSharedTags } from './useSharedTags';
 import { AddItemsButton } from './viewer/AddItemsButton';
 import { LeaveTagButton } from './viewer/LeaveTagButton';
 import { SharedErrorState } from './viewer/SharedErrorState';
 import { SharedItemCard } from './viewer/SharedItemCard';
 import { useSharedItems } from './viewer/useSharedItems';
-import { useSharedTag } from './viewer/useSharedTag';
 
 export function SharedTagScreen({ route }: ScreenProps<'SharedTag'>): ReactElement {
   const { tagId, teamId } = route.params;
   const { email } = useAccount();
   const bottomInset = useBottomInset();
-  const tag = useSharedTag(tagId);
+  const { sharedTags, query: tagsQuery } = useSharedTags();
+  const tag = sharedTags.find(({ id }) => id === tagId);
   const query = useSharedItems(tagId);
 
   const items = hasErrorCode(query.error, 'not_found') ? [] : (query.data ?? []);
@@ -66,7 +68,9 @@ export function SharedTagScreen({ route }: ScreenProps<'SharedTag'>): ReactEleme
           renderItem={({ item }) => <SharedItemCard tagId={tagId} tagOwnerEmail={tag?.ownerEmail} item={item} />}
           onEndReached={query.isError ? undefined : loadMore}
           refreshControl={refreshControl}
-          ListHeaderComponent={tag && <TagSummary tag={tag} />}
+          ListHeaderComponent={
+            tagsQuery.isLoadingError ? <SectionPlaceholder query={tagsQuery} /> : tag && <TagSummary tag={tag} />
+          }
           ListFooterComponent={
             <ItemListFooter list={{ isLoadingMore: query.isFetchingNextPage, error: query.error, loadMore }} />
           }

@@ -1,10 +1,11 @@
-import { listSharedTagsEndpoint, listTagsEndpoint, type SharedTag, type Tag } from '@save-search/contract';
+import { listTagsEndpoint, type SharedTag, type Tag } from '@save-search/contract';
 import type { TagCount } from '../../data/cache/tagCounts';
 import { useAccount } from '../../data/hooks/useAccount';
 import { useEndpointQuery } from '../../data/hooks/useEndpoint';
 import { useIsOffline } from '../../data/hooks/useIsOffline';
 import { useTagCounts } from '../../data/hooks/useTagCounts';
 import { filterTags } from '../items/filterTags';
+import { useSharedTags } from '../sharing/useSharedTags';
 import type { TagSortKey } from './TagsHeader';
 
 interface TagLists {
@@ -14,7 +15,7 @@ interface TagLists {
   ownTags: (Tag | TagCount)[];
   sharedTags: SharedTag[];
   isLoading: boolean;
-  /** Set only if there are no tags to show. */
+  /** Set only if a list has never loaded. */
   error: Error | null;
   refetch: () => void;
 }
@@ -25,7 +26,8 @@ export function useTagLists(query: string, sortKey: TagSortKey): TagLists {
   const isOffline = useIsOffline();
   const cachedTags = useTagCounts();
   const tagsQuery = useEndpointQuery(listTagsEndpoint, {});
-  const allSharedTags = useEndpointQuery(listSharedTagsEndpoint, {}).data?.sharedTags ?? [];
+  const { sharedTags, query: sharedTagsQuery } = useSharedTags();
+  const requiredQueries = isOffline ? [] : [tagsQuery, sharedTagsQuery];
 
   const serverTags = tagsQuery.data?.tags ?? [];
   const ownTags = filterTags(isOffline ? cachedTags : serverTags, query);
@@ -37,9 +39,9 @@ export function useTagLists(query: string, sortKey: TagSortKey): TagLists {
   return {
     serverTags,
     ownTags,
-    sharedTags: filterTags(allSharedTags, query).filter((tag) => tag.ownerEmail !== email),
-    isLoading: !isOffline && tagsQuery.isPending,
-    error: !isOffline && tagsQuery.isLoadingError ? tagsQuery.error : null,
-    refetch: () => void tagsQuery.refetch(),
+    sharedTags: filterTags(sharedTags, query).filter((tag) => tag.ownerEmail !== email),
+    isLoading: requiredQueries.some(({ isPending }) => isPending),
+    error: requiredQueries.find(({ isLoadingError }) => isLoadingError)?.error ?? null,
+    refetch: () => requiredQueries.forEach(({ refetch }) => void refetch()),
   };
 }

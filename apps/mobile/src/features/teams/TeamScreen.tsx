@@ -1,4 +1,4 @@
-import { createTeamEndpoint, listSharedTagsEndpoint, listTeamsEndpoint, type Team } from '@save-search/contract';
+import { createTeamEndpoint, listTeamsEndpoint, type Team } from '@save-search/contract';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Plus from 'lucide-react-native/icons/plus';
 import Users from 'lucide-react-native/icons/users';
@@ -23,7 +23,9 @@ import {
   Skeleton,
   SkeletonBlock,
 } from '../../ui';
+import { SectionPlaceholder } from '../sharing/SectionPlaceholder';
 import { TeamChips } from '../sharing/TeamChips';
+import { useSharedTags } from '../sharing/useSharedTags';
 import { useSharingMutation } from '../sharing/useSharingMutation';
 import { MemberSection } from './MemberSection';
 import { MemberActions, OwnerActions } from './TeamActions';
@@ -90,7 +92,7 @@ function TeamSkeleton(): ReactElement {
 function TeamDetails({ team }: { team: Team }): ReactElement {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
-  const allSharedTags = useEndpointQuery(listSharedTagsEndpoint, {}).data?.sharedTags ?? [];
+  const { sharedTags: allSharedTags, query } = useSharedTags();
   const sharedTags = allSharedTags.filter((tag) => tag.teams.some(({ id }) => id === team.id));
 
   return (
@@ -98,7 +100,7 @@ function TeamDetails({ team }: { team: Team }): ReactElement {
       {isOffline && <Banner icon={CloudOff} message={t('teams.offline')} />}
       <TeamCard team={team} tagCount={sharedTags.length} />
       <MemberSection team={team} />
-      <TeamTagSection team={team} sharedTags={sharedTags} />
+      {query.data ? <TeamTagSection team={team} sharedTags={sharedTags} /> : <SectionPlaceholder query={query} />}
       {team.role === 'owner' ? <OwnerActions team={team} /> : <MemberActions team={team} />}
     </>
   );

@@ -8,20 +8,9 @@ import { useTranslation } from 'react-i18next';
 import { useEndpointQuery } from '../../../data/hooks/useEndpoint';
 import { useDevice } from '../../../device/DeviceProvider';
 import { useDrawerNavigation } from '../../../navigation/useDrawerNavigation';
-import {
-  Avatar,
-  Column,
-  CopyField,
-  ErrorBanner,
-  IconButton,
-  ListRow,
-  ListSection,
-  Row,
-  RowListSkeleton,
-  Switch,
-  useErrorToast,
-} from '../../../ui';
+import { Avatar, Column, CopyField, IconButton, ListRow, ListSection, Row, Switch, useErrorToast } from '../../../ui';
 import { PublicLinkRow } from '../../publicLinks/PublicLinkRow';
+import { SectionPlaceholder } from '../SectionPlaceholder';
 
 interface SectionProps {
   tag: Tag;
@@ -92,14 +81,14 @@ export function PeopleSection({ tag, onStart, onStop }: SectionProps): ReactElem
 export function TeamSection({ tag, onStart, onStop }: SectionProps): ReactElement {
   const { t } = useTranslation();
   const openDrawerScreen = useDrawerNavigation();
-  const { data, error } = useEndpointQuery(listTeamsEndpoint, {});
+  const teamsQuery = useEndpointQuery(listTeamsEndpoint, {});
 
-  if (!data) {
-    return error ? <ErrorBanner error={error} /> : <RowListSkeleton count={1} />;
+  if (!teamsQuery.data) {
+    return <SectionPlaceholder query={teamsQuery} />;
   }
   return (
     <ListSection title={t('sharing.tag.teams')} footnote={t('sharing.tag.privacy')}>
-      {data.teams.map((team) => {
+      {teamsQuery.data.teams.map((team) => {
         const shares = tag.shares.filter((share) => share.mode === 'team' && share.teamId === team.id);
         const stopMessage = t('sharing.tag.stopTeam', { team: team.name });
         return (
@@ -119,7 +108,7 @@ export function TeamSection({ tag, onStart, onStop }: SectionProps): ReactElemen
           />
         );
       })}
-      {data.teams.length === 0 && (
+      {teamsQuery.data.teams.length === 0 && (
         <ListRow
           icon={Users}
           tone="link"
