@@ -6,7 +6,7 @@ export * from './endpoint.ts';
 export * from './errors.ts';
 export * from './exports.ts';
 export * from './imports.ts';
-export * from './storedResults.ts';
+export * from './itemContent.ts';
 export * from './itemModel.ts';
 export * from './items.ts';
 export * from './limits.ts';

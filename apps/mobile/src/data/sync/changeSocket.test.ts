@@ -32,5 +32,6 @@ it('receives a save from another source on its first connection', async () => {
 
   await server.saveNote(user, 'Buy stamps');
 
-  expect(String(await nextMessage)).toBe('changed');
+  const [message] = await nextMessage;
+  expect(String(message)).toBe('changed');
 });

@@ -1,5 +1,5 @@
 import type { ItemSummary, ItemType } from '@save-search/contract';
-import { deriveTitle, getHostName, truncateText } from '@save-search/text';
+import { getHostName, truncateText, hasOwnTitle } from '@save-search/text';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
