@@ -1,6 +1,6 @@
 import type { Item } from '@save-search/contract';
 import type { TestUser } from '../apps/server/test/testClient.ts';
-import { downloadFile, pressButton } from './support/controls.ts';
+import { downloadFile, pressButton, pressRow } from './support/controls.ts';
 import { expect, test } from './support/fixtures.ts';
 
 let user: TestUser;
@@ -10,7 +10,7 @@ test.beforeEach(async ({ page, phone, server }) => {
   user = await server.createUser();
   item = await server.saveNote(user, 'Buy stamps', { tags: ['errands'] });
   await phone.signIn(user);
-  await pressButton(page, 'Buy stamps');
+  await pressRow(page, 'Buy stamps');
 });
 
 test('a title typed just before going back shows in Library and reaches the server', async ({ page, server }) => {

@@ -1,6 +1,6 @@
 import { test as base, expect } from '@playwright/test';
 import { createTemporaryStorage } from '../apps/server/test/temporaryStorage.ts';
-import { pressButton } from './support/controls.ts';
+import { pressButton, pressRow } from './support/controls.ts';
 import { startDevProcess } from './support/devProcess.ts';
 
 const test = base.extend<{ consoleUrl: string }>({
@@ -23,7 +23,7 @@ test('a note from the dev chat appears in the open demo library', async ({ conso
   const phone = page.getByTitle('Phone preview').contentFrame();
   await page.setViewportSize({ width: 1440, height: 900 });
   await page.goto(consoleUrl);
-  await pressButton(page, 'free@example.com');
+  await pressRow(page, 'free@example.com');
   await expect(phone.getByText('Weeknight shakshuka')).toBeVisible();
 
   await page.getByRole('textbox', { name: 'Message' }).fill('Buy stamps for the <b>postcards</b>');

@@ -1,5 +1,5 @@
 import { ARTICLE_PARAGRAPH, buildArticleHtml } from '../apps/server/test/sampleFiles.ts';
-import { pressButton } from './support/controls.ts';
+import { pressButton, pressRow } from './support/controls.ts';
 import { expect, test } from './support/fixtures.ts';
 import { openSearch } from './support/library.ts';
 import { saveArticle } from './support/saveArticle.ts';
@@ -20,7 +20,7 @@ test('acceptance 9: Library, search and the reader work in airplane mode', async
   await page.getByRole('searchbox').fill('pasta');
   await expect(page.getByText('1 result')).toBeVisible();
 
-  await pressButton(page, 'Lemon pasta');
+  await pressRow(page, 'Lemon pasta');
   await pressButton(page, 'Read');
   await expect(page.getByRole('heading', { name: 'Lemon pasta' })).toBeVisible();
   await expect(page.getByText(ARTICLE_PARAGRAPH, { exact: true }).first()).toBeVisible();
@@ -36,7 +36,7 @@ test('a note typed offline reaches the server when the connection returns', asyn
   const user = await server.createUser();
   const item = await server.saveNote(user, 'Buy stamps');
   await phone.signIn(user);
-  await pressButton(page, 'Buy stamps');
+  await pressRow(page, 'Buy stamps');
   await context.setOffline(true);
   await page.getByRole('textbox', { name: 'Note' }).fill('Buy stamps and envelopes');
   await pressButton(page, 'Back');
@@ -51,7 +51,7 @@ test('a saved copy that was read once opens offline', async ({ context, page, ph
   const user = await server.createUser({ plan: 'premium' });
   await saveArticle(server, user, buildArticleHtml({ body: `<h2>To serve</h2><p>${ARTICLE_PARAGRAPH}</p>` }));
   await phone.signIn(user);
-  await pressButton(page, 'Lemon pasta');
+  await pressRow(page, 'Lemon pasta');
   await pressButton(page, 'Read');
   await expect(page.getByRole('heading', { name: 'To serve' })).toBeVisible();
   await pressButton(page, 'Back');

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { ARTICLE_PARAGRAPH, buildArticleHtml } from '../apps/server/test/sampleFiles.ts';
-import { pressButton } from './support/controls.ts';
+import { pressButton, pressRow } from './support/controls.ts';
 import { expect, test } from './support/fixtures.ts';
 import { saveArticle } from './support/saveArticle.ts';
 
@@ -22,7 +22,7 @@ test.beforeEach(async ({ page, phone, server }) => {
   const user = await server.createUser({ plan: 'premium' });
   await saveArticle(server, user, buildArticleHtml({ body: LONG_BODY }));
   await phone.signIn(user);
-  await pressButton(page, 'Lemon pasta');
+  await pressRow(page, 'Lemon pasta');
   await pressButton(page, 'Read');
   await page.getByRole('heading', { name: 'Lemon pasta' }).hover();
   await page.mouse.wheel(0, 30_000);

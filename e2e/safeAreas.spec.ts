@@ -1,5 +1,5 @@
 import type { Locator } from '@playwright/test';
-import { pressButton } from './support/controls.ts';
+import { pressButton, pressRow } from './support/controls.ts';
 import { expect, test } from './support/fixtures.ts';
 
 const VIEWPORT = { width: 320, height: 568 };
@@ -34,7 +34,7 @@ test('the end of the drawer clears the home bar', async ({ page }) => {
 
 test('the end of a tall sheet clears the home bar', async ({ page, phone }) => {
   await phone.openDrawerScreen('Settings');
-  await pressButton(page, 'Language');
+  await pressRow(page, 'Language');
 
   const footnote = page.getByRole('dialog').getByText('Also used for WhatsApp replies');
 

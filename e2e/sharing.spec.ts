@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import type { TestUser } from '../apps/server/test/testClient.ts';
-import { pressButton } from './support/controls.ts';
+import { pressButton, pressRow } from './support/controls.ts';
 import { createPhone, expect, test } from './support/fixtures.ts';
 import { getCard } from './support/library.ts';
 import { requestSignInEmail } from './support/emails.ts';
@@ -134,7 +134,7 @@ test.describe('Library', () => {
 
   test('follows a merged tag', async ({ page }) => {
     await chooseTagAction(page, 'tuesday', 'Merge into another tag');
-    await pressButton(page.getByRole('dialog'), 'monday');
+    await pressRow(page.getByRole('dialog'), 'monday');
     await pressButton(page, 'Merge tags');
     await pressButton(page, 'monday 2');
 

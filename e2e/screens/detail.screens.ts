@@ -3,7 +3,7 @@ import { getDemoItemId } from '../../apps/server/dev/demo/demoDrafts.ts';
 import { seedDemoLibrary } from '../../apps/server/dev/demo/seedDemoLibrary.ts';
 import { runAsUser } from '../../apps/server/src/database/database.ts';
 import { buildEncryptedPdf, buildVideo } from '../../apps/server/test/sampleFiles.ts';
-import { pressButton } from '../support/controls.ts';
+import { pressButton, pressRow } from '../support/controls.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { openSearch } from '../support/library.ts';
 import { captureScreen } from './support/captureScreen.ts';
@@ -55,7 +55,7 @@ for (const { suffix, viewport } of PHONE_SIZES) {
     test('photo found by a search', async ({ page }) => {
       await openSearch(page);
       await page.getByPlaceholder('Search or ask anything').fill('coffee');
-      await pressButton(page, 'Café Aurora');
+      await pressRow(page, 'Café Aurora');
       await expect(page.getByTestId('photo-highlight')).toBeVisible();
       await captureScreen(page, `detail-photo-match${suffix}`);
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { buildBookmarks, buildZip, wrapBookmarks } from '../../apps/server/test/importFiles.ts';
 import { chooseImportFile } from '../support/chooseImportFile.ts';
-import { pressButton } from '../support/controls.ts';
+import { pressButton, pressRow } from '../support/controls.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { captureScreen } from './support/captureScreen.ts';
 import { PHONE_SIZES } from './support/phoneSizes.ts';
@@ -49,7 +49,7 @@ for (const { suffix, viewport } of PHONE_SIZES) {
       await expect(page.getByText('68%')).toBeVisible();
       await captureScreen(page, `import-running${suffix}`);
 
-      await pressButton(page, 'A WhatsApp chat');
+      await pressRow(page, 'A WhatsApp chat');
       await expect(page.getByRole('button', { name: 'Choose file' })).toBeVisible();
       await captureScreen(page, `import-instructions${suffix}`);
 
@@ -66,7 +66,7 @@ for (const { suffix, viewport } of PHONE_SIZES) {
       await expect(page.getByText("12 saves didn't fit")).toBeVisible();
       await captureScreen(page, `import-over-limit${suffix}`);
 
-      await pressButton(page, 'Import finished');
+      await pressRow(page, 'Import finished');
       await expect(page.getByText('https://kitchen.example/weeknight-shakshuka')).toBeAttached();
       await captureScreen(page, `import-detail${suffix}`);
     });

@@ -7,7 +7,7 @@ import { createMagicLink } from '../../apps/server/src/features/auth/magicLinks.
 import { createAutomation } from '../../apps/server/src/features/receipts/automations.ts';
 import { updateTable } from '../../apps/server/src/features/receipts/updateTable.ts';
 import { createLinkedUser } from '../../apps/server/test/testChat.ts';
-import { pressButton } from '../support/controls.ts';
+import { pressButton, pressRow } from '../support/controls.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { getCard, swipeCard } from '../support/library.ts';
 import { captureScreen } from './support/captureScreen.ts';
@@ -51,7 +51,7 @@ for (const { name, languageTag, viewport = REGULAR_VIEWPORT, fontScale = 1, capt
 
     async function openDrawerScreen(page, label) {
       await pressButton(page, t('common.openMenu'));
-      await pressButton(page.getByRole('navigation'), label);
+      await pressRow(page.getByRole('navigation'), label);
     }
 
     test.use({ locale: languageTag, viewport });
@@ -140,7 +140,7 @@ for (const { name, languageTag, viewport = REGULAR_VIEWPORT, fontScale = 1, capt
       await captureLocalizedScreen(page, 'team');
 
       await openDrawerScreen(page, t('drawer.automations'));
-      await pressButton(page, t('receipts.rules.table'));
+      await pressRow(page, t('receipts.rules.table'));
       await expect(page.getByText('Café Aurora', { exact: true })).toBeVisible();
       await captureLocalizedScreen(page, 'receipts-table');
     });

@@ -1,7 +1,7 @@
 import { getDemoItemId } from '../../apps/server/dev/demo/demoDrafts.ts';
 import { seedDemoLibrary } from '../../apps/server/dev/demo/seedDemoLibrary.ts';
 import { buildArticleHtml } from '../../apps/server/test/sampleFiles.ts';
-import { pressButton } from '../support/controls.ts';
+import { pressButton, pressRow } from '../support/controls.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { saveArticle } from '../support/saveArticle.ts';
 import { captureScreen } from './support/captureScreen.ts';
@@ -53,7 +53,7 @@ for (const { suffix, viewport } of PHONE_SIZES) {
       const user = await server.createUser();
       await saveArticle(server, user, buildArticleHtml());
       await phone.signIn(user);
-      await pressButton(page, 'Lemon pasta');
+      await pressRow(page, 'Lemon pasta');
       await context.setOffline(true);
       await pressButton(page, 'Read');
       await captureScreen(page, `reader-plain-offline${suffix}`);

@@ -3,7 +3,7 @@ import { getDemoItemId } from '../../apps/server/dev/demo/demoDrafts.ts';
 import { seedDemoLibrary } from '../../apps/server/dev/demo/seedDemoLibrary.ts';
 import { seedDemoReminders } from '../../apps/server/dev/demo/seedDemoReminders.ts';
 import { createLinkedUser } from '../../apps/server/test/testChat.ts';
-import { pressButton } from '../support/controls.ts';
+import { pressButton, pressRow } from '../support/controls.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { captureScreen } from './support/captureScreen.ts';
 import { SMALL_VIEWPORT } from './support/phoneSizes.ts';
@@ -29,7 +29,7 @@ test.describe('with the demo reminders', () => {
     await expect(page.getByText('Renew the passport')).toBeVisible();
     await captureScreen(page, 'reminders-upcoming');
 
-    await pressButton(page, 'Sign the rental agreement');
+    await pressRow(page, 'Sign the rental agreement');
     await captureScreen(page, 'reminders-edit');
 
     await pressButton(page, 'Cancel reminder');

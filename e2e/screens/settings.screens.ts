@@ -1,12 +1,12 @@
 import type { Page } from '@playwright/test';
 import { createLinkedUser } from '../../apps/server/test/testChat.ts';
-import { dismissSheet, pressButton } from '../support/controls.ts';
+import { dismissSheet, pressButton, pressRow } from '../support/controls.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { captureScreen } from './support/captureScreen.ts';
 import { SMALL_VIEWPORT } from './support/phoneSizes.ts';
 
 async function captureSheet(page: Page, buttonName: string | RegExp, screenName: string) {
-  await pressButton(page, buttonName);
+  await pressRow(page, buttonName);
   await expect(page.getByRole('dialog').getByRole('heading').first()).toBeInViewport();
   await captureScreen(page, screenName);
 }
@@ -45,7 +45,7 @@ test('time zone and desktop saving', async ({ page, phone, server }) => {
   await phone.signIn(await server.createUser({ timezone: 'America/New_York' }));
   await phone.openDrawerScreen('Settings');
 
-  await pressButton(page, 'Time zone');
+  await pressRow(page, 'Time zone');
   await expect(page.getByRole('radio', { name: 'Lisbon' })).toBeVisible();
   await captureScreen(page, 'timezone');
   await page.getByRole('searchbox').fill('Atlantis');

@@ -9,6 +9,11 @@ export function pressButton(scope: Page | Locator, name: string | RegExp) {
   return getButton(scope, name).click();
 }
 
+/** Presses a card or list row, whose name has other text besides `text`. */
+export function pressRow(scope: Page | Locator, text: string | RegExp) {
+  return scope.getByRole('button', { name: text }).click();
+}
+
 export function dismissSheet(page: Page) {
   return page.getByRole('button', { name: 'Dismiss' }).click({ position: { x: 10, y: 10 } });
 }

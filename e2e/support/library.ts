@@ -33,7 +33,7 @@ export async function selectFilter(page: Page, filterName: string, optionName: s
 export async function addText(page: Page, text: string) {
   await pressButton(page, 'Add to library');
   await page.getByRole('textbox', { name: 'Link or note' }).fill(text);
-  await pressButton(page.getByRole('dialog'), 'Save');
+  await pressButton(page.getByRole('dialog'), /^Save (link|note)$/);
 }
 
 export function openSearch(page: Page) {
