@@ -3,8 +3,8 @@ import { expect, test } from '../support/fixtures.ts';
 import { captureScreen } from './support/captureScreen.ts';
 
 test('sign-in email and its page', async ({ page, server }) => {
-  await server.callApi(null, 'POST', '/api/v1/auth/magic-links', { email: 'ines@mail.example' });
-  const email = await waitForEmail(server, 'ines@mail.example');
+  await server.callApi(null, 'POST', '/api/v1/auth/magic-links', { email: 'ines@post.example' });
+  const email = await waitForEmail(server, 'ines@post.example');
   await page.setContent(email.html);
   await captureScreen(page, 'email-sign-in');
 
@@ -14,10 +14,10 @@ test('sign-in email and its page', async ({ page, server }) => {
 });
 
 test('invitation email and its page', async ({ page, server }) => {
-  const owner = await server.createUser({ email: 'ana@mail.example' });
+  const owner = await server.createUser({ email: 'ana@post.example' });
   await server.saveNote(owner, 'Hire a photo booth', { tags: ['wedding'] });
-  await server.shareTag(owner, 'wedding', { mode: 'people', email: 'tom@mail.example' });
-  await page.setContent((await waitForEmail(server, 'tom@mail.example')).html);
+  await server.shareTag(owner, 'wedding', { mode: 'people', email: 'tom@post.example' });
+  await page.setContent((await waitForEmail(server, 'tom@post.example')).html);
   await captureScreen(page, 'email-invitation');
 
   await page.getByRole('link', { name: 'See the cards' }).click();

@@ -13,7 +13,7 @@ import { compileSerializer } from './compileSerializer.ts';
 import { handleError } from './errorHandler.ts';
 import { registerOpenApi } from './openApi.ts';
 import { registerFontRoutes } from './pages/fonts.ts';
-import { sendNotFoundPage } from './pages/notFoundPage.tsx';
+import { sendNotFoundPage } from './pages/errorPages.tsx';
 import type { App } from './types.ts';
 
 const MAX_WEBSOCKET_MESSAGE_BYTES = 4096;

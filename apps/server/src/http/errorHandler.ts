@@ -15,11 +15,17 @@ function toApiError(error: FastifyError, request: FastifyRequest): ApiError {
   return new ApiError('internal_error', `Request ${request.id} failed`);
 }
 
-export function handleError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): FastifyReply {
-  const { code, message, statusCode, retryAfterSeconds } = toApiError(error, request);
-  if (statusCode >= 500) {
+/** Returns the error that the client is told, and logs one that is the server's fault. */
+export function reportError(error: FastifyError, request: FastifyRequest): ApiError {
+  const apiError = toApiError(error, request);
+  if (apiError.statusCode >= 500) {
     request.log.error({ error, route: request.routeOptions.url }, 'Request failed');
   }
+  return apiError;
+}
+
+export function handleError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): FastifyReply {
+  const { code, message, statusCode, retryAfterSeconds } = reportError(error, request);
   if (retryAfterSeconds !== undefined) {
     reply.header('retry-after', retryAfterSeconds);
   }

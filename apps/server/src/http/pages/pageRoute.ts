@@ -1,12 +1,13 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
-import { handleError } from '../errorHandler.ts';
-import { sendNotFoundPage } from './notFoundPage.tsx';
+import { reportError } from '../errorHandler.ts';
+import { sendFailurePage, sendNotFoundPage } from './errorPages.tsx';
 
 function handlePageError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
-  if (error.statusCode === 400 || error.statusCode === 404) {
+  const { statusCode } = reportError(error, request);
+  if (statusCode === 400 || statusCode === 404) {
     sendNotFoundPage(request, reply);
   } else {
-    handleError(error, request, reply);
+    sendFailurePage(request, reply, statusCode);
   }
 }
 

@@ -1,3 +1,4 @@
+import { jest } from '@jest/globals';
 import { parseHTML } from 'linkedom';
 import { buildTextPdf, buildVideo, buildVoiceNote, createImage } from '../../../../test/sampleFiles.ts';
 import { startTestServer } from '../../../../test/testServer.ts';
@@ -159,4 +160,14 @@ describe('a public page', () => {
       expect(response).toMatchObject({ status: 404, body: expect.stringContaining('Page not found') });
     },
   );
+});
+
+it('shows a page for a server error', async () => {
+  jest.spyOn(server.services.database, 'selectFrom').mockImplementationOnce(() => {
+    throw new Error('Connection lost');
+  });
+
+  const response = await server.sendRequest(null, 'GET', '/t/abcdefghij');
+
+  expect(response).toMatchObject({ status: 500, body: expect.stringContaining('Something went wrong on our side') });
 });
