@@ -46,10 +46,12 @@ export interface TaggingRequest {
   existingTags: { name: string; examples: Embedding[] }[];
 }
 
+/** Each of `alternateTexts` is another reading of the whole of `text`. */
+export type ReceiptSource = Pick<RecognizedText, 'text' | 'alternateTexts'>;
+
 export interface AiService {
   recognizeText(image: Buffer, options: RecognitionOptions): Promise<RecognizedText>;
-  /** The text layer of a PDF is passed without alternate texts or word boxes. */
-  extractReceipt(source: RecognizedText, context: ParseContext): Receipt;
+  extractReceipt(source: ReceiptSource, context: ParseContext): Receipt;
   /** Returns at most five tag names. */
   suggestTags(request: TaggingRequest): Promise<string[]>;
   /** `wav` is 16 kHz mono PCM. */

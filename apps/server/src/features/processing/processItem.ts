@@ -40,7 +40,7 @@ function requeueItem({ database }: Services, item: ItemRow): Promise<void> {
 }
 
 function applyTags(context: StepContext): Promise<void> {
-  const isReceipt = extractItemReceipt(context)?.isReceipt ?? false;
+  const { isReceipt } = extractItemReceipt(context);
   return tagItem(context.services, { itemId: context.item.id, isReceipt });
 }
 

@@ -2,7 +2,6 @@ import { idSchema, MAX_MERCHANT_LENGTH, type ReceiptCells } from '@save-search/c
 import { shortenText } from '@save-search/text';
 import { sql, type RawBuilder } from 'kysely';
 import { z } from 'zod';
-import type { Receipt } from '../../adapters/ai/aiService.ts';
 import { runAsUser, type Database, type Transaction } from '../../database/database.ts';
 import type { NewReceiptRow } from '../../database/tables/receipts.ts';
 import { enqueueJobs, type JobType } from '../../jobs/jobs.ts';
@@ -42,17 +41,9 @@ async function listOutdatedItemIds(database: Database, tableId: string): Promise
   return items.map((item) => item.id);
 }
 
-/** An item without text gets empty cells and the currency of its owner's region. */
-function extractEmptyReceipt({ services, user, item }: StepContext): Receipt {
-  return services.ai.extractReceipt(
-    { text: '', alternateTexts: [], wordBoxes: [] },
-    { locale: user.locale, timezone: user.timezone, now: item.createdAt },
-  );
-}
-
 function buildRow(context: StepContext, tableId: string): NewReceiptRow {
   const { user, item } = context;
-  const { date, merchant, amount, currency, confidence } = extractItemReceipt(context) ?? extractEmptyReceipt(context);
+  const { date, merchant, amount, currency, confidence } = extractItemReceipt(context);
   return {
     ownerId: user.id,
     tableId,

@@ -34,36 +34,52 @@ const ROLE_PATTERNS: [LineRole, RegExp][] = [
   ['payment', compilePhrases(labels.PAYMENT_LABELS)],
 ];
 
+/** The roles whose label an inclusive total can contain. */
+const INCLUDED_ROLES: LineRole[] = ['total', 'tax', 'surcharge', 'adjustment'];
+
 /** Returns the amount and role of each line that has an amount, from top to bottom. */
 export function findAmountLines(reading: Reading, currency: string): AmountLine[] {
   return reading.flatMap(({ normalized }, index) => {
     const role = classifyLine(normalized);
     const nextLine = reading[index + 1]?.normalized ?? '';
-    const isAmountOnNextLine = role !== 'item' && !/\d/.test(normalized) && !OWN_LABEL.test(nextLine);
-    const amountText = isAmountOnNextLine ? nextLine : normalized;
     // On an item's line, `2 450` is a quantity and a price.
-    const amounts = findAmounts(role === 'item' ? amountText : joinDigitGroups(amountText, currency), currency);
+    const amountText = role === 'item' ? normalized : joinDigitGroups(selectAmountText(normalized, nextLine), currency);
+    const amounts = findAmounts(amountText, currency);
     const amount = selectAmount(amounts, normalized);
     if (!amount) {
       return [];
     }
-    // The sum row of a tax table, `Total 26.00 1.56`, ends with the tax.
-    const isTaxTableRow = role === 'total' && amounts.some((other) => other.isFormatted && other.cents > amount.cents);
-    return [{ ...amount, role: isTaxTableRow ? 'tax' : role, isNegative: isRefundLine(amountText) }];
+    return [
+      { ...amount, role: isTaxTableRow(role, amounts, amount) ? 'tax' : role, isNegative: isRefundLine(amountText) },
+    ];
   });
+}
+
+/** A label's amount can be on the next line. */
+function selectAmountText(labelLine: string, nextLine: string): string {
+  return /\d/.test(labelLine) || OWN_LABEL.test(nextLine) ? labelLine : nextLine;
+}
+
+/** The sum row of a tax table, `Total 26.00 1.56`, ends with the tax. */
+function isTaxTableRow(role: LineRole, amounts: Amount[], lastAmount: Amount): boolean {
+  return role === 'total' && amounts.some(({ isFormatted, cents }) => isFormatted && cents > lastAmount.cents);
 }
 
 export function isTotalLine({ role }: AmountLine): boolean {
   return role === 'finalTotal' || role === 'total';
 }
 
-/** A line ends with its amount, except that `Total 18.40 incl. VAT 3.07` ends with the tax. */
+function findLargestAmount(amounts: Amount[]): Amount | undefined {
+  return amounts.toSorted((first, second) => first.cents - second.cents).at(-1);
+}
+
+/** A line ends with its amount, unless a tax or a count follows: `Total 18.40 incl. VAT 3.07`, `Total 450 (3 items)`. */
 function selectAmount(amounts: Amount[], line: string): Amount | undefined {
   const formattedAmounts = amounts.filter(({ isFormatted }) => isFormatted);
-  if (isTaxInclusiveTotal(line)) {
-    formattedAmounts.sort((first, second) => first.cents - second.cents);
+  if (formattedAmounts.length === 0) {
+    return findLargestAmount(amounts);
   }
-  return formattedAmounts.at(-1) ?? amounts.at(-1);
+  return isInclusiveTotal(line) ? findLargestAmount(formattedAmounts) : formattedAmounts.at(-1);
 }
 
 function classifyLine(line: string): LineRole {
@@ -71,11 +87,11 @@ function classifyLine(line: string): LineRole {
     return 'item';
   }
   const role = ROLE_PATTERNS.find(([, pattern]) => pattern.test(line))?.[0] ?? 'item';
-  return (role === 'tax' || role === 'total') && isTaxInclusiveTotal(line) ? 'finalTotal' : role;
+  return INCLUDED_ROLES.includes(role) && isInclusiveTotal(line) ? 'finalTotal' : role;
 }
 
-/** True for `Total incl. VAT`, false for `VAT included in total`. */
-function isTaxInclusiveTotal(line: string): boolean {
+/** True for `Total incl. VAT` and `Total with tip`, false for `VAT included in total`. */
+function isInclusiveTotal(line: string): boolean {
   const labelIndex = line.search(TOTAL_LABEL);
   return labelIndex >= 0 && labelIndex < line.search(INCLUSION_WORD);
 }

@@ -6,11 +6,11 @@ import { extractReceipt } from './extractReceipt.ts';
 const CONTEXT: ParseContext = { locale: 'en', timezone: 'America/New_York', now: new Date('2026-10-15T12:00:00Z') };
 
 function extractFromText(text: string, context: Partial<ParseContext> = {}) {
-  return extractReceipt({ text, alternateTexts: [], wordBoxes: [] }, { ...CONTEXT, ...context });
+  return extractReceipt({ text, alternateTexts: [] }, { ...CONTEXT, ...context });
 }
 
 function extractFromPasses(text: string, ...alternateTexts: string[]) {
-  return extractReceipt({ text, alternateTexts, wordBoxes: [] }, CONTEXT);
+  return extractReceipt({ text, alternateTexts }, CONTEXT);
 }
 
 describe('a receipt in each language', () => {
@@ -42,6 +42,8 @@ describe('amount', () => {
     ['the total before rounding', 'Total 18.42\nRounding -0.02\nTotal 18.40'],
     ['the total before a tip', 'Total 15.40\nTip 3.00\nTotal 18.40'],
     ['the total before a discount', 'Total 20.40\nDiscount 2.00\nTotal 18.40'],
+    ['the total without a named tip', 'Total 15.40\nTip 3.00\nTotal with tip 18.40'],
+    ['the total without a named discount', 'Total 20.40\nDiscount 2.00\nTotal after discount 18.40'],
     ['total savings', 'Total 18.40\nTotal savings 25.00'],
     ['an item count', 'Total items 30\nTotal 18.40'],
     ['the sum row of a tax table', 'Total incl. VAT 18.40\nTotal 17.20 1.20'],
@@ -59,6 +61,13 @@ describe('amount', () => {
     ['from cash and change if its line is illegible', 'Cash 20.00\nChange 1.60'],
   ])('is read %s', (_name, text) => {
     expect(extractFromText(text).amount).toBe('18.40');
+  });
+
+  it.each([
+    ['Total €240 for 2 nights', { amount: '240.00', currency: 'EUR' }],
+    ['Total $.99', { amount: '0.99' }],
+  ])('is the price in %j', (text, expected) => {
+    expect(extractFromText(text)).toMatchObject(expected);
   });
 
   it('can be a whole number', () => {
@@ -101,6 +110,7 @@ describe('a refund', () => {
     'Total CHF-45.00',
     'Total ($18.40)',
     'Total refund $18.40',
+    'Shirt -20.00\nSubtotal -20.00\nVisa -20.00',
   ])('has no amount for %j', (line) => {
     expect(extractFromText(line)).toMatchObject({ amount: null, confidence: 0 });
   });
@@ -150,6 +160,8 @@ describe('currency', () => {
     ['CIF cream 2.00\nTotal 2.00', 'Europe/London', 'GBP'],
     ['00179 Roma (RM)\nTotale 42,00', 'Europe/Rome', 'EUR'],
     ['Rm 204\nTotal 142.00', 'America/New_York', 'USD'],
+    ['Total 18.40\nMWST 2.6% 0.47', 'Europe/Zurich', 'CHF'],
+    ['Price (RM)\nTotal 9.00', 'America/New_York', 'MYR'],
     ['75011 Paris\nTotal 9,00', 'America/New_York', 'EUR'],
     ['Brussels sprouts 9.00', 'America/New_York', 'USD'],
   ])('reads %j in %s as %s', (text, timezone, expectedCurrency) => {

@@ -1,5 +1,5 @@
 import type { ParseContext } from '@save-search/text';
-import type { Receipt, RecognizedText } from '../aiService.ts';
+import type { Receipt, ReceiptSource } from '../aiService.ts';
 import { findAmountLines } from './amountLines.ts';
 import { detectReceipt } from './detectReceipt.ts';
 import { formatCents } from './findAmounts.ts';
@@ -8,15 +8,15 @@ import { findDate } from './findDate.ts';
 import { findMerchant } from './findMerchant.ts';
 import { findTotal } from './findTotal.ts';
 import { parseReading } from './receiptText.ts';
-import { findRegionCurrency, getReceiptDateOrder, getHomeCurrency } from './regions.ts';
+import { findRegionCurrency, getReceiptDateOrder } from './regions.ts';
 
 /** Bounds the time for which a long document blocks the event loop. */
 const MAX_TEXT_LENGTH = 20_000;
 
 /** Reads a receipt's fields from OCR passes or a PDF's text. The passes vote, so one misread digit is outvoted. */
-export function extractReceipt(source: RecognizedText, context: ParseContext): Receipt {
+export function extractReceipt(source: ReceiptSource, context: ParseContext): Receipt {
   const readings = [source.text, ...source.alternateTexts].map((text) => parseReading(omitMiddle(text)));
-  const currency = findCurrency(readings, findRegionCurrency(readings.flat()) ?? getHomeCurrency(context));
+  const currency = findCurrency(readings, findRegionCurrency(readings.flat(), context));
   const date = findDate(readings.flat(), getReceiptDateOrder(currency, context), context.now);
   const amountLines = readings.map((reading) => findAmountLines(reading, currency));
   const total = findTotal(amountLines);

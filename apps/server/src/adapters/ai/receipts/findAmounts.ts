@@ -10,6 +10,8 @@ const NON_MONETARY_NUMBER =
 const MEASUREMENT = /[\d.,]+ ?(?:mg|kg|ml|km|kcal|kwh|min)\b|(?<![\d.,])\d+(?:[.,]\d)? ?g\b/g;
 /** OCR reads both `5` and `$` as `§`, so the value of `§3.55` is unknown. */
 const ILLEGIBLE_NUMBER = /§[\d.,]+/g;
+/** The position of the zero that `$.99` omits. */
+const MISSING_ZERO = /(?<=\p{Sc})(?=\.\d\d(?![\d.,]))/gu;
 /** OCR puts spaces around a decimal separator: `12. 50`, `12 ,50`. */
 const SPACED_DECIMAL_SEPARATOR = /(?<=\d) ?([.,]) ?(?=\d\d(?![\d.,]))/g;
 /** A space that groups digits, as in French: `1 234,50`. */
@@ -35,6 +37,7 @@ export function findAmounts(line: string, currency: string): Amount[] {
     .replace(NON_MONETARY_NUMBER, '|')
     .replace(MEASUREMENT, '|')
     .replace(ILLEGIBLE_NUMBER, '|')
+    .replace(MISSING_ZERO, '0')
     .replace(SPACED_DECIMAL_SEPARATOR, '$1')
     .replace(GROUPING_SPACE, '')
     .match(NUMBER_TOKEN);

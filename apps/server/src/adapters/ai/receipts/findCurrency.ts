@@ -30,9 +30,9 @@ export function findCurrency(allReadings: Reading[], regionCurrency: string): st
   return preferredCurrency ?? candidates[0] ?? regionCurrency;
 }
 
-/** Letters are a sign only on such a line: `Roma (RM)` and `Rm 204` are not ringgit. */
+/** True for a price, a total and a column heading. `00179 Roma (RM)` and `Rm 204` are not ringgit. */
 function isPriceLine({ normalized }: ReceiptLine): boolean {
-  return PRICE_MARK.test(normalized) || TOTAL_LABEL.test(normalized);
+  return PRICE_MARK.test(normalized) || TOTAL_LABEL.test(normalized) || !/\d/.test(normalized);
 }
 
 /** A sign that most readings lack is a misread digit or a speck. */
@@ -47,6 +47,8 @@ function occursInMostReadings(pattern: RegExp, readings: Reading[]): boolean {
  */
 function compileSignPattern(signs: string): RegExp {
   const sign = compilePhrases([signs]).source;
-  const lastPrice = String.raw`\d[\d.,]*(?: \d\d)?\D*$`;
+  // As in `for 2 nights`.
+  const trailingCount = String.raw`\d{1,2} \p{L}{4}\D*`;
+  const lastPrice = String.raw`\d[\d.,]*(?: \d\d)?\D*(?:${trailingCount})?$`;
   return new RegExp(String.raw`${sign}[ .:]{0,3}${lastPrice}|\d ?${sign}(?!\d)|\(${sign}\)`, 'u');
 }

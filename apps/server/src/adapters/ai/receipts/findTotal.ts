@@ -47,8 +47,9 @@ export function findTotal(readings: AmountLine[][]): Total | null {
 
 /** A refund is no expense, so it has no total. A minus sign in a minority of the readings is OCR noise. */
 function isRefund(cents: number, readings: AmountLine[][]): boolean {
-  const totalLines = readings.flat().filter((line) => isTotalLine(line) && line.cents === cents);
-  return totalLines.filter((line) => line.isNegative).length > totalLines.length / 2;
+  const amountLines = readings.flat().filter((line) => line.cents === cents);
+  const lines = amountLines.some(isTotalLine) ? amountLines.filter(isTotalLine) : amountLines;
+  return lines.filter((line) => line.isNegative).length > lines.length / 2;
 }
 
 function voteByLabel(lines: AmountLine[]): Vote<number>[] {

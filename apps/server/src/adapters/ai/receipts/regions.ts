@@ -1,7 +1,12 @@
 import type { DateOrder, ParseContext } from '@save-search/text';
 import { getAllTimezones, getCountryForTimezone } from 'countries-and-timezones';
 import countryToCurrency from 'country-to-currency';
-import { MONTH_FIRST_COUNTRIES, REGION_WORDS_BY_CURRENCY, US_STATE_CODES } from './data/currencies.ts';
+import {
+  EURO_WORD_CURRENCIES,
+  MONTH_FIRST_COUNTRIES,
+  REGION_WORDS_BY_CURRENCY,
+  US_STATE_CODES,
+} from './data/currencies.ts';
 import { compilePhrases, type ReceiptLine } from './receiptText.ts';
 import { tallyVotes } from './votes.ts';
 
@@ -28,7 +33,7 @@ const REGION_PATTERNS = Object.entries(REGION_WORDS_BY_CURRENCY).map(([currency,
   currency,
 }));
 
-export function getHomeCurrency(context: ParseContext): string {
+function getHomeCurrency(context: ParseContext): string {
   return CURRENCY_BY_COUNTRY.get(getHomeCountry(context)) ?? 'USD';
 }
 
@@ -46,13 +51,14 @@ function getHomeCountry({ timezone, locale }: ParseContext): string | undefined 
   return getCountryForTimezone(timezone)?.id ?? new Intl.Locale(locale).maximize().region;
 }
 
-/** Returns the currency of the region that the receipt's address, tax names or legal forms point to. */
-export function findRegionCurrency(lines: ReceiptLine[]): string | undefined {
-  const currencies = lines.flatMap((line) => findLineCurrency(line) ?? []);
-  return tallyVotes(currencies.map((value) => ({ value, weight: 1 })))[0]?.value;
+/** Returns the currency of the region that the receipt's address, tax names or legal forms point to, or the user's. */
+export function findRegionCurrency(lines: ReceiptLine[], context: ParseContext): string {
+  const homeCurrency = getHomeCurrency(context);
+  const currencies = lines.flatMap((line) => findLineCurrency(line, homeCurrency) ?? []);
+  return tallyVotes(currencies.map((value) => ({ value, weight: 1 })))[0]?.value ?? homeCurrency;
 }
 
-function findLineCurrency({ original, normalized }: ReceiptLine): string | undefined {
+function findLineCurrency({ original, normalized }: ReceiptLine, homeCurrency: string): string | undefined {
   if (US_ADDRESS.test(original)) {
     return 'USD';
   }
@@ -61,5 +67,6 @@ function findLineCurrency({ original, normalized }: ReceiptLine): string | undef
   if (timezone) {
     return CURRENCY_BY_COUNTRY.get(getCountryForTimezone(timezone)?.id);
   }
-  return REGION_PATTERNS.find(({ pattern }) => pattern.test(normalized))?.currency;
+  const currency = REGION_PATTERNS.find(({ pattern }) => pattern.test(normalized))?.currency;
+  return currency === 'EUR' && EURO_WORD_CURRENCIES.includes(homeCurrency) ? homeCurrency : currency;
 }

@@ -19,13 +19,16 @@ function renderPage(context: StepContext, pageNumber: number, size: number): Pro
 
 function toStepResult(context: StepContext, pdf: PdfContent, alternateTexts: string[]): StepResult {
   const { item } = context;
-  const columns = { documentText: limitExtractedText(pdf.pageTexts.join('\n\n')), ocrAlternateTexts: alternateTexts };
+  const columns = {
+    documentText: limitExtractedText(pdf.pageTexts.join('\n\n')),
+    ocrAlternateTexts: alternateTexts,
+    pageCount: pdf.pageTexts.length,
+  };
   // People know a file by its name, but the last segment of a URL is often an ID.
   const linkTitle = item.url && pdf.title?.trim();
   return {
     ...columns,
     title: findReceiptTitle(context, columns) || linkTitle || item.derivedTitle || deriveTitle(columns.documentText),
-    pageCount: pdf.pageTexts.length,
   };
 }
 
@@ -34,16 +37,17 @@ async function extractText(context: StepContext): Promise<StepResult> {
   const pdf = await extractor.readPdf(getOriginalPath(context));
   const scannedPages = [...pdf.pageTexts.entries()].filter(([, text]) => text.trim().length < MIN_TEXT_LAYER_LENGTH);
 
+  const pageTexts = [...pdf.pageTexts];
   const alternateTexts: string[] = [];
   for (const [pageIndex, textLayer] of scannedPages.slice(0, MAX_OCR_PAGE_COUNT)) {
     // A page takes seconds, so the text that is known so far becomes searchable first.
-    await storeResult(context, toStepResult(context, pdf, alternateTexts));
+    await storeResult(context, toStepResult(context, { ...pdf, pageTexts }, alternateTexts));
     const image = await renderPage(context, pageIndex + 1, OCR_PAGE_SIZE_PX);
     const recognizedText = await ai.recognizeText(image, { locale: context.user.locale });
-    pdf.pageTexts[pageIndex] = recognizedText.text.length > textLayer.length ? recognizedText.text : textLayer;
+    pageTexts[pageIndex] = recognizedText.text.length > textLayer.length ? recognizedText.text : textLayer;
     alternateTexts.push(...recognizedText.alternateTexts);
   }
-  return toStepResult(context, pdf, alternateTexts);
+  return toStepResult(context, { ...pdf, pageTexts }, alternateTexts);
 }
 
 async function createThumbnail(context: StepContext): Promise<StepResult> {

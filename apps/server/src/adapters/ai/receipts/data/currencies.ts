@@ -60,11 +60,14 @@ export const REGION_WORDS_BY_CURRENCY: Record<string, string> = {
   AED: 'uae, united arab emirates',
 };
 
+/** Currencies of countries that share the region words of the euro, such as `MwSt`, `TVA` and `NIF`. */
+export const EURO_WORD_CURRENCIES = ['AOA', 'CHF', 'DZD', 'MAD', 'TND', 'XAF', 'XOF'];
+
 /** Currencies with three fraction digits, in which `12.500` is twelve and a half. */
 export const THREE_DECIMAL_CURRENCIES = ['BHD', 'JOD', 'KWD', 'LYD', 'OMR', 'TND'];
 
 /** Currencies of countries that write `1 250`. Elsewhere, `Total 2 450` has an item count before the amount. */
-export const SPACE_GROUPED_CURRENCIES = ['CHF', 'CZK', 'EUR', 'HUF', 'NOK', 'PLN', 'SEK', 'ZAR'];
+export const SPACE_GROUPED_CURRENCIES = ['CHF', 'CZK', 'EUR', 'HUF', 'NOK', 'PLN', 'SEK', 'XAF', 'XOF', 'ZAR'];
 
 /** The countries that write the month before the day. */
 export const MONTH_FIRST_COUNTRIES = ['US', 'AS', 'GU', 'MP', 'PR', 'VI', 'CA', 'PH'];
