@@ -43,7 +43,7 @@ export interface TaggingRequest {
   embedding: Embedding | null;
   locale: Locale;
   /** The user's tags, each with the embeddings of items that the user gave it to. */
-  existingTags: { name: string; examples: Embedding[] }[];
+  existingTags: { name: string; formerNameKeys?: string[]; examples: Embedding[] }[];
 }
 
 /** Each of `alternateTexts` is another reading of the whole of `text`. */

@@ -15,15 +15,15 @@ export async function loadExistingTags(
   database: Database,
   { ownerId, itemId }: { ownerId: string; itemId: string },
 ): Promise<TaggingRequest['existingTags']> {
-  const { rows } = await sql<{ name: string; examples: Buffer[] }>`
+  const { rows } = await sql<{ name: string; formerNameKeys: string[]; examples: Buffer[] }>`
     WITH ranked_tags AS (
-      SELECT id, name, row_number() OVER (ORDER BY last_used_at DESC NULLS LAST, name_key) AS rank
+      SELECT id, name, former_name_keys, row_number() OVER (ORDER BY last_used_at DESC NULLS LAST, name_key) AS rank
       FROM tags, LATERAL (
         SELECT max(added_at) AS last_used_at FROM item_tags WHERE tag_id = tags.id AND source = 'user'
       ) AS last_use
       WHERE owner_id = ${ownerId}
     )
-    SELECT name, ARRAY(
+    SELECT name, former_name_keys, ARRAY(
       SELECT embedding
       FROM (
         SELECT item_id FROM item_tags
@@ -38,5 +38,5 @@ export async function loadExistingTags(
     ORDER BY rank
     LIMIT ${MAX_TAG_COUNT}
   `.execute(database);
-  return rows.map(({ name, examples }) => ({ name, examples: examples.map(decodeEmbedding) }));
+  return rows.map((row) => ({ ...row, examples: row.examples.map(decodeEmbedding) }));
 }

@@ -124,6 +124,42 @@ it.each([
   expect(await listTagNames(item)).toEqual([expectedTag]);
 });
 
+describe('a renamed automatic tag', () => {
+  let item;
+  let tagPath;
+  beforeEach(async () => {
+    item = await server.saveNote(user, TRAVEL_NOTE);
+    await runTagging(item);
+    tagPath = `/api/v1/tags/${(await server.getTag(user, 'travel')).id}`;
+    await server.callApi(user, 'PATCH', tagPath, { name: 'getaways' });
+  });
+
+  it('is applied to a later item under its new name', async () => {
+    const laterItem = await server.saveNote(user, TRAVEL_NOTE);
+
+    await runTagging(laterItem);
+
+    expect(await listTagNames(laterItem)).toEqual(['getaways']);
+  });
+
+  it('does not return under its former name once it is deleted', async () => {
+    await server.callApi(user, 'DELETE', tagPath);
+
+    await runTagging(item);
+
+    expect(await listTagNames(item)).toEqual([]);
+  });
+});
+
+it('keeps the receipt tag of a former language, which an automation can depend on', async () => {
+  await server.saveNote(user, 'Lunch', { tags: ['Beleg'] });
+  const item = await server.saveNote(user, '18,40');
+
+  await runTagging(item, { isReceipt: true });
+
+  expect(await listTagNames(item)).toEqual(['Beleg']);
+});
+
 it('stores nothing for an item that is purged while the model runs', async () => {
   const item = await server.saveNote(user, TRAVEL_NOTE);
   async function suggestTags() {

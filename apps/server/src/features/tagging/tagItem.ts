@@ -112,6 +112,7 @@ export async function tagItem(
     await indexItems(transaction, [itemId]);
   });
   if (!isStored) {
+    // The output describes the text before the edit.
     await tagItem(services, { itemId, isReceipt });
   }
 }

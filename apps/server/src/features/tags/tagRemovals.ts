@@ -19,11 +19,13 @@ export async function copyTagRemovals(
   `.execute(transaction);
 }
 
-/** Records a removal of `tag` from each of its items, so that AI does not add it to them again. */
+/** Records a removal of each name that `tag` has had from its items, so that AI does not add it to them again. */
 export async function recordTagRemovals(transaction: Transaction, tag: Tag, now: Date): Promise<void> {
   await sql`
     INSERT INTO tag_removals (item_id, name_key, owner_id, removed_at)
-    SELECT item_id, ${getTagKey(tag.name)}, owner_id, ${now} FROM item_tags WHERE tag_id = ${tag.id}
+    SELECT DISTINCT item_id, unnest(former_name_keys || name_key), tags.owner_id, ${now}::timestamptz
+    FROM item_tags JOIN tags ON tags.id = tag_id
+    WHERE tag_id = ${tag.id}
     ${keepLatestRemoval}
   `.execute(transaction);
 }

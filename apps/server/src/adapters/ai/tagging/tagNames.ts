@@ -1,6 +1,9 @@
 import type { Locale } from '@save-search/contract';
 import { TAXONOMIES, type Taxonomy } from '@save-search/locales/taxonomy';
+import type { TaggingRequest } from '../aiService.ts';
 import { listPhraseForms } from './phrases.ts';
+
+type NamingContext = Pick<TaggingRequest, 'existingTags' | 'locale'>;
 
 function listNameKeys(name: string, taxonomy: Taxonomy): string[] {
   return listPhraseForms(name, taxonomy).map((form) => form.replaceAll(' ', ''));
@@ -15,18 +18,28 @@ function findSimilarName(name: string, candidates: string[], taxonomy: Taxonomy)
   );
 }
 
-/** Prefers an existing tag with a similar name, in the user's language or in English, to the taxonomy's name. */
-export function resolveTagName(
-  { existingTags, locale }: { existingTags: { name: string }[]; locale: Locale },
-  getName: (taxonomy: Taxonomy) => string,
-): string {
-  const existingNames = existingTags.map(({ name }) => name);
-  const localizedName = getName(TAXONOMIES[locale]);
+/** Finds the tag whose name is similar to `name`, or was before a rename or a merge. */
+function findExistingName(name: string, tags: NamingContext['existingTags'], taxonomy: Taxonomy): string | undefined {
+  const currentNames = tags.map((tag) => tag.name);
   return (
-    findSimilarName(localizedName, existingNames, TAXONOMIES[locale]) ??
-    findSimilarName(getName(TAXONOMIES.en), existingNames, TAXONOMIES.en) ??
-    localizedName
+    findSimilarName(name, currentNames, taxonomy) ??
+    tags.find(({ formerNameKeys = [] }) => findSimilarName(name, formerNameKeys, taxonomy))?.name
   );
+}
+
+/** Prefers an existing tag with the name in the user's language or in `otherLocales` to the taxonomy's name. */
+export function resolveTagName(
+  { existingTags, locale }: NamingContext,
+  getName: (taxonomy: Taxonomy) => string,
+  otherLocales: readonly Locale[] = ['en'],
+): string {
+  for (const taxonomy of [locale, ...otherLocales].map((candidate) => TAXONOMIES[candidate])) {
+    const existingName = findExistingName(getName(taxonomy), existingTags, taxonomy);
+    if (existingName) {
+      return existingName;
+    }
+  }
+  return getName(TAXONOMIES[locale]);
 }
 
 /** Whether `name` occurs in texts that do not deserve the tag, as "work" and "photo" do. */

@@ -32,7 +32,7 @@ async function suggestTags(encoder: Encoder, request: TaggingRequest): Promise<s
   const topicIds = await selectTopics(encoder, request, weights);
 
   const names = new Set([
-    ...(request.isReceipt ? [resolveFormName(request, 'receipt')] : []),
+    ...(request.isReceipt ? [resolveTagName(request, ({ formNames }) => formNames.receipt, LOCALES)] : []),
     ...selectUserTags(request, weights),
     ...topicIds.map((topicId) => resolveTagName(request, ({ topics }) => topics[topicId].name)),
   ]);
