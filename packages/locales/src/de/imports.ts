@@ -119,7 +119,8 @@ export const imports = {
       duplicate: 'Diese sind schon in deiner Bibliothek oder im Papierkorb oder stehen mehrfach in der Datei.',
       invalid_url:
         'Nur Webseiten lassen sich speichern. Das hier sind Browser-Verknüpfungen, lokale Dateien oder defekte Adressen.',
-      malformed_record: 'Diese Teile der Datei sind beschädigt, oft durch ein verirrtes Komma oder Anführungszeichen.',
+      malformed_record:
+        'Diese Teile der Datei sind beschädigt, oft durch ein verirrtes Komma oder Anführungszeichen. Auch ein Tabellenprogramm kann ihr Datum verändert haben.',
       note_too_long: 'Eine Notiz kann bis zu {{noteLength, number}} Zeichen haben.',
       file_missing: 'Diese Fotos und Dateien fehlen im Export. Exportiere den Chat noch mal mit Medien.',
       file_too_large: 'Fotos, Aufnahmen und Dokumente dürfen bis zu {{megabytes}} MB groß sein.',

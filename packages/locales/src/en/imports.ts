@@ -115,7 +115,8 @@ export const imports = {
     explanations: {
       duplicate: 'These are in your library or Trash already, or appear more than once in the file.',
       invalid_url: 'Only web pages can be saved. These are browser shortcuts, local files or broken addresses.',
-      malformed_record: 'These parts of the file are damaged, often by a stray comma or quotation mark.',
+      malformed_record:
+        'These parts of the file are damaged, often by a stray comma or quotation mark. A spreadsheet may also have rewritten their dates.',
       note_too_long: 'A note can hold up to {{noteLength, number}} characters.',
       file_missing: "These photos and files aren't in the export. Export the chat again and include media.",
       file_too_large: 'A photo, recording or document can be up to {{megabytes}} MB.',

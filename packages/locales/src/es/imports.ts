@@ -118,7 +118,8 @@ export const imports = {
       duplicate: 'Ya están en tu biblioteca o en la papelera, o se repiten en el archivo.',
       invalid_url:
         'Solo se pueden guardar páginas web. Estos son atajos del navegador, archivos locales o direcciones rotas.',
-      malformed_record: 'Estas partes del archivo están dañadas, a menudo por una coma o unas comillas de más.',
+      malformed_record:
+        'Estas partes del archivo están dañadas, a menudo por una coma o unas comillas de más. Una hoja de cálculo también puede haber cambiado sus fechas.',
       note_too_long: 'Una nota puede tener hasta {{noteLength, number}} caracteres.',
       file_missing:
         'Estas fotos y archivos no están en la exportación. Exporta el chat de nuevo e incluye los archivos.',

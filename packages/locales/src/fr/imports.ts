@@ -119,7 +119,8 @@ export const imports = {
       duplicate: 'Ils sont déjà dans ta bibliothèque ou ta corbeille, ou figurent plusieurs fois dans le fichier.',
       invalid_url:
         'Seules les pages web peuvent être enregistrées. Ce sont des raccourcis du navigateur, des fichiers locaux ou des adresses erronées.',
-      malformed_record: 'Ces parties du fichier sont endommagées, souvent par une virgule ou un guillemet en trop.',
+      malformed_record:
+        'Ces parties du fichier sont endommagées, souvent par une virgule ou un guillemet en trop. Un tableur a aussi pu modifier leurs dates.',
       note_too_long: 'Une note peut contenir jusqu’à {{noteLength, number}} caractères.',
       file_missing:
         'Ces photos et fichiers ne sont pas dans l’export. Exporte à nouveau la discussion avec les médias.',

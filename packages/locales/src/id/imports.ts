@@ -114,7 +114,8 @@ export const imports = {
     explanations: {
       duplicate: 'Ini sudah ada di pustaka atau Sampah, atau muncul lebih dari sekali dalam file.',
       invalid_url: 'Hanya halaman web yang bisa disimpan. Ini pintasan browser, file lokal, atau alamat rusak.',
-      malformed_record: 'Bagian file ini rusak, biasanya karena koma atau tanda kutip yang salah tempat.',
+      malformed_record:
+        'Bagian file ini rusak, biasanya karena koma atau tanda kutip yang salah tempat. Spreadsheet juga bisa mengubah tanggalnya.',
       note_too_long: 'Catatan maksimal {{noteLength, number}} karakter.',
       file_missing: 'Foto dan file ini tidak ada dalam ekspor. Ekspor lagi chat-nya dengan media.',
       file_too_large: 'Foto, rekaman, atau dokumen maksimal {{megabytes}} MB.',

@@ -118,7 +118,8 @@ export const imports = {
       duplicate: 'Sono già nella libreria o nel cestino, oppure compaiono più volte nel file.',
       invalid_url:
         'Si possono salvare solo pagine web. Questi sono scorciatoie del browser, file locali o indirizzi non validi.',
-      malformed_record: 'Queste parti del file sono danneggiate, spesso per una virgola o delle virgolette di troppo.',
+      malformed_record:
+        'Queste parti del file sono danneggiate, spesso per una virgola o delle virgolette di troppo. Anche un foglio di calcolo può averne cambiato le date.',
       note_too_long: 'Una nota può avere fino a {{noteLength, number}} caratteri.',
       file_missing: 'Queste foto e questi file non sono nell’esportazione. Esporta di nuovo la chat con i media.',
       file_too_large: 'Una foto, una registrazione o un documento può arrivare a {{megabytes}} MB.',

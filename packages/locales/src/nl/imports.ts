@@ -118,7 +118,7 @@ export const imports = {
       invalid_url:
         'Je kunt alleen webpagina’s bewaren. Dit zijn browsersnelkoppelingen, lokale bestanden of kapotte adressen.',
       malformed_record:
-        'Deze delen van het bestand zijn beschadigd, vaak door een losse komma of een los aanhalingsteken.',
+        'Deze delen van het bestand zijn beschadigd, vaak door een losse komma of een los aanhalingsteken. Ook een spreadsheet kan de datums hebben veranderd.',
       note_too_long: 'Een notitie mag maximaal {{noteLength, number}} tekens hebben.',
       file_missing: 'Deze foto’s en bestanden zitten niet in de export. Exporteer de chat opnieuw met media.',
       file_too_large: 'Een foto, opname of document mag maximaal {{megabytes}} MB zijn.',

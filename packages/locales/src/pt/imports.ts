@@ -118,7 +118,8 @@ export const imports = {
       duplicate: 'Estes já estão na biblioteca ou na lixeira, ou se repetem no arquivo.',
       invalid_url:
         'Só dá para salvar páginas da web. Estes são atalhos do navegador, arquivos locais ou endereços quebrados.',
-      malformed_record: 'Estas partes do arquivo estão danificadas, em geral por uma vírgula ou aspas a mais.',
+      malformed_record:
+        'Estas partes do arquivo estão danificadas, em geral por uma vírgula ou aspas a mais. Uma planilha também pode ter alterado as datas.',
       note_too_long: 'Uma nota pode ter até {{noteLength, number}} caracteres.',
       file_missing: 'Estas fotos e arquivos não estão na exportação. Exporte a conversa de novo com a mídia.',
       file_too_large: 'Uma foto, gravação ou documento pode ter até {{megabytes}} MB.',

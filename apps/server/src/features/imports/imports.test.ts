@@ -145,3 +145,24 @@ describe('the uploaded file', () => {
     expect(await listImportDirectories()).toEqual([]);
   });
 });
+
+describe('a later export of the same link', () => {
+  const buildCsv = (highlights) =>
+    `id,title,note,excerpt,url,folder,tags,created,highlights\n1,Dal,Mine,,https://a.example/,,cooking,,"${highlights}"`;
+  beforeEach(() => importFile(user, buildCsv('Highlight:One')));
+
+  it('adds only its new highlight to the note', async () => {
+    await importFile(user, buildCsv('Highlight:One\nHighlight:Two'));
+
+    expect(await server.listItems(user)).toMatchObject([{ note: 'Mine\n\n“One”\n\n“Two”' }]);
+  });
+
+  it('does not restore the former name of a tag', async () => {
+    const { id } = await server.getTag(user, 'cooking');
+    await server.callApi(user, 'PATCH', `/api/v1/tags/${id}`, { name: 'meals' });
+
+    await importFile(user, buildCsv('Highlight:One'));
+
+    expect(await server.listTags(user)).toMatchObject([{ name: 'meals' }]);
+  });
+});

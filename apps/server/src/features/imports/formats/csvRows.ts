@@ -7,10 +7,10 @@ import type { LinkRecord } from './importRecord.ts';
 
 /** Captures the whole part of "1700000000", "1,700,000,000" and "1.700.000.000,00". */
 const FORMATTED_INTEGER = /^(\d+|\d{1,3}(?:[,.'’\s]\d{2,3})*[,.'’\s]\d{3})(?:[.,]\d{1,2})?$/;
-/** Matches "1.7E+09", which has lost its digits. */
-const SCIENTIFIC_NOTATION = /^\d([.,]\d+)?e\+?\d+$/i;
-/** Matches "9/3/2024 20:06", whose day and month can be in either order. */
-const REGIONAL_DATE = /^\d{1,2}[./-]\d{1,2}[./-]\d{2,4}\b/;
+/** Matches the space of "2023-11-14 9:05", before an hour without its leading zero. */
+const SPACE_BEFORE_SHORT_HOUR = / (?=\d:)/;
+/** A spreadsheet's day number, such as 45244, would read as a time in 1970. */
+const EARLIEST_DATE = new Date('1990-01-01');
 /** Matches the start of each of Raindrop's highlights: "Highlight:The moon". */
 const HIGHLIGHT_PREFIX = /^Highlight:/m;
 
@@ -20,13 +20,7 @@ const tagListSchema = z.array(z.string());
 export type NamedCells = Record<string, string | undefined>;
 
 function getDateCell(row: NamedCells): string {
-  return row.timeadded ?? row.timestamp ?? row.created ?? '';
-}
-
-/** Whether a spreadsheet has rewritten the date so that its value is unknown. */
-export function hasAmbiguousDate(row: NamedCells): boolean {
-  const cell = getDateCell(row);
-  return SCIENTIFIC_NOTATION.test(cell) || REGIONAL_DATE.test(cell);
+  return (row.timeadded ?? row.timestamp ?? row.created ?? '').trim();
 }
 
 function parseDateCell(cell: string): Date | undefined {
@@ -34,8 +28,17 @@ function parseDateCell(cell: string): Date | undefined {
   if (digits) {
     return parseEpochTime(digits);
   }
-  const dateTime = DateTime.fromISO(cell.replaceAll('/', '-').replace(' ', 'T'), { zone: 'utc' });
+  const isoText = cell.replaceAll('/', '-').replace(SPACE_BEFORE_SHORT_HOUR, ' 0').replace(' ', 'T');
+  const dateTime = DateTime.fromISO(isoText, { zone: 'utc' });
   return dateTime.isValid ? dateTime.toJSDate() : undefined;
+}
+
+/** Whether a spreadsheet has rewritten the date so that its value is unknown: "1.7E+09", "9/3/2024". */
+export function hasAmbiguousDate(row: NamedCells): boolean {
+  const cell = getDateCell(row);
+  const date = parseDateCell(cell);
+  const hasValue = /[1-9]/.test(cell);
+  return hasValue && (date === undefined || date < EARLIEST_DATE);
 }
 
 function parseTagsCell(source: LinkSource, cell: string): string[] {

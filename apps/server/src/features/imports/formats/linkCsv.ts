@@ -1,3 +1,4 @@
+import { isChatTranscript } from './chat/chatMessages.ts';
 import { hasAmbiguousDate, toLinkRecord, type NamedCells } from './csvRows.ts';
 import type { LinkSource } from './directories.ts';
 import type { ImportFile } from './importFile.ts';
@@ -32,8 +33,8 @@ function detectSource(columnNames: string[]): LinkSource | undefined {
 
 export function detectCsvLayout(head: string): CsvLayout | undefined {
   for (const [lineIndex, line] of head.split(/\r\n|\n|\r/).entries()) {
-    // The header precedes the first link, whose query can list column names: "?fields=title,url,excerpt".
-    if (line.includes('://')) {
+    // A link or a chat message can list column names too: "?fields=title,url,excerpt". No header follows one.
+    if (line.includes('://') || isChatTranscript(line)) {
       return undefined;
     }
     for (const delimiter of DELIMITERS) {

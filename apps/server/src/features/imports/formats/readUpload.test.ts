@@ -138,6 +138,12 @@ it.each([
   expect(await parseImport(content)).toMatchObject({ source, records: [{ kind: 'link' }] });
 });
 
+it('detects a chat whose message resembles a CSV header', async () => {
+  expect(await parseImport('3/14/25, 9:06 PM - Alex: add title, id, url, created, excerpt')).toMatchObject({
+    source: 'whatsapp',
+  });
+});
+
 describe('a charset declaration', () => {
   it('applies to an HTML file', async () => {
     const html =
@@ -162,6 +168,8 @@ describe('unusable files', () => {
     ['unsupported_encoding', 'a rare charset', '<!DOCTYPE NETSCAPE-Bookmark-file-1><META CHARSET=iso-2022-kr>'],
     ['ambiguous_date', 'only rounded timestamps', POCKET_CSV.replace('1700000000', '1.7E+09')],
     ['ambiguous_date', 'only regional dates', POCKET_CSV.replace('1700000000', '03/04/2024 10:00')],
+    ['ambiguous_date', 'only day numbers', POCKET_CSV.replace('1700000000', '45244.9')],
+    ['ambiguous_date', 'only month names', POCKET_CSV.replace('1700000000', '14-Nov-23')],
     ['file_corrupt', 'a row of 6 MB', POCKET_CSV + 'x'.repeat(6_000_000)],
     ['file_corrupt', 'an attribute of 6 MB', wrapBookmarks(`<DT><A HREF="${'x'.repeat(6_000_000)}`)],
     ['file_corrupt', '30,000 nested lists', wrapBookmarks('<DL>'.repeat(30_000))],

@@ -1,7 +1,7 @@
 import { parse } from 'node:path/posix';
 import type { ImportFile } from '../importFile.ts';
 import type { ChatMessage } from './chatMessages.ts';
-import { ATTACHMENT_LABELS } from './chatWords.ts';
+import { ATTACHMENT_LABELS, OMITTED_MEDIA_WORDS } from './chatWords.ts';
 
 export interface Attachment {
   /** Empty for omitted media whose name the export does not give. */
@@ -16,8 +16,11 @@ export type FindFile = (entryName: string) => ImportFile | undefined;
 
 /** Matches the first line "IMG-20250305-WA0001.jpg (file attached)", and also "Node.js (learn this)". */
 const ANDROID_ATTACHMENT = /^(.{1,255}) \(([^()\n]{1,40})\) *(?:\n|$)/;
-/** Matches the first line "<Media omitted>" in any language, but not "<div>". */
-const ANDROID_OMITTED_MEDIA = /^<(?![a-z]+>)[\p{L}\p{M} ]+> *(?:\n|$)/u;
+/** Matches the first line "<Media omitted>", but not "<Gift ideas>". */
+const ANDROID_OMITTED_MEDIA = new RegExp(
+  String.raw`^<[^<>\n]{0,30}(?:${OMITTED_MEDIA_WORDS.join('|')})[^<>\n]{0,30}> *(?:\n|$)`,
+  'i',
+);
 /** Captures the entry name and the file name in "<attached: 00000004-Train ticket.pdf>". */
 const IOS_ATTACHMENT = /<[^<>\d]{1,30}(\d{8}-([^<>\n]{1,255}?))\s?>/;
 /** Matches "image omitted" in any language. */

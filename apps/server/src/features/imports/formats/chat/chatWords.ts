@@ -43,6 +43,24 @@ export const AFTERNOON_PERIODS = [
   '오후',
 ];
 
+/** Before and after midnight. */
+export const NIGHT_PERIODS = ['रात'];
+
+/** A part of each label that Android writes in angle brackets for omitted media: "<Medien ausgeschlossen>". */
+export const OMITTED_MEDIA_WORDS = [
+  'omit',
+  'medi',
+  'médi',
+  'mídi',
+  'medya',
+  'मीडिया',
+  'الوسائط',
+  'медиа',
+  '媒',
+  'メディア',
+  '미디어',
+];
+
 /** In parentheses after a file name, on Android. */
 export const ATTACHMENT_LABELS = [
   'file attached',

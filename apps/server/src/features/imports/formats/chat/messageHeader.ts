@@ -1,5 +1,5 @@
 import { foldCaseAndAccents } from '@save-search/text';
-import { AFTERNOON_PERIODS, MORNING_PERIODS } from './chatWords.ts';
+import { AFTERNOON_PERIODS, MORNING_PERIODS, NIGHT_PERIODS } from './chatWords.ts';
 
 export interface MessageHeader {
   platform: 'ios' | 'android';
@@ -28,6 +28,9 @@ const HEADER_PATTERNS = [
 /** Unicode's bidirectional controls and the byte order mark. */
 const DIRECTION_MARKS = /[\u061C\u200E\u200F\u202A-\u202E\u2066-\u2069\uFEFF]/g;
 
+/** At night, "9:06" is before midnight and "2:06" after it. */
+const FIRST_EVENING_HOUR = 6;
+
 export function removeDirectionMarks(text: string): string {
   return text.replace(DIRECTION_MARKS, '');
 }
@@ -40,10 +43,12 @@ function parseNumbers(text: string): number[] {
 /** `words` stand before and after the time. Without a day period among them, `hour` is on the 24-hour clock. */
 function toHourOfDay(hour: number, words: string[]): number {
   const periods = words.map((word) => word.toLowerCase().replace(/[.\s]/g, ''));
-  if (periods.some((period) => AFTERNOON_PERIODS.includes(period))) {
+  const hasPeriod = (names: string[]): boolean => periods.some((period) => names.includes(period));
+  const isNight = hasPeriod(NIGHT_PERIODS);
+  if (hasPeriod(AFTERNOON_PERIODS) || (isNight && hour % 12 >= FIRST_EVENING_HOUR)) {
     return (hour % 12) + 12;
   }
-  return periods.some((period) => MORNING_PERIODS.includes(period)) ? hour % 12 : hour;
+  return hasPeriod(MORNING_PERIODS) || isNight ? hour % 12 : hour;
 }
 
 /** Returns undefined if `line`, which has no direction marks, does not start a message. */

@@ -126,6 +126,19 @@ describe('attachments', () => {
   });
 });
 
+it('keeps a note in angle brackets', async () => {
+  expect(await parseRecords(`${ANDROID}<call mum tomorrow>`)).toMatchObject([{ note: '<call mum tomorrow>' }]);
+});
+
+it.each([
+  ['रात 9:06', '21:06'],
+  ['रात 2:06', '02:06'],
+])('reads the Hindi time %s as %s', async (hindiTime, time) => {
+  const [record, expectedRecord] = await parseRecords(`3/14/25, ${hindiTime} - Alex: A\n3/14/25, ${time} - Alex: B`);
+
+  expect(record.createdAt.toISOString()).toBe(expectedRecord.createdAt.toISOString());
+});
+
 describe('properties of the chat parser', () => {
   const PARAMETERS = { seed: 8, numRuns: 100 };
 
