@@ -97,6 +97,8 @@ describe('article text', () => {
 
 describe('markdown', () => {
   it.each([
+    ['code without a code element', '<pre>a_b * 2</pre>', '```\na_b * 2\n```'],
+    ['an angle bracket', '<p>&lt;script&gt; tags run first.</p>', '\\<script> tags run first.'],
     [
       'a relative link',
       '<p>Serve with <a href="soup">soup</a>.</p>',

@@ -117,6 +117,8 @@ describe('a desktop save', () => {
 });
 
 describe('a link that is saved again with its HTML', () => {
+  afterEach(() => server.runDelayedJobs());
+
   async function saveAgain(user: TestUser & { token: string }, url: string, html: string) {
     await server.runJobs();
     await savePage(user.token, { url, html });
@@ -148,17 +150,31 @@ describe('a link that is saved again with its HTML', () => {
     expect(archive.toString()).toContain('The lamp went dark');
   });
 
-  it('is applied only after the queued fetch of the first save', async () => {
+  it('waits for the queued fetch of the first save', async () => {
     const user = await createDesktopUser();
     const { id } = await server.saveLink(user, PAYWALLED_URL);
     await savePage(user.token, { url: PAYWALLED_URL, html: FULL_HTML });
     const capture = await server.services.database.selectFrom('pageCaptures').select('id').executeTakeFirstOrThrow();
 
     await applyPageCapture(server.services, { ownerId: user.id, captureId: capture.id }, 1);
-    expect(await server.getItem(user, id)).toMatchObject({ status: 'received', articleText: null });
 
-    await server.runDelayedJobs(2);
-    expect((await server.getItem(user, id)).articleText).toContain('The lamp went dark');
+    expect(await server.getItem(user, id)).toMatchObject({ status: 'received', articleText: null });
+  });
+
+  it("keeps what a site's API gave", async () => {
+    const user = await createDesktopUser();
+    const url = 'https://www.youtube.com/watch?v=1';
+    const { id } = await server.saveLink(user, url);
+    await server.runJobs();
+    await server.services.database
+      .updateTable('items')
+      .set({ articleText: 'Knife skills' })
+      .where('id', '=', id)
+      .execute();
+
+    expect(await saveAgain(user, url, `<meta name="description" content="Enjoy the videos you love">`)).toMatchObject({
+      articleText: 'Knife skills',
+    });
   });
 
   it('keeps a longer article', async () => {

@@ -8,6 +8,7 @@ import { findActiveUser } from '../accounts/users.ts';
 import { restartProcessing } from '../items/retryItem.ts';
 import { pageStep, storeLinkContent } from '../processing/links/pageStep.ts';
 import { readCapturedPage } from '../processing/links/readPage.ts';
+import { findSite } from '../processing/links/sites.ts';
 import type { StepContext } from '../processing/step.ts';
 import { storeResult } from '../processing/storeResult.ts';
 
@@ -35,7 +36,12 @@ export async function enqueuePageCapture(
 /** Shorter text never replaces the article, because the page may have gone behind a paywall since. */
 async function replaceArticle(context: StepContext, html: Buffer): Promise<void> {
   const { services, item } = context;
-  const content = await readCapturedPage(context, new URL(item.destinationUrl ?? item.url ?? ''), html);
+  const url = new URL(item.destinationUrl ?? item.url ?? '');
+  // The site's API gave better data than its page has.
+  if (findSite(url)?.readUrl && item.articleText) {
+    return;
+  }
+  const content = await readCapturedPage(context, url, html);
   if (!content?.articleText || content.articleText.length < (item.articleText?.length ?? 0)) {
     return;
   }

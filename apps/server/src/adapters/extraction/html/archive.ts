@@ -47,11 +47,30 @@ function flattenTableCells(article: Element): void {
   }
 }
 
+/** The converter fences only a `<pre>` that starts with `<code>`. */
+function wrapPreformattedText(article: Element): void {
+  for (const block of article.querySelectorAll('pre')) {
+    if (block.firstChild?.nodeName !== 'CODE') {
+      const code = article.ownerDocument.createElement('code');
+      code.textContent = block.textContent;
+      block.replaceChildren(code);
+    }
+  }
+}
+
+/** Also escapes "<", which would start an HTML block in the markdown. */
+class MarkdownConverter extends TurndownService {
+  override escape(text: string): string {
+    return super.escape(text).replaceAll('<', '\\<');
+  }
+}
+
 /** Mutates `article`. */
 export function buildArchive(article: Element): ArticleArchive {
   resolveLinks(article);
+  wrapPreformattedText(article);
   flattenTableCells(article);
   const images = renameImages(article);
-  const converter = new TurndownService({ headingStyle: 'atx', codeBlockStyle: 'fenced', bulletListMarker: '-' });
+  const converter = new MarkdownConverter({ headingStyle: 'atx', codeBlockStyle: 'fenced', bulletListMarker: '-' });
   return { markdown: converter.use(gfm).turndown(article.innerHTML), images };
 }

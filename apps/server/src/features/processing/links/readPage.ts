@@ -29,7 +29,8 @@ export async function readPage(
     html: page.body,
     contentType: page.contentType,
     url: page.url,
-    includesArchive: hasPremium(user, services.clock.getNow()),
+    // A lapsed user's existing archive follows the article, because the reader prefers it.
+    includesArchive: hasPremium(user, services.clock.getNow()) || item.archiveKey !== null,
   });
   if (isInterstitial({ savedUrl: new URL(item.url ?? page.url), finalUrl: url, content })) {
     return undefined;
