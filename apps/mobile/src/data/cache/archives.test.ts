@@ -5,6 +5,7 @@ import { createFakeDevice } from '../../../test/fakeDevice';
 import { openDataLayer } from '../../../test/signedInDevice';
 import { loadArchive } from './archives';
 
+const ITEM = { id: 'item-1', updatedAt: '2026-06-02T00:00:00.000Z' };
 const MARKDOWN = '![](loaf.jpg) ![](missing.jpg)';
 const IMAGE_PATH = 'items/item-1/archive-0.image';
 
@@ -21,14 +22,40 @@ const httpServer = createServer((request, response) => {
 beforeAll(() => once(httpServer.listen(0, '127.0.0.1'), 'listening'));
 afterAll(() => httpServer.close().closeAllConnections());
 
+let device;
+let api;
+beforeEach(async () => {
+  device = createFakeDevice({ serverUrl: `http://127.0.0.1:${httpServer.address().port}` });
+  ({ api } = await openDataLayer(device));
+});
+
+function storeTeaser(itemUpdatedAt) {
+  const archive = { markdown: 'Teaser', imageUrls: {}, itemUpdatedAt };
+  return device.files.writeText('items/item-1/archive.json', JSON.stringify(archive));
+}
+
+it.each([
+  [ITEM.updatedAt, 'Teaser'],
+  ['2026-06-01T00:00:00.000Z', MARKDOWN],
+])('with a stored archive of %s returns %j', async (itemUpdatedAt, markdown) => {
+  await storeTeaser(itemUpdatedAt);
+
+  expect(await loadArchive(api, device.files, ITEM)).toMatchObject({ markdown });
+});
+
+it('reads a stored archive that has no timestamp without a network', async () => {
+  await storeTeaser(undefined);
+  device.controls.setNetworkStatus('offline');
+
+  expect(await loadArchive(api, device.files, ITEM)).toMatchObject({ markdown: 'Teaser' });
+});
+
 it('reads an opened archive and its downloaded images without a network', async () => {
-  const device = createFakeDevice({ serverUrl: `http://127.0.0.1:${httpServer.address().port}` });
-  const { api } = await openDataLayer(device);
-  await loadArchive(api, device.files, 'item-1');
+  await loadArchive(api, device.files, ITEM);
   await waitFor(async () => expect(await device.files.readText(IMAGE_PATH)).toBe('pixels'), { timeout: 15_000 });
   device.controls.setNetworkStatus('offline');
 
-  const archive = await loadArchive(api, device.files, 'item-1');
+  const archive = await loadArchive(api, device.files, ITEM);
 
   expect(archive).toEqual({ markdown: MARKDOWN, imageUrls: { 'loaf.jpg': device.files.getUri(IMAGE_PATH) } });
 });

@@ -1,5 +1,5 @@
 import type { Archive } from '@save-search/contract';
-import { useQuery } from '@tanstack/react-query';
+import { skipToken, useQuery } from '@tanstack/react-query';
 import { useCallback, useEffect, useMemo } from 'react';
 import { pinItem, saveReadingPosition } from '../actions/readerActions';
 import { NOT_LIVE, URL_RENEWAL_INTERVAL_MS } from '../api/queryClient';
@@ -34,8 +34,7 @@ export function useReaderContent(requestedId: string): ReaderResult {
 
   const archiveQuery = useQuery({
     queryKey: ['archive', itemId],
-    queryFn: () => loadArchive(api, device.files, itemId),
-    enabled: item?.hasArchive === true,
+    queryFn: item?.hasArchive ? (): Promise<Archive> => loadArchive(api, device.files, item) : skipToken,
     gcTime: 0,
     // At the first reading the images have signed URLs, which would expire during a long article.
     refetchInterval: URL_RENEWAL_INTERVAL_MS,
