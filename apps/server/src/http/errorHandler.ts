@@ -1,5 +1,6 @@
 import type { ErrorResponse } from '@save-search/contract';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { isLostConnectionError } from '../database/connectionErrors.ts';
 import { ApiError } from './apiError.ts';
 
 function toApiError(error: FastifyError, request: FastifyRequest): ApiError {
@@ -11,6 +12,10 @@ function toApiError(error: FastifyError, request: FastifyRequest): ApiError {
   }
   if (error.statusCode !== undefined && error.statusCode < 500 && error.code?.startsWith('FST_')) {
     return new ApiError('invalid_request', error.message);
+  }
+  // The phone keeps its queued changes pending on this code.
+  if (isLostConnectionError(error) || error.code === 'ECONNREFUSED') {
+    return new ApiError('service_unavailable', `Request ${request.id} could not reach a service`);
   }
   return new ApiError('internal_error', `Request ${request.id} failed`);
 }
