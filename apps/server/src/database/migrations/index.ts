@@ -16,6 +16,7 @@ import * as desktop from './015-desktop.ts';
 import * as bulkIndexing from './016-bulk-indexing.ts';
 import * as references from './017-references.ts';
 import * as noteTitles from './018-note-titles.ts';
+import * as legacyQueryKeys from './019-legacy-query-keys.ts';
 
 /** Migrations run in the order of their names, and only forward. */
 export const migrations = {
@@ -37,4 +38,5 @@ export const migrations = {
   '016-bulk-indexing': bulkIndexing,
   '017-references': references,
   '018-note-titles': noteTitles,
+  '019-legacy-query-keys': legacyQueryKeys,
 };

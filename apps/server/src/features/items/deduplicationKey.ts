@@ -24,11 +24,18 @@ function selectsContent(fragment: string): boolean {
   return ROUTE_FRAGMENT.test(fragment) || ID_FRAGMENT.test(fragment);
 }
 
+/** Normalization would decode each byte that is not UTF-8, such as the "%FC" of "M%FCller", to the same character. */
+function protectLegacyBytes(url: URL): string {
+  const hasLegacyBytes = [...url.searchParams.values()].some((value) => value.includes('\uFFFD'));
+  return hasLegacyBytes ? url.href.replaceAll('%', '%25') : url.href;
+}
+
 /** Two URLs with the same key are one page. `items` stores the keys, so a change needs a migration that updates them. */
 export function getUrlKey(url: string): string {
-  const { hostname, hash, href } = new URL(url);
+  const parsedUrl = new URL(url);
+  const { hostname, hash } = parsedUrl;
   const siteParameters = SITE_TRACKING_PARAMETERS.find((site) => site.hostname.test(hostname))?.parameters ?? [];
-  const normalizedUrl = normalizeUrl(href, {
+  const normalizedUrl = normalizeUrl(protectLegacyBytes(parsedUrl), {
     stripProtocol: true,
     stripHash: !selectsContent(hash),
     removeQueryParameters: [...TRACKING_PARAMETERS, ...siteParameters],
