@@ -75,7 +75,7 @@ function compileGrammar(grammar: QueryGrammar): CompiledGrammar {
   };
 }
 
-function getGrammar(locale: Locale): CompiledGrammar {
+export function getGrammar(locale: Locale): CompiledGrammar {
   const grammar = compiledGrammars.get(locale) ?? compileGrammar(QUERY_GRAMMARS[locale]);
   compiledGrammars.set(locale, grammar);
   return grammar;

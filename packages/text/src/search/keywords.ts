@@ -1,6 +1,7 @@
 import type { Locale } from '@save-search/contract';
 import { isStopWord } from './compileGrammar.ts';
-import { listJoinedWords, splitWords } from './tokenizer.ts';
+import { listLiteralWords } from './literalWords.ts';
+import { listJoinedForms, splitWords } from './tokenizer.ts';
 import { describeWordForms, MIN_ROOT_LENGTH } from './wordForms.ts';
 
 export interface Keyword {
@@ -24,15 +25,13 @@ function selectShortestRoots(candidates: string[]): string[] {
 
 /** Returns the distinct words of `text` that are searched for. */
 export function listKeywords(text: string, locale: Locale): Keyword[] {
-  const joinedWordsByWord = new Map(
-    text.split(/\s+/).flatMap((token) => splitWords(token).map((word) => [word, listJoinedWords(token)] as const)),
-  );
-  const allWords = [...joinedWordsByWord.keys()];
-  const contentWords = allWords.filter((word) => !isStopWord(word, locale));
+  const allWords = [...new Set(splitWords(text))];
+  const literalWords = listLiteralWords(text);
+  const contentWords = allWords.filter((word) => literalWords.includes(word) || !isStopWord(word, locale));
   const words = (contentWords.length > 0 ? contentWords : allWords).slice(0, MAX_KEYWORD_COUNT);
 
   return words.map((word, index) => {
-    const spellings = [word, ...(joinedWordsByWord.get(word) ?? [])];
+    const spellings = [word, ...listJoinedForms(word, text)];
     const forms = describeWordForms(word, locale);
     return {
       word,

@@ -86,6 +86,10 @@ describe('parseQuery', () => {
     expect(parseQuery(query, { ...context, locale })).toEqual({ text: '', ...buildRange('2025-06-01', '2025-07-01') });
   });
 
+  it('does not read a Spanish word as an English month', () => {
+    expect(parseQuery('fotos del mar', { ...context, locale: 'es' })).toEqual({ text: 'mar', type: 'photo' });
+  });
+
   it("uses the user's time zone, across a daylight saving change", () => {
     const berlinContext = { ...context, timezone: 'Europe/Berlin', now: new Date('2026-03-29T22:30:00Z') };
 

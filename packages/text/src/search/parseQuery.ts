@@ -1,7 +1,15 @@
 import type { Locale, ParsedQuery } from '@save-search/contract';
 import { findTagNames } from '../capture/hashtags.ts';
 import type { ParseContext } from '../parseContext.ts';
-import { findRuleValue, getGrammars, isStopWord, type CompiledGrammar, type Rule } from './compileGrammar.ts';
+import {
+  findRuleValue,
+  getGrammar,
+  getGrammars,
+  isStopWord,
+  type CompiledGrammar,
+  type Rule,
+} from './compileGrammar.ts';
+import { listLiteralWords, QUOTED_TEXT } from './literalWords.ts';
 import { parseBareDate, parseDateRange, type PhraseMatch } from './parseDateRange.ts';
 import { splitWords } from './tokenizer.ts';
 
@@ -20,13 +28,14 @@ type PhraseParser<Value> = (
 ) => PhraseMatch<Value> | undefined;
 
 const MAX_PHRASE_TOKEN_COUNT = 7;
-/** Quoted text, which is captured, or a run without whitespace. */
-const TOKEN = /(["“„«][^"“”»]*["“”»]?)|\S+/g;
+/** Quoted text, or a run without whitespace. */
+const TOKEN = new RegExp(String.raw`${QUOTED_TEXT.source}|\S+`, 'g');
 
 function splitTokens(query: string): Token[] {
-  return [...query.matchAll(TOKEN)].map(([text, quotedText]) => {
+  return [...query.matchAll(TOKEN)].map(([text]) => {
     const words = splitWords(text);
-    return { text, words, role: quotedText || words.length === 0 ? 'literal' : 'keyword' };
+    const isLiteral = listLiteralWords(text).length === words.length;
+    return { text, words, role: isLiteral ? 'literal' : 'keyword' };
   });
 }
 
@@ -58,8 +67,8 @@ function consumePhrase<Value>(
   tokens: Token[],
   parsePhrase: PhraseParser<Value>,
   context: ParseContext,
+  grammars = getGrammars(context.locale),
 ): Value | undefined {
-  const grammars = getGrammars(context.locale);
   for (const span of listSpans(tokens)) {
     const phrase = span.flatMap((token) => token.words).join(' ');
     const match = grammars.map((grammar) => parsePhrase(phrase, grammar, context)).find(Boolean);
@@ -90,7 +99,8 @@ export function parseQuery(query: string, context: ParseContext): ParsedQuery {
   let dateRange = consumePhrase(tokens, parseDateRange, context);
   if (tag || type) {
     // "2025" is a date in "photos 2025", and a keyword in "tax return 2025".
-    dateRange ??= consumePhrase(tokens, parseBareDate, context);
+    // English is left out, because its "mar" is the sea in "fotos del mar".
+    dateRange ??= consumePhrase(tokens, parseBareDate, context, [getGrammar(context.locale)]);
   }
 
   if (dateRange && !type) {

@@ -89,12 +89,14 @@ export function splitWords(text: string): string[] {
   return splitFoldedText(foldText(text));
 }
 
-/** Returns "wifi" for "Wi-Fi". */
-export function listJoinedWords(text: string): string[] {
-  return splitFoldedText(joinConnectedWords(foldText(text)));
+/** Returns "wifi" for the word "fi" of the text "Wi-Fi in node.js". */
+export function listJoinedForms(word: string, text: string): string[] {
+  const groups: string[] = foldText(text).match(CONNECTED_WORDS) ?? [];
+  const ownGroups = groups.filter((group) => splitFoldedText(group).includes(word));
+  return splitFoldedText(joinConnectedWords(ownGroups.join(' ')));
 }
 
-/** Returns every word that finds `text`: those of `splitWords` and `listJoinedWords`, and the parts of mixed words. */
+/** Returns every word that finds `text`: those of `splitWords`, their joined forms, and the parts of mixed words. */
 export function listSearchableWords(text: string): string[] {
   const foldedText = foldText(text);
   const mixedWordParts = (foldedText.match(MIXED_WORD) ?? []).map(splitMixedWord);
