@@ -42,6 +42,7 @@ describe('refusals', () => {
     ['en', 'late Friday', 'noTime'],
     ['en', 'tomorrow between 2 and 3', 'noTime'],
     ['en', 'the Friday after next', 'noTime'],
+    ['en', 'on Monday and Thursday at 5pm to stretch', 'noTime'],
     ['es', 'el jueves después de yoga', 'noTime'],
     ['pt', 'quinta depois da ioga', 'noTime'],
     ['fr', 'jeudi après le yoga', 'noTime'],

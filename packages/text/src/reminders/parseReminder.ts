@@ -4,6 +4,7 @@ import { normalizeClockTimes } from './clockTimes.ts';
 import { getDateOrder, type DateOrder } from './dateOrder.ts';
 import { joinDurations } from './durations.ts';
 import { findExpression, hasHour, type TimeExpression } from './findExpression.ts';
+import { findPhraseAt, parsePhrases } from './phrases.ts';
 import { extractReminderText, findCommandTokens } from './reminderText.ts';
 import { resolveDueTime } from './resolveDueTime.ts';
 import { isInSpans, splitTokens, type Token } from './tokens.ts';
@@ -60,6 +61,19 @@ function interpretTokens(tokens: Token[], vocabulary: Vocabulary, now: DateTime,
   };
 }
 
+/** In "tomorrow that the meeting is at 3", only the words before "that" are the due time. */
+function interpretText(tokens: Token[], vocabulary: Vocabulary, now: DateTime, dateOrder: DateOrder): Interpretation {
+  const connectors = parsePhrases(vocabulary.statementConnectors ?? '');
+  const statementIndex = tokens.findIndex((_, index) => findPhraseAt(tokens, index, connectors));
+  if (statementIndex > 0) {
+    const opening = interpretTokens(tokens.slice(0, statementIndex), vocabulary, now, dateOrder);
+    if (opening.wordCount === statementIndex) {
+      return opening;
+    }
+  }
+  return interpretTokens(tokens, vocabulary, now, dateOrder);
+}
+
 /** Resolves plain words in the user's language or English, with or without "remind me", to a time after `context.now`. */
 export function parseReminder(text: string, context: ParseContext): ParsedReminder {
   const now = DateTime.fromJSDate(context.now, { zone: context.timezone });
@@ -68,7 +82,7 @@ export function parseReminder(text: string, context: ParseContext): ParsedRemind
   const tokens = allTokens.filter((token) => !commandTokens.includes(token));
 
   const interpretations = listVocabularies(context.locale).map((vocabulary) =>
-    interpretTokens(tokens, vocabulary, now, getDateOrder(context)),
+    interpretText(tokens, vocabulary, now, getDateOrder(context)),
   );
   if (interpretations.some(({ isRecurring }) => isRecurring)) {
     return { status: 'recurring' };

@@ -132,7 +132,14 @@ it.each([
   ['at 5pm to move the Friday call', '2027-01-06 17:00', 'move the Friday call'],
   ['tomorrow to cancel the 5pm meeting', '2027-01-07 09:00', 'cancel the 5pm meeting'],
   ['tomorrow to call Jan at 5pm', '2027-01-07 17:00', 'call Jan'],
+  ['tomorrow that the meeting is at 3', '2027-01-07 09:00', 'the meeting is at 3'],
   ['to call April at 5pm', '2027-01-06 17:00', 'call April'],
 ])('leaves the date-like words of "%s" in the text', (message, localDueAt, text) => {
   expect(parseAt(`remind me ${message}`)).toMatchObject({ localDueAt, text });
+});
+
+it('takes the day after "set a reminder for" as the due day', () => {
+  expect(parseAt('set a reminder for Thursday to buy a cake for the party on Saturday')).toMatchObject({
+    localDueAt: '2027-01-07 09:00',
+  });
 });

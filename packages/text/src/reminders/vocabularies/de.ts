@@ -4,6 +4,7 @@ import type { Vocabulary } from './vocabulary.ts';
 export const de: Vocabulary = {
   commands: 'erinnere mich, erinner mich, bitte erinnere mich',
   connectors: 'daran, dran, dass, an, bitte',
+  statementConnectors: 'dass',
   namedDays: `Weihnachten, Heiligabend, Silvester, Neujahr, Ostern, Karfreitag, Ostersonntag, Ostermontag, Pfingsten,
     Nikolaus, Halloween, Valentinstag, Muttertag, Vatertag, Feiertag, Zahltag, meinem Geburtstag, ihrem Geburtstag,
     seinem Geburtstag, am Geburtstag, Hochzeitstag, Vortag, Frühling, Sommer, Herbst, Winter`,

@@ -1,8 +1,9 @@
 import type { Vocabulary } from './vocabulary.ts';
 
 export const en: Vocabulary = {
-  commands: 'remind me, please remind me, can you remind me, set a reminder',
+  commands: 'remind me, please remind me, can you remind me, set a reminder, set a reminder for',
   connectors: 'to, about, that, of, please',
+  statementConnectors: 'that',
   namedDays: `Christmas, Christmas Eve, Xmas, Xmas Eve, Boxing Day, New Year, New Years, New Year's, New Years Eve,
     New Year's Eve, NYE, Easter, Easter Sunday, Easter Monday, Easter weekend, Good Friday, Palm Sunday,
     Ash Wednesday, Black Friday, Cyber Monday, Thanksgiving, Halloween, Valentines, Valentine's, Mothers Day,

@@ -5,6 +5,7 @@ export const fr: Vocabulary = {
   commands: 'rappelle-moi, rappelez-moi, rappelle-le-moi, fais-moi penser',
   uses24HourClock: true,
   connectors: "de, d', que, qu', à",
+  statementConnectors: "que, qu'",
   namedDays: `Noël, réveillon, Nouvel An, jour de l'an, Pâques, lundi de Pâques, dimanche de Pâques, Vendredi saint,
     Pentecôte, lundi de Pentecôte, Toussaint, Saint-Valentin, Halloween, fête des mères, fête des pères, jour de paie,
     mon anniversaire, son anniversaire, notre anniversaire, la veille, le lendemain, printemps, été, automne, hiver`,

@@ -5,6 +5,7 @@ export const id: Vocabulary = {
   commands:
     'ingatkan saya, ingatkan aku, ingatkan, ingetin aku, ingetin, tolong ingatkan saya, tolong ingatkan aku, tolong ingatkan',
   connectors: 'untuk, buat, tentang, bahwa',
+  statementConnectors: 'bahwa',
   namedDays: `Natal, Tahun Baru, Lebaran, Idul Fitri, Idul Adha, Ramadan, Imlek, Nyepi, Waisak, Paskah, Jumat Agung,
     gajian, ulang tahun, ulang tahun saya, ulang tahunku, ultah, hari libur, sehari sebelum, sehari setelah`,
   dayPrepositions: 'pada, pas, waktu',

@@ -4,6 +4,7 @@ import type { Vocabulary } from './vocabulary.ts';
 export const it: Vocabulary = {
   commands: 'ricordami, ricordamelo, avvisami',
   connectors: 'di, che',
+  statementConnectors: 'che',
   namedDays: `Natale, vigilia, Capodanno, Epifania, Pasqua, Pasquetta, Venerdì Santo, domenica di Pasqua, Ferragosto,
     San Valentino, Halloween, festa della mamma, festa del papà, giorno di paga, mio compleanno, suo compleanno,
     anniversario, giorno prima, giorno dopo, primavera, estate, autunno, inverno`,

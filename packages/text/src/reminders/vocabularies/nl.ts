@@ -4,6 +4,7 @@ import type { Vocabulary } from './vocabulary.ts';
 export const nl: Vocabulary = {
   commands: 'herinner me, herinner mij, help me herinneren',
   connectors: 'eraan, aan, om, dat',
+  statementConnectors: 'dat',
   namedDays: `Kerst, Kerstmis, kerstavond, eerste kerstdag, tweede kerstdag, oud en nieuw, oudjaar, nieuwjaar, Pasen,
     Goede Vrijdag, Pinksteren, Koningsdag, Sinterklaas, Valentijnsdag, Moederdag, Vaderdag, betaaldag, verjaardag,
     mijn verjaardag, trouwdag, dag voor, dag na, lente, zomer, herfst, winter`,

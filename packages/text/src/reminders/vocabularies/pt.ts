@@ -4,6 +4,7 @@ import type { Vocabulary } from './vocabulary.ts';
 export const pt: Vocabulary = {
   commands: 'me lembre, me lembra, lembre-me, lembra-me, me avise, me avisa',
   connectors: 'de, que, sobre, para',
+  statementConnectors: 'que',
   namedDays: `Natal, Ano Novo, Réveillon, Páscoa, Carnaval, Sexta-feira Santa, domingo de Páscoa, dia das mães,
     dia dos pais, dia dos namorados, dia do pagamento, feriado, aniversário, meu aniversário, véspera, dia anterior,
     dia seguinte, primavera, verão, outono, inverno`,

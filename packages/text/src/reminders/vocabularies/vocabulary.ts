@@ -8,9 +8,11 @@ export interface Vocabulary {
   uses24HourClock?: boolean;
   /** Words that introduce the reminder's text: "to", "about". */
   connectors: string;
+  /** Those connectors that introduce a statement, whose own time is not the due time: "that". */
+  statementConnectors?: string;
   /** Days and seasons whose date is unknown, so a reminder that is due on one is refused: "Christmas", "birthday". */
   namedDays: string;
-  /** Words that make one of `namedDays` the due day: "before Christmas". They follow it if `isVerbFinal` is set. */
+  /** Words that make one of `namedDays` the due day: "by Christmas". They follow it if `isVerbFinal` is set. */
   dayPrepositions: string;
   /** Like `dayPrepositions`, but before the reminder's text they make any word a day: "on Founders' Day". */
   dayIntroducers: string;
