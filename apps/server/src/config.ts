@@ -19,6 +19,11 @@ const publicUrlSchema = httpUrlSchema
   .refine((url) => url.pathname === '/', 'Expected a URL without a path')
   .transform((url) => url.origin);
 
+const proxySchema = z.union(
+  [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.enum(['loopback', 'linklocal', 'uniquelocal'])],
+  'Expected an IP address, a CIDR range, loopback, linklocal or uniquelocal',
+);
+
 const configSchema = z.object({
   DATABASE_URL: textSchema.regex(/^postgres(ql)?:\/\//, 'Expected a postgres:// URL'),
   PUBLIC_URL: publicUrlSchema,
@@ -37,8 +42,10 @@ const configSchema = z.object({
   WHATSAPP_API_URL: httpUrlSchema.default('https://graph.facebook.com/v26.0'),
   PORT: z.coerce.number().int().min(1).max(65_535).default(3000),
   SERVER_ROLE: z.enum(['all', 'api', 'worker']).default('all'),
-  TRUSTED_PROXIES: listSchema.default(['loopback']),
-  LINK_FETCH_ALLOWED_ADDRESSES: listSchema.pipe(z.array(z.union([z.ipv4(), z.ipv6()]))).default([]),
+  TRUSTED_PROXIES: listSchema.pipe(z.array(proxySchema)).default(['loopback']),
+  LINK_FETCH_ALLOWED_ADDRESSES: listSchema
+    .pipe(z.array(z.union([z.ipv4(), z.ipv6()], 'Expected an IP address')))
+    .default([]),
   IOS_APP_ID: textSchema.optional(),
   ANDROID_PACKAGE_NAME: textSchema.optional(),
   ANDROID_CERTIFICATE_FINGERPRINTS: listSchema.optional(),

@@ -1,3 +1,4 @@
+import { accessSync, constants, mkdirSync } from 'node:fs';
 import { isFfmpegInstalled } from './adapters/extraction/ffmpeg.ts';
 import { ConfigError, readConfig, type Config } from './config.ts';
 import { connectDatabase } from './database/database.ts';
@@ -13,6 +14,15 @@ const SHUTDOWN_TIMEOUT_MS = 20_000;
 
 const logger = createLogger('info');
 
+function createMediaDirectory(path: string): void {
+  try {
+    mkdirSync(path, { recursive: true });
+    accessSync(path, constants.W_OK);
+  } catch (error) {
+    throw new ConfigError(`MEDIA_DIRECTORY is not writable: ${String(error)}`);
+  }
+}
+
 /** The problems are written as plain text, because a person reads them while setting the server up. */
 function loadConfig(): Config {
   try {
@@ -20,6 +30,7 @@ function loadConfig(): Config {
     if (!isFfmpegInstalled()) {
       throw new ConfigError('ffmpeg and ffprobe must be on PATH. Install the ffmpeg package.');
     }
+    createMediaDirectory(config.MEDIA_DIRECTORY);
     return config;
   } catch (error) {
     if (!(error instanceof ConfigError)) {

@@ -1,4 +1,4 @@
-import { findMediaType } from '../../src/adapters/messenger/mediaTypes.ts';
+import { getMediaType } from '../../src/adapters/messenger/mediaTypes.ts';
 import {
   buildLocationMessage,
   buildMediaMessage,
@@ -15,7 +15,7 @@ export function toWebhookMessage({ phone, content, isForwarded, quotedMessageId 
       return buildTextMessage({ ...fields, body: content.text });
     case 'file': {
       const { fileId, mimeType, caption } = content;
-      const type = findMediaType(mimeType, content.sizeBytes) ?? 'document';
+      const type = getMediaType(mimeType, content.sizeBytes);
       // WhatsApp delivers the name of a document only.
       const fileName = type === 'document' ? content.fileName : undefined;
       return buildMediaMessage({ ...fields, type, mediaId: fileId, mimeType, fileName, caption });

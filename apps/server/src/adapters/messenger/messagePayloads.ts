@@ -1,5 +1,5 @@
 import { shortenText, truncateText } from '@save-search/text';
-import { findMediaType } from './mediaTypes.ts';
+import { getMediaType } from './mediaTypes.ts';
 import type { ListRow, OutboundContent, OutboundFile, OutboundMessage, OutboundTemplate } from './messengerGateway.ts';
 
 const MAX_BODY_LENGTH = 4096;
@@ -43,7 +43,7 @@ export function buildEnvelope({ recipient, quotedMessageId, reference }: Outboun
 }
 
 export function buildFilePayload(file: OutboundFile, mediaId: string): object {
-  const type = findMediaType(file.mimeType, file.content.length) ?? 'document';
+  const type = getMediaType(file.mimeType, file.content.length);
   const caption = type === 'audio' ? undefined : limitLength(file.caption, MAX_CAPTION_LENGTH) || undefined;
   return { type, [type]: { id: mediaId, caption, filename: type === 'document' ? file.fileName : undefined } };
 }

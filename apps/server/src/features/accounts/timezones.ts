@@ -4,6 +4,13 @@ import { IANAZone } from 'luxon';
 
 /** Matches "GMT+05:30" and "GMT+0530", and captures "+05" and "30". */
 const UTC_OFFSET = /^(?:GMT|UTC)?([+-]\d\d):?(\d\d)$/;
+const SUPPORTED_NAMES = Intl.supportedValuesOf('timeZone');
+
+/** `Intl` and many phones know a renamed zone by its former name: "Asia/Calcutta" gives "Asia/Kolkata". */
+function getCurrentName(name: string): string {
+  const targetName = getTimezone(name)?.aliasOf;
+  return targetName && SUPPORTED_NAMES.includes(name) && !SUPPORTED_NAMES.includes(targetName) ? targetName : name;
+}
 
 /** Returns a zone that has `offset` all year. Etc zones come first, because a country implies formats and a currency. */
 function findFixedTimezone(offset: string): string | undefined {
@@ -17,17 +24,11 @@ function findFixedTimezone(offset: string): string | undefined {
 export function resolveDeviceTimezone(deviceTimezone: string): string {
   const [, hours, minutes] = UTC_OFFSET.exec(deviceTimezone) ?? [];
   const name = hours ? findFixedTimezone(`${hours}:${minutes}`) : deviceTimezone;
-  return name && IANAZone.isValidZone(name) ? name : 'UTC';
+  return name && IANAZone.isValidZone(name) ? getCurrentName(name) : 'UTC';
 }
 
-/** `Intl` lists a renamed zone under its former name, such as Asia/Calcutta for Asia/Kolkata. */
 function listTimezoneNames(): string[] {
-  const supportedNames = Intl.supportedValuesOf('timeZone');
-  const currentNames = supportedNames.map((name) => {
-    const targetName = getTimezone(name)?.aliasOf;
-    return targetName && !supportedNames.includes(targetName) ? targetName : name;
-  });
-  return [...new Set(['UTC', ...currentNames])];
+  return [...new Set(['UTC', ...SUPPORTED_NAMES.map(getCurrentName)])];
 }
 
 /** The phone cannot list them itself: Hermes has neither `Intl.supportedValuesOf` nor `Intl.DisplayNames`. */
