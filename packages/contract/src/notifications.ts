@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { Endpoint } from './endpoint.ts';
-import { emptyResponse } from './primitives.ts';
+import { emptyResponse, idSchema } from './primitives.ts';
 
 const MAX_TOKEN_LENGTH = 1024;
 
@@ -14,8 +14,13 @@ const pushDeviceSchema = z.discriminatedUnion('provider', [
 ]);
 export type PushDevice = z.infer<typeof pushDeviceSchema>;
 
-/** A push carries it as `kind`, beside the `itemId` of a reminder's item. */
-export type NoticeKind = 'reminder' | 'digest' | 'monthly_summary' | 'lapse';
+/** The custom keys of a push. `itemId` is the item of a reminder. */
+export const pushDataSchema = z.object({
+  kind: z.enum(['reminder', 'digest', 'monthly_summary', 'lapse']),
+  itemId: idSchema.optional(),
+});
+export type PushData = z.infer<typeof pushDataSchema>;
+export type NoticeKind = PushData['kind'];
 
 export const registerPushDeviceEndpoint = {
   method: 'PUT',

@@ -1,7 +1,5 @@
+import type { PushDevice } from '@save-search/contract';
 import type { Unsubscribe } from './unsubscribe';
-
-type PushRegistration =
-  { provider: 'apns'; token: string; apnsEnvironment: 'sandbox' | 'production' } | { provider: 'fcm'; token: string };
 
 /** The custom keys that the server sent with a notification. Example: `{ itemId }`. */
 export type NotificationData = Record<string, unknown>;
@@ -11,8 +9,8 @@ export interface Push {
    * Returns null if notifications are not allowed or the build has no push credentials. It never prompts.
    * Tokens change, so call it on each launch.
    */
-  registerDevice(): Promise<PushRegistration | null>;
-  /** Returns the data of the notification whose tap launched the app, if any. */
+  registerDevice(): Promise<PushDevice | null>;
+  /** Returns the data of the notification whose tap launched the app, if any, on the first call only. */
   getInitialNotification(): Promise<NotificationData | null>;
   /** Reports the notifications that are tapped while the app runs. */
   subscribeToNotificationTaps(listener: (data: NotificationData) => void): Unsubscribe;

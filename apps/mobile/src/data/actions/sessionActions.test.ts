@@ -67,6 +67,14 @@ it('starts signed out with its unsynced changes if the token cannot be decrypted
   expect(restartedPhone.listTitles()).toEqual(['Buy stamps']);
 });
 
+it('asks a returning user with a digest for the notification permission', async () => {
+  await server.updateUser(user, { digestEnabled: true });
+
+  await signInAs(user.email);
+
+  expect(device.permissions.requestPermission).toHaveBeenCalledWith('notifications');
+});
+
 it('revokes the session at sign-out', async () => {
   await signOut(phone);
 

@@ -1,4 +1,5 @@
 import { createSessionEndpoint, type Session, type SessionRequest } from '@save-search/contract';
+import { PUSH_REGISTRATION_QUERY_KEY } from '../api/queryClient';
 import { clearCache } from '../cache/itemWrites';
 import type { DataLayer } from '../dataLayer';
 import { queueRevocation, sendRevocation } from '../sync/revocation';
@@ -13,6 +14,15 @@ async function clearUserData(data: DataLayer): Promise<void> {
   await data.session.saveAccount(null);
 }
 
+/** A returning user skips onboarding, which would ask for the permission. */
+async function prepareNotifications({ device, queryClient }: DataLayer, { user, isNewUser }: Session): Promise<void> {
+  if (!isNewUser && (user.digestEnabled || user.plan === 'premium')) {
+    await device.permissions.requestPermission('notifications');
+  }
+  // This repeats the push registration, which belongs to a session.
+  await queryClient.invalidateQueries({ queryKey: PUSH_REGISTRATION_QUERY_KEY });
+}
+
 export async function signIn(data: DataLayer, request: SessionRequest): Promise<Session> {
   const session = await data.api.callEndpoint(createSessionEndpoint, { body: request });
 
@@ -25,6 +35,7 @@ export async function signIn(data: DataLayer, request: SessionRequest): Promise<
   await data.preferences.saveState({ isOnboardingDone: !session.isNewUser });
   await data.session.saveAccount(session.user);
   await data.session.saveSessionToken(session.sessionToken);
+  prepareNotifications(data, session).catch(data.device.monitoring.reportError);
   return session;
 }
 

@@ -6,6 +6,8 @@ import { hasErrorCode } from './errors';
 /** The `refetchInterval` of a query that returns signed URLs, which are valid for at least 15 minutes. */
 export const URL_RENEWAL_INTERVAL_MS = 14 * 60_000;
 
+export const PUSH_REGISTRATION_QUERY_KEY = ['pushRegistration'];
+
 export function createQueryClient(): QueryClient {
   // Without a network a request fails with an `OfflineError` that screens can show, instead of pausing.
   // The sync engine invalidates queries when the connection returns.

@@ -1,6 +1,6 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { PUSH_REGISTRATION_QUERY_KEY } from '../../data/api/queryClient';
 import { useDevice } from '../../device/DeviceProvider';
-import { PUSH_REGISTRATION_QUERY_KEY } from './usePushRegistration';
 
 export interface NotificationPrompt {
   requestPermission: () => void;

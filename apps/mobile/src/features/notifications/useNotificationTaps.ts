@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { idSchema } from '@save-search/contract';
+import { pushDataSchema } from '@save-search/contract';
 import { useEffect, useEffectEvent } from 'react';
 import { useDevice } from '../../device/DeviceProvider';
 import type { NotificationData } from '../../device/push';
@@ -12,11 +12,11 @@ export function useNotificationTaps(): void {
   const openDrawerScreen = useDrawerNavigation();
 
   const openNotification = useEffectEvent((data: NotificationData | null) => {
-    const itemId = idSchema.safeParse(data?.itemId).data;
+    const { kind, itemId } = pushDataSchema.safeParse(data).data ?? {};
     if (itemId) {
       return navigation.navigate('ItemDetail', { itemId });
     }
-    switch (data?.kind) {
+    switch (kind) {
       case 'reminder':
         return openDrawerScreen({ screen: 'Reminders', params: { tab: 'past' } });
       case 'digest':

@@ -1,14 +1,12 @@
-import { registerPushDeviceEndpoint } from '@save-search/contract';
+import { registerPushDeviceEndpoint, unregisterPushDeviceEndpoint } from '@save-search/contract';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { NOT_LIVE } from '../../data/api/queryClient';
+import { NOT_LIVE, PUSH_REGISTRATION_QUERY_KEY } from '../../data/api/queryClient';
 import { useApiClient } from '../../data/hooks/useEndpoint';
 import { useDevice } from '../../device/DeviceProvider';
 import { subscribeToForeground } from '../../device/foreground';
 
-export const PUSH_REGISTRATION_QUERY_KEY = ['pushRegistration'];
-
-/** Gives the server this device's push token. It is a query so that a failure is repeated on reconnect. */
+/** Registers or removes this device's push token. It is a query so that a failure is repeated on reconnect. */
 export function usePushRegistration(): void {
   const { push } = useDevice();
   const api = useApiClient();
@@ -19,6 +17,8 @@ export function usePushRegistration(): void {
       const registration = await push.registerDevice();
       if (registration) {
         await api.callEndpoint(registerPushDeviceEndpoint, { body: registration });
+      } else {
+        await api.callEndpoint(unregisterPushDeviceEndpoint, {});
       }
       return registration;
     },

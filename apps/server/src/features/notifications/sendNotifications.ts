@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import type { PushData } from '@save-search/contract';
 import { getTranslator } from '@save-search/locales';
 import { shortenText } from '@save-search/text';
 import type { Transaction } from '../../database/database.ts';
@@ -31,7 +32,7 @@ function buildDraft(id: string, { user, notice, reminderId }: NotificationReques
     pushMessage: {
       title: push.title,
       body: shortenText(push.body, MAX_PUSH_BODY_LENGTH),
-      data: { kind: notice.kind, ...(itemId && { itemId }) },
+      data: { kind: notice.kind, ...(itemId && { itemId }) } satisfies PushData,
     },
   };
 }

@@ -4,14 +4,17 @@ import { useTranslation } from 'react-i18next';
 import { useRefreshAccount } from '../../../data/hooks/useAccount';
 import { useApiClient } from '../../../data/hooks/useEndpoint';
 import { RequestSheet } from '../../../ui';
+import { useNotificationPrompt } from '../../notifications/useNotificationPrompt';
 
 export function UnlinkSheet(sheetProps: { isVisible: boolean; onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const api = useApiClient();
   const refreshAccount = useRefreshAccount();
+  const { requestPermission } = useNotificationPrompt();
 
   async function unlinkMessenger(): Promise<void> {
     await api.callEndpoint(unlinkMessengerEndpoint, {});
+    requestPermission();
     await refreshAccount.mutateAsync();
   }
 
