@@ -2,6 +2,7 @@ import { createDrawerNavigator, type DrawerContentComponentProps } from '@react-
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
+import { useDuplicateToast } from '../features/addItem/useDuplicateToast';
 import { DrawerContent } from '../features/drawer/DrawerContent';
 import { ImportScreen } from '../features/imports/ImportScreen';
 import { LibraryScreen } from '../features/library/LibraryScreen';
@@ -33,6 +34,7 @@ export function MainNavigator(): ReactElement {
   usePendingLink();
   usePushRegistration();
   useNotificationTaps();
+  useDuplicateToast();
 
   return (
     <Drawer.Navigator

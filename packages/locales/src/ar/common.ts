@@ -3,6 +3,7 @@ export const common = {
   back: 'رجوع',
   cancel: 'إلغاء',
   notNow: 'ليس الآن',
+  open: 'فتح',
   clearSearch: 'مسح البحث',
   close: 'إغلاق',
   copied: 'تم النسخ',

@@ -3,6 +3,7 @@ export const common = {
   back: 'Zurück',
   cancel: 'Abbrechen',
   notNow: 'Nicht jetzt',
+  open: 'Öffnen',
   clearSearch: 'Suche löschen',
   close: 'Schließen',
   copied: 'Kopiert',

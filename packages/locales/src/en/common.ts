@@ -3,6 +3,7 @@ export const common = {
   back: 'Back',
   cancel: 'Cancel',
   notNow: 'Not now',
+  open: 'Open',
   clearSearch: 'Clear search',
   close: 'Close',
   copied: 'Copied',

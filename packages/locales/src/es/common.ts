@@ -3,6 +3,7 @@ export const common = {
   back: 'Atrás',
   cancel: 'Cancelar',
   notNow: 'Ahora no',
+  open: 'Abrir',
   clearSearch: 'Borrar búsqueda',
   close: 'Cerrar',
   copied: 'Copiado',

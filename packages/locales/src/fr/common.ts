@@ -3,6 +3,7 @@ export const common = {
   back: 'Retour',
   cancel: 'Annuler',
   notNow: 'Pas maintenant',
+  open: 'Ouvrir',
   clearSearch: 'Effacer la recherche',
   close: 'Fermer',
   copied: 'Copié',

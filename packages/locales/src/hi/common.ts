@@ -3,6 +3,7 @@ export const common = {
   back: 'वापस',
   cancel: 'रद्द करें',
   notNow: 'अभी नहीं',
+  open: 'खोलें',
   clearSearch: 'खोज मिटाएँ',
   close: 'बंद करें',
   copied: 'कॉपी हो गया',

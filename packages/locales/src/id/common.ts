@@ -3,6 +3,7 @@ export const common = {
   back: 'Kembali',
   cancel: 'Batal',
   notNow: 'Nanti saja',
+  open: 'Buka',
   clearSearch: 'Hapus pencarian',
   close: 'Tutup',
   copied: 'Disalin',

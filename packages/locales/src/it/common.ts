@@ -3,6 +3,7 @@ export const common = {
   back: 'Indietro',
   cancel: 'Annulla',
   notNow: 'Non ora',
+  open: 'Apri',
   clearSearch: 'Cancella ricerca',
   close: 'Chiudi',
   copied: 'Copiato',

@@ -3,6 +3,7 @@ export const common = {
   back: 'Terug',
   cancel: 'Annuleren',
   notNow: 'Niet nu',
+  open: 'Openen',
   clearSearch: 'Zoekopdracht wissen',
   close: 'Sluiten',
   copied: 'Gekopieerd',

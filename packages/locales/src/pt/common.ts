@@ -3,6 +3,7 @@ export const common = {
   back: 'Voltar',
   cancel: 'Cancelar',
   notNow: 'Agora não',
+  open: 'Abrir',
   clearSearch: 'Limpar busca',
   close: 'Fechar',
   copied: 'Copiado',

@@ -1,6 +1,6 @@
-import type { ErrorCode } from '@save-search/contract';
+import type { ErrorCode, ItemKey } from '@save-search/contract';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useEffect, useEffectEvent, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { discardEntry, updateEntry } from '../cache/outboxWrites';
 import { OLDER_PAGES_KEY } from '../cache/uncachedItems';
@@ -59,6 +59,21 @@ export function useUnsyncedChangeCount(): number {
 /** Runs from 0 to 1 while the item's file is uploaded, and is null otherwise. */
 export function useUploadProgress(itemId: string): number | null {
   return useStore(useDataLayer().activity, ({ upload }) => (upload?.itemId === itemId ? upload.fraction : null));
+}
+
+/** Calls `listener` with the existing item when the server finds that a save is a duplicate. */
+export function useDuplicateListener(listener: (existingItem: ItemKey) => void): void {
+  const { activity } = useDataLayer();
+  const handleDuplicate = useEffectEvent(listener);
+  useEffect(
+    () =>
+      activity.subscribe(({ lastDuplicate }, previousActivity) => {
+        if (lastDuplicate && lastDuplicate !== previousActivity.lastDuplicate) {
+          handleDuplicate(lastDuplicate);
+        }
+      }),
+    [activity],
+  );
 }
 
 /** For pull to refresh: syncs now and reads the mounted queries again. */

@@ -29,7 +29,10 @@ async function recordSuccess(context: SyncContext, sentEntry: OutboxEntry, item:
   const isUpload = sentEntry.change.kind === 'upload';
   const isDuplicate = item.id !== sentEntry.itemId;
   if (isDuplicate) {
-    activity.setState(({ remappedIds }) => ({ remappedIds: { ...remappedIds, [sentEntry.itemId]: item.id } }));
+    activity.setState(({ remappedIds }) => ({
+      remappedIds: { ...remappedIds, [sentEntry.itemId]: item.id },
+      lastDuplicate: { id: item.id, createdAt: item.createdAt },
+    }));
   }
 
   await cache.writeBatch(async ({ itemRecords, outbox }) => {

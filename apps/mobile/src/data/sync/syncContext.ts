@@ -1,3 +1,4 @@
+import type { ItemKey } from '@save-search/contract';
 import type { QueryClient } from '@tanstack/react-query';
 import type { StoreApi } from 'zustand/vanilla';
 import type { DeviceServices } from '../../device/deviceServices';
@@ -17,9 +18,17 @@ export interface SyncActivity {
   upload: { itemId: string; fraction: number } | null;
   /** The ID of the existing item, by the local ID of each save that was a duplicate of it. */
   remappedIds: Record<string, string>;
+  /** The existing item of the latest such save. */
+  lastDuplicate: ItemKey | null;
 }
 
-export const INITIAL_SYNC_ACTIVITY: SyncActivity = { isOffline: false, syncError: null, upload: null, remappedIds: {} };
+export const INITIAL_SYNC_ACTIVITY: SyncActivity = {
+  isOffline: false,
+  syncError: null,
+  upload: null,
+  remappedIds: {},
+  lastDuplicate: null,
+};
 
 export interface SyncContext {
   activity: StoreApi<SyncActivity>;

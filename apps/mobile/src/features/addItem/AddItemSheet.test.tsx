@@ -75,3 +75,12 @@ it('offers Open Settings instead of the camera after a denial', async () => {
   expect(device.permissions.openSettings).toHaveBeenCalled();
   expect(device.filePickers.takePhoto).not.toHaveBeenCalled();
 });
+
+it('says when a duplicate link was first saved', async () => {
+  await server.saveLink(user, 'https://kitchen.example/tart', { createdAt: '2025-06-14T12:00:00.000Z' });
+  await openAddSheet('https://kitchen.example/tart');
+
+  await pressText('Save link');
+
+  expect(await screen.findByText(/^You first saved this on .*2025/)).toBeOnTheScreen();
+});
