@@ -6,7 +6,7 @@ const LETTER = /\p{L}/u;
 /** Splits "a b" into "a", " " and "b". */
 const CAPTURED_WHITESPACE = /(\s+)/;
 /** Matches the comma of "#diet," and the full stop of "#diet.", but neither on its own. */
-const TAG_SEPARATOR = /(?<=.)[,.]$/;
+const TAG_SEPARATOR = /(?<=.)[,.،।]$/;
 
 /** A name needs a letter: "#42" is a number. */
 function parseTagName(word: string): string | undefined {
@@ -35,8 +35,11 @@ function isTagLine(line: string): boolean {
   return line.trim() !== '' && removeTrailingTags(line) === '';
 }
 
-/** Removes the trailing tags of each line, and the lines of only tags: "#diet\nSoup #recipes" gives "Soup". */
+/**
+ * Removes the trailing tags of each line, and the lines of only tags: "#diet\nSoup #recipes" gives "Soup". A text of only
+ * tags keeps them.
+ */
 export function removeLineTags(text: string): string {
   const lines = text.split('\n').filter((line) => !isTagLine(line));
-  return lines.map(removeTrailingTags).join('\n').trim();
+  return lines.map(removeTrailingTags).join('\n').trim() || text;
 }

@@ -1,4 +1,5 @@
 import { getPublicItemPath, setPublicLinkEndpoint, type ItemSummary } from '@save-search/contract';
+import { removeLineTags } from '@save-search/text';
 import { useMutation } from '@tanstack/react-query';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Link from 'lucide-react-native/icons/link';
@@ -95,7 +96,7 @@ function ShareContentButton({ item }: { item: ItemSummary }): ReactElement | nul
   const { type, url, note } = item;
 
   if (type === 'text') {
-    const shareText = (): void => void share.shareText(note).catch(showError);
+    const shareText = (): void => void share.shareText(removeLineTags(note)).catch(showError);
     return <Button variant="secondary" icon={Share} label={t('sharing.card.shareText')} onPress={shareText} />;
   }
   if (url !== null) {

@@ -38,6 +38,14 @@ describe('a tag of two teams that is opened from Studio', () => {
     expect(await server.listSharedItems(studioMember, tagId)).toMatchObject([{ title: 'Sketch' }, { title: 'Plan' }]);
   });
 
+  it('offers a card for Family that was added for Studio', async () => {
+    await addSketch();
+
+    await pressButton('Family');
+
+    expect(await screen.findByRole('button', { name: 'Add Sketch' })).toBeOnTheScreen();
+  });
+
   it('hides a card from Studio that is added for Family', async () => {
     await pressButton('Family');
 

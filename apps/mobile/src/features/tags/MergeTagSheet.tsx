@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEndpointQuery } from '../../data/hooks/useEndpoint';
 import { Banner, RequestSheet, Text } from '../../ui';
+import { SectionPlaceholder } from '../sharing/SectionPlaceholder';
 import { useSharingMutation } from '../sharing/useSharingMutation';
 import { TagChooserSheet } from './TagChooserSheet';
 
@@ -53,7 +54,6 @@ function MergeConfirmation({ tag, target, ...sheetProps }: MergeConfirmationProp
     { params, query: { targetTagId } },
     { enabled: sheetProps.isVisible },
   );
-  // The server refuses a merge that would expose more items than this, so a missing preview is safe.
   const confirmedItemCount = preview.data?.exposedItemCount ?? 0;
   const names = { name: tag.name, target: target.name };
 
@@ -64,11 +64,13 @@ function MergeConfirmation({ tag, target, ...sheetProps }: MergeConfirmationProp
       title={t('tags.merge.confirmTitle', names)}
       message={t('tags.merge.message', names)}
       confirmLabel={t('tags.merge.confirm')}
+      isDisabled={!preview.data}
       successMessage={t('tags.merge.done', names)}
       onConfirm={() => mergeTag.mutateAsync({ params, body: { targetTagId, confirmedItemCount } })}
     >
       {tag.shares.length > 0 && <Text color="secondary">{t('tags.merge.sharesMove', names)}</Text>}
       {tag.hasAutomation && <Text color="secondary">{t('tags.merge.automationMoves', names)}</Text>}
+      {!preview.data && <SectionPlaceholder query={preview} />}
       {confirmedItemCount > 0 && <Banner icon={Eye} message={t('tags.merge.exposed', { count: confirmedItemCount })} />}
     </RequestSheet>
   );

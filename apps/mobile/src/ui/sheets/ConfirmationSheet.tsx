@@ -16,6 +16,7 @@ interface ConfirmationSheetProps {
   /** The sheet stays open, to show `isLoading` and `error`, until the caller hides it. */
   onConfirm: () => void;
   variant?: 'danger' | 'primary';
+  isDisabled?: boolean;
   isLoading?: boolean;
   error?: unknown;
   children?: ReactNode;
@@ -27,6 +28,7 @@ export function ConfirmationSheet({
   cancelLabel,
   onConfirm,
   variant = 'danger',
+  isDisabled,
   isLoading,
   error,
   children,
@@ -39,7 +41,13 @@ export function ConfirmationSheet({
       <Text color="secondary">{message}</Text>
       {children}
       <ErrorBanner error={error} />
-      <Button variant={variant} label={confirmLabel} isLoading={isLoading} onPress={onConfirm} />
+      <Button
+        variant={variant}
+        label={confirmLabel}
+        isDisabled={isDisabled}
+        isLoading={isLoading}
+        onPress={onConfirm}
+      />
       <Button variant="secondary" label={cancelLabel ?? t('common.cancel')} onPress={sheetProps.onClose} />
     </Sheet>
   );

@@ -52,9 +52,8 @@ function selectVisibleItems(
     .where(buildVisibilityCondition(viewer));
 }
 
-/** Viewers do not see a note's tags, unless they are its whole text. */
 function getVisibleText({ type, text }: SharedRow): string {
-  return type === 'text' ? removeLineTags(text) || text : text;
+  return type === 'text' ? removeLineTags(text) : text;
 }
 
 /** "https://ana:secret@news.example/story" gives "https://news.example/story". */

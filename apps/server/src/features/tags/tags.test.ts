@@ -48,12 +48,19 @@ async function createAutomation(user: TestUser, triggerTagName: string) {
 }
 
 describe('renaming', () => {
-  it('changes the name on items and in search', async () => {
+  it('changes the name on items', async () => {
     const { user, soup } = await createTaggedNotes();
 
     await renameTag(user, 'cooking', ' Dinner ');
 
     expect(await listTagNames(user, soup.id)).toEqual(['Dinner']);
+  });
+
+  it('changes the name in search', async () => {
+    const { user } = await createTaggedNotes();
+
+    await renameTag(user, 'cooking', 'dinner');
+
     expect(await searchTitles(user, 'dinner')).toEqual(['Soup']);
     expect(await searchTitles(user, 'cooking')).toEqual([]);
   });
@@ -141,13 +148,23 @@ describe('merging', () => {
     expect(await server.listTags(user)).toMatchObject([{ name: 'cooking', hasAutomation: true }]);
   });
 
-  it.each(['baking', 'cooking'])('needs a confirmation of the exposed items when %s is shared', async (sharedName) => {
-    const { user } = await createTaggedNotes();
-    await server.shareTag(user, sharedName, { mode: 'link' });
+  describe.each(['baking', 'cooking'])('when %s is shared', (sharedName) => {
+    let user: TestUser;
+    beforeEach(async () => {
+      ({ user } = await createTaggedNotes());
+      await server.shareTag(user, sharedName, { mode: 'link' });
+    });
 
-    expect(await countExposedItems(user, 'baking', 'cooking')).toBe(1);
-    expect((await mergeTag(user, 'baking', 'cooking', 0)).status).toBe(409);
-    expect((await mergeTag(user, 'baking', 'cooking', 1)).status).toBe(204);
+    it('previews the number of exposed items', async () => {
+      expect(await countExposedItems(user, 'baking', 'cooking')).toBe(1);
+    });
+
+    it.each([
+      [0, 409],
+      [1, 204],
+    ])('answers a confirmation of %i items with status %i', async (confirmedItemCount, expectedStatus) => {
+      expect((await mergeTag(user, 'baking', 'cooking', confirmedItemCount)).status).toBe(expectedStatus);
+    });
   });
 
   it('keeps the links of both tags working', async () => {
@@ -231,12 +248,19 @@ describe('an offline removal under a former name', () => {
 });
 
 describe('deleting', () => {
-  it('removes the tag from items and from search, and keeps the items', async () => {
+  it('removes the tag from its items', async () => {
     const { user, soup } = await createTaggedNotes();
 
     await deleteTag(user, 'cooking');
 
     expect(await listTagNames(user, soup.id)).toEqual([]);
+  });
+
+  it('removes the tag from search', async () => {
+    const { user } = await createTaggedNotes();
+
+    await deleteTag(user, 'cooking');
+
     expect(await searchTitles(user, 'cooking')).toEqual([]);
   });
 

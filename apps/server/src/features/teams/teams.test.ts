@@ -67,10 +67,15 @@ describe('invitations', () => {
 });
 
 describe("a member's item", () => {
-  it('is visible to the team and stays out of the library of the tag owner', async () => {
+  it('is visible to the team', async () => {
     const { owner, share } = await createTeamWithItems();
 
     expect(await listTitles(owner, share)).toEqual(['Brief', 'Sketch']);
+  });
+
+  it("stays out of the tag owner's library", async () => {
+    const { owner } = await createTeamWithItems();
+
     expect(await server.listItems(owner)).toMatchObject([{ title: 'Brief' }]);
   });
 
@@ -95,12 +100,19 @@ describe("a member's item", () => {
     await expect(server.addTeamItem(member, share, diary.id)).rejects.toThrow('returned 404');
   });
 
-  it('is detached when the member leaves, and stays in their library', async () => {
+  it('is detached when the member leaves', async () => {
     const { owner, member, team, share } = await createTeamWithItems();
 
     await server.callApi(member, 'DELETE', `/api/v1/teams/${team.id}/membership`);
 
     expect(await listTitles(owner, share)).toEqual(['Brief']);
+  });
+
+  it('stays in the library of a member who leaves', async () => {
+    const { member, team } = await createTeamWithItems();
+
+    await server.callApi(member, 'DELETE', `/api/v1/teams/${team.id}/membership`);
+
     expect(await server.listItems(member)).toMatchObject([{ title: 'Sketch' }]);
   });
 });

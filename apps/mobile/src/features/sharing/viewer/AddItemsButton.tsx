@@ -63,6 +63,8 @@ function ItemPicker({ tag, initialTeamId, sharedItemIds }: AddItemsProps): React
   if (!team) {
     return null;
   }
+  // With several teams, an item of the tag can be another team's. Adding one again changes nothing.
+  const teamItemIds = tag.teams.length === 1 ? sharedItemIds : [];
 
   return (
     <>
@@ -81,7 +83,13 @@ function ItemPicker({ tag, initialTeamId, sharedItemIds }: AddItemsProps): React
             key={item.id}
             item={item}
             control={
-              <AddButton item={item} tagId={tag.id} teamId={team.id} isShared={sharedItemIds.includes(item.id)} />
+              <AddButton
+                key={team.id}
+                item={item}
+                tagId={tag.id}
+                teamId={team.id}
+                isShared={teamItemIds.includes(item.id)}
+              />
             }
           />
         ))}
