@@ -1,5 +1,5 @@
 import { getDemoItemId } from '../../apps/server/dev/demo/demoDrafts.ts';
-import { dismissSheet, pressButton } from '../support/controls.ts';
+import { dismissSheet, pressButton, pressRow } from '../support/controls.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { chooseTagAction, createSharingUser } from '../support/sharing.ts';
 import { captureScreen } from './support/captureScreen.ts';
@@ -43,7 +43,7 @@ test('editing a tag', async ({ page, phone }) => {
   await pressButton(page, 'Merge into another tag');
   await captureScreen(page, 'tag-merge');
 
-  await pressButton(page.getByRole('dialog'), 'travel');
+  await pressRow(page.getByRole('dialog'), 'travel');
   await expect(page.getByText('become visible')).toBeVisible();
   await captureScreen(page, 'tag-merge-confirmation');
   await pressButton(page, 'Cancel');

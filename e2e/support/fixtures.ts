@@ -5,7 +5,7 @@ import { createMagicLink } from '../../apps/server/src/features/auth/magicLinks.
 import { runFeatureJobs } from '../../apps/server/src/jobs/runFeatureJobs.ts';
 import { startTestServer, type TestServer } from '../../apps/server/test/testServer.ts';
 import { startWhisperStub, type WhisperStub } from '../../apps/server/test/whisperStub.ts';
-import { deliverUrl, pressButton } from './controls.ts';
+import { deliverUrl, pressButton, pressRow } from './controls.ts';
 
 /** The options of an assertion or action that waits for a model or parser. */
 export const PROCESSING_TIMEOUT = { timeout: 60_000 };
@@ -29,7 +29,7 @@ export function createPhone(page: Page, server: TestServer) {
 
   async function openDrawerScreen(name: string) {
     await pressButton(page, 'Open menu');
-    await page.getByRole('navigation').getByRole('button', { name }).click();
+    await pressRow(page.getByRole('navigation'), name);
   }
 
   /** Opens Card detail in the running app, as a link from a reminder does. */
