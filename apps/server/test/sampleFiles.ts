@@ -53,11 +53,14 @@ export function buildTextPdf(lines: string[], pageCount = 1): Buffer {
 }
 
 /** Each page is one teal image without a text layer. */
-export async function buildScannedPdf(pageCount = 1): Promise<Buffer> {
-  const jpeg = await createImage(60, 80).jpeg().toBuffer();
+export async function buildScannedPdf(pageCount = 1, filter: 'DCTDecode' | 'JPXDecode' = 'DCTDecode'): Promise<Buffer> {
+  const jpeg =
+    filter === 'DCTDecode'
+      ? await createImage(60, 80).jpeg().toBuffer()
+      : generateMedia('-f lavfi -i color=teal:s=60x80,format=rgb24 -frames:v 1 -c:v jpeg2000 -f image2pipe');
   const image = buildStream(
     jpeg.toString('latin1'),
-    '/Subtype /Image /Width 60 /Height 80 /ColorSpace /DeviceRGB /BitsPerComponent 8 /Filter /DCTDecode',
+    `/Subtype /Image /Width 60 /Height 80 /ColorSpace /DeviceRGB /BitsPerComponent 8 /Filter /${filter}`,
   );
   return buildPdf(buildPageObjects(pageCount, '600 0 0 800 0 0 cm /I1 Do', '/XObject << /I1 4 0 R >>', image));
 }

@@ -257,10 +257,10 @@ describe('documents', () => {
     });
   });
 
-  it('recognizes the image of a scanned page', async () => {
+  it.each(['DCTDecode', 'JPXDecode'])('recognizes a scanned page with the filter %s', async (filter) => {
     const recognizeText = stubRecognizedText('Warranty card');
 
-    const item = await processFile(await buildScannedPdf(), 'Scan.pdf');
+    const item = await processFile(await buildScannedPdf(1, filter), 'Scan.pdf');
 
     const [red, green] = (await sharp(recognizeText.mock.calls[0][0]).stats()).channels;
     expect([red.mean, green.mean]).toEqual([expect.closeTo(0, -1), expect.closeTo(128, -1)]);
