@@ -67,7 +67,7 @@ test.describe('the connected extension', () => {
     await expect.poll(() => server.listItems(user)).toMatchObject([{ note: 'For Ana' }]);
   });
 
-  test('restores typed text that could not be saved', async ({ extension, server, user, articleUrl }) => {
+  test('restores typed text that could not be saved', async ({ extension, articleUrl }) => {
     const tab = await extension.openTab(articleUrl);
     const popup = await extension.clickToolbarButton(tab);
     await popup.getByLabel('Note').fill('For Ana');

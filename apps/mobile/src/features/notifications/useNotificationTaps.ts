@@ -12,7 +12,11 @@ export function useNotificationTaps(): void {
   const openDrawerScreen = useDrawerNavigation();
 
   const openNotification = useEffectEvent((data: NotificationData | null) => {
-    const { kind, itemId } = pushDataSchema.safeParse(data).data ?? {};
+    const pushData = pushDataSchema.safeParse(data);
+    if (!pushData.success) {
+      return;
+    }
+    const { kind, itemId } = pushData.data;
     if (itemId) {
       return navigation.navigate('ItemDetail', { itemId });
     }

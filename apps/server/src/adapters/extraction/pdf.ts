@@ -15,7 +15,7 @@ import type { PdfContent } from './contentExtractor.ts';
 const VERBOSITY_ERRORS = 0;
 
 /** The decoders of JPEG 2000 and JBIG2 scans, which unpdf's own build of PDF.js lacks. */
-const WASM_DIRECTORY = fileURLToPath(import.meta.resolve('pdfjs-dist/wasm/'));
+const WASM_DIRECTORY = fileURLToPath(new URL('wasm/', import.meta.resolve('pdfjs-dist/package.json')));
 
 await definePDFJSModule(() => import('pdfjs-dist/legacy/build/pdf.mjs'));
 

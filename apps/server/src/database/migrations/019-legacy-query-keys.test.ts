@@ -8,7 +8,7 @@ afterAll(deleteDatabase);
 it('gives a link with a Latin-1 query the key that a new save of its URL has', async () => {
   const url = 'https://people.example/?name=M%FCller';
   const storedKey = getUrlKey('https://people.example/?name=M\uFFFDller');
-  await insertItems([{ type: 'link', url, deduplicationKey: storedKey }]);
+  await insertItems([{ type: 'link', title: 'Müller', url, deduplicationKey: storedKey }]);
 
   await migrateDatabase(services);
 

@@ -19,6 +19,7 @@ it('lists UTC without a country', () => {
 it.each([
   ['Europe/Lisbon', 'Europe/Lisbon'],
   ['GMT+05:30', 'Asia/Kolkata'],
+  ['Asia/Calcutta', 'Asia/Kolkata'],
   ['GMT+0545', 'Asia/Kathmandu'],
   ['GMT-03:00', 'Etc/GMT+3'],
   ['+08:00', 'Etc/GMT-8'],

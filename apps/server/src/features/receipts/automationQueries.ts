@@ -1,6 +1,6 @@
 import type { Automation, AutomationList } from '@save-search/contract';
 import { sql, type SelectQueryBuilder } from 'kysely';
-import { resolveTagName } from '../../adapters/ai/tagging/tagNames.ts';
+import { resolveReceiptTagName } from '../../adapters/ai/tagging/tagNames.ts';
 import { runAsUser, type Transaction } from '../../database/database.ts';
 import type { User } from '../../database/tables/accounts.ts';
 import type { Tables } from '../../database/tables/index.ts';
@@ -48,8 +48,12 @@ class AutomationNotFoundError extends ApiError {
 
 /** Returns the name that automatic tagging gives the user's receipts. */
 async function suggestTagName(transaction: Transaction, user: User): Promise<string> {
-  const existingTags = await transaction.selectFrom('tags').select('name').where('ownerId', '=', user.id).execute();
-  return resolveTagName({ existingTags, locale: user.locale }, ({ formNames }) => formNames.receipt);
+  const existingTags = await transaction
+    .selectFrom('tags')
+    .select(['name', 'formerNameKeys'])
+    .where('ownerId', '=', user.id)
+    .execute();
+  return resolveReceiptTagName({ existingTags, locale: user.locale });
 }
 
 export function listAutomations({ database }: Services, user: User): Promise<AutomationList> {

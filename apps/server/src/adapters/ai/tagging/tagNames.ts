@@ -1,9 +1,11 @@
-import type { Locale } from '@save-search/contract';
+import { LOCALES, type Locale } from '@save-search/contract';
 import { TAXONOMIES, type Taxonomy } from '@save-search/locales/taxonomy';
-import type { TaggingRequest } from '../aiService.ts';
 import { listPhraseForms } from './phrases.ts';
 
-type NamingContext = Pick<TaggingRequest, 'existingTags' | 'locale'>;
+interface NamingContext {
+  existingTags: { name: string; formerNameKeys?: string[] }[];
+  locale: Locale;
+}
 
 function listNameKeys(name: string, taxonomy: Taxonomy): string[] {
   return listPhraseForms(name, taxonomy).map((form) => form.replaceAll(' ', ''));
@@ -40,6 +42,11 @@ export function resolveTagName(
     }
   }
   return getName(TAXONOMIES[locale]);
+}
+
+/** An automation depends on this tag, so it outlives a change of language. */
+export function resolveReceiptTagName(context: NamingContext): string {
+  return resolveTagName(context, ({ formNames }) => formNames.receipt, LOCALES);
 }
 
 /** Whether `name` occurs in texts that do not deserve the tag, as "work" and "photo" do. */

@@ -6,7 +6,7 @@ import { weighPhrases, type PhraseWeights } from './phrases.ts';
 import { selectForm } from './selectForm.ts';
 import { selectTopicsByEmbedding, selectTopicsByKeyphrases } from './selectTopics.ts';
 import { selectUserTags } from './selectUserTags.ts';
-import { resolveTagName } from './tagNames.ts';
+import { resolveReceiptTagName, resolveTagName } from './tagNames.ts';
 
 async function selectTopics(encoder: Encoder, request: TaggingRequest, weights: PhraseWeights): Promise<TopicId[]> {
   const language = await encoder.detectLanguage(`${request.title} ${request.text}`);
@@ -32,7 +32,7 @@ async function suggestTags(encoder: Encoder, request: TaggingRequest): Promise<s
   const topicIds = await selectTopics(encoder, request, weights);
 
   const names = new Set([
-    ...(request.isReceipt ? [resolveTagName(request, ({ formNames }) => formNames.receipt, LOCALES)] : []),
+    ...(request.isReceipt ? [resolveReceiptTagName(request)] : []),
     ...selectUserTags(request, weights),
     ...topicIds.map((topicId) => resolveTagName(request, ({ topics }) => topics[topicId].name)),
   ]);
