@@ -34,9 +34,9 @@ const DAY_PARTS = new Map<string, DayPart>([
   ['<morning>', { defaultHour: 9, earliestHour: 0 }],
   ['<afternoon>', { defaultHour: 15, earliestHour: 10 }],
   ['<evening>', { defaultHour: 19, earliestHour: 13 }],
-  ['<night>', { defaultHour: 22, earliestHour: 17 }],
+  ['<night>', { defaultHour: 22, earliestHour: 18 }],
 ]);
-const PREFIXES = [...DAY_PARTS.keys(), '<prefix>', '<next>', '<subject>', 'at', 'on', 'of', 'the'];
+const PREFIXES = [...DAY_PARTS.keys(), '<article>', '<prefix>', '<next>', '<subject>', 'at', 'on', 'of', 'the'];
 const SUFFIXES = [...DAY_PARTS.keys(), '<suffix>', '<next>'];
 const RELATIVE_TIME_WORDS = [...DAY_PARTS.keys(), 'today', 'tomorrow', 'next', 'in', 'at', 'on', '<datePrefix>'];
 
@@ -97,10 +97,12 @@ function areComplementary(left: Match, right: Match): boolean {
   return [hasDate, hasTime].every((hasPart) => left.results.some(hasPart) !== right.results.some(hasPart));
 }
 
-/** Whether `match` qualifies a noun of the reminder's text: "move the Friday call", but not "call at 5 about rent". */
+/** Whether `match` qualifies a noun of the reminder's text: "move the Friday call". */
 function isAttribute({ startIndex, endIndex }: Match, tokens: Token[]): boolean {
   const isInsideText = tokens[startIndex - 1]?.value === OTHER_WORD && tokens[endIndex]?.value === OTHER_WORD;
-  return isInsideText && !tokens.slice(startIndex, endIndex).some(({ value }) => RELATIVE_TIME_WORDS.includes(value));
+  const words = tokens.slice(startIndex, endIndex).map(({ value }) => value);
+  // "the day after tomorrow" is translated as "<article> in 2 days".
+  return isInsideText && words[0] === '<article>' && !words.some((word) => RELATIVE_TIME_WORDS.includes(word));
 }
 
 function selectDueMatches(matches: Match[], tokens: Token[]): Match[] {

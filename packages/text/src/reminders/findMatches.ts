@@ -2,7 +2,7 @@ import type { Chrono, ParsedResult, Parser } from 'chrono-node';
 import * as en from 'chrono-node/en';
 import type { DateTime } from 'luxon';
 import type { DateOrder } from './dateOrder.ts';
-import { isMonthName, markDaysAfterMonths } from './monthNames.ts';
+import { markDaysAfterMonths } from './monthNames.ts';
 import type { Token } from './tokens.ts';
 import { OTHER_WORD } from './translateTokens.ts';
 
@@ -24,6 +24,8 @@ const QUANTITY_PATTERN = new RegExp(
 const MONTH_OR_YEAR_PATTERN = /\b(month|year)\b/;
 /** "on 15", "friday the 15", or "on 15.3" with a month. */
 const DAY_OF_MONTH_PATTERN = /(?:\bon|(?<=day )the) (\d{1,2})(?:\.(\d{1,2}))?(?= |$)/;
+
+const FIRST_NAME_MONTHS = ['january', 'april', 'may', 'june'];
 
 const dayOfMonthParser: Parser = {
   pattern: () => DAY_OF_MONTH_PATTERN,
@@ -52,7 +54,9 @@ function countWords(text: string): number {
 /** The "Jan" of "call Jan at 5pm". */
 function isFirstName(tokens: Token[], index: number): boolean {
   return (
-    isMonthName(tokens[index]?.value) && tokens[index - 1]?.value === OTHER_WORD && tokens[index + 1]?.value === 'at'
+    FIRST_NAME_MONTHS.includes(tokens[index]?.value ?? '') &&
+    tokens[index - 1]?.value === OTHER_WORD &&
+    tokens[index + 1]?.value === 'at'
   );
 }
 

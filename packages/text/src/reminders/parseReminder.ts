@@ -63,15 +63,18 @@ function interpretTokens(tokens: Token[], vocabulary: Vocabulary, now: DateTime,
 
 /** In "tomorrow that the meeting is at 3", only the words before "that" are the due time. */
 function interpretText(tokens: Token[], vocabulary: Vocabulary, now: DateTime, dateOrder: DateOrder): Interpretation {
+  const whole = interpretTokens(tokens, vocabulary, now, dateOrder);
   const connectors = parsePhrases(vocabulary.statementConnectors ?? '');
-  const statementIndex = tokens.findIndex((_, index) => findPhraseAt(tokens, index, connectors));
-  if (statementIndex > 0) {
-    const opening = interpretTokens(tokens.slice(0, statementIndex), vocabulary, now, dateOrder);
-    if (opening.wordCount === statementIndex) {
-      return opening;
-    }
+  // The "que" of "sexta que vem" is part of the time.
+  const statementIndex = tokens.findIndex(
+    (token, index) => findPhraseAt(tokens, index, connectors) && !isInSpans(token, whole.expression.tokens),
+  );
+  if (statementIndex <= 0) {
+    return whole;
   }
-  return interpretTokens(tokens, vocabulary, now, dateOrder);
+  const opening = interpretTokens(tokens.slice(0, statementIndex), vocabulary, now, dateOrder);
+  const needsHour = !hasHour(opening.expression) && opening.expression.date?.text === 'today';
+  return opening.wordCount === statementIndex && !needsHour ? opening : whole;
 }
 
 /** Resolves plain words in the user's language or English, with or without "remind me", to a time after `context.now`. */

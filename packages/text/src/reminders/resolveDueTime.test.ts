@@ -30,7 +30,7 @@ describe('due time', () => {
     ['tomorrow evening', '2027-01-07 19:00'],
     ['the day after tomorrow at noon', '2027-01-08 12:00'],
     ['tonight', '2027-01-06 22:00'],
-    ['tonight at 5:30', '2027-01-06 17:30'],
+    ['tonight at 5am', '2027-01-07 05:00'],
     ['tonight at 8', '2027-01-06 20:00'],
     ['tonight at 1am', '2027-01-07 01:00'],
     ['at midnight', '2027-01-07 00:00'],
@@ -142,4 +142,14 @@ it('takes the day after "set a reminder for" as the due day', () => {
   expect(parseAt('set a reminder for Thursday to buy a cake for the party on Saturday')).toMatchObject({
     localDueAt: '2027-01-07 09:00',
   });
+});
+
+it.each([
+  ['en', 'tomorrow to pick up the kids 3pm sharp', '2027-01-07 15:00'],
+  ['en', 'at 5pm to call mum by Friday if she is home', '2027-01-08 17:00'],
+  ['en', 'today that I need to call the bank at 3pm', '2027-01-06 15:00'],
+  ['pt', 'sexta que vem às 15h de pagar a conta', '2027-01-08 15:00'],
+  ['it', 'venerdì che viene alle 15', '2027-01-08 15:00'],
+])('joins the separate day and hour of the %s text "%s"', (locale, message, localDueAt) => {
+  expect(parseAt(message, { locale })).toMatchObject({ localDueAt });
 });

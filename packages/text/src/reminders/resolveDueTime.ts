@@ -108,7 +108,7 @@ function listWallTimes(expression: TimeExpression, today: DateTime, vocabulary: 
   const minutes = expression.time?.start.get('minute') ?? 0;
   const days = listDays(expression, today).filter((day) => day.isValid);
   // After midnight, "tonight at 1am" is in the night that began yesterday.
-  if (days[0]?.equals(today) && possibleHours.some((hours) => hours >= 24)) {
+  if (!expression.weekday && days[0]?.equals(today) && possibleHours.some((hours) => hours >= 24)) {
     days.unshift(today.minus({ days: 1 }));
   }
   return days.flatMap((day) => possibleHours.map((hours) => day.plus({ hours, minutes })));

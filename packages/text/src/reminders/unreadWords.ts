@@ -4,7 +4,7 @@ import { isNumber } from './phrases.ts';
 import type { Token } from './tokens.ts';
 import { OTHER_WORD } from './translateTokens.ts';
 
-const PREPOSITIONS = ['at', 'in', 'on', 'of', '<prefix>', '<modifier>'];
+const PREPOSITIONS = ['at', 'in', 'on', 'of', '<article>', '<prefix>', '<modifier>'];
 
 /** Splits `tokens` at each word that belongs to the reminder's text or introduces its subject. */
 function splitRuns(tokens: Token[]): Token[][] {

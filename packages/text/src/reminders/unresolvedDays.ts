@@ -23,7 +23,7 @@ const TEXT_START_WORDS = [OTHER_WORD, '<subject>', 'of'];
 /** "Christmas Eve", but not the "Christmas" of "Christmas lights". */
 const NAMED_DAY = `(<namedDay> )*<namedDay>(?! <namedDay>| ${OTHER_WORD})`;
 /** The "my mum's" of "before my mum's birthday". `in` and `<modifier>` end the translations of "after" and "before". */
-const DETERMINERS = `((in|of|<modifier>|<prefix>) )?(${OTHER_WORD} ){0,3}`;
+const DETERMINERS = `((in|of|<modifier>|<article>|<prefix>) )?(${OTHER_WORD} ){0,3}`;
 /** "call Anna on her birthday at 9", "call Anna at 9 Christmas Eve" */
 const PREPOSITIONAL_DAY_PATTERN = new RegExp(
   `(<(preposition|introducer|vagueSuffix)> ${DETERMINERS}|<due> )${NAMED_DAY}`,

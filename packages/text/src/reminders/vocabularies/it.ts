@@ -88,7 +88,7 @@ export const it: Vocabulary = {
     '<modifier>': 'inizio della, fine della, inizio del, fine del',
     '<and>': 'e',
     '<prefix>': 'il, la, a, questo, questa',
-    '<next>': 'prossimo, prossima',
+    '<next>': 'che viene, prossimo, prossima',
     '<subject>': 'per, del',
     monday: 'lunedì',
     tuesday: 'martedì',
