@@ -9,7 +9,7 @@ export type LineRole =
 export interface AmountLine extends Amount {
   role: LineRole;
   /** Whether the line has a refund's sign or label. `cents` is always positive. */
-  isNegative: boolean;
+  isRefund: boolean;
 }
 
 /** A line with more words is a sentence, whatever labels it contains. */
@@ -17,7 +17,7 @@ const MAX_LABEL_WORD_COUNT = 7;
 /** A word longer than a currency code, or a rate: the line has a label of its own. */
 const OWN_LABEL = /\p{L}{4}|%/u;
 
-export const TOTAL_LABEL = compilePhrases(labels.TOTAL_LABELS);
+const TOTAL_LABEL = compilePhrases(labels.TOTAL_LABELS);
 const CONVERSATION_WORD = compilePhrases(labels.CONVERSATION_WORDS);
 const INCLUSION_WORD = compilePhrases(labels.INCLUSION_WORDS);
 
@@ -34,9 +34,6 @@ const ROLE_PATTERNS: [LineRole, RegExp][] = [
   ['payment', compilePhrases(labels.PAYMENT_LABELS)],
 ];
 
-/** The roles whose label an inclusive total can contain. */
-const INCLUDED_ROLES: LineRole[] = ['total', 'tax', 'surcharge', 'adjustment'];
-
 /** Returns the amount and role of each line that has an amount, from top to bottom. */
 export function findAmountLines(reading: Reading, currency: string): AmountLine[] {
   return reading.flatMap(({ normalized }, index) => {
@@ -50,7 +47,7 @@ export function findAmountLines(reading: Reading, currency: string): AmountLine[
       return [];
     }
     return [
-      { ...amount, role: isTaxTableRow(role, amounts, amount) ? 'tax' : role, isNegative: isRefundLine(amountText) },
+      { ...amount, role: isTaxTableRow(role, amounts, amount) ? 'tax' : role, isRefund: isRefundLine(amountText) },
     ];
   });
 }
@@ -69,25 +66,40 @@ export function isTotalLine({ role }: AmountLine): boolean {
   return role === 'finalTotal' || role === 'total';
 }
 
-function findLargestAmount(amounts: Amount[]): Amount | undefined {
-  return amounts.toSorted((first, second) => first.cents - second.cents).at(-1);
-}
-
-/** A line ends with its amount, unless a tax or a count follows: `Total 18.40 incl. VAT 3.07`, `Total 450 (3 items)`. */
+/** A line ends with its amount, except that `Total 18.40 incl. VAT 3.07` ends with the tax. */
 function selectAmount(amounts: Amount[], line: string): Amount | undefined {
   const formattedAmounts = amounts.filter(({ isFormatted }) => isFormatted);
-  if (formattedAmounts.length === 0) {
-    return findLargestAmount(amounts);
+  if (isInclusiveTotal(line)) {
+    formattedAmounts.sort((first, second) => first.cents - second.cents);
   }
-  return isInclusiveTotal(line) ? findLargestAmount(formattedAmounts) : formattedAmounts.at(-1);
+  return formattedAmounts.at(-1) ?? amounts.at(-1);
+}
+
+function findLabelRole(text: string): LineRole {
+  return ROLE_PATTERNS.find(([, pattern]) => pattern.test(text))?.[0] ?? 'item';
 }
 
 function classifyLine(line: string): LineRole {
   if (countWords(line) > MAX_LABEL_WORD_COUNT || CONVERSATION_WORD.test(line)) {
     return 'item';
   }
-  const role = ROLE_PATTERNS.find(([, pattern]) => pattern.test(line))?.[0] ?? 'item';
-  return INCLUDED_ROLES.includes(role) && isInclusiveTotal(line) ? 'finalTotal' : role;
+  const role = findLabelRole(line);
+  switch (role) {
+    case 'tax':
+    case 'total':
+      return isInclusiveTotal(line) ? 'finalTotal' : role;
+    case 'surcharge':
+    case 'adjustment':
+      return isAdjustedTotal(line) ? 'finalTotal' : role;
+    default:
+      return role;
+  }
+}
+
+/** True for `Total with tip`, false for `Total savings with card` and the suggestion `Total with 20% tip`. */
+function isAdjustedTotal(line: string): boolean {
+  const label = line.slice(0, line.search(INCLUSION_WORD));
+  return isInclusiveTotal(line) && findLabelRole(label) === 'total' && !line.includes('%');
 }
 
 /** True for `Total incl. VAT` and `Total with tip`, false for `VAT included in total`. */

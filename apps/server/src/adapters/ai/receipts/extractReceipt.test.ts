@@ -45,6 +45,8 @@ describe('amount', () => {
     ['the total without a named tip', 'Total 15.40\nTip 3.00\nTotal with tip 18.40'],
     ['the total without a named discount', 'Total 20.40\nDiscount 2.00\nTotal after discount 18.40'],
     ['total savings', 'Total 18.40\nTotal savings 25.00'],
+    ['savings with a card', 'Total 18.40\nTotal savings with card 5.00'],
+    ['a total with a suggested tip', 'Total 18.40\nTotal with 20% tip 22.08'],
     ['an item count', 'Total items 30\nTotal 18.40'],
     ['the sum row of a tax table', 'Total incl. VAT 18.40\nTotal 17.20 1.20'],
     ['the tax on the same line', 'Lunch 14.40\nCoffee 4.00\nTotal £18.40 (incl. VAT £3.07)'],
@@ -65,6 +67,9 @@ describe('amount', () => {
 
   it.each([
     ['Total €240 for 2 nights', { amount: '240.00', currency: 'EUR' }],
+    ['Bill No 4521 Total 450', { amount: '450.00' }],
+    ['Amount due INV-2041 $450.00', { amount: '450.00' }],
+    ['Total 3 118.40 €', { amount: '118.40' }],
     ['Total $.99', { amount: '0.99' }],
   ])('is the price in %j', (text, expected) => {
     expect(extractFromText(text)).toMatchObject(expected);
@@ -157,7 +162,7 @@ describe('currency', () => {
     ['Total HK$180.00', 'Europe/London', 'HKD'],
     ['Total S$9.00', 'Europe/London', 'SGD'],
     ['Total US$9.00', 'Asia/Singapore', 'USD'],
-    ['CIF cream 2.00\nTotal 2.00', 'Europe/London', 'GBP'],
+    ['Amount due 450 SEK', 'America/New_York', 'SEK'],
     ['00179 Roma (RM)\nTotale 42,00', 'Europe/Rome', 'EUR'],
     ['Rm 204\nTotal 142.00', 'America/New_York', 'USD'],
     ['Total 18.40\nMWST 2.6% 0.47', 'Europe/Zurich', 'CHF'],

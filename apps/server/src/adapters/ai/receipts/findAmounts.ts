@@ -8,6 +8,8 @@ const NON_MONETARY_NUMBER =
   /(?<![\d.,])\d{1,2}([./-])\d{1,2}\1(?:\d{4}|\d{2})(?![\d,])|\d{4}-\d\d-\d\d|\d{1,2}:\d\d(?::\d\d)?|[\d.,]+ ?%/g;
 /** `8g`, `10.25 km`. */
 const MEASUREMENT = /[\d.,]+ ?(?:mg|kg|ml|km|kcal|kwh|min)\b|(?<![\d.,])\d+(?:[.,]\d)? ?g\b/g;
+/** The count of `(3 items)` and `for 2 nights`. */
+export const TRAILING_COUNT = /(?<=\(|\bfor )\d{1,2} \p{L}+\)?$/u;
 /** OCR reads both `5` and `$` as `§`, so the value of `§3.55` is unknown. */
 const ILLEGIBLE_NUMBER = /§[\d.,]+/g;
 /** The position of the zero that `$.99` omits. */
@@ -36,6 +38,7 @@ export function findAmounts(line: string, currency: string): Amount[] {
   const tokens = line
     .replace(NON_MONETARY_NUMBER, '|')
     .replace(MEASUREMENT, '|')
+    .replace(TRAILING_COUNT, '|')
     .replace(ILLEGIBLE_NUMBER, '|')
     .replace(MISSING_ZERO, '0')
     .replace(SPACED_DECIMAL_SEPARATOR, '$1')
@@ -46,7 +49,9 @@ export function findAmounts(line: string, currency: string): Amount[] {
 
 /** `1 250` gives `1'250` if `currency` is written with spaces between groups of digits. */
 export function joinDigitGroups(line: string, currency: string): string {
-  return SPACE_GROUPED_CURRENCIES.includes(currency) ? line.replace(POSSIBLE_GROUPING_SPACE, "'") : line;
+  // The euro's countries that write a decimal point group digits with commas.
+  const isGrouped = SPACE_GROUPED_CURRENCIES.includes(currency) && !(currency === 'EUR' && /\d\.\d/.test(line));
+  return isGrouped ? line.replace(POSSIBLE_GROUPING_SPACE, "'") : line;
 }
 
 function parseAmount(token: string, currency: string): Amount | null {

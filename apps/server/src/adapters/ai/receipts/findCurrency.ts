@@ -1,10 +1,10 @@
-import { TOTAL_LABEL } from './amountLines.ts';
 import { CURRENCY_CODES, CURRENCY_SIGNS } from './data/currencies.ts';
-import { compilePhrases, type Reading, type ReceiptLine } from './receiptText.ts';
+import { TRAILING_COUNT } from './findAmounts.ts';
+import { compilePhrases, type Reading } from './receiptText.ts';
 import { tallyVotes } from './votes.ts';
 
-/** A currency symbol, or the separator of `12,50` or `45.000`. */
-const PRICE_MARK = /\p{Sc}|\d ?[.,] ?\d\d/u;
+/** `00179 roma (rm)` and the hotel room `rm 204`, which are not ringgit. */
+const PROVINCE_OR_ROOM = /\d{5} [\p{L} ]+\(rm\)|^rm \d{3,4}$/u;
 
 const SIGN_PATTERNS = [...CURRENCY_CODES.map((code) => ({ signs: code, currencies: [code] })), ...CURRENCY_SIGNS].map(
   ({ signs, currencies }) => ({ pattern: compileSignPattern(signs), currencies }),
@@ -12,7 +12,7 @@ const SIGN_PATTERNS = [...CURRENCY_CODES.map((code) => ({ signs: code, currencie
 
 /** Takes the most frequent sign or code. `regionCurrency` applies without one, and resolves a shared sign such as `$`. */
 export function findCurrency(allReadings: Reading[], regionCurrency: string): string {
-  const readings = allReadings.map((reading) => reading.filter(isPriceLine));
+  const readings = allReadings.map((reading) => reading.filter(({ normalized }) => !PROVINCE_OR_ROOM.test(normalized)));
   const lines = readings.flat();
   const votes = SIGN_PATTERNS.filter(({ pattern }) => occursInMostReadings(pattern, readings)).map(
     ({ pattern, currencies }) => ({
@@ -30,11 +30,6 @@ export function findCurrency(allReadings: Reading[], regionCurrency: string): st
   return preferredCurrency ?? candidates[0] ?? regionCurrency;
 }
 
-/** True for a price, a total and a column heading. `00179 Roma (RM)` and `Rm 204` are not ringgit. */
-function isPriceLine({ normalized }: ReceiptLine): boolean {
-  return PRICE_MARK.test(normalized) || TOTAL_LABEL.test(normalized) || !/\d/.test(normalized);
-}
-
 /** A sign that most readings lack is a misread digit or a speck. */
 function occursInMostReadings(pattern: RegExp, readings: Reading[]): boolean {
   const matchingReadings = readings.filter((reading) => reading.some(({ normalized }) => pattern.test(normalized)));
@@ -47,8 +42,6 @@ function occursInMostReadings(pattern: RegExp, readings: Reading[]): boolean {
  */
 function compileSignPattern(signs: string): RegExp {
   const sign = compilePhrases([signs]).source;
-  // As in `for 2 nights`.
-  const trailingCount = String.raw`\d{1,2} \p{L}{4}\D*`;
-  const lastPrice = String.raw`\d[\d.,]*(?: \d\d)?\D*(?:${trailingCount})?$`;
+  const lastPrice = String.raw`\d[\d.,]*(?: \d\d)?\D*(?:${TRAILING_COUNT.source})?$`;
   return new RegExp(String.raw`${sign}[ .:]{0,3}${lastPrice}|\d ?${sign}(?!\d)|\(${sign}\)`, 'u');
 }

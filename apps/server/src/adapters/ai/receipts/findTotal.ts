@@ -49,7 +49,7 @@ export function findTotal(readings: AmountLine[][]): Total | null {
 function isRefund(cents: number, readings: AmountLine[][]): boolean {
   const amountLines = readings.flat().filter((line) => line.cents === cents);
   const lines = amountLines.some(isTotalLine) ? amountLines.filter(isTotalLine) : amountLines;
-  return lines.filter((line) => line.isNegative).length > lines.length / 2;
+  return lines.filter((line) => line.isRefund).length > lines.length / 2;
 }
 
 function voteByLabel(lines: AmountLine[]): Vote<number>[] {

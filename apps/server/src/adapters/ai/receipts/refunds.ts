@@ -1,8 +1,9 @@
 import { REFUND_LABELS } from './data/amountLabels.ts';
+import { CURRENCY_CODES, CURRENCY_SIGNS } from './data/currencies.ts';
 import { compilePhrases } from './receiptText.ts';
 
 /** `€`, `r$`, `rp`, `chf`. */
-const CURRENCY = String.raw`(?:\p{L}{0,2}\p{Sc}|\p{L}{2,3})`;
+const CURRENCY = `(?:${compilePhrases([...CURRENCY_CODES, ...CURRENCY_SIGNS.map(({ signs }) => signs)]).source})`;
 
 const NEGATIVE_AMOUNT_SOURCES = [
   // `-5.00`, `-r$ 5,00`, but not `total - 5.00`.

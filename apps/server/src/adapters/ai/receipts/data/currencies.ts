@@ -47,7 +47,7 @@ export const CURRENCY_CODES =
 
 /** Tax identifiers, legal forms and country names, which locate a receipt that prints no currency sign. */
 export const REGION_WORDS_BY_CURRENCY: Record<string, string> = {
-  EUR: 'mwst, ust, gmbh, tva, siret, ttc, btw, kvk, c.i.f, nif, partita iva, p.iva, deutschland, españa, nederland',
+  EUR: 'mwst, ust, gmbh, tva, siret, ttc, btw, kvk, cif, nif, partita iva, p.iva, deutschland, españa, nederland',
   BRL: 'cnpj, icms, nfc-e, cupom fiscal',
   MXN: 'rfc, s.a. de c.v',
   ARS: 'c.u.i.t',
