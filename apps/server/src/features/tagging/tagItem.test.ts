@@ -151,13 +151,16 @@ describe('a renamed automatic tag', () => {
   });
 });
 
-it('keeps the receipt tag of a former language, which an automation can depend on', async () => {
-  await server.saveNote(user, 'Lunch', { tags: ['Beleg'] });
+it.each([
+  ['Beleg', 'Beleg'],
+  ['Bonn', 'receipt'],
+])('with an existing tag %s, tags a receipt %s', async (existingName, expectedName) => {
+  await server.saveNote(user, 'Lunch', { tags: [existingName] });
   const item = await server.saveNote(user, '18,40');
 
   await runTagging(item, { isReceipt: true });
 
-  expect(await listTagNames(item)).toEqual(['Beleg']);
+  expect(await listTagNames(item)).toEqual([expectedName]);
 });
 
 it('stores nothing for an item that is purged while the model runs', async () => {

@@ -29,24 +29,24 @@ function findExistingName(name: string, tags: NamingContext['existingTags'], tax
   );
 }
 
-/** Prefers an existing tag with the name in the user's language or in `otherLocales` to the taxonomy's name. */
+/** Prefers an existing tag, in the user's language or in English, to the taxonomy's name. */
 export function resolveTagName(
   { existingTags, locale }: NamingContext,
   getName: (taxonomy: Taxonomy) => string,
-  otherLocales: readonly Locale[] = ['en'],
 ): string {
-  for (const taxonomy of [locale, ...otherLocales].map((candidate) => TAXONOMIES[candidate])) {
-    const existingName = findExistingName(getName(taxonomy), existingTags, taxonomy);
-    if (existingName) {
-      return existingName;
-    }
-  }
-  return getName(TAXONOMIES[locale]);
+  const localizedName = getName(TAXONOMIES[locale]);
+  return (
+    findExistingName(localizedName, existingTags, TAXONOMIES[locale]) ??
+    findExistingName(getName(TAXONOMIES.en), existingTags, TAXONOMIES.en) ??
+    localizedName
+  );
 }
 
-/** An automation depends on this tag, so it outlives a change of language. */
+/** An automation depends on this tag, so its exact name in another language is kept after a change of language. */
 export function resolveReceiptTagName(context: NamingContext): string {
-  return resolveTagName(context, ({ formNames }) => formNames.receipt, LOCALES);
+  const name = resolveTagName(context, ({ formNames }) => formNames.receipt);
+  const candidates = [name, ...LOCALES.map((locale) => TAXONOMIES[locale].formNames.receipt)];
+  return candidates.find((candidate) => context.existingTags.some((tag) => tag.name === candidate)) ?? name;
 }
 
 /** Whether `name` occurs in texts that do not deserve the tag, as "work" and "photo" do. */

@@ -4,8 +4,10 @@ import { findSite } from './sites.ts';
 
 /** Matches "consent.youtube.com" and "login.news.example". */
 const INTERSTITIAL_HOSTNAME = /^(accounts?|auth|consent|guce|login|myprivacy|signin|sso)\./;
-/** Matches "/accounts/login/" and "/login.php". */
-const INTERSTITIAL_PATH = /\/(authwall|captcha|checkpoint|consent|cookie-?wall|log[-_]?in|sign[-_]?in|sorry)([/.]|$)/i;
+/** Matches "/cookiewall/" and "/consent.php". */
+const INTERSTITIAL_PATH = /\/(authwall|captcha|checkpoint|consent|cookie-?wall|sorry)([/.]|$)/i;
+/** Matches "/accounts/login/", and also the article "/guides/login". */
+const LOGIN_PATH = /\/(log[-_]?in|sign[-_]?in)([/.]|$)/i;
 /** Matches " • " in "Login • Instagram". */
 const TITLE_SEPARATOR = /\s[|\-–—·•/]\s/;
 /** A page with more text is an article, even if its title is "Access denied" or its path "/guides/login". */
@@ -19,6 +21,10 @@ interface VisitedPage {
   content: HtmlContent;
 }
 
+function isInterstitialUrl({ hostname, pathname }: URL): boolean {
+  return INTERSTITIAL_HOSTNAME.test(hostname) || INTERSTITIAL_PATH.test(pathname);
+}
+
 function isInterstitialTitle(title: string): boolean {
   const titleParts = title.toLowerCase().replace(/[.…]/g, '').split(TITLE_SEPARATOR);
   return titleParts.some((part) => INTERSTITIAL_TITLES.has(part.trim()));
@@ -28,10 +34,10 @@ function isInterstitialTitle(title: string): boolean {
 export function isInterstitial({ savedUrl, finalUrl, content }: VisitedPage): boolean {
   const textLength = content.articleText?.length ?? 0;
   const isShort = textLength <= MAX_INTERSTITIAL_TEXT_LENGTH;
-  const hasKnownHost = INTERSTITIAL_HOSTNAME.test(finalUrl.hostname) && !INTERSTITIAL_HOSTNAME.test(savedUrl.hostname);
-  const hasKnownPath = INTERSTITIAL_PATH.test(finalUrl.pathname) && !INTERSTITIAL_PATH.test(savedUrl.pathname);
-  const isNotice = isShort && (hasKnownPath || isInterstitialTitle(content.documentTitle));
+  const isRedirected = isInterstitialUrl(finalUrl) && !isInterstitialUrl(savedUrl);
+  const isLoginRedirect = LOGIN_PATH.test(finalUrl.pathname) && !LOGIN_PATH.test(savedUrl.pathname);
+  const isNotice = isShort && (isLoginRedirect || isInterstitialTitle(content.documentTitle));
   const isLoginForm = content.hasPasswordField && !content.imageUrl && textLength <= MAX_LOGIN_FORM_TEXT_LENGTH;
   const isAppShell = content.title === findSite(finalUrl)?.name;
-  return hasKnownHost || isNotice || isLoginForm || isAppShell;
+  return isRedirected || isNotice || isLoginForm || isAppShell;
 }
