@@ -1,13 +1,13 @@
-import { getArchiveEndpoint, type Archive, type ItemSummary } from '@save-search/contract';
+import { getArchiveEndpoint, type Archive, type Item } from '@save-search/contract';
 import type { Files } from '../../device/files';
 import type { ApiClient } from '../api/apiClient';
 import { getArchiveImagePath, getArchivePath } from '../storage/filePaths';
 
-type ItemVersion = Pick<ItemSummary, 'id' | 'updatedAt'>;
+type Article = Pick<Item, 'id' | 'articleText'>;
 
 interface StoredArchive extends Archive {
-  /** The item's `updatedAt` at the download. */
-  itemUpdatedAt?: string;
+  /** That of the item's `articleText` at the download. The server replaces the text and the archive together. */
+  textLength?: number;
 }
 
 /** Returns `archive` with the URIs of the images that are on disk, and without the others. */
@@ -23,9 +23,9 @@ async function resolveStoredImages(files: Files, itemId: string, archive: Archiv
 }
 
 /** Resolves before the images are on disk. An image that fails is downloaded when the archive is next opened. */
-async function downloadArchive(api: ApiClient, files: Files, { id, updatedAt }: ItemVersion): Promise<Archive> {
+async function downloadArchive(api: ApiClient, files: Files, { id, articleText }: Article): Promise<Archive> {
   const archive = await api.callEndpoint(getArchiveEndpoint, { params: { id } });
-  const storedArchive: StoredArchive = { ...archive, itemUpdatedAt: updatedAt };
+  const storedArchive: StoredArchive = { ...archive, textLength: articleText?.length };
   await files.writeText(getArchivePath(id), JSON.stringify(storedArchive));
   void Promise.allSettled(
     Object.values(archive.imageUrls).map((url, imageIndex) =>
@@ -35,16 +35,26 @@ async function downloadArchive(api: ApiClient, files: Files, { id, updatedAt }: 
   return archive;
 }
 
-/** Reads an article's permanent copy from disk. If that is incomplete or older than `item`, it tries the server first. */
-export async function loadArchive(api: ApiClient, files: Files, item: ItemVersion): Promise<Archive> {
+/** Images are stored by index, so those of a replaced archive would show in the new one. */
+async function deleteStoredImages(files: Files, itemId: string, { imageUrls }: Archive): Promise<void> {
+  for (const imageIndex of Object.keys(imageUrls).keys()) {
+    await files.deletePath(getArchiveImagePath(itemId, imageIndex));
+  }
+}
+
+/** Reads an article's permanent copy from disk, or from the server if it is missing, replaced or incomplete. */
+export async function loadArchive(api: ApiClient, files: Files, item: Article): Promise<Archive> {
   const json = await files.readText(getArchivePath(item.id));
   if (json === null) {
     return downloadArchive(api, files, item);
   }
 
   const archive: StoredArchive = JSON.parse(json);
+  if (archive.textLength && item.articleText && archive.textLength !== item.articleText.length) {
+    await deleteStoredImages(files, item.id, archive);
+    return downloadArchive(api, files, item);
+  }
   const localArchive = await resolveStoredImages(files, item.id, archive);
   const hasAllImages = Object.keys(localArchive.imageUrls).length === Object.keys(archive.imageUrls).length;
-  const isCurrent = hasAllImages && archive.itemUpdatedAt === item.updatedAt;
-  return isCurrent ? localArchive : downloadArchive(api, files, item).catch(() => localArchive);
+  return hasAllImages ? localArchive : downloadArchive(api, files, item).catch(() => localArchive);
 }

@@ -35,6 +35,7 @@ export function useReaderContent(requestedId: string): ReaderResult {
   const archiveQuery = useQuery({
     queryKey: ['archive', itemId],
     queryFn: item?.hasArchive ? (): Promise<Archive> => loadArchive(api, device.files, item) : skipToken,
+    enabled: !isTextPending,
     gcTime: 0,
     // At the first reading the images have signed URLs, which would expire during a long article.
     refetchInterval: URL_RENEWAL_INTERVAL_MS,

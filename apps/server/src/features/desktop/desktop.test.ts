@@ -150,15 +150,29 @@ describe('a link that is saved again with its HTML', () => {
     expect(archive.toString()).toContain('The lamp went dark');
   });
 
+  async function captureBeforeProcessing(user: TestUser & { token: string }) {
+    await savePage(user.token, { url: PAYWALLED_URL, html: FULL_HTML });
+    const capture = await server.services.database.selectFrom('pageCaptures').select('id').executeTakeFirstOrThrow();
+    await applyPageCapture(server.services, { ownerId: user.id, captureId: capture.id }, 1);
+  }
+
   it('waits for the queued fetch of the first save', async () => {
     const user = await createDesktopUser();
     const { id } = await server.saveLink(user, PAYWALLED_URL);
-    await savePage(user.token, { url: PAYWALLED_URL, html: FULL_HTML });
-    const capture = await server.services.database.selectFrom('pageCaptures').select('id').executeTakeFirstOrThrow();
 
-    await applyPageCapture(server.services, { ownerId: user.id, captureId: capture.id }, 1);
+    await captureBeforeProcessing(user);
 
     expect(await server.getItem(user, id)).toMatchObject({ status: 'received', articleText: null });
+  });
+
+  it('gains the article after it has waited for the first save', async () => {
+    const user = await createDesktopUser();
+    const { id } = await server.saveLink(user, PAYWALLED_URL);
+    await captureBeforeProcessing(user);
+
+    await server.runDelayedJobs(2);
+
+    expect((await server.getItem(user, id)).articleText).toContain('The lamp went dark');
   });
 
   it("keeps what a site's API gave", async () => {

@@ -6,7 +6,8 @@ import { enqueueJobs, type JobType } from '../../jobs/jobs.ts';
 import type { Services } from '../../services.ts';
 import { findActiveUser } from '../accounts/users.ts';
 import { restartProcessing } from '../items/retryItem.ts';
-import { pageStep, storeLinkContent } from '../processing/links/pageStep.ts';
+import { deleteOrphanedFiles } from '../processing/itemFiles.ts';
+import { pageStep, storeLinkFiles } from '../processing/links/pageStep.ts';
 import { readCapturedPage } from '../processing/links/readPage.ts';
 import { findSite } from '../processing/links/sites.ts';
 import type { StepContext } from '../processing/step.ts';
@@ -46,7 +47,10 @@ async function replaceArticle(context: StepContext, html: Buffer): Promise<void>
     return;
   }
 
-  await storeResult(context, await storeLinkContent(context, content), pageStep);
+  // The archive is written first, because a phone downloads it again when the text changes.
+  const { imageUrl, archive, ...columns } = content;
+  const fileColumns = await storeLinkFiles(context, { imageUrl, archive });
+  await storeResult(context, { ...columns, ...fileColumns }, pageStep);
   // With its page step completed, processing only tags the item and marks it ready.
   await runAsUser(services.database, item.ownerId, (transaction) =>
     restartProcessing(transaction, item, services.clock.getNow()),
@@ -70,7 +74,9 @@ export async function applyPageCapture(services: Services, payload: CapturePaylo
   // HTML that has failed every attempt is dropped, and the item keeps its content.
   if (item.type === 'link' && attempt <= MAX_ATTEMPT_COUNT) {
     const { html } = await captureQuery.select('html').executeTakeFirstOrThrow();
-    await replaceArticle({ services, user, item }, html);
+    await replaceArticle({ services, user, item }, html).finally(() =>
+      deleteOrphanedFiles(services, { ownerId: user.id, itemId: item.id }),
+    );
   }
   await database.deleteFrom('pageCaptures').where('id', '=', payload.captureId).execute();
 }

@@ -13,23 +13,25 @@ function downloadThumbnail(context: StepContext, url: string): Promise<StepResul
   return downloadImage(context, { url, signal }, (image) => writeThumbnail(context, image));
 }
 
-/** Makes the text searchable, downloads the images, and returns the columns that are not stored yet. */
-export async function storeLinkContent(
-  context: StepContext,
-  { imageUrl, archive, ...columns }: LinkContent,
-): Promise<StepResult> {
-  if (!imageUrl && !archive) {
-    return columns;
-  }
-
-  await storeResult(context, columns);
+/** Stores the thumbnail and the archive, and returns the columns that name them. */
+export async function storeLinkFiles(context: StepContext, { imageUrl, archive }: LinkContent): Promise<StepResult> {
   const thumbnail = imageUrl ? await downloadThumbnail(context, imageUrl) : undefined;
   return { ...thumbnail, archiveKey: archive ? await writeArchive(context, archive) : undefined };
 }
 
-/** A link's pending file is the HTML that the extension captured. It can hold private data, so it is not kept. */
+async function readAndStoreLink(context: StepContext): Promise<StepResult> {
+  const { imageUrl, archive, ...columns } = await readLink(context);
+  if (!imageUrl && !archive) {
+    return columns;
+  }
+  // The text is searchable while the images download.
+  await storeResult(context, columns);
+  return storeLinkFiles(context, { imageUrl, archive });
+}
+
+/** A link's pending file is the HTML that the extension captured. It can hold private data, so it is deleted once read. */
 export const pageStep: Step = {
   name: 'page',
   consumesPendingFile: true,
-  runStep: async (context) => storeLinkContent(context, await readLink(context)),
+  runStep: readAndStoreLink,
 };
