@@ -1,4 +1,5 @@
 export { describeFile } from './describeFile.ts';
+export { getDisplayTitle, type TitledItem } from './getDisplayTitle.ts';
 export { selectLanguageTag, selectLocale } from './languageTags.ts';
 export { createNumberFormatter, type NumberFormatter } from './numberFormatter.ts';
 export {

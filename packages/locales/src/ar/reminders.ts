@@ -11,7 +11,7 @@ export const reminders = {
     earlier: 'سابقًا',
     cancelled: 'الملغاة',
   },
-  failed: '{{time}}\nتعذّر على واتساب إيصاله',
+  failed: '{{time}}\nلم يصل عبر واتساب',
   offline: 'أنت غير متصل. ستصلك تذكيراتك في موعدها.',
   empty: {
     upcoming: {

@@ -11,7 +11,7 @@ export const reminders = {
     earlier: 'Früher',
     cancelled: 'Abgesagt',
   },
-  failed: '{{time}}\nWhatsApp konnte nicht zustellen',
+  failed: '{{time}}\nNicht über WhatsApp zugestellt',
   offline: 'Du bist offline. Deine Erinnerungen kommen trotzdem pünktlich.',
   empty: {
     upcoming: {

@@ -12,7 +12,7 @@ export const reminders = {
     earlier: 'Earlier',
     cancelled: 'Cancelled',
   },
-  failed: "{{time}}\nWhatsApp couldn't deliver it",
+  failed: '{{time}}\nNot delivered on WhatsApp',
   offline: "You're offline. Your reminders still arrive on time.",
   empty: {
     upcoming: {

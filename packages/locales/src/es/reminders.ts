@@ -11,7 +11,7 @@ export const reminders = {
     earlier: 'Anteriores',
     cancelled: 'Cancelados',
   },
-  failed: '{{time}}\nWhatsApp no pudo entregarlo',
+  failed: '{{time}}\nNo se entregó por WhatsApp',
   offline: 'Sin conexión. Tus recordatorios llegarán a tiempo.',
   empty: {
     upcoming: {

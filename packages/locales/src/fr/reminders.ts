@@ -11,7 +11,7 @@ export const reminders = {
     earlier: 'Plus anciens',
     cancelled: 'Annulés',
   },
-  failed: '{{time}}\nWhatsApp n’a pas pu le remettre',
+  failed: '{{time}}\nNon remis sur WhatsApp',
   offline: 'Hors ligne. Tes rappels arrivent quand même à l’heure.',
   empty: {
     upcoming: {

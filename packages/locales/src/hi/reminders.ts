@@ -11,7 +11,7 @@ export const reminders = {
     earlier: 'पहले के',
     cancelled: 'रद्द किए गए',
   },
-  failed: '{{time}}\nWhatsApp इसे नहीं पहुँचा पाया',
+  failed: '{{time}}\nWhatsApp पर नहीं पहुँचा',
   offline: 'आप ऑफ़लाइन हैं। रिमाइंडर फिर भी समय पर आएँगे।',
   empty: {
     upcoming: {

@@ -11,7 +11,7 @@ export const reminders = {
     earlier: 'Sebelumnya',
     cancelled: 'Dibatalkan',
   },
-  failed: '{{time}}\nWhatsApp gagal mengirimnya',
+  failed: '{{time}}\nTidak terkirim lewat WhatsApp',
   offline: 'Kamu offline. Pengingatmu tetap tiba tepat waktu.',
   empty: {
     upcoming: {

@@ -11,7 +11,7 @@ export const reminders = {
     earlier: 'Precedenti',
     cancelled: 'Annullati',
   },
-  failed: '{{time}}\nWhatsApp non l’ha consegnato',
+  failed: '{{time}}\nNon consegnato su WhatsApp',
   offline: 'Sei offline. I promemoria arrivano comunque in orario.',
   empty: {
     upcoming: {

@@ -11,7 +11,7 @@ export const reminders = {
     earlier: 'Eerder',
     cancelled: 'Geannuleerd',
   },
-  failed: '{{time}}\nWhatsApp kon dit niet bezorgen',
+  failed: '{{time}}\nNiet via WhatsApp bezorgd',
   offline: 'Je bent offline. Je herinneringen komen gewoon op tijd.',
   empty: {
     upcoming: {

@@ -11,7 +11,7 @@ export const reminders = {
     earlier: 'Anteriores',
     cancelled: 'Cancelados',
   },
-  failed: '{{time}}\nO WhatsApp não entregou',
+  failed: '{{time}}\nNão entregue pelo WhatsApp',
   offline: 'Você está offline. Seus lembretes chegam na hora.',
   empty: {
     upcoming: {

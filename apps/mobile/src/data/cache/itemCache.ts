@@ -27,8 +27,7 @@ export function createItemCache(database: Database, files: Files): ItemCache {
     writeBatch: (prepareRecords) =>
       database.write(async () => {
         const preparation = prepareRecords(store.getState());
-        // WatermelonDB requires a prepared update to be batched before the next tick. Awaiting an array would yield to
-        // it; an asynchronous preparation ends in a microtask, and this function resumes in the same run of microtasks.
+        // In development on Node, WatermelonDB throws unless a prepared update is batched before `process.nextTick`.
         const records = Array.isArray(preparation) ? preparation : await preparation;
         if (records.length > 0) {
           await database.batch(records);

@@ -39,9 +39,10 @@ export function AddItemSheet({ isVisible, onClose, onItemsSaved }: AddItemSheetP
     haptics.triggerFeedback('success');
     showToast({ message: t('addItem.saved', { count: savedCount }) });
     onItemsSaved();
-    setText('');
     if (fileErrors.length === 0) {
       closeSheet();
+    } else {
+      setText('');
     }
   }
 

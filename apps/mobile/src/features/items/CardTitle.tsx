@@ -1,8 +1,8 @@
 import type { ItemSummary, TextRange } from '@save-search/contract';
+import { getDisplayTitle } from '@save-search/locales';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { HighlightedText, useHasLargeText } from '../../ui';
-import { getDisplayTitle } from './itemTexts';
 
 interface CardTitleProps {
   item: Pick<ItemSummary, 'title' | 'type'>;

@@ -1,4 +1,5 @@
 import type { ItemSummary, ItemType } from '@save-search/contract';
+import { getDisplayTitle } from '@save-search/locales';
 import { getHostName, truncateText, hasOwnTitle } from '@save-search/text';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +9,6 @@ import { Card, createStyles, spacing, Text, useFormatter } from '../../ui';
 import type { ItemCardProps } from './ItemCard';
 import { ItemMeta } from './ItemMeta';
 import { ItemStatusBadge } from './ItemStatusBadge';
-import { getDisplayTitle } from './itemTexts';
 import { ItemThumbnail } from './ItemThumbnail';
 import { SelectionMark } from './SelectionMark';
 import { SourceBadge } from './SourceBadge';

@@ -4,10 +4,6 @@ import { getHostName } from '@save-search/text';
 import type { TFunction } from 'i18next';
 import type { Formatter } from '../../ui';
 
-export function getDisplayTitle(item: Pick<ItemSummary, 'title' | 'type'>, t: TFunction): string {
-  return item.title || t(`item.types.${item.type}`);
-}
-
 /** Another user's item has no processing status. */
 type DescribedItem = ItemSummary | SharedContent;
 

@@ -1,4 +1,5 @@
 import type { ItemSummary } from '@save-search/contract';
+import { getDisplayTitle } from '@save-search/locales';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +7,6 @@ import { Image } from 'react-native';
 import { useIsOffline } from '../../data/hooks/useIsOffline';
 import { Banner, Column, createStyles, ProseView, radii, Text } from '../../ui';
 import { ArticleSource } from '../detail/link/ArticleSource';
-import { getDisplayTitle } from '../items/itemTexts';
 
 interface ArticleHeaderProps {
   item: ItemSummary;

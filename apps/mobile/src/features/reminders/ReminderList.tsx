@@ -6,7 +6,6 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type ScrollViewProps } from 'react-native';
-import { useAccount } from '../../data/hooks/useAccount';
 import { ListCell, ListRow, SectionHeading, sizes, spacing, useBottomInset, useFormatter, VirtualList } from '../../ui';
 import { groupReminders } from './groupReminders';
 
@@ -44,14 +43,11 @@ export function ReminderList({ reminders, onSelect, refreshControl }: ReminderLi
 function ReminderRow({ reminder, onPress }: { reminder: Reminder; onPress: () => void }): ReactElement {
   const { t } = useTranslation();
   const time = useFormatter().formatRelativeDayAndTime(reminder.dueAt);
-  const { isMessengerLinked } = useAccount();
-  // Without WhatsApp, a push is the intended delivery.
-  const status = reminder.status === 'failed' && !isMessengerLinked ? 'sent' : reminder.status;
-  const hasFailed = status === 'failed';
+  const hasFailed = reminder.status === 'failed';
 
   return (
     <ListRow
-      icon={STATUS_ICONS[status]}
+      icon={STATUS_ICONS[reminder.status]}
       tone={hasFailed ? 'warning' : (reminder.itemType ?? 'accent')}
       title={reminder.text}
       subtitle={hasFailed ? t('reminders.failed', { time }) : time}

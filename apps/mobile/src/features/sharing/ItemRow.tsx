@@ -1,9 +1,8 @@
 import type { ItemSummary } from '@save-search/contract';
-import { joinMetaParts } from '@save-search/locales';
+import { getDisplayTitle, joinMetaParts } from '@save-search/locales';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow, useFormatter } from '../../ui';
-import { getDisplayTitle } from '../items/itemTexts';
 import { ItemThumbnail } from '../items/ItemThumbnail';
 
 /** One of the user's own items in a sheet's list. */

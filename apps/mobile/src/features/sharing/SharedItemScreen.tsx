@@ -1,4 +1,5 @@
 import { getSharedItemEndpoint } from '@save-search/contract';
+import { getDisplayTitle } from '@save-search/locales';
 import { hasOwnTitle } from '@save-search/text';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +8,6 @@ import { useEndpointQuery } from '../../data/hooks/useEndpoint';
 import type { ScreenProps } from '../../navigation/routes';
 import { Column, Header, Screen, Text } from '../../ui';
 import { DetailSkeleton } from '../detail/DetailSkeleton';
-import { getDisplayTitle } from '../items/itemTexts';
 import { RemoveItemButton } from './viewer/RemoveItemButton';
 import { SharedErrorState } from './viewer/SharedErrorState';
 import { SharedItemButtons } from './viewer/SharedItemButtons';

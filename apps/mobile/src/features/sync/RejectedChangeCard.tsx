@@ -1,10 +1,10 @@
+import { getDisplayTitle } from '@save-search/locales';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ApiError } from '../../data/api/errors';
 import type { RejectedChange } from '../../data/hooks/useSync';
 import { Button, Card, Column, CopyButton, Row, Text, useErrorMessage, useErrorToast } from '../../ui';
-import { getDisplayTitle } from '../items/itemTexts';
 import { ItemThumbnail } from '../items/ItemThumbnail';
 
 interface RejectedChangeCardProps {

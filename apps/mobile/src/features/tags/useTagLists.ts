@@ -27,9 +27,11 @@ export function useTagLists(query: string, sortKey: TagSortKey): TagLists {
   const cachedTags = useTagCounts();
   const tagsQuery = useEndpointQuery(listTagsEndpoint, {});
   const { sharedTags, query: sharedTagsQuery } = useSharedTags();
-  const requiredQueries = isOffline ? [] : [tagsQuery, sharedTagsQuery];
 
   const serverTags = tagsQuery.data?.tags ?? [];
+  // Shared tags are waited for only if the screen would otherwise say that there are no tags.
+  const onlineQueries = serverTags.length > 0 ? [tagsQuery] : [tagsQuery, sharedTagsQuery];
+  const requiredQueries = isOffline ? [] : onlineQueries;
   const ownTags = filterTags(isOffline ? cachedTags : serverTags, query);
   if (sortKey === 'name') {
     const collator = new Intl.Collator(locale);

@@ -1,4 +1,5 @@
 import { TRASH_RETENTION_DAYS, type ItemSummary } from '@save-search/contract';
+import { getDisplayTitle } from '@save-search/locales';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -7,7 +8,6 @@ import { useDevice } from '../../device/DeviceProvider';
 import { Chip, Column, RowCard, spacing, useErrorToast, useFormatter, useToast } from '../../ui';
 import { CardTitle } from '../items/CardTitle';
 import { ItemMeta } from '../items/ItemMeta';
-import { getDisplayTitle } from '../items/itemTexts';
 import { ItemThumbnail } from '../items/ItemThumbnail';
 
 export function TrashCard({ item }: { item: ItemSummary }): ReactElement {

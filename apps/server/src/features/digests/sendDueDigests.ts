@@ -1,10 +1,10 @@
+import type { TitledItem } from '@save-search/locales';
 import { sql } from 'kysely';
 import { addMilliseconds } from '../../clock.ts';
 import type { Transaction } from '../../database/database.ts';
 import { processBatches } from '../../jobs/processBatches.ts';
 import { getLocalDate, getStartOfLocalDay } from '../../localDates.ts';
 import type { Services } from '../../services.ts';
-import type { TitledItem } from '../items/displayTitle.ts';
 import { MAX_DIGEST_ITEMS } from '../notifications/renderNotice.ts';
 import { sendNotifications } from '../notifications/sendNotifications.ts';
 import {

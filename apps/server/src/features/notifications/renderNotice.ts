@@ -1,8 +1,7 @@
 import { getItemPath, LIBRARY_PATH, UPGRADE_PATH } from '@save-search/contract';
-import type { Translator } from '@save-search/locales';
+import { getDisplayTitle, type TitledItem, type Translator } from '@save-search/locales';
 import { shortenText } from '@save-search/text';
 import type { OutboundTemplate } from '../../adapters/messenger/messengerGateway.ts';
-import { getDisplayTitle, type TitledItem } from '../items/displayTitle.ts';
 
 export const MAX_DIGEST_ITEMS = 10;
 const MAX_DIGEST_TITLE_LENGTH = 100;
@@ -63,7 +62,7 @@ function renderDigest(t: Translator, { itemCount, items }: DigestNotice, publicU
   const summary = t('notifications.digest.summary', { count: itemCount });
   const lines = items
     .slice(0, MAX_DIGEST_ITEMS)
-    .map((item) => `• ${shortenText(getDisplayTitle(t, item), MAX_DIGEST_TITLE_LENGTH)}`);
+    .map((item) => `• ${shortenText(getDisplayTitle(item, t), MAX_DIGEST_TITLE_LENGTH)}`);
   if (itemCount > lines.length) {
     lines.push(t('notifications.digest.more', { count: itemCount - lines.length }));
   }

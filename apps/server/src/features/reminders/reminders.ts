@@ -1,10 +1,9 @@
 import type { NewReminder, Reminder, ReminderEdit } from '@save-search/contract';
-import { getTranslator } from '@save-search/locales';
+import { getDisplayTitle, getTranslator } from '@save-search/locales';
 import { isAnyOf, isItemOwnedBy, type Transaction } from '../../database/database.ts';
 import type { User } from '../../database/tables/accounts.ts';
 import { ApiError } from '../../http/apiError.ts';
 import { assertPremium } from '../accounts/plans.ts';
-import { getDisplayTitle } from '../items/displayTitle.ts';
 import { ItemNotFoundError } from '../items/itemQueries.ts';
 import { readReminder } from './reminderQueries.ts';
 

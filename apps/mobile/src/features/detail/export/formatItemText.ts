@@ -1,9 +1,8 @@
 import type { Item } from '@save-search/contract';
-import { joinMetaParts } from '@save-search/locales';
+import { getDisplayTitle, joinMetaParts } from '@save-search/locales';
 import type { TFunction } from 'i18next';
 import { TEXT_FIELDS } from '../../../data/libraryItem';
 import type { Formatter } from '../../../ui';
-import { getDisplayTitle } from '../../items/itemTexts';
 import { formatCoordinates } from '../location/coordinates';
 
 /** Returns everything that a card holds besides its file, as plain text. */

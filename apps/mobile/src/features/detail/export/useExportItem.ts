@@ -1,4 +1,5 @@
 import type { Item } from '@save-search/contract';
+import { getDisplayTitle } from '@save-search/locales';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useDownloadMedia } from '../../../data/hooks/useItemMedia';
@@ -6,7 +7,6 @@ import { useDevice } from '../../../device/DeviceProvider';
 import type { OutgoingFile } from '../../../device/documents';
 import { getTemporaryPath } from '../../../device/files';
 import { useErrorToast, useFormatter } from '../../../ui';
-import { getDisplayTitle } from '../../items/itemTexts';
 import { getFileName, getMimeType } from '../itemFiles';
 import { formatItemText } from './formatItemText';
 

@@ -1,9 +1,9 @@
 import { Zoomable } from '@likashefqet/react-native-image-zoom';
 import type { ItemSummary } from '@save-search/contract';
+import { getDisplayTitle } from '@save-search/locales';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { getDisplayTitle } from '../../items/itemTexts';
 import { HighlightedPhoto } from './HighlightedPhoto';
 import { useMatchedWordBoxes } from './useMatchedWordBoxes';
 

@@ -1,4 +1,5 @@
 import { approveItemsEndpoint, listPendingItemsEndpoint, type ItemSummary, type Tag } from '@save-search/contract';
+import { getDisplayTitle } from '@save-search/locales';
 import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
@@ -18,7 +19,6 @@ import {
   Text,
   useErrorToast,
 } from '../../../ui';
-import { getDisplayTitle } from '../../items/itemTexts';
 import { ItemRow } from '../ItemRow';
 import { useSharingMutation } from '../useSharingMutation';
 

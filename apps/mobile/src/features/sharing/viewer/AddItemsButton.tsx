@@ -1,4 +1,5 @@
 import { addTeamItemsEndpoint, type ItemSummary, type SharedTag } from '@save-search/contract';
+import { getDisplayTitle } from '@save-search/locales';
 import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
@@ -7,7 +8,6 @@ import { StyleSheet, View } from 'react-native';
 import { useLibraryItems } from '../../../data/hooks/useItemList';
 import { useDevice } from '../../../device/DeviceProvider';
 import { Badge, Button, IconButton, ListSection, SearchField, Sheet, sizes, Text, useErrorToast } from '../../../ui';
-import { getDisplayTitle } from '../../items/itemTexts';
 import { useSearchCriteria } from '../../search/useSearchCriteria';
 import { useSearchResults } from '../../search/useSearchResults';
 import { ItemRow } from '../ItemRow';

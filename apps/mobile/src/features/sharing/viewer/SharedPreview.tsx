@@ -1,5 +1,6 @@
 import { Zoomable } from '@likashefqet/react-native-image-zoom';
 import type { SharedItem } from '@save-search/contract';
+import { getDisplayTitle } from '@save-search/locales';
 import Quote from 'lucide-react-native/icons/quote';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +9,6 @@ import { Column, createStyles, Icon, ProseView, radii, Text } from '../../../ui'
 import { LocationPreview } from '../../detail/location/LocationPreview';
 import { usePreviewWidth } from '../../detail/usePreviewWidth';
 import { WaveformPlayer } from '../../detail/voice/WaveformPlayer';
-import { getDisplayTitle } from '../../items/itemTexts';
 import { ItemThumbnail } from '../../items/ItemThumbnail';
 
 const FRAME_ASPECT_RATIOS = { link: 1.9, document: 1.5 };

@@ -1,7 +1,7 @@
 import { MAX_QUERY_LENGTH, type ItemSummary } from '@save-search/contract';
+import { getDisplayTitle } from '@save-search/locales';
 import { MAX_ROW_TITLE_LENGTH } from '../../../adapters/messenger/messagePayloads.ts';
 import type { ListRow } from '../../../adapters/messenger/messengerGateway.ts';
-import { getDisplayTitle } from '../../items/displayTitle.ts';
 import { searchItems } from '../../search/searchItems.ts';
 import { findRelatedItems } from '../../search/findRelatedItems.ts';
 import { formatDate } from '../formatDate.ts';
@@ -14,7 +14,7 @@ const MAX_ROW_COUNT = 10;
 
 /** The description repeats a title that the row truncates. Otherwise it shows the matching text. */
 function buildRow({ user, t }: MessageContext, item: ItemSummary, snippetText?: string): ListRow {
-  const title = getDisplayTitle(t, item);
+  const title = getDisplayTitle(item, t);
   const detail = title.length > MAX_ROW_TITLE_LENGTH ? title : (snippetText ?? t(`item.types.${item.type}`));
   const date = formatDate(new Date(item.createdAt), user, { dateStyle: 'medium' });
   return {

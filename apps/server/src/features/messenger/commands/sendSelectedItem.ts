@@ -1,8 +1,8 @@
 import { getItemPath, idSchema } from '@save-search/contract';
+import { getDisplayTitle } from '@save-search/locales';
 import { isItemOwnedBy } from '../../../database/database.ts';
 import type { ItemRow } from '../../../database/tables/items.ts';
 import type { StoredContent } from '../../../database/tables/notifications.ts';
-import { getDisplayTitle } from '../../items/displayTitle.ts';
 import type { PlanContext } from '../messagePlan.ts';
 import { sendReply, sendText } from '../replies.ts';
 
@@ -49,7 +49,7 @@ export async function sendSelectedItem(context: PlanContext, selectionId: string
   if (!item) {
     return sendText(context, t('chat.selection.missing'));
   }
-  const values = { title: getDisplayTitle(t, item), url: services.settings.publicUrl + getItemPath(item.id) };
+  const values = { title: getDisplayTitle(item, t), url: services.settings.publicUrl + getItemPath(item.id) };
   const appLink: StoredContent = { kind: 'text', text: t('chat.selection.openInApp', values) };
   const content = buildOriginalContent(item);
   await sendReply(context, { itemId: item.id, content: content ?? appLink, fallbackContent: content && appLink });

@@ -1,5 +1,5 @@
+import { getDisplayTitle } from '@save-search/locales';
 import { applyItemEdit } from '../../items/editItem.ts';
-import { getDisplayTitle } from '../../items/displayTitle.ts';
 import { getMessageTime } from '../inboundMessages.ts';
 import { listMessageItems } from '../messageItems.ts';
 import { isSentBefore } from '../messageOrder.ts';
@@ -36,7 +36,7 @@ export async function undoLastSave(context: PlanContext): Promise<void> {
   }
   const confirmation =
     items.length === 1
-      ? t('chat.undo.done', { title: getDisplayTitle(t, firstItem) })
+      ? t('chat.undo.done', { title: getDisplayTitle(firstItem, t) })
       : t('chat.undo.doneMany', { count: items.length });
   await sendText(context, confirmation);
 }

@@ -1,10 +1,9 @@
 import type { Locale, SharedContent } from '@save-search/contract';
-import { getTranslator } from '@save-search/locales';
+import { getDisplayTitle, getTranslator } from '@save-search/locales';
 import { hasOwnTitle, shortenText } from '@save-search/text';
 import type { FastifyReply } from 'fastify';
 import type { VNode } from 'preact';
 import { getRequestLocale, sendPage } from '../../../http/pages/sendPage.tsx';
-import { getDisplayTitle } from '../../items/displayTitle.ts';
 import { Icon } from './Icon.tsx';
 import { ItemMeta } from './ItemMeta.tsx';
 import { ItemActions, ItemMedia, ItemText } from './ItemParts.tsx';
@@ -30,7 +29,7 @@ function ItemContent({ item, locale }: { item: SharedContent; locale: Locale }):
         <div class="note">
           <span class="quotation-mark" aria-hidden="true" />
           <h1 dir="auto" class={repeatsText ? 'visually-hidden' : undefined}>
-            {getDisplayTitle(t, item)}
+            {getDisplayTitle(item, t)}
           </h1>
           <p dir="auto">{item.text}</p>
         </div>
@@ -42,7 +41,7 @@ function ItemContent({ item, locale }: { item: SharedContent; locale: Locale }):
     <>
       <ItemMedia item={item} t={t} />
       <hgroup>
-        <h1 dir="auto">{getDisplayTitle(t, item)}</h1>
+        <h1 dir="auto">{getDisplayTitle(item, t)}</h1>
         <ItemMeta item={item} locale={locale} />
       </hgroup>
       <ItemActions item={item} t={t} />
@@ -54,7 +53,7 @@ function ItemContent({ item, locale }: { item: SharedContent; locale: Locale }):
 export function sendItemPage(reply: FastifyReply, { item, url, tag }: ItemPage): FastifyReply {
   const locale = getRequestLocale(reply.request);
   const t = getTranslator(locale);
-  const title = getDisplayTitle(t, item);
+  const title = getDisplayTitle(item, t);
 
   return sendPage(reply, {
     locale,

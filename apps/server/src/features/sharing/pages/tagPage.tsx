@@ -1,9 +1,8 @@
 import type { Locale, SharedContent } from '@save-search/contract';
-import { getTranslator } from '@save-search/locales';
+import { getDisplayTitle, getTranslator } from '@save-search/locales';
 import type { FastifyReply } from 'fastify';
 import type { VNode } from 'preact';
 import { getRequestLocale, sendPage } from '../../../http/pages/sendPage.tsx';
-import { getDisplayTitle } from '../../items/displayTitle.ts';
 import type { PublicTag } from '../sharedTags.ts';
 import { Icon } from './Icon.tsx';
 import { ItemMeta } from './ItemMeta.tsx';
@@ -36,7 +35,7 @@ function TagContent({ tag, items, nextCursor, url, locale }: TagPage & { locale:
         {items.map((item) => (
           <a key={item.id} class="card" data-type={item.type} href={`${url}/${item.id}`}>
             <Thumbnail item={item} />
-            <h2 dir="auto">{getDisplayTitle(t, item)}</h2>
+            <h2 dir="auto">{getDisplayTitle(item, t)}</h2>
             <ItemMeta item={item} locale={locale} />
           </a>
         ))}
