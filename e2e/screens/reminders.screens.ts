@@ -34,7 +34,7 @@ test.describe('with the demo reminders', () => {
 
     await pressButton(page, 'Cancel reminder');
     await page.getByRole('tab', { name: 'Past' }).click();
-    await expect(page.getByText("WhatsApp couldn't deliver it")).toBeVisible();
+    await expect(page.getByText('Not delivered on WhatsApp')).toBeVisible();
     await captureScreen(page, 'reminders-past');
 
     await page.setViewportSize(SMALL_VIEWPORT);

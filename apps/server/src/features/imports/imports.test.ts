@@ -146,7 +146,7 @@ describe('the uploaded file', () => {
   });
 });
 
-describe('a later export of the same link', () => {
+describe('a later export', () => {
   const buildCsv = (highlights) =>
     `id,title,note,excerpt,url,folder,tags,created,highlights\n1,Dal,Mine,,https://a.example/,,cooking,,"${highlights}"`;
   beforeEach(() => importFile(user, buildCsv('Highlight:One')));
@@ -157,12 +157,21 @@ describe('a later export of the same link', () => {
     expect(await server.listItems(user)).toMatchObject([{ note: 'Mine\n\n“One”\n\n“Two”' }]);
   });
 
-  it('does not restore the former name of a tag', async () => {
+  it.each(['a.example', 'new.example'])('gives a link to %s the current name of a renamed tag', async (host) => {
     const { id } = await server.getTag(user, 'cooking');
     await server.callApi(user, 'PATCH', `/api/v1/tags/${id}`, { name: 'meals' });
 
-    await importFile(user, buildCsv('Highlight:One'));
+    await importFile(user, buildCsv('Highlight:One').replace('a.example', host));
 
     expect(await server.listTags(user)).toMatchObject([{ name: 'meals' }]);
   });
+});
+
+it('leaves a note with trailing spaces unchanged when its chat is imported again', async () => {
+  const note = 'Shopping list \n\nmilk \n\neggs';
+  await importFile(user, `3/14/25, 9:06 PM - Alex: ${note}`);
+
+  await importFile(user, `3/14/25, 9:06 PM - Alex: ${note}`);
+
+  expect(await server.listItems(user)).toMatchObject([{ note }]);
 });

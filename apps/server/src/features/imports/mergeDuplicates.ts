@@ -1,4 +1,4 @@
-import { getTagKey, MAX_NOTE_LENGTH } from '@save-search/contract';
+import { MAX_NOTE_LENGTH } from '@save-search/contract';
 import { appendNote } from '@save-search/text';
 import { isAnyOf, type Transaction } from '../../database/database.ts';
 import { indexItems } from '../indexing/indexItems.ts';
@@ -10,20 +10,11 @@ function toTagAdditions({ id, tagNames = [] }: ItemDraft): TagAddition[] {
   return tagNames.map((name) => ({ itemId: id, name, origin: 'import', addedAt: new Date(0) }));
 }
 
-/** Leaves out the names of tags that the user has renamed or merged since an earlier import. */
-async function omitFormerNames(
-  transaction: Transaction,
-  ownerId: string,
-  additions: TagAddition[],
-): Promise<TagAddition[]> {
-  const tags = await transaction
-    .selectFrom('tags')
-    .select(['nameKey', 'formerNameKeys'])
-    .where('ownerId', '=', ownerId)
-    .execute();
-  const currentKeys = new Set(tags.map((tag) => tag.nameKey));
-  const formerKeys = new Set(tags.flatMap((tag) => tag.formerNameKeys).filter((key) => !currentKeys.has(key)));
-  return additions.filter(({ name }) => !formerKeys.has(getTagKey(name)));
+/** A later export repeats a note with more highlights, each of which is a paragraph. */
+function appendNewParagraphs(note: string, addition: string): string {
+  const knownParagraphs = new Set(note.split('\n\n').map((paragraph) => paragraph.trim()));
+  const newParagraphs = addition.split('\n\n').filter((paragraph) => !knownParagraphs.has(paragraph.trim()));
+  return appendNote(note, newParagraphs.join('\n\n'));
 }
 
 /** A note that the user has edited stays as it is, so importing a file again does not restore deleted text. */
@@ -37,8 +28,8 @@ async function appendNotes(transaction: Transaction, drafts: ItemDraft[], now: D
     .execute();
 
   for (const item of items) {
-    const paragraphs = drafts.filter((draft) => draft.id === item.id).flatMap(({ note = '' }) => note.split('\n\n'));
-    const note = paragraphs.reduce(appendNote, item.note);
+    const additions = drafts.filter((draft) => draft.id === item.id).map((draft) => draft.note ?? '');
+    const note = additions.reduce(appendNewParagraphs, item.note);
     if (note !== item.note && note.length <= MAX_NOTE_LENGTH) {
       await transaction.updateTable('items').set({ note, updatedAt: now }).where('id', '=', item.id).execute();
     }
@@ -57,7 +48,6 @@ export async function mergeDuplicates(
     return;
   }
   await appendNotes(transaction, drafts, now);
-  const additions = await omitFormerNames(transaction, ownerId, drafts.flatMap(toTagAdditions));
-  await addItemTags(transaction, ownerId, additions);
+  await addItemTags(transaction, ownerId, drafts.flatMap(toTagAdditions));
   await indexItems(transaction, [...new Set(drafts.map((draft) => draft.id))]);
 }

@@ -16,6 +16,7 @@ import {
   buildTextContent,
   type ItemContent,
 } from '../items/itemDrafts.ts';
+import { isTextFile } from '../items/mimeTypes.ts';
 import type { ContentRecord, FileRecord, ImportRecord, LinkRecord } from './formats/importRecord.ts';
 
 type Conversion = { content: ItemContent & { tagNames: string[] } } | { skipReason: SkipReason };
@@ -23,8 +24,6 @@ type Conversion = { content: ItemContent & { tagNames: string[] } } | { skipReas
 /** Pocket cuts titles at 75 characters. Trimming can leave a few less. */
 const MIN_TRUNCATED_POCKET_TITLE_LENGTH = 70;
 const MAX_URL_LENGTH = 100_000;
-/** Text has no signature to detect its type by. */
-const TEXT_FILE_NAME = /\.(txt|md|csv)$/i;
 
 /** Each highlight is a paragraph in quotation marks, after the user's own text. */
 function buildNote(record: ContentRecord): string {
@@ -50,7 +49,8 @@ function buildImportedLink({ url, title }: LinkRecord, source: ImportSource): It
 }
 
 async function buildImportedFile({ file, fileName }: FileRecord): Promise<ItemContent> {
-  const mimeType = TEXT_FILE_NAME.test(fileName) ? 'text/plain' : undefined;
+  // Text has no signature to detect its type by.
+  const mimeType = isTextFile({ fileName }) ? 'text/plain' : undefined;
   return buildFileContent({ content: await buffer(file.readChunks()), fileName, mimeType });
 }
 

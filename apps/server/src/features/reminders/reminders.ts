@@ -25,7 +25,7 @@ async function getItemTitle(transaction: Transaction, user: User, itemId: string
     .where(isItemOwnedBy(user.id))
     .where('deletedAt', 'is', null)
     .executeTakeFirstOrThrow(() => new ItemNotFoundError(itemId));
-  return getDisplayTitle(getTranslator(user.locale), item);
+  return getDisplayTitle(item, getTranslator(user.locale));
 }
 
 /** A repeated `id` replaces the text and time, which the user can change before a retry. */

@@ -26,7 +26,7 @@ export interface Vocabulary {
    * chrono-node does not see these markers:
    * - `<morning>`, `<afternoon>`, `<evening>` and `<night>` are parts of the day.
    * - `<frequency>` is a repetition, unless it describes a noun: "the weekly report".
-   * - `<prefix>` and `<suffix>` belong to an adjacent time: "by Friday".
+   * - `<article>`, `<prefix>` and `<suffix>` belong to an adjacent time: "by Friday".
    * - `<datePrefix>` belongs to a named day only: "this Friday", but not "read this tomorrow".
    * - `<next>`, on either side of a weekday, rules out today.
    * - `<modifier>` changes the time after it in a way that is not resolved, so the text is refused: "end of June".
