@@ -64,7 +64,7 @@ function interpretTokens(tokens: Token[], vocabulary: Vocabulary, now: DateTime,
 /** In "tomorrow that the meeting is at 3", only the words before "that" are the due time. */
 function interpretText(tokens: Token[], vocabulary: Vocabulary, now: DateTime, dateOrder: DateOrder): Interpretation {
   const whole = interpretTokens(tokens, vocabulary, now, dateOrder);
-  const connectors = parsePhrases(vocabulary.statementConnectors ?? '');
+  const connectors = vocabulary.statementConnectors ? parsePhrases(vocabulary.statementConnectors) : [];
   // The "que" of "sexta que vem" is part of the time.
   const statementIndex = tokens.findIndex(
     (token, index) => findPhraseAt(tokens, index, connectors) && !isInSpans(token, whole.expression.tokens),
