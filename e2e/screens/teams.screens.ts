@@ -84,8 +84,8 @@ test("an invited person's view", async ({ page, phone, server }) => {
     await pressButton(page, 'Back');
   }
 
-  await server.callApi(user, 'DELETE', `/api/v1/tag-shares/${id}`);
   await getCard(page, titles.voice).click();
+  await server.callApi(user, 'DELETE', `/api/v1/tag-shares/${id}`);
   await expect(page.getByText('No longer shared')).toBeVisible();
   await captureScreen(page, 'shared-item-revoked');
 });

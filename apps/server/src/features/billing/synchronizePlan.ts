@@ -1,5 +1,6 @@
 import type { GatewaySubscription } from '../../adapters/payments/paymentGateway.ts';
 import { addMilliseconds, DAY_MS } from '../../clock.ts';
+import { announceChange } from '../../database/announceChange.ts';
 import type { Transaction } from '../../database/database.ts';
 import type { SubscriptionRow } from '../../database/tables/billing.ts';
 import type { Services } from '../../services.ts';
@@ -67,6 +68,7 @@ export function synchronizePlan(services: Services, customerId: string): Promise
       // A concurrent request may have stored a newer response.
       await advanceVersion(transaction, customer);
       await applySubscriptions(transaction, customer.ownerId, subscriptions, clock.getNow());
+      await announceChange(transaction, customer.ownerId);
     });
   });
 }

@@ -2,6 +2,7 @@ import { idSchema, MAX_MERCHANT_LENGTH, type ReceiptCells } from '@save-search/c
 import { shortenText } from '@save-search/text';
 import { sql, type RawBuilder } from 'kysely';
 import { z } from 'zod';
+import { announceChange } from '../../database/announceChange.ts';
 import { runAsUser, type Database, type Transaction } from '../../database/database.ts';
 import type { NewReceiptRow } from '../../database/tables/receipts.ts';
 import { enqueueJobs, type JobType } from '../../jobs/jobs.ts';
@@ -83,7 +84,7 @@ async function upsertRow(transaction: Transaction, row: NewReceiptRow): Promise<
     )
     .execute();
   // Connected apps then read the table again.
-  await sql`SELECT pg_notify('user_changes', ${row.ownerId})`.execute(transaction);
+  await announceChange(transaction, row.ownerId);
 }
 
 /** Extracts the missing and outdated rows of a table. This is the only function that creates rows. */
