@@ -3,8 +3,8 @@ import { TRAILING_COUNT } from './findAmounts.ts';
 import { compilePhrases, type Reading } from './receiptText.ts';
 import { tallyVotes } from './votes.ts';
 
-/** `00179 roma (rm)` and the hotel room `rm 204`, which are not ringgit. */
-const PROVINCE_OR_ROOM = /\d{5} [\p{L} ]+\(rm\)|^rm \d{3,4}$/u;
+/** `00179 Roma (RM)` and the hotel room `Rm 204`, which are not ringgit. */
+const PROVINCE_OR_ROOM = /\d{5} [\p{L} ]+\(RM\)|^Rm \d{3,4}$/u;
 
 const SIGN_PATTERNS = [...CURRENCY_CODES.map((code) => ({ signs: code, currencies: [code] })), ...CURRENCY_SIGNS].map(
   ({ signs, currencies }) => ({ pattern: compileSignPattern(signs), currencies }),
@@ -12,7 +12,7 @@ const SIGN_PATTERNS = [...CURRENCY_CODES.map((code) => ({ signs: code, currencie
 
 /** Takes the most frequent sign or code. `regionCurrency` applies without one, and resolves a shared sign such as `$`. */
 export function findCurrency(allReadings: Reading[], regionCurrency: string): string {
-  const readings = allReadings.map((reading) => reading.filter(({ normalized }) => !PROVINCE_OR_ROOM.test(normalized)));
+  const readings = allReadings.map((reading) => reading.filter(({ original }) => !PROVINCE_OR_ROOM.test(original)));
   const lines = readings.flat();
   const votes = SIGN_PATTERNS.filter(({ pattern }) => occursInMostReadings(pattern, readings)).map(
     ({ pattern, currencies }) => ({

@@ -48,7 +48,9 @@ export function findTotal(readings: AmountLine[][]): Total | null {
 /** A refund is no expense, so it has no total. A minus sign in a minority of the readings is OCR noise. */
 function isRefund(cents: number, readings: AmountLine[][]): boolean {
   const amountLines = readings.flat().filter((line) => line.cents === cents);
-  const lines = amountLines.some(isTotalLine) ? amountLines.filter(isTotalLine) : amountLines;
+  const lines = amountLines.some(isTotalLine)
+    ? amountLines.filter(isTotalLine)
+    : amountLines.filter(({ role }) => role === 'subtotal');
   return lines.filter((line) => line.isRefund).length > lines.length / 2;
 }
 
@@ -64,9 +66,10 @@ function voteByLabel(lines: AmountLine[]): Vote<number>[] {
   });
 }
 
-/** Whether a later total is this amount after rounding, a tax, a tip or a discount. */
+/** Whether a later total is this amount after rounding, a tax, a tip, a discount or all later charges. */
 function isSuperseded(line: AmountLine, laterLines: AmountLine[]): boolean {
-  const corrections = selectCents(laterLines, ['tax', 'surcharge', 'adjustment']);
+  const chargeSum = selectCents(laterLines, ['tax', 'surcharge']).reduce((sum, cents) => sum + cents, 0);
+  const corrections = [chargeSum, ...selectCents(laterLines, ['tax', 'surcharge', 'adjustment'])];
   return laterLines.filter(isTotalLine).some(({ cents }) => {
     const difference = Math.abs(cents - line.cents);
     const isRounded = difference <= MAX_ROUNDING_CENTS && cents % MAX_ROUNDING_CENTS === 0;

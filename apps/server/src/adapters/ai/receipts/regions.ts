@@ -5,6 +5,7 @@ import {
   EURO_WORD_CURRENCIES,
   MONTH_FIRST_COUNTRIES,
   REGION_WORDS_BY_CURRENCY,
+  SHARED_EURO_WORDS,
   US_STATE_CODES,
 } from './data/currencies.ts';
 import { compilePhrases, type ReceiptLine } from './receiptText.ts';
@@ -28,6 +29,7 @@ const TIMEZONE_BY_CITY = new Map(
   ]),
 );
 
+const SHARED_EURO_WORD = compilePhrases([SHARED_EURO_WORDS]);
 const REGION_PATTERNS = Object.entries(REGION_WORDS_BY_CURRENCY).map(([currency, words]) => ({
   pattern: compilePhrases([words]),
   currency,
@@ -67,6 +69,8 @@ function findLineCurrency({ original, normalized }: ReceiptLine, homeCurrency: s
   if (timezone) {
     return CURRENCY_BY_COUNTRY.get(getCountryForTimezone(timezone)?.id);
   }
-  const currency = REGION_PATTERNS.find(({ pattern }) => pattern.test(normalized))?.currency;
-  return currency === 'EUR' && EURO_WORD_CURRENCIES.includes(homeCurrency) ? homeCurrency : currency;
+  if (EURO_WORD_CURRENCIES.includes(homeCurrency) && SHARED_EURO_WORD.test(normalized)) {
+    return undefined;
+  }
+  return REGION_PATTERNS.find(({ pattern }) => pattern.test(normalized))?.currency;
 }

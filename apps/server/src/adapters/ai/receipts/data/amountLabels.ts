@@ -135,7 +135,7 @@ export const CHANGE_LABELS = [
 
 export const REFUND_LABELS = [
   'refund, refunded',
-  'reembolso, devolución',
+  'devolución',
   'estorno, devolução',
   'remboursement, remboursé',
   'erstattung, gutschrift',

@@ -45,9 +45,12 @@ export const CURRENCY_CODES =
     ' ',
   );
 
+/** The countries of `EURO_WORD_CURRENCIES` use these too. */
+export const SHARED_EURO_WORDS = 'mwst, ust, gmbh, tva, ttc, nif';
+
 /** Tax identifiers, legal forms and country names, which locate a receipt that prints no currency sign. */
 export const REGION_WORDS_BY_CURRENCY: Record<string, string> = {
-  EUR: 'mwst, ust, gmbh, tva, siret, ttc, btw, kvk, cif, nif, partita iva, p.iva, deutschland, españa, nederland',
+  EUR: `${SHARED_EURO_WORDS}, siret, btw, kvk, cif, partita iva, p.iva, deutschland, españa, nederland`,
   BRL: 'cnpj, icms, nfc-e, cupom fiscal',
   MXN: 'rfc, s.a. de c.v',
   ARS: 'c.u.i.t',
