@@ -61,7 +61,10 @@ function interpretTokens(tokens: Token[], vocabulary: Vocabulary, now: DateTime,
   };
 }
 
-/** In "tomorrow that the meeting is at 3", only the words before "that" are the due time. */
+/**
+ * In "tomorrow that the meeting is at 3", the statement stays in the text. Its time is the due time only if that of the
+ * opening has passed, or would be after the event.
+ */
 function interpretText(tokens: Token[], vocabulary: Vocabulary, now: DateTime, dateOrder: DateOrder): Interpretation {
   const whole = interpretTokens(tokens, vocabulary, now, dateOrder);
   const connectors = vocabulary.statementConnectors ? parsePhrases(vocabulary.statementConnectors) : [];
@@ -73,8 +76,17 @@ function interpretText(tokens: Token[], vocabulary: Vocabulary, now: DateTime, d
     return whole;
   }
   const opening = interpretTokens(tokens.slice(0, statementIndex), vocabulary, now, dateOrder);
-  const needsHour = !hasHour(opening.expression) && opening.expression.date?.text === 'today';
-  return opening.wordCount === statementIndex && !needsHour ? opening : whole;
+  if (opening.wordCount < statementIndex) {
+    return whole;
+  }
+  const [openingTime, statedTime] = [opening, whole].map(({ expression }) =>
+    resolveDueTime(expression, now, vocabulary),
+  );
+  const isAfterEvent = openingTime && statedTime && statedTime > now && openingTime > statedTime;
+  const isOpeningUsable = openingTime && openingTime > now && !isAfterEvent;
+  return isOpeningUsable
+    ? opening
+    : { ...whole, expression: { ...whole.expression, tokens: opening.expression.tokens } };
 }
 
 /** Resolves plain words in the user's language or English, with or without "remind me", to a time after `context.now`. */

@@ -132,7 +132,8 @@ export function resolveDueTime(
 
   const offsetMinutes = time?.start.isCertain('timezoneOffset') ? time.start.get('timezoneOffset') : null;
   const zone = offsetMinutes === null ? now.zone : FixedOffsetZone.instance(offsetMinutes);
-  const { year, month, day } = now.setZone(zone);
+  // A weekday counts from the user's date, and a time alone from the date in its zone.
+  const { year, month, day } = expression.weekday ? now : now.setZone(zone);
   const candidates = listWallTimes(expression, DateTime.utc(year, month, day), vocabulary).map((wallTime) =>
     wallTime.setZone(zone, { keepLocalTime: true }),
   );
