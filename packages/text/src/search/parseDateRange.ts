@@ -1,7 +1,7 @@
 import type { ParsedQuery } from '@save-search/contract';
 import { DateTime } from 'luxon';
 import type { ParseContext } from '../parseContext.ts';
-import { findRuleValue, type CompiledGrammar, type Rule } from './compileGrammar.ts';
+import { findRuleValue, getGrammar, type CompiledGrammar, type Rule } from './compileGrammar.ts';
 import type { PeriodKind, RangeKind } from './grammars/queryGrammar.ts';
 import { resolvePeriod, type Period } from './periods.ts';
 
@@ -11,6 +11,8 @@ type DateRange = Pick<ParsedQuery, 'dateFrom' | 'dateTo'>;
 export interface PhraseMatch<Value> {
   value: Value | undefined;
 }
+
+const ABBREVIATION_LENGTH = 3;
 
 function parseDigits(digits: string | undefined): number | undefined {
   return digits === undefined ? undefined : Number(digits);
@@ -83,6 +85,10 @@ export function parseBareDate(
   grammar: CompiledGrammar,
   context: ParseContext,
 ): PhraseMatch<DateRange> | undefined {
+  // An English abbreviation can be a word of the user's language: "fotos del mar".
+  if (grammar !== getGrammar(context.locale) && phrase.length <= ABBREVIATION_LENGTH) {
+    return undefined;
+  }
   const period = parsePeriod(phrase, grammar.bareDates, grammar, context);
   return period && toDateRange('during', period);
 }

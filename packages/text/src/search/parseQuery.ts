@@ -1,14 +1,7 @@
 import type { Locale, ParsedQuery } from '@save-search/contract';
 import { findTagNames } from '../capture/hashtags.ts';
 import type { ParseContext } from '../parseContext.ts';
-import {
-  findRuleValue,
-  getGrammar,
-  getGrammars,
-  isStopWord,
-  type CompiledGrammar,
-  type Rule,
-} from './compileGrammar.ts';
+import { findRuleValue, getGrammars, isStopWord, type CompiledGrammar, type Rule } from './compileGrammar.ts';
 import { listLiteralWords, QUOTED_TEXT } from './literalWords.ts';
 import { parseBareDate, parseDateRange, type PhraseMatch } from './parseDateRange.ts';
 import { splitWords } from './tokenizer.ts';
@@ -67,8 +60,8 @@ function consumePhrase<Value>(
   tokens: Token[],
   parsePhrase: PhraseParser<Value>,
   context: ParseContext,
-  grammars = getGrammars(context.locale),
 ): Value | undefined {
+  const grammars = getGrammars(context.locale);
   for (const span of listSpans(tokens)) {
     const phrase = span.flatMap((token) => token.words).join(' ');
     const match = grammars.map((grammar) => parsePhrase(phrase, grammar, context)).find(Boolean);
@@ -99,8 +92,7 @@ export function parseQuery(query: string, context: ParseContext): ParsedQuery {
   let dateRange = consumePhrase(tokens, parseDateRange, context);
   if (tag || type) {
     // "2025" is a date in "photos 2025", and a keyword in "tax return 2025".
-    // English is left out, because its "mar" is the sea in "fotos del mar".
-    dateRange ??= consumePhrase(tokens, parseBareDate, context, [getGrammar(context.locale)]);
+    dateRange ??= consumePhrase(tokens, parseBareDate, context);
   }
 
   if (dateRange && !type) {
