@@ -5,6 +5,7 @@ import { runAsUser, type Transaction } from '../../database/database.ts';
 import { enqueueJobs, type JobType } from '../../jobs/jobs.ts';
 import type { Services } from '../../services.ts';
 import { findActiveUser } from '../accounts/users.ts';
+import { enqueueProcessing } from '../items/itemJobs.ts';
 import { restartProcessing } from '../items/retryItem.ts';
 import { deleteOrphanedFiles } from '../processing/itemFiles.ts';
 import { pageStep, storeLinkFiles } from '../processing/links/pageStep.ts';
@@ -32,6 +33,18 @@ export async function enqueuePageCapture(
 ): Promise<void> {
   const { id } = await transaction.insertInto('pageCaptures').values(capture).returning('id').executeTakeFirstOrThrow();
   await enqueueJobs(transaction, applyPageCaptureJob, [{ payload: { ownerId: capture.ownerId, captureId: id } }]);
+
+  // The capture waits for the item's processing, which for an imported link can be behind thousands of others.
+  const waitingItem = await transaction
+    .selectFrom('items')
+    .select(['id', 'ownerId', 'type'])
+    .where('id', '=', capture.itemId)
+    .where('source', '=', 'import')
+    .where('status', '=', 'received')
+    .executeTakeFirst();
+  if (waitingItem) {
+    await enqueueProcessing(transaction, waitingItem);
+  }
 }
 
 /** Shorter text never replaces the article, because the page may have gone behind a paywall since. */
