@@ -28,7 +28,11 @@ function parseDateCell(cell: string): Date | undefined {
   if (digits) {
     return parseEpochTime(digits);
   }
-  const isoText = cell.replaceAll('/', '-').replace(SPACE_BEFORE_SHORT_HOUR, ' 0').replace(' ', 'T');
+  const isoText = cell
+    .replace(' UTC', '')
+    .replaceAll('/', '-')
+    .replace(SPACE_BEFORE_SHORT_HOUR, ' 0')
+    .replace(' ', 'T');
   const dateTime = DateTime.fromISO(isoText, { zone: 'utc' });
   return dateTime.isValid ? dateTime.toJSDate() : undefined;
 }
@@ -37,7 +41,8 @@ function parseDateCell(cell: string): Date | undefined {
 export function hasAmbiguousDate(row: NamedCells): boolean {
   const cell = getDateCell(row);
   const date = parseDateCell(cell);
-  const hasValue = /[1-9]/.test(cell);
+  // Exports write 0, or that time in ISO 8601, for an unknown date.
+  const hasValue = /[1-9]/.test(cell) && date?.getTime() !== 0;
   return hasValue && (date === undefined || date < EARLIEST_DATE);
 }
 

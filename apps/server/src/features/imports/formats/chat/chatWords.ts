@@ -49,9 +49,12 @@ export const NIGHT_PERIODS = ['रात'];
 /** A part of each label that Android writes in angle brackets for omitted media: "<Medien ausgeschlossen>". */
 export const OMITTED_MEDIA_WORDS = [
   'omit',
-  'medi',
-  'médi',
-  'mídi',
+  'media',
+  'medien',
+  'média',
+  'mídia',
+  'ficheiro',
+  'המדיה',
   'medya',
   'मीडिया',
   'الوسائط',
