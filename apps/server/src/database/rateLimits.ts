@@ -1,16 +1,12 @@
-import { createHash } from 'node:crypto';
 import { sql } from 'kysely';
 import { addMilliseconds } from '../clock.ts';
+import { hashText } from '../hashText.ts';
 import type { Database } from './database.ts';
 
 export interface RateLimit {
   name: string;
   maxCount: number;
   windowMs: number;
-}
-
-function hashSubject(subject: string): string {
-  return createHash('sha256').update(subject).digest('hex');
 }
 
 /** Counts one use by `subject` in a fixed window that all processes share. Returns whether it is within the limit. */
@@ -20,7 +16,7 @@ export async function consumeRateLimit(
   subject: string,
   now: Date,
 ): Promise<boolean> {
-  const subjectHash = hashSubject(subject);
+  const subjectHash = hashText(subject);
   const isExpired = sql`rate_limits.expires_at <= ${now}`;
   const { useCount } = await database
     .insertInto('rateLimits')
@@ -46,7 +42,7 @@ export async function findRateLimitExpiry(
     .selectFrom('rateLimits')
     .select('expiresAt')
     .where('name', '=', limit.name)
-    .where('subjectHash', '=', hashSubject(subject))
+    .where('subjectHash', '=', hashText(subject))
     .executeTakeFirst();
   return row?.expiresAt;
 }
@@ -57,7 +53,7 @@ export async function refundRateLimit(database: Database, limit: RateLimit, subj
     .updateTable('rateLimits')
     .set({ useCount: sql`use_count - 1` })
     .where('name', '=', limit.name)
-    .where('subjectHash', '=', hashSubject(subject))
+    .where('subjectHash', '=', hashText(subject))
     .execute();
 }
 

@@ -70,6 +70,16 @@ function useOlderPages(
   });
 }
 
+/** An old pinned item appears when the pages reach it, so that no page is inserted above a visible row. */
+function omitUnreachedItems(
+  cachedItems: LibraryItem[],
+  olderItems: LibraryItem[],
+  windowStart: ItemKey | null,
+): LibraryItem[] {
+  const listEnd = olderItems.at(-1) ?? windowStart;
+  return cachedItems.filter((item) => isInWindow(item, windowStart) || isInWindow(item, listEnd));
+}
+
 function useSelectedItems(selection: ListSelection): ItemList {
   const { cache, sync } = useDataLayer();
   const snapshot = useStore(cache);
@@ -95,10 +105,8 @@ function useSelectedItems(selection: ListSelection): ItemList {
     if (selection.collection === 'trash') {
       return [...cachedItems, ...uncachedItems].sort(compareLastDeletedFirst);
     }
-    // An old pinned item appears when the pages reach it, so that no page is inserted above a visible row.
-    const listEnd = canLoadMore ? (olderItems.at(-1) ?? windowStart) : null;
-    const reachedItems = cachedItems.filter((item) => isInWindow(item, windowStart) || isInWindow(item, listEnd));
-    return [...reachedItems, ...uncachedItems].sort(compareNewestFirst);
+    const listedItems = canLoadMore ? omitUnreachedItems(cachedItems, olderItems, windowStart) : cachedItems;
+    return [...listedItems, ...uncachedItems].sort(compareNewestFirst);
   }, [cachedItems, canLoadMore, pages, selection, snapshot, windowStart]);
 
   function loadMore(): void {

@@ -5,6 +5,7 @@ import type { Database } from '../../database/database.ts';
 import { selectItems } from '../items/itemQueries.ts';
 import { buildCursorCondition, formatItemCursor } from '../items/itemCursors.ts';
 import type { ItemWithTextRow } from '../items/serializeItem.ts';
+import { ARCHIVE_FILE_NAME } from '../processing/itemFiles.ts';
 import { readPages } from './readPages.ts';
 
 /** The fields of a JSON item, and the columns of the CSV file in order. */
@@ -68,7 +69,7 @@ function toExportedItem(row: ItemWithTextRow): ExportedItem {
     createdAt: row.createdAt.toISOString(),
     updatedAt: row.updatedAt.toISOString(),
     filePath: getFilePath(row),
-    archivePath: row.archiveKey && `archives/${row.id}/archive.md`,
+    archivePath: row.archiveKey && `archives/${row.id}/${ARCHIVE_FILE_NAME}`,
   };
 }
 

@@ -13,7 +13,7 @@ import type { ResolvedMessage } from './identities.ts';
 /** Omits 0, 1, I, L and O. */
 const ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
 /** Matches "K7M2QX". A code has a letter and a digit, so neither "thanks" nor "120000" counts as an attempt. */
-const CODE_FORMAT = /^(?=.*[A-Z])(?=.*\d)[A-Z\d]{6}$/;
+const CODE_FORMAT = new RegExp(String.raw`^(?=.*[A-Z])(?=.*\d)[A-Z\d]{${LINK_CODE_LENGTH}}$`);
 
 export const CODE_ATTEMPT_LIMIT: RateLimit = { name: 'link-code', maxCount: 5, windowMs: 10 * MINUTE_MS };
 

@@ -1,8 +1,8 @@
-import { createHash } from 'node:crypto';
 import { sql } from 'kysely';
 import { SECOND_MS } from '../../clock.ts';
 import type { Database } from '../../database/database.ts';
 import type { OutboundMessageRow } from '../../database/tables/notifications.ts';
+import { hashText } from '../../hashText.ts';
 import type { Services } from '../../services.ts';
 
 /** A token bucket that holds `capacity` tokens and gains one every `intervalMs`. */
@@ -23,7 +23,7 @@ const databaseTime = sql<Date>`statement_timestamp()`;
 
 /** Takes a token, in advance if the bucket is empty, and returns the milliseconds until that token is usable. */
 async function reserveToken(database: Database, limit: SendLimit, subject: string): Promise<number> {
-  const subjectHash = createHash('sha256').update(subject).digest('hex');
+  const subjectHash = hashText(subject);
   const interval = sql`make_interval(secs => ${limit.intervalMs / SECOND_MS})`;
   const { refillSeconds } = await database
     .insertInto('sendBuckets')

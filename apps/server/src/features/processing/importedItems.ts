@@ -1,10 +1,10 @@
-import { createHash } from 'node:crypto';
 import { idSchema } from '@save-search/contract';
 import { sql } from 'kysely';
 import { z } from 'zod';
 import { addMilliseconds } from '../../clock.ts';
 import type { Database } from '../../database/database.ts';
 import { consumeRateLimit, type RateLimit } from '../../database/rateLimits.ts';
+import { hashText } from '../../hashText.ts';
 import { enqueueJobs, type JobType } from '../../jobs/jobs.ts';
 import type { Services } from '../../services.ts';
 import { DEFERRED_ITEM_PRIORITY } from '../items/itemJobs.ts';
@@ -36,7 +36,7 @@ async function reserveFetchTime(database: Database, host: string, now: Date): Pr
   const { reservedUntil } = await database
     .insertInto('hostSchedules')
     .values({
-      hostHash: createHash('sha256').update(host).digest('hex'),
+      hostHash: hashText(host),
       reservedUntil: addMilliseconds(now, HOST_RATE_LIMIT.windowMs),
     })
     .onConflict((conflict) =>

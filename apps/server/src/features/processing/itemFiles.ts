@@ -7,6 +7,7 @@ import { throwStorageError } from './processingError.ts';
 import type { StepContext, StepResult } from './step.ts';
 
 export const ORIGINAL_FILE_NAME = 'original';
+export const ARCHIVE_FILE_NAME = 'archive.md';
 const THUMBNAIL_WIDTH_PX = 720;
 
 export function getItemFileKey(item: Pick<ItemRow, 'id' | 'ownerId'>, fileName: string): string {

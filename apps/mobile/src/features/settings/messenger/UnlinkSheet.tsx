@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRefreshAccount } from '../../../data/hooks/useAccount';
 import { useApiClient } from '../../../data/hooks/useEndpoint';
-import { RequestSheet } from '../../../ui';
+import { RequestSheet, useToast } from '../../../ui';
 import { NotificationsDeniedSheet } from '../../notifications/NotificationsDeniedSheet';
 import { useNotificationPrompt } from '../../notifications/useNotificationPrompt';
 
@@ -11,12 +11,14 @@ export function UnlinkSheet(sheetProps: { isVisible: boolean; onClose: () => voi
   const { t } = useTranslation();
   const api = useApiClient();
   const refreshAccount = useRefreshAccount();
-  const notificationPrompt = useNotificationPrompt();
+  const showToast = useToast();
+  // The toast would cover the sheet that explains a denial.
+  const notificationPrompt = useNotificationPrompt(() => showToast({ message: t('settings.messenger.unlinked') }));
 
   async function unlinkMessenger(): Promise<void> {
     await api.callEndpoint(unlinkMessengerEndpoint, {});
-    notificationPrompt.requestPermission();
     await refreshAccount.mutateAsync();
+    notificationPrompt.requestPermission();
   }
 
   return (
@@ -26,7 +28,6 @@ export function UnlinkSheet(sheetProps: { isVisible: boolean; onClose: () => voi
         title={t('settings.messenger.unlinkTitle')}
         message={t('settings.messenger.unlinkMessage')}
         confirmLabel={t('settings.messenger.unlinkConfirm')}
-        successMessage={t('settings.messenger.unlinked')}
         onConfirm={unlinkMessenger}
       />
       <NotificationsDeniedSheet prompt={notificationPrompt} />

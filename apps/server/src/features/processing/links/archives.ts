@@ -1,5 +1,5 @@
 import type { ArticleArchive } from '../../../adapters/extraction/contentExtractor.ts';
-import { writeItemFile } from '../itemFiles.ts';
+import { ARCHIVE_FILE_NAME, writeItemFile } from '../itemFiles.ts';
 import type { StepContext } from '../step.ts';
 import { downloadImage } from './remoteImages.ts';
 
@@ -43,5 +43,5 @@ export async function writeArchive(context: StepContext, { markdown, images }: A
   const storedMarkdown = markdown.replace(IMAGE_REFERENCE, (reference, name) =>
     storedNames.has(name) ? reference : '',
   );
-  return writeItemFile(context, 'archive.md', storedMarkdown);
+  return writeItemFile(context, ARCHIVE_FILE_NAME, storedMarkdown);
 }
