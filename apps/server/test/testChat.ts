@@ -16,6 +16,15 @@ export function generatePhone() {
   return `1555${randomInt(1e9, 1e10)}`;
 }
 
+/** Returns a WhatsApp sender whose phone number is linked to no account. */
+export function createSender() {
+  return { messengerPhone: generatePhone() };
+}
+
+export function buildPhotoMessage(user: ChatUser, mediaId: string, fields: Partial<MediaFields> = {}) {
+  return buildMediaMessage({ from: user.messengerPhone, type: 'image', mediaId, mimeType: 'image/jpeg', ...fields });
+}
+
 /** Creates a signed-in user whose WhatsApp account is linked. The user has sent nothing, so the window is closed. */
 export async function createLinkedUser(
   server: { createUser(columns: Partial<User>): Promise<TestUser> },

@@ -100,6 +100,11 @@ async function startServerOnStorage(databaseUrl: string, mediaDirectory: string,
     ...createSharingClient(services),
     ...createTestChat(messenger, api.url, jobRunner.runJobs),
     ...jobRunner,
+    /** Sets the clock to `time`, then runs every schedule and the jobs that are due. */
+    async runSchedulesAt(time: string) {
+      clock.setTime(time);
+      await jobRunner.runSchedules();
+    },
     async stop() {
       await Promise.all([api.stop(), smtpSink.stop(), payments.stop(), disconnect()]);
       await closeServices(services);

@@ -254,12 +254,10 @@ describe('lapse', () => {
   });
 
   it('keeps the reminders when a renewal is paid within the grace period', async () => {
-    server.clock.setTime('2027-02-03T23:00:00Z');
-    await server.runSchedules();
+    await server.runSchedulesAt('2027-02-03T23:00:00Z');
     await changeSubscription(RENEWED);
 
-    server.clock.setTime('2027-02-04T01:00:00Z');
-    await server.runSchedules();
+    await server.runSchedulesAt('2027-02-04T01:00:00Z');
 
     const { reminders } = await server.callApi(user, 'GET', '/api/v1/reminders');
     expect(reminders).toMatchObject([{ status: 'scheduled' }, { status: 'sent' }]);
@@ -278,8 +276,7 @@ describe('lapse', () => {
   });
 
   it('restores the plan when a renewal is paid after the lapse', async () => {
-    server.clock.setTime('2027-02-06T00:00:00Z');
-    await server.runSchedules();
+    await server.runSchedulesAt('2027-02-06T00:00:00Z');
 
     await changeSubscription(RENEWED);
 

@@ -19,11 +19,6 @@ function listDigestCounts() {
     .flatMap(({ content }) => (content.kind === 'template' ? content.parameters[0] : []));
 }
 
-async function runSchedulesAt(time: string) {
-  server.clock.setTime(time);
-  await server.runSchedules();
-}
-
 async function insertItem(time: string, columns: Partial<NewItemRow> = {}) {
   const createdAt = new Date(time);
   const defaults = { id: randomUUID(), ownerId: user.id, type: 'text', source: 'app', title: 'Note' } as const;
@@ -35,7 +30,7 @@ describe('a digest at 18:00 in New York', () => {
   beforeEach(async () => {
     user = await createLinkedUser(server, { timezone: 'America/New_York' });
     await updateAccount({ digestEnabled: true, digestTime: '18:00' });
-    await runSchedulesAt('2027-01-11T08:00-05:00');
+    await server.runSchedulesAt('2027-01-11T08:00-05:00');
   });
 
   it('lists the saves of the last 24 hours, without imported or deleted items', async () => {
@@ -45,7 +40,7 @@ describe('a digest at 18:00 in New York', () => {
     await insertItem('2027-01-11T09:00-05:00', { title: 'Imported', source: 'import' });
     await insertItem('2027-01-11T09:00-05:00', { title: 'Deleted', deletedAt: server.clock.getNow() });
 
-    await runSchedulesAt('2027-01-11T18:00-05:00');
+    await server.runSchedulesAt('2027-01-11T18:00-05:00');
 
     expect(server.listSentTexts(user)).toEqual([
       `*Your daily digest*\nYou saved 2 items in the last 24 hours.\n\n• Buy stamps\n• Yesterday evening\n\n${server.url}/library\n\nSend /stop to turn this digest off.`,
@@ -55,15 +50,15 @@ describe('a digest at 18:00 in New York', () => {
   it('counts the items that it does not list', async () => {
     await server.fillLibrary(user, 12);
 
-    await runSchedulesAt('2027-01-11T18:00-05:00');
+    await server.runSchedulesAt('2027-01-11T18:00-05:00');
 
     expect(listDigestCounts()).toEqual(['12']);
   });
 
   it('is skipped on a day without saves and sent on the next day', async () => {
-    await runSchedulesAt('2027-01-11T18:00-05:00');
+    await server.runSchedulesAt('2027-01-11T18:00-05:00');
     await insertItem('2027-01-12T09:00-05:00');
-    await runSchedulesAt('2027-01-12T18:00-05:00');
+    await server.runSchedulesAt('2027-01-12T18:00-05:00');
 
     expect(listDigestCounts()).toEqual(['1']);
   });
@@ -72,7 +67,7 @@ describe('a digest at 18:00 in New York', () => {
     beforeEach(() => insertItem('2027-01-11T09:00-05:00'));
 
     it('is not sent before the local time', async () => {
-      await runSchedulesAt('2027-01-11T17:59-05:00');
+      await server.runSchedulesAt('2027-01-11T17:59-05:00');
 
       expect(listDigestCounts()).toEqual([]);
     });
@@ -89,11 +84,11 @@ describe('a digest at 18:00 in New York', () => {
     it.each([{ digestTime: '21:00' }, { timezone: 'America/Los_Angeles' }])(
       'is not repeated after the change %j',
       async (changes) => {
-        await runSchedulesAt('2027-01-11T18:00-05:00');
+        await server.runSchedulesAt('2027-01-11T18:00-05:00');
 
         await updateAccount(changes);
         await server.runSchedules();
-        await runSchedulesAt('2027-01-11T21:00-05:00');
+        await server.runSchedulesAt('2027-01-11T21:00-05:00');
 
         expect(listDigestCounts()).toEqual(['1']);
       },
@@ -103,7 +98,7 @@ describe('a digest at 18:00 in New York', () => {
       await updateAccount({ digestTime: '12:30' });
       await server.runSchedules();
 
-      await runSchedulesAt('2027-01-11T12:45-05:00');
+      await server.runSchedulesAt('2027-01-11T12:45-05:00');
 
       expect(listDigestCounts()).toEqual(['1']);
     });
@@ -111,7 +106,7 @@ describe('a digest at 18:00 in New York', () => {
     it('waits for the next day after a change to a time that has passed', async () => {
       await updateAccount({ digestTime: '12:30' });
 
-      await runSchedulesAt('2027-01-11T15:00-05:00');
+      await server.runSchedulesAt('2027-01-11T15:00-05:00');
 
       expect(listDigestCounts()).toEqual([]);
     });
@@ -120,8 +115,8 @@ describe('a digest at 18:00 in New York', () => {
       await insertItem('2027-01-14T09:00-05:00');
       await insertItem('2027-01-14T09:30-05:00');
 
-      await runSchedulesAt('2027-01-14T10:00-05:00');
-      await runSchedulesAt('2027-01-14T22:00-05:00');
+      await server.runSchedulesAt('2027-01-14T10:00-05:00');
+      await server.runSchedulesAt('2027-01-14T22:00-05:00');
 
       expect(listDigestCounts()).toEqual(['2']);
     });
@@ -129,7 +124,7 @@ describe('a digest at 18:00 in New York', () => {
     it('is stopped by /stop', async () => {
       await server.deliverText(user, '/stop');
 
-      await runSchedulesAt('2027-01-11T18:00-05:00');
+      await server.runSchedulesAt('2027-01-11T18:00-05:00');
 
       expect(server.listSentTexts(user)).toEqual([expect.stringContaining('Your daily digest is off')]);
     });

@@ -1,5 +1,5 @@
 import { buildTextMessage } from '../../../dev/fakes/webhookMessages.ts';
-import { createLinkedUser, generatePhone } from '../../../test/testChat.ts';
+import { createLinkedUser, createSender, generatePhone } from '../../../test/testChat.ts';
 import type { TestUser } from '../../../test/testClient.ts';
 import { startTestServer } from '../../../test/testServer.ts';
 import { MINUTE_MS } from '../../clock.ts';
@@ -7,7 +7,6 @@ import { MINUTE_MS } from '../../clock.ts';
 const server = await startTestServer();
 afterAll(server.stop);
 
-const createSender = () => ({ messengerPhone: generatePhone() });
 const getAccount = (user: TestUser) => server.callApi(user, 'GET', '/api/v1/account');
 
 async function createLinkCode(user: TestUser): Promise<string> {

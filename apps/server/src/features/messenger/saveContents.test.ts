@@ -1,25 +1,20 @@
 import { MAX_MEDIA_BYTES } from '@save-search/contract';
-import { buildLocationMessage, buildMediaMessage, buildMessage } from '../../../dev/fakes/webhookMessages.ts';
+import { buildLocationMessage, buildMessage } from '../../../dev/fakes/webhookMessages.ts';
 import { createImage } from '../../../test/sampleFiles.ts';
-import { createLinkedUser } from '../../../test/testChat.ts';
+import { buildPhotoMessage, createLinkedUser } from '../../../test/testChat.ts';
 import type { TestUser } from '../../../test/testClient.ts';
 import { startTestServer } from '../../../test/testServer.ts';
 import { addMilliseconds, SECOND_MS } from '../../clock.ts';
 
-const photo = await createImage(8, 8).jpeg().toBuffer();
-
 const server = await startTestServer();
 afterAll(server.stop);
+
+const photoMediaId = server.messenger.addMedia(await createImage(8, 8).jpeg().toBuffer());
 
 let user: TestUser;
 beforeEach(async () => {
   user = await createLinkedUser(server);
 });
-
-function buildPhotoMessage(fields: Partial<Parameters<typeof buildMediaMessage>[0]> = {}) {
-  const mediaId = server.messenger.addMedia(photo);
-  return buildMediaMessage({ from: user.messengerPhone, type: 'image', mediaId, mimeType: 'image/jpeg', ...fields });
-}
 
 describe('text', () => {
   it('becomes a note with its tags', async () => {
@@ -71,13 +66,13 @@ describe('text', () => {
 
 describe('media', () => {
   it('takes its caption as the note and tags', async () => {
-    await server.deliverMessage(buildPhotoMessage({ caption: 'Lunch #receipt' }));
+    await server.deliverMessage(buildPhotoMessage(user, photoMediaId, { caption: 'Lunch #receipt' }));
 
     expect(await server.listItems(user)).toMatchObject([{ type: 'photo', note: 'Lunch', tags: [{ name: 'receipt' }] }]);
   });
 
   it('is a photo when an image is sent as a file', async () => {
-    await server.deliverMessage(buildPhotoMessage({ type: 'document', fileName: 'scan.jpg' }));
+    await server.deliverMessage(buildPhotoMessage(user, photoMediaId, { type: 'document', fileName: 'scan.jpg' }));
 
     expect(await server.listItems(user)).toMatchObject([{ type: 'photo', fileName: 'scan.jpg' }]);
   });
@@ -85,7 +80,7 @@ describe('media', () => {
   it('is refused above 25 MB', async () => {
     const mediaId = server.messenger.addMedia(Buffer.alloc(MAX_MEDIA_BYTES + 1));
 
-    await server.deliverMessage(buildPhotoMessage({ mediaId }));
+    await server.deliverMessage(buildPhotoMessage(user, mediaId));
 
     expect(server.listSentTexts(user)).toEqual(['File too large (max 25 MB).']);
     expect(await server.listItems(user)).toEqual([]);
@@ -126,7 +121,7 @@ describe('other kinds', () => {
   it('does not answer the unsupported message that accompanies an album', async () => {
     const companion = buildMessage({ from: user.messengerPhone }, 'unsupported', {});
 
-    await server.messenger.replayMessages(server.url, [companion, buildPhotoMessage()]);
+    await server.messenger.replayMessages(server.url, [companion, buildPhotoMessage(user, photoMediaId)]);
     await server.runDelayedJobs();
 
     expect(server.listSentMessages(user)).toMatchObject([{ content: { emoji: '✅' } }]);
@@ -135,8 +130,8 @@ describe('other kinds', () => {
 
 describe('duplicates', () => {
   it('add their caption to the existing item', async () => {
-    await server.deliverMessage(buildPhotoMessage({ caption: 'Lunch' }));
-    await server.deliverMessage(buildPhotoMessage({ caption: 'With Sam' }));
+    await server.deliverMessage(buildPhotoMessage(user, photoMediaId, { caption: 'Lunch' }));
+    await server.deliverMessage(buildPhotoMessage(user, photoMediaId, { caption: 'With Sam' }));
 
     expect(await server.listItems(user)).toMatchObject([{ note: 'Lunch\n\nWith Sam' }]);
   });
@@ -217,7 +212,7 @@ describe('the free plan', () => {
 
 describe('a reply', () => {
   it('adds its text and tags to the quoted item', async () => {
-    const { id } = await server.deliverMessage(buildPhotoMessage({ caption: 'Lunch' }));
+    const { id } = await server.deliverMessage(buildPhotoMessage(user, photoMediaId, { caption: 'Lunch' }));
 
     await server.deliverText(user, 'With Sam #work', { quotedMessageId: id });
 
@@ -236,7 +231,9 @@ describe('a reply', () => {
   });
 
   it('applies to a quoted message whose webhook arrives second', async () => {
-    const photoMessage = buildPhotoMessage({ sentAt: addMilliseconds(server.clock.getNow(), -2 * SECOND_MS) });
+    const photoMessage = buildPhotoMessage(user, photoMediaId, {
+      sentAt: addMilliseconds(server.clock.getNow(), -2 * SECOND_MS),
+    });
     await server.deliverText(user, '#work', { quotedMessageId: photoMessage.id });
 
     await server.deliverMessage(photoMessage);

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { buildMessage, buildTextMessage } from '../../../dev/fakes/webhookMessages.ts';
 import { buildMessagesBody, postWebhook, signWebhookBody } from '../../../dev/fakes/webhookRequests.ts';
-import { createLinkedUser, generatePhone } from '../../../test/testChat.ts';
+import { createLinkedUser, createSender, generatePhone } from '../../../test/testChat.ts';
 import { startTestServer } from '../../../test/testServer.ts';
 import { readWebhookFixture } from '../../../test/webhookFixtures.ts';
 import type { InboundContent } from '../../adapters/messenger/messengerGateway.ts';
@@ -12,8 +12,6 @@ const UNLINKED_REPLY = 'Link this number in the app first.';
 
 const server = await startTestServer();
 afterAll(server.stop);
-
-const createSender = () => ({ messengerPhone: generatePhone() });
 
 function findInboundRow(id: string) {
   return server.services.database.selectFrom('inboundMessages').selectAll().where('id', '=', id).executeTakeFirst();

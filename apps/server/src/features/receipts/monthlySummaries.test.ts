@@ -18,8 +18,7 @@ describe('monthly summary', () => {
   const SUMMARY_TIME = '2026-07-01T08:00:00Z';
 
   async function listSummariesAt(time: string) {
-    server.clock.setTime(time);
-    await server.runSchedules();
+    await server.runSchedulesAt(time);
     const templates = server
       .listSentMessages(user)
       .flatMap(({ content }) => (content.kind === 'template' ? content : []));

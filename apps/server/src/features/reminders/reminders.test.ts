@@ -33,11 +33,6 @@ async function createReminder(fields = {}) {
   return `/api/v1/reminders/${(await postReminder(fields)).body.id}`;
 }
 
-async function runSchedulesAt(time: string) {
-  server.clock.setTime(time);
-  await server.runSchedules();
-}
-
 describe('API', () => {
   it('lists upcoming reminders soonest first, then past ones', async () => {
     await createReminder({ text: 'Later', dueAt: LATER_DUE_AT });
@@ -95,7 +90,7 @@ describe('API', () => {
 
   it('refuses to cancel a sent reminder', async () => {
     const path = await createReminder();
-    await runSchedulesAt(DUE_AT);
+    await server.runSchedulesAt(DUE_AT);
 
     expect((await server.sendRequest(user, 'DELETE', path)).status).toBe(409);
   });
@@ -125,7 +120,7 @@ describe('delivery', () => {
   it('sends nothing before the due time', async () => {
     await createReminder();
 
-    await runSchedulesAt('2027-03-27T08:59:00Z');
+    await server.runSchedulesAt('2027-03-27T08:59:00Z');
 
     expect(listSentContents()).toEqual([]);
   });
@@ -133,7 +128,7 @@ describe('delivery', () => {
   it.each([DUE_AT, LATER_DUE_AT])('sends once when the schedule first runs at %s', async (time) => {
     await createReminder();
 
-    await runSchedulesAt(time);
+    await server.runSchedulesAt(time);
     await server.runSchedules();
 
     expect(listSentContents()).toMatchObject([{ name: 'reminder_due', parameters: ['Call Anna'] }]);
@@ -143,7 +138,7 @@ describe('delivery', () => {
   it('does not send a cancelled reminder', async () => {
     await server.callApi(user, 'DELETE', await createReminder());
 
-    await runSchedulesAt(DUE_AT);
+    await server.runSchedulesAt(DUE_AT);
 
     expect(listSentContents()).toEqual([]);
   });
@@ -167,10 +162,10 @@ describe('delivery', () => {
 
   it('sends a rescheduled reminder again with its new text', async () => {
     const path = await createReminder();
-    await runSchedulesAt(DUE_AT);
+    await server.runSchedulesAt(DUE_AT);
 
     await server.callApi(user, 'PATCH', path, { text: 'Call Anna again', dueAt: LATER_DUE_AT });
-    await runSchedulesAt(LATER_DUE_AT);
+    await server.runSchedulesAt(LATER_DUE_AT);
 
     expect(listSentContents()).toMatchObject([{ parameters: ['Call Anna'] }, { parameters: ['Call Anna again'] }]);
   });
@@ -180,7 +175,7 @@ describe('delivery', () => {
     await createReminder({ itemId: item.id, text: undefined });
     await server.editItem(user, item.id, { title: 'Weeknight shakshuka' });
 
-    await runSchedulesAt(DUE_AT);
+    await server.runSchedulesAt(DUE_AT);
 
     expect(listSentContents()).toMatchObject([
       { parameters: ['Weeknight shakshuka', `${server.url}/items/${item.id}`] },
@@ -193,7 +188,7 @@ describe('delivery', () => {
     await server.editItem(user, item.id, { isDeleted: true });
     await server.callApi(user, 'DELETE', '/api/v1/trash');
 
-    await runSchedulesAt(DUE_AT);
+    await server.runSchedulesAt(DUE_AT);
 
     expect(listSentContents()).toMatchObject([{ name: 'reminder_due', parameters: ['Shakshuka'] }]);
   });
@@ -203,7 +198,7 @@ describe('delivery', () => {
     await createReminder();
     server.messenger.failNextSends(user.messengerPhone, [UNDELIVERABLE_CODE]);
 
-    await runSchedulesAt(DUE_AT);
+    await server.runSchedulesAt(DUE_AT);
 
     expect(await listReminders()).toMatchObject([{ status: 'failed' }]);
     expect(server.push.sentPushes).toMatchObject([{ body: 'Call Anna', device: { token: user.id } }]);

@@ -1,5 +1,5 @@
-import { buildMediaMessage, buildTextMessage } from '../../../../dev/fakes/webhookMessages.ts';
-import { createLinkedUser } from '../../../../test/testChat.ts';
+import { buildTextMessage } from '../../../../dev/fakes/webhookMessages.ts';
+import { buildPhotoMessage, createLinkedUser } from '../../../../test/testChat.ts';
 import type { TestUser } from '../../../../test/testClient.ts';
 import { startTestServer } from '../../../../test/testServer.ts';
 
@@ -43,14 +43,9 @@ describe('"remind me in 1 hour"', () => {
   const getLastSentId = () => server.listSentMessages(user).at(-1)?.id;
   const replyTo = (quotedMessageId?: string) => server.deliverText(user, 'remind me in 1 hour', { quotedMessageId });
 
-  async function deliverDueReminders() {
-    server.clock.setTime(SATURDAY_MORNING);
-    await server.runSchedules();
-  }
-
   it('keeps the text of a quoted reminder', async () => {
     await server.deliverText(user, 'remind me Saturday to call Anna');
-    await deliverDueReminders();
+    await server.runSchedulesAt(SATURDAY_MORNING);
 
     await replyTo(getLastSentId());
 
@@ -60,7 +55,7 @@ describe('"remind me in 1 hour"', () => {
   it("keeps both the text and the item of a quoted card's reminder", async () => {
     const { id } = await server.deliverText(user, 'Lease');
     await server.deliverText(user, 'remind me Saturday to call Anna', { quotedMessageId: id });
-    await deliverDueReminders();
+    await server.runSchedulesAt(SATURDAY_MORNING);
 
     await replyTo(getLastSentId());
 
@@ -157,8 +152,7 @@ it('replies why to a second failed command within a minute', async () => {
 });
 
 it('does not wait for the download of an earlier photo', async () => {
-  const from = user.messengerPhone;
-  await server.deliverMessage(buildMediaMessage({ from, type: 'image', mediaId: 'expired', mimeType: 'image/jpeg' }));
+  await server.deliverMessage(buildPhotoMessage(user, 'expired'));
 
   await server.deliverText(user, 'remind me in 1 minute to stir the soup');
 
