@@ -49,8 +49,7 @@ describe('text with a NUL character and a lone surrogate', () => {
   it('is saved as a reminder from the chat', async () => {
     await server.deliverText(user, `remind me tomorrow ${TEXT} cake`);
 
-    const { reminders } = await server.callApi(user, 'GET', '/api/v1/reminders');
-    expect(reminders).toMatchObject([{ text: expect.stringMatching(/lemon \ufffd cake/i) }]);
+    expect(await server.listReminders(user)).toMatchObject([{ text: expect.stringMatching(/lemon \ufffd cake/i) }]);
   });
 
   it('is saved in a URL', async () => {

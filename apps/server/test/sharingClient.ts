@@ -6,7 +6,7 @@ import { createTestClient, type TestUser } from './testClient.ts';
 
 /** Calls the routes of tags, shares and teams. Tags are identified by name. */
 export function createSharingClient(services: Services) {
-  const { callApi } = createTestClient(services);
+  const { callApi, getItem, sendRequest } = createTestClient(services);
 
   async function listTags(user: TestUser): Promise<Tag[]> {
     return (await callApi(user, 'GET', '/api/v1/tags')).tags;
@@ -18,6 +18,16 @@ export function createSharingClient(services: Services) {
       throw new Error(`User ${user.id} has no tag named ${name}`);
     }
     return tag;
+  }
+
+  async function listItemTagNames(user: TestUser, itemId: string) {
+    return (await getItem(user, itemId)).tags.map((tag) => tag.name);
+  }
+
+  /** Returns the response, and does not throw for an error status. */
+  async function mergeTag(user: TestUser, name: string, targetName: string, confirmedItemCount = 0) {
+    const [source, target] = [await getTag(user, name), await getTag(user, targetName)];
+    return sendRequest(user, 'POST', `/api/v1/tags/${source.id}/merge`, { targetTagId: target.id, confirmedItemCount });
   }
 
   async function shareTag(user: TestUser, name: string, audience: Audience) {
@@ -62,6 +72,8 @@ export function createSharingClient(services: Services) {
   return {
     listTags,
     getTag,
+    listItemTagNames,
+    mergeTag,
     shareTag,
     publishItem,
     listTeams,

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Item, ItemEdit } from '@save-search/contract';
 import { runAsUser } from '../src/database/database.ts';
 import type { User } from '../src/database/tables/accounts.ts';
+import { lockUser } from '../src/features/accounts/users.ts';
 import { createSession } from '../src/features/auth/sessions.ts';
 import type { Services } from '../src/services.ts';
 import { buildRequest } from './buildRequest.ts';
@@ -35,6 +36,15 @@ export function createTestClient(services: Pick<Services, 'database' | 'clock' |
   /** Sets columns that no route changes, such as the plan. */
   async function updateUser(user: TestUser, columns: Partial<User>) {
     await database.updateTable('users').set(columns).where('id', '=', user.id).execute();
+  }
+
+  /** Sets camelCase `columns` directly, as processing does. */
+  async function updateItem(itemId: string, columns: object) {
+    await database.transaction().execute(async (transaction) => {
+      const item = transaction.selectFrom('items').select('ownerId').where('id', '=', itemId);
+      await lockUser(transaction, (await item.executeTakeFirstOrThrow()).ownerId);
+      await transaction.updateTable('items').set(columns).where('id', '=', itemId).execute();
+    });
   }
 
   /** A null `user` is anonymous. A Buffer is sent as it is, and any other body as JSON. */
@@ -75,10 +85,13 @@ export function createTestClient(services: Pick<Services, 'database' | 'clock' |
   return {
     createUser,
     updateUser,
+    updateItem,
     sendRequest,
     callApi,
     saveFile,
     fillLibrary,
+    getAccount: (user: TestUser) => callApi(user, 'GET', '/api/v1/account'),
+    listReminders: async (user: TestUser) => (await callApi(user, 'GET', '/api/v1/reminders')).reminders,
     saveNote: (user: TestUser, note: string, fields = {}): Promise<Item> =>
       callApi(user, 'POST', '/api/v1/items', { id: randomUUID(), type: 'text', note, ...fields }),
     saveLink: (user: TestUser, url: string, fields = {}): Promise<Item> =>

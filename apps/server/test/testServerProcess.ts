@@ -4,7 +4,6 @@ import { createServer } from 'node:http';
 import { buffer } from 'node:stream/consumers';
 import { deserialize, serialize } from 'node:v8';
 import { CompiledQuery } from 'kysely';
-import { lockUser } from '../src/features/accounts/users.ts';
 import { createMagicLink } from '../src/features/auth/magicLinks.ts';
 import { createTemplateDatabase } from './templateDatabase.ts';
 import { startTestServer } from './testServer.ts';
@@ -25,14 +24,6 @@ async function startRemoteServer(serverId: string) {
     createMagicLink: (email: string) => createMagicLink(server.services, email),
     runSql: async (statement: string, parameters: unknown[] = []) =>
       (await database.executeQuery(CompiledQuery.raw(statement, parameters))).rows,
-    /** Sets camelCase `columns` directly, as processing does. */
-    updateItem: async (itemId: string, columns: object) => {
-      await database.transaction().execute(async (transaction) => {
-        const item = transaction.selectFrom('items').select('ownerId').where('id', '=', itemId);
-        await lockUser(transaction, (await item.executeTakeFirstOrThrow()).ownerId);
-        await transaction.updateTable('items').set(columns).where('id', '=', itemId).execute();
-      });
-    },
     writeMediaFile: (key: string, content: string | Buffer) => mediaStore.writeFile(key, content),
     stop: async (): Promise<void> => {
       serversById.delete(serverId);

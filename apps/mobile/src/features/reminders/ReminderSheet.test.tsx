@@ -17,8 +17,7 @@ async function openReminders(existingTexts: string[] = []) {
   }
   const device = await createSignedInDevice(server, user);
   await renderComponent(<RemindersScreen route={{ key: 'reminders', name: 'Reminders', params: undefined }} />, device);
-  const listReminders = async () => (await server.callApi(user, 'GET', '/api/v1/reminders')).reminders;
-  return { device, listReminders };
+  return { device, user };
 }
 
 async function typeNewReminder(phrase: string) {
@@ -27,13 +26,13 @@ async function typeNewReminder(phrase: string) {
 }
 
 it("resolves the time in the account's time zone", async () => {
-  const { listReminders } = await openReminders();
+  const { user } = await openReminders();
 
   await typeNewReminder('Call Anna on 12 March 2099 at 4 pm');
   await pressButton('Set reminder');
 
   await screen.findByText(/^Reminder set/);
-  expect(await listReminders()).toMatchObject([{ text: 'Call Anna', dueAt: DUE_AT }]);
+  expect(await server.listReminders(user)).toMatchObject([{ text: 'Call Anna', dueAt: DUE_AT }]);
 });
 
 it.each(['Call Anna on Friday', 'Call Anna yesterday at 9am'])(
@@ -78,14 +77,14 @@ it('keeps the typed text after a failed save', async () => {
 });
 
 it('keeps the time when the edited text names a weekday', async () => {
-  const { listReminders } = await openReminders(['Call Anna']);
+  const { user } = await openReminders(['Call Anna']);
   await pressButton(/Call Anna/);
 
   fireEvent.changeText(await screen.findByLabelText('Reminder'), 'Ask Anna to come on Friday');
   await pressButton('Save');
 
   await screen.findByText(/^Reminder set/);
-  expect(await listReminders()).toMatchObject([{ text: 'Ask Anna to come on Friday', dueAt: DUE_AT }]);
+  expect(await server.listReminders(user)).toMatchObject([{ text: 'Ask Anna to come on Friday', dueAt: DUE_AT }]);
 });
 
 it('offers Open Settings after the permission is denied for the first reminder', async () => {

@@ -48,9 +48,7 @@ describe('a save that the item limit rejected', () => {
 
     await pressText('Retry');
 
-    await waitFor(async () =>
-      expect(await server.callApi(user, 'GET', '/api/v1/account')).toMatchObject({ itemCount: 501 }),
-    );
+    await waitFor(async () => expect(await server.getAccount(user)).toMatchObject({ itemCount: 501 }));
   });
 
   it('is kept if Discard is cancelled', async () => {

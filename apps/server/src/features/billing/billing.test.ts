@@ -29,7 +29,6 @@ beforeEach(async () => {
   await startCheckout();
 });
 
-const getAccount = () => server.callApi(user, 'GET', '/api/v1/account');
 const refreshSubscription = () => server.callApi(user, 'POST', '/api/v1/billing/subscription/refresh');
 const startCheckout = () =>
   server.sendRequest(user, 'POST', '/api/v1/billing/checkout-sessions', { billingPeriod: 'monthly' });
@@ -53,7 +52,7 @@ describe('checkout', () => {
 
     expect(page.body).toContain('href="savesearch://checkout/return"');
     expect(await refreshSubscription()).toEqual({ subscription: null });
-    expect(await getAccount()).toMatchObject(FREE_PLAN);
+    expect(await server.getAccount(user)).toMatchObject(FREE_PLAN);
   });
 
   it('grants a paid plan on return, before the webhook arrives', async () => {
@@ -62,7 +61,7 @@ describe('checkout', () => {
     expect(await refreshSubscription()).toEqual({
       subscription: { status: 'paid', billingPeriod: 'monthly', periodEndsAt: PAID.periodEnd, endsAt: null },
     });
-    expect(await getAccount()).toMatchObject(FIRST_PERIOD_PLAN);
+    expect(await server.getAccount(user)).toMatchObject(FIRST_PERIOD_PLAN);
   });
 
   it('expires the earlier checkout page when another is opened', async () => {
@@ -87,7 +86,7 @@ describe('checkout', () => {
   it('keeps the plan after a declined payment', async () => {
     await changeSubscription({ ...PAID, status: 'incomplete', invoiceStatus: 'open' });
 
-    expect(await getAccount()).toMatchObject(FREE_PLAN);
+    expect(await server.getAccount(user)).toMatchObject(FREE_PLAN);
   });
 
   it('allows another checkout after a declined payment', async () => {
@@ -130,7 +129,7 @@ describe('webhook', () => {
     const statusCodes = await Promise.all([1, 2, 3].map(() => postEvent('invoice.paid')));
 
     expect(statusCodes).toEqual([200, 200, 200]);
-    expect(await getAccount()).toMatchObject(FIRST_PERIOD_PLAN);
+    expect(await server.getAccount(user)).toMatchObject(FIRST_PERIOD_PLAN);
   });
 
   it('does not restore a cancelled plan for a late payment event', async () => {
@@ -139,7 +138,7 @@ describe('webhook', () => {
 
     await postEvent('invoice.paid');
 
-    expect(await getAccount()).toMatchObject({ plan: 'free', planExpiresAt: CANCELLED.endedAt });
+    expect(await server.getAccount(user)).toMatchObject({ plan: 'free', planExpiresAt: CANCELLED.endedAt });
   });
 
   it("keeps a new subscription's plan when the old one's deletion arrives late", async () => {
@@ -148,7 +147,7 @@ describe('webhook', () => {
 
     await changeSubscription(CANCELLED);
 
-    expect(await getAccount()).toMatchObject({ plan: 'premium', planExpiresAt: '2027-03-04T00:00:00.000Z' });
+    expect(await server.getAccount(user)).toMatchObject({ plan: 'premium', planExpiresAt: '2027-03-04T00:00:00.000Z' });
   });
 
   it.each(['active', 'past_due'])('does not extend the plan for an unpaid renewal in status %s', async (status) => {
@@ -156,13 +155,13 @@ describe('webhook', () => {
 
     await changeSubscription({ ...RENEWED, status, invoiceStatus: 'open' });
 
-    expect(await getAccount()).toMatchObject(FIRST_PERIOD_PLAN);
+    expect(await server.getAccount(user)).toMatchObject(FIRST_PERIOD_PLAN);
   });
 
   it('ends a cancelled plan with its period, without the grace period', async () => {
     await changeSubscription({ ...PAID, cancelAtPeriodEnd: true });
 
-    expect(await getAccount()).toMatchObject({ plan: 'premium', planExpiresAt: PAID.periodEnd });
+    expect(await server.getAccount(user)).toMatchObject({ plan: 'premium', planExpiresAt: PAID.periodEnd });
   });
 
   it('ends the plan when the subscription is suspended', async () => {
@@ -170,14 +169,14 @@ describe('webhook', () => {
 
     await changeSubscription({ ...PAID, status: 'paused' });
 
-    expect((await getAccount()).plan).toBe('free');
+    expect((await server.getAccount(user)).plan).toBe('free');
   });
 
   it.each([{ secret: 'whsec_other' }, { timestamp: 1 }])('refuses an event signed with %j', async (signingOptions) => {
     stripe.setSubscription(user.id, PAID);
 
     expect(await postEvent('invoice.paid', signingOptions)).toBe(401);
-    expect(await getAccount()).toMatchObject(FREE_PLAN);
+    expect(await server.getAccount(user)).toMatchObject(FREE_PLAN);
   });
 
   it('answers 503 while Stripe fails, and applies the repeated event', async () => {
@@ -185,7 +184,7 @@ describe('webhook', () => {
     stripe.failNextRequests(500);
 
     expect([await postEvent('invoice.paid'), await postEvent('invoice.paid')]).toEqual([503, 200]);
-    expect(await getAccount()).toMatchObject(FIRST_PERIOD_PLAN);
+    expect(await server.getAccount(user)).toMatchObject(FIRST_PERIOD_PLAN);
   });
 
   it.each([{ customer: 'cus_purged' }, { id: 'price_1' }])('acknowledges an event about %j', async (object) => {
@@ -242,7 +241,7 @@ describe('a slow response of Stripe', () => {
 
     await postEvent('customer.subscription.updated');
 
-    expect(await getAccount()).toMatchObject(FIRST_PERIOD_PLAN);
+    expect(await server.getAccount(user)).toMatchObject(FIRST_PERIOD_PLAN);
   });
 });
 
@@ -259,8 +258,7 @@ describe('lapse', () => {
 
     await server.runSchedulesAt('2027-02-04T01:00:00Z');
 
-    const { reminders } = await server.callApi(user, 'GET', '/api/v1/reminders');
-    expect(reminders).toMatchObject([{ status: 'scheduled' }, { status: 'sent' }]);
+    expect(await server.listReminders(user)).toMatchObject([{ status: 'scheduled' }, { status: 'sent' }]);
   });
 
   it('cancels the reminders with one notice, also with several workers', async () => {
@@ -270,8 +268,7 @@ describe('lapse', () => {
     await postEvent('invoice.paid');
     await server.runSchedules();
 
-    const { reminders } = await server.callApi(user, 'GET', '/api/v1/reminders');
-    expect(reminders).toMatchObject([{ status: 'cancelled' }, { status: 'cancelled' }]);
+    expect(await server.listReminders(user)).toMatchObject([{ status: 'cancelled' }, { status: 'cancelled' }]);
     expect(server.listSentMessages(user)).toMatchObject([{ content: { name: 'premium_ended', parameters: ['2'] } }]);
   });
 
@@ -280,7 +277,7 @@ describe('lapse', () => {
 
     await changeSubscription(RENEWED);
 
-    expect((await getAccount()).plan).toBe('premium');
+    expect((await server.getAccount(user)).plan).toBe('premium');
   });
 });
 

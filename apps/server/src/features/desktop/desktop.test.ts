@@ -180,11 +180,7 @@ describe('a link that is saved again with its HTML', () => {
     const url = 'https://www.youtube.com/watch?v=1';
     const { id } = await server.saveLink(user, url);
     await server.runJobs();
-    await server.services.database
-      .updateTable('items')
-      .set({ articleText: 'Knife skills' })
-      .where('id', '=', id)
-      .execute();
+    await server.updateItem(id, { articleText: 'Knife skills' });
 
     expect(await saveAgain(user, url, `<meta name="description" content="Enjoy the videos you love">`)).toMatchObject({
       articleText: 'Knife skills',

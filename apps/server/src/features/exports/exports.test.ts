@@ -1,5 +1,6 @@
 import { parse } from 'csv-parse/sync';
 import { createScenario, PRIVATE_TEXT } from '../../../test/access/scenario.ts';
+import { downloadFile } from '../../../test/downloadFile.ts';
 import { createFakePageFetcher } from '../../../test/fakePageFetcher.ts';
 import { readZipEntries } from '../../../test/readZipEntries.ts';
 import { ARTICLE_PARAGRAPH, buildArticleHtml, createImage } from '../../../test/sampleFiles.ts';
@@ -26,10 +27,8 @@ async function exportCsvRows() {
   return parse(await server.callApi(user, 'GET', '/api/v1/export?format=csv'), { columns: true });
 }
 
-async function downloadExport(format) {
-  const headers = { authorization: `Bearer ${user.sessionToken}` };
-  const response = await fetch(`${server.url}/api/v1/export?format=${format}`, { headers });
-  return Buffer.from(await response.arrayBuffer());
+function downloadExport(format) {
+  return downloadFile(`${server.url}/api/v1/export?format=${format}`, user);
 }
 
 async function exportZipEntries() {
@@ -104,7 +103,7 @@ describe('CSV', () => {
 
   it('writes a negative coordinate as a number', async () => {
     const { id } = await server.saveNote(user, 'Jakarta');
-    await server.services.database.updateTable('items').set({ lat: -6.2 }).where('id', '=', id).execute();
+    await server.updateItem(id, { lat: -6.2 });
 
     expect(await exportCsvRows()).toMatchObject([{ lat: '-6.2' }]);
   });

@@ -1,3 +1,4 @@
+import { downloadFile } from '../../../test/downloadFile.ts';
 import { createFakePageFetcher } from '../../../test/fakePageFetcher.ts';
 import { createImportClient } from '../../../test/importClient.ts';
 import { buildBookmarks, buildZip, wrapBookmarks } from '../../../test/importFiles.ts';
@@ -107,7 +108,7 @@ describe('with the job queue', () => {
 
     const [item] = await server.listItems(user);
     expect(item).toMatchObject({ type: 'photo', note: 'Lunch', status: 'ready' });
-    expect(Buffer.from(await (await fetch(item.mediaUrl)).arrayBuffer())).toEqual(jpeg);
+    expect(await downloadFile(item.mediaUrl)).toEqual(jpeg);
   });
 });
 

@@ -86,7 +86,7 @@ describe('faults', () => {
     await Promise.all([runStep(user, id), runStep(user, id)]);
 
     expect(await completeImport(user, id)).toMatchObject({ total: 260, imported: 260, skipped: 0 });
-    expect(await server.callApi(user, 'GET', '/api/v1/account')).toMatchObject({ itemCount: 260 });
+    expect(await server.getAccount(user)).toMatchObject({ itemCount: 260 });
   });
 
   it('continues after the media store refuses a write', async () => {

@@ -119,7 +119,7 @@ describe('quota', () => {
 
     await Promise.allSettled(['a', 'b', 'c', 'd', 'e', 'f'].map((note) => server.saveNote(user, note)));
 
-    expect(await server.callApi(user, 'GET', '/api/v1/account')).toMatchObject({ itemCount: 500 });
+    expect(await server.getAccount(user)).toMatchObject({ itemCount: 500 });
   });
 
   it('does not count Trash', async () => {

@@ -7,8 +7,6 @@ import { MINUTE_MS } from '../../clock.ts';
 const server = await startTestServer();
 afterAll(server.stop);
 
-const getAccount = (user: TestUser) => server.callApi(user, 'GET', '/api/v1/account');
-
 async function createLinkCode(user: TestUser): Promise<string> {
   return (await server.callApi(user, 'POST', '/api/v1/messenger/link-codes')).linkCode;
 }
@@ -32,7 +30,7 @@ describe('link codes', () => {
 
     await server.deliverText(sender, ` ${(await createLinkCode(user)).toLowerCase()} `);
 
-    expect(await getAccount(user)).toMatchObject({ messengerPhone: sender.messengerPhone, itemCount: 0 });
+    expect(await server.getAccount(user)).toMatchObject({ messengerPhone: sender.messengerPhone, itemCount: 0 });
     expect(server.listSentTexts(sender)).toEqual([expect.stringContaining(`now linked to ${user.email}`)]);
   });
 
@@ -78,7 +76,7 @@ describe('link codes', () => {
 
     await server.deliverText(sender, linkCode);
 
-    expect((await getAccount(user)).isMessengerLinked).toBe(false);
+    expect((await server.getAccount(user)).isMessengerLinked).toBe(false);
   });
 
   it('state the retry delay at the sixth wrong attempt', async () => {
@@ -98,7 +96,7 @@ describe('link codes', () => {
     server.clock.advanceTime(10 * MINUTE_MS);
     await server.deliverText(createSender(), linkCode);
 
-    expect((await getAccount(user)).isMessengerLinked).toBe(false);
+    expect((await server.getAccount(user)).isMessengerLinked).toBe(false);
   });
 
   it.each([
@@ -113,7 +111,7 @@ describe('link codes', () => {
 
     await server.deliverText(sender, await createLinkCode(user));
 
-    expect((await getAccount(user)).isMessengerLinked).toBe(expected);
+    expect((await server.getAccount(user)).isMessengerLinked).toBe(expected);
   });
 
   it('do not count a correct code as an attempt', async () => {
@@ -125,7 +123,7 @@ describe('link codes', () => {
       await server.deliverText(sender, await createLinkCode(user));
     }
 
-    expect((await getAccount(user)).isMessengerLinked).toBe(true);
+    expect((await server.getAccount(user)).isMessengerLinked).toBe(true);
   });
 
   it('move a linked sender to the new account', async () => {
@@ -134,8 +132,8 @@ describe('link codes', () => {
 
     await server.deliverText(previousUser, await createLinkCode(nextUser));
 
-    expect((await getAccount(previousUser)).isMessengerLinked).toBe(false);
-    expect((await getAccount(nextUser)).messengerPhone).toBe(previousUser.messengerPhone);
+    expect((await server.getAccount(previousUser)).isMessengerLinked).toBe(false);
+    expect((await server.getAccount(nextUser)).messengerPhone).toBe(previousUser.messengerPhone);
   });
 
   it("do not consume a linked user's note of the same format", async () => {

@@ -179,7 +179,7 @@ describe('the free plan', () => {
     expect(server.listSentTexts(user)).toEqual([
       `Not saved: your free library is full (500 items). Upgrade to keep saving: ${server.url}/upgrade`,
     ]);
-    expect((await server.callApi(user, 'GET', '/api/v1/account')).itemCount).toBe(500);
+    expect((await server.getAccount(user)).itemCount).toBe(500);
   });
 
   it('says so when only some links of a message fit', async () => {

@@ -138,7 +138,7 @@ describe('identities', () => {
 
     await server.deliverText(sender, 'Buy stamps', { fromUserId: 'US.hidden' });
 
-    expect((await server.callApi(user, 'GET', '/api/v1/account')).messengerPhone).toBe(sender.messengerPhone);
+    expect((await server.getAccount(user)).messengerPhone).toBe(sender.messengerPhone);
   });
 
   it('do not match a known number with another user ID', async () => {

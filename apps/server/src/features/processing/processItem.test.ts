@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import { jest } from '@jest/globals';
 import { sql } from 'kysely';
+import { downloadFile } from '../../../test/downloadFile.ts';
 import { buildVoiceNote, createImage } from '../../../test/sampleFiles.ts';
 import { startTestServer } from '../../../test/testServer.ts';
 import { processItem } from './processItem.ts';
@@ -154,7 +155,7 @@ describe('a media store that refuses writes', () => {
 
     const { mediaUrl } = await retryItem(itemId);
 
-    expect(Buffer.from(await (await fetch(mediaUrl)).arrayBuffer())).toEqual(photo);
+    expect(await downloadFile(mediaUrl)).toEqual(photo);
   });
 });
 

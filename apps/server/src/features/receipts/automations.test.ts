@@ -61,15 +61,6 @@ describe('automations', () => {
 });
 
 describe('a table whose trigger tag changes', () => {
-  async function mergeTag(sourceName: string, targetName: string) {
-    const source = await server.getTag(user, sourceName);
-    const target = await server.getTag(user, targetName);
-    await server.callApi(user, 'POST', `/api/v1/tags/${source.id}/merge`, {
-      targetTagId: target.id,
-      confirmedItemCount: 0,
-    });
-  }
-
   function deleteTriggerTag(automation: Automation) {
     return server.callApi(user, 'DELETE', `/api/v1/tags/${automation.triggerTagId}`);
   }
@@ -81,7 +72,7 @@ describe('a table whose trigger tag changes', () => {
     const bill = await server.saveReceipt(user, { date: '2026-06-01' }, ['bills']);
     const { automation, item } = await server.createTableWithRow(user);
 
-    await mergeTag(sourceName, targetName);
+    await server.mergeTag(user, sourceName, targetName);
 
     expect(await server.listRowItemIds(user, automation)).toEqual([item.id, bill.id]);
   });
@@ -91,7 +82,7 @@ describe('a table whose trigger tag changes', () => {
     const automation = await server.createAutomation(user);
     await server.runSchedules();
 
-    await mergeTag('receipt', 'bills');
+    await server.mergeTag(user, 'receipt', 'bills');
 
     expect(await server.listRowItemIds(user, automation)).toEqual([bill.id]);
   });

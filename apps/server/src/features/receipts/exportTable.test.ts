@@ -1,3 +1,4 @@
+import { downloadFile } from '../../../test/downloadFile.ts';
 import { readZipEntries } from '../../../test/readZipEntries.ts';
 import { startReceiptServer } from '../../../test/receiptServer.ts';
 import type { TestUser } from '../../../test/testClient.ts';
@@ -13,10 +14,7 @@ beforeEach(async () => {
 async function exportFormulaRow(format: string) {
   const { automation, row } = await server.createTableWithRow(user);
   await server.editRow(user, row, { merchant: '=1+1 Café' });
-  const response = await fetch(`${server.url}/api/v1/automations/${automation.id}/export?format=${format}`, {
-    headers: { authorization: `Bearer ${user.sessionToken}` },
-  });
-  return Buffer.from(await response.arrayBuffer());
+  return downloadFile(`${server.url}/api/v1/automations/${automation.id}/export?format=${format}`, user);
 }
 
 it('writes CSV with ISO dates, plain decimals and escaped formulas', async () => {

@@ -18,7 +18,6 @@ beforeEach(async () => {
   user = await createLinkedUser(server, { plan: 'premium', timezone: 'Europe/Lisbon' });
 });
 
-const listReminders = async () => (await server.callApi(user, 'GET', '/api/v1/reminders')).reminders;
 const listSentContents = () => server.listSentMessages(user).map((message) => message.content);
 const postReminder = (fields = {}) =>
   server.sendRequest(user, 'POST', '/api/v1/reminders', {
@@ -39,7 +38,11 @@ describe('API', () => {
     await server.callApi(user, 'DELETE', await createReminder({ text: 'Cancelled' }));
     await createReminder({ text: 'Sooner' });
 
-    expect(await listReminders()).toMatchObject([{ text: 'Sooner' }, { text: 'Later' }, { text: 'Cancelled' }]);
+    expect(await server.listReminders(user)).toMatchObject([
+      { text: 'Sooner' },
+      { text: 'Later' },
+      { text: 'Cancelled' },
+    ]);
   });
 
   it('creates one reminder when a request is repeated', async () => {
@@ -47,7 +50,7 @@ describe('API', () => {
 
     await Promise.all([postReminder({ id }), postReminder({ id })]);
 
-    expect(await listReminders()).toEqual([
+    expect(await server.listReminders(user)).toEqual([
       { id, itemId: null, itemType: null, text: 'Call Anna', dueAt: DUE_AT, status: 'scheduled' },
     ]);
   });
@@ -57,7 +60,7 @@ describe('API', () => {
 
     await postReminder({ id: body.id, dueAt: LATER_DUE_AT });
 
-    expect(await listReminders()).toMatchObject([{ dueAt: LATER_DUE_AT }]);
+    expect(await server.listReminders(user)).toMatchObject([{ dueAt: LATER_DUE_AT }]);
   });
 
   it("does not replace another user's reminder with the same ID", async () => {
@@ -71,7 +74,7 @@ describe('API', () => {
     });
 
     expect(response.status).toBe(404);
-    expect(await listReminders()).toEqual([body]);
+    expect(await server.listReminders(user)).toEqual([body]);
   });
 
   it.each([
@@ -132,7 +135,7 @@ describe('delivery', () => {
     await server.runSchedules();
 
     expect(listSentContents()).toMatchObject([{ name: 'reminder_due', parameters: ['Call Anna'] }]);
-    expect(await listReminders()).toMatchObject([{ status: 'sent' }]);
+    expect(await server.listReminders(user)).toMatchObject([{ status: 'sent' }]);
   });
 
   it('does not send a cancelled reminder', async () => {
@@ -200,7 +203,7 @@ describe('delivery', () => {
 
     await server.runSchedulesAt(DUE_AT);
 
-    expect(await listReminders()).toMatchObject([{ status: 'failed' }]);
+    expect(await server.listReminders(user)).toMatchObject([{ status: 'failed' }]);
     expect(server.push.sentPushes).toMatchObject([{ body: 'Call Anna', device: { token: user.id } }]);
   });
 

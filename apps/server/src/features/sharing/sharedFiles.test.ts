@@ -69,7 +69,7 @@ describe('a shared recording', () => {
   it('is withheld until processing has made the copy of a voice note without metadata', async () => {
     const { itemId, contentUrl } = await publishFile(buildVoiceNote(1), 'memo.ogg', 'audio/ogg');
 
-    await server.services.database.updateTable('items').set({ playbackKey: null }).where('id', '=', itemId).execute();
+    await server.updateItem(itemId, { playbackKey: null });
 
     expect((await fetch(contentUrl)).status).toBe(404);
   });

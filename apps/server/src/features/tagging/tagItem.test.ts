@@ -25,16 +25,8 @@ function runTagging(item, { isReceipt = false, ...aiOverrides } = {}) {
   return tagItem({ ...server.services, ai }, { itemId: item.id, isReceipt });
 }
 
-async function listTagNames(item) {
-  return (await server.getItem(user, item.id)).tags.map(({ name }) => name);
-}
-
 function listEmbeddings(item) {
   return database.selectFrom('itemEmbeddings').select('embedding').where('itemId', '=', item.id).execute();
-}
-
-function updateItem(item, columns) {
-  return database.updateTable('items').set(columns).where('id', '=', item.id).execute();
 }
 
 async function saveThesisNotes(owner, notes) {
@@ -53,7 +45,7 @@ describe('an edit', () => {
     await server.editItem(user, item.id, { note: TRAVEL_NOTE });
     await server.runJobs();
 
-    expect(await listTagNames(item)).toEqual(['travel']);
+    expect(await server.listItemTagNames(user, item.id)).toEqual(['travel']);
   });
 
   it('is tagged if it arrives while the model runs', async () => {
@@ -65,7 +57,7 @@ describe('an edit', () => {
 
     await runTagging(item, { suggestTags });
 
-    expect(await listTagNames(item)).toEqual(['after']);
+    expect(await server.listItemTagNames(user, item.id)).toEqual(['after']);
   });
 
   describe("of a link's note", () => {
@@ -87,7 +79,7 @@ describe('an edit', () => {
     });
 
     it('keeps the AI tags', async () => {
-      expect(await listTagNames(item)).toEqual(['travel']);
+      expect(await server.listItemTagNames(user, item.id)).toEqual(['travel']);
     });
   });
 });
@@ -106,7 +98,7 @@ it("names a receipt in the user's language", async () => {
 
   await runTagging(item, { isReceipt: true });
 
-  expect(await listTagNames(item)).toEqual(['Beleg']);
+  expect(await server.listItemTagNames(user, item.id)).toEqual(['Beleg']);
 });
 
 it.each([
@@ -117,11 +109,11 @@ it.each([
   [{ type: 'voice', title: '', transcript: TRAVEL_NOTE }, 'travel'],
 ])('tags %j as %s', async (columns, expectedTag) => {
   const item = await server.saveNote(user, 'Replaced');
-  await updateItem(item, { ...columns, note: '', isTitleProvisional: true });
+  await server.updateItem(item.id, { ...columns, note: '', isTitleProvisional: true });
 
   await runTagging(item);
 
-  expect(await listTagNames(item)).toEqual([expectedTag]);
+  expect(await server.listItemTagNames(user, item.id)).toEqual([expectedTag]);
 });
 
 describe('a renamed automatic tag', () => {
@@ -139,7 +131,7 @@ describe('a renamed automatic tag', () => {
 
     await runTagging(laterItem);
 
-    expect(await listTagNames(laterItem)).toEqual(['getaways']);
+    expect(await server.listItemTagNames(user, laterItem.id)).toEqual(['getaways']);
   });
 
   it('does not return under its former name once it is deleted', async () => {
@@ -147,7 +139,7 @@ describe('a renamed automatic tag', () => {
 
     await runTagging(item);
 
-    expect(await listTagNames(item)).toEqual([]);
+    expect(await server.listItemTagNames(user, item.id)).toEqual([]);
   });
 });
 
@@ -160,7 +152,7 @@ it.each([
 
   await runTagging(item, { isReceipt: true });
 
-  expect(await listTagNames(item)).toEqual([expectedName]);
+  expect(await server.listItemTagNames(user, item.id)).toEqual([expectedName]);
 });
 
 it('stores nothing for an item that is purged while the model runs', async () => {
@@ -182,7 +174,7 @@ describe('examples', () => {
 
     await runTagging(item);
 
-    expect(await listTagNames(item)).toContain('thesis');
+    expect(await server.listItemTagNames(user, item.id)).toContain('thesis');
   });
 
   it("ignores another user's tags", async () => {
@@ -191,7 +183,7 @@ describe('examples', () => {
 
     await runTagging(item);
 
-    expect(await listTagNames(item)).not.toContain('thesis');
+    expect(await server.listItemTagNames(user, item.id)).not.toContain('thesis');
   });
 
   it('loads six examples of a user tag and none of an AI tag', async () => {
@@ -215,7 +207,7 @@ describe('a repeated run', () => {
     await runTagging(item);
 
     expect(await listEmbeddings(item)).toHaveLength(1);
-    expect(await listTagNames(item)).toEqual(['travel']);
+    expect(await server.listItemTagNames(user, item.id)).toEqual(['travel']);
   });
 
   it('does not restore a tag that the user removed', async () => {
@@ -223,7 +215,7 @@ describe('a repeated run', () => {
 
     await runTagging(item);
 
-    expect(await listTagNames(item)).toEqual([]);
+    expect(await server.listItemTagNames(user, item.id)).toEqual([]);
   });
 
   it("replaces outdated AI tags and keeps the user's", async () => {
@@ -231,7 +223,7 @@ describe('a repeated run', () => {
 
     await runTagging(item, { suggestTags: async () => ['recipe'] });
 
-    expect(await listTagNames(item)).toEqual(['mine', 'recipe']);
+    expect(await server.listItemTagNames(user, item.id)).toEqual(['mine', 'recipe']);
   });
 
   it('keeps an accepted AI tag and counts it among the five', async () => {
@@ -239,6 +231,6 @@ describe('a repeated run', () => {
 
     await runTagging(item, { suggestTags: async () => ['a', 'b', 'c', 'd', 'e'] });
 
-    expect((await listTagNames(item)).sort()).toEqual(['a', 'b', 'c', 'd', 'travel']);
+    expect((await server.listItemTagNames(user, item.id)).sort()).toEqual(['a', 'b', 'c', 'd', 'travel']);
   });
 });

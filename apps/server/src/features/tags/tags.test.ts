@@ -1,18 +1,14 @@
+import { createSearchClient } from '../../../test/searchClient.ts';
 import type { TestUser } from '../../../test/testClient.ts';
 import { startTestServer } from '../../../test/testServer.ts';
 
 const server = await startTestServer();
+const { searchTitles } = createSearchClient(server);
 afterAll(server.stop);
 
 async function renameTag(user: TestUser, name: string, newName: string) {
   const { id } = await server.getTag(user, name);
   return server.sendRequest(user, 'PATCH', `/api/v1/tags/${id}`, { name: newName });
-}
-
-async function mergeTag(user: TestUser, name: string, targetName: string, confirmedItemCount = 0) {
-  const [source, target] = [await server.getTag(user, name), await server.getTag(user, targetName)];
-  const body = { targetTagId: target.id, confirmedItemCount };
-  return server.sendRequest(user, 'POST', `/api/v1/tags/${source.id}/merge`, body);
 }
 
 async function countExposedItems(user: TestUser, name: string, targetName: string) {
@@ -23,15 +19,6 @@ async function countExposedItems(user: TestUser, name: string, targetName: strin
 
 async function deleteTag(user: TestUser, name: string) {
   await server.callApi(user, 'DELETE', `/api/v1/tags/${(await server.getTag(user, name)).id}`);
-}
-
-async function searchTitles(user: TestUser, query: string) {
-  const { results } = await server.callApi(user, 'GET', `/api/v1/search?q=${query}`);
-  return results.map(({ item }) => item.title).sort();
-}
-
-async function listTagNames(user: TestUser, itemId: string) {
-  return (await server.getItem(user, itemId)).tags.map((tag) => tag.name);
 }
 
 /** A user with the note Soup, tagged "cooking", and the note Bread, tagged "baking". */
@@ -53,7 +40,7 @@ describe('renaming', () => {
 
     await renameTag(user, 'cooking', ' Dinner ');
 
-    expect(await listTagNames(user, soup.id)).toEqual(['Dinner']);
+    expect(await server.listItemTagNames(user, soup.id)).toEqual(['Dinner']);
   });
 
   it('changes the name in search', async () => {
@@ -84,7 +71,7 @@ describe('renaming', () => {
     await renameTag(user, 'cooking', 'dinner');
     await server.addAutomaticTag(user, soup.id, 'dinner');
 
-    expect(await listTagNames(user, soup.id)).toEqual([]);
+    expect(await server.listItemTagNames(user, soup.id)).toEqual([]);
   });
 
   it('reindexes the older items of a large tag in jobs', async () => {
@@ -109,7 +96,7 @@ describe('merging', () => {
     const { user } = await createTaggedNotes();
     await server.saveNote(user, 'Pie', { tags: ['cooking', 'baking'] });
 
-    await mergeTag(user, 'baking', 'cooking');
+    await server.mergeTag(user, 'baking', 'cooking');
 
     expect(await server.listTags(user)).toMatchObject([{ name: 'cooking', itemCount: 3 }]);
   });
@@ -117,33 +104,33 @@ describe('merging', () => {
   it("indexes the moved items under the target's name", async () => {
     const { user } = await createTaggedNotes();
 
-    await mergeTag(user, 'baking', 'cooking');
+    await server.mergeTag(user, 'baking', 'cooking');
 
-    expect(await searchTitles(user, 'cooking')).toEqual(['Bread', 'Soup']);
+    expect((await searchTitles(user, 'cooking')).sort()).toEqual(['Bread', 'Soup']);
     expect(await searchTitles(user, 'baking')).toEqual([]);
   });
 
   it('refuses to merge a tag into itself', async () => {
     const { user } = await createTaggedNotes();
 
-    expect((await mergeTag(user, 'baking', 'baking')).status).toBe(400);
+    expect((await server.mergeTag(user, 'baking', 'baking')).status).toBe(400);
   });
 
   it('keeps the target off an item from which the user removed the source', async () => {
     const { user, bread } = await createTaggedNotes();
     await server.editItem(user, bread.id, { removedTags: ['baking'] });
 
-    await mergeTag(user, 'baking', 'cooking');
+    await server.mergeTag(user, 'baking', 'cooking');
     await server.addAutomaticTag(user, bread.id, 'cooking');
 
-    expect(await listTagNames(user, bread.id)).toEqual([]);
+    expect(await server.listItemTagNames(user, bread.id)).toEqual([]);
   });
 
   it('moves the automation', async () => {
     const { user } = await createTaggedNotes();
     await createAutomation(user, 'baking');
 
-    await mergeTag(user, 'baking', 'cooking');
+    await server.mergeTag(user, 'baking', 'cooking');
 
     expect(await server.listTags(user)).toMatchObject([{ name: 'cooking', hasAutomation: true }]);
   });
@@ -163,7 +150,7 @@ describe('merging', () => {
       [0, 409],
       [1, 204],
     ])('answers a confirmation of %i items with status %i', async (confirmedItemCount, expectedStatus) => {
-      expect((await mergeTag(user, 'baking', 'cooking', confirmedItemCount)).status).toBe(expectedStatus);
+      expect((await server.mergeTag(user, 'baking', 'cooking', confirmedItemCount)).status).toBe(expectedStatus);
     });
   });
 
@@ -172,7 +159,7 @@ describe('merging', () => {
     const sourceShare = await server.shareTag(user, 'baking', { mode: 'link' });
     const targetShare = await server.shareTag(user, 'cooking', { mode: 'link' });
 
-    await mergeTag(user, 'baking', 'cooking', 2);
+    await server.mergeTag(user, 'baking', 'cooking', 2);
 
     expect(await server.callApi(null, 'GET', `/t/${sourceShare.slug}`)).toContain('Soup');
     expect(await server.callApi(null, 'GET', `/t/${targetShare.slug}`)).toContain('Bread');
@@ -183,7 +170,7 @@ describe('merging', () => {
     await server.shareTag(user, 'baking', { mode: 'link' });
     await server.addAutomaticTag(user, (await server.saveNote(user, 'Diet plan')).id, 'baking');
 
-    await mergeTag(user, 'baking', 'cooking', 1);
+    await server.mergeTag(user, 'baking', 'cooking', 1);
 
     expect(await server.listTags(user)).toMatchObject([{ itemCount: 3, pendingItemCount: 1 }]);
   });
@@ -193,11 +180,11 @@ describe('merging', () => {
     await server.shareTag(user, 'baking', { mode: 'people', email: 'rui@example.com' });
     const { slug } = await server.shareTag(user, 'cooking', { mode: 'link' });
     await server.editItem(user, bread.id, { isDeleted: true });
-    await mergeTag(user, 'baking', 'cooking', 1);
+    await server.mergeTag(user, 'baking', 'cooking', 1);
 
     await server.editItem(user, bread.id, { isDeleted: false });
 
-    expect(await listTagNames(user, bread.id)).toEqual(['cooking']);
+    expect(await server.listItemTagNames(user, bread.id)).toEqual(['cooking']);
     expect(await server.callApi(null, 'GET', `/t/${slug}`)).not.toContain('Bread');
   });
 
@@ -209,7 +196,7 @@ describe('merging', () => {
     const targetShare = await server.shareTag(user, 'cooking', audience);
     await server.addTeamItem(member, sourceShare, (await server.saveNote(member, 'Scones')).id);
 
-    await mergeTag(user, 'baking', 'cooking', 2);
+    await server.mergeTag(user, 'baking', 'cooking', 2);
 
     const items = await server.listSharedItems(member, targetShare.tagId);
     expect(items.map((item) => item.title).sort()).toEqual(['Bread', 'Scones', 'Soup']);
@@ -224,16 +211,16 @@ describe('an offline removal under a former name', () => {
 
     await server.editItem(user, soup.id, { removedTags: ['Cooking'] });
 
-    expect(await listTagNames(user, soup.id)).toEqual([]);
+    expect(await server.listItemTagNames(user, soup.id)).toEqual([]);
   });
 
   it('removes the target of a merge', async () => {
     const { user, bread } = await createTaggedNotes();
-    await mergeTag(user, 'baking', 'cooking');
+    await server.mergeTag(user, 'baking', 'cooking');
 
     await server.editItem(user, bread.id, { removedTags: ['baking'] });
 
-    expect(await listTagNames(user, bread.id)).toEqual([]);
+    expect(await server.listItemTagNames(user, bread.id)).toEqual([]);
   });
 
   it("removes only the item's tag that has this name now", async () => {
@@ -243,7 +230,7 @@ describe('an offline removal under a former name', () => {
 
     await server.editItem(user, soup.id, { removedTags: ['cooking'] });
 
-    expect(await listTagNames(user, soup.id)).toEqual(['dinner']);
+    expect(await server.listItemTagNames(user, soup.id)).toEqual(['dinner']);
   });
 });
 
@@ -253,7 +240,7 @@ describe('deleting', () => {
 
     await deleteTag(user, 'cooking');
 
-    expect(await listTagNames(user, soup.id)).toEqual([]);
+    expect(await server.listItemTagNames(user, soup.id)).toEqual([]);
   });
 
   it('removes the tag from search', async () => {
@@ -270,7 +257,7 @@ describe('deleting', () => {
     await deleteTag(user, 'cooking');
     await server.addAutomaticTag(user, soup.id, 'cooking');
 
-    expect(await listTagNames(user, soup.id)).toEqual([]);
+    expect(await server.listItemTagNames(user, soup.id)).toEqual([]);
   });
 
   it('keeps the automation, without a trigger', async () => {

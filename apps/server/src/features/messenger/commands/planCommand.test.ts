@@ -57,13 +57,13 @@ describe('dispatch', () => {
 
     await server.deliverText(germanUser, '/Stop');
 
-    expect((await server.callApi(germanUser, 'GET', '/api/v1/account')).digestEnabled).toBe(false);
+    expect((await server.getAccount(germanUser)).digestEnabled).toBe(false);
   });
 
   it("turns the digest off for the template's button", async () => {
     await deliverSelection('digest:stop');
 
-    expect((await server.callApi(user, 'GET', '/api/v1/account')).digestEnabled).toBe(false);
+    expect((await server.getAccount(user)).digestEnabled).toBe(false);
   });
 });
 

@@ -1,6 +1,7 @@
 import { jest } from '@jest/globals';
 import { fileTypeFromBuffer } from 'file-type';
 import sharp from 'sharp';
+import { downloadFile } from '../../../../test/downloadFile.ts';
 import {
   buildDocx,
   buildEncryptedPdf,
@@ -44,8 +45,6 @@ async function processFile(content, fileName, mimeType) {
   await server.runJobs();
   return server.getItem(user, id);
 }
-
-const downloadFile = async (url) => Buffer.from(await (await fetch(url)).arrayBuffer());
 
 function stubRecognizedText(text, wordBoxes = []) {
   return jest.spyOn(ai, 'recognizeText').mockResolvedValue({ text, alternateTexts: [], wordBoxes });

@@ -2,7 +2,6 @@ import { jest } from '@jest/globals';
 import { parseHTML } from 'linkedom';
 import { buildTextPdf, buildVideo, buildVoiceNote, createImage } from '../../../../test/sampleFiles.ts';
 import { startTestServer } from '../../../../test/testServer.ts';
-import type { ItemRowChanges } from '../../../database/tables/items.ts';
 
 const server = await startTestServer();
 afterAll(server.stop);
@@ -13,10 +12,6 @@ async function readPage(path: string) {
 
 function getOpenGraphValue(document: Document, name: string) {
   return document.querySelector(`meta[property="og:${name}"]`).getAttribute('content');
-}
-
-function updateItem(itemId: string, columns: ItemRowChanges) {
-  return server.services.database.updateTable('items').set(columns).where('id', '=', itemId).execute();
 }
 
 async function publishFile(content: Buffer, fileName: string, mimeType: string) {
@@ -42,7 +37,7 @@ describe('a public page', () => {
   it("shows an article's excerpt and source link, and not its end", async () => {
     const owner = await server.createUser();
     const { id } = await server.saveLink(owner, 'https://news.example/story');
-    await updateItem(id, { articleText: `Opening. ${'Middle. '.repeat(100)}Conclusion.` });
+    await server.updateItem(id, { articleText: `Opening. ${'Middle. '.repeat(100)}Conclusion.` });
 
     const article = (await readPage(await server.publishItem(owner, id))).querySelector('article');
 
@@ -139,7 +134,7 @@ describe('a public page', () => {
     const owner = await server.createUser();
     const note = await server.saveNote(owner, markup, { tags: [markup] });
     const link = await server.saveLink(owner, `https://news.example/?q=${markup}`, { tags: [markup] });
-    await updateItem(link.id, { title: markup, articleText: markup });
+    await server.updateItem(link.id, { title: markup, articleText: markup });
     const { slug } = await server.shareTag(owner, markup, { mode: 'link' });
     const { inviteToken } = await server.createTeam(owner, [], markup);
     const notePath = await server.publishItem(owner, note.id);
