@@ -1,4 +1,5 @@
 import { act, waitFor } from '@testing-library/react-native';
+import { getTitles } from '../../../test/items';
 import { renderDataHook } from '../../../test/renderDataHook';
 import { signInNewUser } from '../../../test/signedInDevice';
 import { syncWithCacheSize } from '../../../test/testPhone';
@@ -15,10 +16,6 @@ let device;
 beforeEach(async () => {
   ({ user, device } = await signInNewUser(server));
 });
-
-function getTitles(items) {
-  return items.map((item) => item.title);
-}
 
 it('shows a save from another source in an open list', async () => {
   const { result } = await renderDataHook(device, () => useLibraryItems());

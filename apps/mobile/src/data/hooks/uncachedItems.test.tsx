@@ -1,4 +1,5 @@
 import { act, waitFor } from '@testing-library/react-native';
+import { getTitles } from '../../../test/items';
 import { renderDataHook } from '../../../test/renderDataHook';
 import { signInNewUser } from '../../../test/signedInDevice';
 import { openPhone, syncWithCacheSize } from '../../../test/testPhone';
@@ -24,10 +25,6 @@ beforeEach(async () => {
   await server.fillLibrary(user, 130);
   await syncWithCacheSize(device, 60);
 });
-
-function getTitles(items) {
-  return items.map((item) => item.title);
-}
 
 async function loadItems(result, itemCount) {
   await waitFor(() => {

@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { waitForServerItems } from '../../../test/items';
 import { pressButton, pressText } from '../../../test/press';
 import { renderApp } from '../../../test/renderApp';
 import { signInNewUser } from '../../../test/signedInDevice';
@@ -12,10 +13,6 @@ beforeEach(async () => {
   ({ user, device } = await signInNewUser(server));
 });
 
-function waitForServerItems(expectedItems) {
-  return waitFor(async () => expect(await server.listItems(user)).toMatchObject(expectedItems));
-}
-
 async function openAddSheet(text = '') {
   await renderApp(device);
   await pressButton('Add to library');
@@ -27,7 +24,9 @@ it('saves a link with its note and tags', async () => {
 
   await pressText('Save link');
 
-  await waitForServerItems([{ url: 'https://kitchen.example/tart', note: 'For Sunday', tags: [{ name: 'baking' }] }]);
+  await waitForServerItems(server, user, [
+    { url: 'https://kitchen.example/tart', note: 'For Sunday', tags: [{ name: 'baking' }] },
+  ]);
 });
 
 it('saves the typed text as the caption of a file', async () => {
@@ -37,7 +36,7 @@ it('saves the typed text as the caption of a file', async () => {
 
   await pressText('File');
 
-  await waitForServerItems([{ fileName: 'lease.txt', note: 'Signed copy', tags: [{ name: 'home' }] }]);
+  await waitForServerItems(server, user, [{ fileName: 'lease.txt', note: 'Signed copy', tags: [{ name: 'home' }] }]);
 });
 
 it('shows the progress of an upload on its card', async () => {
@@ -61,7 +60,7 @@ it('names a file above the size limit and saves the others', async () => {
   await pressText('Photos');
 
   expect(await screen.findByText('large.jpg is too large (max 25 MB).')).toBeOnTheScreen();
-  await waitForServerItems([{ fileName: 'small.jpg' }]);
+  await waitForServerItems(server, user, [{ fileName: 'small.jpg' }]);
 });
 
 it('offers Open Settings instead of the camera after a denial', async () => {

@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { describeOnAndroid, pressBackButton } from '../../../test/android';
+import { waitForServerItems } from '../../../test/items';
 import { pressText } from '../../../test/press';
 import { renderApp } from '../../../test/renderApp';
 import { renderComponent } from '../../../test/renderComponent';
@@ -16,10 +17,6 @@ let device;
 beforeEach(async () => {
   ({ user, device } = await signInNewUser(server));
 });
-
-function waitForServerItems(expectedItems) {
-  return waitFor(async () => expect(await server.listItems(user)).toMatchObject(expectedItems));
-}
 
 describe('the list', () => {
   function StaticList({ items }) {
@@ -96,13 +93,13 @@ describe('multi-select', () => {
     fireEvent.changeText(await screen.findByLabelText('Find or create a tag'), '#errands');
     await pressText('Done');
 
-    await waitForServerItems([{ tags: [{ name: 'errands' }] }, { tags: [{ name: 'errands' }] }]);
+    await waitForServerItems(server, user, [{ tags: [{ name: 'errands' }] }, { tags: [{ name: 'errands' }] }]);
   });
 
   it('deletes only the selected items', async () => {
     await pressText('Delete');
 
-    await waitForServerItems([{ title: 'Post the letter' }]);
+    await waitForServerItems(server, user, [{ title: 'Post the letter' }]);
   });
 
   describeOnAndroid('on Android', () => {

@@ -1,4 +1,5 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
+import { waitForServerItems } from '../../../test/items';
 import { pressButton, pressText } from '../../../test/press';
 import { renderComponent } from '../../../test/renderComponent';
 import { createSignedInDevice } from '../../../test/signedInDevice';
@@ -18,7 +19,7 @@ beforeEach(async () => {
 it('restores an item', async () => {
   await pressButton('Restore Buy stamps');
 
-  await waitFor(async () => expect(await server.listItems(user)).toMatchObject([{ title: 'Buy stamps' }]));
+  await waitForServerItems(server, user, [{ title: 'Buy stamps' }]);
 });
 
 it('deletes its items after a confirmation', async () => {
