@@ -3,15 +3,25 @@ import type { FakeDevice } from './fakeDevice';
 import { openDataLayer, signInNewUser } from './signedInDevice';
 import type { TestServer } from './testServer';
 
+const MAX_SYNC_COUNT = 100;
+
 /** The data layer of `device` with its actions. It syncs only when the test says so. */
 export async function openPhone(device: FakeDevice, getTime?: () => number) {
   const data = await openDataLayer(device, getTime);
 
+  async function syncUntilDownloaded() {
+    for (let syncIndex = 0; syncIndex < MAX_SYNC_COUNT; syncIndex += 1) {
+      await data.sync.syncItems();
+      if (data.syncState.getState().downloadQueue.length === 0) {
+        return;
+      }
+    }
+    throw new Error(`downloadQueue is not empty after ${MAX_SYNC_COUNT} syncs`);
+  }
+
   async function syncAll() {
     await data.sync.syncUploads();
-    do {
-      await data.sync.syncItems();
-    } while (data.syncState.getState().downloadQueue.length > 0);
+    await syncUntilDownloaded();
     await data.sync.syncThumbnails();
   }
 

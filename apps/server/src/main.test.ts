@@ -1,17 +1,15 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
-import { setTimeout } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
 import { pino } from 'pino';
 import { startGraphApiStub } from '../test/graphApiStub.ts';
 import { findFreePort } from '../test/loopbackServer.ts';
 import { createTemporaryStorage } from '../test/temporaryStorage.ts';
 import { createTestClient } from '../test/testClient.ts';
+import { waitUntil } from '../test/waitUntil.ts';
 import { systemClock } from './clock.ts';
 import { connectDatabase } from './database/database.ts';
-
-const POLL_INTERVAL_MS = 50;
 
 const { databaseUrl, mediaDirectory, deleteStorage } = await createTemporaryStorage();
 const graphApi = await startGraphApiStub();
@@ -42,10 +40,10 @@ beforeEach(async () => {
   processEnd = once(serverProcess, 'close');
   logMessages = [];
   createInterface(serverProcess.stdout).on('line', (line) => logMessages.push(JSON.parse(line).message));
-  while (!logMessages.includes('Server started')) {
+  await waitUntil('the server has started', () => {
     expect(serverProcess.exitCode).toBeNull();
-    await setTimeout(POLL_INTERVAL_MS);
-  }
+    return logMessages.includes('Server started');
+  });
 });
 
 afterEach(async () => {
@@ -59,11 +57,11 @@ afterAll(async () => {
 });
 
 async function saveProcessedNote(user, note) {
-  let item = await client.saveNote(user, note);
-  while (item.status === 'received' || item.status === 'processing') {
-    await setTimeout(POLL_INTERVAL_MS);
-    item = await client.getItem(user, item.id);
-  }
+  const item = await client.saveNote(user, note);
+  await waitUntil(`item ${item.id} is processed`, async () => {
+    const { status } = await client.getItem(user, item.id);
+    return status !== 'received' && status !== 'processing';
+  });
   return item;
 }
 

@@ -2,6 +2,8 @@ import { runImportStep } from '../src/features/imports/runImport.ts';
 import type { TestUser } from './testClient.ts';
 import type { TestServer } from './testServer.ts';
 
+const MAX_STEP_COUNT = 100;
+
 /** Uploads files and runs the steps of their imports. */
 export function createImportClient(server: TestServer) {
   function uploadFile(user: TestUser, content: string | Buffer) {
@@ -18,12 +20,14 @@ export function createImportClient(server: TestServer) {
 
   /** Runs the import's own steps and no other job, so its items stay unprocessed. */
   async function completeImport(user: TestUser, id: string) {
-    let job;
-    do {
+    for (let stepIndex = 0; stepIndex < MAX_STEP_COUNT; stepIndex += 1) {
       await runStep(user, id);
-      job = await getImport(user, id);
-    } while (job.status === 'running');
-    return job;
+      const job = await getImport(user, id);
+      if (job.status !== 'running') {
+        return job;
+      }
+    }
+    throw new Error(`Import ${id} is still running after ${MAX_STEP_COUNT} steps`);
   }
 
   async function importFile(user: TestUser, content: string | Buffer) {

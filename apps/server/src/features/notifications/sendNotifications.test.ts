@@ -109,9 +109,7 @@ describe('a refused send', () => {
     server.messenger.failNextSends(user.messengerPhone, Array(6).fill(RATE_LIMIT_CODE));
     await notifyUser(user);
 
-    for (let retryCount = 0; retryCount < 5; retryCount += 1) {
-      await server.runDelayedJobs();
-    }
+    await server.runDelayedJobs(5);
 
     expect(await listStatuses(user)).toEqual(['failed']);
   });

@@ -3,6 +3,8 @@ import type { ReceiptRow } from '@save-search/contract';
 import { buildReceiptLines, startReceiptServer } from '../../../test/receiptServer.ts';
 import type { TestUser } from '../../../test/testClient.ts';
 
+const PROCESSING_ATTEMPT_COUNT = 4;
+
 const server = await startReceiptServer();
 afterAll(server.stop);
 
@@ -14,9 +16,8 @@ beforeEach(async () => {
 async function saveFailedPhoto() {
   server.setPhotoText(null);
   const item = await server.savePhoto(user);
-  while ((await server.getItem(user, item.id)).status !== 'failed') {
-    await server.runDelayedJobs();
-  }
+  await server.runDelayedJobs(PROCESSING_ATTEMPT_COUNT);
+  expect((await server.getItem(user, item.id)).status).toBe('failed');
   return item;
 }
 

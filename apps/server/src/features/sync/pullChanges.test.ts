@@ -3,6 +3,7 @@ import type { SyncCursor } from '@save-search/contract';
 import { sql } from 'kysely';
 import type { TestUser } from '../../../test/testClient.ts';
 import { startTestServer } from '../../../test/testServer.ts';
+import { waitUntil } from '../../../test/waitUntil.ts';
 
 const server = await startTestServer();
 const { database } = server.services;
@@ -31,14 +32,14 @@ function saveNotes(noteCount: number) {
 }
 
 async function waitUntilSettledOrBlocked(write: Promise<unknown>) {
-  let isDone = false;
-  void write.finally(() => (isDone = true));
-  while (!isDone) {
+  let isSettled = false;
+  void write.finally(() => (isSettled = true));
+  await waitUntil('the write is settled or blocked', async () => {
     const { rows } = await sql`
       SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'
     `.execute(database);
-    isDone ||= rows.length > 0;
-  }
+    return isSettled || rows.length > 0;
+  });
 }
 
 describe('pull', () => {
