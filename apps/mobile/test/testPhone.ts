@@ -69,6 +69,11 @@ export async function runWithLostResponses(action: () => Promise<unknown>, deliv
     }
     return response;
   });
-  await action().catch((error) => expect(error.name).toBe('OfflineError'));
-  fetchSpy.mockRestore();
+  try {
+    await action();
+  } catch (error) {
+    expect(error.name).toBe('OfflineError');
+  } finally {
+    fetchSpy.mockRestore();
+  }
 }

@@ -3,6 +3,7 @@ import { startTestServer } from '../../test/testServer.ts';
 
 const server = await startTestServer();
 afterAll(server.stop);
+afterEach(() => jest.restoreAllMocks());
 
 it.each([
   ['ECONNREFUSED', 'service_unavailable'],

@@ -196,7 +196,8 @@ describe('a rejected change', () => {
 
 describe('a change that causes a server error', () => {
   const FAILING_NOTE = 'Breaks the server';
-  beforeAll(() => server.runSql(`ALTER TABLE items ADD CHECK (note <> '${FAILING_NOTE}')`));
+  beforeAll(() => server.runSql(`ALTER TABLE items ADD CONSTRAINT failing_note CHECK (note <> '${FAILING_NOTE}')`));
+  afterAll(() => server.runSql('ALTER TABLE items DROP CONSTRAINT failing_note'));
 
   it.each([
     [4, 'pending'],

@@ -22,6 +22,9 @@ const stub = await startLoopbackServer(async (request, response) => {
   const body = error ? { error: { code: error.status, details: error.details } } : { name: 'messages/1' };
   response.writeHead(error?.status ?? 200, error?.headers).end(JSON.stringify(body));
 });
+afterEach(() => {
+  errorResponses.length = 0;
+});
 afterAll(() => stub.stop());
 
 const { privateKey, publicKey } = generateKeyPairSync('rsa', { modulusLength: 2048 });

@@ -21,6 +21,7 @@ const TABLES_WITHOUT_USER_DATA = [
 
 const server = await startTestServer();
 afterAll(server.stop);
+afterEach(() => jest.restoreAllMocks());
 
 let user: TestUser;
 

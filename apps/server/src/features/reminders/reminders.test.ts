@@ -207,20 +207,28 @@ describe('delivery', () => {
     expect(server.push.sentPushes).toMatchObject([{ body: 'Call Anna', device: { token: user.id } }]);
   });
 
-  it('queues each reminder of several batches once with two workers', async () => {
-    const { database } = server.services;
-    await sql`INSERT INTO reminders (id, owner_id, text, due_at)
-      SELECT gen_random_uuid(), ${user.id}, number::text, ${DUE_AT} FROM generate_series(1, 2100) AS number`.execute(
-      database,
-    );
-    server.clock.setTime(DUE_AT);
-
-    await Promise.all([sendDueReminders(server.services), sendDueReminders(server.services)]);
-
-    const { rows } = await sql`SELECT count(*)::integer AS message_count, count(DISTINCT content)::integer AS text_count
-      FROM outbound_messages WHERE owner_id = ${user.id}`.execute(database);
+  describe('of several batches', () => {
     // The next test would otherwise run these jobs.
-    await sql`SELECT graphile_worker.complete_jobs(array_agg(id)) FROM graphile_worker.jobs`.execute(database);
-    expect(rows).toEqual([{ messageCount: 2100, textCount: 2100 }]);
+    afterEach(() =>
+      sql`SELECT graphile_worker.complete_jobs(array_agg(id)) FROM graphile_worker.jobs`.execute(
+        server.services.database,
+      ),
+    );
+
+    it('queues each reminder once with two workers', async () => {
+      const { database } = server.services;
+      await sql`INSERT INTO reminders (id, owner_id, text, due_at)
+        SELECT gen_random_uuid(), ${user.id}, number::text, ${DUE_AT} FROM generate_series(1, 2100) AS number`.execute(
+        database,
+      );
+      server.clock.setTime(DUE_AT);
+
+      await Promise.all([sendDueReminders(server.services), sendDueReminders(server.services)]);
+
+      const { rows } =
+        await sql`SELECT count(*)::integer AS message_count, count(DISTINCT content)::integer AS text_count
+        FROM outbound_messages WHERE owner_id = ${user.id}`.execute(database);
+      expect(rows).toEqual([{ messageCount: 2100, textCount: 2100 }]);
+    });
   });
 });

@@ -14,8 +14,12 @@ beforeEach(async () => {
   user = await server.createUser();
 });
 
+const sockets: WebSocket[] = [];
+afterEach(() => sockets.splice(0).forEach((socket) => socket.close()));
+
 async function openSocket(sessionToken: string, serverUrl = server.url) {
   const socket = new WebSocket(`${serverUrl}/api/v1/sync/socket`);
+  sockets.push(socket);
   const messages = on(socket, 'message');
   const closeCode = once(socket, 'close').then(([code]) => code);
   await once(socket, 'open');
@@ -29,14 +33,20 @@ async function subscribeToChanges(serverUrl = server.url) {
   return socket;
 }
 
-it('announces a save that another API instance received', async () => {
-  const otherApi = await startApi(server.services, { host: '127.0.0.1', port: 0 });
-  const socket = await subscribeToChanges(otherApi.url);
+describe('with two API instances', () => {
+  let otherApi;
+  beforeEach(async () => {
+    otherApi = await startApi(server.services, { host: '127.0.0.1', port: 0 });
+  });
+  afterEach(() => otherApi.stop());
 
-  await server.saveNote(user, 'Buy stamps');
+  it('announces a save that the other instance received', async () => {
+    const socket = await subscribeToChanges(otherApi.url);
 
-  expect(await socket.readEvent()).toBe('changed');
-  await otherApi.stop();
+    await server.saveNote(user, 'Buy stamps');
+
+    expect(await socket.readEvent()).toBe('changed');
+  });
 });
 
 it('announces a change of the account', async () => {

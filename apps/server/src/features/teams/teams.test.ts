@@ -147,11 +147,14 @@ describe("a member's connected app", () => {
     const connection = new pg.Client(server.services.settings.databaseUrl);
     connection.on('notification', ({ payload }) => userIds.push(payload));
     await connection.connect();
-    await connection.query('LISTEN user_changes');
-    await applyChange();
-    // PostgreSQL delivers the pending notifications before it completes a query.
-    await connection.query('SELECT');
-    await connection.end();
+    try {
+      await connection.query('LISTEN user_changes');
+      await applyChange();
+      // PostgreSQL delivers the pending notifications before it completes a query.
+      await connection.query('SELECT');
+    } finally {
+      await connection.end();
+    }
     return userIds;
   }
 

@@ -6,14 +6,17 @@ const request = {
   segmentationMode: 'SPARSE_TEXT',
 } as const;
 
+let engine;
+afterEach(() => engine.close());
+
 it('rejects a request that exceeds the timeout', async () => {
-  const engine = createOcrEngine(1);
+  engine = createOcrEngine(1);
 
   await expect(engine.recognizeLines(request)).rejects.toThrow('timeoutMs 1 elapsed');
 });
 
 it('rejects a request after it is closed', async () => {
-  const engine = createOcrEngine(60_000);
+  engine = createOcrEngine(60_000);
 
   await engine.close();
 

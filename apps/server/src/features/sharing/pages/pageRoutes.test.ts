@@ -5,6 +5,7 @@ import { startTestServer } from '../../../../test/testServer.ts';
 
 const server = await startTestServer();
 afterAll(server.stop);
+afterEach(() => jest.restoreAllMocks());
 
 async function readPage(path: string) {
   return parseHTML(await server.callApi(null, 'GET', path)).document;
