@@ -25,7 +25,6 @@ async function expireSessionWithQueuedNote() {
   await phone.saveNote({ note: 'Buy stamps' });
   await server.callApi(user, 'DELETE', '/api/v1/auth/sessions/current');
   await expect(phone.syncAll()).rejects.toMatchObject({ code: 'unauthorized' });
-  expect(phone.session.getState().sessionToken).toBeNull();
 }
 
 it('shows no session before its token is in the keychain', async () => {
@@ -38,6 +37,12 @@ it('shows no session before its token is in the keychain', async () => {
 
   expect(tokenDuringWrite).toBeNull();
   expect(phone.session.getState().sessionToken).toEqual(expect.any(String));
+});
+
+it('removes the session token when the server rejects it', async () => {
+  await expireSessionWithQueuedNote();
+
+  expect(phone.session.getState().sessionToken).toBeNull();
 });
 
 it('sends unsynced changes when the same user signs in again', async () => {

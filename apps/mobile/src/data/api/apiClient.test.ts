@@ -27,12 +27,20 @@ function respondWith(status, body) {
   handleRequest.mockImplementation((_request, response) => response.writeHead(status).end(body));
 }
 
-it('encodes the query and leaves out undefined values', async () => {
+it('percent-encodes a query value', async () => {
   respondWith(200, '{}');
 
-  await api.callEndpoint(listItemsEndpoint, { query: { tag: 'c++ & go', cursor: undefined } });
+  await api.callEndpoint(listItemsEndpoint, { query: { tag: 'c++ & go' } });
 
   expect(handleRequest.mock.calls[0][0].url).toBe('/api/v1/items?tag=c%2B%2B+%26+go');
+});
+
+it('omits an undefined query value', async () => {
+  respondWith(200, '{}');
+
+  await api.callEndpoint(listItemsEndpoint, { query: { tag: 'go', cursor: undefined } });
+
+  expect(handleRequest.mock.calls[0][0].url).toBe('/api/v1/items?tag=go');
 });
 
 it('counts a timeout as offline', async () => {

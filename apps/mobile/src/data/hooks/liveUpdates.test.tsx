@@ -42,19 +42,24 @@ it('signs out when the session is revoked', async () => {
   await waitFor(() => expect(result.current).toBeNull());
 });
 
-it('sends a save when the network returns', async () => {
-  device.controls.setNetworkStatus('offline');
-  const { result } = await renderDataHook(device, () => ({
-    ...useItemActions(),
-    pendingCount: usePendingChangeCount(),
-  }));
-  await act(() => result.current.saveNote({ note: 'Buy stamps' }));
-  expect(result.current.pendingCount).toBe(1);
+describe('an offline save', () => {
+  let result;
+  beforeEach(async () => {
+    device.controls.setNetworkStatus('offline');
+    ({ result } = await renderDataHook(device, () => ({ ...useItemActions(), pendingCount: usePendingChangeCount() })));
+    await act(() => result.current.saveNote({ note: 'Buy stamps' }));
+  });
 
-  act(() => device.controls.setNetworkStatus('online'));
+  it('counts as a pending change', () => {
+    expect(result.current.pendingCount).toBe(1);
+  });
 
-  await waitFor(() => expect(result.current.pendingCount).toBe(0));
-  expect(getTitles(await server.listItems(user))).toEqual(['Buy stamps']);
+  it('is sent when the network returns', async () => {
+    act(() => device.controls.setNetworkStatus('online'));
+
+    await waitFor(() => expect(result.current.pendingCount).toBe(0));
+    expect(getTitles(await server.listItems(user))).toEqual(['Buy stamps']);
+  });
 });
 
 it('sends a rejected save again when the user retries it', async () => {

@@ -33,9 +33,14 @@ async function loadItems(result, itemCount) {
   });
 }
 
+it('lists only the cached items before the first page loads', async () => {
+  const { result } = await renderDataHook(device, () => useLibraryItems());
+
+  expect(result.current.items).toHaveLength(60);
+});
+
 it("pages through the library in the server's order", async () => {
   const { result } = await renderDataHook(device, () => useLibraryItems());
-  expect(result.current.items).toHaveLength(60);
 
   await loadItems(result, 131);
 

@@ -59,18 +59,26 @@ describe('eviction', () => {
   });
 });
 
-describe('downloads', () => {
-  it('resumes an interrupted download after a restart', async () => {
+describe('a download that a restart interrupts', () => {
+  let restartedPhone;
+  beforeEach(async () => {
     await server.fillLibrary(user, 70);
     await phone.sync.syncItems();
-    const restartedPhone = await openPhone(device);
-    expect(restartedPhone.listItems()).toHaveLength(50);
+    restartedPhone = await openPhone(device);
+  });
 
+  it('keeps its first batch of 50 items', () => {
+    expect(restartedPhone.listItems()).toHaveLength(50);
+  });
+
+  it('resumes at the next sync', async () => {
     await restartedPhone.sync.syncItems();
 
     expect(restartedPhone.listItems()).toHaveLength(70);
   });
+});
 
+describe('downloads', () => {
   it('removes an item that a restored database lacks', async () => {
     const item = await phone.receiveNote('Saved after the backup');
     await server.runSql('DELETE FROM items WHERE id = $1', [item.id]);

@@ -180,13 +180,20 @@ describe('a rejected change', () => {
 
     expect(phone.listOutbox()).toEqual([]);
   });
+});
 
-  it('discards a rejected upload with its file and its later edits', async () => {
+describe('a rejected upload', () => {
+  beforeEach(async () => {
     await server.fillLibrary(user, 500);
     await phone.saveFile(device.controls.createPickedFile(), { note: 'Signed' });
     await phone.sync.syncUploads();
-    expect(phone.listOutbox()).toMatchObject([{ errorCode: 'item_limit_reached' }, { errorCode: null }]);
+  });
 
+  it('stays in the outbox with its error code and its later edits', () => {
+    expect(phone.listOutbox()).toMatchObject([{ errorCode: 'item_limit_reached' }, { errorCode: null }]);
+  });
+
+  it('is discarded with its file and its later edits', async () => {
     await discardEntry(phone.cache, phone.listOutbox()[0]);
 
     expect(phone.listOutbox()).toEqual([]);

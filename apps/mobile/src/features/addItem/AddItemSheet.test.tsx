@@ -49,30 +49,41 @@ it('shows the progress of an upload on its card', async () => {
   expect(await screen.findByText(/40%/)).toBeOnTheScreen();
 });
 
-it('names a file above the size limit and saves the others', async () => {
-  const largeFile = { ...device.controls.createPickedFile({ fileName: 'large.jpg' }), sizeBytes: 26 * 1024 * 1024 };
-  device.filePickers.pickPhotos.mockResolvedValue([
-    largeFile,
-    device.controls.createPickedFile({ fileName: 'small.jpg' }),
-  ]);
-  await openAddSheet();
+describe('a selection with a file above the size limit', () => {
+  beforeEach(async () => {
+    const largeFile = { ...device.controls.createPickedFile({ fileName: 'large.jpg' }), sizeBytes: 26 * 1024 * 1024 };
+    const smallFile = device.controls.createPickedFile({ fileName: 'small.jpg' });
+    device.filePickers.pickPhotos.mockResolvedValue([largeFile, smallFile]);
+    await openAddSheet();
+    await pressText('Photos');
+  });
 
-  await pressText('Photos');
+  it('shows the name of that file', async () => {
+    expect(await screen.findByText('large.jpg is too large (max 25 MB).')).toBeOnTheScreen();
+  });
 
-  expect(await screen.findByText('large.jpg is too large (max 25 MB).')).toBeOnTheScreen();
-  await waitForServerItems(server, user, [{ fileName: 'small.jpg' }]);
+  it('saves only the other files', async () => {
+    await waitForServerItems(server, user, [{ fileName: 'small.jpg' }]);
+  });
 });
 
-it('offers Open Settings instead of the camera after a denial', async () => {
-  device.controls.setPermission('camera', 'denied');
-  await openAddSheet();
+describe('Camera after a denied permission', () => {
+  beforeEach(async () => {
+    device.controls.setPermission('camera', 'denied');
+    await openAddSheet();
+    await pressText('Camera');
+  });
 
-  await pressText('Camera');
-  await pressText('Open Settings');
+  it('explains the denial instead of opening the camera', async () => {
+    expect(await screen.findByText('No access to your camera')).toBeOnTheScreen();
+    expect(device.filePickers.takePhoto).not.toHaveBeenCalled();
+  });
 
-  expect(screen.getByText('No access to your camera')).toBeOnTheScreen();
-  expect(device.permissions.openSettings).toHaveBeenCalled();
-  expect(device.filePickers.takePhoto).not.toHaveBeenCalled();
+  it('opens the system settings on Open Settings', async () => {
+    await pressText('Open Settings');
+
+    expect(device.permissions.openSettings).toHaveBeenCalled();
+  });
 });
 
 it('says when a duplicate link was first saved', async () => {

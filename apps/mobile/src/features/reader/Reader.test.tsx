@@ -19,6 +19,11 @@ it('shows the text of a link without a saved copy verbatim', async () => {
   await renderReader({ articleText: '# 1 rule: 2 *3* 4 is [not](https://a.example) markdown' });
 
   expect(screen.getByText('# 1 rule: 2 *3* 4 is [not](https://a.example) markdown')).toBeOnTheScreen();
+});
+
+it('omits the "Saved copy" label for a link without an archive', async () => {
+  await renderReader({ articleText: 'Stay on the train.' });
+
   expect(screen.queryByText('Saved copy')).not.toBeOnTheScreen();
 });
 

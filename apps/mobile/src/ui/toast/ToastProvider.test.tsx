@@ -39,7 +39,7 @@ it('dismisses a toast when a sheet opens', async () => {
   expect(screen.queryByText('Deleted')).toBeNull();
 });
 
-it('dismisses a toast when its action runs', async () => {
+it('runs the action of a toast once on a press', async () => {
   const onUndo = jest.fn();
   await renderComponent(<DeleteButton onUndo={onUndo} />);
   fireEvent.press(screen.getByText('Delete'));
@@ -47,5 +47,13 @@ it('dismisses a toast when its action runs', async () => {
   fireEvent.press(screen.getByText('Undo'));
 
   expect(onUndo).toHaveBeenCalledTimes(1);
+});
+
+it('dismisses a toast when its action is pressed', async () => {
+  await renderComponent(<DeleteButton onUndo={jest.fn()} />);
+  fireEvent.press(screen.getByText('Delete'));
+
+  fireEvent.press(screen.getByText('Undo'));
+
   expect(screen.queryByText('Deleted')).toBeNull();
 });
