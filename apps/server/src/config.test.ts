@@ -15,11 +15,12 @@ const environment = {
   WHATSAPP_VERIFY_TOKEN: 'token',
 };
 
-it('normalizes the public URL and the phone number', () => {
-  expect(readConfig(environment)).toMatchObject({
-    PUBLIC_URL: 'https://save.example',
-    WHATSAPP_PHONE_NUMBER: '15550009000',
-  });
+it('removes the trailing slash of the public URL', () => {
+  expect(readConfig(environment).PUBLIC_URL).toBe('https://save.example');
+});
+
+it('keeps only the digits of the phone number', () => {
+  expect(readConfig(environment).WHATSAPP_PHONE_NUMBER).toBe('15550009000');
 });
 
 it('names every missing or invalid variable', () => {

@@ -63,22 +63,20 @@ describe.each(LOCALES)('in %s', (locale) => {
     expect(commands.map(parseDueTime)).toEqual([FRIDAY_AT_FIVE]);
   });
 
-  it('answers each command word with that command', async () => {
+  it.each([
+    ['find', 'chat.search.usage'],
+    ['undo', 'chat.undo.nothing'],
+    ['help', 'chat.help'],
+    ['stop', 'chat.digestStopped'],
+  ])('answers the translated /%s with %s', async (commandName, replyKey) => {
     const user = await createLinkedUser(server, { locale });
     const commands = t('chat.commands', { returnObjects: true });
 
-    for (const word of [commands.find, commands.undo, commands.help, commands.stop]) {
-      await server.deliverText(user, `/${word}`);
-      // An undo command waits for earlier webhooks.
-      server.clock.advanceTime(MINUTE_MS);
-      await server.runDelayedJobs();
-    }
+    await server.deliverText(user, `/${commands[commandName]}`);
+    // An undo command waits for earlier webhooks.
+    server.clock.advanceTime(MINUTE_MS);
+    await server.runDelayedJobs();
 
-    expect(server.listSentTexts(user)).toEqual([
-      t('chat.search.usage'),
-      t('chat.undo.nothing'),
-      t('chat.help', commands),
-      t('chat.digestStopped'),
-    ]);
+    expect(server.listSentTexts(user)).toEqual([t(replyKey, commands)]);
   });
 });

@@ -196,18 +196,27 @@ describe('the purge', () => {
     expect(await findUserTables()).toContain('users');
   });
 
-  it('deletes the files after a failure between the rows and the files', async () => {
-    await server.services.mediaStore.writeFile(`${user.id}/item/original`, 'Lease');
-    await deleteAccount();
-    const { mediaStore } = server.services;
-    const failingDeletion = jest.spyOn(mediaStore, 'deleteFiles').mockRejectedValue(new Error('EIO'));
-    await runPurge();
-    failingDeletion.mockRestore();
-    expect(await findUserTables()).toEqual(['_private_jobs']);
+  describe('whose file deletion fails', () => {
+    beforeEach(async () => {
+      const { mediaStore } = server.services;
+      await mediaStore.writeFile(`${user.id}/item/original`, 'Lease');
+      await deleteAccount();
+      const failingDeletion = jest.spyOn(mediaStore, 'deleteFiles').mockRejectedValue(new Error('EIO'));
+      await runPurge();
+      failingDeletion.mockRestore();
+    });
 
-    await server.runDelayedJobs();
+    afterEach(() => server.runDelayedJobs());
 
-    expect(hasFiles()).toBe(false);
+    it('leaves no row except a job', async () => {
+      expect(await findUserTables()).toEqual(['_private_jobs']);
+    });
+
+    it('deletes the files on a retry', async () => {
+      await server.runDelayedJobs();
+
+      expect(hasFiles()).toBe(false);
+    });
   });
 
   it('frees the address for a new account', async () => {

@@ -47,10 +47,15 @@ function createReminder(dueAt: string) {
 }
 
 describe('checkout', () => {
-  it('grants nothing for a visit to the return page', async () => {
+  it('links from the return page to the app', async () => {
     const page = await server.sendRequest(user, 'GET', '/checkout/return');
 
     expect(page.body).toContain('href="savesearch://checkout/return"');
+  });
+
+  it('grants nothing for a visit to the return page', async () => {
+    await server.callApi(user, 'GET', '/checkout/return');
+
     expect(await refreshSubscription()).toEqual({ subscription: null });
     expect(await server.getAccount(user)).toMatchObject(FREE_PLAN);
   });
@@ -179,11 +184,18 @@ describe('webhook', () => {
     expect(await server.getAccount(user)).toMatchObject(FREE_PLAN);
   });
 
-  it('answers 503 while Stripe fails, and applies the repeated event', async () => {
-    stripe.setSubscription(user.id, PAID);
+  it('answers 503 while Stripe fails', async () => {
     stripe.failNextRequests(500);
 
-    expect([await postEvent('invoice.paid'), await postEvent('invoice.paid')]).toEqual([503, 200]);
+    expect(await postEvent('invoice.paid')).toBe(503);
+  });
+
+  it('applies an event that is repeated after a failure of Stripe', async () => {
+    stripe.setSubscription(user.id, PAID);
+    stripe.failNextRequests(500);
+    await postEvent('invoice.paid');
+
+    expect(await postEvent('invoice.paid')).toBe(200);
     expect(await server.getAccount(user)).toMatchObject(FIRST_PERIOD_PLAN);
   });
 

@@ -52,9 +52,16 @@ describe('the desktop token', () => {
   it('is revoked by its replacement', async () => {
     const user = await createDesktopUser();
 
-    const { token: newToken } = await server.callApi(user, 'POST', TOKEN_PATH);
+    await server.callApi(user, 'POST', TOKEN_PATH);
 
     expect((await savePage(user.token, { url: PAGE_URL })).status).toBe(401);
+  });
+
+  it('is replaced by a token that can save', async () => {
+    const user = await createDesktopUser();
+
+    const { token: newToken } = await server.callApi(user, 'POST', TOKEN_PATH);
+
     expect((await savePage(newToken, { url: PAGE_URL })).status).toBe(200);
   });
 

@@ -55,7 +55,13 @@ describe('a digest at 18:00 in New York', () => {
     expect(listDigestCounts()).toEqual(['12']);
   });
 
-  it('is skipped on a day without saves and sent on the next day', async () => {
+  it('is skipped on a day without saves', async () => {
+    await server.runSchedulesAt('2027-01-11T18:00-05:00');
+
+    expect(listDigestCounts()).toEqual([]);
+  });
+
+  it('is sent on the day after a skipped one', async () => {
     await server.runSchedulesAt('2027-01-11T18:00-05:00');
     await insertItem('2027-01-12T09:00-05:00');
     await server.runSchedulesAt('2027-01-12T18:00-05:00');

@@ -73,16 +73,25 @@ describe('webhook', () => {
 });
 
 describe('unlinked senders', () => {
-  it('get one reply a minute, and a reaction to further messages', async () => {
+  it('get only a reaction to a second message within a minute', async () => {
     const sender = createSender();
-
     await server.deliverText(sender, 'Hello');
+
     await server.deliverText(sender, 'thanks');
+
+    expect(server.listSentTexts(sender)).toEqual([UNLINKED_REPLY]);
+    expect(server.listSentReactions(sender)).toEqual(['❌']);
+  });
+
+  it('get the reply again after a minute', async () => {
+    const sender = createSender();
+    await server.deliverText(sender, 'Hello');
     server.clock.advanceTime(MINUTE_MS);
+
     await server.deliverText(sender, 'Anyone there?');
 
     expect(server.listSentTexts(sender)).toEqual([UNLINKED_REPLY, UNLINKED_REPLY]);
-    expect(server.listSentReactions(sender)).toEqual(['❌']);
+    expect(server.listSentReactions(sender)).toEqual([]);
   });
 
   it('leave no content in the database', async () => {

@@ -94,6 +94,12 @@ describe('content', () => {
   });
 });
 
+it('marks a notice that WhatsApp accepts as sent', async () => {
+  await notifyUser(user);
+
+  expect(await listStatuses(user)).toEqual(['sent']);
+});
+
 describe('a refused send', () => {
   it('is retried after a transient error', async () => {
     server.messenger.failNextSends(user.messengerPhone, [RATE_LIMIT_CODE]);
@@ -129,7 +135,6 @@ describe('a refused send', () => {
 describe('a late failure', () => {
   it('moves a notice from sent to failed', async () => {
     await notifyUser(user);
-    expect(await listStatuses(user)).toEqual(['sent']);
 
     await reportLateFailure(0, UNDELIVERABLE_CODE);
 

@@ -58,10 +58,18 @@ describe('monthly summary', () => {
     expect(await listSummariesAt(SUMMARY_TIME)).toEqual([]);
   });
 
-  it('is never sent if it was off on the 1st', async () => {
+  it('is not sent while it is off', async () => {
+    const { automation } = await server.createTableWithRow(user);
+
+    await updateAutomation(automation, { monthlySummary: false });
+
+    expect(await listSummariesAt(SUMMARY_TIME)).toEqual([]);
+  });
+
+  it('is not sent late when it is turned on after the 1st', async () => {
     const { automation } = await server.createTableWithRow(user);
     await updateAutomation(automation, { monthlySummary: false });
-    expect(await listSummariesAt(SUMMARY_TIME)).toEqual([]);
+    await server.runSchedulesAt(SUMMARY_TIME);
 
     await updateAutomation(automation, { monthlySummary: true });
 

@@ -119,18 +119,25 @@ describe('flags', () => {
     expect((await server.editRow(user, row, { [cellName]: null })).body.isFlagged).toBe(true);
   });
 
-  it('counts a photo without text in the local month of its save', async () => {
-    server.clock.setTime('2026-06-30T23:30:00Z');
-    const automation = await server.createAutomation(user);
-    server.setPhotoText('');
+  describe('a photo without text', () => {
+    let automation;
+    beforeEach(async () => {
+      server.clock.setTime('2026-06-30T23:30:00Z');
+      automation = await server.createAutomation(user);
+      server.setPhotoText('');
+      await server.savePhoto(user);
+      await server.runJobs();
+    });
 
-    await server.savePhoto(user);
-    await server.runJobs();
+    it('has a flagged row without a date or an amount', async () => {
+      expect(await server.listRows(user, automation)).toMatchObject([
+        { date: null, amount: null, currency: 'EUR', isFlagged: true },
+      ]);
+    });
 
-    expect(await server.listRows(user, automation)).toMatchObject([
-      { date: null, amount: null, currency: 'EUR', isFlagged: true },
-    ]);
-    expect(await server.listMonths(user, automation)).toEqual([{ month: '2026-07', rowCount: 1, totals: [] }]);
+    it('counts in the local month of its save', async () => {
+      expect(await server.listMonths(user, automation)).toEqual([{ month: '2026-07', rowCount: 1, totals: [] }]);
+    });
   });
 });
 

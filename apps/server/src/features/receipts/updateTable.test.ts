@@ -1,5 +1,4 @@
 import { sql } from 'kysely';
-import { buildMediaMessage } from '../../../dev/fakes/webhookMessages.ts';
 import { buildTextPdf } from '../../../test/sampleFiles.ts';
 import { buildReceiptLines, startReceiptServer } from '../../../test/receiptServer.ts';
 import type { TestUser } from '../../../test/testClient.ts';
@@ -24,23 +23,39 @@ describe('row extraction', () => {
     expect(row).toMatchObject({ ...expectedCells, month: '2026-06', edited: false, isFlagged: false });
   });
 
-  it('reads a PDF that is tagged by a chat reply', async () => {
+  describe('for a PDF from the chat', () => {
+    let automation;
+    let message;
+    beforeEach(async () => {
+      automation = await server.createAutomation(user);
+      const pdf = buildTextPdf(buildReceiptLines());
+      message = await server.deliverMedia(user, pdf, { type: 'document', mimeType: 'application/pdf' });
+      await server.runSchedules();
+    });
+
+    it('adds no row while it has no tag', async () => {
+      expect(await server.listRows(user, automation)).toEqual([]);
+    });
+
+    it('reads it after a reply tags it', async () => {
+      await server.deliverText(user, '#receipt', { quotedMessageId: message.id });
+
+      expect(await server.listRows(user, automation)).toMatchObject([expectedCells]);
+    });
+  });
+
+  it('ignores a receipt without the trigger tag', async () => {
     const automation = await server.createAutomation(user);
-    const mediaId = server.messenger.addMedia(buildTextPdf(buildReceiptLines()));
-    const message = await server.deliverMessage(
-      buildMediaMessage({ from: user.messengerPhone, type: 'document', mediaId, mimeType: 'application/pdf' }),
-    );
+
+    await server.saveReceipt(user, {}, ['food']);
+
     expect(await server.listRows(user, automation)).toEqual([]);
-
-    await server.deliverText(user, '#receipt', { quotedMessageId: message.id });
-
-    expect(await server.listRows(user, automation)).toMatchObject([expectedCells]);
   });
 
   it.each(['ai', 'import'] as const)('adds an item that gets the tag with origin %s', async (origin) => {
     const automation = await server.createAutomation(user);
     const item = await server.saveReceipt(user, {}, ['food']);
-    expect(await server.listRows(user, automation)).toEqual([]);
+    await server.runSchedules();
 
     await server.addAutomaticTag(user, item.id, 'receipt', origin);
 
@@ -53,11 +68,20 @@ describe('row extraction', () => {
     expect(await server.listRowItemIds(user, await server.createAutomation(user))).toEqual([item.id]);
   });
 
-  it('waits for the text of an item that is tagged before it is processed', async () => {
+  it('adds no row for a tagged item whose text is pending', async () => {
+    const automation = await server.createAutomation(user);
+    server.setPhotoText(null);
+
+    await server.savePhoto(user);
+
+    expect(await server.listRows(user, automation)).toEqual([]);
+  });
+
+  it('adds the row of a tagged item once its text is recognized', async () => {
     const automation = await server.createAutomation(user);
     server.setPhotoText(null);
     await server.savePhoto(user);
-    expect(await server.listRows(user, automation)).toEqual([]);
+    await server.runSchedules();
 
     server.setPhotoText(buildReceiptLines().join('\n'));
     await server.runDelayedJobs();

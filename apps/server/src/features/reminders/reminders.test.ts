@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
+import { createNotificationClient } from '../../../test/notificationClient.ts';
 import { createLinkedUser } from '../../../test/testChat.ts';
 import { startTestServer } from '../../../test/testServer.ts';
 import { sendDueReminders } from './sendDueReminders.ts';
@@ -10,6 +11,7 @@ const LATER_DUE_AT = '2027-03-30T09:00:00.000Z';
 const UNDELIVERABLE_CODE = 131026;
 
 const server = await startTestServer();
+const { registerDevice, listPushes } = createNotificationClient(server);
 afterAll(server.stop);
 
 let user: Awaited<ReturnType<typeof createLinkedUser>>;
@@ -196,15 +198,21 @@ describe('delivery', () => {
     expect(listSentContents()).toMatchObject([{ name: 'reminder_due', parameters: ['Shakshuka'] }]);
   });
 
-  it('reports a refused reminder as failed and pushes it', async () => {
-    await server.callApi(user, 'PUT', '/api/v1/push-device', { provider: 'fcm', token: user.id });
-    await createReminder();
-    server.messenger.failNextSends(user.messengerPhone, [UNDELIVERABLE_CODE]);
+  describe('that WhatsApp refuses', () => {
+    beforeEach(async () => {
+      await registerDevice(user);
+      await createReminder();
+      server.messenger.failNextSends(user.messengerPhone, [UNDELIVERABLE_CODE]);
+      await server.runSchedulesAt(DUE_AT);
+    });
 
-    await server.runSchedulesAt(DUE_AT);
+    it('marks the reminder as failed', async () => {
+      expect(await server.listReminders(user)).toMatchObject([{ status: 'failed' }]);
+    });
 
-    expect(await server.listReminders(user)).toMatchObject([{ status: 'failed' }]);
-    expect(server.push.sentPushes).toMatchObject([{ body: 'Call Anna', device: { token: user.id } }]);
+    it('sends the reminder as a push', () => {
+      expect(listPushes(user)).toMatchObject([{ body: 'Call Anna' }]);
+    });
   });
 
   describe('of several batches', () => {

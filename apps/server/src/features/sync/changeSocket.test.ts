@@ -57,17 +57,27 @@ it('announces a change of the account', async () => {
   expect(await socket.readEvent()).toBe('changed');
 });
 
-it('announces a possible change, and later ones, after the database connection is lost', async () => {
-  const socket = await subscribeToChanges();
-
-  await sql`
+describe('after the database connection is lost', () => {
+  let socket;
+  beforeEach(async () => {
+    socket = await subscribeToChanges();
+    await sql`
       SELECT pg_terminate_backend(pid) FROM pg_stat_activity
       WHERE datname = current_database() AND query = 'LISTEN user_changes'
     `.execute(database);
-  const eventAfterReconnection = await socket.readEvent();
-  await server.saveNote(user, 'Buy stamps');
+  });
 
-  expect([eventAfterReconnection, await socket.readEvent()]).toEqual(['changed', 'changed']);
+  it('announces a possible change', async () => {
+    expect(await socket.readEvent()).toBe('changed');
+  });
+
+  it('announces a save that follows the reconnection', async () => {
+    await socket.readEvent();
+
+    await server.saveNote(user, 'Buy stamps');
+
+    expect(await socket.readEvent()).toBe('changed');
+  });
 });
 
 it('closes for an invalid token', async () => {

@@ -74,20 +74,28 @@ describe('renaming', () => {
     expect(await server.listItemTagNames(user, soup.id)).toEqual([]);
   });
 
-  it('reindexes the older items of a large tag in jobs', async () => {
-    const { user } = await createTaggedNotes();
-    await server.runJobs();
-    server.clock.advanceTime(1000);
-    await server.fillLibrary(user, 200);
-    const notes = await server.listItems(user, { limit: '200' });
-    await Promise.all(notes.map((note) => server.addAutomaticTag(user, note.id, 'cooking')));
+  describe('a tag of 201 items', () => {
+    let user: TestUser;
+    beforeEach(async () => {
+      ({ user } = await createTaggedNotes());
+      await server.runJobs();
+      server.clock.advanceTime(1000);
+      await server.fillLibrary(user, 200);
+      const notes = await server.listItems(user, { limit: '200' });
+      await Promise.all(notes.map((note) => server.addAutomaticTag(user, note.id, 'cooking')));
 
-    await renameTag(user, 'cooking', 'dinner');
-    const titlesBeforeJobs = await searchTitles(user, 'cooking');
-    await server.runJobs();
+      await renameTag(user, 'cooking', 'dinner');
+    });
 
-    expect(titlesBeforeJobs).toEqual(['Soup']);
-    expect(await searchTitles(user, 'cooking')).toEqual([]);
+    it('defers the reindexing of its oldest item', async () => {
+      expect(await searchTitles(user, 'cooking')).toEqual(['Soup']);
+    });
+
+    it('reindexes its oldest item in a job', async () => {
+      await server.runJobs();
+
+      expect(await searchTitles(user, 'cooking')).toEqual([]);
+    });
   });
 });
 

@@ -45,16 +45,29 @@ describe('invitations', () => {
     expect(await server.listTeams(member)).toMatchObject([{ role: 'member', inviteToken: null }]);
   });
 
-  it('accepts only the new token after a regeneration', async () => {
-    const { owner, team } = await createTeamWithItems();
-    const newUser = await server.createUser();
+  describe('after a regeneration of the token', () => {
+    let owner;
+    let previousToken;
+    beforeEach(async () => {
+      owner = await server.createUser();
+      const team = await server.createTeam(owner);
+      previousToken = team.inviteToken;
+      await server.callApi(owner, 'POST', `/api/v1/teams/${team.id}/invite-token`);
+    });
 
-    await server.callApi(owner, 'POST', `/api/v1/teams/${team.id}/invite-token`);
+    it('serves no page for the previous token', async () => {
+      expect((await server.sendRequest(null, 'GET', `/join/${previousToken}`)).status).toBe(404);
+    });
 
-    const [{ inviteToken }] = await server.listTeams(owner);
-    expect((await server.sendRequest(null, 'GET', `/join/${team.inviteToken}`)).status).toBe(404);
-    expect((await joinTeam(newUser, team.inviteToken)).status).toBe(404);
-    expect((await joinTeam(newUser, inviteToken)).status).toBe(204);
+    it('refuses the previous token', async () => {
+      expect((await joinTeam(await server.createUser(), previousToken)).status).toBe(404);
+    });
+
+    it('accepts the new token', async () => {
+      const [{ inviteToken }] = await server.listTeams(owner);
+
+      expect((await joinTeam(await server.createUser(), inviteToken)).status).toBe(204);
+    });
   });
 
   it('refuses the link with which a removed member joined', async () => {

@@ -120,17 +120,24 @@ describe('recognizeText', () => {
     expect(result.alternateTexts).toEqual([]);
   });
 
-  it('reports the first pass and adds further passes if some words are uncertain', async () => {
-    const image = await renderImage(drawLines([...LINES, 'xq7Il1O0 ǂѮϞ9ʬz ʭkЖ0Ol']));
+  describe('with some uncertain words', () => {
     const firstPasses: RecognizedText[] = [];
-
-    const result = await recognizer.recognizeText(image, {
-      locale: 'en',
-      onFirstPass: async (pass) => void firstPasses.push(pass),
+    let result: RecognizedText;
+    beforeAll(async () => {
+      const image = await renderImage(drawLines([...LINES, 'xq7Il1O0 ǂѮϞ9ʬz ʭkЖ0Ol']));
+      result = await recognizer.recognizeText(image, {
+        locale: 'en',
+        onFirstPass: async (pass) => void firstPasses.push(pass),
+      });
     });
 
-    expect(firstPasses).toMatchObject([{ text: expect.stringContaining(EXPECTED_TEXT), alternateTexts: [] }]);
-    expect(result.alternateTexts).toHaveLength(2);
+    it('reports the first pass once', () => {
+      expect(firstPasses).toMatchObject([{ text: expect.stringContaining(EXPECTED_TEXT), alternateTexts: [] }]);
+    });
+
+    it('returns the texts of two further passes', () => {
+      expect(result.alternateTexts).toHaveLength(2);
+    });
   });
 
   it('rejects a file that is no image', async () => {

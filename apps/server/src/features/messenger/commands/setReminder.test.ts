@@ -15,13 +15,23 @@ beforeEach(async () => {
   user = await createLinkedUser(server, { plan: 'premium', timezone: 'Europe/Lisbon' });
 });
 
-it("confirms the full date, in the user's time zone across a change to daylight saving", async () => {
+it("resolves the due time in the user's time zone across a change to daylight saving", async () => {
   await server.deliverText(user, 'Remind me on Monday to call Anna');
 
   expect(await server.listReminders(user)).toMatchObject([{ text: 'call Anna', dueAt: '2027-03-29T08:00:00.000Z' }]);
+});
+
+it("confirms the full date in the user's time zone", async () => {
+  await server.deliverText(user, 'Remind me on Monday to call Anna');
+
   expect(server.listSentTexts(user)).toEqual([
     expect.stringMatching(/^⏰ Reminder set for \*Monday,? 29 March 2027 at 09:00\*\ncall Anna$/),
   ]);
+});
+
+it('saves no note for a command that sets a reminder', async () => {
+  await server.deliverText(user, 'Remind me on Monday to call Anna');
+
   expect(await server.listItems(user)).toEqual([]);
 });
 

@@ -130,22 +130,32 @@ describe('a public page', () => {
     expect(secondPage.querySelectorAll('h2')).toHaveLength(2);
   });
 
-  it('shows markup in a title, note, article, tag and team name as text', async () => {
+  describe("with markup in the user's text", () => {
     const markup = '"></title><script>a()</script>';
-    const owner = await server.createUser();
-    const note = await server.saveNote(owner, markup, { tags: [markup] });
-    const link = await server.saveLink(owner, `https://news.example/?q=${markup}`, { tags: [markup] });
-    await server.updateItem(link.id, { title: markup, articleText: markup });
-    const { slug } = await server.shareTag(owner, markup, { mode: 'link' });
-    const { inviteToken } = await server.createTeam(owner, [], markup);
-    const notePath = await server.publishItem(owner, note.id);
+    let pathsByPage;
+    beforeAll(async () => {
+      const owner = await server.createUser();
+      const note = await server.saveNote(owner, markup, { tags: [markup] });
+      const link = await server.saveLink(owner, `https://news.example/?q=${markup}`, { tags: [markup] });
+      await server.updateItem(link.id, { title: markup, articleText: markup });
+      const { slug } = await server.shareTag(owner, markup, { mode: 'link' });
+      const { inviteToken } = await server.createTeam(owner, [], markup);
+      const notePath = await server.publishItem(owner, note.id);
 
-    for (const path of [notePath, `/t/${slug}`, `/t/${slug}/${link.id}`, `/join/${inviteToken}`]) {
-      const document = await readPage(path);
+      pathsByPage = {
+        note: notePath,
+        tag: `/t/${slug}`,
+        article: `/t/${slug}/${link.id}`,
+        invitation: `/join/${inviteToken}`,
+      };
+    });
+
+    it.each(['note', 'tag', 'article', 'invitation'])('shows it as text on the %s page', async (pageName) => {
+      const document = await readPage(pathsByPage[pageName]);
 
       expect(document.querySelector('script')).toBeNull();
       expect(document.querySelector('h1').textContent).toContain(markup);
-    }
+    });
   });
 
   it.each(['/p/unknown', '/t/unknown', '/t/unknown/not-a-uuid', '/join/unknown', '/p/%00'])(
