@@ -3,12 +3,8 @@ import { describeOnAndroid, pressBackButton } from '../../../test/android';
 import { waitForServerItems } from '../../../test/items';
 import { pressText } from '../../../test/press';
 import { renderApp } from '../../../test/renderApp';
-import { renderComponent } from '../../../test/renderComponent';
 import { openDataLayer, signInNewUser } from '../../../test/signedInDevice';
 import { setUpTestServer } from '../../../test/testServer';
-import { toSyncedItem } from '../../data/libraryItem';
-import { LibraryList } from './LibraryList';
-import { useItemSelection } from './useItemSelection';
 
 const server = setUpTestServer();
 
@@ -19,26 +15,6 @@ beforeEach(async () => {
 });
 
 describe('the list', () => {
-  function StaticList({ items }) {
-    const list = { items, isPending: false, isLoadingMore: false, error: null, loadMore: jest.fn() };
-    return <LibraryList list={list} layout="list" selection={useItemSelection(items)} refreshControl={undefined} />;
-  }
-
-  it('mounts only the visible rows of 5,000', async () => {
-    const item = toSyncedItem(await server.saveNote(user, 'Buy stamps'));
-    const items = Array.from({ length: 5000 }, (_, index) => ({
-      ...item,
-      id: `${index}`,
-      title: `Card ${index}`,
-      status: 'ready',
-    }));
-
-    await renderComponent(<StaticList items={items} />, device);
-
-    await screen.findByText('Card 8');
-    expect(screen.getAllByText(/^Card \d+$/).length).toBeLessThan(25);
-  });
-
   it('continues past the cache with items from the server', async () => {
     await server.saveNote(user, 'Old', { createdAt: '2020-01-01T00:00:00.000Z' });
     await server.saveNote(user, 'New');

@@ -124,6 +124,17 @@ it('refuses the 61st email from one IP address within an hour', async () => {
   await expect(requestMagicLink()).rejects.toThrow('limit of 60 sign-in emails an hour');
 });
 
+it('refuses exactly one of 61 concurrent emails from one IP address', async () => {
+  const requestEmail = () =>
+    server.sendRequest(null, 'POST', '/api/v1/auth/magic-links', { email: `${randomUUID()}@example.com` });
+
+  const responses = await Promise.all(Array.from({ length: 61 }, requestEmail));
+
+  expect(responses.filter(({ status }) => status !== 204)).toMatchObject([
+    { status: 429, body: { error: { message: expect.stringContaining('60 sign-in emails an hour') } } },
+  ]);
+});
+
 describe('an email that SMTP refuses', () => {
   async function requestRefusedEmail(email: string) {
     const sendEmail = jest.spyOn(server.services.email, 'sendEmail').mockRejectedValue(new Error('451 Try later'));

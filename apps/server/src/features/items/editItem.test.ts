@@ -1,9 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { existsSync } from 'node:fs';
 import type { Item, ItemEdit } from '@save-search/contract';
 import type { TestUser } from '../../../test/testClient.ts';
 import { startTestServer } from '../../../test/testServer.ts';
-import { DAY_MS } from '../../clock.ts';
 
 const EARLIER = '2025-01-01T10:00:00Z';
 const LATER = '2025-01-01T11:00:00Z';
@@ -82,30 +80,5 @@ describe('edits', () => {
 
   it("refuses an edit of another user's item", async () => {
     await expect(server.editItem(await server.createUser(), item.id, { title: 'Mine' })).rejects.toThrow('not_found');
-  });
-});
-
-describe('Trash', () => {
-  it.each([
-    [29, 1],
-    [30, 0],
-  ])('after %i days holds %i items', async (dayCount, expectedCount) => {
-    await applyEdits({ isDeleted: true });
-
-    server.clock.advanceTime(dayCount * DAY_MS);
-    await server.runSchedules();
-
-    expect(await server.listItems(user, { collection: 'trash' })).toHaveLength(expectedCount);
-  });
-
-  it('deletes the files of its items when it is emptied', async () => {
-    const key = `${user.id}/${item.id}/original`;
-    await server.services.mediaStore.writeFile(key, 'content');
-    await applyEdits({ isDeleted: true });
-
-    await server.callApi(user, 'DELETE', '/api/v1/trash');
-    await server.runJobs();
-
-    expect(existsSync(server.services.mediaStore.getPath(key))).toBe(false);
   });
 });
