@@ -157,13 +157,16 @@ describe('a later export', () => {
     expect(await server.listItems(user)).toMatchObject([{ note: 'Mine\n\n“One”\n\n“Two”' }]);
   });
 
-  it.each(['a.example', 'new.example'])('gives a link to %s the current name of a renamed tag', async (host) => {
+  it.each([
+    ['a.example', 1],
+    ['new.example', 2],
+  ])('gives a link to %s the current name of a renamed tag', async (host, itemCount) => {
     const { id } = await server.getTag(user, 'cooking');
     await server.callApi(user, 'PATCH', `/api/v1/tags/${id}`, { name: 'meals' });
 
     await importFile(user, buildCsv('Highlight:One').replace('a.example', host));
 
-    expect(await server.listTags(user)).toMatchObject([{ name: 'meals' }]);
+    expect(await server.listTags(user)).toMatchObject([{ name: 'meals', itemCount }]);
   });
 });
 

@@ -39,9 +39,10 @@ describe('text', () => {
   it('becomes one link for each URL', async () => {
     await server.deliverText(user, `Compare ${server.url}/a ${server.url}/b`);
 
-    expect(await server.listItems(user)).toMatchObject([
-      { type: 'link', note: 'Compare' },
-      { type: 'link', note: 'Compare' },
+    const items = await server.listItems(user);
+    expect(items.toSorted((first, second) => first.url.localeCompare(second.url))).toMatchObject([
+      { type: 'link', url: `${server.url}/a`, note: 'Compare' },
+      { type: 'link', url: `${server.url}/b`, note: 'Compare' },
     ]);
   });
 

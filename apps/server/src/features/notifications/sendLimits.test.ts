@@ -24,6 +24,7 @@ describe("a recipient's rate limit", () => {
   it('postpones the last notices of a burst', async () => {
     await notifyUser(user, BURST);
 
+    expect(listNotices(user).length).toBeGreaterThan(0);
     expect(listNotices(user).length).toBeLessThan(60);
   });
 

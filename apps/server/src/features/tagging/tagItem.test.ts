@@ -165,6 +165,7 @@ it('stores nothing for an item that is purged while the model runs', async () =>
   await runTagging(item, { suggestTags });
 
   expect(await listEmbeddings(item)).toEqual([]);
+  expect(await database.selectFrom('tags').select('name').where('ownerId', '=', user.id).execute()).toEqual([]);
 });
 
 describe('examples', () => {

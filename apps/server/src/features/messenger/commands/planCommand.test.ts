@@ -84,6 +84,7 @@ describe('search', () => {
     await server.deliverText(user, '? pasta');
 
     expect(getLastContent()).toMatchObject({ text: expect.stringContaining('The best 10 of 11 matches') });
+    expect(getLastContent().rows).toHaveLength(10);
   });
 
   it.each([

@@ -134,9 +134,7 @@ it.each([
   ['रात 9:06', '21:06'],
   ['रात 2:06', '02:06'],
 ])('reads the Hindi time %s as %s', async (hindiTime, time) => {
-  const [record, expectedRecord] = await parseRecords(`3/14/25, ${hindiTime} - Alex: A\n3/14/25, ${time} - Alex: B`);
-
-  expect(record.createdAt.toISOString()).toBe(expectedRecord.createdAt.toISOString());
+  expect(await parseDates(`3/14/25, ${hindiTime} - Alex: A`)).toEqual([`2025-03-14T${time}:00.000Z`]);
 });
 
 describe('properties of the chat parser', () => {
