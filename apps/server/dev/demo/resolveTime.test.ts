@@ -1,7 +1,7 @@
 import { DateTime } from 'luxon';
 import { resolveTime } from './resolveTime.ts';
 
-it('keeps an item of today in the past, just after midnight too', () => {
+it('dates an item of today in the past when it is just after midnight', () => {
   const now = DateTime.fromISO('2027-01-09T00:10', { zone: 'Europe/Lisbon' });
 
   expect(resolveTime({ daysAgo: 0, time: '12:00' }, now).toFormat('yyyy-MM-dd HH:mm')).toBe('2027-01-09 00:05');

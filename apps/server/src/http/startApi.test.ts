@@ -5,7 +5,7 @@ import { text } from 'node:stream/consumers';
 import { startTestServer } from '../../test/testServer.ts';
 import { features } from '../features/index.ts';
 
-it('completes a response in progress, and stops without waiting for the keep-alive timeout', async () => {
+it('stops as soon as the response in progress is complete, despite keep-alive connections', async () => {
   const body = new PassThrough();
   features.push({ registerRoutes: (app) => app.get('/stream', { config: { isPublic: true } }, async () => body) });
   const server = await startTestServer();

@@ -81,7 +81,7 @@ async function terminateConnections() {
 it.each([
   [24, 1],
   [25, 0],
-])('after %i failed attempts keeps %i rows of a job', async (attemptCount, expectedRowCount) => {
+])('purges exhausted jobs: a job with %i failed attempts leaves %i rows', async (attemptCount, expectedRowCount) => {
   const name = `failed_${attemptCount}_times`;
   const fromJobs = sql`FROM graphile_worker.jobs WHERE task_identifier = ${name}`;
   await enqueueJobs(database, { ...testJob, name }, [{ payload: { name } }]);

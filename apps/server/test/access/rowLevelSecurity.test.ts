@@ -33,7 +33,7 @@ async function countRowsAsUser(userId, statement) {
 describe.each(tables)('%s', (table) => {
   const selectRows = sql`SELECT 1 FROM ${sql.table(table)}`;
 
-  it('has a row, so the next tests can fail', async () => {
+  it('has a fixture row', async () => {
     expect((await selectRows.execute(database)).rows).not.toHaveLength(0);
   });
 

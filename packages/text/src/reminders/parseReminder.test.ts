@@ -136,7 +136,7 @@ describe('a day whose date is unknown', () => {
     ['de', 'Anna um 17 Uhr am Bahnhof abholen', 'Anna am Bahnhof abholen'],
     ['nl', 'herinner me om 17 uur op te ruimen', 'op te ruimen'],
     ['hi', 'माँ को शाम 5 बजे फ़ोन करना', 'माँ को फ़ोन करना'],
-  ])('is not found in the subject of the %s text "%s"', (locale, message, text) => {
+  ])('is not detected in the subject of the %s text "%s"', (locale, message, text) => {
     expect(parseAt(message, { locale })).toMatchObject({ localDueAt: '2027-01-06 17:00', text });
   });
 

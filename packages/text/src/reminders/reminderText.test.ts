@@ -29,7 +29,7 @@ describe('reminder text', () => {
     ['tomorrow buy 2 night lights', '2027-01-07 09:00', 'buy 2 night lights'],
     ['remind me on March 3 a cake is due', '2027-03-03 09:00', 'a cake is due'],
     ['read https://example.com/2020/01/02 tonight', '2027-01-06 22:00', 'read https://example.com/2020/01/02'],
-  ])('splits "%s"', (message, localDueAt, text) => {
+  ])('splits "%s" into the due time %s and the text "%s"', (message, localDueAt, text) => {
     expect(parseAt(message)).toMatchObject({ localDueAt, text });
   });
 });
@@ -43,7 +43,7 @@ describe('isReminderCommand', () => {
     ['es', 'RECUERDAME mañana', true],
     ['es', 'remind me tomorrow', true],
     ['hi', 'मुझे कल याद दिलाना', true],
-  ])('for a user of %s, "%s" gives %s', (locale, message, expected) => {
+  ])('in the locale %s, classifies "%s" as %s', (locale, message, expected) => {
     expect(isReminderCommand(message, locale)).toBe(expected);
   });
 });

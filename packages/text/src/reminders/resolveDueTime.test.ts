@@ -124,7 +124,7 @@ it('resolves February 29 to the next leap year', () => {
 it.each([
   ['tonight at 1am', '2027-01-06T00:20', '2027-01-06 01:00'],
   ['at 11pm PST', '2027-01-06T06:00', '2027-01-06 08:00'],
-])('resolves "%s" at %s from the day that has not ended there', (message, localNow, localDueAt) => {
+])('resolves "%s" at %s relative to the previous calendar day', (message, localNow, localDueAt) => {
   expect(parseAt(message, { localNow })).toMatchObject({ localDueAt });
 });
 

@@ -92,7 +92,7 @@ describe('a link that needs an account', () => {
     await waitForView(device, 'Library');
   });
 
-  it('survives a restart and sign-in', async () => {
+  it('opens after a restart and a sign-in', async () => {
     const { url } = await server.createMagicLink((await server.createUser()).email);
     const deviceOptions = { serverUrl: server.url, storage: createPersistentStorage() };
     const device = await renderApp(createFakeDevice(deviceOptions));

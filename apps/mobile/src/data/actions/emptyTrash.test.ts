@@ -20,7 +20,7 @@ async function queueRestore(note) {
   return item;
 }
 
-it('applies the queued deletions and restores first', async () => {
+it('applies the queued deletions and restores before it empties Trash', async () => {
   const deletedItem = await phone.receiveNote('Deleted');
   await queueRestore('Kept');
   await phone.deleteItems([deletedItem]);

@@ -79,7 +79,7 @@ it.each([
   await expect(api.callEndpoint(getAccountEndpoint, {})).rejects.toMatchObject(expectedError);
 });
 
-it('discards a response that arrives after another user has signed in', async () => {
+it('rejects a response for the previous user without ending the new session', async () => {
   respondWith(200, '{}');
   const request = api.callEndpoint(getAccountEndpoint, {});
 

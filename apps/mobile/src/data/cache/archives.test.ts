@@ -38,7 +38,7 @@ it.each([
   [12, 'Teaser'],
   [undefined, 'Teaser'],
   [6, MARKDOWN],
-])('with a stored textLength of %s returns %j', async (textLength, markdown) => {
+])('for a 12-character article and a stored textLength of %s, loads the markdown %j', async (textLength, markdown) => {
   await storeTeaser(textLength);
 
   expect(await loadArchive(api, device.files, ITEM)).toMatchObject({ markdown });

@@ -26,7 +26,7 @@ it('shows a save from another source in an open list', async () => {
   await waitFor(() => expect(getTitles(result.current.items)).toEqual(['Buy stamps']));
 });
 
-it('follows a change of the account', async () => {
+it('shows a plan change that was made on the server', async () => {
   const { result } = await renderDataHook(device, useAccount);
 
   await server.runSql(`UPDATE users SET plan = 'premium' WHERE id = $1`, [user.id]);

@@ -48,7 +48,7 @@ describe('the outbox', () => {
     expect(phone.listItems()).toMatchObject([{ title: 'Buy stamps', syncStatus: 'synced' }]);
   });
 
-  it('lets an edit win over the state that the user saw after the clock is set back', async () => {
+  it('applies an edit over the synced title although the device clock was set back', async () => {
     const item = await server.saveNote(user, 'Buy stamps');
     await server.editItem(user, item.id, { title: 'Earlier' });
     await phone.syncAll();
@@ -171,7 +171,7 @@ describe('a rejected change', () => {
     expect(phone.listItems()).toEqual([]);
   });
 
-  it('drops the deletion of a purged item', async () => {
+  it('is removed from the outbox if it deletes a purged item', async () => {
     const item = await phone.receiveNote('Buy stamps');
     await purgeOnServer(item);
     await phone.deleteItems([item]);

@@ -5,6 +5,6 @@ it.each([
   ['audio/mpeg', 'Idea.mp3'],
   ['audio/x-m4a', 'Idea.m4a'],
   [null, 'Idea.bin'],
-])('names a file of type %s after its title', (mimeType, expectedName) => {
+])('names an unnamed file of type %s %s', (mimeType, expectedName) => {
   expect(getFileName({ type: 'voice', title: 'Idea', fileName: null, mimeType })).toBe(expectedName);
 });

@@ -87,7 +87,7 @@ it('keeps the time when the edited text names a weekday', async () => {
   expect(await server.listReminders(user)).toMatchObject([{ text: 'Ask Anna to come on Friday', dueAt: DUE_AT }]);
 });
 
-it('offers Open Settings after the permission is denied for the first reminder', async () => {
+it('sets the first reminder when the user answers a denied permission with Open Settings', async () => {
   const { device } = await openReminders();
   device.controls.setPermission('notifications', 'denied');
   await typeNewReminder('Call Anna tomorrow');

@@ -38,7 +38,7 @@ describe('a tag of two teams that is opened from Studio', () => {
     expect(await server.listSharedItems(studioMember, tagId)).toMatchObject([{ title: 'Sketch' }, { title: 'Plan' }]);
   });
 
-  it('offers a card for Family that was added for Studio', async () => {
+  it('still offers a card to Family after it is added for Studio', async () => {
     await addSketch();
 
     await pressButton('Family');
@@ -46,7 +46,7 @@ describe('a tag of two teams that is opened from Studio', () => {
     expect(await screen.findByRole('button', { name: 'Add Sketch' })).toBeOnTheScreen();
   });
 
-  it('hides a card from Studio that is added for Family', async () => {
+  it('does not show Studio a card that is added for Family', async () => {
     await pressButton('Family');
 
     await addSketch();

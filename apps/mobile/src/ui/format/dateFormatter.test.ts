@@ -25,7 +25,7 @@ it('formats a date in a time zone that the phone does not know', () => {
   expect(createDateFormatter('en', 'America/Future_City').formatDate('2026-06-14')).toBe('June 14, 2026');
 });
 
-it('follows the locale', () => {
+it('formats a date in the language of the locale', () => {
   expect(createDateFormatter('de', 'UTC').formatDate('2026-06-14')).toBe('14. Juni 2026');
 });
 

@@ -7,7 +7,7 @@ it.each([
   [new OfflineError('timeout'), /This needs a connection/],
   [new ApiError('file_too_large', 'sizeBytes exceeds the limit'), 'File too large (max 25 MB).'],
   [new TypeError('x is undefined'), /Something went wrong/],
-])('explains %s', async (error, expected) => {
+])('shows the user-facing message for %s', async (error, expected) => {
   await renderComponent(<ErrorState error={error} onRetry={jest.fn()} />);
 
   expect(screen.getByText(expected)).toBeOnTheScreen();

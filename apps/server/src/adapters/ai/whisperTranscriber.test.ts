@@ -70,7 +70,7 @@ describe('health checks', () => {
   let server;
   afterEach(() => server.stop());
 
-  it('abort a request long before its timeout when the server responds to nothing', async () => {
+  it('abort a request to an unresponsive server and close its connections', async () => {
     const disconnections = [];
     server = await startLoopbackServer((request, response) => {
       request.resume();

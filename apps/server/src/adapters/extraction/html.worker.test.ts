@@ -51,7 +51,7 @@ describe('decoding', () => {
 });
 
 describe('article text', () => {
-  it('is null for a page that needs JavaScript', async () => {
+  it('is null, as is the archive, for a page that needs JavaScript', async () => {
     expect(await readHtml('<title>App</title><div id="root">Loading</div>')).toMatchObject({
       articleText: null,
       archive: null,

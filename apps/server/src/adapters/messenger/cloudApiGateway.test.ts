@@ -159,7 +159,7 @@ describe('isAllowedMediaUrl', () => {
     ['http://lookaside.fbsbx.com/file', false],
     ['https://fbsbx.com.example/file', false],
     ['https://fbsbx.com@media.example/file', false],
-  ])('for %s returns %s', (url, expected) => {
+  ])('classifies the URL %s with isAllowed %s', (url, expected) => {
     expect(isAllowedMediaUrl(new URL(url), stub.gatewayOptions.apiUrl)).toBe(expected);
   });
 });

@@ -143,7 +143,7 @@ describe('deleting an account', () => {
 });
 
 describe('the purge', () => {
-  it('starts from a row in every table, which fillTables inserts', async () => {
+  it('has a fixture with files and a row in every table of user data', async () => {
     await fillTables(server, user);
 
     const filledTables = await findUserTables();

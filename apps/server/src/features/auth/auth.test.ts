@@ -74,7 +74,7 @@ it('signs in with the code', async () => {
   expect(await server.callApi(session, 'GET', '/api/v1/account')).toMatchObject({ email });
 });
 
-it('redeems a token once', async () => {
+it('accepts only one of two concurrent requests with the same token', async () => {
   const { token } = await requestMagicLink();
 
   const responses = await Promise.all([createSession({ token }), createSession({ token })]);

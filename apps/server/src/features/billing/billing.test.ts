@@ -88,7 +88,7 @@ describe('checkout', () => {
     expect((await startCheckout()).status).toBe(409);
   });
 
-  it('keeps the plan after a declined payment', async () => {
+  it('keeps the free plan after a declined payment', async () => {
     await changeSubscription({ ...PAID, status: 'incomplete', invoiceStatus: 'open' });
 
     expect(await server.getAccount(user)).toMatchObject(FREE_PLAN);
@@ -247,7 +247,7 @@ describe('a slow response of Stripe', () => {
     expect(listSubscriptions).toHaveBeenCalledTimes(5);
   });
 
-  it('does not overwrite a newer one', async () => {
+  it('does not overwrite a newer subscription state', async () => {
     stripe.setSubscription(user.id, { ...PAID, cancelAtPeriodEnd: true });
     delayNextList(() => changeSubscription(PAID));
 

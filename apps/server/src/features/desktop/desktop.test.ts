@@ -182,7 +182,7 @@ describe('a link that is saved again with its HTML', () => {
     expect((await server.getItem(user, id)).articleText).toContain('The lamp went dark');
   });
 
-  it("keeps what a site's API gave", async () => {
+  it("keeps the text that came from a site's API", async () => {
     const user = await createDesktopUser();
     const url = 'https://www.youtube.com/watch?v=1';
     const { id } = await server.saveLink(user, url);

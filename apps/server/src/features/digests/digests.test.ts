@@ -47,7 +47,7 @@ describe('a digest at 18:00 in New York', () => {
     ]);
   });
 
-  it('counts the items that it does not list', async () => {
+  it('states the count of all 12 saves in its template', async () => {
     await server.fillLibrary(user, 12);
 
     await server.runSchedulesAt('2027-01-11T18:00-05:00');

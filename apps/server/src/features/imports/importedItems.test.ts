@@ -91,7 +91,7 @@ describe('with the job queue', () => {
     ['a dead link', 'https://gone.example/', 'Old recipe', 'Old recipe'],
     ['a renamed bookmark', 'https://kitchen.example/pasta', 'For Friday', 'For Friday'],
     ['an untitled link', 'https://kitchen.example/pasta', 'https://kitchen.example/pasta', 'Lemon pasta'],
-  ])('titles %s', async (_description, url, importedTitle, expectedTitle) => {
+  ])('titles %s (%s, imported as %j) %j', async (_description, url, importedTitle, expectedTitle) => {
     await uploadFile(user, wrapBookmarks(`<DT><A HREF="${url}">${importedTitle}</A>`));
 
     await server.runJobs();

@@ -70,7 +70,7 @@ describe('media whose download fails', () => {
     expect(await server.listItems(user)).toMatchObject([{ type: 'photo' }]);
   });
 
-  it('gets a reply after five attempts', async () => {
+  it('is reported as not downloadable after five attempts', async () => {
     await server.deliverMessage(buildPhotoMessage(user, 'expired'));
 
     await server.runDelayedJobs(4);
@@ -116,7 +116,7 @@ describe('media during an outage of the Cloud API', () => {
     expect(await server.listItems(user)).toMatchObject([{ type: 'photo' }]);
   });
 
-  it('gets a reply after three days', async () => {
+  it('is reported as not downloadable after three days', async () => {
     server.clock.advanceTime(3 * DAY_MS);
 
     await server.runDelayedJobs(5);

@@ -45,7 +45,7 @@ describe('link codes', () => {
     expect(await server.listItems(user)).toMatchObject([{ note: 'Buy stamps' }]);
   });
 
-  it('work once', async () => {
+  it('are refused for a second sender', async () => {
     const linkCode = await createLinkCode(await server.createUser());
     const secondSender = createSender();
 

@@ -154,7 +154,7 @@ describe('duplicates', () => {
     expect(server.listSentTexts(sydneyUser)).toEqual(['You first saved this on 2 June 2025.']);
   });
 
-  it('take the tags of a reply to that date', async () => {
+  it('take the tags of a reply to the duplicate notice', async () => {
     await server.saveLink(user, `${server.url}/dal`);
     await server.deliverText(user, `${server.url}/dal`);
     const dateMessage = server.listSentMessages(user).find(({ content }) => content.kind === 'text');
@@ -183,7 +183,7 @@ describe('the free plan', () => {
     expect((await server.getAccount(user)).itemCount).toBe(500);
   });
 
-  it('says so when only some links of a message fit', async () => {
+  it('reports a partial save when only some links of a message fit', async () => {
     await server.fillLibrary(user, 499);
 
     await server.deliverText(user, `${server.url}/a ${server.url}/b`);

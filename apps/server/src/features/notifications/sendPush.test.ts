@@ -37,7 +37,7 @@ describe('push', () => {
     expect(listPushes(user)).toEqual([]);
   });
 
-  it('continues for a token that was registered again since', async () => {
+  it('continues for a token that was registered after its unregisteredAt', async () => {
     server.push.failNextPush(user.id, { outcome: 'unregistered', unregisteredAt: new Date('2020-01-01') });
     await notifyUser(user);
 

@@ -51,7 +51,7 @@ describe('states', () => {
     expect(await server.getItem(user, id)).toMatchObject(expected);
   });
 
-  it('waits before a retry', async () => {
+  it('makes no second attempt before the backoff ends', async () => {
     const recognizeText = jest.spyOn(ai, 'recognizeText').mockRejectedValue(new Error('OCR failed'));
     await server.saveFile(user, photo, 'photo.png');
 
@@ -149,7 +149,7 @@ describe('a media store that refuses writes', () => {
     expect(await server.getItem(user, itemId)).toMatchObject(expected);
   });
 
-  it('loses no bytes', async () => {
+  it('stores the complete file on Retry after it recovers', async () => {
     await server.runDelayedJobs(4);
     jest.restoreAllMocks();
 

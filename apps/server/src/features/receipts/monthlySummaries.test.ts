@@ -29,7 +29,7 @@ describe('monthly summary', () => {
     return server.callApi(user, 'PATCH', `/api/v1/automations/${automation.id}`, changes);
   }
 
-  it('does not go out before 09:00 local time on the 1st', async () => {
+  it('is not sent before 09:00 local time on the 1st', async () => {
     await server.createTableWithRow(user);
 
     expect(await listSummariesAt('2026-07-01T07:59:00Z')).toEqual([]);
@@ -43,7 +43,7 @@ describe('monthly summary', () => {
     expect(await listSummariesAt(SUMMARY_TIME)).toEqual([['June 2026', '2', '€18.40 and £24.00']]);
   });
 
-  it('goes out once with several workers, after downtime', async () => {
+  it('is sent once with several workers, after downtime', async () => {
     await server.createTableWithRow(user);
     server.clock.setTime('2026-07-03T12:00:00Z');
 
@@ -96,7 +96,7 @@ describe('monthly summary', () => {
     ]);
   });
 
-  it('does not go out during a lapse', async () => {
+  it('is not sent during a lapse', async () => {
     await server.createTableWithRow(user);
 
     await server.updateUser(user, { planExpiresAt: server.clock.getNow() });

@@ -15,6 +15,6 @@ it('does not open on a future month', () => {
   expect(selectInitialMonth(months, '2027-02')).toBe('2026-12');
 });
 
-it('writes a key with ASCII digits in Arabic', () => {
+it('writes a month key with ASCII digits for an Arabic date', () => {
   expect(toMonthKey(DateTime.fromISO('2026-06-14', { locale: 'ar-EG' }))).toBe('2026-06');
 });

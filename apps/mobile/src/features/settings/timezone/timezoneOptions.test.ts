@@ -12,7 +12,7 @@ it.each([
   ['braz', ['America/Sao_Paulo']],
   ['utc', ['UTC']],
   ['atlantis', []],
-])('finds the zones for "%s"', (query, expectedNames) => {
+])('finds for "%s" the zones %j', (query, expectedNames) => {
   expect(searchTimezones(TIMEZONES, query, []).map(({ name }) => name)).toEqual(expectedNames);
 });
 

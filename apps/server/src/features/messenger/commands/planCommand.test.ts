@@ -91,7 +91,7 @@ describe('search', () => {
     ['no match', '? pasta', 'Nothing found for “pasta”. Try fewer or different words.'],
     ['no query', '/find', 'Add what you’re looking for, like this: ? pasta recipe'],
     ['a long query', `? ${'a'.repeat(501)}`, 'A search can have up to 500 characters.'],
-  ])('explains %s', async (_description, command, expectedText) => {
+  ])('replies with an explanation to a search with %s', async (_description, command, expectedText) => {
     await server.deliverText(user, command);
 
     expect(server.listSentTexts(user)).toEqual([expectedText]);
@@ -174,7 +174,7 @@ describe('/undo', () => {
     ['moves the last save to Trash', ['First', 'Second', '/undo']],
     ['applies across a search or /help', ['First', 'Second', '? second', '/help', '/undo']],
     ['keeps a save that follows it', ['First', 'Second', '/undo', 'Third']],
-    ['applies once', ['First', 'Second', '/undo', '/undo']],
+    ['deletes only one save when it is repeated', ['First', 'Second', '/undo', '/undo']],
   ])('%s', async (_description, bodies) => {
     await deliverTexts(bodies);
 

@@ -191,7 +191,7 @@ describe('recordings', () => {
   it.each([
     [true, 'Buy stamps'],
     [false, null],
-  ])('processes a video whose hasAudio is %s', async (hasAudio, transcript) => {
+  ])('gives a video with hasAudio %s a thumbnail and the transcript %j', async (hasAudio, transcript) => {
     expect(await processFile(buildVideo({ hasAudio }), 'clip.mkv')).toMatchObject({
       type: 'document',
       status: 'ready',

@@ -247,7 +247,7 @@ describe('imported links', () => {
   it.each([
     [1, 2],
     [3, 5],
-  ])('has in %i seconds requested %i of five pages of one host', async (secondCount, requestCount) => {
+  ])('within %i seconds, requests only %i of five pages of one host', async (secondCount, requestCount) => {
     await importLinks(5, { status: 204 });
 
     await runNextAttempts(secondCount);
