@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { waitForServerItems } from '../../../test/items';
 import { pressButton, pressText } from '../../../test/press';
 import { renderApp } from '../../../test/renderApp';

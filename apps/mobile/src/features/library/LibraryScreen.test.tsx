@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { describeOnAndroid, pressBackButton } from '../../../test/android';
 import { waitForServerItems } from '../../../test/items';
 import { pressText } from '../../../test/press';
