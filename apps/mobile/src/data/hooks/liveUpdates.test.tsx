@@ -62,17 +62,26 @@ describe('an offline save', () => {
   });
 });
 
-it('sends a rejected save again when the user retries it', async () => {
-  await server.fillLibrary(user, 500);
-  await syncWithCacheSize(device, 1);
-  const { result } = await renderDataHook(device, () => ({ ...useItemActions(), rejected: useRejectedChanges() }));
-  const itemId = await act(() => result.current.saveNote({ note: 'One too many' }));
-  await waitFor(() =>
-    expect(result.current.rejected).toMatchObject([{ errorCode: 'item_limit_reached', userText: 'One too many' }]),
-  );
-  await server.runSql(`UPDATE users SET plan = 'premium' WHERE id = $1`, [user.id]);
+describe('a rejected save', () => {
+  let result;
+  let itemId;
+  beforeEach(async () => {
+    await server.fillLibrary(user, 500);
+    await syncWithCacheSize(device, 1);
+    ({ result } = await renderDataHook(device, () => ({ ...useItemActions(), rejected: useRejectedChanges() })));
+    itemId = await act(() => result.current.saveNote({ note: 'One too many' }));
+    await waitFor(() => expect(result.current.rejected).toHaveLength(1));
+  });
 
-  await act(result.current.rejected[0].retryChange);
+  it('is listed with its error code and its text', () => {
+    expect(result.current.rejected).toMatchObject([{ errorCode: 'item_limit_reached', userText: 'One too many' }]);
+  });
 
-  await waitFor(async () => expect((await server.getItem(user, itemId)).note).toBe('One too many'));
+  it('is sent again when the user retries it', async () => {
+    await server.updateUser(user, { plan: 'premium' });
+
+    await act(result.current.rejected[0].retryChange);
+
+    await waitFor(async () => expect((await server.getItem(user, itemId)).note).toBe('One too many'));
+  });
 });

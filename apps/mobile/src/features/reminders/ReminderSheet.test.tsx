@@ -87,14 +87,23 @@ it('keeps the time when the edited text names a weekday', async () => {
   expect(await server.listReminders(user)).toMatchObject([{ text: 'Ask Anna to come on Friday', dueAt: DUE_AT }]);
 });
 
-it('sets the first reminder when the user answers a denied permission with Open Settings', async () => {
-  const { device } = await openReminders();
-  device.controls.setPermission('notifications', 'denied');
-  await typeNewReminder('Call Anna tomorrow');
+describe('Open Settings, after the permission is denied for the first reminder', () => {
+  let device;
+  beforeEach(async () => {
+    ({ device } = await openReminders());
+    device.controls.setPermission('notifications', 'denied');
+    await typeNewReminder('Call Anna tomorrow');
+    await pressButton('Set reminder');
+    await pressButton('Open Settings');
+  });
 
-  await pressButton('Set reminder');
-  await pressButton('Open Settings');
+  it('still sets the reminder', async () => {
+    expect(await screen.findByText(/^Reminder set/)).toBeOnTheScreen();
+  });
 
-  expect(await screen.findByText(/^Reminder set/)).toBeOnTheScreen();
-  expect(device.permissions.openSettings).toHaveBeenCalledTimes(1);
+  it('opens the system settings once', async () => {
+    await screen.findByText(/^Reminder set/);
+
+    expect(device.permissions.openSettings).toHaveBeenCalledTimes(1);
+  });
 });
