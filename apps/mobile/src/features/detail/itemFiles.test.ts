@@ -5,6 +5,6 @@ it.each([
   ['audio/mpeg', 'Idea.mp3'],
   ['audio/x-m4a', 'Idea.m4a'],
   [null, 'Idea.bin'],
-])('names an unnamed file of type %s %s', (mimeType, expectedName) => {
+])('derives from the title and the type %s the file name %s', (mimeType, expectedName) => {
   expect(getFileName({ type: 'voice', title: 'Idea', fileName: null, mimeType })).toBe(expectedName);
 });

@@ -88,10 +88,15 @@ describe('with the job queue', () => {
   });
 
   it.each([
-    ['a dead link', 'https://gone.example/', 'Old recipe', 'Old recipe'],
-    ['a renamed bookmark', 'https://kitchen.example/pasta', 'For Friday', 'For Friday'],
-    ['an untitled link', 'https://kitchen.example/pasta', 'https://kitchen.example/pasta', 'Lemon pasta'],
-  ])('titles %s (%s, imported as %j) %j', async (_description, url, importedTitle, expectedTitle) => {
+    ['keeps the imported title of a dead link', 'https://gone.example/', 'Old recipe', 'Old recipe'],
+    ['keeps the imported title of a renamed bookmark', 'https://kitchen.example/pasta', 'For Friday', 'For Friday'],
+    [
+      "gives an untitled link its page's title",
+      'https://kitchen.example/pasta',
+      'https://kitchen.example/pasta',
+      'Lemon pasta',
+    ],
+  ])('%s', async (_description, url, importedTitle, expectedTitle) => {
     await uploadFile(user, wrapBookmarks(`<DT><A HREF="${url}">${importedTitle}</A>`));
 
     await server.runJobs();
