@@ -1,11 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { buildLocationMessage } from '../dev/fakes/webhookMessages.ts';
 import { addMilliseconds, DAY_MS } from '../src/clock.ts';
+import { createImportClient } from './importClient.ts';
 import { wrapBookmarks } from './importFiles.ts';
 import { createLinkedUser } from './testChat.ts';
 import { startTestServer } from './testServer.ts';
 
 const server = await startTestServer();
+const { uploadFile } = createImportClient(server);
 afterAll(server.stop);
 
 let user;
@@ -22,7 +24,7 @@ function buildReminder(text) {
 }
 
 async function importFile(content) {
-  await server.callApi(user, 'POST', '/api/v1/imports?source=bookmarks', Buffer.from(content));
+  await uploadFile(user, content);
   await server.runJobs();
 }
 

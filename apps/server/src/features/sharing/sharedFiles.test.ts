@@ -1,4 +1,5 @@
 import { execFileSync } from 'node:child_process';
+import { publishFile } from '../../../test/publishFile.ts';
 import { buildTextPdf, buildVoiceNote, createImage, generateMedia } from '../../../test/sampleFiles.ts';
 import { startTestServer } from '../../../test/testServer.ts';
 
@@ -8,14 +9,6 @@ afterAll(server.stop);
 function probeMedia(input: Buffer) {
   const options = ['-loglevel', 'error', '-show_format', '-show_streams', 'pipe:0'];
   return execFileSync('ffprobe', options, { input, encoding: 'utf8' });
-}
-
-async function publishFile(content: Buffer, fileName: string, mimeType: string) {
-  const owner = await server.createUser();
-  const { id: itemId } = await server.saveFile(owner, content, fileName, mimeType);
-  await server.runJobs();
-  const itemPath = await server.publishItem(owner, itemId);
-  return { itemId, contentUrl: `${server.url}${itemPath}/${itemId}/content` };
 }
 
 describe('a shared image that has no copy without EXIF data', () => {
@@ -38,7 +31,7 @@ describe('a shared image that has no copy without EXIF data', () => {
     ['TIFF', 'text/plain', createTiff],
     ['a JPEG of 121 megapixels', 'image/jpeg', createOversizedJpeg],
   ])('is withheld as %s, declared as %s', async (_format, declaredType, createContent) => {
-    const { contentUrl } = await publishFile(await createContent(), 'scan', declaredType);
+    const { contentUrl } = await publishFile(server, await createContent(), 'scan', declaredType);
 
     expect((await fetch(contentUrl)).status).toBe(404);
   });
@@ -56,7 +49,7 @@ describe('a shared recording', () => {
   ])('in %s format keeps its video and audio, and loses its location', async (format, formatOptions) => {
     const inputOptions = '-f lavfi -i testsrc=s=32x32:d=0.2 -f lavfi -i sine=d=0.2';
     const video = generateMedia(`${inputOptions} ${LOCATION_OPTIONS} ${formatOptions} -f ${format}`);
-    const { contentUrl } = await publishFile(video, `coast.${format}`, '');
+    const { contentUrl } = await publishFile(server, video, `coast.${format}`, '');
 
     const response = await fetch(contentUrl);
 
@@ -67,7 +60,7 @@ describe('a shared recording', () => {
   });
 
   it('is withheld until processing has made the copy of a voice note without metadata', async () => {
-    const { itemId, contentUrl } = await publishFile(buildVoiceNote(1), 'memo.ogg', 'audio/ogg');
+    const { itemId, contentUrl } = await publishFile(server, buildVoiceNote(1), 'memo.ogg', 'audio/ogg');
 
     await server.updateItem(itemId, { playbackKey: null });
 
@@ -77,7 +70,7 @@ describe('a shared recording', () => {
 
 it('shares a document byte for byte, so that its digital signature stays valid', async () => {
   const pdf = buildTextPdf(['Rental agreement']);
-  const { contentUrl } = await publishFile(pdf, 'lease.pdf', 'application/pdf');
+  const { contentUrl } = await publishFile(server, pdf, 'lease.pdf', 'application/pdf');
 
   const response = await fetch(contentUrl);
 

@@ -1,5 +1,6 @@
 import { jest } from '@jest/globals';
 import { parseHTML } from 'linkedom';
+import { publishFile } from '../../../../test/publishFile.ts';
 import { buildTextPdf, buildVideo, buildVoiceNote, createImage } from '../../../../test/sampleFiles.ts';
 import { startTestServer } from '../../../../test/testServer.ts';
 
@@ -15,11 +16,8 @@ function getOpenGraphValue(document: Document, name: string) {
   return document.querySelector(`meta[property="og:${name}"]`).getAttribute('content');
 }
 
-async function publishFile(content: Buffer, fileName: string, mimeType: string) {
-  const owner = await server.createUser();
-  const item = await server.saveFile(owner, content, fileName, mimeType);
-  await server.runJobs();
-  return readPage(await server.publishItem(owner, item.id));
+async function readFilePage(content: Buffer, fileName: string, mimeType: string) {
+  return readPage((await publishFile(server, content, fileName, mimeType)).pagePath);
 }
 
 describe('a public page', () => {
@@ -86,7 +84,7 @@ describe('a public page', () => {
   });
 
   it('plays a voice note as AAC', async () => {
-    const document = await publishFile(buildVoiceNote(1), 'memo.ogg', 'audio/ogg');
+    const document = await readFilePage(buildVoiceNote(1), 'memo.ogg', 'audio/ogg');
 
     const response = await fetch(document.querySelector('audio').getAttribute('src'));
 
@@ -94,7 +92,7 @@ describe('a public page', () => {
   });
 
   it('plays a video', async () => {
-    const document = await publishFile(buildVideo({ hasAudio: false }), 'coast.mkv', '');
+    const document = await readFilePage(buildVideo({ hasAudio: false }), 'coast.mkv', '');
 
     const response = await fetch(document.querySelector('video').getAttribute('src'));
 
@@ -102,7 +100,7 @@ describe('a public page', () => {
   });
 
   it('offers a document as a download', async () => {
-    const document = await publishFile(buildTextPdf(['Rental agreement']), 'lease.pdf', 'application/pdf');
+    const document = await readFilePage(buildTextPdf(['Rental agreement']), 'lease.pdf', 'application/pdf');
 
     const response = await fetch(document.querySelector('a[download]').getAttribute('href'));
 
@@ -112,7 +110,7 @@ describe('a public page', () => {
   it('withholds an image whose metadata cannot be removed', async () => {
     const truncatedJpeg = (await createImage(40, 30).jpeg().toBuffer()).subarray(0, 40);
 
-    const document = await publishFile(truncatedJpeg, 'coast.jpg', 'image/jpeg');
+    const document = await readFilePage(truncatedJpeg, 'coast.jpg', 'image/jpeg');
 
     expect(document.querySelector('article a')).toBeNull();
   });
