@@ -133,6 +133,7 @@ it.each([
   ['tomorrow to cancel the 5pm meeting', '2027-01-07 09:00', 'cancel the 5pm meeting'],
   ['tomorrow to call Jan at 5pm', '2027-01-07 17:00', 'call Jan'],
   ['tomorrow that the meeting is at 3', '2027-01-07 09:00', 'the meeting is at 3'],
+  ['tomorrow that the flight is at 6am', '2027-01-07 06:00', 'the flight is at 6am'],
   ['to call April at 5pm', '2027-01-06 17:00', 'call April'],
 ])('leaves the date-like words of "%s" in the text', (message, localDueAt, text) => {
   expect(parseAt(`remind me ${message}`)).toMatchObject({ localDueAt, text });

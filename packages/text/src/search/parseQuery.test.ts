@@ -86,6 +86,10 @@ describe('parseQuery', () => {
     expect(parseQuery(query, { ...context, locale })).toEqual({ text: '', ...buildRange('2025-06-01', '2025-07-01') });
   });
 
+  it('reads an English month in another language', () => {
+    expect(parseQuery('photos june', { ...context, locale: 'hi' })).toEqual({ text: '', type: 'photo', ...LAST_JUNE });
+  });
+
   it('does not read a Spanish word as an English month', () => {
     expect(parseQuery('fotos del mar', { ...context, locale: 'es' })).toEqual({ text: 'mar', type: 'photo' });
   });

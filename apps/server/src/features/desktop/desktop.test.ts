@@ -1,7 +1,9 @@
+import { randomUUID } from 'node:crypto';
 import { FREE_ITEM_LIMIT, MAX_NOTE_LENGTH, MAX_PAGE_BYTES } from '@save-search/contract';
 import { createFakePageFetcher } from '../../../test/fakePageFetcher.ts';
-import type { TestUser } from '../../../test/testClient.ts';
+import { buildReadyNoteColumns, type TestUser } from '../../../test/testClient.ts';
 import { startTestServer } from '../../../test/testServer.ts';
+import { buildLinkContent } from '../items/itemDrafts.ts';
 import { applyPageCapture } from './pageCaptures.ts';
 
 const PAGE_URL = 'https://news.example/story';

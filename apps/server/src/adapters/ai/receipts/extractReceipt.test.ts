@@ -47,6 +47,7 @@ describe('amount', () => {
     ['total savings', 'Total 18.40\nTotal savings 25.00'],
     ['savings with a card', 'Total 18.40\nTotal savings with card 5.00'],
     ['a total with a suggested tip', 'Total 18.40\nTotal with 20% tip 22.08'],
+    ['the total before two charges', 'Total after discount 15.00\nShipping 2.00\nTax 1.40\nTotal 18.40'],
     ['an item count', 'Total items 30\nTotal 18.40'],
     ['the sum row of a tax table', 'Total incl. VAT 18.40\nTotal 17.20 1.20'],
     ['the tax on the same line', 'Lunch 14.40\nCoffee 4.00\nTotal £18.40 (incl. VAT £3.07)'],
@@ -167,6 +168,8 @@ describe('currency', () => {
     ['Rm 204\nTotal 142.00', 'America/New_York', 'USD'],
     ['Total 18.40\nMWST 2.6% 0.47', 'Europe/Zurich', 'CHF'],
     ['Price (RM)\nTotal 9.00', 'America/New_York', 'MYR'],
+    ['Berlin Deutschland\nSumme 18,40', 'Europe/Zurich', 'EUR'],
+    ['Total\nRM 450', 'America/New_York', 'MYR'],
     ['75011 Paris\nTotal 9,00', 'America/New_York', 'EUR'],
     ['Brussels sprouts 9.00', 'America/New_York', 'USD'],
   ])('reads %j in %s as %s', (text, timezone, expectedCurrency) => {
