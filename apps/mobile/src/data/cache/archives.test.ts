@@ -35,10 +35,10 @@ function storeTeaser(textLength) {
 }
 
 it.each([
-  [12, 'Teaser'],
-  [undefined, 'Teaser'],
-  [6, MARKDOWN],
-])('for a 12-character article and a stored textLength of %s, loads the markdown %j', async (textLength, markdown) => {
+  ['the stored archive of an unchanged article', ITEM.articleText.length, 'Teaser'],
+  ['a stored archive that has no text length', undefined, 'Teaser'],
+  ["the server's archive of a replaced article", 'Teaser'.length, MARKDOWN],
+])('loads %s', async (_description, textLength, markdown) => {
   await storeTeaser(textLength);
 
   expect(await loadArchive(api, device.files, ITEM)).toMatchObject({ markdown });

@@ -196,6 +196,19 @@ describe('a link that is saved again with its HTML', () => {
     });
   });
 
+  it('does not wait for the backlog of an import', async () => {
+    const user = await createDesktopUser();
+    const link = { ...buildLinkContent(PAYWALLED_URL), id: randomUUID(), source: 'import', status: 'received' };
+    // The row has no job, like an item of a batch that is not expanded yet.
+    const row = { ...buildReadyNoteColumns(user, server.clock.getNow()), ...link };
+    await server.services.database.insertInto('items').values(row).execute();
+
+    await savePage(user.token, { url: PAYWALLED_URL, html: FULL_HTML });
+    await server.runDelayedJobs(2);
+
+    expect((await server.getItem(user, link.id)).articleText).toContain('The lamp went dark');
+  });
+
   it('keeps a longer article', async () => {
     const user = await createDesktopUser();
     await savePage(user.token, { url: PAGE_URL, html: FULL_HTML });
