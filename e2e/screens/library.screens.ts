@@ -139,6 +139,15 @@ for (const { suffix, viewport } of PHONE_SIZES) {
       await captureScreen(page, `add-item-limit${suffix}`);
     });
 
+    test('duplicate save', async ({ page, phone, server }) => {
+      await server.saveLink(user, 'https://ferries.example/cacilhas', { createdAt: '2026-06-14T12:00:00.000Z' });
+      await phone.signIn(user);
+
+      await addText(page, 'https://ferries.example/cacilhas');
+      await expect(page.getByText('You first saved this on')).toBeVisible();
+      await captureScreen(page, `library-duplicate${suffix}`);
+    });
+
     test('loading and error', async ({ page, phone }) => {
       const failRequests = await suspendRequests(page, 'sync/');
 

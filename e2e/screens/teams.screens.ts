@@ -86,6 +86,21 @@ test("an invited person's view", async ({ page, phone, server }) => {
 
   await getCard(page, titles.voice).click();
   await server.callApi(user, 'DELETE', `/api/v1/tag-shares/${id}`);
-  await expect(page.getByText('No longer shared')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'No longer shared' })).toBeVisible();
   await captureScreen(page, 'shared-item-revoked');
+});
+
+test('adding cards to a tag of two teams', async ({ page, phone, server }) => {
+  const [owner, member] = [await server.createUser(), await server.createUser()];
+  await server.saveNote(owner, 'Book the ferry', { tags: ['trip'] });
+  await server.saveNote(member, 'Pack the sketchbook');
+  for (const teamName of ['Family', 'Studio']) {
+    const team = await server.createTeam(owner, [member], teamName);
+    await server.shareTag(owner, 'trip', { mode: 'team', teamId: team.id });
+  }
+  await phone.signIn(member);
+  await deliverUrl(page, `savesearch://shared/${(await server.getTag(owner, 'trip')).id}`);
+
+  await pressButton(page, 'Add your cards');
+  await captureScreen(page, 'shared-tag-team-choice');
 });
