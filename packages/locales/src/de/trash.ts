@@ -12,5 +12,7 @@ export const trash = {
     message:
       'Alle Karten im Papierkorb werden samt Fotos und Dateien endgültig gelöscht. Das lässt sich nicht rückgängig machen.',
     confirm: 'Endgültig löschen',
+    rejectedRestore:
+      'Eine wiederhergestellte Karte liegt noch im Papierkorb. Tippe zuerst in der Bibliothek auf Prüfen, um die Änderung zu wiederholen oder zu verwerfen.',
   },
 };

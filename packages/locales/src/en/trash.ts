@@ -11,5 +11,7 @@ export const trash = {
     title: 'Empty Trash?',
     message: "Every card in Trash is deleted for good, with its photos and files. You can't undo this.",
     confirm: 'Delete for good',
+    rejectedRestore:
+      'A card that you restored is still in Trash. Tap Review in Library to retry or discard that change first.',
   },
 };

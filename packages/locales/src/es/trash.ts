@@ -13,5 +13,7 @@ export const trash = {
     message:
       'Todas las tarjetas de la papelera se eliminan para siempre, con sus fotos y archivos. No se puede deshacer.',
     confirm: 'Eliminar para siempre',
+    rejectedRestore:
+      'Una tarjeta que restauraste sigue en la papelera. Primero toca Revisar en la biblioteca para reintentar o descartar ese cambio.',
   },
 };

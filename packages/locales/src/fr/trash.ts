@@ -13,5 +13,7 @@ export const trash = {
     message:
       'Toutes les fiches de la corbeille sont supprimées définitivement, avec leurs photos et fichiers. C’est irréversible.',
     confirm: 'Supprimer définitivement',
+    rejectedRestore:
+      'Une carte que tu as restaurée est encore dans la corbeille. Touche d’abord Vérifier dans la bibliothèque pour réessayer ou abandonner cette modification.',
   },
 };

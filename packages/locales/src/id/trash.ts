@@ -10,5 +10,7 @@ export const trash = {
     title: 'Kosongkan Sampah?',
     message: 'Semua kartu di Sampah dihapus permanen, beserta foto dan file-nya. Ini tidak bisa dibatalkan.',
     confirm: 'Hapus permanen',
+    rejectedRestore:
+      'Kartu yang kamu pulihkan masih ada di Sampah. Ketuk Tinjau di Pustaka dulu untuk mencoba lagi atau membuang perubahan itu.',
   },
 };

@@ -12,5 +12,7 @@ export const trash = {
     title: 'Svuotare il cestino?',
     message: 'Tutte le schede nel cestino vengono eliminate per sempre, con foto e file. Non si può annullare.',
     confirm: 'Elimina per sempre',
+    rejectedRestore:
+      'Una scheda che hai ripristinato è ancora nel cestino. Prima tocca Verifica nella libreria per riprovare o scartare quella modifica.',
   },
 };

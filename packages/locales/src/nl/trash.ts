@@ -12,5 +12,7 @@ export const trash = {
     message:
       'Alle kaarten in de prullenbak worden definitief verwijderd, met foto’s en bestanden. Dit kun je niet ongedaan maken.',
     confirm: 'Definitief verwijderen',
+    rejectedRestore:
+      'Een kaart die je hebt teruggezet, staat nog in de prullenbak. Tik eerst in de bibliotheek op Bekijken om het opnieuw te proberen of de wijziging weg te gooien.',
   },
 };

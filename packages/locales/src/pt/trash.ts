@@ -12,5 +12,7 @@ export const trash = {
     title: 'Esvaziar a lixeira?',
     message: 'Todos os cartões da lixeira são excluídos de vez, com fotos e arquivos. Não dá para desfazer.',
     confirm: 'Excluir de vez',
+    rejectedRestore:
+      'Um cartão que você restaurou ainda está na lixeira. Primeiro toque em Revisar na biblioteca para tentar de novo ou descartar essa alteração.',
   },
 };

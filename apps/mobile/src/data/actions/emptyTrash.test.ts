@@ -47,3 +47,13 @@ it('purges a file that was deleted before its upload ended', async () => {
 
   await expect(server.getItem(user, itemId)).rejects.toThrow('404');
 });
+
+it('keeps an item whose restore was rejected earlier', async () => {
+  const item = await queueRestore('Kept');
+  await server.fillLibrary(user, FREE_ITEM_LIMIT);
+  await phone.sync.syncItems();
+
+  await expect(emptyTrash(phone)).rejects.toMatchObject({ code: 'item_limit_reached' });
+
+  expect(await server.getItem(user, item.id)).toMatchObject({ title: 'Kept' });
+});

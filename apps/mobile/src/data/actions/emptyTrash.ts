@@ -5,8 +5,10 @@ import type { CacheSnapshot } from '../cache/snapshot';
 import type { DataLayer } from '../dataLayer';
 import { isSaveChange, type OutboxEntry } from '../outbox/change';
 
-function isPendingRestore({ change, errorCode }: OutboxEntry): boolean {
-  return errorCode === null && change.kind === 'edit' && change.edit.isDeleted === false;
+/** Lists the restores, pending or rejected, of items that are still in the server's Trash. */
+export function listUnappliedRestores({ outbox, itemRecords }: CacheSnapshot): OutboxEntry[] {
+  const restores = outbox.filter(({ change }) => change.kind === 'edit' && change.edit.isDeleted === false);
+  return restores.filter(({ itemId }) => itemRecords.get(itemId)?.parseSummary().deletedAt);
 }
 
 /** Lists the unsent saves that the user has moved to Trash. */
@@ -16,16 +18,13 @@ function listDeletedSaves({ outbox, itemsById }: CacheSnapshot): OutboxEntry[] {
 
 /** Sends the outbox. Throws if the server's Trash still holds an item that the user has restored. */
 async function syncTrash({ cache, sync }: DataLayer): Promise<void> {
-  const restores = cache.getState().outbox.filter(isPendingRestore);
-  const restoreIds = restores.map((entry) => entry.id);
   // An upload can be running, and its item's deletion is sent only after it.
   if (listDeletedSaves(cache.getState()).some((entry) => entry.change.kind === 'upload')) {
     await sync.syncUploads();
   }
   await sync.syncItems();
 
-  const { outbox, itemRecords } = cache.getState();
-  const unappliedRestore = outbox.find((entry) => restoreIds.includes(entry.id) && itemRecords.has(entry.itemId));
+  const [unappliedRestore] = listUnappliedRestores(cache.getState());
   if (unappliedRestore) {
     const { errorCode, itemId } = unappliedRestore;
     throw new ApiError(errorCode ?? 'conflict', `The server has not restored item ${itemId}`);

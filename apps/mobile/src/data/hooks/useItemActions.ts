@@ -1,6 +1,7 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { emptyTrash } from '../actions/emptyTrash';
+import { useStore } from 'zustand';
+import { emptyTrash, listUnappliedRestores } from '../actions/emptyTrash';
 import { createItemActions, type ItemActions } from '../actions/itemActions';
 import { useDataLayer } from '../DataProvider';
 
@@ -13,4 +14,10 @@ export function useItemActions(): ItemActions {
 export function useEmptyTrash(): UseMutationResult<void, Error, void> {
   const data = useDataLayer();
   return useMutation({ mutationFn: () => emptyTrash(data) });
+}
+
+/** While this is true, Trash cannot be emptied. */
+export function useHasRejectedRestore(): boolean {
+  const { cache } = useDataLayer();
+  return useStore(cache, (snapshot) => listUnappliedRestores(snapshot).some((entry) => entry.errorCode !== null));
 }

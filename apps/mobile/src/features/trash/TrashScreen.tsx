@@ -3,7 +3,7 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useEmptyTrash } from '../../data/hooks/useItemActions';
+import { useEmptyTrash, useHasRejectedRestore } from '../../data/hooks/useItemActions';
 import { useTrashItems } from '../../data/hooks/useItemList';
 import { useRefreshLibrary } from '../../data/hooks/useSync';
 import {
@@ -77,6 +77,7 @@ export function TrashScreen(): ReactElement {
 function EmptyTrashButton(): ReactElement {
   const { t } = useTranslation();
   const emptyTrash = useEmptyTrash();
+  const hasRejectedRestore = useHasRejectedRestore();
   const [isConfirming, setIsConfirming] = useState(false);
 
   return (
@@ -86,7 +87,8 @@ function EmptyTrashButton(): ReactElement {
         isVisible={isConfirming}
         onClose={() => setIsConfirming(false)}
         title={t('trash.confirmation.title')}
-        message={t('trash.confirmation.message')}
+        message={hasRejectedRestore ? t('trash.confirmation.rejectedRestore') : t('trash.confirmation.message')}
+        isDisabled={hasRejectedRestore}
         confirmLabel={t('trash.confirmation.confirm')}
         onConfirm={() => emptyTrash.mutateAsync()}
       />
