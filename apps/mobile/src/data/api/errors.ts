@@ -26,3 +26,10 @@ export function hasErrorCode(error: unknown, code: ErrorCode): boolean {
 export function isRequestError(error: unknown): boolean {
   return error instanceof ApiError || error instanceof OfflineError;
 }
+
+const TRANSIENT_ERROR_CODES: ErrorCode[] = ['unauthorized', 'rate_limited', 'service_unavailable'];
+
+/** Whether the server refused this one request. A transient error would fail any request, so sync retries it. */
+export function isRefusal(error: unknown): error is ApiError {
+  return error instanceof ApiError && !TRANSIENT_ERROR_CODES.includes(error.code);
+}

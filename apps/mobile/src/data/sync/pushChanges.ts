@@ -1,5 +1,5 @@
 import type { ErrorCode, Item } from '@save-search/contract';
-import { ApiError } from '../api/errors';
+import { isRefusal } from '../api/errors';
 import { prepareItemUpserts } from '../cache/itemWrites';
 import { discardEntry, prepareEntryRemap, updateEntry } from '../cache/outboxWrites';
 import { getUserText, isSaveChange, type OutboxEntry } from '../outbox/change';
@@ -8,8 +8,6 @@ import { sendChange } from './sendChange';
 import type { SyncContext } from './syncContext';
 import { enqueueDownloads } from './syncState';
 
-/** These errors are not caused by the change, so the whole outbox waits. */
-const TRANSIENT_ERROR_CODES: ErrorCode[] = ['unauthorized', 'rate_limited', 'service_unavailable'];
 const MAX_INTERNAL_ERROR_COUNT = 5;
 
 /** Returns the oldest pending entry of each item. The entries after a rejected save wait for its retry. */
@@ -90,7 +88,7 @@ async function pushEntries(context: SyncContext, isSelected: (entry: OutboxEntry
       await recordSuccess(context, entry, await sendChange(context, entry));
       sentCount += 1;
     } catch (error) {
-      if (!(error instanceof ApiError) || TRANSIENT_ERROR_CODES.includes(error.code)) {
+      if (!isRefusal(error)) {
         throw error;
       }
       await recordFailure(context, entry, error.code);

@@ -1,5 +1,5 @@
 import { getItemEndpoint } from '@save-search/contract';
-import { ApiError } from '../api/errors';
+import { isRefusal } from '../api/errors';
 import type { CacheSnapshot } from '../cache/snapshot';
 import { getItemDirectory, getThumbnailPath } from '../storage/filePaths';
 import type { SyncContext } from './syncContext';
@@ -24,7 +24,7 @@ async function downloadThumbnail({ api }: SyncContext, { itemId, url }: Thumbnai
   try {
     await api.downloadFile({ url, path });
   } catch (error) {
-    if (!(error instanceof ApiError)) {
+    if (!isRefusal(error)) {
       throw error;
     }
     const { thumbnailUrl } = await api.callEndpoint(getItemEndpoint, { params: { id: itemId } });
@@ -55,7 +55,7 @@ export async function downloadThumbnails(context: SyncContext, refusedIds: Set<s
           await downloadThumbnail(context, thumbnail);
           downloadedIds.push(thumbnail.itemId);
         } catch (error) {
-          if (!(error instanceof ApiError)) {
+          if (!isRefusal(error)) {
             throw error;
           }
           refusedIds.add(thumbnail.itemId);

@@ -65,12 +65,26 @@ export function findContentFile(item: MediaRow): SharedFile | null {
   return isVideo(item) || mimeType.startsWith('image/') ? null : { key: mediaKey, mimeType, fileName };
 }
 
+/** The copies that this process is creating, by key. Concurrent viewers wait for the same one. */
+const pendingCopies = new Map<string, Promise<void>>();
+
 /** Stores `file` if it is a copy that does not exist yet. */
-export async function ensureSharedFile(services: Services, item: MediaRow, file: SharedFile): Promise<void> {
+export async function ensureSharedFile(
+  services: Services,
+  item: MediaRow,
+  { key, createCopy }: SharedFile,
+): Promise<void> {
   const { mediaStore } = services;
-  if (!file.createCopy || existsSync(mediaStore.getPath(file.key))) {
+  if (!createCopy || existsSync(mediaStore.getPath(key))) {
     return;
   }
-  await mediaStore.writeFile(file.key, await file.createCopy(services));
+  if (!pendingCopies.has(key)) {
+    const completion = createCopy(services).then((content) => mediaStore.writeFile(key, content));
+    pendingCopies.set(
+      key,
+      completion.finally(() => pendingCopies.delete(key)),
+    );
+  }
+  await pendingCopies.get(key);
   await deleteOrphanedFiles(services, { ownerId: item.ownerId, itemId: item.id });
 }

@@ -9,7 +9,7 @@ import type { Services } from '../../services.ts';
 import { lockUser } from '../accounts/users.ts';
 import { approveConfirmedItems, assertItemCountConfirmed } from '../tags/confirmedItems.ts';
 import { readTag } from '../tags/tagQueries.ts';
-import { assertMembership } from '../teams/members.ts';
+import { requireMembership } from '../teams/members.ts';
 import { INVITATION_LIMIT, sendInvitationJob } from './invitations.ts';
 import { generateSlug } from './slugs.ts';
 
@@ -51,7 +51,7 @@ export async function createTagShare(
       return existingShare;
     }
     if (audience.mode === 'team') {
-      await assertMembership(transaction, audience.teamId, user.id);
+      await requireMembership(transaction, audience.teamId, user.id);
     }
     assertItemCountConfirmed(countShareableItems(tag), confirmedItemCount);
 

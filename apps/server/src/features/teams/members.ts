@@ -6,7 +6,12 @@ import type { Services } from '../../services.ts';
 import { generateInviteToken } from './invites.ts';
 import { updateTeam } from './teams.ts';
 
-function readMembership(transaction: Transaction, teamId: string, userId: string): Promise<Pick<TeamMember, 'role'>> {
+/** Throws `not_found` unless the user is a member. */
+export function requireMembership(
+  transaction: Transaction,
+  teamId: string,
+  userId: string,
+): Promise<Pick<TeamMember, 'role'>> {
   return transaction
     .selectFrom('teamMembers')
     .select('role')
@@ -15,13 +20,9 @@ function readMembership(transaction: Transaction, teamId: string, userId: string
     .executeTakeFirstOrThrow(() => new ApiError('not_found', `Team ${teamId} has no member with ID ${userId}`));
 }
 
-export async function assertMembership(transaction: Transaction, teamId: string, userId: string): Promise<void> {
-  await readMembership(transaction, teamId, userId);
-}
-
 /** The deletion cascades to the member's shares with the team, and to the items that they added to its tags. */
 async function deleteMembership(transaction: Transaction, teamId: string, userId: string): Promise<void> {
-  const { role } = await readMembership(transaction, teamId, userId);
+  const { role } = await requireMembership(transaction, teamId, userId);
   if (role === 'owner') {
     throw new ApiError('forbidden', `User ${userId} owns team ${teamId}, and can only delete it`);
   }

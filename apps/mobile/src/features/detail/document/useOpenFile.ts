@@ -2,9 +2,9 @@ import type { ItemSummary } from '@save-search/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDownloadMedia } from '../../../data/hooks/useItemMedia';
-import { useDevice } from '../../../device/DeviceProvider';
-import { useErrorToast, useToast } from '../../../ui';
-import { getFileName, getMimeType } from '../itemFiles';
+import { useErrorToast } from '../../../ui';
+import { getFileName } from '../itemFiles';
+import { useDocumentViewer } from './useDocumentViewer';
 
 interface FileOpener {
   /** Downloads the item's file and opens it in the system's viewer, unless the user has left the screen by then. */
@@ -15,17 +15,10 @@ interface FileOpener {
 
 export function useOpenFile(item: ItemSummary): FileOpener {
   const { t } = useTranslation();
-  const { documentViewer } = useDevice();
+  const openViewer = useDocumentViewer(item, t('detail.document.noViewer'));
   const download = useDownloadMedia();
-  const showToast = useToast();
   const showError = useErrorToast();
   const [fraction, setFraction] = useState(0);
-
-  function openViewer(path: string): void {
-    documentViewer
-      .openDocument({ path, mimeType: getMimeType(item) })
-      .catch(() => showToast({ message: t('detail.document.noViewer'), isError: true }));
-  }
 
   function openFile(): void {
     if (download.isPending) {

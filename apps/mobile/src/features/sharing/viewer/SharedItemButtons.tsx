@@ -4,10 +4,10 @@ import ExternalLink from 'lucide-react-native/icons/external-link';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiClient } from '../../../data/hooks/useEndpoint';
-import { useDevice } from '../../../device/DeviceProvider';
 import { getTemporaryPath } from '../../../device/files';
-import { Button, useErrorToast, useToast } from '../../../ui';
-import { getFileName, getMimeType } from '../../detail/itemFiles';
+import { Button, useErrorToast } from '../../../ui';
+import { useDocumentViewer } from '../../detail/document/useDocumentViewer';
+import { getFileName } from '../../detail/itemFiles';
 import { useOpenWebPage } from '../../detail/link/useOpenWebPage';
 import { OpenMapButton } from '../../detail/location/OpenMapButton';
 
@@ -34,25 +34,18 @@ export function SharedItemButtons({ item }: { item: SharedItem }): ReactElement 
 
 function OpenSharedFileButton({ item, url }: { item: SharedItem; url: string }): ReactElement {
   const { t } = useTranslation();
-  const { documentViewer } = useDevice();
+  const openViewer = useDocumentViewer(item, t('sharing.sharedTag.noViewer'));
   const api = useApiClient();
-  const showToast = useToast();
   const showError = useErrorToast();
   const path = getTemporaryPath(item.id, getFileName(item));
   const download = useMutation({ mutationFn: () => api.downloadFile({ url, path }) });
-
-  function openViewer(): void {
-    documentViewer
-      .openDocument({ path, mimeType: getMimeType(item) })
-      .catch(() => showToast({ message: t('sharing.sharedTag.noViewer'), isError: true }));
-  }
 
   return (
     <Button
       icon={ExternalLink}
       label={isVideo(item) ? t('detail.document.play') : t('detail.document.open')}
       isLoading={download.isPending}
-      onPress={() => download.mutate(undefined, { onSuccess: openViewer, onError: showError })}
+      onPress={() => download.mutate(undefined, { onSuccess: () => openViewer(path), onError: showError })}
     />
   );
 }
