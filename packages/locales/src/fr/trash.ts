@@ -14,6 +14,6 @@ export const trash = {
       'Toutes les fiches de la corbeille sont supprimées définitivement, avec leurs photos et fichiers. C’est irréversible.',
     confirm: 'Supprimer définitivement',
     rejectedRestore:
-      'Une carte que tu as restaurée est encore dans la corbeille. Touche d’abord Vérifier dans la bibliothèque pour réessayer ou abandonner cette modification.',
+      'Une fiche que tu as restaurée est encore dans la corbeille. Touche d’abord Vérifier dans la bibliothèque pour réessayer ou abandonner cette modification.',
   },
 };
