@@ -1,14 +1,20 @@
 import { webUrlSchema } from '@save-search/contract';
-import { LinkifyIt } from 'linkify-it';
+import { LinkifyIt, type Match } from 'linkify-it';
 
 interface UrlMatch {
   url: string;
   startIndex: number;
   endIndex: number;
+  /** Whether the match is also a word of a sentence: "Buy at amazon.com tomorrow". */
+  isWord: boolean;
 }
 
 /** Matches "www.example.com" and "example.com/dal", but not "notes.md" or "done.it", which end in top-level domains. */
 const URL_WITHOUT_SCHEME = /^www\.|\.(com|org|net)$|\/./i;
+/** Matches "ASP.NET" and "README.md/usage", but not "Example.com", whose first letter a keyboard capitalized. */
+const UPPERCASE_NAME = /^(?!WWW\.)[A-Z]{2}/;
+/** Matches "amazon.com", which has no scheme, subdomain or path. */
+const BARE_DOMAIN = /^[^./]+\.[^./]+$/;
 
 /** WhatsApp's bold, italic and strikethrough markers, each with the pattern of an unclosed one, as in "*see ". */
 const OPEN_FORMATTING: Record<string, RegExp> = {
@@ -27,14 +33,21 @@ function removeClosingMarker(text: string, match: UrlMatch): UrlMatch {
   return isFormatted ? { ...match, url: match.url.slice(0, -1), endIndex: match.endIndex - 1 } : match;
 }
 
+function isWordOfSentence(text: string, { raw, index, lastIndex }: Match): boolean {
+  const followsWord = /\p{L} $/u.test(text.slice(Math.max(0, index - 2), index));
+  const precedesWord = /^ \p{L}/u.test(text.slice(lastIndex, lastIndex + 2));
+  return BARE_DOMAIN.test(raw) && (followsWord || precedesWord);
+}
+
 /** Returns the http and https URLs of `text`, in order. A URL without a scheme gets https. */
 export function findUrls(text: string): UrlMatch[] {
   return (linkify.match(text.replace(OPENING_MARKER, ' ')) ?? [])
-    .filter((match) => match.schema !== '' || URL_WITHOUT_SCHEME.test(match.raw))
+    .filter((match) => match.schema !== '' || (URL_WITHOUT_SCHEME.test(match.raw) && !UPPERCASE_NAME.test(match.raw)))
     .map((match) => ({
       url: match.schema === '' ? `https://${match.raw}` : match.url,
       startIndex: match.index,
       endIndex: match.lastIndex,
+      isWord: isWordOfSentence(text, match),
     }))
     .map((match) => removeClosingMarker(text, match))
     .filter((match) => webUrlSchema.safeParse(match.url).success);

@@ -12,6 +12,9 @@ describe('splitCapturedText', () => {
     ['www.example.com', ['https://www.example.com']],
     ['example.org/recipes/dal', ['https://example.org/recipes/dal']],
     ['Update notes.md and main.py', []],
+    ['use ASP.NET for the job', []],
+    ['edit README.md/usage', []],
+    ['Example.com', ['https://Example.com']],
     ['Write to dana@example.com', []],
     ['ftp://example.com/file', []],
     ['https://', []],
@@ -24,6 +27,8 @@ describe('splitCapturedText', () => {
     ['Read https://example.com/a before Friday', 'Read before Friday'],
     ['Dal\nhttps://example.com/a\nHalf the salt', 'Dal\nHalf the salt'],
     ['- https://example.com/a,\n- https://example.com/b', ''],
+    ['Buy at amazon.com tomorrow', 'Buy at amazon.com tomorrow'],
+    ['amazon.com #shopping', ''],
     ['For Sunday #recipes https://example.com/a', 'For Sunday'],
     ['https://example.com/a 😋', '😋'],
   ])('keeps the text beside the URLs of %j as the note', (text, expectedNote) => {

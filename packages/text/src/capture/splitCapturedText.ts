@@ -45,8 +45,9 @@ export function splitCapturedText(text: string, options: CaptureOptions = {}): C
     return { urls: [], note: text.trim(), tagNames: splitAnnotation(text, options).tagNames };
   }
 
-  const startIndexes = [0, ...matches.map((match) => match.endIndex)];
-  const segments = startIndexes.map((startIndex, index) => text.slice(startIndex, matches[index]?.startIndex));
+  const removedMatches = matches.filter((match) => !match.isWord);
+  const startIndexes = [0, ...removedMatches.map((match) => match.endIndex)];
+  const segments = startIndexes.map((startIndex, index) => text.slice(startIndex, removedMatches[index]?.startIndex));
   const { note, tagNames } = splitAnnotation(segments.reduce(joinSegments), options);
   return { urls, note: ONLY_PUNCTUATION.test(note) ? '' : note, tagNames };
 }
