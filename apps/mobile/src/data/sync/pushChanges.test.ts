@@ -228,3 +228,22 @@ describe('a change that causes a server error', () => {
     expect(phone.getItem(otherItemId).syncStatus).toBe('synced');
   });
 });
+
+describe('a transient server error', () => {
+  afterEach(() => jest.restoreAllMocks());
+
+  it.each([
+    [503, 'service_unavailable'],
+    [429, 'rate_limited'],
+  ])('with status %i leaves a change pending after five attempts', async (status, code) => {
+    const itemId = await phone.saveNote({ note: 'Buy stamps' });
+    const body = JSON.stringify({ error: { code, message: 'Try later' } });
+    jest.spyOn(globalThis, 'fetch').mockImplementation(async () => new Response(body, { status }));
+
+    for (let attempt = 1; attempt <= 5; attempt += 1) {
+      await expect(phone.sync.syncItems()).rejects.toMatchObject({ code });
+    }
+
+    expect(phone.getItem(itemId).syncStatus).toBe('pending');
+  });
+});
