@@ -6,7 +6,7 @@ const LETTER = /\p{L}/u;
 /** Splits "a b" into "a", " " and "b". */
 const CAPTURED_WHITESPACE = /(\s+)/;
 /** Matches the comma of "#diet," and the full stop of "#diet.", but neither on its own. */
-const TAG_SEPARATOR = /(?<=.)[,.!،।]$/;
+const TAG_SEPARATOR = /(?<=.)[,.;!،।]$/;
 
 /** A name needs a letter: "#42" is a number. */
 function parseTagName(word: string): string | undefined {

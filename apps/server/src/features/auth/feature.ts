@@ -19,7 +19,7 @@ import { revokeSession } from './sessions.ts';
 import { signIn } from './signIn.ts';
 import { sendSignInPage } from './signInPage.ts';
 
-async function deleteExpiredCredentials({ database, clock }: Services): Promise<void> {
+async function deleteExpiredLinksAndRateLimits({ database, clock }: Services): Promise<void> {
   await database.deleteFrom('magicLinks').where('expiresAt', '<=', clock.getNow()).execute();
   await deleteExpiredRateLimits(database, clock.getNow());
 }
@@ -36,5 +36,7 @@ export const authFeature: Feature = {
     app.route({ ...pageRoute, url: getItemPath(':id'), handler: sendOpenAppPage });
     registerAppLinkRoutes(app, services.settings);
   },
-  schedules: [{ name: 'delete_expired_credentials', intervalMs: HOUR_MS, runSchedule: deleteExpiredCredentials }],
+  schedules: [
+    { name: 'delete_expired_credentials', intervalMs: HOUR_MS, runSchedule: deleteExpiredLinksAndRateLimits },
+  ],
 };
