@@ -82,3 +82,13 @@ describe('edits', () => {
     await expect(server.editItem(await server.createUser(), item.id, { title: 'Mine' })).rejects.toThrow('not_found');
   });
 });
+
+it('applies an earlier offline edit after an append that added nothing', async () => {
+  const owner = await server.createUser();
+  const { id } = await server.saveNote(owner, 'For Sunday', { createdAt: '2025-06-01T10:00:00.000Z' });
+  await server.editItem(owner, id, { appendedNote: 'For Sunday', updatedAt: '2025-06-01T12:00:00.000Z' });
+
+  const editedItem = await server.editItem(owner, id, { note: 'For Monday', updatedAt: '2025-06-01T11:00:00.000Z' });
+
+  expect(editedItem.note).toBe('For Monday');
+});

@@ -21,10 +21,10 @@ function isLatestEdit(editedAt: Date, previousEditedAt: Date | null): boolean {
 
 function getNoteChanges(item: EditedItem, edit: ItemEdit, editedAt: Date): ItemRowChanges {
   const replacement = isLatestEdit(editedAt, item.noteEditedAt) ? edit.note : undefined;
-  if (replacement === undefined && !edit.appendedNote) {
+  const note = appendNote(replacement ?? item.note, edit.appendedNote ?? '');
+  if (replacement === undefined && note === item.note) {
     return {};
   }
-  const note = appendNote(replacement ?? item.note, edit.appendedNote ?? '');
   if (note.length > MAX_NOTE_LENGTH) {
     throw new ApiError('note_too_long', `The note's length ${note.length} exceeds the limit of ${MAX_NOTE_LENGTH}`);
   }
