@@ -1,5 +1,15 @@
-/** Matches the SQLSTATE classes "08006", a connection exception, and "57P01", a shutdown. */
-const CONNECTION_ERROR_CODE = /^(08|57P)/;
+/** Matches the SQLSTATEs "08006" (connection exception), "57P01" (shutdown) and "53300" (too many connections). */
+const CONNECTION_ERROR_CODE = /^(08|57P|53300)/;
+const SOCKET_ERROR_CODES = [
+  'ECONNREFUSED',
+  'ECONNRESET',
+  'EPIPE',
+  'ETIMEDOUT',
+  'EHOSTUNREACH',
+  'ENETUNREACH',
+  'ENOTFOUND',
+  'EAI_AGAIN',
+];
 /** pg reports a closed socket without a code, as "Connection terminated unexpectedly". */
 const CONNECTION_ERROR_MESSAGE = /^Connection terminated|is not queryable$/;
 
@@ -8,6 +18,6 @@ export function isLostConnectionError(error: unknown): boolean {
     return false;
   }
   return 'code' in error
-    ? CONNECTION_ERROR_CODE.test(String(error.code))
+    ? CONNECTION_ERROR_CODE.test(String(error.code)) || SOCKET_ERROR_CODES.includes(String(error.code))
     : CONNECTION_ERROR_MESSAGE.test(error.message);
 }

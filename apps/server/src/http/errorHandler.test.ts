@@ -7,6 +7,8 @@ afterEach(() => jest.restoreAllMocks());
 
 it.each([
   ['ECONNREFUSED', 'service_unavailable'],
+  ['ECONNRESET', 'service_unavailable'],
+  ['53300', 'service_unavailable'],
   ['57P01', 'service_unavailable'],
   ['23514', 'internal_error'],
 ])('answers the database error %s with %s', async (code, expectedCode) => {

@@ -14,7 +14,7 @@ function toApiError(error: FastifyError, request: FastifyRequest): ApiError {
     return new ApiError('invalid_request', error.message);
   }
   // The phone keeps its queued changes pending on this code.
-  if (isLostConnectionError(error) || error.code === 'ECONNREFUSED') {
+  if (isLostConnectionError(error)) {
     return new ApiError('service_unavailable', `Request ${request.id} could not reach a service`);
   }
   return new ApiError('internal_error', `Request ${request.id} failed`);
