@@ -17,7 +17,7 @@ export function prepareEntryCreation(cache: ItemCache, entries: NewEntry[]): Mod
   );
 }
 
-/** Moves the later `entries` of a duplicate save to the existing item. Only the last version of the note is kept. */
+/** Moves the later `entries` of a duplicate save to the existing item. Of their notes, only the last is appended. */
 export function prepareEntryRemap(entries: OutboxEntry[], existingItemId: string): Model[] {
   const lastNoteEntry = entries.filter(({ change }) => change.kind === 'edit' && change.edit.note !== undefined).at(-1);
 

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { existsSync } from 'node:fs';
 import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname, resolve } from 'node:path';
 import type { MediaStore } from './mediaStore.ts';
@@ -20,6 +21,7 @@ export function createDiskMediaStore(mediaDirectory: string): MediaStore {
       }
     },
     readFile: (key) => readFile(getPath(key)),
+    hasFile: (key) => existsSync(getPath(key)),
     deleteFiles: (key) => rm(getPath(key), { recursive: true, force: true }),
   };
 }

@@ -5,6 +5,7 @@ export interface MediaStore {
   /** Readers see the previous content or the whole new content, also after a crash. */
   writeFile(key: string, content: Buffer | string | Readable): Promise<void>;
   readFile(key: string): Promise<Buffer>;
+  hasFile(key: string): boolean;
   /** Deletes the file or directory at `key`, if there is one. */
   deleteFiles(key: string): Promise<void>;
   /** The absolute path of `key`, for streaming and for programs that read files. */

@@ -1,4 +1,4 @@
-import { createReadStream, existsSync } from 'node:fs';
+import { createReadStream } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import { posix } from 'node:path';
 import { addAbortSignal, PassThrough, Readable } from 'node:stream';
@@ -25,9 +25,9 @@ interface ItemReference {
 
 /** Returns undefined if the file is missing, as it is when its item is purged during the export. */
 function findStoredPath({ mediaStore, logger }: Services, item: ItemReference, fileName: string): string | undefined {
-  const path = mediaStore.getPath(getItemFileKey(item, fileName));
-  if (existsSync(path)) {
-    return path;
+  const key = getItemFileKey(item, fileName);
+  if (mediaStore.hasFile(key)) {
+    return mediaStore.getPath(key);
   }
   logger.warn({ itemId: item.id }, 'The export omits a missing file');
   return undefined;

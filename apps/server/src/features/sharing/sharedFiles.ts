@@ -1,4 +1,3 @@
-import { existsSync } from 'node:fs';
 import { isVideo } from '@save-search/contract';
 import type { ItemRow } from '../../database/tables/items.ts';
 import type { MediaFile } from '../../http/sendMediaFile.ts';
@@ -75,7 +74,7 @@ export async function ensureSharedFile(
   { key, createCopy }: SharedFile,
 ): Promise<void> {
   const { mediaStore } = services;
-  if (!createCopy || existsSync(mediaStore.getPath(key))) {
+  if (!createCopy || mediaStore.hasFile(key)) {
     return;
   }
   if (!pendingCopies.has(key)) {
