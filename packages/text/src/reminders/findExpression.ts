@@ -31,9 +31,11 @@ export interface TimeExpression {
 }
 
 const DAY_PARTS = new Map<string, DayPart>([
-  ['<morning>', { defaultHour: 9, earliestHour: 0 }],
+  ['<beforeNoon>', { defaultHour: 9, earliestHour: 0 }],
+  ['<morning>', { defaultHour: 9, earliestHour: 1 }],
   ['<afternoon>', { defaultHour: 15, earliestHour: 10 }],
   ['<evening>', { defaultHour: 19, earliestHour: 13 }],
+  ['<eveningOrNight>', { defaultHour: 22, earliestHour: 17 }],
   ['<night>', { defaultHour: 22, earliestHour: 18 }],
 ]);
 const PREFIXES = [...DAY_PARTS.keys(), '<article>', '<prefix>', '<next>', '<subject>', 'at', 'on', 'of', 'the'];

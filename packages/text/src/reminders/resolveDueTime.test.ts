@@ -117,6 +117,30 @@ describe('in the evening', () => {
   });
 });
 
+describe('an hour at the edge of a part of the day', () => {
+  it.each([
+    ['en', 'tomorrow morning at noon', '2027-01-07 12:00'],
+    ['en', 'this morning at 12', '2027-01-06 12:00'],
+    ['es', 'hoy a las 12 de la mañana', '2027-01-06 12:00'],
+    ['de', 'morgen Vormittag um 12 Uhr', '2027-01-07 12:00'],
+    ['it', 'domattina alle 12:30', '2027-01-07 12:30'],
+    ['fr', 'demain matin à 12h', '2027-01-07 12:00'],
+    ['nl', 'morgenochtend om 12 uur', '2027-01-07 12:00'],
+    ['pt', 'amanhã de manhã às 12h', '2027-01-07 12:00'],
+    ['en', 'tomorrow at 12:30 in the morning', '2027-01-07 00:30'],
+    ['en', 'tomorrow morning at 12:30am', '2027-01-07 00:30'],
+    ['es', 'mañana a las 12:30 de la madrugada', '2027-01-07 00:30'],
+    ['fr', 'demain matin à 0h30', '2027-01-07 00:30'],
+    ['ar', 'غدا الساعة 12:30 صباحا', '2027-01-07 00:30'],
+    ['en', 'tonight at 5:30', '2027-01-06 17:30'],
+    ['en', 'Friday night at 5:30', '2027-01-08 17:30'],
+    ['en', 'tonight at 3', '2027-01-07 03:00'],
+    ['de', 'heute Nacht um 5', '2027-01-07 05:00'],
+  ])('resolves the %s text "%s" to %s', (locale, message, localDueAt) => {
+    expect(parseAt(message, { locale })).toMatchObject({ localDueAt });
+  });
+});
+
 it('resolves February 29 to the next leap year', () => {
   expect(parseAt('Feb 29', { localNow: '2028-03-01T10:00' })).toMatchObject({ localDueAt: '2032-02-29 09:00' });
 });

@@ -28,12 +28,12 @@ function listHours({ weekday, time, dayPart }: TimeExpression, vocabulary: Vocab
   }
 
   const hour = time.start.get('hour') ?? DEFAULT_HOUR;
-  const isExplicit = hour > 12 || MERIDIEM_PATTERN.test(time.text);
+  const isExplicit = hour === 0 || hour > 12 || MERIDIEM_PATTERN.test(time.text);
   if (dayPart) {
     const dayPartHour = findClockHour(hour, dayPart.earliestHour);
     return [isExplicit && dayPartHour % 24 !== hour ? hour : dayPartHour];
   }
-  if (isExplicit || hour === 0 || vocabulary.uses24HourClock || TWENTY_FOUR_HOUR_PATTERN.test(time.text)) {
+  if (isExplicit || vocabulary.uses24HourClock || TWENTY_FOUR_HOUR_PATTERN.test(time.text)) {
     return [hour];
   }
 

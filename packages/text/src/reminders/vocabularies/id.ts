@@ -45,7 +45,7 @@ export const id: Vocabulary = {
     tomorrow: 'besok, esok',
     'in 2 days': 'lusa, besok lusa',
     yesterday: 'kemarin',
-    '<morning>': 'pagi, pagi hari, pada pagi hari, di pagi hari',
+    '<beforeNoon>': 'pagi, pagi hari, pada pagi hari, di pagi hari',
     '<afternoon>': 'siang, sore, siang hari, pada siang hari, di siang hari, sore hari, pada sore hari, di sore hari',
     '<night>': 'malam, malam hari, pada malam hari, di malam hari',
     'today <morning>': 'pagi ini',

@@ -25,6 +25,8 @@ export interface Vocabulary {
    *
    * chrono-node does not see these markers:
    * - `<morning>`, `<afternoon>`, `<evening>` and `<night>` are parts of the day.
+   * - `<beforeNoon>` is a morning whose hour 12 is midnight: "12:30 in the morning".
+   * - `<eveningOrNight>` is a night whose hour 5 is 17:00: "tonight at 5".
    * - `<frequency>` is a repetition, unless it describes a noun: "the weekly report".
    * - `<article>`, `<prefix>` and `<suffix>` belong to an adjacent time: "by Friday".
    * - `<datePrefix>` belongs to a named day only: "this Friday", but not "read this tomorrow".
