@@ -14,7 +14,8 @@ export const sharing = {
     action: 'Teilen',
     title: 'Karte teilen',
     privacy: 'Deine Notiz und deine Tags bleiben privat.',
-    textPrivacy: 'Andere sehen diese Notiz. Deine Tags bleiben privat.',
+    textPrivacy:
+      'Andere sehen diese Notiz, samt #Tags, die nicht am Zeilenende stehen. Ihre übrigen Tags bleiben privat.',
     createLink: 'Link erstellen',
     shareOriginal: 'Originallink teilen',
     shareText: 'Als Text teilen',

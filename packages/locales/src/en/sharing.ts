@@ -14,7 +14,7 @@ export const sharing = {
     action: 'Share',
     title: 'Share this card',
     privacy: 'Your note and tags stay private.',
-    textPrivacy: 'People see this note. Your tags stay private.',
+    textPrivacy: 'People see this note, including any #tags that don’t end a line. Its other tags stay private.',
     createLink: 'Create link',
     shareOriginal: 'Share the original link',
     shareText: 'Share as text',

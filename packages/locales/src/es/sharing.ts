@@ -15,7 +15,8 @@ export const sharing = {
     action: 'Compartir',
     title: 'Compartir esta tarjeta',
     privacy: 'Tu nota y tus etiquetas siguen siendo privadas.',
-    textPrivacy: 'Los demás verán esta nota. Tus etiquetas siguen siendo privadas.',
+    textPrivacy:
+      'Los demás verán esta nota, con las #etiquetas que no estén al final de una línea. Las demás siguen siendo privadas.',
     createLink: 'Crear enlace',
     shareOriginal: 'Compartir el enlace original',
     shareText: 'Compartir como texto',

@@ -15,7 +15,8 @@ export const sharing = {
     action: 'Partager',
     title: 'Partager cette fiche',
     privacy: 'Ta note et tes tags restent privés.',
-    textPrivacy: 'Les autres voient cette note. Tes tags restent privés.',
+    textPrivacy:
+      'Les autres voient cette note, avec les #tags qui ne sont pas en fin de ligne. Ses autres tags restent privés.',
     createLink: 'Créer un lien',
     shareOriginal: 'Partager le lien d’origine',
     shareText: 'Partager en texte',

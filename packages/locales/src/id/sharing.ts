@@ -13,7 +13,8 @@ export const sharing = {
     action: 'Bagikan',
     title: 'Bagikan kartu ini',
     privacy: 'Catatan dan tag-mu tetap pribadi.',
-    textPrivacy: 'Orang lain melihat catatan ini. Tag-mu tetap pribadi.',
+    textPrivacy:
+      'Orang lain melihat catatan ini, termasuk #tag yang tidak berada di akhir baris. Tag lainnya tetap pribadi.',
     createLink: 'Buat tautan',
     shareOriginal: 'Bagikan tautan asli',
     shareText: 'Bagikan sebagai teks',

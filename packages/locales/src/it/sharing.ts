@@ -15,7 +15,8 @@ export const sharing = {
     action: 'Condividi',
     title: 'Condividi questa scheda',
     privacy: 'La tua nota e i tuoi tag restano privati.',
-    textPrivacy: 'Gli altri vedono questa nota. I tuoi tag restano privati.',
+    textPrivacy:
+      'Gli altri vedono questa nota, compresi i #tag che non sono a fine riga. Gli altri tag restano privati.',
     createLink: 'Crea link',
     shareOriginal: 'Condividi il link originale',
     shareText: 'Condividi come testo',

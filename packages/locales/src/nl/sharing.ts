@@ -14,7 +14,8 @@ export const sharing = {
     action: 'Deel',
     title: 'Deze kaart delen',
     privacy: 'Je notitie en tags blijven privé.',
-    textPrivacy: 'Anderen zien deze notitie. Je tags blijven privé.',
+    textPrivacy:
+      'Anderen zien deze notitie, met de #tags die niet aan het eind van een regel staan. De andere tags blijven privé.',
     createLink: 'Link maken',
     shareOriginal: 'De originele link delen',
     shareText: 'Als tekst delen',

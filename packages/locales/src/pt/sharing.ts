@@ -15,7 +15,8 @@ export const sharing = {
     action: 'Enviar',
     title: 'Compartilhar este cartão',
     privacy: 'Sua nota e suas tags continuam privadas.',
-    textPrivacy: 'As pessoas veem esta nota. Suas tags continuam privadas.',
+    textPrivacy:
+      'As pessoas veem esta nota, com as #tags que não estão no fim de uma linha. As outras tags continuam privadas.',
     createLink: 'Criar link',
     shareOriginal: 'Compartilhar o link original',
     shareText: 'Compartilhar como texto',
