@@ -29,9 +29,12 @@ function listHours({ weekday, time, dayPart }: TimeExpression, vocabulary: Vocab
 
   const hour = time.start.get('hour') ?? DEFAULT_HOUR;
   const isExplicit = hour === 0 || hour > 12 || MERIDIEM_PATTERN.test(time.text);
-  if (dayPart) {
-    const dayPartHour = findClockHour(hour, dayPart.earliestHour);
-    return [isExplicit && dayPartHour % 24 !== hour ? hour : dayPartHour];
+  if (dayPart && !isExplicit) {
+    return [findClockHour(hour, dayPart.earliestHour)];
+  }
+  // "tonight at 5am"
+  if (dayPart && dayPart.earliestHour > 12 && hour < 12) {
+    return [hour + 24];
   }
   if (isExplicit || vocabulary.uses24HourClock || TWENTY_FOUR_HOUR_PATTERN.test(time.text)) {
     return [hour];
