@@ -83,6 +83,9 @@ export const itemSchema = itemSummarySchema.extend({
 });
 export type Item = z.infer<typeof itemSchema>;
 
+/** The fields that hold an item's extracted text. */
+export const TEXT_FIELDS = ['ocrText', 'transcript', 'articleText', 'documentText'] as const;
+
 export function isVideo({ mimeType }: Pick<ItemSummary, 'mimeType'>): boolean {
   return mimeType?.startsWith('video/') ?? false;
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { Endpoint } from './endpoint.ts';
-import { itemSummarySchema } from './itemModel.ts';
+import { itemSummarySchema, TEXT_FIELDS } from './itemModel.ts';
 import { itemFiltersSchema } from './items.ts';
 import { MAX_QUERY_LENGTH } from './limits.ts';
 
@@ -19,7 +19,7 @@ const textRangeSchema = z.object({ start: z.int(), end: z.int() });
 export type TextRange = z.infer<typeof textRangeSchema>;
 
 const snippetSchema = z.object({
-  field: z.enum(['note', 'ocrText', 'transcript', 'articleText', 'documentText', 'place', 'fileName', 'tags', 'url']),
+  field: z.enum(['note', ...TEXT_FIELDS, 'place', 'fileName', 'tags', 'url']),
   /** One line of plain text, with "…" where the field continues. */
   text: z.string(),
   ranges: z.array(textRangeSchema),

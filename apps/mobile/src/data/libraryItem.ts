@@ -1,6 +1,5 @@
-import type { Item, ItemSummary } from '@save-search/contract';
+import type { Item, ItemSummary, TEXT_FIELDS } from '@save-search/contract';
 
-export const TEXT_FIELDS = ['ocrText', 'transcript', 'articleText', 'documentText'] as const;
 export type TextField = (typeof TEXT_FIELDS)[number];
 export type ItemText = Pick<Item, TextField>;
 export const EMPTY_ITEM_TEXT: ItemText = { ocrText: null, transcript: null, articleText: null, documentText: null };

@@ -1,9 +1,6 @@
 import type { ItemTag } from '@save-search/contract';
 import { sql } from 'kysely';
 
-/** The columns of `items` that hold extracted text. */
-export const TEXT_COLUMNS = ['ocrText', 'transcript', 'articleText', 'documentText'] as const;
-
 // OFFSET 0 fixes the join order. Without current statistics, the planner visits all of the user's tags for each item.
 export const itemTagList = sql<ItemTag[]>`(
   SELECT coalesce(json_agg(json_build_object('name', tags.name, 'source', item_tags.source)

@@ -1,8 +1,8 @@
-import { MAX_INDEXED_TEXT_LENGTH, type Item, type Snippet } from '@save-search/contract';
+import { MAX_INDEXED_TEXT_LENGTH, TEXT_FIELDS, type Item, type Snippet } from '@save-search/contract';
 import { decodePercentEncoding } from '../decodePercentEncoding.ts';
 import { truncateText } from '../shortenText.ts';
 
-const CONTENT_FIELDS = ['note', 'ocrText', 'transcript', 'articleText', 'documentText'] as const;
+const CONTENT_FIELDS = ['note', ...TEXT_FIELDS] as const;
 
 export type SearchableItem = Pick<
   Item,

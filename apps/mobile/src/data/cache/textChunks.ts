@@ -1,6 +1,6 @@
 import { Q, type Database, type Model, type Query } from '@nozbe/watermelondb';
-import { MAX_INDEXED_TEXT_LENGTH, type Item } from '@save-search/contract';
-import { EMPTY_ITEM_TEXT, TEXT_FIELDS, type ItemText } from '../libraryItem';
+import { MAX_INDEXED_TEXT_LENGTH, TEXT_FIELDS, type Item } from '@save-search/contract';
+import { EMPTY_ITEM_TEXT, type ItemText } from '../libraryItem';
 import { TextChunkRecord } from '../storage/records';
 
 /** Android cannot read a row above 2 MB. A chunk has at most 600 kB, and the first is the part that search covers. */

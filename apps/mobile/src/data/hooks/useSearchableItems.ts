@@ -1,14 +1,9 @@
+import { TEXT_FIELDS } from '@save-search/contract';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { queryFirstTextChunks } from '../cache/textChunks';
 import { useDataLayer } from '../DataProvider';
-import {
-  EMPTY_ITEM_TEXT,
-  TEXT_FIELDS,
-  type ItemText,
-  type LibraryItem,
-  type LibraryItemWithText,
-} from '../libraryItem';
+import { EMPTY_ITEM_TEXT, type ItemText, type LibraryItem, type LibraryItemWithText } from '../libraryItem';
 import { useStoredTexts } from './useStoredTexts';
 
 const itemsWithText = new WeakMap<LibraryItem, LibraryItemWithText>();

@@ -1,8 +1,7 @@
-import { MAX_INDEXED_TEXT_LENGTH } from '@save-search/contract';
+import { MAX_INDEXED_TEXT_LENGTH, TEXT_FIELDS } from '@save-search/contract';
 import { sql } from 'kysely';
-import { TEXT_COLUMNS } from '../../database/itemColumns.ts';
 
 /** Selects the start of each extracted text, up to the length that is indexed. */
-export const indexedTextColumns = TEXT_COLUMNS.map((column) =>
+export const indexedTextColumns = TEXT_FIELDS.map((column) =>
   sql<string | null>`substr(${sql.ref(column)}, 1, ${MAX_INDEXED_TEXT_LENGTH})`.as(column),
 );

@@ -1,7 +1,7 @@
-import { getTagKey, type Item, type ItemFilters } from '@save-search/contract';
+import { getTagKey, TEXT_FIELDS, type Item, type ItemFilters } from '@save-search/contract';
 import { expressionBuilder, type Expression, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import type { Database, Transaction } from '../../database/database.ts';
-import { itemTagList, TEXT_COLUMNS } from '../../database/itemColumns.ts';
+import { itemTagList } from '../../database/itemColumns.ts';
 import type { Tables } from '../../database/tables/index.ts';
 import { ApiError } from '../../http/apiError.ts';
 import type { SigningServices } from '../../http/signedUrls.ts';
@@ -20,7 +20,7 @@ export function selectItemSummaries(database: Database): SelectQueryBuilder<Tabl
 
 /** Selects the rows that `serializeItem` takes. */
 export function selectItems(database: Database): SelectQueryBuilder<Tables, 'items', ItemWithTextRow> {
-  return selectItemSummaries(database).select(TEXT_COLUMNS);
+  return selectItemSummaries(database).select(TEXT_FIELDS);
 }
 
 /** A condition on `items` that holds for the rows that pass every filter. */

@@ -1,5 +1,4 @@
-import type { Item, ItemSummary, ItemTag } from '@save-search/contract';
-import type { TEXT_COLUMNS } from '../../database/itemColumns.ts';
+import type { Item, ItemSummary, ItemTag, TEXT_FIELDS } from '@save-search/contract';
 import type { ItemRow } from '../../database/tables/items.ts';
 import type { SigningServices } from '../../http/signedUrls.ts';
 import { createMediaUrl, PLAYBACK_MIME_TYPE, THUMBNAIL_MIME_TYPE } from './mediaUrls.ts';
@@ -37,7 +36,7 @@ export const SUMMARY_COLUMNS = [
 ] as const;
 
 export type ItemSummaryRow = Pick<ItemRow, (typeof SUMMARY_COLUMNS)[number]> & { tags: ItemTag[] };
-export type ItemWithTextRow = ItemSummaryRow & Pick<ItemRow, (typeof TEXT_COLUMNS)[number]>;
+export type ItemWithTextRow = ItemSummaryRow & Pick<ItemRow, (typeof TEXT_FIELDS)[number]>;
 
 /** Lists each field, because a rest pattern takes many times as long on a row of this width. */
 export function serializeItemSummary(services: SigningServices, row: ItemSummaryRow): ItemSummary {

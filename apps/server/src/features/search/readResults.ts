@@ -1,8 +1,7 @@
-import type { SearchResult } from '@save-search/contract';
+import { TEXT_FIELDS, type SearchResult } from '@save-search/contract';
 import { createMatchDescriber, findRarestTerm, type SearchTerm } from '@save-search/text';
 import { sql } from 'kysely';
 import { isAnyOf, type Transaction } from '../../database/database.ts';
-import { TEXT_COLUMNS } from '../../database/itemColumns.ts';
 import type { SigningServices } from '../../http/signedUrls.ts';
 import { indexedTextColumns } from '../indexing/indexedColumns.ts';
 import { selectItemSummaries } from '../items/itemQueries.ts';
@@ -19,7 +18,7 @@ function readExcerptRows(transaction: Transaction, { itemIds, terms }: ResultSel
   const rarestTerm = findRarestTerm(terms);
   const wordStart = rarestTerm?.prefix ?? rarestTerm?.words[0] ?? null;
   return selectItemSummaries(transaction)
-    .select(TEXT_COLUMNS.map((column) => sql<string | null>`cut_excerpt(${sql.ref(column)}, ${wordStart})`.as(column)))
+    .select(TEXT_FIELDS.map((column) => sql<string | null>`cut_excerpt(${sql.ref(column)}, ${wordStart})`.as(column)))
     .where(isAnyOf('id', itemIds))
     .execute();
 }

@@ -1,7 +1,6 @@
-import type { Item } from '@save-search/contract';
+import { TEXT_FIELDS, type Item } from '@save-search/contract';
 import { getDisplayTitle, joinMetaParts } from '@save-search/locales';
 import type { TFunction } from 'i18next';
-import { TEXT_FIELDS } from '../../../data/libraryItem';
 import type { Formatter } from '../../../ui';
 import { formatCoordinates } from '../location/coordinates';
 
