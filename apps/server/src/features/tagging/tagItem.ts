@@ -8,7 +8,7 @@ import { encodeEmbedding } from '../indexing/embeddings.ts';
 import { indexItems } from '../indexing/indexItems.ts';
 import type { ItemJobPayload } from '../items/itemJobs.ts';
 import { addItemTags, type TagAddition } from '../items/itemTags.ts';
-import { describeItem } from './describeItem.ts';
+import { getTaggingInput } from './getTaggingInput.ts';
 import { loadExistingTags } from './loadExistingTags.ts';
 
 type TaggingServices = Pick<Services, 'database' | 'ai' | 'clock'>;
@@ -57,7 +57,7 @@ function findItem(database: Database, itemId: string): Promise<ItemRow | undefin
 }
 
 function embedItem({ ai }: TaggingServices, item: ItemRow): Promise<Embedding | null> {
-  const { title, text } = describeItem(item);
+  const { title, text } = getTaggingInput(item);
   return ai.embedText(`${title}\n${text}`);
 }
 
@@ -99,7 +99,7 @@ export async function tagItem(
     loadExistingTags(database, { ownerId: user.id, itemId }),
   ]);
   const names = await ai.suggestTags({
-    ...describeItem(item),
+    ...getTaggingInput(item),
     isReceipt,
     embedding,
     locale: user.locale,

@@ -4,7 +4,7 @@ import { deriveUrlTitle } from '@save-search/text';
 import type { TaggingRequest } from '../../adapters/ai/aiService.ts';
 import type { ItemRow } from '../../database/tables/items.ts';
 
-type ItemDescription = Pick<TaggingRequest, 'type' | 'url' | 'mimeType' | 'aspectRatio' | 'title' | 'text'>;
+type TaggingInput = Pick<TaggingRequest, 'type' | 'url' | 'mimeType' | 'aspectRatio' | 'title' | 'text'>;
 
 /** "tax_return-2026" */
 const FILE_NAME_SEPARATOR_PATTERN = /[-_.]+/g;
@@ -21,7 +21,7 @@ function getInformativeTitle(item: ItemRow): string {
 }
 
 /** `text` has the words that say what `item` is about, the user's own first. */
-export function describeItem(item: ItemRow): ItemDescription {
+export function getTaggingInput(item: ItemRow): TaggingInput {
   const texts = [item.note, item.placeName, item.transcript, item.articleText, item.documentText, item.ocrText];
   const { type, mimeType, aspectRatio } = item;
   const url = item.destinationUrl ?? item.url;
