@@ -11,8 +11,8 @@ interface UrlMatch {
 
 /** Matches "www.example.com" and "example.com/dal", but not "notes.md" or "done.it", which end in top-level domains. */
 const URL_WITHOUT_SCHEME = /^www\.|\.(com|org|net)$|\/./i;
-/** Matches "ASP.NET" and "README.md/usage", but not "Example.com", whose first letter a keyboard capitalized. */
-const UPPERCASE_NAME = /^(?!WWW\.)[A-Z]{2}/;
+/** Matches "ASP.NET" and "README.md/usage", but not "BBC.com/news". */
+const SOFTWARE_NAME = /^[A-Z]{2,}\.(NET|Net|net|md)(\/|$)/;
 /** Matches "amazon.com", which has no scheme, subdomain or path. */
 const BARE_DOMAIN = /^[^./]+\.[^./]+$/;
 
@@ -35,14 +35,14 @@ function removeClosingMarker(text: string, match: UrlMatch): UrlMatch {
 
 function isWordOfSentence(text: string, { raw, index, lastIndex }: Match): boolean {
   const followsWord = /\p{L} $/u.test(text.slice(Math.max(0, index - 2), index));
-  const precedesWord = /^ \p{L}/u.test(text.slice(lastIndex, lastIndex + 2));
+  const precedesWord = /^:? [\p{L}\p{N}]/u.test(text.slice(lastIndex, lastIndex + 3));
   return BARE_DOMAIN.test(raw) && (followsWord || precedesWord);
 }
 
 /** Returns the http and https URLs of `text`, in order. A URL without a scheme gets https. */
 export function findUrls(text: string): UrlMatch[] {
   return (linkify.match(text.replace(OPENING_MARKER, ' ')) ?? [])
-    .filter((match) => match.schema !== '' || (URL_WITHOUT_SCHEME.test(match.raw) && !UPPERCASE_NAME.test(match.raw)))
+    .filter((match) => match.schema !== '' || (URL_WITHOUT_SCHEME.test(match.raw) && !SOFTWARE_NAME.test(match.raw)))
     .map((match) => ({
       url: match.schema === '' ? `https://${match.raw}` : match.url,
       startIndex: match.index,
