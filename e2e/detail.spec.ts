@@ -30,16 +30,25 @@ test('a sync updates the other fields but not the one being typed in', async ({ 
   await expect(page.getByRole('textbox', { name: 'Note' })).toHaveValue('Buy stamps and env');
 });
 
-test('the tag picker adds and removes tags', async ({ page, server }) => {
+test('the tag picker adds the typed tag on Done', async ({ page, server }) => {
   await pressButton(page, 'Add a tag');
-  await pressButton(page, 'Remove errands');
   await page.getByLabel('Find or create a tag').fill('letters');
   await pressButton(page, 'Done');
 
   await expect(page.getByRole('button', { name: 'Tag letters' })).toBeVisible();
   await expect
-    .poll(async () => (await server.getItem(user, item.id)).tags.filter(({ source }) => source === 'user'))
-    .toEqual([{ name: 'letters', source: 'user' }]);
+    .poll(async () => (await server.getItem(user, item.id)).tags)
+    .toContainEqual({ name: 'letters', source: 'user' });
+});
+
+test('the tag picker removes a tag', async ({ page, server }) => {
+  await pressButton(page, 'Add a tag');
+  await pressButton(page, 'Remove errands');
+  await pressButton(page, 'Done');
+
+  await expect
+    .poll(async () => (await server.getItem(user, item.id)).tags.map(({ name }) => name))
+    .not.toContain('errands');
 });
 
 test('Undo restores a deleted card', async ({ page }) => {

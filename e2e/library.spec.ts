@@ -35,21 +35,34 @@ test('the newest of many saves is visible after a reconnection', async ({ contex
   await expect(getCard(page, 'Buy stamps')).toBeInViewport({ ratio: 1 });
 });
 
-test('filters combine, and Clear filters removes them', async ({ page, phone, server }) => {
-  const user = await server.createUser();
-  await server.saveNote(user, 'Buy stamps', { tags: ['q3'] });
-  await server.saveLink(user, 'https://news.example/long-read');
-  await phone.signIn(user);
+test.describe('with a tag filter', () => {
+  test.beforeEach(async ({ page, phone, server }) => {
+    const user = await server.createUser();
+    await server.saveNote(user, 'Buy stamps', { tags: ['q3'] });
+    await server.saveLink(user, 'https://news.example/long-read');
+    await phone.signIn(user);
+    await selectFilter(page, 'Tag', 'q3');
+  });
 
-  await selectFilter(page, 'Tag', 'q3');
-  await expect(getCard(page, 'Buy stamps')).toBeVisible();
-  await expect(getCard(page, 'news.example/long-read')).toBeHidden();
+  test('the library lists only the cards with the tag', async ({ page }) => {
+    await expect(getCard(page, 'Buy stamps')).toBeVisible();
+    await expect(getCard(page, 'news.example/long-read')).toBeHidden();
+  });
 
-  await selectFilter(page, 'Type', 'Link');
-  await expect(page.getByText('No saves match')).toBeVisible();
+  test('a type filter narrows the list further', async ({ page }) => {
+    await selectFilter(page, 'Type', 'Link');
 
-  await pressButton(page, 'Clear filters');
-  await expect(getCard(page, 'news.example/long-read')).toBeVisible();
+    await expect(page.getByText('No saves match')).toBeVisible();
+  });
+
+  test('Clear filters lists every card again', async ({ page }) => {
+    await selectFilter(page, 'Type', 'Link');
+
+    await pressButton(page, 'Clear filters');
+
+    await expect(getCard(page, 'Buy stamps')).toBeVisible();
+    await expect(getCard(page, 'news.example/long-read')).toBeVisible();
+  });
 });
 
 test('Undo restores a card that a swipe deleted', async ({ page, phone, server }) => {

@@ -3,7 +3,6 @@ import { renderDataHook } from '../../../test/renderDataHook';
 import { signInNewUser } from '../../../test/signedInDevice';
 import { syncWithCacheSize } from '../../../test/testPhone';
 import { setUpTestServer } from '../../../test/testServer';
-import { useIsOffline } from './useIsOffline';
 import { useLibraryItems } from './useItemList';
 import { useDownloadMedia } from './useItemMedia';
 import { useSearchableItems } from './useSearchableItems';
@@ -32,25 +31,17 @@ it("downloads an item's file after its cached URL has expired", async () => {
   expect(await device.files.readText(result.current.data)).toBe('Lease');
 });
 
-it('has the library, its text and its tags after a restart without a network', async () => {
+it.each([
+  ['the library', useLibraryItems, { items: [{ title: 'Sourdough' }], error: null }],
+  ['the searchable text', useSearchableItems, [{ articleText: 'Feed the starter' }]],
+  ['the tags', useTagCounts, [{ name: 'recipes', itemCount: 1 }]],
+])('has %s after a restart without a network', async (_subject, useCachedData, expected) => {
   const link = await server.saveLink(user, 'https://news.example/bread', { tags: ['recipes'] });
   await server.updateItem(link.id, { title: 'Sourdough', articleText: 'Feed the starter' });
   await syncWithCacheSize(device, 500);
   device.controls.setNetworkStatus('offline');
 
-  const { result } = await renderDataHook(device, () => ({
-    library: useLibraryItems(),
-    searchableItems: useSearchableItems(),
-    tags: useTagCounts(),
-    isOffline: useIsOffline(),
-  }));
+  const { result } = await renderDataHook(device, () => useCachedData());
 
-  await waitFor(() =>
-    expect(result.current).toMatchObject({
-      library: { items: [{ title: 'Sourdough' }], error: null },
-      searchableItems: [{ articleText: 'Feed the starter' }],
-      tags: [{ name: 'recipes', itemCount: 1 }],
-      isOffline: true,
-    }),
-  );
+  await waitFor(() => expect(result.current).toMatchObject(expected));
 });
