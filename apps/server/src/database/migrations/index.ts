@@ -17,6 +17,7 @@ import * as bulkIndexing from './016-bulk-indexing.ts';
 import * as references from './017-references.ts';
 import * as noteTitles from './018-note-titles.ts';
 import * as legacyQueryKeys from './019-legacy-query-keys.ts';
+import * as noteAppends from './020-note-appends.ts';
 
 /** Migrations run in the order of their names, and only forward. */
 export const migrations = {
@@ -39,4 +40,5 @@ export const migrations = {
   '017-references': references,
   '018-note-titles': noteTitles,
   '019-legacy-query-keys': legacyQueryKeys,
+  '020-note-appends': noteAppends,
 };

@@ -17,6 +17,8 @@ interface ItemTable {
   /** Whether processing may replace the title. It is false for a title that the user chose. */
   isTitleProvisional: Generated<boolean>;
   note: Generated<string>;
+  /** The paragraphs that the user appended to `note` since its last replacement. */
+  noteAppends: Generated<{ text: string; appendedAt: string }[]>;
   url: string | null;
   /** Where a short link or redirector leads, and that URL's deduplication key. */
   destinationUrl: string | null;
@@ -45,7 +47,7 @@ interface ItemTable {
   articleText: string | null;
   documentText: string | null;
   publicSlug: string | null;
-  /** The three `EditedAt` columns hold the time of the user's latest edit of that field. */
+  /** The three `EditedAt` columns hold the time of the user's latest edit of that field, appends aside. */
   titleEditedAt: Date | null;
   noteEditedAt: Date | null;
   deletionEditedAt: Date | null;

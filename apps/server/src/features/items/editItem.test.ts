@@ -36,6 +36,34 @@ describe('edits', () => {
     expect(editedItem).toMatchObject({ title: 'Later', note: 'Earlier' });
   });
 
+  it('keeps a later append when an earlier edit of the note arrives last', async () => {
+    const editedItem = await applyEdits(
+      { appendedNote: 'Paid by card', updatedAt: LATER },
+      { note: 'Buy ink', updatedAt: EARLIER },
+    );
+
+    expect(editedItem.note).toBe('Buy ink\n\nPaid by card');
+  });
+
+  it('keeps a later append through several earlier edits of the note', async () => {
+    const editedItem = await applyEdits(
+      { appendedNote: 'Paid by card' },
+      { note: 'Buy ink', updatedAt: EARLIER },
+      { note: 'Buy black ink', updatedAt: LATER },
+    );
+
+    expect(editedItem.note).toBe('Buy black ink\n\nPaid by card');
+  });
+
+  it('lets a later edit of the note remove an appended paragraph', async () => {
+    const editedItem = await applyEdits(
+      { appendedNote: 'Paid by card', updatedAt: EARLIER },
+      { note: 'Buy ink', updatedAt: LATER },
+    );
+
+    expect(editedItem.note).toBe('Buy ink');
+  });
+
   it('applies an earlier edit after an append that added nothing', async () => {
     const editedItem = await applyEdits(
       { appendedNote: 'Buy stamps', updatedAt: LATER },

@@ -1,5 +1,5 @@
 import type { Item, ItemEdit } from '@save-search/contract';
-import { isItemOwnedBy, runAsUser, type Transaction } from '../../database/database.ts';
+import { isItemOwnedBy, runAsUser, toJson, type Transaction } from '../../database/database.ts';
 import type { User } from '../../database/tables/accounts.ts';
 import { enqueueJobs } from '../../jobs/jobs.ts';
 import type { Services } from '../../services.ts';
@@ -70,7 +70,12 @@ export async function applyItemEdit(
   if (isRestored) {
     await assertItemQuota(transaction, user, now);
   }
-  await transaction.updateTable('items').set(changes).where('id', '=', itemId).execute();
+  const noteAppends = changes.noteAppends && toJson(changes.noteAppends);
+  await transaction
+    .updateTable('items')
+    .set({ ...changes, noteAppends })
+    .where('id', '=', itemId)
+    .execute();
   await applyTagChanges(transaction, user.id, { itemId, edit }, editedAt);
   await indexItems(transaction, [itemId]);
   if (changes.title !== undefined || changes.note !== undefined) {

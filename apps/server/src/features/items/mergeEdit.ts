@@ -6,6 +6,7 @@ import { ApiError } from '../../http/apiError.ts';
 export const EDITED_COLUMNS = [
   'type',
   'note',
+  'noteAppends',
   'derivedTitle',
   'isTitleProvisional',
   'titleEditedAt',
@@ -19,19 +20,39 @@ function isLatestEdit(editedAt: Date, previousEditedAt: Date | null): boolean {
   return previousEditedAt === null || editedAt >= previousEditedAt;
 }
 
+/** Keeps the paragraphs that were appended after `editedAt`, which the replacement's author cannot have seen. */
+function applyNoteReplacement(item: EditedItem, { note }: ItemEdit, editedAt: Date): EditedItem {
+  if (note === undefined || !isLatestEdit(editedAt, item.noteEditedAt)) {
+    return item;
+  }
+  const laterAppends = item.noteAppends.filter(({ appendedAt }) => new Date(appendedAt) > editedAt);
+  const mergedNote = laterAppends.map(({ text }) => text).reduce(appendNote, note);
+  return { ...item, note: mergedNote, noteAppends: laterAppends, noteEditedAt: editedAt };
+}
+
+function applyNoteAppend(item: EditedItem, { appendedNote = '' }: ItemEdit, editedAt: Date): EditedItem {
+  const note = appendNote(item.note, appendedNote);
+  if (note === item.note) {
+    return item;
+  }
+  const append = { text: appendedNote, appendedAt: editedAt.toISOString() };
+  return { ...item, note, noteAppends: [...item.noteAppends, append] };
+}
+
 function getNoteChanges(item: EditedItem, edit: ItemEdit, editedAt: Date): ItemRowChanges {
-  const replacement = isLatestEdit(editedAt, item.noteEditedAt) ? edit.note : undefined;
-  const note = appendNote(replacement ?? item.note, edit.appendedNote ?? '');
-  if (replacement === undefined && note === item.note) {
+  const editedItem = applyNoteAppend(applyNoteReplacement(item, edit, editedAt), edit, editedAt);
+  if (editedItem === item) {
     return {};
   }
+  const { note, noteAppends, noteEditedAt } = editedItem;
   if (note.length > MAX_NOTE_LENGTH) {
     throw new ApiError('note_too_long', `The note's length ${note.length} exceeds the limit of ${MAX_NOTE_LENGTH}`);
   }
   const derivedTitle = item.type === 'text' ? deriveTitle(note) : undefined;
   return {
     note,
-    noteEditedAt: isLatestEdit(editedAt, item.noteEditedAt) ? editedAt : undefined,
+    noteAppends,
+    noteEditedAt,
     derivedTitle,
     title: item.isTitleProvisional ? derivedTitle : undefined,
   };
