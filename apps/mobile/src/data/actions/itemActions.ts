@@ -4,7 +4,7 @@ import { ApiError } from '../api/errors';
 import { prepareSummaryUpsert } from '../cache/itemWrites';
 import { prepareEntryCreation } from '../cache/outboxWrites';
 import type { DataLayer } from '../dataLayer';
-import { toAdditiveChanges, type Change, type ItemChanges } from '../outbox/change';
+import { toExistingItemChanges, type Change, type ItemChanges } from '../outbox/change';
 import { getUploadPath } from '../storage/filePaths';
 
 interface Annotations {
@@ -96,7 +96,7 @@ async function enqueueChanges(
 export function createItemActions(data: DataLayer): ItemActions {
   function editItems(items: ItemSummary[], changes: ItemChanges): Promise<void> {
     return enqueueChanges(data, items, ({ item, isRemapped }) =>
-      buildEdit(data, item.updatedAt, isRemapped ? toAdditiveChanges(changes) : changes),
+      buildEdit(data, item.updatedAt, isRemapped ? toExistingItemChanges(changes) : changes),
     );
   }
 

@@ -1,5 +1,5 @@
 import type { Model } from '@nozbe/watermelondb';
-import { isSaveChange, toAdditiveChanges, type Change, type OutboxEntry } from '../outbox/change';
+import { isSaveChange, toExistingItemChanges, type Change, type OutboxEntry } from '../outbox/change';
 import { getUploadPath } from '../storage/filePaths';
 import { OutboxRecord } from '../storage/records';
 import type { ItemCache } from './itemCache';
@@ -27,7 +27,7 @@ export function prepareEntryRemap(entries: OutboxEntry[], existingItemId: string
     }
     const { edit } = entry.change;
     const note = entry === lastNoteEntry ? edit.note : undefined;
-    return { kind: 'edit', edit: toAdditiveChanges({ ...edit, note }) };
+    return { kind: 'edit', edit: toExistingItemChanges({ ...edit, note }) };
   }
 
   return entries.map((entry) =>

@@ -29,7 +29,7 @@ export function isSaveChange(change: Change): change is SaveChange {
  * Converts the `changes` of a duplicate save for the existing item. The user made them without seeing that item, so
  * they must not replace its note or delete it: the note is appended instead, and a deletion is dropped.
  */
-export function toAdditiveChanges<Changes extends ItemChanges>(changes: Changes): Changes {
+export function toExistingItemChanges<Changes extends ItemChanges>(changes: Changes): Changes {
   return { ...changes, note: undefined, isDeleted: undefined, appendedNote: changes.note ?? changes.appendedNote };
 }
 

@@ -35,7 +35,7 @@ function removeRepeatedItems(hits: SearchHit[]): SearchHit[] {
 
 /**
  * Without an exact match, the cached search corrects typos or drops filters. Those hits are wrong if the server
- * found exact matches among the older items. An empty answer refutes nothing, because indexing can lag behind an edit.
+ * found exact matches among the older items. An empty answer refutes nothing: an edit can still be in the outbox.
  */
 function isRefutedByServer(cached: CachedResults, { results, parsedQuery, nextOffset }: SearchPage): boolean {
   const serverIds = new Set(results.map(({ item }) => item.id));
