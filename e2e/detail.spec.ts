@@ -30,6 +30,18 @@ test('a sync updates the other fields but not the one being typed in', async ({ 
   await expect(page.getByRole('textbox', { name: 'Note' })).toHaveValue('Buy stamps and env');
 });
 
+test('typing in a focused note keeps a reply that arrived meanwhile', async ({ page, server }) => {
+  const getServerNote = async () => (await server.getItem(user, item.id)).note;
+  await page.getByRole('textbox', { name: 'Note' }).fill('Buy ink');
+  await expect.poll(getServerNote).toBe('Buy ink');
+  await server.editItem(user, item.id, { title: 'Replied', appendedNote: 'Paid by card' });
+  await expect(page.getByRole('textbox', { name: 'Title' })).toHaveValue('Replied');
+
+  await page.getByRole('textbox', { name: 'Note' }).fill('Buy black ink');
+
+  await expect.poll(getServerNote).toBe('Buy black ink\n\nPaid by card');
+});
+
 test('the tag picker adds the typed tag on Done', async ({ page, server }) => {
   await pressButton(page, 'Add a tag');
   await page.getByLabel('Find or create a tag').fill('letters');

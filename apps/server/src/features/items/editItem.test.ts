@@ -55,10 +55,19 @@ describe('edits', () => {
     expect(editedItem.note).toBe('Buy black ink\n\nPaid by card');
   });
 
+  it('keeps an earlier append that the base of a later edit lacks', async () => {
+    const editedItem = await applyEdits(
+      { appendedNote: 'Paid by card', updatedAt: EARLIER },
+      { note: 'Buy ink', baseNote: 'Buy stamps', updatedAt: LATER },
+    );
+
+    expect(editedItem.note).toBe('Buy ink\n\nPaid by card');
+  });
+
   it('lets a later edit of the note remove an appended paragraph', async () => {
     const editedItem = await applyEdits(
       { appendedNote: 'Paid by card', updatedAt: EARLIER },
-      { note: 'Buy ink', updatedAt: LATER },
+      { note: 'Buy ink', baseNote: 'Buy stamps\n\nPaid by card', updatedAt: LATER },
     );
 
     expect(editedItem.note).toBe('Buy ink');

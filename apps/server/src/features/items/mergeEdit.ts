@@ -20,14 +20,16 @@ function isLatestEdit(editedAt: Date, previousEditedAt: Date | null): boolean {
   return previousEditedAt === null || editedAt >= previousEditedAt;
 }
 
-/** Keeps the paragraphs that were appended after `editedAt`, which the replacement's author cannot have seen. */
-function applyNoteReplacement(item: EditedItem, { note }: ItemEdit, editedAt: Date): EditedItem {
+/** Keeps the appended paragraphs that the user had not seen: those after `editedAt`, and those that `baseNote` lacks. */
+function applyNoteReplacement(item: EditedItem, { note, baseNote = item.note }: ItemEdit, editedAt: Date): EditedItem {
   if (note === undefined || !isLatestEdit(editedAt, item.noteEditedAt)) {
     return item;
   }
-  const laterAppends = item.noteAppends.filter(({ appendedAt }) => new Date(appendedAt) > editedAt);
-  const mergedNote = laterAppends.map(({ text }) => text).reduce(appendNote, note);
-  return { ...item, note: mergedNote, noteAppends: laterAppends, noteEditedAt: editedAt };
+  const unseenAppends = item.noteAppends.filter(
+    ({ text, appendedAt }) => new Date(appendedAt) > editedAt || !baseNote.includes(text),
+  );
+  const mergedNote = unseenAppends.map(({ text }) => text).reduce(appendNote, note);
+  return { ...item, note: mergedNote, noteAppends: unseenAppends, noteEditedAt: editedAt };
 }
 
 function applyNoteAppend(item: EditedItem, { appendedNote = '' }: ItemEdit, editedAt: Date): EditedItem {
@@ -35,7 +37,7 @@ function applyNoteAppend(item: EditedItem, { appendedNote = '' }: ItemEdit, edit
   if (note === item.note) {
     return item;
   }
-  const append = { text: appendedNote, appendedAt: editedAt.toISOString() };
+  const append = { text: appendedNote.trim(), appendedAt: editedAt.toISOString() };
   return { ...item, note, noteAppends: [...item.noteAppends, append] };
 }
 

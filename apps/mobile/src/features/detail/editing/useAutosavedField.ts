@@ -20,6 +20,13 @@ interface AutosavedField {
   error: string | null;
 }
 
+interface Draft {
+  text: string;
+  /** The stored text when the user started typing. */
+  baseText: string;
+  isSaved: boolean;
+}
+
 const AUTOSAVE_DELAY_MS = 2000;
 const MAX_LENGTHS = { title: MAX_TITLE_LENGTH, note: MAX_NOTE_LENGTH };
 
@@ -30,7 +37,7 @@ export function useAutosavedField(field: 'title' | 'note', { item, onEditingChan
   const showToast = useToast();
   const getErrorMessage = useErrorMessage();
   const { scheduleSave, flushSave } = useDebouncedSave(AUTOSAVE_DELAY_MS);
-  const [draft, setDraft] = useState<{ text: string; isSaved: boolean } | null>(null);
+  const [draft, setDraft] = useState<Draft | null>(null);
   const [isFocused, setIsFocused] = useState(false);
   const maxLength = MAX_LENGTHS[field];
   const storedText = field === 'title' && !hasOwnTitle(item) ? '' : item[field];
@@ -39,10 +46,10 @@ export function useAutosavedField(field: 'title' | 'note', { item, onEditingChan
     setDraft(null);
   }
 
-  function saveText(text: string): void {
-    const retryAction = { label: t('common.retry'), onPress: () => saveText(text) };
-    editItems([item], { [field]: text }).then(
-      () => setDraft((current) => (current?.text === text ? { text, isSaved: true } : current)),
+  function saveText(text: string, baseText: string): void {
+    const retryAction = { label: t('common.retry'), onPress: () => saveText(text, baseText) };
+    editItems([item], field === 'note' ? { note: text, baseNote: baseText } : { title: text }).then(
+      () => setDraft((current) => (current?.text === text ? { ...current, isSaved: true } : current)),
       (error: unknown) => showToast({ message: getErrorMessage(error), isError: true, action: retryAction }),
     );
   }
@@ -54,8 +61,9 @@ export function useAutosavedField(field: 'title' | 'note', { item, onEditingChan
       multiline: true,
       readOnly: item.deletedAt !== null,
       onChangeText(text) {
-        setDraft({ text, isSaved: false });
-        scheduleSave(() => saveText(text));
+        const baseText = draft?.baseText ?? storedText;
+        setDraft({ text, baseText, isSaved: false });
+        scheduleSave(() => saveText(text, baseText));
       },
       onFocus() {
         setIsFocused(true);
