@@ -136,6 +136,15 @@ describe('items', () => {
     ]);
   });
 
+  it('keep a new highlight through an offline edit of the note', async () => {
+    const { id } = await server.saveLink(user, 'https://example.com', { note: 'Mine' });
+    await importFile(user, wrapBookmarks('<DT><A HREF="https://example.com">A</A><DD><blockquote>Theirs</blockquote>'));
+
+    const editedItem = await server.editItem(user, id, { note: 'Edited', baseNote: 'Mine' });
+
+    expect(editedItem.note).toBe('Edited\n\n“Theirs”');
+  });
+
   it("have the user's own directories as tags", async () => {
     await importFile(
       user,

@@ -1,6 +1,6 @@
 import { MAX_NOTE_LENGTH } from '@save-search/contract';
 import { appendNote } from '@save-search/text';
-import { isAnyOf, type Transaction } from '../../database/database.ts';
+import { isAnyOf, toJson, type Transaction } from '../../database/database.ts';
 import { indexItems } from '../indexing/indexItems.ts';
 import type { ItemDraft } from '../items/itemDrafts.ts';
 import { addItemTags, type TagAddition } from '../items/itemTags.ts';
@@ -22,7 +22,7 @@ async function appendNotes(transaction: Transaction, drafts: ItemDraft[], now: D
   const itemIds = drafts.filter((draft) => draft.note).map((draft) => draft.id);
   const items = await transaction
     .selectFrom('items')
-    .select(['id', 'note'])
+    .select(['id', 'note', 'noteAppends'])
     .where(isAnyOf('id', itemIds))
     .where('noteEditedAt', 'is', null)
     .execute();
@@ -31,7 +31,13 @@ async function appendNotes(transaction: Transaction, drafts: ItemDraft[], now: D
     const additions = drafts.filter((draft) => draft.id === item.id).map((draft) => draft.note ?? '');
     const note = additions.reduce(appendNewParagraphs, item.note);
     if (note !== item.note && note.length <= MAX_NOTE_LENGTH) {
-      await transaction.updateTable('items').set({ note, updatedAt: now }).where('id', '=', item.id).execute();
+      const append = { text: note.slice(item.note.length).trim(), appendedAt: now.toISOString() };
+      const noteAppends = toJson([...item.noteAppends, append]);
+      await transaction
+        .updateTable('items')
+        .set({ note, noteAppends, updatedAt: now })
+        .where('id', '=', item.id)
+        .execute();
     }
   }
 }
