@@ -27,7 +27,8 @@ export function isSaveChange(change: Change): change is SaveChange {
 
 /**
  * Converts the `changes` of a duplicate save for the existing item. The user made them without seeing that item, so
- * they must not replace its note or delete it: the note is appended instead, and a deletion is dropped.
+ * they must not replace its note or delete it: the note is appended instead, and a deletion is dropped. A typed title
+ * cannot be appended, so it applies as the latest edit.
  */
 export function toExistingItemChanges<Changes extends ItemChanges>(changes: Changes): Changes {
   return { ...changes, note: undefined, isDeleted: undefined, appendedNote: changes.note ?? changes.appendedNote };

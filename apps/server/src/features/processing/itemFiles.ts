@@ -62,7 +62,9 @@ export async function deleteOrphanedFiles(
     .select('items.id as itemId')
     .where('users.id', '=', ownerId)
     .executeTakeFirst();
-  if (!owner?.itemId) {
-    await mediaStore.deleteFiles(owner ? getItemDirectoryKey(ownerId, itemId) : ownerId);
+  if (!owner) {
+    await mediaStore.deleteFiles(ownerId);
+  } else if (owner.itemId === null) {
+    await mediaStore.deleteFiles(getItemDirectoryKey(ownerId, itemId));
   }
 }
