@@ -59,7 +59,7 @@ const itemEditSchema = z
     /** An empty title restores the one that is derived from the content. */
     title: z.string().trim().max(MAX_TITLE_LENGTH),
     note: noteSchema,
-    /** The text that the user edited to get `note`. The server keeps the appended paragraphs that it lacks. */
+    /** The text that the user edited to get `note`. Appended paragraphs that `baseNote` lacks are kept. */
     baseNote: noteSchema,
     /** Text to add after the current note. */
     appendedNote: noteSchema,

@@ -17,7 +17,7 @@ interface ItemTable {
   /** Whether processing may replace the title. It is false for a title that the user chose. */
   isTitleProvisional: Generated<boolean>;
   note: Generated<string>;
-  /** The paragraphs that were appended to `note`, until an edit that has seen them replaces it. */
+  /** The paragraphs of `note` that a reply, a duplicate save or an import appended. */
   noteAppends: Generated<{ text: string; appendedAt: string }[]>;
   url: string | null;
   /** Where a short link or redirector leads, and that URL's deduplication key. */

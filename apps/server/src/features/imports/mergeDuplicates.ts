@@ -42,7 +42,10 @@ async function appendNotes(transaction: Transaction, drafts: ItemDraft[], now: D
   }
 }
 
-/** Adds the notes and tags of `duplicates` to the existing items, whose IDs they have. The user is locked. */
+/**
+ * Adds the notes and tags of `duplicates` to the existing items, whose IDs they have. The caller has called
+ * `lockUser`.
+ */
 export async function mergeDuplicates(
   transaction: Transaction,
   ownerId: string,

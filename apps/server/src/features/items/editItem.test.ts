@@ -64,6 +64,22 @@ describe('edits', () => {
     expect(editedItem.note).toBe('Buy ink\n\nPaid by card');
   });
 
+  it('keeps an unseen append whose text is part of another paragraph', async () => {
+    const editedItem = await applyEdits({ appendedNote: 'stamps' }, { note: 'Buy ink', baseNote: 'Buy stamps' });
+
+    expect(editedItem.note).toBe('Buy ink\n\nstamps');
+  });
+
+  it('keeps an append that only the first of two phones has seen', async () => {
+    const editedItem = await applyEdits(
+      { appendedNote: 'Paid' },
+      { note: 'Buy ink\n\nPaid', baseNote: 'Buy stamps\n\nPaid' },
+      { note: 'Buy paper', baseNote: 'Buy stamps' },
+    );
+
+    expect(editedItem.note).toBe('Buy paper\n\nPaid');
+  });
+
   it('lets a later edit of the note remove an appended paragraph', async () => {
     const editedItem = await applyEdits(
       { appendedNote: 'Paid by card', updatedAt: EARLIER },

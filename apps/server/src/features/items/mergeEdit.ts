@@ -1,5 +1,5 @@
 import { MAX_NOTE_LENGTH, type ItemEdit } from '@save-search/contract';
-import { appendNote, deriveTitle } from '@save-search/text';
+import { appendNote, deriveTitle, hasParagraph } from '@save-search/text';
 import type { ItemRow, ItemRowChanges } from '../../database/tables/items.ts';
 import { ApiError } from '../../http/apiError.ts';
 
@@ -20,16 +20,20 @@ function isLatestEdit(editedAt: Date, previousEditedAt: Date | null): boolean {
   return previousEditedAt === null || editedAt >= previousEditedAt;
 }
 
-/** Keeps the appended paragraphs that the user had not seen: those after `editedAt`, and those that `baseNote` lacks. */
+/**
+ * Keeps the appended paragraphs that the user had not seen: those after `editedAt`, and those that `baseNote` lacks.
+ * An edit without `baseNote` is based on the stored note.
+ */
 function applyNoteReplacement(item: EditedItem, { note, baseNote = item.note }: ItemEdit, editedAt: Date): EditedItem {
   if (note === undefined || !isLatestEdit(editedAt, item.noteEditedAt)) {
     return item;
   }
   const unseenAppends = item.noteAppends.filter(
-    ({ text, appendedAt }) => new Date(appendedAt) > editedAt || !baseNote.includes(text),
+    ({ text, appendedAt }) => new Date(appendedAt) > editedAt || !hasParagraph(baseNote, text),
   );
   const mergedNote = unseenAppends.map(({ text }) => text).reduce(appendNote, note);
-  return { ...item, note: mergedNote, noteAppends: unseenAppends, noteEditedAt: editedAt };
+  const noteAppends = item.noteAppends.filter(({ text }) => hasParagraph(mergedNote, text));
+  return { ...item, note: mergedNote, noteAppends, noteEditedAt: editedAt };
 }
 
 function applyNoteAppend(item: EditedItem, { appendedNote = '' }: ItemEdit, editedAt: Date): EditedItem {
